@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { countsSchema } from '../attendance/counts';
+import { doorStaff, producers, roles } from '../model/roles';
+import { eventDetailsSchema } from '../model/setup';
+import { idSchema, isoInstantSchema, nameSchema, textSchema } from '../model/values';
+import { loginSchema } from './accounts';
+import { endpoint } from './endpoint';
+
+const { timeZone, country, language } = eventDetailsSchema.entries;
+
+const eventSummarySchema = v.object({
+  id: v.string(),
+  role: v.picklist(roles),
+  ...v.pick(eventDetailsSchema, ['name', 'startsAt', 'endsAt', 'venue', 'timeZone', 'archivedAt']).entries,
+  counts: countsSchema,
+});
+export type EventSummary = v.InferOutput<typeof eventSummarySchema>;
+
+export const listEvents = endpoint({
+  method: 'GET',
+  path: '/events',
+  summary: 'The events where the caller is a producer or receptionist, by date',
+  access: 'signed-in',
+  response: v.object({ events: v.array(eventSummarySchema) }),
+});
+
+export const createEvent = endpoint({
+  method: 'POST',
+  path: '/events',
+  summary: 'Create an event, with the caller as its producer',
+  access: 'account',
+  body: v.object({
+    name: nameSchema,
+    startsAt: isoInstantSchema,
+    endsAt: v.optional(isoInstantSchema),
+    venue: v.nullish(textSchema(200)),
+    timeZone: v.optional(timeZone),
+    country: v.optional(country),
+    language: v.optional(language),
+    /** An event of the caller's whose fields, tables and charge rule the new one starts with. */
+    copyOf: v.optional(idSchema),
+  }),
+  response: v.object({ id: v.string() }),
+});
+
+export const deleteEvent = endpoint({
+  method: 'DELETE',
+  path: '/events/:eventId',
+  summary: 'Delete an event and everything in it, for good',
+  access: producers,
+});
+
+const staffMemberSchema = v.object({
+  userId: v.string(),
+  displayName: v.string(),
+  /** Missing for someone who joined by the door link. */
+  login: v.optional(v.string()),
+  role: v.picklist(doorStaff),
+});
+export type StaffMember = v.InferOutput<typeof staffMemberSchema>;
+
+export const listStaff = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/staff',
+  summary: 'Producers and receptionists',
+  access: producers,
+  response: v.object({ staff: v.array(staffMemberSchema) }),
+});
+
+export const addStaff = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/staff',
+  summary: 'Add an account as a receptionist or co-producer',
+  access: producers,
+  body: v.object({ login: loginSchema, role: v.optional(v.picklist(doorStaff)) }),
+  response: staffMemberSchema,
+});
+
+export const removeStaff = endpoint({
+  method: 'DELETE',
+  path: '/events/:eventId/staff/:userId',
+  summary: "End someone's access at once",
+  access: producers,
+});

@@ -1,0 +1,53 @@
+import type { Entry, Person } from '../model/party';
+import { compareText } from '../text/fold';
+
+export type Status = 'not_arrived' | 'present' | 'left';
+
+export interface Presence {
+  status: Status;
+  /** The `in` and `out` entries that count, oldest first. They alternate, and the first is the arrival. */
+  standing: readonly Entry[];
+  /** Check-ins made while the person was already inside, and not undone. */
+  repeated: readonly Entry[];
+}
+
+const NOT_ARRIVED: Presence = { status: 'not_arrived', standing: [], repeated: [] };
+
+export function compareEntries(a: Entry, b: Entry): number {
+  return a.at - b.at || compareText(a.id, b.id);
+}
+
+/** Folds a person's log. The result depends only on which entries exist, not on the order they arrived in. */
+export function presenceOf({ entries }: Pick<Person, 'entries'>): Presence {
+  if (entries.length === 0) return NOT_ARRIVED;
+  const undone = new Set(entries.map((entry) => entry.undoes));
+  const live = entries.filter((entry) => entry.action !== 'undo' && !undone.has(entry.id));
+  const cameByDoor = live.some((entry) => entry.action === 'in' && !entry.paper);
+  const standing: Entry[] = [];
+  const repeated: Entry[] = [];
+  for (const entry of live) {
+    const inside = standing.length % 2 === 1;
+    // A paper mark says only that the person came, so it yields to any other proof of that.
+    const redundantMark = entry.paper && (cameByDoor || standing.length > 0);
+    if (entry.action === (inside ? 'out' : 'in') && !redundantMark) standing.push(entry);
+    else if (entry.action === 'in') repeated.push(entry);
+  }
+  const status = standing.length === 0 ? 'not_arrived' : standing.length % 2 === 1 ? 'present' : 'left';
+  return { status, standing, repeated };
+}
+
+export function hasAttended(person: Person): boolean {
+  return presenceOf(person).standing.length > 0;
+}
+
+/** The standing check-in that made `repeat` count for nothing. */
+export function checkInBefore(person: Person, repeat: Entry): Entry | undefined {
+  const checkIns = presenceOf(person).standing.filter((entry) => entry.action === 'in');
+  return checkIns.filter((entry) => compareEntries(entry, repeat) < 0).pop() ?? checkIns[0];
+}
+
+/** Repeated check-ins of an unnamed seat, about each of which the producer is asked "same person or two?". */
+export function disputedEntries(person: Person): Entry[] {
+  if (person.name !== undefined && !person.doorNames) return [];
+  return presenceOf(person).repeated.filter((entry) => !entry.paper && !person.settledEntries?.includes(entry.id));
+}

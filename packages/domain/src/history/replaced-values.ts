@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+import { everyoneIn, type Party, type Person } from '../model/party';
+import type { Effect } from '../operations/apply-operation';
+import { partyProperties, personProperties } from '../operations/person-input';
+
+const valueSchema = v.nullable(v.union([v.string(), v.number(), v.boolean()]));
+
+/** One value that an operation changed. `field` is a person's property or a custom field's id. */
+export const replacedValueSchema = v.object({
+  personId: v.string(),
+  field: v.string(),
+  from: valueSchema,
+  to: valueSchema,
+});
+export type ReplacedValue = v.InferOutput<typeof replacedValueSchema>;
+
+const TRACKED = [...personProperties, ...partyProperties, 'deletedAt'] as const;
+
+function replacedIn(before: Person & Partial<Party>, after: Person & Partial<Party>): ReplacedValue[] {
+  const fieldIds = Object.keys({ ...before.values, ...after.values });
+  return [
+    ...TRACKED.map((field) => ({ field, from: before[field] ?? null, to: after[field] ?? null })),
+    ...fieldIds.map((field) => ({ field, from: before.values[field] ?? null, to: after.values[field] ?? null })),
+  ]
+    .filter(({ from, to }) => from !== to)
+    .map((change) => ({ personId: after.id, ...change }));
+}
+
+/** What an operation replaced in people who existed before it: the history, and the way to undo. */
+export function replacedValues({ parties }: Effect): ReplacedValue[] {
+  return parties.flatMap(({ before, after }) => {
+    if (!before || !after) return [];
+    const earlier = new Map(everyoneIn(before).map((person) => [person.id, person]));
+    return everyoneIn(after).flatMap((person) => {
+      const previous = earlier.get(person.id);
+      return previous && previous !== person ? replacedIn(previous, person) : [];
+    });
+  });
+}

@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { partySchema, type Party } from '../model/party';
+import { roles } from '../model/roles';
+import { setupSchema } from '../model/setup';
+
+/** One page of what changed in a list since a cursor: the answer to a pull, and the load of a stream message. */
+export const changesSchema = v.object({
+  /** Opaque. Send it as `since` to get what follows. */
+  cursor: v.string(),
+  more: v.boolean(),
+  /** The list's version when this was read. The reader is at that version once `more` is false. */
+  version: v.number(),
+  /** This page starts the list afresh: whatever the reader held is void. */
+  reset: v.boolean(),
+  role: v.picklist(roles),
+  /** Present on a reset, and when it changed. */
+  setup: v.optional(setupSchema),
+  guests: v.array(partySchema),
+  /** Parties that were merged away, or that this role may no longer see. */
+  removed: v.array(v.string()),
+  /** The server's clock. */
+  now: v.number(),
+});
+export type Changes = v.InferOutput<typeof changesSchema>;
+
+export function changedParties({ guests, removed }: Changes): Map<string, Party | undefined> {
+  const changed = new Map<string, Party | undefined>();
+  for (const id of removed) changed.set(id, undefined);
+  for (const party of guests) changed.set(party.id, party);
+  return changed;
+}
+
+/** Changes that serve any reader whose complete list is at version `from` or later. */
+export interface LiveChanges extends Changes {
+  from: number;
+}
+
+export interface ChangeMessage {
+  /** `pull` says that too much changed to send: pull from the cursor. */
+  type: 'attendance' | 'guest' | 'setup' | 'pull';
+  /** The operation's id for attendance, the person's for a guest, else the event's. */
+  id: string;
+  personId?: string;
+  action?: string;
+  at: string;
+  /** A display name. */
+  by: string;
+  /** On the last message of a frame: the rows that the frame's messages changed. */
+  changes?: LiveChanges;
+}
+
+export type StreamMessage =
+  | ChangeMessage
+  | { type: 'ready' }
+  /** The answer to `{type: 'ping'}`. */
+  | { type: 'pong'; now: number; version: number };
+
+/** WebSocket close codes: 4000 plus the HTTP status with the same meaning. */
+export const streamClose = { signedOut: 4401, noAccess: 4404 } as const;

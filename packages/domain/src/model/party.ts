@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+import { editStampsSchema } from './values';
+
+export const bands = ['adult', 'teen', 'child', 'infant'] as const;
+export const charges = ['full', 'half', 'free', 'staff'] as const;
+export const rsvps = ['none', 'sent', 'confirmed', 'declined'] as const;
+export const origins = ['list', 'walk_in', 'client', 'import'] as const;
+export type Band = (typeof bands)[number];
+export type Charge = (typeof charges)[number];
+export type Rsvp = (typeof rsvps)[number];
+export type Origin = (typeof origins)[number];
+
+const flag = v.optional(v.literal(true));
+const text = v.optional(v.string());
+
+/** One line of the attendance log. It is never changed once written. */
+export const entrySchema = v.object({
+  /** The `deviceOpId` of the operation that wrote it. */
+  id: v.string(),
+  action: v.picklist(['in', 'out', 'undo']),
+  /** Door time. For a paper mark, the time it was typed in. */
+  at: v.number(),
+  /** A user's id; `Setup.staffNames` has the name. */
+  by: v.string(),
+  /** The last entry that the device had seen for this person. */
+  seen: text,
+  undoes: text,
+  /** Copied from a paper list, so `at` is not a door time. */
+  paper: flag,
+});
+export type Entry = v.InferOutput<typeof entrySchema>;
+
+export const personSchema = v.object({
+  id: v.string(),
+  /** Missing on an unnamed seat. */
+  name: text,
+  table: text,
+  rsvp: v.picklist(rsvps),
+  /** `rsvp` came from the local provider, which delivers nothing. */
+  rehearsal: flag,
+  band: v.picklist(bands),
+  /** Set only to override the event's rule for the band: see `chargeOf`. */
+  charge: v.optional(v.picklist(charges)),
+  origin: v.picklist(origins),
+  authorisedBy: text,
+  /** Custom values by field id. */
+  values: v.record(v.string(), v.string()),
+  createdBy: v.string(),
+  createdAt: v.number(),
+  deletedAt: v.optional(v.number()),
+  /** A check-in brought them back after a deletion, and the producer has not reviewed that yet. */
+  revivedAt: v.optional(v.number()),
+  /** Ids of people merged into this one. */
+  aliases: v.optional(v.array(v.string())),
+  /** The names that doors gave this seat while it was unnamed, first one first. */
+  doorNames: v.optional(v.array(v.object({ name: v.string(), by: v.string() }))),
+  /** Repeated check-ins of an unnamed seat that the producer ruled to be one person. */
+  settledEntries: v.optional(v.array(v.string())),
+  /** In (`at`, `id`) order. */
+  entries: v.array(entrySchema),
+  edits: v.optional(editStampsSchema),
+});
+export type Person = v.InferOutput<typeof personSchema>;
+
+/** A guest with their companions: the unit that is stored, locked and synced. Its id is the guest's. */
+export const partySchema = v.object({
+  ...personSchema.entries,
+  name: v.string(),
+  phone: text,
+  notes: text,
+  /** As on the invitation: "Família Prado". */
+  label: text,
+  group: text,
+  vip: flag,
+  companions: v.array(personSchema),
+  /** The list version that last changed it. */
+  version: v.number(),
+});
+export type Party = v.InferOutput<typeof partySchema>;
+
+export function isListed(person: Person): boolean {
+  return person.deletedAt === undefined;
+}
+
+/** The guest and every companion, deleted or not. */
+export function everyoneIn(party: Party): Person[] {
+  return [party, ...party.companions];
+}
+
+export function listedIn(party: Party): Person[] {
+  return everyoneIn(party).filter(isListed);
+}
+
+/** Every id that leads to this party, those of merged people included. */
+export function personIdsIn(party: Party): string[] {
+  return everyoneIn(party).flatMap((person) => [person.id, ...(person.aliases ?? [])]);
+}
+
+export function findPerson(party: Party, personId: string): Person | undefined {
+  return everyoneIn(party).find((person) => person.id === personId || person.aliases?.includes(personId));
+}

@@ -1,0 +1,100 @@
+import * as v from 'valibot';
+import { limits } from './limits';
+import { charges, type Charge, type Person } from './party';
+import { countSchema, filledTextSchema, idSchema, instantSchema, nameSchema, tableSchema } from './values';
+
+export const languages = ['en', 'pt-BR'] as const;
+export type Language = (typeof languages)[number];
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).format(0) !== '';
+  } catch {
+    return false;
+  }
+}
+
+export const eventDetailsSchema = v.object({
+  name: nameSchema,
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  venue: v.optional(filledTextSchema(200)),
+  timeZone: v.pipe(v.string(), v.maxLength(64), v.check(isTimeZone, 'Unknown time zone')),
+  /** Phones without a country code are read as this country's. */
+  country: v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{2}$/, 'Expected a two-letter country')),
+  /** What guests are written to in. */
+  language: v.picklist(languages),
+  archivedAt: v.optional(instantSchema),
+  /** The client's link turns read-only at this time, or at `startsAt` if that is earlier. */
+  clientClosesAt: v.optional(instantSchema),
+  /** The client cannot take the list past this many people. */
+  clientHeadCap: v.optional(countSchema),
+  /** Guests can change their answer until this time, or until `startsAt` if that is earlier. */
+  rsvpClosesAt: v.optional(instantSchema),
+});
+export type EventDetails = v.InferOutput<typeof eventDetailsSchema>;
+
+export const fieldSchema = v.object({
+  id: idSchema,
+  label: filledTextSchema(limits.fieldLabelLength),
+  kind: v.picklist(['text', 'number', 'choice']),
+  options: v.array(filledTextSchema(limits.nameLength)),
+  /** Its values never leave the server for anyone but a producer. */
+  private: v.optional(v.boolean()),
+  /** Guests are asked for it on their RSVP page. */
+  asked: v.optional(v.boolean()),
+});
+export type Field = v.InferOutput<typeof fieldSchema>;
+
+export const seatingTableSchema = v.object({ label: tableSchema, capacity: v.optional(countSchema) });
+export type SeatingTable = v.InferOutput<typeof seatingTableSchema>;
+
+const charge = v.picklist(charges);
+export const chargeRuleSchema = v.object({ adult: charge, teen: charge, child: charge, infant: charge });
+
+/** Everything about an event that is not a party. It is small, and syncs whole. */
+export const setupSchema = v.object({
+  ...eventDetailsSchema.entries,
+  /** In display order. */
+  fields: v.array(fieldSchema),
+  /** Tables that the producer declared. People may sit at others: see `tablesOf`. */
+  tables: v.array(seatingTableSchema),
+  chargeRule: chargeRuleSchema,
+  /** Display names of all who have written to the list, by id. */
+  staffNames: v.record(v.string(), v.string()),
+  /** Raised when devices must drop what they hold and load the list again. */
+  reloads: v.number(),
+});
+export type Setup = v.InferOutput<typeof setupSchema>;
+
+const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
+
+export type NewEvent = Pick<EventDetails, 'name' | 'startsAt'> & Partial<EventDetails>;
+
+export function newSetup(event: NewEvent): Setup {
+  const country = event.country ?? 'BR';
+  return {
+    ...event,
+    endsAt: event.endsAt ?? event.startsAt + DEFAULT_DURATION_MS,
+    timeZone: event.timeZone ?? 'America/Sao_Paulo',
+    country,
+    language: event.language ?? (country === 'BR' || country === 'PT' ? 'pt-BR' : 'en'),
+    fields: [],
+    tables: [],
+    chargeRule: { adult: 'full', teen: 'full', child: 'half', infant: 'free' },
+    staffNames: {},
+    reloads: 0,
+  };
+}
+
+export function chargeOf(person: Person, setup: Setup): Charge {
+  return person.charge ?? setup.chargeRule[person.band];
+}
+
+export function staffName(setup: Setup, userId: string): string {
+  return setup.staffNames[userId] ?? '';
+}
+
+export function clientClosingTime(setup: Setup): number {
+  return Math.min(setup.startsAt, setup.clientClosesAt ?? Infinity);
+}

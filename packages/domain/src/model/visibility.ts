@@ -1,0 +1,47 @@
+import { isListed, type Party, type Person } from './party';
+import type { Role } from './roles';
+import type { Setup } from './setup';
+
+/** What a role may see of an event. Everything that leaves the server passes through it. */
+export interface Visibility {
+  setup: Setup;
+  /** Undefined when the role may not know of the party at all. */
+  party(party: Party): Party | undefined;
+}
+
+export function visibilityFor(role: Role, setup: Setup): Visibility {
+  const fields = role === 'producer' ? setup.fields : setup.fields.filter((field) => !field.private);
+  const fieldIds = new Set(fields.map((field) => field.id));
+
+  function withVisibleValues<P extends Person>(person: P): P {
+    if (Object.keys(person.values).every((id) => fieldIds.has(id))) return person;
+    const values = Object.fromEntries(Object.entries(person.values).filter(([id]) => fieldIds.has(id)));
+    return { ...person, values };
+  }
+
+  function forStaff(party: Party): Party {
+    return { ...withVisibleValues(party), companions: party.companions.map(withVisibleValues) };
+  }
+
+  // Named field by field, so that whatever the model gains later stays hidden from the client.
+  function personForClient(person: Person): Person {
+    const { id, name, table, band, origin, values, createdAt } = withVisibleValues(person);
+    const rsvp = person.rehearsal ? 'none' : person.rsvp;
+    return { id, name, table, band, rsvp, origin, values, createdAt, createdBy: '', entries: [] };
+  }
+
+  function forClient(party: Party): Party | undefined {
+    if (!isKnownToClient(party)) return undefined;
+    const { name, phone, version } = party;
+    const companions = party.companions.filter(isKnownToClient).map(personForClient);
+    return { ...personForClient(party), name, phone, version, companions };
+  }
+
+  if (role === 'producer') return { setup, party: forStaff };
+  if (role === 'receptionist') return { setup: { ...setup, fields }, party: forStaff };
+  return { setup: { ...setup, fields, staffNames: {} }, party: forClient };
+}
+
+export function isKnownToClient(person: Person): boolean {
+  return isListed(person) && person.origin !== 'walk_in';
+}

@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import { isListed, origins, type Origin } from '../model/party';
+import { roles } from '../model/roles';
+import { idSchema } from '../model/values';
+import type { Refusal } from './outcome';
+import {
+  checkCompanionCount,
+  checkPersonInput,
+  checkRoomFor,
+  createPerson,
+  newPartySchema,
+  newPersonSchema,
+  type NewPerson,
+} from './person-input';
+import { defineRule } from './rule';
+import type { Workspace } from './workspace';
+
+const ORIGINS_BY_ROLE: Record<string, readonly Origin[]> = {
+  producer: ['list', 'walk_in', 'import'],
+  receptionist: ['walk_in'],
+  client: ['client'],
+};
+
+function checkNewPeople(work: Workspace, people: NewPerson[], origin: Origin): Refusal | undefined {
+  if (!ORIGINS_BY_ROLE[work.author.role]?.includes(origin)) return { code: 'forbidden' };
+  const ids = new Set(people.map(({ id }) => id));
+  if (ids.size < people.length || people.some(({ id }) => work.list.partyOf(id))) return { code: 'id_taken' };
+  for (const person of people) {
+    const refusal = checkPersonInput(work, person);
+    if (refusal) return refusal;
+  }
+  return checkRoomFor(work, people.length);
+}
+
+export const addParty = defineRule(
+  'party.add',
+  { party: newPartySchema, origin: v.picklist(origins) },
+  {
+    roles,
+    door: true,
+    people: ({ party }) => [party.id, ...party.companions.map(({ id }) => id)],
+    apply(work, { party, origin }) {
+      const refusal =
+        checkCompanionCount(party.companions.length) ?? checkNewPeople(work, [party, ...party.companions], origin);
+      if (refusal) return refusal;
+      work.addParty({
+        ...createPerson(work, party, origin),
+        name: party.name,
+        companions: party.companions.map((companion) =>
+          createPerson(work, { ...companion, table: companion.table ?? party.table }, origin),
+        ),
+        version: work.version,
+      });
+      return undefined;
+    },
+  },
+);
+
+export const addCompanion = defineRule(
+  'companion.add',
+  { guestId: idSchema, companion: newPersonSchema, origin: v.picklist(origins) },
+  {
+    roles,
+    door: true,
+    people: ({ guestId, companion }) => [guestId, companion.id],
+    apply(work, { guestId, companion, origin }) {
+      const party = work.open(guestId)?.party;
+      if (!party) return { code: 'unknown_person' };
+      const refusal =
+        checkCompanionCount(party.companions.filter(isListed).length + 1) ?? checkNewPeople(work, [companion], origin);
+      if (refusal) return refusal;
+      if (!isListed(party)) {
+        // Someone who walked in is really there, so their party must show again.
+        if (origin !== 'walk_in') return { code: 'guest_deleted' };
+        delete party.deletedAt;
+        party.revivedAt = work.at;
+      }
+      party.companions.push(createPerson(work, { ...companion, table: companion.table ?? party.table }, origin));
+      return undefined;
+    },
+  },
+);

@@ -1,0 +1,34 @@
+import type { Party } from '../model/party';
+import { clientClosingTime } from '../model/setup';
+import type { Draft } from './draft';
+import { ruleOf, type Operation } from './operation';
+import type { Outcome, Refusal } from './outcome';
+import { Workspace, type Circumstances } from './workspace';
+
+export interface Effect {
+  outcome: Outcome;
+  parties: { before: Party | undefined; after: Party | undefined }[];
+}
+
+function refused(refusal: Refusal): Effect {
+  return { outcome: { status: 'refused', refusal }, parties: [] };
+}
+
+/** The one way a list changes. A device runs it to show a change at once, and the server to decide. */
+export function applyOperation(draft: Draft, operation: Operation, circumstances: Circumstances): Effect {
+  const { author, now, version } = circumstances;
+  const rule = ruleOf(operation);
+  if (!rule.roles.includes(author.role)) return refused({ code: 'forbidden' });
+  if (author.role === 'client' && now >= clientClosingTime(draft.setup)) return refused({ code: 'client_closed' });
+
+  const work = new Workspace(draft, circumstances, Math.min(operation.at, now));
+  const refusal = rule.apply(work, operation);
+  if (refusal) return refused(refusal);
+  const parties = work.keep();
+  const { setup } = draft;
+  if (author.role !== 'guest' && setup.staffNames[author.id] !== author.displayName) {
+    draft.setup = { ...setup, staffNames: { ...setup.staffNames, [author.id]: author.displayName } };
+  }
+  const remarks = work.remarks.length > 0 ? work.remarks : undefined;
+  return { outcome: { status: 'applied', version, remarks }, parties };
+}

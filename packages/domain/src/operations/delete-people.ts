@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { presenceOf } from '../attendance/presence';
+import { everyoneIn, isListed, listedIn, type Person } from '../model/party';
+import { producers, roles } from '../model/roles';
+import { idSchema } from '../model/values';
+import { mayChange, personIdsSchema } from './edit-people';
+import { checkRoomFor } from './person-input';
+import { defineRule } from './rule';
+
+/** Deleting a guest deletes their party. */
+export const deletePeople = defineRule(
+  'people.delete',
+  {
+    personIds: personIdsSchema,
+    /** The check-ins that a producer was warned of. Any other standing check-in refuses the deletion. */
+    seenCheckIns: v.optional(v.array(idSchema)),
+  },
+  {
+    roles,
+    door: true,
+    people: ({ personIds }) => personIds,
+    apply(work, { personIds, seenCheckIns }) {
+      const seen = new Set(work.author.role === 'producer' ? seenCheckIns : []);
+      for (const personId of personIds) {
+        const found = work.open(personId);
+        if (!found) return { code: 'unknown_person' };
+        const { party, person } = found;
+        for (const leaver of person === party ? listedIn(party) : [person].filter(isListed)) {
+          if (!mayChange(work, leaver)) return { code: 'forbidden' };
+          const unseen = presenceOf(leaver).standing.some(({ id, action }) => action === 'in' && !seen.has(id));
+          if (unseen) return { code: 'has_attended' };
+          leaver.deletedAt = work.at;
+          delete leaver.revivedAt;
+        }
+      }
+      return undefined;
+    },
+  },
+);
+
+/** Restoring a guest restores those deleted with them. For someone who is listed, it marks a revival as reviewed. */
+export const restorePeople = defineRule(
+  'people.restore',
+  { personIds: personIdsSchema },
+  {
+    roles: producers,
+    people: ({ personIds }) => personIds,
+    apply(work, { personIds }) {
+      const restored = new Set<Person>();
+      for (const personId of personIds) {
+        const found = work.open(personId);
+        if (!found) return { code: 'unknown_person' };
+        const { party, person } = found;
+        delete person.revivedAt;
+        const returning =
+          person === party
+            ? everyoneIn(party).filter(({ deletedAt }) => deletedAt === party.deletedAt)
+            : [party, person];
+        for (const each of returning) if (!isListed(each)) restored.add(each);
+      }
+      for (const person of restored) delete person.deletedAt;
+      return checkRoomFor(work, restored.size);
+    },
+  },
+);

@@ -1,0 +1,112 @@
+import * as v from 'valibot';
+import { producers } from '../model/roles';
+import { chargeRuleSchema, eventDetailsSchema, fieldSchema, seatingTableSchema, type Field } from '../model/setup';
+import { tableKey, tableLabel } from '../model/tables';
+import { countSchema, idSchema, tableSchema } from '../model/values';
+import { fold } from '../text/fold';
+import type { Refusal } from './outcome';
+import { defineRule } from './rule';
+
+const details = eventDetailsSchema.entries;
+
+/** Only what changed. Null clears a detail. */
+const eventChangesSchema = v.object({
+  ...v.partial(eventDetailsSchema).entries,
+  venue: v.nullish(details.venue.wrapped),
+  archivedAt: v.nullish(details.archivedAt.wrapped),
+  clientClosesAt: v.nullish(details.clientClosesAt.wrapped),
+  clientHeadCap: v.nullish(details.clientHeadCap.wrapped),
+  rsvpClosesAt: v.nullish(details.rsvpClosesAt.wrapped),
+  chargeRule: v.optional(chargeRuleSchema),
+});
+export type EventChanges = v.InferOutput<typeof eventChangesSchema>;
+
+function assignChanges(target: object, changes: object): void {
+  for (const [key, value] of Object.entries(changes)) {
+    if (value === null) Reflect.deleteProperty(target, key);
+    else if (value !== undefined) Reflect.set(target, key, value);
+  }
+}
+
+export const editEvent = defineRule(
+  'event.edit',
+  { changes: eventChangesSchema },
+  {
+    roles: producers,
+    apply(work, { changes }) {
+      const setup = work.openSetup();
+      if (changes.startsAt !== undefined) setup.endsAt += changes.startsAt - setup.startsAt;
+      assignChanges(setup, changes);
+      return setup.endsAt > setup.startsAt ? undefined : { code: 'ends_before_start' };
+    },
+  },
+);
+
+function checkLabelIsFree(fields: Field[], field: Field): Refusal | undefined {
+  const taken = fields.some(({ id, label }) => id !== field.id && fold(label) === fold(field.label));
+  return taken ? { code: 'field_exists', field: field.label } : undefined;
+}
+
+export const addField = defineRule(
+  'field.add',
+  { field: fieldSchema },
+  {
+    roles: producers,
+    apply(work, { field }) {
+      const { fields } = work.openSetup();
+      if (fields.some(({ id }) => id === field.id)) return { code: 'id_taken' };
+      fields.push(field);
+      return checkLabelIsFree(fields, field);
+    },
+  },
+);
+
+export const editField = defineRule(
+  'field.edit',
+  { fieldId: idSchema, changes: v.partial(v.omit(fieldSchema, ['id', 'kind'])), position: v.optional(countSchema) },
+  {
+    roles: producers,
+    apply(work, { fieldId, changes, position }) {
+      const setup = work.openSetup();
+      const field = setup.fields.find(({ id }) => id === fieldId);
+      if (!field) return { code: 'unknown_field' };
+      if (changes.private !== undefined && changes.private !== (field.private ?? false)) setup.reloads += 1;
+      assignChanges(field, changes);
+      if (position !== undefined) {
+        setup.fields.splice(setup.fields.indexOf(field), 1);
+        setup.fields.splice(position, 0, field);
+      }
+      return checkLabelIsFree(setup.fields, field);
+    },
+  },
+);
+
+/** Values without a field are never shown or sent. `deleteFieldIntents` also clears them, a few hundred at a time. */
+export const deleteField = defineRule(
+  'field.delete',
+  { fieldId: idSchema },
+  {
+    roles: producers,
+    apply(work, { fieldId }) {
+      const setup = work.openSetup();
+      setup.fields = setup.fields.filter(({ id }) => id !== fieldId);
+      return undefined;
+    },
+  },
+);
+
+/** Declares tables or sets their capacity, and withdraws declarations. Nobody is moved. */
+export const editTables = defineRule(
+  'tables.edit',
+  { set: v.optional(v.array(seatingTableSchema)), remove: v.optional(v.array(tableSchema)) },
+  {
+    roles: producers,
+    apply(work, { set = [], remove = [] }) {
+      const tables = new Map(work.list.setup.tables.map((table) => [tableKey(table.label), table]));
+      for (const label of remove) tables.delete(tableKey(label));
+      for (const { label, capacity } of set) tables.set(tableKey(label), { label: tableLabel(label), capacity });
+      work.openSetup().tables = [...tables.values()];
+      return undefined;
+    },
+  },
+);

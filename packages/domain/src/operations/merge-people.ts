@@ -1,0 +1,66 @@
+import { current } from 'immer';
+import { compareEntries } from '../attendance/presence';
+import { isListed, type Party, type Person } from '../model/party';
+import { producers } from '../model/roles';
+import { idSchema } from '../model/values';
+import { checkCompanionCount } from './person-input';
+import { defineRule } from './rule';
+
+function rsvpWeight({ rsvp, rehearsal }: Person): number {
+  return rehearsal ? 0 : { none: 0, sent: 1, declined: 2, confirmed: 2 }[rsvp];
+}
+
+function hasBetterRsvp(a: Person, b: Person): boolean {
+  return (rsvpWeight(a) - rsvpWeight(b) || (a.edits?.rsvp?.at ?? 0) - (b.edits?.rsvp?.at ?? 0)) > 0;
+}
+
+function absorbPerson(kept: Person, merged: Person): void {
+  kept.aliases = [...(kept.aliases ?? []), merged.id, ...(merged.aliases ?? [])];
+  kept.entries = [...kept.entries, ...merged.entries].sort(compareEntries);
+  kept.values = { ...merged.values, ...kept.values };
+  kept.name ??= merged.name;
+  kept.table ??= merged.table;
+  kept.charge ??= merged.charge;
+  if (hasBetterRsvp(merged, kept)) {
+    kept.rsvp = merged.rsvp;
+    delete kept.rehearsal;
+  }
+  // A walk-in who turns out to have been invited is not a walk-in.
+  if (kept.origin === 'walk_in') kept.origin = merged.origin;
+}
+
+function absorbParty(kept: Party, merged: Party): void {
+  const otherPhone = kept.phone !== undefined && kept.phone !== merged.phone ? merged.phone : undefined;
+  const notes = [...new Set([kept.notes, merged.notes, otherPhone])].filter((note) => note !== undefined);
+  if (notes.length > 0) kept.notes = notes.join('\n');
+  kept.phone ??= merged.phone;
+  kept.label ??= merged.label;
+  kept.group ??= merged.group;
+  kept.vip ??= merged.vip;
+  kept.companions.push(...merged.companions);
+}
+
+/** Makes `mergedId` a permanent alias of `keptId`. A merged guest's companions join the kept person's party. */
+export const mergePeople = defineRule(
+  'people.merge',
+  { keptId: idSchema, mergedId: idSchema },
+  {
+    roles: producers,
+    people: ({ keptId, mergedId }) => [keptId, mergedId],
+    apply(work, { keptId, mergedId }) {
+      let kept = work.open(keptId);
+      let merged = work.open(mergedId);
+      if (!kept || !merged) return { code: 'unknown_person' };
+      if (kept.person === merged.person) return { code: 'same_person' };
+      // A party cannot lose its guest to one of its own companions.
+      if (merged.person === kept.party) [kept, merged] = [merged, kept];
+      if (!isListed(kept.person) || !isListed(merged.person)) return { code: 'guest_deleted' };
+      absorbPerson(kept.person, current(merged.person));
+      if (merged.person === merged.party) {
+        absorbParty(kept.party, current(merged.party));
+        work.removeParty(merged.party.id);
+      } else merged.party.companions.splice(merged.party.companions.indexOf(merged.person), 1);
+      return checkCompanionCount(kept.party.companions.filter(isListed).length);
+    },
+  },
+);

@@ -1,0 +1,53 @@
+import * as v from 'valibot';
+import { addCompanion, addParty } from './add-people';
+import { deletePeople, restorePeople } from './delete-people';
+import { editPeople, recordRsvp } from './edit-people';
+import { addField, deleteField, editEvent, editField, editTables } from './edit-setup';
+import { mergePeople } from './merge-people';
+import { recordAttendance } from './record-attendance';
+import type { Behaviour } from './rule';
+import { nameSeat, settleSeat } from './unnamed-seats';
+
+export const rules = [
+  recordAttendance,
+  addParty,
+  addCompanion,
+  editPeople,
+  recordRsvp,
+  deletePeople,
+  restorePeople,
+  mergePeople,
+  nameSeat,
+  settleSeat,
+  editEvent,
+  addField,
+  editField,
+  deleteField,
+  editTables,
+] as const;
+
+export const operationSchema = v.variant(
+  'kind',
+  rules.map(({ schema }) => schema),
+);
+export type Operation = v.InferOutput<typeof operationSchema>;
+
+type Unstamped<Op> = Op extends unknown ? Omit<Op, 'deviceOpId' | 'at'> : never;
+/** An operation before it is given its id and time. */
+export type Intent = Unstamped<Operation>;
+
+const rulesByKind = new Map<string, Behaviour<never>>(rules.map((rule) => [rule.kind, rule]));
+
+export function ruleOf(operation: Operation): Behaviour<Operation> {
+  return rulesByKind.get(operation.kind) as Behaviour<Operation>;
+}
+
+export function peopleNamedBy(operation: Operation): readonly string[] {
+  return ruleOf(operation).people?.(operation) ?? [];
+}
+
+/** Reads untrusted input. The refusal names the first field at fault. */
+export function parseOperation(input: unknown): Operation | { code: 'invalid'; field?: string } {
+  const parsed = v.safeParse(operationSchema, input, { abortEarly: true });
+  return parsed.success ? parsed.output : { code: 'invalid', field: v.getDotPath(parsed.issues[0]) ?? undefined };
+}

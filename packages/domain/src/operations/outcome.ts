@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+export const refusalCodes = [
+  'invalid',
+  'forbidden',
+  'unknown_person',
+  'unknown_field',
+  'unknown_entry',
+  'id_taken',
+  'name_required',
+  'not_a_number',
+  'not_a_choice',
+  'field_exists',
+  'too_many_people',
+  'too_many_companions',
+  'has_attended',
+  'guest_deleted',
+  'client_closed',
+  'head_cap',
+  'ends_before_start',
+  'same_person',
+  'seat_already_named',
+] as const;
+export type RefusalCode = (typeof refusalCodes)[number];
+
+export const refusalSchema = v.object({
+  code: v.picklist(refusalCodes),
+  /** The label or name of the field at fault. */
+  field: v.optional(v.string()),
+  limit: v.optional(v.number()),
+});
+export type Refusal = v.InferOutput<typeof refusalSchema>;
+
+/** Something the author should know about an operation that went through. `by` is a display name. */
+export const remarkSchema = v.object({
+  /** `overwrote`: it replaced an edit that the author had not seen. `superseded`: a later edit stays. */
+  code: v.picklist(['already_checked_in', 'overwrote', 'superseded']),
+  personId: v.string(),
+  at: v.number(),
+  by: v.string(),
+  /** A person's property, or a custom field's id. */
+  field: v.optional(v.string()),
+});
+export type Remark = v.InferOutput<typeof remarkSchema>;
+
+export const outcomeSchema = v.variant('status', [
+  v.object({ status: v.literal('applied'), version: v.number(), remarks: v.optional(v.array(remarkSchema)) }),
+  v.object({ status: v.literal('refused'), refusal: refusalSchema }),
+]);
+export type Outcome = v.InferOutput<typeof outcomeSchema>;

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { checkInBefore, compareEntries, presenceOf } from '../attendance/presence';
+import { everyoneIn, isListed, type Entry, type Party, type Person } from '../model/party';
+import { doorStaff } from '../model/roles';
+import { idSchema } from '../model/values';
+import { defineRule } from './rule';
+import type { Workspace } from './workspace';
+
+/** An entry follows what its device had seen, whatever the two clocks said. */
+function append(person: Person, entry: Entry): Entry {
+  const seen = person.entries.find(({ id }) => id === entry.seen);
+  const timed = seen && !seen.paper ? { ...entry, at: Math.max(entry.at, seen.at + 1) } : entry;
+  person.entries = [...person.entries, timed].sort(compareEntries);
+  return timed;
+}
+
+function holderOf(party: Party, entryId: string): Person | undefined {
+  return everyoneIn(party).find(({ entries }) => entries.some(({ id }) => id === entryId));
+}
+
+function checkInIds(person: Person): string[] {
+  return presenceOf(person).standing.flatMap(({ id, action }) => (action === 'in' ? [id] : []));
+}
+
+function revive(work: Workspace, party: Party, person: Person): void {
+  for (const each of [party, person]) {
+    if (isListed(each)) continue;
+    delete each.deletedAt;
+    each.revivedAt = work.now;
+  }
+}
+
+export const recordAttendance = defineRule(
+  'attendance',
+  {
+    personId: idSchema,
+    action: v.picklist(['in', 'out', 'undo']),
+    /** The last entry that the device had seen for this person, or "latest" from a caller that keeps no list. */
+    seen: v.optional(v.union([idSchema, v.literal('latest')])),
+    /** With `undo`: the entry to take back. Left out, it is the last that stands. */
+    undoes: v.optional(idSchema),
+    paper: v.optional(v.literal(true)),
+    /** The author knew that the person was already inside. */
+    anyway: v.optional(v.literal(true)),
+  },
+  {
+    roles: doorStaff,
+    door: true,
+    people: ({ personId }) => [personId],
+    apply(work, { deviceOpId: id, personId, action, seen, undoes, paper }) {
+      const found = work.open(personId);
+      if (!found) return { code: 'unknown_person' };
+      const { party } = found;
+      // A device replays its queue over rows that may already hold this entry.
+      if (holderOf(party, id)) return undefined;
+      if (paper && (action !== 'in' || work.author.role !== 'producer')) return { code: 'forbidden' };
+      // Splitting a disputed seat moves entries, and a late operation follows them.
+      const person = holderOf(party, (action === 'undo' && undoes) || '') ?? found.person;
+      const entry: Entry = { id, action, at: work.at, by: work.author.id, paper };
+      entry.seen = seen === 'latest' ? person.entries[person.entries.length - 1]?.id : seen;
+      if (action === 'undo') {
+        entry.undoes = undoes ?? [...presenceOf(person).standing].pop()?.id;
+        if (entry.undoes === undefined) return { code: 'unknown_entry' };
+      }
+      const checkInsBefore = checkInIds(person);
+      const written = append(person, entry);
+      const checkIns = checkInIds(person);
+      if (checkIns.some((checkIn) => !checkInsBefore.includes(checkIn))) revive(work, party, person);
+      const first = action === 'in' && !checkIns.includes(id) ? checkInBefore(person, written) : undefined;
+      if (first) work.remark({ code: 'already_checked_in', personId: person.id, at: first.at, by: first.by });
+      return undefined;
+    },
+  },
+);

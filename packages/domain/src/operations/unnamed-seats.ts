@@ -1,0 +1,80 @@
+import { current } from 'immer';
+import * as v from 'valibot';
+import { disputedEntries, presenceOf } from '../attendance/presence';
+import { doorStaff, producers } from '../model/roles';
+import { idSchema, nameSchema } from '../model/values';
+import { fold } from '../text/fold';
+import { createPerson } from './person-input';
+import { defineRule } from './rule';
+
+/** The first name given to a seat stays. Another door's name is kept beside it, for the producer to settle. */
+export const nameSeat = defineRule(
+  'seat.name',
+  { personId: idSchema, name: nameSchema },
+  {
+    roles: doorStaff,
+    door: true,
+    people: ({ personId }) => [personId],
+    apply(work, { personId, name }) {
+      const person = work.open(personId)?.person;
+      if (!person) return { code: 'unknown_person' };
+      const by = work.author.id;
+      const others = person.doorNames?.filter((given) => given.by !== by) ?? [];
+      const correctsOwn = person.doorNames?.some((given) => given.by === by && given.name === person.name);
+      if (person.name === undefined || correctsOwn) {
+        person.name = name;
+        person.doorNames = [{ name, by }, ...others];
+      } else if (person.doorNames) person.doorNames = [...others, { name, by }];
+      else if (fold(person.name) !== fold(name)) return { code: 'seat_already_named' };
+      return undefined;
+    },
+  },
+);
+
+/** Answers "same person or two?" for a repeated check-in of an unnamed seat. */
+export const settleSeat = defineRule(
+  'seat.settle',
+  {
+    personId: idSchema,
+    entryId: idSchema,
+    /** Given when they were two: the second becomes a walk-in companion with this id. */
+    secondPersonId: v.optional(idSchema),
+  },
+  {
+    roles: producers,
+    door: true,
+    people: ({ personId, secondPersonId }) => (secondPersonId ? [personId, secondPersonId] : [personId]),
+    apply(work, { personId, entryId, secondPersonId }) {
+      const found = work.open(personId);
+      if (!found) return { code: 'unknown_person' };
+      const { party, person } = found;
+      const seat = current(person);
+      const disputed = disputedEntries(seat).find(({ id }) => id === entryId);
+      if (!disputed) return { code: 'unknown_entry' };
+      if (secondPersonId === undefined) {
+        person.settledEntries = [...(seat.settledEntries ?? []), entryId];
+        return undefined;
+      }
+      if (work.list.partyOf(secondPersonId)) return { code: 'id_taken' };
+
+      const moving = new Set([entryId]);
+      for (const entry of seat.entries) {
+        if (entry.by === disputed.by && entry.action === 'out' && moving.has(entry.seen ?? '')) moving.add(entry.id);
+        if (moving.has(entry.undoes ?? '')) moving.add(entry.id);
+      }
+      const nameGivenBy = (by: string | undefined): string | undefined =>
+        seat.doorNames?.find((given) => given.by === by)?.name;
+      const firstBy = presenceOf(seat).standing[0]?.by;
+      const name = firstBy === disputed.by ? undefined : nameGivenBy(disputed.by);
+      if (name !== undefined && name === seat.name) person.name = nameGivenBy(firstBy);
+      person.entries = seat.entries.filter(({ id }) => !moving.has(id));
+      party.companions.push({
+        ...createPerson(work, { id: secondPersonId, name, table: seat.table, band: seat.band }, 'walk_in'),
+        createdBy: disputed.by,
+        createdAt: disputed.at,
+        entries: seat.entries.filter(({ id }) => moving.has(id)),
+      });
+      return undefined;
+    },
+  },
+);

@@ -1,0 +1,2 @@
+export * from './generate-guests';
+export * from './list-bench';

@@ -1,0 +1,2 @@
+export * from './define-texts';
+export * from './translator';

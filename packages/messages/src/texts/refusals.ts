@@ -1,0 +1,84 @@
+import { clockTime, type Language, type Refusal, type Remark, type Setup } from '@guestlist/domain';
+import { defineTexts } from '../define-texts';
+import { translator } from '../translator';
+import { vocabulary } from './vocabulary';
+
+export const refusals = defineTexts(
+  {
+    refusal: {
+      invalid: 'This change is not valid. Check "{{field}}".',
+      forbidden: 'Your role does not allow this change.',
+      unknown_person: 'This person is not on the list.',
+      unknown_field: 'This field no longer exists.',
+      unknown_entry: 'There is no such check-in.',
+      id_taken: 'This was already added.',
+      name_required: 'A guest needs a name.',
+      not_a_number: '"{{field}}" must be a number.',
+      not_a_choice: '"{{field}}" must be one of its options.',
+      field_exists: 'There is already a field called "{{field}}".',
+      too_many_people: 'An event holds at most {{limit, number}} people.',
+      too_many_companions: 'A guest can have at most {{limit, number}} companions.',
+      has_attended: 'This person has checked in, so they were not deleted.',
+      guest_deleted: 'This guest was deleted. Restore them first.',
+      client_closed: 'The list is closed to changes. Talk to your producer.',
+      head_cap: 'The list is limited to {{limit, number}} people. Talk to your producer.',
+      ends_before_start: 'The event must end after it starts.',
+      same_person: 'These are already one person.',
+      seat_already_named: 'This seat was already given another name.',
+    },
+    remark: {
+      already_checked_in: 'Already checked in at {{time}} by {{by}}',
+      overwrote: '{{field}}: your change replaced the one made at {{time}} by {{by}}',
+      superseded: '{{field}}: the later change made at {{time}} by {{by}} was kept',
+    },
+    someoneElse: 'someone else',
+  },
+  {
+    refusal: {
+      invalid: 'Esta alteração não é válida. Confira "{{field}}".',
+      forbidden: 'Sua função não permite esta alteração.',
+      unknown_person: 'Esta pessoa não está na lista.',
+      unknown_field: 'Este campo não existe mais.',
+      unknown_entry: 'Este check-in não existe.',
+      id_taken: 'Isto já foi adicionado.',
+      name_required: 'O convidado precisa de um nome.',
+      not_a_number: '"{{field}}" precisa ser um número.',
+      not_a_choice: '"{{field}}" precisa ser uma das opções.',
+      field_exists: 'Já existe um campo chamado "{{field}}".',
+      too_many_people: 'Um evento comporta no máximo {{limit, number}} pessoas.',
+      too_many_companions: 'Um convidado pode ter no máximo {{limit, number}} acompanhantes.',
+      has_attended: 'Esta pessoa já fez check-in e por isso não foi excluída.',
+      guest_deleted: 'Este convidado foi excluído. Restaure-o primeiro.',
+      client_closed: 'A lista está fechada para alterações. Fale com a produção.',
+      head_cap: 'A lista está limitada a {{limit, number}} pessoas. Fale com a produção.',
+      ends_before_start: 'O evento precisa terminar depois de começar.',
+      same_person: 'Já são a mesma pessoa.',
+      seat_already_named: 'Este lugar já recebeu outro nome.',
+    },
+    remark: {
+      already_checked_in: 'Check-in já feito às {{time}} por {{by}}',
+      overwrote: '{{field}}: sua alteração substituiu a feita às {{time}} por {{by}}',
+      superseded: '{{field}}: ficou a alteração mais recente, feita às {{time}} por {{by}}',
+    },
+    someoneElse: 'outra pessoa',
+  },
+);
+
+export function refusalText({ code, field, limit }: Refusal, language: Language): string {
+  return translator(refusals, language)(`refusal.${code}`, { field, limit });
+}
+
+/** The label of a person's property, or of a custom field given by id. */
+export function fieldLabel(field: string, setup: Pick<Setup, 'fields'>, language: Language): string {
+  const properties: Record<string, string> = vocabulary[language].property;
+  return setup.fields.find(({ id }) => id === field)?.label ?? properties[field] ?? '';
+}
+
+export function remarkText(remark: Remark, setup: Pick<Setup, 'fields' | 'timeZone'>, language: Language): string {
+  const t = translator(refusals, language);
+  return t(`remark.${remark.code}`, {
+    time: clockTime(remark.at, setup.timeZone),
+    by: remark.by || t('someoneElse'),
+    field: fieldLabel(remark.field ?? '', setup, language),
+  });
+}

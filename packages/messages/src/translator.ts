@@ -1,0 +1,42 @@
+import type { Language } from '@guestlist/domain';
+import { createInstance } from 'i18next';
+import type { Texts } from './define-texts';
+
+type Paths<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string
+    ? Key extends `${infer Stem}_${'zero' | 'one' | 'other'}`
+      ? Stem
+      : Key
+    : `${Key}.${Paths<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type Translate<T extends Texts<unknown>> = (
+  key: Paths<T['en']>,
+  values?: Record<string, string | number | undefined>,
+) => string;
+
+const translators = new Map<unknown, Record<Language, unknown>>();
+
+/**
+ * Looks up one set of texts in one language. Each screen or module imports just the set that it shows, so a page
+ * carries no text that it does not use. Values are inserted as they are: escaping is the renderer's job.
+ */
+export function translator<T extends Texts<unknown>>(texts: T, language: Language): Translate<T> {
+  let byLanguage = translators.get(texts);
+  if (!byLanguage) {
+    byLanguage = { en: build(texts, 'en'), 'pt-BR': build(texts, 'pt-BR') };
+    translators.set(texts, byLanguage);
+  }
+  return byLanguage[language] as Translate<T>;
+}
+
+function build(texts: Texts<unknown>, language: Language): (key: string, values?: object) => string {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: texts[language] as object } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return (key, values) => i18n.t(key, { count: values && Reflect.get(values, 'count'), replace: values });
+}
