@@ -1,1 +1,3 @@
-export {};
+export * from './find-guests';
+export * from './found-guests';
+export * from './highlight';
