@@ -29,3 +29,4 @@ export * from './text/fold';
 export * from './text/time';
 export type { EventChanges } from './operations/edit-setup';
 export type { Circumstances } from './operations/workspace';
+export * from './imports/reading';

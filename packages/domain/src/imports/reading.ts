@@ -1,0 +1,183 @@
+import * as v from 'valibot';
+import { fieldSchema } from '../model/setup';
+import { countSchema, idSchema } from '../model/values';
+import { newPartySchema, newPersonSchema } from '../operations/person-input';
+
+/** What a column can hold. `field` makes a custom field of it, and `ignore` drops it. */
+export const columnMeanings = [
+  'name',
+  'firstName',
+  'middleName',
+  'lastName',
+  'phone',
+  'countryCode',
+  'areaCode',
+  'table',
+  'rsvp',
+  'companions',
+  'companionLastName',
+  'childNames',
+  'companionCount',
+  'partySize',
+  'adults',
+  'children',
+  'household',
+  'label',
+  'companionOf',
+  'group',
+  'band',
+  'charge',
+  'vip',
+  'notes',
+  'authorisedBy',
+  'partyId',
+  'personId',
+  'field',
+  'ignore',
+] as const;
+export type ColumnMeaning = (typeof columnMeanings)[number];
+
+export const readingWarningCodes = [
+  'sheet_skipped',
+  'sheet_hidden',
+  'no_header',
+  'text_skipped',
+  'heading_skipped',
+  'total_skipped',
+  'total_differs',
+  'other_table_skipped',
+  'no_name',
+  'name_borrowed',
+  'name_split',
+  'name_repeated',
+  'bad_phone',
+  'phone_ruined',
+  'unknown_value',
+  'bad_count',
+  'count_differs',
+  'party_split',
+  'too_long',
+] as const;
+export type ReadingWarningCode = (typeof readingWarningCodes)[number];
+
+/** A skipped row or a doubtful cell. Rows count from 1, as the spreadsheet shows them. */
+export const readingWarningSchema = v.object({
+  code: v.picklist(readingWarningCodes),
+  sheet: v.string(),
+  row: v.optional(v.number()),
+  /** The column's header. */
+  column: v.optional(v.string()),
+  value: v.optional(v.string()),
+});
+export type ReadingWarning = v.InferOutput<typeof readingWarningSchema>;
+
+export const readingQuestionCodes = [
+  'count_includes_guest',
+  'shared_value_is_party',
+  'blank_continues_party',
+  'first_row_is_header',
+] as const;
+export type ReadingQuestionCode = (typeof readingQuestionCodes)[number];
+
+/** A yes-or-no question about an ambiguous file, with the answer that this reading used. */
+export const readingQuestionSchema = v.object({
+  id: v.string(),
+  code: v.picklist(readingQuestionCodes),
+  sheet: v.string(),
+  /** The column's header. */
+  column: v.optional(v.string()),
+  answer: v.boolean(),
+});
+export type ReadingQuestion = v.InferOutput<typeof readingQuestionSchema>;
+
+export const readColumnSchema = v.object({
+  /** From 0. */
+  index: v.number(),
+  /** The column's letter where it has no header. */
+  header: v.string(),
+  samples: v.array(v.string()),
+  meaning: v.picklist(columnMeanings),
+});
+export type ReadColumn = v.InferOutput<typeof readColumnSchema>;
+
+export const readSheetSchema = v.object({
+  /** Empty for a text file. */
+  name: v.string(),
+  used: v.boolean(),
+  hidden: v.boolean(),
+  headerRow: v.optional(v.number()),
+  /** How many people it gave: 0 unless used. */
+  people: v.number(),
+  columns: v.array(readColumnSchema),
+});
+export type ReadSheet = v.InferOutput<typeof readSheetSchema>;
+
+export const readFieldSchema = v.object({
+  /** What `values` is keyed by. It means nothing outside this reading. */
+  key: v.string(),
+  ...v.pick(fieldSchema, ['label', 'kind', 'options', 'private']).entries,
+});
+export type ReadField = v.InferOutput<typeof readFieldSchema>;
+
+const readEntries = {
+  row: v.number(),
+  /** Only in one of our own exports. */
+  personId: v.optional(idSchema),
+  /** Custom values by `ReadField.key`. */
+  values: v.optional(v.record(v.string(), v.string())),
+};
+
+/** A property that the file does not state is missing. A companion without a name is an unnamed seat. */
+export const readPersonSchema = v.object({ ...v.omit(newPersonSchema, ['id', 'values']).entries, ...readEntries });
+export type ReadPerson = v.InferOutput<typeof readPersonSchema>;
+
+export const readPartySchema = v.object({
+  ...v.omit(newPartySchema, ['id', 'values', 'companions']).entries,
+  ...readEntries,
+  sheet: v.string(),
+  /** Only in one of our own exports. It differs from `personId` when a filter left the party's guest out. */
+  partyId: v.optional(idSchema),
+  companions: v.array(readPersonSchema),
+});
+export type ReadParty = v.InferOutput<typeof readPartySchema>;
+
+/** What a file says, before anything is written to an event. */
+export const readingSchema = v.object({
+  people: v.number(),
+  parties: v.array(readPartySchema),
+  sheets: v.array(readSheetSchema),
+  fields: v.array(readFieldSchema),
+  warnings: v.array(readingWarningSchema),
+  questions: v.array(readingQuestionSchema),
+});
+export type Reading = v.InferOutput<typeof readingSchema>;
+
+/** The producer's corrections to a reading. Whatever is left out stays as the reader proposed. */
+export const readingChoicesSchema = v.object({
+  /** Names of all the sheets to use. */
+  sheets: v.optional(v.array(v.string())),
+  columns: v.optional(
+    v.array(v.object({ sheet: v.string(), index: countSchema, meaning: v.picklist(columnMeanings) })),
+  ),
+  /** By `ReadingQuestion.id`. */
+  answers: v.optional(v.record(v.string(), v.boolean())),
+});
+export type ReadingChoices = v.InferOutput<typeof readingChoicesSchema>;
+
+export const readingFailureCodes = [
+  'empty_file',
+  'pdf_file',
+  'password_protected',
+  'damaged_file',
+  'not_a_spreadsheet',
+  'file_too_large',
+  'unpacked_too_large',
+  'too_many_rows',
+  'too_many_columns',
+  'too_many_people',
+] as const;
+export type ReadingFailureCode = (typeof readingFailureCodes)[number];
+
+/** `limit` is in megabytes, rows, columns or people, as the code says. */
+export const readingFailureSchema = v.object({ code: v.picklist(readingFailureCodes), limit: v.optional(v.number()) });
+export type ReadingFailure = v.InferOutput<typeof readingFailureSchema>;

@@ -1,0 +1,96 @@
+import { read, type CellObject, type ParsingOptions, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { limits } from '@guestlist/domain';
+import { unzipSync, zipSync } from 'fflate';
+import readXlsx from 'read-excel-file/node';
+import { rowText, Unreadable, type Grid } from './grid';
+
+const OPTIONS: ParsingOptions = { dense: true, cellDates: true, cellNF: true, cellFormula: false, cellHTML: false };
+/** Formats such as 00000-000, which show zeros that the stored number lacks. */
+const PADDED_FORMAT = /^(?!0+\.0+$)00[0\\"./ -]*$/;
+
+/** An .xlsx or .ods file. */
+export async function readZippedWorkbook(bytes: Uint8Array): Promise<Grid[]> {
+  const parts = unpack(bytes);
+  // Packed again without compression, so that no parser inflates more than the sizes that were checked.
+  const stored = zipSync(parts, { level: 0 });
+  if (Object.keys(parts).some((path) => /^xl\/.*\.xml$/i.test(path)) && !parts['xl/workbook.bin']) {
+    return readXlsxSheets(Buffer.from(stored.buffer, stored.byteOffset, stored.length));
+  }
+  const isOds = Buffer.from(parts.mimetype ?? []).includes('spreadsheet');
+  if (!isOds && !parts['xl/workbook.bin']) throw new Unreadable({ code: 'not_a_spreadsheet' });
+  if (Buffer.from(parts['META-INF/manifest.xml'] ?? []).includes('encryption-data')) {
+    throw new Unreadable({ code: 'password_protected' });
+  }
+  const hidden = hiddenOdsSheets(Buffer.from(parts['content.xml'] ?? []).toString());
+  return readOtherWorkbook(stored).map((grid, index) => ({ ...grid, hidden: grid.hidden || hidden[index] === true }));
+}
+
+/** Any workbook but an .xlsx. */
+export function readOtherWorkbook(source: Uint8Array | string): Grid[] {
+  const book = read(source, { ...OPTIONS, raw: true, type: typeof source === 'string' ? 'string' : 'array' });
+  return book.SheetNames.map((name) => {
+    const rows = Array.from(cellsOf(book.Sheets[name]), (cells) =>
+      rowText(Array.from(cells ?? [], (cell) => paddedText(cell) ?? (cell?.t === 'e' ? '' : cell?.v))),
+    );
+    return toGrid(book, name, rows);
+  });
+}
+
+function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
+  let size = 0;
+  unzipSync(bytes, {
+    filter(part) {
+      size += Math.max(part.originalSize, part.size);
+      return false;
+    },
+  });
+  if (size > limits.unpackedBytes) {
+    throw new Unreadable({ code: 'unpacked_too_large', limit: limits.unpackedBytes / 2 ** 20 });
+  }
+  return unzipSync(bytes, { filter: ({ name }) => /(?:\.xml|\.rels|\.bin|\.rdf|\.vml|mimetype)$/i.test(name) });
+}
+
+/** read-excel-file has the better cells, but only SheetJS reports merges, hidden sheets and number formats. */
+async function readXlsxSheets(file: Buffer): Promise<Grid[]> {
+  const sheets = await readXlsx(file);
+  const outline = read(file, { ...OPTIONS, sheetRows: 1 });
+  const formats: unknown[] = Object.values(Reflect.get(outline, 'SSF') ?? {});
+  const padded = formats.some((format) => PADDED_FORMAT.test(String(format))) ? read(file, OPTIONS) : undefined;
+  return sheets.map(({ sheet, data }) => {
+    const formatted = cellsOf(padded?.Sheets[sheet]);
+    const rows = data.map((cells, row) =>
+      rowText(padded ? cells.map((cell, column) => paddedText(formatted[row]?.[column]) ?? cell) : cells),
+    );
+    return toGrid(outline, sheet, rows);
+  });
+}
+
+function cellsOf(sheet: WorkSheet | undefined): ((CellObject | undefined)[] | undefined)[] {
+  return sheet?.['!data'] ?? [];
+}
+
+function paddedText(cell: CellObject | undefined): string | undefined {
+  return cell?.t === 'n' && PADDED_FORMAT.test(String(cell.z)) ? cell.w : undefined;
+}
+
+function toGrid(book: WorkBook, name: string, rows: string[][]): Grid {
+  const merges = book.Sheets[name]?.['!merges'] ?? [];
+  return {
+    name,
+    hidden: Boolean(book.Workbook?.Sheets?.[book.SheetNames.indexOf(name)]?.Hidden),
+    rows,
+    merges: merges.map(({ s, e }) => ({ top: s.r, left: s.c, bottom: e.r, right: e.c })),
+    plainText: false,
+  };
+}
+
+/** OpenDocument hides a sheet through its style, which SheetJS does not report. */
+function hiddenOdsSheets(content: string): boolean[] {
+  const styles = content.matchAll(
+    /<style:style [^<>]*?style:name="([^"]*)"[^<>]*>\s*<style:table-properties [^<>]*?table:display="false"/g,
+  );
+  const hiding = new Set(Array.from(styles, (match) => match[1]));
+  return Array.from(content.matchAll(/<table:table [^<>]*>/g), ([tag]) =>
+    hiding.has(/table:style-name="([^"]*)"/.exec(tag)?.[1]),
+  );
+}
