@@ -37,7 +37,6 @@ export const addParty = defineRule(
   { party: newPartySchema, origin: v.picklist(origins) },
   {
     roles,
-    door: true,
     people: ({ party }) => [party.id, ...party.companions.map(({ id }) => id)],
     apply(work, { party, origin }) {
       const refusal =
@@ -61,7 +60,6 @@ export const addCompanion = defineRule(
   { guestId: idSchema, companion: newPersonSchema, origin: v.picklist(origins) },
   {
     roles,
-    door: true,
     people: ({ guestId, companion }) => [guestId, companion.id],
     apply(work, { guestId, companion, origin }) {
       const party = work.open(guestId)?.party;

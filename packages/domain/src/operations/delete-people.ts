@@ -17,7 +17,6 @@ export const deletePeople = defineRule(
   },
   {
     roles,
-    door: true,
     people: ({ personIds }) => personIds,
     apply(work, { personIds, seenCheckIns }) {
       const seen = new Set(work.author.role === 'producer' ? seenCheckIns : []);

@@ -64,7 +64,6 @@ export const editPeople = defineRule(
   },
   {
     roles: [...roles, 'guest'],
-    door: true,
     people: ({ personIds }) => personIds,
     apply(work, { personIds, changes, seenVersion }) {
       const refusal = checkPersonInput(work, changes);

@@ -19,6 +19,7 @@ export const refusalCodes = [
   'head_cap',
   'ends_before_start',
   'same_person',
+  'too_large',
   'seat_already_named',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];

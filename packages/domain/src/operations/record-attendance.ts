@@ -45,7 +45,6 @@ export const recordAttendance = defineRule(
   },
   {
     roles: doorStaff,
-    door: true,
     people: ({ personId }) => [personId],
     apply(work, { deviceOpId: id, personId, action, seen, undoes, paper }) {
       const found = work.open(personId);

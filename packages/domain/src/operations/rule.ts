@@ -18,8 +18,6 @@ type OperationSchema<Kind extends string, Entries extends v.ObjectEntries> = v.O
 
 export interface Behaviour<Op> {
   roles: readonly Author['role'][];
-  /** Door work: devices keep it after it lands, to hand it in again if the server loses it. */
-  door?: true;
   /** Everyone it reads or creates. The server loads their parties and no others. */
   people?(operation: Op): readonly string[];
   /** Changes the workspace, or returns why not. A refusal discards whatever was changed. */

@@ -13,7 +13,6 @@ export const nameSeat = defineRule(
   { personId: idSchema, name: nameSchema },
   {
     roles: doorStaff,
-    door: true,
     people: ({ personId }) => [personId],
     apply(work, { personId, name }) {
       const person = work.open(personId)?.person;
@@ -42,7 +41,6 @@ export const settleSeat = defineRule(
   },
   {
     roles: producers,
-    door: true,
     people: ({ personId, secondPersonId }) => (secondPersonId ? [personId, secondPersonId] : [personId]),
     apply(work, { personId, entryId, secondPersonId }) {
       const found = work.open(personId);

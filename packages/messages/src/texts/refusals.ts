@@ -23,6 +23,7 @@ export const refusals = defineTexts(
       client_closed: 'The list is closed to changes. Talk to your producer.',
       head_cap: 'The list is limited to {{limit, number}} people. Talk to your producer.',
       ends_before_start: 'The event must end after it starts.',
+      too_large: 'This change is too large to send. Make it in smaller steps.',
       same_person: 'These are already one person.',
       seat_already_named: 'This seat was already given another name.',
     },
@@ -31,6 +32,7 @@ export const refusals = defineTexts(
       overwrote: '{{field}}: your change replaced the one made at {{time}} by {{by}}',
       superseded: '{{field}}: the later change made at {{time}} by {{by}} was kept',
     },
+    notSaved: "Not saved: this device's storage is full or blocked. Free some space, or leave private browsing.",
     someoneElse: 'someone else',
   },
   {
@@ -52,6 +54,7 @@ export const refusals = defineTexts(
       client_closed: 'A lista está fechada para alterações. Fale com a produção.',
       head_cap: 'A lista está limitada a {{limit, number}} pessoas. Fale com a produção.',
       ends_before_start: 'O evento precisa terminar depois de começar.',
+      too_large: 'Esta alteração é grande demais para enviar. Faça-a em partes.',
       same_person: 'Já são a mesma pessoa.',
       seat_already_named: 'Este lugar já recebeu outro nome.',
     },
@@ -60,6 +63,7 @@ export const refusals = defineTexts(
       overwrote: '{{field}}: sua alteração substituiu a feita às {{time}} por {{by}}',
       superseded: '{{field}}: ficou a alteração mais recente, feita às {{time}} por {{by}}',
     },
+    notSaved: 'Não foi salvo: a memória do aparelho está cheia ou bloqueada. Libere espaço ou saia da aba anônima.',
     someoneElse: 'outra pessoa',
   },
 );

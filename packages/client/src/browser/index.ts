@@ -1,0 +1,32 @@
+import { v4 as uuid } from 'uuid';
+import type { Platform } from '../platform';
+import { standardNetwork, systemClock } from '../standard-platform';
+import { storageVault } from '../storage-vault';
+import { indexedDbStorage } from './indexed-db-storage';
+
+export { indexedDbStorage };
+
+function onReconnect(listener: () => void): () => void {
+  const onVisible = (): void => {
+    if (document.visibilityState === 'visible') listener();
+  };
+  window.addEventListener('online', listener);
+  document.addEventListener('visibilitychange', onVisible);
+  return () => {
+    window.removeEventListener('online', listener);
+    document.removeEventListener('visibilitychange', onVisible);
+  };
+}
+
+/** Pages that use one `name` share a sign-in and a queue: the manager and the app do. */
+export function browserPlatform(name = 'guestlist'): Platform {
+  const storage = indexedDbStorage(name);
+  return {
+    storage,
+    vault: storageVault(storage),
+    network: standardNetwork(onReconnect),
+    clock: systemClock,
+    // `crypto.randomUUID` is missing on plain HTTP, and the library then uses `getRandomValues`.
+    newId: () => uuid(),
+  };
+}

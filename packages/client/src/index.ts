@@ -1,0 +1,12 @@
+export type { DirectoryState } from './account/event-directory';
+export type { SessionState } from './account/session';
+export * from './api/api-error';
+export type { Answer, Call } from './api/http';
+export * from './client';
+export * from './platform';
+export { noticeText, type Notice } from './replica/notices';
+export type { Submission } from './replica/replica';
+export type { ReplicaState } from './replica/replica-state';
+export * from './replica/submission-text';
+export * from './standard-platform';
+export type { EventSync } from './sync/event-sync';

@@ -1,0 +1,57 @@
+import {
+  applyOperation,
+  changedParties,
+  draftOver,
+  EventList,
+  type Changes,
+  type Circumstances,
+  type Draft,
+  type Operation,
+  type Party,
+  type Setup,
+} from '@guestlist/domain';
+
+/** What a device shows: the confirmed list with its own pending operations on top. */
+export class LayeredList {
+  readonly list: EventList;
+  /** The confirmed state of each party that pending operations have changed. */
+  private readonly beneath = new Map<string, Party | undefined>();
+
+  constructor(public confirmedSetup: Setup) {
+    this.list = new EventList(confirmedSetup);
+  }
+
+  /** Ids of the parties that pending operations have changed. */
+  get pendingParties(): ReadonlySet<string> {
+    return new Set(this.beneath.keys());
+  }
+
+  confirmedParties(): Party[] {
+    const untouched = [...this.list.parties()].filter(({ id }) => !this.beneath.has(id));
+    return [...untouched, ...[...this.beneath.values()].filter((party) => party !== undefined)];
+  }
+
+  /** Lifts the pending layer off, and takes in confirmed changes if there are any. */
+  confirm(changes?: Changes): void {
+    this.confirmedSetup = changes?.setup ?? this.confirmedSetup;
+    this.list.setup = this.confirmedSetup;
+    this.list.put(new Map([...this.beneath, ...(changes ? changedParties(changes) : [])]));
+    this.beneath.clear();
+  }
+
+  /** Lays operations on top. One that no longer applies shows nothing; the server will say why. */
+  replay(operations: readonly Operation[], circumstances: Circumstances): void {
+    if (operations.length === 0) return;
+    const draft = draftOver(this.list);
+    for (const operation of operations) {
+      applyOperation(draft, operation, { ...circumstances, now: Math.max(circumstances.now, operation.at) });
+    }
+    this.lay(draft);
+  }
+
+  lay(draft: Draft): void {
+    for (const id of draft.changed.keys()) if (!this.beneath.has(id)) this.beneath.set(id, this.list.party(id));
+    this.list.setup = draft.setup;
+    this.list.put(draft.changed);
+  }
+}

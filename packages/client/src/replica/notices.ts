@@ -1,0 +1,60 @@
+import {
+  checkInBefore,
+  everyoneIn,
+  peopleNamedBy,
+  presenceOf,
+  staffName,
+  type EventList,
+  type Language,
+  type Operation,
+  type Party,
+  type Refusal,
+  type Remark,
+  type Setup,
+} from '@guestlist/domain';
+import { refusalText, remarkText } from '@guestlist/messages/refusals';
+import type { Queue, QueueItem } from './queue';
+
+/** Something that the user learns after the fact. It stays on the device until they dismiss it. */
+export type Notice = { id: string; personId?: string; personName?: string } & (
+  { refusal: Refusal; operation: Operation } | { remark: Remark }
+);
+
+function nameIn(list: EventList | undefined, personId: string | undefined): string | undefined {
+  return personId === undefined ? undefined : (list?.person(personId)?.name ?? list?.partyOf(personId)?.name);
+}
+
+export function refusalNotice(list: EventList | undefined, operation: Operation, refusal: Refusal): Notice {
+  const [personId] = peopleNamedBy(operation);
+  const personName = operation.kind === 'party.add' ? operation.party.name : nameIn(list, personId);
+  return { id: operation.deviceOpId, personId, personName, refusal, operation };
+}
+
+export function remarkNotice(list: EventList | undefined, deviceOpId: string, remark: Remark): Notice {
+  const { personId, field = '' } = remark;
+  return { id: `${deviceOpId}-${field}`, personId, personName: nameIn(list, personId), remark };
+}
+
+/** This device's check-ins that another door's turned out to precede, in whichever order the two synced. */
+export function newRepeatsIn(parties: Party[], list: EventList, queue: Queue): { item: QueueItem; notice: Notice }[] {
+  if (queue.open.size + queue.landed.size === 0) return [];
+  return parties.flatMap(everyoneIn).flatMap((person) =>
+    presenceOf(person).repeated.flatMap((entry) => {
+      const item = queue.find(entry.id);
+      const first = checkInBefore(person, entry);
+      if (item?.operation.kind !== 'attendance' || item.operation.anyway || item.told || entry.paper || !first)
+        return [];
+      const by = staffName(list.setup, first.by);
+      const remark: Remark = { code: 'already_checked_in', personId: person.id, at: first.at, by };
+      return [{ item, notice: remarkNotice(list, entry.id, remark) }];
+    }),
+  );
+}
+
+export function noticeText(notice: Notice, setup: Setup | undefined, language: Language): string {
+  const text =
+    'refusal' in notice
+      ? refusalText(notice.refusal, language)
+      : remarkText(notice.remark, setup ?? { fields: [], timeZone: 'UTC' }, language);
+  return notice.personName === undefined ? text : `${notice.personName} · ${text}`;
+}

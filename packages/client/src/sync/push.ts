@@ -1,0 +1,40 @@
+import { limits, type Operation, type Outcome } from '@guestlist/domain';
+import { failedWith } from '../api/api-error';
+import type { QueueItem } from '../replica/queue';
+import type { Replica } from '../replica/replica';
+
+/** A character takes at most three bytes, so this much always fits in a request. */
+const BATCH_CHARACTERS = limits.requestBytes / 4;
+
+export function nextBatch(items: readonly QueueItem[]): QueueItem[] {
+  const batch: QueueItem[] = [];
+  let characters = 0;
+  for (const item of items.slice(0, limits.operationsPerRequest)) {
+    characters += JSON.stringify(item.operation).length;
+    if (characters > BATCH_CHARACTERS && batch.length > 0) break;
+    batch.push(item);
+  }
+  return batch;
+}
+
+/** Sends the queue in order until nothing is unsent. */
+export async function pushQueue(
+  replica: Replica,
+  send: (operations: Operation[]) => Promise<Outcome[]>,
+): Promise<void> {
+  for (;;) {
+    const batch = nextBatch(replica.queue.withProgress('unsent'));
+    if (batch.length === 0) return;
+    const outcomes = await send(batch.map(({ operation }) => operation)).catch((error: unknown): Outcome[] => {
+      if (!failedWith(error, 413) || batch.length > 1) throw error;
+      return [{ status: 'refused', refusal: { code: 'too_large' } }];
+    });
+    replica.settle(
+      batch.map((item, index) => {
+        const outcome = outcomes[index];
+        if (!outcome) throw new Error('The server left an operation unanswered');
+        return [item, outcome];
+      }),
+    );
+  }
+}

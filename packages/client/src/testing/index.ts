@@ -1,0 +1,2 @@
+export { storageVault } from '../storage-vault';
+export * from './memory-storage';
