@@ -23,6 +23,7 @@ export * from './operations/intents';
 export * from './operations/operation';
 export * from './operations/outcome';
 export * from './operations/person-input';
+export * from './phones/format-phone';
 export * from './phones/normalize-phone';
 export * from './report';
 export * from './rsvp';

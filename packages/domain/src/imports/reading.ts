@@ -50,6 +50,7 @@ export const readingWarningCodes = [
   'name_borrowed',
   'name_split',
   'name_repeated',
+  'size_unknown',
   'bad_phone',
   'phone_ruined',
   'unknown_value',
