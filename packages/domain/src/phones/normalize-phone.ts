@@ -28,7 +28,9 @@ export function normalizePhone(text: string, country: string): string | undefine
 }
 
 function withoutPlus(digits: string, groups: string[], country: string): string | undefined {
+  if (country === 'BR' && digits.startsWith('0055')) return international(digits.slice(2), groups);
   if (digits.startsWith('00')) {
+    // From Brazil, 00 is followed by a carrier's code, which could be mistaken for a country's.
     const readings = new Set([international(digits.slice(2), groups), valid(digits, country)]);
     readings.delete(undefined);
     return readings.size === 1 ? [...readings][0] : undefined;

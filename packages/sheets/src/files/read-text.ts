@@ -1,6 +1,64 @@
 import Papa from 'papaparse';
+import { hasBullet, withoutChatStamp } from '../cells/remarks';
+import { findHeaderRow } from '../rows/find-header';
+import { isNameLike } from '../words/people-words';
+import { shareOf } from '../words/words';
 import { rowText } from './grid';
 
-export function splitText(text: string): string[][] {
-  return Papa.parse<string[]>(text).data.map(rowText);
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 100_000;
+
+/** The cells of a delimited file, or one cell a line for a list that someone typed. */
+export function splitText(source: string): string[][] {
+  const declared = /^"?sep=(.)"?[,;\t]*\r?\n?/i.exec(source);
+  // Excel does not show the sep= line, so it is not counted as a row.
+  const text = source.slice(declared?.[0].length).replace(/\r\r\n/g, '\r\n');
+  const delimiter = declared?.[1] ?? chooseDelimiter(text.slice(0, SAMPLE_LENGTH));
+  if (delimiter) return parse(text, delimiter);
+  const lines = text.split(/\r\n|[\r\n]/).map((line) => withoutChatStamp(unquoted(line.trim())));
+  const filled = lines.filter(Boolean);
+  const names = filled.length === 1 ? (filled[0]?.split(/[,;]/) ?? []) : [];
+  return (names.length > 2 && names.every(isNameLike) ? names : lines).map((line) => rowText([line]));
+}
+
+function unquoted(line: string): string {
+  return /^"[^"]*(?:""[^"]*)*"$/.test(line) ? line.slice(1, -1).replaceAll('""', '"') : line;
+}
+
+function parse(text: string, delimiter: string): string[][] {
+  // Line ends can be mixed. One inside quotes is the cell's own, and stays as it is.
+  const even = text.replace(/(?<=^|[,;\t|\r\n])"[^"]*(?:""[^"]*)*"|\r\n?/g, (found) =>
+    found[0] === '"' ? found : '\n',
+  );
+  const { data, errors } = Papa.parse<string[]>(even, { delimiter, newline: '\n' });
+  if (!errors.some(({ type }) => type === 'Quotes')) return data.map(rowText);
+  // A stray quote would swallow the rows below it, so each line is read by itself.
+  return text.split(/\r\n|[\r\n]/).map((line) => {
+    const row = Papa.parse<string[]>(line, { delimiter });
+    return rowText(row.errors.length > 0 ? line.split(delimiter) : (row.data[0] ?? []));
+  });
+}
+
+/** Papaparse's own guess is thrown by title rows, and by the commas between names in a typed list. */
+function chooseDelimiter(sample: string): string | undefined {
+  let best: { delimiter: string; score: number } | undefined;
+  for (const delimiter of DELIMITERS.filter((candidate) => sample.includes(candidate))) {
+    const score = scoreDelimiter(sample, delimiter);
+    if (score > (best?.score ?? 0)) best = { delimiter, score };
+  }
+  return best?.delimiter;
+}
+
+function scoreDelimiter(sample: string, delimiter: string): number {
+  const raw = Papa.parse<string[]>(sample, { delimiter, preview: 200, skipEmptyLines: true }).data;
+  const rows = raw.map(rowText);
+  const top = findHeaderRow(rows) ?? -1;
+  const headerWidth = rows[top]?.filter(Boolean).length ?? 0;
+  if (headerWidth > 1 || (raw[top]?.length ?? 0) > 1) return 1 + headerWidth;
+  const split = shareOf(raw, (cells) => cells.length > 1);
+  if (delimiter === '\t') return split >= 0.3 ? 1 : 0;
+  if (split < 0.6 || shareOf(raw, ([first = '']) => hasBullet(first)) > 0.5) return 0;
+  // People put a space after a comma, and programs do not.
+  const typed = raw.every((cells) => cells.slice(1).every((cell) => cell.startsWith(' ') && isNameLike(cell)));
+  return typed && delimiter !== '|' ? 0 : split;
 }

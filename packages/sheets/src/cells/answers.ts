@@ -1,0 +1,93 @@
+import type { Band, Charge, Rsvp } from '@guestlist/domain';
+import { containing, exactly, startingWith, wordsOf } from '../words/words';
+
+const NOTHING = /^(?:[-–—_.?/\s]*|n\/a|n\/d|null|undefined|nan|#n\/[ad]|#ref!|#value!|#valor!)$/i;
+
+/** Empty, or what people and programs write in place of nothing. */
+export function isBlank(text: string): boolean {
+  return text === '' || (text.length < 12 && NOTHING.test(text));
+}
+
+const TICK = /[✓✔✅☑👍]/u;
+const CROSS = /[✗✘❌✖🚫👎]/u;
+const YES = exactly('s, y, x, 1, ok, true, verdadeiro, verdadero, sim, si, yes, yep, yeah, claro, com certeza');
+const NO =
+  exactly(`n, 0, false, falso, nao, no, nope, na, none, nenhum, nenhuma, ninguem, ninguno, ninguna, nadie, nobody,
+  no one, nao tem, nao possui, sem, sem acompanhantes?, sin acompanantes?, (?:vou |irei |voy )?(?:sozinh[ao]|sol[ao]), alone,
+  so eu, somente eu, apenas eu, solo yo, just me, only me, individual, not allowed`);
+
+export function readYesNo(text: string): boolean | undefined {
+  const words = wordsOf(text);
+  if (words === '') return TICK.test(text) ? true : CROSS.test(text) ? false : undefined;
+  return YES.test(words) ? true : NO.test(words) ? false : undefined;
+}
+
+const UNDECIDED = containing(`pendente, pendiente, pending, aguardando, aguarda, esperando, espera, awaiting, waiting,
+  waitlist(?:ed)?, talvez, tal vez, quizas?, maybe, tentative, duvida, duda, indecis[ao], undecided, unsure, not sure, unknown,
+  tbd, tbc, nao sei, nao sabe, no se, no sabe, ainda nao, aun no, todavia no, not yet, (?:a|por|sem|sin|falta) confirmar,
+  (?:sem|sin) (?:resposta|respuesta|retorno|confirmacao|responder), no (?:response|reply|answer|rsvp), (?:nao|no|not|hasn t)
+  (?:ha )?(?:respond\\w+|replied|confirm(?:ad[ao]|ou|ed|o)), unconfirmed, enviad[ao], sent, entregue, invited, convidad[ao],
+  invitad[ao], em aberto, em analise, opened, viewed, visualizado, needs action, nao pago, unpaid, provavel, likely`);
+const DECLINED = containing(`nao, no, not, cannot, can t, cant, won t, wont, unable, regrets?, regretfully, declin\\w+,
+  recus\\w+, rechaz\\w+, cancel\\w+, ausente, absent, desist\\w+, negad[ao], negativo, infelizmente, unfortunately, sorry,
+  lamento, lamentablemente, reembolsad[ao], estornad[ao], refunded, rejected, rejeitad[ao], miss`);
+const CONFIRMED = containing(`sim, si, yes, confirm\\w+, conf, attending, attend, attended, accept\\w*, aceit\\w+,
+  acept\\w+, going, coming, be there, count me in, vou, vai, vamos, vao, vem, irei, ira, iremos, estarei, estaremos, estare,
+  comparec\\w+, asist\\w+, voy, va, presente, aprovad[ao], approved, aprobad[ao], pag[ao], paid, completed, checked in,
+  registered, com certeza, claro`);
+
+/** 'none' for an answer that is still open, and undefined for text that is not an answer. */
+export function readRsvp(text: string): Rsvp | undefined {
+  const words = wordsOf(text);
+  if (words === 'none' || words === 'na' || words === 'p') return 'none';
+  const plain = readYesNo(text);
+  if (plain !== undefined) return plain ? 'confirmed' : 'declined';
+  // "Sim, não perco por nada", "Wouldn't miss it".
+  if (/^(?:sim|si|yes) |\b(?:wouldn t miss|can t wait|nao perc\w+|nao perderia|no me lo pierdo)\b/.test(words)) {
+    return 'confirmed';
+  }
+  if (UNDECIDED.test(words)) return 'none';
+  if (DECLINED.test(words)) return 'declined';
+  return CONFIRMED.test(words) || words === 'c' ? 'confirmed' : undefined;
+}
+
+const BANDS: [Band, RegExp][] = [
+  ['infant', containing('bebes?, baby, infant, infante, colo, toddler, meses, months?')],
+  ['teen', containing('adolescentes?, teens?, teenager, jovem, joven, youth')],
+  ['child', containing('criancas?, child, children, kids?, nin[ao]s?, infantil, menor')],
+  ['adult', containing('adult[ao]s?, adults?, idos[ao], senior, maior, mayor')],
+];
+
+/** A band in words, or an age in years. */
+export function readBand(text: string): Band | undefined {
+  const words = wordsOf(text);
+  const named = BANDS.find(([, pattern]) => pattern.test(words));
+  if (named) return named[0];
+  const years = /^(?:\d+ (?:a |to )?)?(\d{1,3}) ?(?:anos?|years?(?: old)?|yrs?|yo)?$/.exec(words)?.[1];
+  if (years === undefined) return undefined;
+  const age = Number(years);
+  return age < 3 ? 'infant' : age < 12 ? 'child' : age < 18 ? 'teen' : 'adult';
+}
+
+const CHARGES: [Charge, RegExp][] = [
+  ['half', startingWith('meia, meio, half, media, medio')],
+  ['free', startingWith('cortesia, gratis, gratuit[ao], isent[ao], free, comp, complimentary, nao pagante, nao paga')],
+  ['staff', startingWith('fornecedor, staff, supplier, vendor, proveedor, equipe')],
+  ['full', startingWith('inteir[ao], integral, full, pagante, complet[ao], enter[ao]')],
+];
+
+export function readCharge(text: string): Charge | undefined {
+  const words = wordsOf(text);
+  return CHARGES.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+const LEAD_ROLE =
+  exactly(`titular, principal, (?:convidad|invitad)[ao](?: principal| titular)?, (?:main |primary )?guest,
+  primary, main, host, head, lead, responsavel`);
+const COMPANION_ROLE = exactly('acompanhante, acomp, acompanante, dependente, companion, plus one, additional guest');
+
+/** For a column that says which rows are guests, and which are companions of the guest above. */
+export function readRole(text: string): 'guest' | 'companion' | undefined {
+  const words = wordsOf(text);
+  return COMPANION_ROLE.test(words) || text === '+1' ? 'companion' : LEAD_ROLE.test(words) ? 'guest' : undefined;
+}

@@ -1,0 +1,153 @@
+import type { Band } from '@guestlist/domain';
+import { startsWithGivenName, startsWithSurname } from '../words/known-names';
+import { CHILD, FAMILY_SEATS, MANY_SEATS, NAME_TO_COME, ONE_SEAT, TITLE } from '../words/people-words';
+import { containing, exactly, wordsOf } from '../words/words';
+import { readCount, readNumber } from './counts';
+import { takeAside } from './remarks';
+
+/** Someone in a cell: named, or a seat. */
+export interface Mention {
+  name?: string;
+  band?: Band;
+  aside?: string;
+  /** A guess at "e família" or "and kids", which a stated head count replaces. */
+  vague?: true;
+}
+
+export interface NameHints {
+  /** The head count that the row states. */
+  size?: number;
+  /** The cell is known to be a list, as in a companions column. */
+  list?: boolean;
+}
+
+export interface SplitNames {
+  people: Mention[];
+  doubtful: boolean;
+}
+
+const MAX_SEATS = 500;
+// "com" and "with" must be in lower case, and a capital E between lower-case words is an initial.
+const JOINT =
+  /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|c\/) )(?![^()]*\))/;
+/** Without their accents, or with a capital, these words for relatives are names. */
+const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
+const SUFFIX = exactly('jr, sr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds');
+const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates');
+const MAY_HOLD_MORE =
+  /[^\p{L}\p{M} .'’-]| (?:e|y|and|com|con|with|mais|más|plus|ok|confirm\S+|vai|x) | - | (?:ok|confirm\S+|vai)$|^-/iu;
+
+/** True for most names, which need none of the work below. */
+export function isOnePlainName(text: string): boolean {
+  return !MAY_HOLD_MORE.test(text);
+}
+
+/** The people in "Lia e Rui Prado", "Carla + 2", "Dr. Téo e esposa" or "Nino; Bel". "Costa e Silva" stays whole. */
+export function splitNames(text: string, hints: NameHints = {}): SplitNames {
+  if (COMPANY.test(wordsOf(text))) return { people: [{ name: text }], doubtful: false };
+  const [first = '', ...rest] = text.split(JOINT);
+  const parts = [first.trim()];
+  let doubtful = false;
+  let couple = false;
+  for (let index = 0; index < rest.length; index += 2) {
+    const joint = rest[index] ?? '';
+    const right = rest[index + 1]?.trim() ?? '';
+    const left = parts.at(-1) ?? '';
+    if (right === '') continue;
+    const verdict = judgeJoint(left, joint.trim(), right, { ...hints, list: hints.list || rest.length > 2 });
+    doubtful ||= !verdict.sure;
+    couple = verdict.split && /^(?:e|y|and|&)$/i.test(joint.trim());
+    if (verdict.split) parts.push(right);
+    else parts[parts.length - 1] = left + joint + right;
+  }
+  const people = parts.flatMap((part, index) => mentionsIn(part, index > 0 || hints.list === true));
+  if (couple && parts.length === 2) shareSurname(people);
+  return { people, doubtful };
+}
+
+function ownWords(name: string): string[] {
+  return takeAside(name)
+    .name.split(' ')
+    .filter((word) => word && !TITLE.test(wordsOf(word)));
+}
+
+function judgeJoint(left: string, joint: string, right: string, hints: NameHints): { split: boolean; sure: boolean } {
+  const surely = (split: boolean): { split: boolean; sure: boolean } => ({ split, sure: true });
+  if (joint === ',' && (SUFFIX.test(wordsOf(right)) || /^\d+ ?(?:anos?|años?|years?|meses)/.test(right))) {
+    return surely(false);
+  }
+  if (seatsIn(right)) return surely(true);
+  const { size } = hints;
+  const [leftWords, rightWords] = [ownWords(left).length, ownWords(right).length];
+  if (joint === ',') {
+    if (hints.list || (size ?? 0) > 1 || (startsWithGivenName(left) && !startsWithSurname(right))) return surely(true);
+    // "Prado, Lia" is one person, filed by surname.
+    if (leftWords === 1 || size === 1 || startsWithSurname(left) || /^d[aeo]s? /i.test(left)) {
+      return { split: false, sure: size === 1 || startsWithSurname(left) || startsWithGivenName(right) };
+    }
+    return { split: true, sure: rightWords > 1 };
+  }
+  if (!/^[ey]$/i.test(joint)) return surely(true);
+  if (joint !== joint.toLowerCase() && /\p{Ll}/u.test(left) && leftWords === 1 && !startsWithGivenName(right)) {
+    return { split: false, sure: false };
+  }
+  if (isFamilyName(left) && rightWords === 1) return surely(false);
+  // Portuguese and Spanish surnames can be joined by "e" or "y".
+  if (leftWords < 2 || startsWithGivenName(right)) return surely(true);
+  if (startsWithSurname(right) || /^d[aeo]s? /i.test(right)) return surely(false);
+  if (rightWords > 1) return surely(true);
+  return { split: size !== 1, sure: size !== undefined };
+}
+
+function isFamilyName(text: string): boolean {
+  return /^(?:familia|fam|flia) /.test(wordsOf(text));
+}
+
+/** The seats that "2", "esposa", "dois filhos" or "família" stand for. */
+function seatsIn(text: string): Mention[] | undefined {
+  if (ALSO_A_NAME.test(text)) return undefined;
+  const words = wordsOf(text);
+  const band = CHILD.test(words) ? (/\b(?:bebes?|baby)\b/.test(words) ? 'infant' : 'child') : undefined;
+  const seats = (length: number, seat: Mention): Mention[] => Array.from({ length }, () => ({ ...seat }));
+  if (ONE_SEAT.test(words.replace(/ \d$/, '')) || NAME_TO_COME.test(words) || /^\?+$/.test(text)) return [{ band }];
+  if (FAMILY_SEATS.test(words)) return [{ vague: true }];
+  if (MANY_SEATS.test(words)) return seats(2, { band, vague: true });
+  const [first = '', ...others] = words.split(' ');
+  const unit = others.join(' ');
+  const number = ONE_SEAT.test(unit) || MANY_SEATS.test(unit) ? readNumber(first) : readCount(text)?.people;
+  return number === undefined || number > MAX_SEATS ? undefined : seats(number, { band });
+}
+
+function mentionsIn(text: string, isCompanion: boolean): Mention[] {
+  if (text === '') return [];
+  const { name, aside, band } = takeAside(text);
+  const seats = isCompanion && !/^(?:sra|mrs)\.? \p{L}/iu.test(name) ? seatsIn(name) : undefined;
+  if (!seats) return [{ name: isCompanion ? withoutRelation(name) : name, aside, band }];
+  // "esposa (Maria)"
+  if (aside && seats.length === 1 && !band && /^\p{Lu}/u.test(aside)) return [{ name: aside }];
+  return seats.map((seat) => ({ ...seat, band: band ?? seat.band }));
+}
+
+/** "esposa Maria" is Maria, but "Marido da Ada" and "Sra. Prado" are all the name there is. */
+function withoutRelation(text: string): string {
+  const [, relation = '', name] = /^((?:\p{Ll}+ )?\p{L}+):? (\p{Lu}.*)$/u.exec(text) ?? [];
+  const words = wordsOf(relation);
+  return name && ONE_SEAT.test(words) && !TITLE.test(words) && words !== 'padre' && !ALSO_A_NAME.test(relation)
+    ? name
+    : text;
+}
+
+/** "Tess and Owen Alder" are both Alders, and "Mr. and Mrs. Owen Alder" are Mr. Owen Alder and Mrs. Alder. */
+function shareSurname([first, second]: Mention[]): void {
+  if (!first?.name || !second?.name) return;
+  const own = ownWords(second.name);
+  if (ownWords(first.name).length === 0 && own.length > 0) {
+    const title = second.name.split(' ', 1)[0] ?? '';
+    if (!TITLE.test(wordsOf(title))) return;
+    first.name = `${first.name} ${own.join(' ')}`;
+    second.name = `${title} ${own.at(-1)}`;
+  } else if (ownWords(first.name).length === 1) {
+    const start = own.findIndex((word, index) => index > 0 && !startsWithGivenName(word));
+    if (start > 0) first.name = `${first.name} ${own.slice(start).join(' ')}`;
+  }
+}

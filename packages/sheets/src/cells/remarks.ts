@@ -1,0 +1,109 @@
+import type { Band, Rsvp } from '@guestlist/domain';
+import { exactly, wordsOf } from '../words/words';
+import { readBand, readRsvp } from './answers';
+import { readCount, type Count } from './counts';
+
+/** What is written around the names in a cell or on a line of a chat. */
+export interface Remarks {
+  phone?: string;
+  table?: string;
+  rsvp?: Rsvp;
+  count?: Count;
+  notes: string[];
+}
+
+const CHAT_STAMP =
+  /^\[[\d/.:, apm\u202f-]{8,30}\] [^:]{1,40}: ?|^\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d(?:\s?[ap]m)? - [^:]{1,40}: ?/i;
+const BULLET =
+  /^(?:\d{1,5} ?(?:[.)º°:]|[-–—])+\s*(?=\D)|\d{1,2}\uFE0F?\u20E3\s*|[-–—•·▪◦●○>→]+\s*|\*\s+|\[[ x]?\]\s*)/i;
+const PHONE =
+  /\b(?:(?:tel|cel|fone|whats|whatsapp|zap|phone|cell)\b[.: ]*)[+(]*\d[\d ().-]{6,20}\d|[+(]{0,2}\d[\d ().-]{6,20}\d/i;
+const EMAIL = /<?[\w.+-]{1,64}@[\w.-]{1,64}>?/;
+const TABLE = /\b(?:mesa|table)[ :#]*\d+\b/i;
+const PICTURES = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D|[✓✗✘]/gu;
+const TRAILING_COUNT =
+  /[ ,](?:x ?\d{1,2}|\d{1,2} ?x|\d{1,3} (?:pessoas?|personas?|people|pax|adultos?|adults?|convites?|lugares|pases?|boletos?|senhas?)(?: (?:e|y|and) \d+ \p{L}+)?|party of \d+)$/iu;
+const ANSWER =
+  exactly(`ok, sim, si, yes, nao, no, confirm\\w+, (?:nao |no )?(?:vai|vem|vao|va|viene|asiste), talvez, maybe,
+  pendente, pending, pendiente, a confirmar, (?:not )?(?:coming|attending|going), declined, cancel\\w+, recusou,
+  nao (?:podera|pode|vai poder) ir, can t (?:come|make it), nao confirm\\w+`);
+
+export function withoutChatStamp(text: string): string {
+  return text.replace(/^[\u200e\u200f]+/, '').replace(CHAT_STAMP, '');
+}
+
+export function hasBullet(text: string): boolean {
+  return BULLET.test(text);
+}
+
+/** Without list numbers, bullets, pictures and a chat's *bold* marks. */
+export function undecorated(text: string): string {
+  return text
+    .replace(PICTURES, '')
+    .replace(/[\u200b\u200e\u200f\u2060\u202a-\u202e]/g, '')
+    .trim()
+    .replace(BULLET, '')
+    .replace(/^[*_~=# ]+|(?<![*_~= ])[*_~= ]+$/g, '');
+}
+
+/** Parts the names in `text` from its phone, table, answer, head count and comments. */
+export function takeRemarks(text: string): { names: string; remarks: Remarks } {
+  const remarks: Remarks = { notes: [] };
+  const mark = /[✓✔✅☑✗✘❌✖🚫]/u.exec(text)?.[0];
+  if (mark) remarks.rsvp = readRsvp(mark);
+  let rest = undecorated(text).replace(/[^\S\n]+/g, ' ');
+  const take = (pattern: RegExp): string | undefined => {
+    const found = pattern.exec(rest)?.[0];
+    if (found) rest = rest.replace(found, /^\(\d+\)/.test(found) || !found.startsWith('(') ? ' - ' : ' - (');
+    return found;
+  };
+  const email = take(EMAIL);
+  if (email) remarks.notes.push(email);
+  // "+2 51 99999-0000" is two companions and a phone.
+  rest = rest.replace(/\+([2-68]|1(?= \(?\d\d\)? )) (?=[(\d])/, '+$1 - ');
+  remarks.phone = take(PHONE)?.replace(/^[^+(\d]+|^\((?!\d+\))/, '');
+  remarks.table = take(TABLE)?.replace(/\D+/, '');
+  rest = rest.replace(/\([ -]*(?:\([ -]*)?\)/g, ' ');
+  rest = rest.replace(/[([]([^()[\]]*)[)\]]/g, (whole, inside: string) => {
+    if (/^(?:\+|&|(?:e|y|and|com|con|with) )/i.test(inside)) return ` ${inside} `;
+    return readRemark(inside.replace(/^[ ,-]+|[ ,-]+$/g, ''), remarks) ? ' ' : whole;
+  });
+
+  const [names = '', ...comments] = rest
+    .split(/ [-–—|=](?= |$)|[–—:]|-(?= ?\d+$)/)
+    .map((part) => part.replace(/^[ ,;]+|(?<![ ,;])[ ,;]+$/g, ''))
+    .filter(Boolean);
+  const more: string[] = [];
+  for (const comment of comments) {
+    if (/^(?:\+|&|(?:e|y|and) )/.test(comment)) more.push(comment);
+    else if (readBand(comment) && !readCount(comment)) more.push(`(${comment})`);
+    else if (!readRemark(comment, remarks)) remarks.notes.push(comment);
+  }
+  return { names: [takeEnding(names, remarks), ...more].join(' '), remarks };
+}
+
+/** "Ana 3 pessoas", "Ana, 3", "Ana ok". */
+function takeEnding(names: string, remarks: Remarks): string {
+  const answer = /[ ,](?:ok|confirmad[ao]s?|confirmou|confirmed|n[aã]o vai)$/i.exec(names);
+  if (answer && readRemark(answer[0], remarks)) return takeEnding(names.slice(0, answer.index), remarks);
+  const count = TRAILING_COUNT.exec(names) ?? /, ?\d{1,2}$/.exec(names);
+  const before = names.slice(0, count?.index).replace(/,$/, '');
+  if (!count || /(?:[+&]| e| y| and| mais| com| plus)$/.test(before.trim())) return names;
+  return readRemark(count[0].replace(/^[ ,]+/, ''), remarks) ? before : names;
+}
+
+function readRemark(text: string, remarks: Remarks): boolean {
+  const count = readCount(text);
+  if (count && count.people <= 50) remarks.count = count;
+  else if (ANSWER.test(wordsOf(text))) remarks.rsvp = readRsvp(text);
+  else return false;
+  return true;
+}
+
+/** The age or comment that ends one person's name: "Nino (5 anos)", "Rui (primo)". */
+export function takeAside(text: string): { name: string; aside?: string; band?: Band } {
+  const found = /\(([^()]*)\)$/.exec(text) ?? /[ ,]+(\d{1,2} ?(?:anos?|años?|years? old|yrs?|meses))$/i.exec(text);
+  if (!found?.index) return { name: text };
+  const aside = found[1]?.trim() ?? '';
+  return { name: text.slice(0, found.index).trim(), aside, band: readBand(aside) };
+}

@@ -1,0 +1,46 @@
+import { withMeaning } from './columns/column';
+import { NOT_GUESTS } from './columns/header-words';
+import { headCount, type SheetReading } from './read-sheet';
+import { startsWithGivenName } from './words/known-names';
+import { isCircle } from './words/people-words';
+import { containing, shareOf, wordsOf } from './words/words';
+
+const SET_ASIDE = containing(`exemplo, example, ejemplo, sample, antig[ao], old, backup, rascunho, draft, removidos,
+  excluidos, cortados, removed, espera, waitlist, config\\w*, dashboard, ajuda, help, readme, leia me`);
+
+function namesIn({ parties }: SheetReading): string[] {
+  return parties.flatMap((party) => [party, ...party.companions].flatMap(({ name }) => (name ? wordsOf(name) : [])));
+}
+
+function hasNameHeader({ columns }: SheetReading): boolean {
+  return withMeaning(columns, 'name', 'firstName').some(({ clue }) => clue.kind !== 'unknown');
+}
+
+/** The sheets that hold guests: not hidden, not about other things, and not the same people arranged another way. */
+export function chooseSheets(sheets: SheetReading[]): Set<SheetReading> {
+  const visible = sheets.filter(({ hidden, parties, listsThings }) => !hidden && !listsThings && parties.length > 0);
+  if (visible.length <= 1) return new Set(visible);
+  const likely = visible.filter((sheet) => {
+    const title = wordsOf(sheet.name);
+    if (NOT_GUESTS.test(title) || SET_ASIDE.test(title)) return false;
+    return (
+      hasNameHeader(sheet) ||
+      shareOf(sheet.parties, ({ name }) => startsWithGivenName(name)) >= 0.25 ||
+      isCircle(sheet.name)
+    );
+  });
+  const used = new Set<SheetReading>();
+  const seen = new Set<string>();
+  const largestFirst = (likely.length > 0 ? likely : visible.slice(0, 1)).toSorted(
+    (a, b) => headCount(b.parties) - headCount(a.parties),
+  );
+  for (const sheet of largestFirst) {
+    const names = namesIn(sheet);
+    // Both families have an Ana, so first names must nearly all agree.
+    const enough = shareOf(names, (name) => name.includes(' ')) > 0.5 ? 0.6 : 0.9;
+    if (shareOf(names, (name) => seen.has(name)) >= enough) continue;
+    used.add(sheet);
+    for (const name of names) seen.add(name);
+  }
+  return used;
+}

@@ -1,0 +1,35 @@
+import type { ColumnMeaning } from '@guestlist/domain';
+import type { HeaderClue } from './read-header';
+
+export interface Column {
+  index: number;
+  /** Empty where the file has none. */
+  header: string;
+  clue: HeaderClue;
+  /** The first filled cells, from which the meaning is judged. */
+  values: string[];
+  meaning: ColumnMeaning;
+  /** The producer set the meaning. */
+  chosen?: boolean;
+  /** A companions column that lists the whole party, guest included. */
+  repeatsGuest?: boolean;
+}
+
+export function columnLetter(index: number): string {
+  const letter = String.fromCharCode(65 + (index % 26));
+  return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
+}
+
+export function titleOf(column: Column): string {
+  return column.header || columnLetter(column.index);
+}
+
+export function withMeaning(columns: readonly Column[], ...meanings: ColumnMeaning[]): Column[] {
+  return columns.filter(({ meaning }) => meanings.includes(meaning));
+}
+
+/** Best first; the leftmost among equals. */
+export function byRank(columns: readonly Column[]): Column[] {
+  const rank = (column: Column): number => (column.chosen ? 9 : column.values.length === 0 ? -1 : column.clue.rank);
+  return columns.toSorted((a, b) => rank(b) - rank(a));
+}

@@ -1,0 +1,42 @@
+import { readCompanions } from '../cells/companions';
+import { readCount } from '../cells/counts';
+import type { SheetLog } from '../sheet-log';
+import { isSameName } from '../words/people-words';
+import { shareOf } from '../words/words';
+import { withMeaning, type Column } from './column';
+import { INCLUDING_YOU, SURELY_WITH_GUEST } from './header-words';
+
+/** Asks whether a count such as "Qtd" includes the guest, assuming what its values suggest. */
+export function settleCounts(columns: Column[], rows: string[][], log: SheetLog): void {
+  const [names] = withMeaning(columns, 'companions');
+  if (names) names.repeatsGuest = repeatsGuest(names, columns, rows);
+  for (const column of withMeaning(columns, 'partySize')) {
+    const { words } = column.clue;
+    if (column.chosen || column.values.length === 0 || INCLUDING_YOU.test(words) || SURELY_WITH_GUEST.test(words))
+      continue;
+    const compared = rows.slice(0, 300).flatMap((row) => {
+      const count = readCount(row[column.index] ?? '')?.people;
+      const cell = row[names?.index ?? -1];
+      const named = cell ? readCompanions(cell.slice(0, 2000)).people.length : 0;
+      return count !== undefined && named > 0 && !names?.repeatsGuest ? [count === named] : [];
+    });
+    // Nobody is invited as a party of none, though someone who declined may be counted so.
+    const zeros =
+      shareOf(column.values, (value) => value === '0') >= 0.2 &&
+      withMeaning(columns, 'rsvp').length === 0 &&
+      column.clue.rank > 0;
+    const excludes = compared.length > 0 ? shareOf(compared, Boolean) > 0.6 : zeros;
+    if (!log.ask('count_includes_guest', !excludes, column)) column.meaning = 'companionCount';
+  }
+}
+
+/** One son may bear his father's name. When most rows repeat it, the column lists the guest too. */
+function repeatsGuest(names: Column, columns: Column[], rows: string[][]): boolean {
+  const [guest] = withMeaning(columns, 'name', 'firstName');
+  const filled = rows.slice(0, 300).filter((row) => row[names.index]);
+  const repeats = (row: string[]): boolean =>
+    readCompanions(row[names.index]?.slice(0, 2000) ?? '').people.some(({ name }) =>
+      isSameName(row[guest?.index ?? -1], name),
+    );
+  return filled.length > 1 && shareOf(filled, repeats) > 0.6;
+}

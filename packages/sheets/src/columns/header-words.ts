@@ -1,0 +1,125 @@
+import { CHILD_WORDS, PARTNER_WORDS } from '../words/people-words';
+import { containing, exactly, LINKING_WORDS, madeOf } from '../words/words';
+
+const NAME_WORDS = 'nomes?, names?, nombres?, fullname';
+const PERSON_WORDS = `convidad[ao]s?, invitad[ao]s?, guests?, participantes?, participants?, attendees?, asistentes?,
+  invitees?, pessoas?, personas?, person, people, inscrit[ao]s?, titular, integrantes, membros?, members?, miembros,
+  alun[ao], formand[ao], colaborador, funcionario, employee, hospede, quem, who, quien`;
+
+export const NAME = containing(NAME_WORDS, 'se chama, te llamas');
+export const PERSON = containing(PERSON_WORDS);
+/** A header with no word that would make it the name of something else. */
+export const ONLY_ABOUT_THE_GUEST = madeOf(
+  NAME_WORDS,
+  PERSON_WORDS,
+  LINKING_WORDS,
+  `complet[ao]s?, full, principal, main, primary, lead, seu, teu, su, tu, your, qual, cual, es, what, is, lista, list,
+  display, 1, sobrenome, apellidos?, apelido, first, last, surname, contato, contact, contacto, cliente, customer, client`,
+);
+export const FIRST_NAME = containing(
+  'first ?names?, given ?name, forename, primeiro nome, primer nombre, nome proprio, prenome, nombre de pila, fname, ^first$',
+);
+export const MIDDLE_NAME = containing(
+  'middle ?name, middle initial, ^middle$, nome do meio, segundo nome, segundo nombre, additional name',
+);
+export const LAST_NAME = containing(
+  'last ?names?, surnames?, sobrenomes?, apellidos?, ultimo nome, lname, ^last$, ^apelidos$',
+);
+export const WHOLE_NAME = containing(
+  '(?:nome|nombres?|name|first) (?:e |y |and )?(?:sobrenome|apelido|apellidos?|surname|last), complet[ao]s?, full',
+);
+export const BUYER =
+  containing(`buyer, purchaser, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
+  cracha, badge, nickname, apelido, apodo, file as`);
+
+export const COMPANION = containing(
+  PARTNER_WORDS,
+  `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus 1s?, mais 1, dependentes?, agregados?,
+  accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|someone|anyone|guests),
+  (?:additional|extra|other) (?:guests?|people|persons?|names?|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
+  (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), levar alguem,
+  (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
+  (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest, ^familiares$, ^par$`,
+);
+export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?');
+export const ADULTS = containing('adult[ao]s?, adults?');
+export const COMPANION_OF =
+  containing(`(?:acompanhante|acompanante|dependente) de(?: quem)?$, (?:companion|guest|plus one) of$,
+  vinculado a, vem com$, linked to`);
+export const INCLUDING_YOU = containing(
+  '(?<!not )(?:incluindo|including|incluyendo\\w*|incl|contando|counting), total de pessoas',
+);
+export const HOW_MANY =
+  containing(`qtd\\w*, qtde?, qt, qnt\\w*, qde, quant\\w*, qty, cant, cantidad, cuant[ao]s, how many, count,
+  headcount, total, size, tamanho, tamano, (?:number|no|n|num|nro|numero|nr) (?:of|de|in)`);
+export const SEATS =
+  containing(`pax, people, pessoas, personas, persons, guests, convidados, invitados, attendees, asistentes,
+  lugares, assentos, seats, asientos, cupos?, pases, passes, boletos, ingressos, entradas, tickets, convites, invitaciones,
+  invites, senhas, pulseiras, vagas, admits?, invited, plazas, individuais, cubiertos, heads, integrantes, membros`);
+export const SURELY_WITH_GUEST = containing(
+  'total, size, tamanho, pessoas, personas, people, pax, headcount, party, boletos, pases, lugares, seats',
+);
+
+export const PHONE =
+  containing(`telefones?, telefonos?, telephone, tel, telf, tlf, telef, fones?, phones?, phonenumber, celular(?:es)?, cel, cell,
+  cellphone, mobile, movil, telemovel, tlm, whats ?app, whats, wh?atsap+, wpp, zap, zapzap, whatts\\w*, sms, contact (?:number|no)`);
+export const MOBILE = containing('celular(?:es)?, cel, cell, cellphone, mobile, movil, telemovel, wh?at\\w+, wpp, zap');
+export const MAYBE_PHONE = exactly(
+  '(?:numero (?:de |para )?)?(?:contatos?|contactos?|contact(?: info)?), numero, number',
+);
+export const COUNTRY_CODE = containing(
+  'ddi, country code, (?:codigo|cod) (?:d[eo]l? )?pais, dial(?:ing)? code, calling code, indicativo, prefijo',
+);
+export const AREA_CODE = containing('ddd, area code, (?:codigo|cod) (?:de )?area, lada');
+export const TABLE = containing('mesas?, tables?, tbl, seating');
+export const RSVP =
+  containing(`rsvp, r s v p, confirm\\w*, conf, presenca, asistencia, asist(?:e|ira|iras|iran|ir), attending, attend, attendance,
+  comparec\\w+, vai, vem, ira, going, coming, resposta, respuesta, response, reply, accept\\w*, join us, joining, make it, be there,
+  estara presente, acompanas, acompanaras, contar com voce`);
+export const REGRETS = exactly(
+  'nao (?:vai|vem|ira|comparecera), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+',
+);
+export const STATUS = containing('status, situacao, situacion, estado, estatus, retorno');
+
+export const ORDER = containing('order, pedido, orden, compra, booking, reserva, reservation, transaction, transacao');
+export const FAMILY = containing('familias?, family, households?, party, nucleo, hogar, casal, couple');
+export const INVITATION = containing(
+  'convite, invitation, invite, invitacion, envelope, sobre, addressee, mailing name',
+);
+export const IDENTIFIER = containing(
+  'id, cod, codigo, code, key, chave, clave, n, no, nr, nro, num, numero, number, ref',
+);
+export const GROUP =
+  containing(`grupos?, groups?, lado, side, categoria, category, circulo, circle, turma, relationship to,
+  convidad[ao]s? (?:de|d[ao]|por), invitad[ao]s? (?:de|por), invited by, de parte, ^lista$, ^list$, origem`);
+export const BAND = containing(
+  'faixa etaria, ^faixa$, idades?, edad(?:es)?, ages?, adulto? (?:ou |o |or )?(?:crianca|nino|child|kid), crianca (?:ou )?adulto',
+);
+export const CHARGE = containing('custo, cobranca, charge, pagante, pagamento, tarifa');
+export const NOTES = containing('obs, observac\\w+, notes?, notas?, comments?, comentarios?, remarks?, anotac\\w+');
+export const AUTHORISED = containing('autorizado por, authori[sz]ed by');
+export const ROW_NUMBER = exactly('n, no, nr, nro, num, numero, number, ordem, seq, item, id, index, linha, row');
+
+/** Common headers that hold none of the above, whatever other words they have. */
+export const OTHER =
+  containing(`e ?mail, mail, correo, cpf, cnpj, rg, dni, nif, ssn, cedula, documento, document, passaporte, passport,
+  endereco, address, direccion, street, rua, bairro, cep, zip, postal, postcode, cidade, city, ciudad, uf, state, country, pais,
+  restric\\w+, diet\\w*, alerg\\w+, allerg\\w+, meal, menu, prato, entree, cardapio, food, bebida, drink, genero, gender, sexo, sex,
+  parentesco, relacao, relacion, relationship, relation, vinculo, timestamp, carimbo, marca temporal, data, date, fecha, hora, time,
+  nascimento, birthday, empresa, company, organi[sz]ation, organizacao, cargo, job, title, titulo, tratamento, prefix, suffix,
+  phonetic, gift, presente, regalo, thank you, song, musica, cancion, mensagem, message, mensaje, recado, hotel, hospedagem,
+  transporte, shuttle, onibus, van, camiseta, shirt, shoe, chinelo, sandalia, calcado, placa, check ?in, checked in, tags?, labels?, tipo, type,
+  enviad[ao]s?, entregues?, sent, delivered, valor, preco, precio, price, paid, pago, amount, fees?, tax, usuario, username, photo, fax,
+  estado civil, quarto, room, noites, nights`);
+export const EVENT = containing(
+  'event, evento, venue, local, lote, ticket, ingresso, file, arquivo, pai, mae, noiv[ao]s?',
+);
+/** Headers and titles of tables that list things, not guests. */
+export const NOT_GUESTS =
+  containing(`produtos?, productos?, products?, ite[mn]s?, descricao, descripcion, description, concepto,
+  fornecedor(?:es)?, proveedor(?:es)?, vendors?, suppliers?, servicos?, servicios?, services?, orcamento, orcado, presupuesto, budget,
+  despesas?, gastos?, expenses?, custos, costs, tarefas?, tareas?, tasks?, checklist, to do, cronograma, timeline, schedule,
+  resumo, resumen, summary, legenda, legend, instrucoes, instrucciones, instructions, presentes, gifts, regalos, musicas, playlist, capacidade, capacity`);
+export const MONEY = containing(
+  'valor, preco, precio, price, cost, custo, costo, amount, monto, importe, deposit, saldo',
+);

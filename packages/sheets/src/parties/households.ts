@@ -1,0 +1,119 @@
+import { readRole } from '../cells/answers';
+import type { Column } from '../columns/column';
+import type { Section } from '../rows/guest-rows';
+import { isSide } from '../words/people-words';
+import { shareOf, wordsOf } from '../words/words';
+import type { Entry, RowReader } from './entry';
+import { readId } from './exported-rows';
+
+const DITTO = /^(?:"|''|〃|idem|ditto|same|as above|mesm[ao]|acima)$/i;
+const NO_KEY =
+  /^(?:0|none|nenhuma?|ninguna?|sem (?:familia|grupo)|individual|avulso|solo|single|sozinh[ao]|outros?|others?)$/;
+
+/** Gathers the entries of each party, in the order in which the parties first appear. */
+export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
+  const keyOf = keyReader(entries, reader);
+  const shared = (['household', 'label', 'phone', 'partySize', 'adults', 'name'] as const).flatMap((meaning) =>
+    reader.columns(meaning),
+  );
+  const groups: Entry[][] = [];
+  const byKey = new Map<string | Section, Entry[]>();
+  const byName = new Map<string, Entry[]>();
+  const waiting: [Entry, string][] = [];
+  const linked = reader.columns('companionOf').length > 0;
+  let previous: Entry[] | undefined;
+
+  for (const entry of entries) {
+    const { source } = entry;
+    const host = entry.partyId ? undefined : reader.text(source, 'companionOf');
+    const role = host === undefined ? undefined : readRole(host);
+    const own = entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keyOf(entry);
+    const name = linked ? wordsOf(entry.people[0]?.name ?? '') : '';
+    if (own === undefined && host && !role && wordsOf(host) !== name && !isRoleColumn(reader)) {
+      waiting.push([entry, wordsOf(host)]);
+      continue;
+    }
+    const key = own ?? (source.section?.family ? source.section : undefined);
+    const followsAbove =
+      key === ABOVE ||
+      shared.some(({ index }) => source.merged?.has(index)) ||
+      (key === undefined &&
+        ((entry.dependent && entry.people.length > 0) ||
+          (host !== undefined && role !== 'guest' && isRoleColumn(reader))));
+    let group = followsAbove ? previous : key === undefined || key === NEW ? undefined : byKey.get(key);
+    if (!group) {
+      group = [];
+      groups.push(group);
+      if (key !== undefined) byKey.set(key, group);
+    }
+    group.push(entry);
+    if (name && !byName.has(name)) byName.set(name, group);
+    if (group.length > 1 || entry.people.length > 0 || key !== undefined) previous = group;
+  }
+
+  for (const [entry, host] of waiting) {
+    const group = byName.get(host);
+    if (group) group.push(entry);
+    else {
+      entry.notes.push(`${reader.columns('companionOf')[0]?.header}: ${reader.text(entry.source, 'companionOf')}`);
+      groups.push([entry]);
+    }
+  }
+  return groups;
+}
+
+const roleColumns = new WeakMap<RowReader, boolean>();
+
+function isRoleColumn(reader: RowReader): boolean {
+  const known = roleColumns.get(reader) ?? shareOf(reader.columns('companionOf')[0]?.values ?? [], readRole) > 0.5;
+  roleColumns.set(reader, known);
+  return known;
+}
+
+// Keys are folded words, so these cannot be one.
+const ABOVE = '<above>';
+const NEW = '<new>';
+
+/** Decides how the household column works, asking where it could work either way. */
+function keyReader(entries: Entry[], reader: RowReader): (entry: Entry) => string | undefined {
+  const column = [...reader.columns('household'), ...reader.columns('label')].find(({ values }) => values.length > 0);
+  if (!column || reader.columns('personId').length > 0) return () => undefined;
+  const textOf = (entry: Entry): string => entry.source.cells[column.index] ?? '';
+  const keyOf = (entry: Entry): string | undefined => {
+    const text = textOf(entry);
+    if (DITTO.test(text)) return ABOVE;
+    const words = wordsOf(text);
+    if (!words || NO_KEY.test(words) || (column.clue.kind === 'family' && !column.chosen && isSide(text)))
+      return undefined;
+    // Ids may differ by case alone.
+    return /\d/.test(words) && /\p{Ll}.*\p{Lu}|\d\p{Lu}.*\p{Ll}/u.test(text) ? `=${text}` : words;
+  };
+  const keys = entries.map(keyOf);
+  const merges = entries.some(({ source }) => source.merged?.has(column.index));
+  if (merges) return (entry) => keyOf(entry) && NEW;
+
+  const hasBlanks = entries.some((entry) => textOf(entry) === '' && entry.people.length > 0);
+  if (hasBlanks && reader.log.ask('blank_continues_party', blankMeansAbove(entries, keys, column), column)) {
+    return (entry) => ((textOf(entry) === '' && !entry.source.afterBlank) || keyOf(entry) === ABOVE ? ABOVE : NEW);
+  }
+  const filled = keys.filter(Boolean);
+  const isId = column.clue.kind === 'household' || column.meaning === 'label';
+  const repeats = new Set(filled).size < filled.length;
+  return !repeats || isId || reader.log.ask('shared_value_is_party', true, column) ? keyOf : () => undefined;
+}
+
+/** A list that writes the key on every member's row leaves it blank only for people who come alone. */
+function blankMeansAbove(entries: Entry[], keys: (string | undefined)[], column: Column): boolean {
+  const uses = new Map<string, number>();
+  for (const key of keys) if (key) uses.set(key, (uses.get(key) ?? 0) + 1);
+  if (
+    keys.some((key, index) => key !== undefined && key === keys[index - 1]) &&
+    shareOf([...uses.values()], (count) => count > 1) > 0.1
+  )
+    return false;
+  if (shareOf([...uses.values()], (count) => count > 1) >= 0.5) return false;
+  const blanks = entries.filter(({ source }) => !source.cells[column.index]);
+  const ownCounts =
+    shareOf(blanks, (entry) => entry.size !== undefined) > 0.5 && entries.some(({ size = 0 }) => size > 1);
+  return keys[0] !== undefined && !ownCounts;
+}

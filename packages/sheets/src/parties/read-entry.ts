@@ -1,0 +1,101 @@
+import { tableLabel, type Rsvp } from '@guestlist/domain';
+import { readBand, readCharge, readRsvp, readYesNo } from '../cells/answers';
+import { readCount } from '../cells/counts';
+import { isRoundedNumber, readPhone } from '../cells/phones';
+import type { Column } from '../columns/column';
+import { REGRETS } from '../columns/header-words';
+import type { SourceRow } from '../rows/guest-rows';
+import { exactly, wordsOf } from '../words/words';
+import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
+import { fieldKey } from './fields';
+import { readPeople } from './read-people';
+
+const NO_TABLE = exactly(
+  'sem mesa, no table, sin mesa, a definir, tbd, unassigned, not seated, none, por definir, sin asignar',
+);
+
+/** Everything that one row says. */
+export function readEntry(row: SourceRow, reader: RowReader): Entry {
+  const entry: Entry = { source: row, people: [], dependent: false, children: 0, notes: [] };
+  const remarks = readPeople(entry, reader);
+  for (const { column, text } of reader.cells(row, 'notes')) {
+    keepInNotes(entry, reader.columns('notes').length > 1 ? column : undefined, text);
+  }
+  entry.notes.push(...(remarks?.notes ?? []));
+  readPhones(entry, reader, remarks?.phone);
+  entry.label = reader.text(row, 'label') ?? row.section?.family;
+  entry.group = reader.text(row, 'group') ?? row.section?.group;
+  const vip = reader.text(row, 'vip');
+  if (vip && readYesNo(vip) !== false) entry.vip = true;
+
+  const table = remarks?.table ?? row.section?.table;
+  for (const person of entry.people) {
+    person.table = table && tableLabel(table);
+    person.rsvp = remarks?.rsvp === 'none' ? undefined : remarks?.rsvp;
+  }
+  readPersonCells(entry, reader);
+  return entry;
+}
+
+export function readPhones(entry: Entry, reader: RowReader, besideName?: string): void {
+  const row = entry.source;
+  const cells: { column?: Column; text: string }[] = reader.cells(row, 'phone');
+  if (besideName) cells.push({ text: besideName });
+  const codes = { countryCode: reader.text(row, 'countryCode'), areaCode: reader.text(row, 'areaCode') };
+  for (const { column, text } of cells) {
+    const { phone, leftOver } = readPhone(text, { country: reader.country, ...codes });
+    entry.phone ??= phone;
+    if (!phone) reader.log.warn(isRoundedNumber(text) ? 'phone_ruined' : 'bad_phone', row.number, text, column);
+    if (leftOver || phone !== entry.phone) keepInNotes(entry, column, text);
+  }
+}
+
+function readPersonCells(entry: Entry, reader: RowReader): void {
+  const row = entry.source;
+  /** A column about one companion goes to them. Any other goes to the whole row, or to its first person. */
+  const about = ({ clue }: Column, everyone: boolean): EntryPerson[] => {
+    const own = clue.slot && clue.kind !== 'childNames';
+    if (own) return entry.people.filter(({ slot }) => slot === clue.slot);
+    return everyone ? entry.people : entry.people.slice(0, 1);
+  };
+  const each = (
+    meaning: Column['meaning'],
+    everyone: boolean,
+    apply: (people: EntryPerson[], text: string, column: Column) => unknown,
+  ): void => {
+    const cells = reader
+      .cells(row, meaning)
+      .sort((a, b) => Number(Boolean(a.column.clue.slot)) - Number(Boolean(b.column.clue.slot)));
+    for (const { column, text } of cells) {
+      if (apply(about(column, everyone), text, column) !== undefined) continue;
+      reader.log.warn('unknown_value', row.number, text, column);
+      keepInNotes(entry, column, text);
+    }
+  };
+  const set = <Key extends keyof EntryPerson>(people: EntryPerson[], key: Key, value: EntryPerson[Key]): unknown => {
+    if (value !== undefined && value !== 'none') for (const person of people) person[key] = value;
+    return value;
+  };
+
+  each('table', true, (people, text) => NO_TABLE.test(wordsOf(text)) || set(people, 'table', tableLabel(text)));
+  each('rsvp', true, (people, text, column) => set(people, 'rsvp', answerIn(text, column)));
+  each('charge', true, (people, text) => set(people, 'charge', readCharge(text)));
+  each('authorisedBy', true, (people, text) => set(people, 'authorisedBy', text) ?? true);
+  each('band', false, (people, text, { clue }) => {
+    // A column headed "Criança?" is answered yes or no.
+    if (clue.kind === 'childNames') return readYesNo(text) === false || set(people, 'band', 'child');
+    if (/\d/.test(text)) keepInNotes(entry, undefined, [people[0]?.name ?? [], text].flat().join(': '));
+    return set(people, 'band', readBand(text));
+  });
+  for (const { column, text } of reader.cells(row, 'field')) {
+    const person = about(column, false)[0] ?? entry.people[0];
+    if (person) (person.values ??= {})[fieldKey(reader.log.sheet, column)] = text;
+  }
+}
+
+function answerIn(text: string, column: Column): Rsvp | undefined {
+  if (REGRETS.test(column.clue.words)) return readYesNo(text) === false ? 'none' : 'declined';
+  // An unticked checkbox is not a refusal.
+  if (/^(?:false|falso)$/i.test(text)) return 'none';
+  return readRsvp(text) ?? (readCount(text) ? 'confirmed' : undefined);
+}

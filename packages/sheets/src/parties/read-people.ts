@@ -1,0 +1,182 @@
+import { readYesNo } from '../cells/answers';
+import { readCompanions } from '../cells/companions';
+import { readCount, type Count } from '../cells/counts';
+import { isOnePlainName, splitNames, type Mention } from '../cells/names';
+import { takeRemarks, type Remarks } from '../cells/remarks';
+import type { Column } from '../columns/column';
+import { isSameName, NAME_TO_COME, SEAT_ROW } from '../words/people-words';
+import { wordsOf } from '../words/words';
+import { keepInNotes, type Entry, type RowReader } from './entry';
+
+const MAX_HEAD_COUNT = 501;
+/** Longer text is no list of names, and is kept as one name to be shortened. */
+const MAX_LIST_LENGTH = 20_000;
+
+/** Fills in who the row names, and how many it counts. Returns what was written around the names. */
+export function readPeople(entry: Entry, reader: RowReader): Remarks | undefined {
+  const size = sumOf(entry, reader, 'partySize');
+  const adults = sumOf(entry, reader, 'adults');
+  const children = sumOf(entry, reader, 'children');
+  const remarks = readGuestCell(entry, reader, size?.people ?? (adults && adults.people + (children?.people ?? 0)));
+  const inNameCell = entry.people.filter(({ vague }) => !vague).length;
+  const extra = readCompanionCells(entry, reader);
+  const stated = size ?? remarks?.count;
+
+  entry.children = children?.people ?? stated?.children ?? 0;
+  if (adults && !(stated && stated.people >= adults.people + entry.children)) {
+    entry.size = adults.people + entry.children + (extra.count?.people ?? 0);
+    entry.children += adults.children;
+  } else if (stated) {
+    const guest = stated.includesGuest === false ? 1 : 0;
+    // Children are part of a total, unless that would leave no room for the guest.
+    const apart = children && children.people >= stated.people + guest && stated.people + children.people > 2;
+    entry.size = stated.people + guest + (apart ? entry.children : 0);
+  } else if (extra.count || extra.yes || children) {
+    const named = entry.people.filter(({ vague }) => !vague);
+    const namedChildren = named.filter(({ slot }) => slot?.startsWith('child')).length;
+    const guest = extra.count?.includesGuest ? 0 : 1;
+    const grown = Math.max(
+      guest + (extra.count?.people ?? Number(extra.yes)),
+      extra.count ? inNameCell : named.length - namedChildren,
+    );
+    entry.size = extra.count ? grown + entry.children : Math.max(grown + Math.max(entry.children, namedChildren), 1);
+    entry.children ||= extra.count?.children ?? 0;
+    // With only a count of children, the names in the row may be theirs.
+    if (!extra.count && children && named.length > 2) entry.size = Math.max(named.length, 1 + entry.children);
+  }
+  return remarks;
+}
+
+function sumOf(entry: Entry, reader: RowReader, meaning: 'partySize' | 'adults' | 'children'): Count | undefined {
+  let sum: Count | undefined;
+  for (const { column, text } of reader.cells(entry.source, meaning)) {
+    const answer = readYesNo(text);
+    const count = readCount(text) ?? (answer === undefined ? undefined : { people: Number(answer), children: 0 });
+    if (!count || count.people > MAX_HEAD_COUNT) {
+      refuseCount(entry, reader, column, text);
+      continue;
+    }
+    entry.sizeColumn ??= column;
+    sum = sum ? { people: sum.people + count.people, children: sum.children + count.children } : count;
+  }
+  return sum;
+}
+
+function refuseCount(entry: Entry, reader: RowReader, column: Column, text: string): void {
+  reader.log.warn('bad_count', entry.source.number, text, column);
+  keepInNotes(entry, column, text);
+}
+
+function add(entry: Entry, people: Mention[], slot?: string): void {
+  for (const { name, band, vague, aside } of people) {
+    entry.people.push({ row: entry.source.number, name: name || undefined, band, vague, slot });
+    if (aside) entry.notes.push(entry.people.length > 1 && name ? `${name}: ${aside}` : aside);
+  }
+}
+
+function tidy(text: string): string {
+  return text.replace(/[^\S\n]+/g, ' ').normalize();
+}
+
+function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined): Remarks | undefined {
+  const row = entry.source;
+  const whole = reader.text(row, 'name');
+  const first = reader.text(row, 'firstName');
+  const surnames = [...reader.cells(row, 'middleName'), ...reader.cells(row, 'lastName')].map(({ text }) => text);
+  // "Nome" beside "Sobrenome" is a first name; beside a column of first names it is the whole name.
+  const isWhole =
+    whole !== undefined &&
+    first !== undefined &&
+    whole.length >= first.length &&
+    (whole.includes(' ') || surnames.length === 0);
+  const given = tidy((isWhole ? whole : (first ?? whole)) ?? '');
+  const family = isWhole ? '' : tidy(surnames.join(' '));
+  const text = given || family || standInName(entry, reader);
+  const words = wordsOf(text);
+  entry.dependent =
+    text === '' ||
+    SEAT_ROW.test(words) ||
+    NAME_TO_COME.test(words) ||
+    (/^\+ ?[\p{L}\d]{1,2}(?![\d(+])/u.test(text) && !/\d{4}/.test(text));
+  if (entry.dependent) {
+    if (text) add(entry, splitNames(text.replace(/^(?:and|e|y) /i, ''), { list: true }).people);
+    return undefined;
+  }
+  if (isOnePlainName(text) || text.length > MAX_LIST_LENGTH) {
+    add(entry, [{ name: given ? withSurname(text, family) : text }]);
+    return undefined;
+  }
+  const { names, remarks } = takeRemarks(text);
+  const { people, doubtful } = splitNames(names, { size: size ?? remarks.count?.people });
+  if (!people[0]?.name || !/\p{L}/u.test(people[0].name)) {
+    add(entry, [{ name: text }]);
+    return undefined;
+  }
+  if (doubtful) reader.log.warn('name_split', row.number, text);
+  const complete = (name: string): string =>
+    given && (people.length === 1 || !name.includes(' ')) ? withSurname(name, family) : name;
+  add(
+    entry,
+    people.map((person) => ({ ...person, name: person.name && complete(person.name) })),
+  );
+  return remarks;
+}
+
+function withSurname(name: string, surname: string): string {
+  return !surname || wordsOf(name).endsWith(` ${wordsOf(surname)}`) ? name : `${name} ${surname}`;
+}
+
+/** A ticket without an attendee goes by its buyer, and a contact without a name by its nickname. */
+function standInName(entry: Entry, reader: RowReader): string {
+  const cells = reader.cells(entry.source, 'field').filter(({ column }) => column.clue.standIn);
+  const parts = cells.filter(({ column }) => column.clue.kind !== 'name');
+  const name = (parts.length > 0 ? parts : cells.slice(0, 1)).map(({ text }) => text).join(' ');
+  if (name) reader.log.warn('name_borrowed', entry.source.number, name);
+  return name;
+}
+
+function readCompanionCells(entry: Entry, reader: RowReader): { count?: Count; yes: boolean } {
+  const row = entry.source;
+  const surnames = reader.cells(row, 'companionLastName');
+  const inNameCell = entry.people.slice();
+  let count: Count | undefined;
+  let yes = false;
+  for (const meaning of ['companions', 'childNames', 'companionCount'] as const) {
+    for (const { column, text } of reader.cells(row, meaning)) {
+      const cell = text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(text.normalize());
+      if (cell.unclear || (cell.count?.people ?? 0) >= MAX_HEAD_COUNT) refuseCount(entry, reader, column, text);
+      else if (cell.count && meaning === 'childNames')
+        add(
+          entry,
+          Array.from({ length: cell.count.people }, () => ({ band: 'child' })),
+          'child',
+        );
+      else if (cell.count) {
+        entry.sizeColumn ??= column;
+        // Several counts of companions are of different kinds; a count beside a yes or a name repeats it.
+        count =
+          meaning === 'companionCount' && count && reader.columns(meaning).length > 1
+            ? { ...count, people: count.people + cell.count.people }
+            : cell.count;
+      }
+      if (cell.doubtful) reader.log.warn('name_split', row.number, text);
+      yes ||= cell.yes === true;
+      const { slot } = column.clue;
+      const surname = tidy(surnames.find((other) => other.column.clue.slot === slot)?.text ?? '');
+      const people = cell.people
+        .filter(({ name }) => !column.repeatsGuest || !inNameCell.some((person) => isSameName(person.name, name)))
+        .map((person): Mention => ({
+          ...person,
+          name: person.name && withSurname(person.name, surname),
+          band: person.band ?? (meaning === 'childNames' ? 'child' : undefined),
+        }));
+      // "Téo e esposa" beside a companion called Bel: she is that seat.
+      for (let named = people.length; named > 0; named--) {
+        const seat = entry.people.findIndex((person) => !person.name && inNameCell.includes(person));
+        if (seat > 0 && meaning !== 'childNames') entry.people.splice(seat, 1);
+      }
+      add(entry, people, slot);
+    }
+  }
+  return { count, yes };
+}

@@ -1,0 +1,119 @@
+import { readCount } from '../cells/counts';
+import { hasBullet, undecorated } from '../cells/remarks';
+import { NOT_GUESTS } from '../columns/header-words';
+import { startsWithGivenName } from '../words/known-names';
+import { isCircle, isNamedFamily, TITLE } from '../words/people-words';
+import { containing, LINKING_WORDS, madeOf, startingWith, wordsOf } from '../words/words';
+
+const TOTAL = startingWith(
+  '(?:sub ?|grand )?tota(?:l|is|ls|les), soma, suma, sum, somatorio, contagem, headcount, quantidade, qtd',
+);
+const TALLY = madeOf(
+  LINKING_WORDS,
+  `confirmados, pendentes, recusados, ausentes, presentes, adultos, criancas, pessoas, convidados, convites, pagantes,
+  confirmed, pending, declined, attending, invited, adults, children, kids, guests, people, invitados, personas, ninos,
+  pendientes, total, geral, general, nao, not, faltam, count, number, numero, \\d+`,
+);
+const REMARK =
+  startingWith(`obs, observac\\w+, nota, note, notes, ps, atencao, atencion, importante, important, lembrar, lembrete,
+  preencha, preencher, insira, digite, informe, coloque, escreva, use, favor, por favor, please, fill, enter, type, do not,
+  nao (?:altere|apague|remova|esquecer|esqueca), escribe, escriba, ingrese, ingresa, llena, llenar, completar, obrigatorio, opcional,
+  required, optional, obligatorio, campo, campos, ex, exemplo, example, e g, ejemplo, ej, lista, listado, guest list, casamento, boda, wedding,
+  aniversario, festa, fiesta, atualizad[ao], actualizad[ao], updated, last updated, ultima atualizacao, gerado, generated, generado,
+  exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
+  buenos dias, buenas, good morning, segue, seguem, aqui, here, obrigad[ao], gracias, thanks, thank you, valeu, beijos?, bjs?, abracos?,
+  saludos, falta, faltam, faltan, depois, acho que, por enquanto, e isso, that all, that it, let me, midia oculta, media omitted, mensagem apagada, fim, end of`);
+const SENTENCE =
+  containing(`que, nao, voce, vou, vamos, sao, esta, estao, tem, ainda, quando, mando, depois, deve, devem, ser, you, we, i,
+  is, are, be, this, these, if, should, must, still, estan, son los, hay, aviso, lista, list`);
+const TABLE_HEADING = /^(?:mesa|table)\b[ :#]*(?:n[º°o.]* ?)?(\d+\b)?/i;
+
+export type RowVerdict =
+  | { kind: 'guest' | 'text' | 'otherTable' }
+  | { kind: 'total'; total?: number }
+  | { kind: 'heading'; table?: string; group?: string; family?: string };
+
+/** How a row sits among its neighbours. */
+export interface RowSetting {
+  /** The row's name cell, or else its first. */
+  text: string;
+  inNameColumn: boolean;
+  /** The row's other filled cells. */
+  others: string[];
+  afterBlank: boolean;
+  /** A cell merged across columns. */
+  spans: boolean;
+  /** Most guests' rows have a bullet, or more than one cell. */
+  usuallyBulleted: boolean;
+  usuallyWide: boolean;
+  usuallyUpperCase: boolean;
+  /** The next row's name cell. */
+  next: string;
+}
+
+/** Tells totals, section headings and remarks from guests. */
+export function judgeRow(row: RowSetting): RowVerdict {
+  const text = undecorated(row.text.slice(0, 400));
+  const words = wordsOf(text);
+  const onlyNumbers = row.others.every((cell) => readCount(cell) !== undefined);
+  if (isTotal(row, words, onlyNumbers)) {
+    const numbers = [...row.others, /\d+/.exec(text)?.[0] ?? ''].flatMap((cell) => readCount(cell)?.people ?? []);
+    const whole = /^(?:grand )?total(?: geral| general| de (?:pessoas|convidados|invitados)| guests)?(?: \d+.*)?$/.test(
+      words,
+    );
+    return { kind: 'total', total: whole && numbers.length === 1 ? numbers[0] : undefined };
+  }
+  const alone = row.others.length === 0;
+  const personal = startsWithGivenName(text) || TITLE.test(words.split(' ', 1)[0] ?? '');
+  if (!personal && REMARK.test(words) && (alone || row.inNameColumn) && !isCircle(text)) {
+    // Some of these words are also names, so a short one needs more evidence.
+    const short =
+      /^(?:hi|ex|ps|ola|use|fill|nota|boda|festa|campos?|note|segue) \S+$/.test(words) && /^\S+ \p{Lu}/u.test(text);
+    if (!short) return { kind: 'text' };
+  }
+  if (!alone && !(onlyNumbers && row.inNameColumn && TABLE_HEADING.exec(text)?.[1])) return { kind: 'guest' };
+  return judgeLoneCell(row, text, words, personal);
+}
+
+function isTotal(row: RowSetting, words: string, onlyNumbers: boolean): boolean {
+  if (TOTAL.test(words))
+    return /^(?:sub ?|grand )?total/.test(words) || (onlyNumbers && !/^sum[a ]+\p{L}+$/u.test(words));
+  if (!row.inNameColumn && row.others.some((cell) => TOTAL.test(wordsOf(cell)))) return true;
+  const counts = /\d/.test(words) || row.others.length > 0;
+  return counts && onlyNumbers && TALLY.test(words) && /\p{L}/u.test(words) && !row.text.startsWith('+');
+}
+
+function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
+  if (!/[\p{L}\d]/u.test(text)) return { kind: 'text' };
+  const label = text.replace(/ ?\(\d+[^)]*\)|[ :=*_-]+$/g, '');
+  const table = TABLE_HEADING.exec(label);
+  if (table && (table[1] || words.split(' ').length <= 4)) return { kind: 'heading', table: table[1] ?? label };
+  const bulleted = hasBullet(row.text) && !/^[-–—]{2}/.test(row.text);
+  if (isCircle(label) && !(bulleted && row.usuallyBulleted && /^(?:pais|padres|parents|avos|abuelos)\b/.test(words))) {
+    return { kind: 'heading', group: label };
+  }
+  if (!personal && NOT_GUESTS.test(words) && words.split(' ').length <= 3 && row.afterBlank)
+    return { kind: 'otherTable' };
+  const long = words.split(' ').length > 4;
+  if (!personal && !bulleted && ((long && SENTENCE.test(words)) || (/[!?]$/.test(text) && long)))
+    return { kind: 'text' };
+
+  const marked = row.spans || text.endsWith(':') || /^(?:\*[^*]+\*|[-–—=#_]{2}.*)$/.test(row.text);
+  const standsOut = row.usuallyBulleted ? !bulleted : row.usuallyWide;
+  if (isNamedFamily(label) && !/\d/.test(text)) {
+    const leads = row.next !== '' && !isNamedFamily(undecorated(row.next));
+    const heads = marked || (leads && row.inNameColumn && !bulleted && (row.afterBlank || standsOut));
+    return heads ? { kind: 'heading', family: label } : { kind: 'guest' };
+  }
+  const shouts = text === text.toUpperCase() && /\p{Lu}{3}/u.test(text) && !row.usuallyUpperCase;
+  const leadsBullets = row.usuallyBulleted && !bulleted && hasBullet(row.next) && row.afterBlank;
+  if (
+    marked ||
+    (!personal &&
+      (leadsBullets ||
+        (shouts && row.afterBlank && row.next !== '' && !/\d/.test(text) && (standsOut || !text.includes(' ')))))
+  ) {
+    return long ? { kind: 'text' } : { kind: 'heading', group: label };
+  }
+  return { kind: 'guest' };
+}

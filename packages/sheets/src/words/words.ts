@@ -1,0 +1,46 @@
+import { fold } from '@guestlist/domain';
+
+/** No header, answer or heading is longer, and the patterns below stay quick. */
+const MAX_LENGTH = 240;
+
+/** Text as the vocabularies see it: folded words and numbers with one space between them. */
+export function wordsOf(text: string): string {
+  return fold(text.slice(0, MAX_LENGTH))
+    .replace(/\((?:s|as?|os?|es|ren)\)|['’]s\b/g, '')
+    .replace(/[^\p{L}\d]+/gu, ' ')
+    .trim();
+}
+
+function either(lists: string[]): string {
+  return lists
+    .flatMap((list) => list.split(','))
+    .map((pattern) => pattern.trim().replace(/\s+/g, ' '))
+    .join('|');
+}
+
+// Each of these takes comma-separated patterns, and tests the result of `wordsOf`.
+
+export function containing(...lists: string[]): RegExp {
+  return new RegExp(`\\b(?:${either(lists)})\\b`);
+}
+
+export function startingWith(...lists: string[]): RegExp {
+  return new RegExp(`^(?:${either(lists)})\\b`);
+}
+
+export function exactly(...lists: string[]): RegExp {
+  return new RegExp(`^(?:${either(lists)})$`);
+}
+
+/** Tests that every word is in the lists. */
+export function madeOf(...lists: string[]): { test(words: string): boolean } {
+  const word = exactly(...lists);
+  return { test: (words) => words !== '' && words.split(' ').every((each) => word.test(each)) };
+}
+
+export const LINKING_WORDS =
+  'd[aeo]s?, del, of, the, l[ao]s?, el, e, y, and, [ao]s?, n[ao]s?, em, en, in, para, for, from';
+
+export function shareOf<T>(values: readonly T[], test: (value: T) => unknown): number {
+  return values.length === 0 ? 0 : values.filter((value) => test(value)).length / values.length;
+}
