@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+
+/** The root package's dependencies hold WebAssembly or native code, and stay outside the bundle. */
+const root = JSON.parse(readFileSync('../../package.json', 'utf8')) as { dependencies: Record<string, string> };
+
+await build({
+  entryPoints: ['src/cli/guestlist.ts'],
+  entryNames: '[name]',
+  outdir: '../../dist/server',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(root.dependencies),
+  banner: {
+    js: `#!/usr/bin/env node
+import { createRequire as requireFrom } from 'node:module';
+const require = requireFrom(import.meta.url);`,
+  },
+  logLevel: 'warning',
+});

@@ -1,0 +1,57 @@
+import { createAccount, health, refreshSession, serverInfo, signIn, signOut } from '@guestlist/domain';
+import { sql } from 'kysely';
+import { admit } from '../events/memberships';
+import { failure } from '../http/http-error';
+import type { Router } from '../http/router';
+import { useUpLink } from '../links/links';
+import type { Services } from '../services';
+import { hashPassword, passwordMatches } from './passwords';
+import { hasAdministrator, insertUser, userWithLogin } from './users';
+
+export function accountRoutes(router: Router, { db, sessions, settings, now }: Services): void {
+  router.serve(health, async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' as const };
+  });
+
+  router.serve(serverInfo, async () => ({
+    product: 'guestlist' as const,
+    openSignup: settings.OPEN_SIGNUP,
+    hasAdministrator: await hasAdministrator(db),
+  }));
+
+  router.serve(createAccount, async ({ body: { login, password, displayName, invite } }) => {
+    if (invite === undefined && !settings.OPEN_SIGNUP) throw failure(403, 'invitation_required');
+    const passwordHash = await hashPassword(password);
+    const { user, eventId } = await db.transaction().execute(async (transaction) => {
+      const link = invite === undefined ? undefined : await useUpLink(transaction, invite, ['setup', 'invite'], now());
+      const created = await insertUser(transaction, {
+        kind: 'account',
+        login,
+        passwordHash,
+        displayName,
+        administrator: link?.kind === 'setup',
+        createdAt: new Date(now()),
+      });
+      if (!created) throw failure(409, 'login_taken', { field: 'login' });
+      if (link?.eventId && link.role) await admit(transaction, link.eventId, created.id, link.role);
+      return { user: created, eventId: link?.eventId ?? undefined };
+    });
+    return { ...(await sessions.start(user)), eventId };
+  });
+
+  router.serve(signIn, async ({ body: { login, password } }) => {
+    const user = await userWithLogin(db, login);
+    const matches = await passwordMatches(user?.passwordHash, password);
+    if (!user || !matches) throw failure(401, 'wrong_credentials');
+    return sessions.start(user);
+  });
+
+  router.serve(refreshSession, async ({ body }) => {
+    const grant = await sessions.refresh(body.refreshToken);
+    if (!grant) throw failure(401, 'not_signed_in');
+    return grant;
+  });
+
+  router.serve(signOut, ({ caller }) => sessions.end(caller.sessionId));
+}

@@ -1,0 +1,24 @@
+/** `list:<event id>` after a commit to a list; `access` when someone's access changed; `missed` after a break. */
+export type Signal = `list:${string}` | 'access' | 'missed';
+
+/** Hints to every server process that it should look at the database again. They carry no data, and may be lost. */
+export class Signals {
+  private readonly listeners = new Set<(signal: Signal) => void>();
+
+  constructor(private readonly forward?: (signal: Signal) => void) {}
+
+  /** Call it after the commit. */
+  send(signal: Signal): void {
+    this.deliver(signal);
+    this.forward?.(signal);
+  }
+
+  deliver(signal: Signal): void {
+    for (const listener of this.listeners) listener(signal);
+  }
+
+  listen(listener: (signal: Signal) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}

@@ -1,0 +1,40 @@
+import { createEvent, deleteEvent, doorStaff, listEvents, newSetup, producers } from '@guestlist/domain';
+import type { Router } from '../http/router';
+import { refusalFailure } from '../list/refusal-failure';
+import type { Services } from '../services';
+import { insertEvent, readSetup, removeEvent } from './event-store';
+import { membershipStands } from './memberships';
+
+export function eventRoutes(router: Router, { db, access, signals, now }: Services): void {
+  router.serve(listEvents, async ({ caller }) => {
+    const rows = await db
+      .selectFrom('memberships')
+      .innerJoin('events', 'events.id', 'memberships.eventId')
+      .innerJoin('users', 'users.id', 'memberships.userId')
+      .select(['events.id', 'role', 'setup', 'counts'])
+      .where('userId', '=', caller.id)
+      .where('role', 'in', doorStaff)
+      .where(membershipStands(now()))
+      .execute();
+    const events = rows.map(({ setup: { name, startsAt, endsAt, venue, timeZone, archivedAt }, ...event }) => {
+      return { ...event, name, startsAt, endsAt, venue, timeZone, archivedAt };
+    });
+    return { events: events.sort((a, b) => a.startsAt - b.startsAt) };
+  });
+
+  router.serve(createEvent, async ({ caller, request, body: { copyOf, venue, ...details } }) => {
+    let setup = newSetup({ ...details, venue: venue || undefined });
+    if (setup.endsAt <= setup.startsAt) throw refusalFailure({ code: 'ends_before_start', field: 'endsAt' });
+    if (copyOf !== undefined && request.bearer) {
+      await access.authorise(request.bearer, producers, copyOf);
+      const { fields, tables, chargeRule } = await readSetup(db, copyOf);
+      setup = { ...setup, fields, tables, chargeRule };
+    }
+    return { id: await insertEvent(db, caller.id, setup, now()) };
+  });
+
+  router.serve(deleteEvent, async ({ eventId }) => {
+    await removeEvent(db, eventId);
+    signals.send('access');
+  });
+}

@@ -1,0 +1,21 @@
+import { accountRoutes } from './accounts/routes';
+import { eventRoutes } from './events/routes';
+import { staffRoutes } from './events/staff-routes';
+import type { Router } from './http/router';
+import { linkRoutes } from './links/routes';
+import { listRoutes } from './list/routes';
+import type { Services } from './services';
+import { streamRoute } from './stream/route';
+
+/** Adds its routes, and starts any background work, which it ends in the app's `onClose` hook. */
+type Feature = (router: Router, services: Services) => void | Promise<void>;
+
+// prettier-ignore
+export const features: Feature[] = [
+  accountRoutes,
+  linkRoutes,
+  eventRoutes,
+  staffRoutes,
+  listRoutes,
+  streamRoute,
+];

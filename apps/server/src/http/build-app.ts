@@ -1,0 +1,41 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import { limits } from '@guestlist/domain';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { features } from '../features';
+import type { Services } from '../services';
+import { serveFrontEnds } from './front-ends';
+import { handleError } from './handle-errors';
+import { failure } from './http-error';
+import { Router } from './router';
+
+const LARGEST_CLIENT_FRAME_BYTES = 4096;
+
+/** The whole HTTP application, not yet listening. */
+export async function buildApp(
+  services: Services,
+  frontEnds: string,
+): Promise<{ app: FastifyInstance; router: Router }> {
+  const app: FastifyInstance = Fastify({
+    loggerInstance: services.log,
+    bodyLimit: limits.requestBytes,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => Promise.reject(failure(404, 'not_found')));
+  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // A laptop at a venue serves plain HTTP, and Safari does not count WebSockets as 'self'.
+      directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", 'ws:', 'wss:'] },
+    },
+  });
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+  await app.register(websocket, { options: { maxPayload: LARGEST_CLIENT_FRAME_BYTES } });
+
+  const router = new Router(app, services.access);
+  for (const feature of features) await feature(router, services);
+  await serveFrontEnds(app, frontEnds);
+  return { app, router };
+}

@@ -1,0 +1,25 @@
+import type { Language } from '@guestlist/domain';
+import { languageOf } from '@guestlist/messages';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { failure, HttpError } from './http-error';
+
+export function languageOfRequest(request: FastifyRequest): Language {
+  return languageOf(request.headers['accept-language']);
+}
+
+function asHttpError(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return failure(413, 'too_large', { limit: `${request.routeOptions.bodyLimit / 2 ** 20} MB` });
+  if (status === 429) return failure(429, 'too_fast');
+  if (status === 404) return failure(404, 'not_found');
+  if (status < 500) return failure(400, 'invalid', { detail: error.message });
+  // A database error's other properties quote the row, and rows are guests' details.
+  request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack }, 'request failed');
+  return failure(500, 'unavailable');
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { status, describe } = asHttpError(error, request);
+  return reply.status(status).send(describe(languageOfRequest(request)));
+}

@@ -1,0 +1,117 @@
+import {
+  idSchema,
+  limits,
+  type Author,
+  type Endpoint,
+  type Language,
+  type OutputOf,
+  type ParamsOf,
+  type Role,
+} from '@guestlist/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import * as v from 'valibot';
+import type { Access, Caller } from '../accounts/access';
+import type { Bearer } from '../accounts/tokens';
+import { languageOfRequest } from './handle-errors';
+import { failure } from './http-error';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+  interface FastifyRequest {
+    /** Set on routes that need a sign-in, before the body is read. */
+    bearer?: Bearer;
+  }
+}
+
+type Authorised<E extends Endpoint> = E['access'] extends 'anyone'
+  ? unknown
+  : E['access'] extends readonly Role[]
+    ? { caller: Caller; eventId: string; role: Role; author: Author }
+    : { caller: Caller };
+
+export type RouteContext<E extends Endpoint> = Authorised<E> & {
+  params: ParamsOf<E>;
+  query: OutputOf<E['query']>;
+  body: E['body'] extends 'bytes' ? Buffer : OutputOf<E['body']>;
+  language: Language;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+type Result<E extends Endpoint> = E['response'] extends 'file'
+  ? Buffer | NodeJS.ReadableStream
+  : E['response'] extends v.GenericSchema
+    ? OutputOf<E['response']>
+    : void;
+
+export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
+  const parsed = v.safeParse(schema, input, { abortEarly: true });
+  if (parsed.success) return parsed.output;
+  const [issue] = parsed.issues;
+  const field = v.getDotPath(issue) ?? undefined;
+  // The library's message ends by quoting what it received, which may be a password.
+  const problem = issue.message.replace(/ but received .*|: Received .*/s, '');
+  throw failure(400, 'invalid', { field, detail: field ? `${field}: ${problem}` : problem });
+}
+
+function parseParams(request: FastifyRequest): Record<string, string> {
+  const params = Object.entries(request.params as Record<string, string>).map(([name, value]) => {
+    if (!name.endsWith('Id')) return [name, value] as const;
+    if (!v.is(idSchema, value)) throw failure(404, 'not_found');
+    return [name, value.toLowerCase()] as const;
+  });
+  return Object.fromEntries(params);
+}
+
+/** Serves declared endpoints. Sign-in, membership and validation are checked here and nowhere else. */
+export class Router {
+  readonly endpoints: Endpoint[] = [];
+
+  constructor(
+    readonly app: FastifyInstance,
+    private readonly access: Access,
+  ) {}
+
+  serve<E extends Endpoint>(
+    endpoint: E,
+    handle: (context: RouteContext<E>) => Promise<Result<E>> | Result<E>,
+    options: RouteShorthandOptions = {},
+  ): void {
+    this.endpoints.push(endpoint);
+    const isUpload = endpoint.body === 'bytes';
+    this.app.route({
+      bodyLimit: isUpload ? limits.uploadBytes : limits.requestBytes,
+      ...options,
+      method: endpoint.method,
+      url: endpoint.path,
+      config: { ...options.config, endpoint },
+      onRequest: async (request) => {
+        if (endpoint.access === 'anyone') return;
+        request.bearer = await this.access.bearerOf(request.headers.authorization?.replace(/^Bearer /i, ''));
+      },
+      handler: async (request, reply) => {
+        const params = parseParams(request);
+        const eventId = params.eventId ?? (Array.isArray(endpoint.access) ? eventIdIn(request.body) : undefined);
+        const authorised = request.bearer && (await this.access.authorise(request.bearer, endpoint.access, eventId));
+        const query = endpoint.query && parseInput(endpoint.query, request.query);
+        const body = bodyOf(endpoint, request.body);
+        const context = { ...authorised, params, query, body, language: languageOfRequest(request), request, reply };
+        reply.header('cache-control', 'no-store');
+        const result = await handle(context as RouteContext<E>);
+        return endpoint.response ? reply.send(result) : reply.status(204).send();
+      },
+    });
+  }
+}
+
+function eventIdIn(body: unknown): string {
+  return parseInput(v.object({ eventId: idSchema }), body).eventId;
+}
+
+function bodyOf({ body: schema }: Endpoint, body: unknown): unknown {
+  if (schema !== 'bytes') return schema && parseInput(schema, body ?? {});
+  if (body === undefined || Buffer.isBuffer(body)) return body ?? Buffer.alloc(0);
+  throw failure(400, 'invalid', { detail: 'Content-Type must be application/octet-stream' });
+}

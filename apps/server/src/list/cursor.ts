@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import type { Role } from '@guestlist/domain';
+
+/** How far a reader has got in an event's history. */
+export interface Place {
+  version: number;
+  /** The random mark of that commit. After a restore, the same version has another mark. */
+  mark: string;
+  /** `Setup.reloads` at the time. */
+  reloads: number;
+  /** The last row read, while there are pages to go. */
+  after?: { version: number; id: string };
+}
+
+const CURSOR =
+  /^([a-z]+)\.(\d{1,9})\.(\d{1,9})\.([\da-f]+)(?:\.(\d{1,9})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}))?$/;
+
+export function newMark(): string {
+  return randomBytes(6).toString('hex');
+}
+
+export function cursorFor(role: Role, { reloads, version, mark, after }: Place): string {
+  return [role, reloads, version, mark, ...(after ? [after.version, after.id] : [])].join('.');
+}
+
+/** Undefined, so that the list starts afresh, for a cursor made for another role or not by us. */
+export function placeOf(cursor: string | undefined, role: Role): Place | undefined {
+  const [, madeFor, reloads, version, mark, afterVersion, id] = CURSOR.exec(cursor ?? '') ?? [];
+  if (madeFor !== role || mark === undefined) return undefined;
+  const after = id === undefined ? undefined : { version: Number(afterVersion), id };
+  return { reloads: Number(reloads), version: Number(version), mark, after };
+}

@@ -1,0 +1,44 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Access } from './accounts/access';
+import { Sessions } from './accounts/sessions';
+import { Tokens } from './accounts/tokens';
+import type { Database } from './database/database';
+import { generatedSecret } from './database/secrets';
+import type { Signals } from './database/signals';
+import type { Db } from './database/tables';
+import { ListViews } from './list/views';
+import { ListWriter } from './list/writer';
+import type { Settings } from './settings';
+
+/** What features are built from. None of it holds state that another server process needs. */
+export interface Services {
+  settings: Settings;
+  db: Db;
+  signals: Signals;
+  log: FastifyBaseLogger;
+  now: () => number;
+  tokens: Tokens;
+  sessions: Sessions;
+  access: Access;
+  writer: ListWriter;
+  views: ListViews;
+}
+
+export async function createServices(
+  { db, signals }: Database,
+  { settings, log, now }: Pick<Services, 'settings' | 'log' | 'now'>,
+): Promise<Services> {
+  const tokens = new Tokens(await generatedSecret(db, 'signing'), now);
+  return {
+    settings,
+    db,
+    signals,
+    log,
+    now,
+    tokens,
+    sessions: new Sessions(db, tokens, signals, now),
+    access: new Access(db, tokens, now),
+    writer: new ListWriter(db, signals, now),
+    views: new ListViews(db),
+  };
+}

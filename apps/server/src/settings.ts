@@ -1,0 +1,34 @@
+import envPaths from 'env-paths';
+import * as v from 'valibot';
+import { OperatorError } from './operator-error';
+
+const wholeNumber = v.pipe(v.string(), v.digits('must be a whole number'), v.transform(Number));
+const yesOrNo = v.pipe(
+  v.picklist(['true', 'false'], 'must be true or false'),
+  v.transform((value) => value === 'true'),
+);
+const webAddress = v.pipe(
+  v.string(),
+  v.regex(/^https?:\/\/[^/\s?#]+\/?$/, 'must be an address with no path, such as https://guests.example.com'),
+  v.transform((url) => url.replace(/\/$/, '')),
+);
+
+const settingsSchema = v.object({
+  PORT: v.optional(v.pipe(wholeNumber, v.maxValue(65_535, 'must be at most 65535')), '3000'),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  DATA_DIR: v.optional(v.string(), () => envPaths('guestlist', { suffix: '' }).data),
+  DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
+  PUBLIC_URL: v.optional(webAddress),
+  OPEN_SIGNUP: v.optional(yesOrNo, 'false'),
+  REQUESTS_PER_MINUTE: v.optional(v.pipe(wholeNumber, v.minValue(1, 'must be at least 1')), '3000'),
+  LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'), 'warn'),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = v.safeParse(settingsSchema, given, { abortPipeEarly: true });
+  if (parsed.success) return parsed.output;
+  throw new OperatorError(parsed.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));
+}

@@ -1,0 +1,63 @@
+import type { Role } from '@guestlist/domain';
+import type { WebSocket } from '@fastify/websocket';
+import type { Bearer } from '../accounts/tokens';
+import type { Place } from '../list/cursor';
+import { readChanges } from '../list/read-changes';
+import type { Services } from '../services';
+import { frameFor, readNews } from './frames';
+
+/** A reader this far behind is cut off, and catches up by cursor when it returns. */
+const MOST_UNSENT_BYTES = 8 * 1024 * 1024;
+
+export interface Subscriber {
+  socket: WebSocket;
+  bearer: Bearer;
+  role: Role;
+}
+
+/** Follows one event by cursor, as a device would, and passes what it reads to this process's sockets. */
+export class EventStream {
+  readonly subscribers = new Set<Subscriber>();
+  place: Place | undefined;
+  private reading: Promise<void> | undefined;
+  private isBehind = false;
+
+  constructor(
+    readonly eventId: string,
+    private readonly services: Pick<Services, 'db' | 'now'>,
+  ) {}
+
+  /** Reads once more after the read under way, however many commits ask meanwhile. */
+  catchUp(): Promise<void> {
+    this.isBehind = true;
+    this.reading ??= this.readUntilCurrent();
+    return this.reading;
+  }
+
+  private async readUntilCurrent(): Promise<void> {
+    try {
+      while (this.isBehind) {
+        this.isBehind = false;
+        await this.read();
+      }
+    } finally {
+      this.reading = undefined;
+    }
+  }
+
+  private async read(): Promise<void> {
+    const { eventId, place: from } = this;
+    const { db, now } = this.services;
+    const news = from && (await readNews(db, eventId, from));
+    const { place } = news?.stored ?? (await readChanges(db, eventId, undefined, 0));
+    this.place = { ...place, after: undefined };
+    if (!news || place.mark === from?.mark) return;
+    const frames = new Map<Role, string>();
+    for (const { socket, role } of this.subscribers) {
+      const frame = frames.get(role) ?? JSON.stringify(frameFor(role, eventId, news, now()));
+      frames.set(role, frame);
+      if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+      else socket.send(frame);
+    }
+  }
+}

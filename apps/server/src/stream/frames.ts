@@ -1,0 +1,63 @@
+import { peopleNamedBy, staffName, type ChangeMessage, type Operation, type Role } from '@guestlist/domain';
+import type { Db } from '../database/tables';
+import type { Place } from '../list/cursor';
+import { changesFor, readChanges, type StoredChanges } from '../list/read-changes';
+
+/** Past this many parties or operations, devices are told to pull. */
+const FRAME_LIMIT = 500;
+
+/** What happened to an event since its stream last looked. */
+export interface News {
+  from: Place;
+  stored: StoredChanges;
+  /** Undefined when there is too much to send. */
+  messages: ChangeMessage[] | undefined;
+}
+
+function announce(eventId: string, operation: Operation): Omit<ChangeMessage, 'at' | 'by'> {
+  if (operation.kind === 'attendance') {
+    return { type: 'attendance', id: operation.deviceOpId, personId: operation.personId, action: operation.action };
+  }
+  const [personId] = peopleNamedBy(operation);
+  return {
+    type: personId === undefined ? 'setup' : 'guest',
+    id: personId ?? eventId,
+    personId,
+    action: operation.kind,
+  };
+}
+
+export async function readNews(db: Db, eventId: string, from: Place): Promise<News> {
+  const stored = await readChanges(db, eventId, from, FRAME_LIMIT);
+  if (stored.reset || stored.place.after) return { from, stored, messages: undefined };
+  const logged = await db
+    .selectFrom('operations')
+    .select(['operation', 'outcome', 'authorId', 'receivedAt'])
+    .where('eventId', '=', eventId)
+    .where('version', '>', from.version)
+    .where('version', '<=', stored.place.version)
+    .orderBy('version')
+    .orderBy('position')
+    .limit(FRAME_LIMIT + 1)
+    .execute();
+  const messages = logged
+    .filter(({ outcome }) => outcome.status === 'applied')
+    .map(({ operation, authorId, receivedAt }) => ({
+      ...announce(eventId, operation),
+      at: new Date(Math.min(operation.at, receivedAt.getTime())).toISOString(),
+      by: staffName(stored.setup, authorId),
+    }));
+  return { from, stored, messages: logged.length > FRAME_LIMIT ? undefined : messages };
+}
+
+export function pullFrame(eventId: string, now: number): ChangeMessage[] {
+  return [{ type: 'pull', id: eventId, at: new Date(now).toISOString(), by: '' }];
+}
+
+export function frameFor(role: Role, eventId: string, { from, stored, messages }: News, now: number): ChangeMessage[] {
+  if (!messages) return pullFrame(eventId, now);
+  // The client learns neither who did something nor that it was a check-in.
+  const told = role === 'client' ? [] : messages;
+  const last = told.at(-1) ?? { type: 'guest', id: eventId, at: new Date(now).toISOString(), by: '' };
+  return [...told.slice(0, -1), { ...last, changes: { ...changesFor(role, stored, now), from: from.version } }];
+}

@@ -1,0 +1,3 @@
+export * from './api-user';
+export * from './test-database';
+export * from './test-server';

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { PGlite } from '@electric-sql/pglite';
+import { PGliteDialect } from 'kysely-pglite-dialect';
+import pg from 'pg';
+import { connect, type Database } from '../database/database';
+import { openPostgres } from '../database/postgres';
+import { Signals } from '../database/signals';
+
+/** Makes an empty database on the Postgres at `serverUrl`, and returns its URL. */
+export async function createScratchDatabase(serverUrl: string): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(serverUrl);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  await admin.end();
+  return Object.assign(new URL(serverUrl), { pathname: name }).href;
+}
+
+/** An empty database: on the Postgres in TEST_DATABASE_URL if that is set, else PGlite in memory. */
+export async function openTestDatabase(): Promise<Database> {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  if (serverUrl) return openPostgres(await createScratchDatabase(serverUrl));
+  const db = connect(new PGliteDialect(await PGlite.create()));
+  return { db, signals: new Signals(), close: () => db.destroy() };
+}

@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { readSettings } from '../settings';
+import { startServer, type RunningServer, type ServerOptions } from '../start-server';
+import { ApiUser } from './api-user';
+import { openTestDatabase } from './test-database';
+
+const BUILT = fileURLToPath(new URL('../../../../dist', import.meta.url));
+
+export interface TestServer extends RunningServer {
+  url: string;
+  nobody: ApiUser;
+  signUp(displayName: string): Promise<ApiUser>;
+}
+
+/** The real server in this process, on a free port and an empty database. Sign-up is open unless `env` shuts it. */
+export async function startTestServer(
+  env: Record<string, string> = {},
+  options: Partial<ServerOptions> = {},
+): Promise<TestServer> {
+  const settings = readSettings({ PORT: '0', OPEN_SIGNUP: 'true', LOG_LEVEL: 'error', ...env });
+  const server = await startServer({ settings, frontEnds: BUILT, open: openTestDatabase, ...options });
+  const url = `http://127.0.0.1:${server.port}`;
+  return { ...server, url, nobody: new ApiUser(url), signUp: (displayName) => ApiUser.signUp(url, displayName) };
+}

@@ -1,0 +1,11 @@
+import { spawnSync } from 'node:child_process';
+
+/** Runs a command line with its output shown. If it fails, so does this script. */
+export function run(command: string, env: Record<string, string> = {}): void {
+  const { status } = spawnSync(command, { shell: true, stdio: 'inherit', env: { ...process.env, ...env } });
+  if (status === 0) return;
+  console.error(`Failed: ${command}`);
+  process.exit(status ?? 1);
+}
+
+export const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };

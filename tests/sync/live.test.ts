@@ -1,0 +1,66 @@
+import { noticeText } from '@guestlist/client';
+import { checkInIntents, everyoneIn, letInAnywayIntents } from '@guestlist/domain';
+import { generateGuests } from '@guestlist/domain/testing';
+import { startTestServer } from '@guestlist/server/testing';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startDevice, until } from '../support/device';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+const producer = await server.signUp('Paula');
+
+async function openLive(user, eventId, parts?) {
+  const client = await startDevice(user, parts);
+  onTestFinished(() => client.close());
+  const event = client.event(eventId);
+  event.watch();
+  await until(event, (state) => state.complete && state.connection === 'live');
+  return event;
+}
+
+test('a check-in shows at once, lands, and reaches another device by the stream', async () => {
+  const eventId = await producer.createEvent();
+  const { id } = await producer.addGuest(eventId, 'Marina Costa', {}, ['Lia Costa', undefined]);
+  const door = await openLive(await producer.hire(eventId, 'Rita'), eventId);
+  const desk = await openLive(producer, eventId);
+
+  const saved = door.submit(checkInIntents(everyoneIn(door.state.getState().list.party(id))));
+  expect(door.state.getState()).toMatchObject({ counts: { present: 3 }, pendingParties: new Set([id]) });
+  expect((await saved).status).toBe('saved');
+  expect((await until(door, (state) => state.pending === 0)).counts.present).toBe(3);
+  const { list } = await until(desk, (state) => state.counts.present === 3);
+
+  await desk.submit(letInAnywayIntents(list.person(id)));
+  expect((await until(desk, (state) => state.pending === 0)).notices).toEqual([]);
+});
+
+test('a list of several pages arrives whole, and opens again from the device', async () => {
+  const eventId = await producer.createEvent();
+  await producer.addGuests(eventId, generateGuests(5000, 1));
+  const first = await startDevice(producer);
+  await first.event(eventId).sync();
+  first.close();
+
+  const network = { ...first.platform.network, fetch: () => Promise.reject(new Error('offline')) };
+  const restarted = await startDevice(producer, { storage: first.platform.storage, network });
+  onTestFinished(() => restarted.close());
+  const state = await until(restarted.event(eventId), ({ opened }) => opened);
+  expect(state).toMatchObject({ complete: true, counts: { total: 5000 } });
+});
+
+test('a device that checked someone in second is told who was first', async () => {
+  const eventId = await producer.createEvent();
+  const { id } = await producer.addGuest(eventId, 'Hugo Reis');
+  const client = await startDevice(await producer.hire(eventId, 'Rita'));
+  onTestFinished(() => client.close());
+  const door = client.event(eventId);
+  await door.sync();
+  await producer.checkIn(eventId, id, { at: '2025-03-01T22:05:00Z' });
+
+  await door.submit(checkInIntents([door.state.getState().list.person(id)]));
+  const { notices, setup, counts } = await until(door, (state) => state.pending === 0);
+  expect(counts.present).toBe(1);
+  expect(notices.map((notice) => noticeText(notice, setup, 'en'))).toEqual([
+    'Hugo Reis · Already checked in at 19:05 by Paula',
+  ]);
+});
