@@ -2,13 +2,26 @@ import { defineConfig } from 'vitest/config';
 
 const SLOW_MACHINE_MS = 120_000;
 
+const suites = [
+  { name: 'unit', include: ['{packages/*,apps/manager}/src/**/*.test.ts'] },
+  // These run on the embedded database, and again on Postgres when TEST_DATABASE_URL is set.
+  {
+    name: 'server',
+    include: ['apps/server/src/**/*.test.ts', 'tests/**/*.test.ts'],
+    exclude: ['**/*.postgres.test.ts', 'tests/{command,simulation}/**', '**/embedded.test.ts'],
+  },
+  {
+    name: 'embedded',
+    include: ['tests/{command,simulation}/**/*.test.ts', 'apps/server/src/**/embedded.test.ts'],
+    exclude: ['**/*.postgres.test.ts'],
+  },
+  { name: 'postgres', include: ['{apps/server/src,tests}/**/*.postgres.test.ts'] },
+];
+
 export default defineConfig({
   test: {
     testTimeout: SLOW_MACHINE_MS,
     hookTimeout: SLOW_MACHINE_MS,
-    projects: [
-      { extends: true, test: { name: 'unit', include: ['{packages/*,apps/manager}/src/**/*.test.ts'] } },
-      { extends: true, test: { name: 'server', include: ['apps/server/src/**/*.test.ts', 'tests/**/*.test.ts'] } },
-    ],
+    projects: suites.map((test) => ({ extends: true, test })),
   },
 });
