@@ -1,0 +1,77 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { sql } from 'kysely';
+import * as v from 'valibot';
+import { migrationNames, refuseIfNewer, runMigrations } from '../database/migrate';
+import { tableNames } from '../database/own-tables';
+import type { Db } from '../database/tables';
+import { messageOf, OperatorError } from '../operator-error';
+import { BACKUP_FORMAT, headerSchema, type BackupHeader } from './backup-format';
+
+const CHARACTERS_PER_INSERT = 1_000_000;
+
+function linesOf(file: string): AsyncIterableIterator<string> {
+  // A failure of either stream reaches the reader through the last one.
+  const input = pipeline(createReadStream(file), createGunzip(), () => undefined);
+  return createInterface({ input })[Symbol.asyncIterator]();
+}
+
+function readHeader(line: unknown): BackupHeader {
+  const header = v.safeParse(v.pipe(v.string(), v.parseJson(), headerSchema), line);
+  if (!header.success) throw new Error('it is not a guestlist backup');
+  refuseIfNewer(header.output.format > BACKUP_FORMAT ? ['format'] : header.output.migrations, 'This backup');
+  return header.output;
+}
+
+async function insertRows(db: Db, lines: AsyncIterable<string>): Promise<void> {
+  let batch = { table: '', rows: '' };
+  async function flush(): Promise<void> {
+    if (batch.rows === '') return;
+    const table = sql.id(batch.table);
+    const rows = sql`json_populate_recordset(null::${table}, ${`[${batch.rows}]`}::text::json)`;
+    await sql`insert into ${table} overriding system value select * from ${rows}`.execute(db);
+  }
+  for await (const line of lines) {
+    const table = line.slice(0, line.indexOf('\t'));
+    const row = line.slice(table.length + 1);
+    if (table === batch.table && batch.rows.length < CHARACTERS_PER_INSERT) batch.rows += `,${row}`;
+    else {
+      await flush();
+      batch = { table, rows: row };
+    }
+  }
+  await flush();
+}
+
+async function advanceSequences(db: Db): Promise<void> {
+  const { rows } = await sql<{ owner: string; name: string; counter: string }>`
+    select * from (
+      select table_name as owner, column_name as name, pg_get_serial_sequence(quote_ident(table_name), column_name) as counter
+      from information_schema.columns where table_schema = current_schema() offset 0
+    ) as columns where counter is not null`.execute(db);
+  for (const { owner, name, counter } of rows) {
+    await sql`select setval(${counter}, max(${sql.id(name)})) from ${sql.id(owner)}`.execute(db);
+  }
+}
+
+/** Replaces everything in the database with a backup, and upgrades it, in one transaction. */
+export async function restoreBackup(db: Db, file: string): Promise<BackupHeader> {
+  try {
+    const lines = linesOf(file);
+    const header = readHeader((await lines.next()).value);
+    await db.transaction().execute(async (transaction) => {
+      for (const table of await tableNames(transaction)) await sql`drop table ${sql.id(table)} cascade`.execute(transaction);
+      await runMigrations(transaction, header.migrations);
+      await insertRows(transaction, lines);
+      await advanceSequences(transaction);
+      await runMigrations(transaction, migrationNames);
+    });
+    await sql`analyze`.execute(db);
+    return header;
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(`Cannot restore ${file}: ${messageOf(error)}. The database is unchanged.`);
+  }
+}

@@ -1,0 +1,33 @@
+import { PassThrough } from 'node:stream';
+import { downloadBackup } from '@guestlist/domain';
+import type { Router } from '../http/router';
+import { messageOf } from '../operator-error';
+import type { Services } from '../services';
+import { BackupShelf } from './backup-files';
+import { backupFileName } from './backup-format';
+import { writeBackup } from './write-backup';
+
+const LOOK_EVERY_MS = 10 * 60_000;
+
+export function backupRoutes(router: Router, { database, log, now }: Services): void {
+  const report = (error: unknown): void => log.error({ reason: messageOf(error) }, 'a backup failed');
+
+  router.serve(downloadBackup, ({ reply }) => {
+    const bytes = new PassThrough();
+    writeBackup(database, now(), bytes).catch((error: Error) => report(bytes.destroy(error).errored));
+    reply.type('application/gzip').header('content-disposition', `attachment; filename="${backupFileName(now())}"`);
+    return bytes;
+  });
+
+  // Whoever runs a Postgres has their own means of backing it up.
+  if (database.dataDir === undefined) return;
+  const shelf = new BackupShelf(database, database.dataDir);
+  let running = Promise.resolve();
+  const timer = setInterval(() => {
+    running = running.then(() => shelf.addDailyIfDue(now())).catch(report);
+  }, LOOK_EVERY_MS).unref();
+  router.app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await running;
+  });
+}

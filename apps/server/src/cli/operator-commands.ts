@@ -1,0 +1,44 @@
+import path from 'node:path';
+import { BackupShelf, saveWhole } from '../backups/backup-files';
+import { backupFileName } from '../backups/backup-format';
+import { restoreBackup } from '../backups/restore-backup';
+import { writeBackup } from '../backups/write-backup';
+import { appliedMigrations } from '../database/migrate';
+import { openDatabase } from '../database/open-database';
+import { tableNames } from '../database/own-tables';
+import { OperatorError } from '../operator-error';
+import { readSettings } from '../settings';
+import { runOperatorTask, type OperatorTask } from './operator-channel';
+import { originOf } from './origin';
+
+export const operatorTasks = {
+  backup: ({ database, output }) => writeBackup(database, Date.now(), output),
+} satisfies Record<string, OperatorTask>;
+
+function runTask(name: keyof typeof operatorTasks, argument: string, output: Parameters<OperatorTask>[0]['output']): Promise<void> {
+  const settings = readSettings(process.env);
+  return runOperatorTask(settings, [name, operatorTasks[name]], { origin: originOf(settings), argument, output });
+}
+
+export async function backup(given: string | undefined): Promise<void> {
+  const file = path.resolve(given ?? backupFileName(Date.now()));
+  await saveWhole(file, (output) => runTask('backup', '', output));
+  console.log(`Saved ${file}`);
+}
+
+export async function restore(file: string): Promise<void> {
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings);
+  try {
+    if (await database.isShared()) throw new OperatorError('A guestlist server is using this database. Stop it first.');
+    const isOurs = (await appliedMigrations(database.db)).length > 0;
+    if (!isOurs && (await tableNames(database.db)).length > 0) {
+      throw new OperatorError("This database holds another program's tables. Restore into an empty one.");
+    }
+    const kept = isOurs && (await new BackupShelf(database, settings.DATA_DIR).add('before-restore', Date.now()));
+    const { createdAt } = await restoreBackup(database.db, file);
+    console.log(`Restored the backup of ${createdAt}.${kept ? ` What it replaced is in ${kept}` : ''}`);
+  } finally {
+    await database.close();
+  }
+}
