@@ -1,6 +1,9 @@
 import { accountRoutes } from './accounts/routes';
+import { backupRoutes } from './backups/routes';
 import { eventRoutes } from './events/routes';
 import { staffRoutes } from './events/staff-routes';
+import { openApiRoute } from './http/openapi';
+import { requestRates } from './http/request-rates';
 import type { Router } from './http/router';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './list/routes';
@@ -12,7 +15,10 @@ type Feature = (router: Router, services: Services) => void | Promise<void>;
 
 // prettier-ignore
 export const features: Feature[] = [
+  requestRates,
+  openApiRoute,
   accountRoutes,
+  backupRoutes,
   linkRoutes,
   eventRoutes,
   staffRoutes,

@@ -13,6 +13,7 @@ import type { Settings } from './settings';
 /** What features are built from. None of it holds state that another server process needs. */
 export interface Services {
   settings: Settings;
+  database: Database;
   db: Db;
   signals: Signals;
   log: FastifyBaseLogger;
@@ -25,12 +26,14 @@ export interface Services {
 }
 
 export async function createServices(
-  { db, signals }: Database,
+  database: Database,
   { settings, log, now }: Pick<Services, 'settings' | 'log' | 'now'>,
 ): Promise<Services> {
+  const { db, signals } = database;
   const tokens = new Tokens(await generatedSecret(db, 'signing'), now);
   return {
     settings,
+    database,
     db,
     signals,
     log,

@@ -19,6 +19,7 @@ const settingsSchema = v.object({
   DATA_DIR: v.optional(v.string(), () => envPaths('guestlist', { suffix: '' }).data),
   DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
   PUBLIC_URL: v.optional(webAddress),
+  TRUST_PROXY: v.optional(wholeNumber, '0'),
   OPEN_SIGNUP: v.optional(yesOrNo, 'false'),
   REQUESTS_PER_MINUTE: v.optional(v.pipe(wholeNumber, v.minValue(1, 'must be at least 1')), '3000'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'), 'warn'),

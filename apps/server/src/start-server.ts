@@ -1,6 +1,7 @@
 import { createServer, type AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
+import { BackupShelf } from './backups/backup-files';
 import type { Database } from './database/database';
 import { migrate } from './database/migrate';
 import { openDatabase } from './database/open-database';
@@ -50,7 +51,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await checkPort(settings);
   const database = await open(settings);
   try {
-    await migrate(database.db);
+    const shelf = database.dataDir === undefined ? undefined : new BackupShelf(database, database.dataDir);
+    await migrate(database.db, async () => shelf?.add('before-upgrade', now()));
     const services = await createServices(database, { settings, now, log: pino({ level: settings.LOG_LEVEL }) });
     const { app, router } = await buildApp(services, frontEnds);
     await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error: unknown) => {

@@ -22,7 +22,12 @@ export class PasswordGuard {
   constructor(private readonly tokens: Tokens) {}
 
   /** Runs `check` unless the tries are spent, in which case it throws the 429. */
-  async attempt(login: string, request: FastifyRequest, reply: FastifyReply, check: () => Promise<boolean>): Promise<boolean> {
+  async attempt(
+    login: string,
+    request: FastifyRequest,
+    reply: FastifyReply,
+    check: () => Promise<boolean>,
+  ): Promise<boolean> {
     const proof = parseCookie(request.headers.cookie ?? '')[cookieName(login)];
     const device = proof && this.tokens.unseal(`device:${login}`, proof);
     const origin = device || request.ip;

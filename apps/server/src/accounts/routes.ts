@@ -3,12 +3,19 @@ import { sql } from 'kysely';
 import { admit } from '../events/memberships';
 import { failure } from '../http/http-error';
 import type { Router } from '../http/router';
-import { useUpLink } from '../links/links';
+import { Throttle } from '../http/throttle';
+import { readLink, useUpLink } from '../links/links';
 import type { Services } from '../services';
+import { PasswordGuard } from './password-guard';
 import { hashPassword, passwordMatches } from './passwords';
 import { hasAdministrator, insertUser, userWithLogin } from './users';
 
-export function accountRoutes(router: Router, { db, sessions, settings, now }: Services): void {
+const OPEN_SIGNUPS_PER_MINUTE = 600;
+
+export function accountRoutes(router: Router, { db, sessions, settings, tokens, now }: Services): void {
+  const guard = new PasswordGuard(tokens);
+  const openSignups = new Throttle(OPEN_SIGNUPS_PER_MINUTE, 60);
+
   router.serve(health, async () => {
     await sql`select 1`.execute(db);
     return { status: 'ok' as const };
@@ -20,8 +27,11 @@ export function accountRoutes(router: Router, { db, sessions, settings, now }: S
     hasAdministrator: await hasAdministrator(db),
   }));
 
-  router.serve(createAccount, async ({ body: { login, password, displayName, invite } }) => {
+  router.serve(createAccount, async ({ request, reply, body: { login, password, displayName, invite } }) => {
     if (invite === undefined && !settings.OPEN_SIGNUP) throw failure(403, 'invitation_required');
+    // Checked before the costly hash, so that a stranger cannot keep the server busy.
+    if (invite === undefined) await openSignups.spend(request.ip, reply);
+    else await readLink(db, invite, ['setup', 'invite'], now());
     const passwordHash = await hashPassword(password);
     const { user, eventId } = await db.transaction().execute(async (transaction) => {
       const link = invite === undefined ? undefined : await useUpLink(transaction, invite, ['setup', 'invite'], now());
@@ -37,12 +47,13 @@ export function accountRoutes(router: Router, { db, sessions, settings, now }: S
       if (link?.eventId && link.role) await admit(transaction, link.eventId, created.id, link.role);
       return { user: created, eventId: link?.eventId ?? undefined };
     });
+    guard.recognise(login, request, reply);
     return { ...(await sessions.start(user)), eventId };
   });
 
-  router.serve(signIn, async ({ body: { login, password } }) => {
+  router.serve(signIn, async ({ request, reply, body: { login, password } }) => {
     const user = await userWithLogin(db, login);
-    const matches = await passwordMatches(user?.passwordHash, password);
+    const matches = await guard.attempt(login, request, reply, () => passwordMatches(user?.passwordHash, password));
     if (!user || !matches) throw failure(401, 'wrong_credentials');
     return sessions.start(user);
   });

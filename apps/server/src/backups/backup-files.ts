@@ -49,6 +49,9 @@ export class BackupShelf {
 
   private newestFirst(reason: string): string[] {
     const names = fs.existsSync(this.folder(reason)) ? fs.readdirSync(this.folder(reason)) : [];
-    return names.filter((name) => /^guestlist-.*\.gz$/.test(name)).sort().reverse();
+    return names
+      .filter((name) => /^guestlist-.*\.gz$/.test(name))
+      .sort()
+      .reverse();
   }
 }

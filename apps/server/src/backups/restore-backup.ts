@@ -62,7 +62,8 @@ export async function restoreBackup(db: Db, file: string): Promise<BackupHeader>
     const lines = linesOf(file);
     const header = readHeader((await lines.next()).value);
     await db.transaction().execute(async (transaction) => {
-      for (const table of await tableNames(transaction)) await sql`drop table ${sql.id(table)} cascade`.execute(transaction);
+      for (const table of await tableNames(transaction))
+        await sql`drop table ${sql.id(table)} cascade`.execute(transaction);
       await runMigrations(transaction, header.migrations);
       await insertRows(transaction, lines);
       await advanceSequences(transaction);

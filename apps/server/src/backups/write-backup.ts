@@ -33,7 +33,9 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
     yield `${JSON.stringify({ product: 'guestlist', format: BACKUP_FORMAT, createdAt, migrations } satisfies BackupHeader)}\n`;
     for (const table of tables) {
       for (;;) {
-        const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_FETCH)} from ${cursorOf(table)}`.execute(db);
+        const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_FETCH)} from ${cursorOf(table)}`.execute(
+          db,
+        );
         if (rows.length === 0) break;
         yield rows.map(({ line }) => `${table}\t${line}\n`).join('');
         await nextTurn();

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { OperatorError } from '../operator-error';
+import { backup, restore } from './operator-commands';
 import { serve } from './serve';
 
 const program = new Command('guestlist').description('Guest lists, WhatsApp RSVP and door check-in');
@@ -9,6 +10,23 @@ program
   .description('start the server, the web manager and the door app')
   .option('--lan', 'listen on the local network, and print its address with a QR code')
   .action(serve);
+
+program
+  .command('backup')
+  .description('save everything to one file, whether or not the server is running')
+  .argument('[file]', 'where to save it (default: a dated name in this folder)')
+  .action(backup);
+
+program
+  .command('restore')
+  .description('replace everything with a backup; stop the server first')
+  .argument('<file>', 'a file made by backup')
+  .action(restore);
+
+program.addHelpText(
+  'after',
+  '\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL and more.',
+);
 
 try {
   await program.parseAsync();

@@ -12,7 +12,12 @@ import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 
 /** Work for a command, which writes its result to `output`. */
-export type OperatorTask = (context: { database: Database; origin: string; argument: string; output: Writable }) => Promise<void>;
+export type OperatorTask = (context: {
+  database: Database;
+  origin: string;
+  argument: string;
+  output: Writable;
+}) => Promise<void>;
 
 const ADDRESS_FILE = 'running.json';
 
@@ -47,7 +52,10 @@ export async function openOperatorChannel(
 
 async function askRunningServer(dataDir: string, name: string, argument: string, output: Writable): Promise<void> {
   const ask = async (): Promise<Response> => {
-    const { url, secret } = JSON.parse(fs.readFileSync(path.join(dataDir, ADDRESS_FILE), 'utf8')) as Record<'url' | 'secret', string>;
+    const { url, secret } = JSON.parse(fs.readFileSync(path.join(dataDir, ADDRESS_FILE), 'utf8')) as Record<
+      'url' | 'secret',
+      string
+    >;
     const headers = { authorization: secret, 'content-type': 'application/json' };
     return fetch(`${url}/${name}`, { method: 'POST', headers, body: JSON.stringify({ argument }) });
   };

@@ -15,7 +15,11 @@ export const operatorTasks = {
   backup: ({ database, output }) => writeBackup(database, Date.now(), output),
 } satisfies Record<string, OperatorTask>;
 
-function runTask(name: keyof typeof operatorTasks, argument: string, output: Parameters<OperatorTask>[0]['output']): Promise<void> {
+function runTask(
+  name: keyof typeof operatorTasks,
+  argument: string,
+  output: Parameters<OperatorTask>[0]['output'],
+): Promise<void> {
   const settings = readSettings(process.env);
   return runOperatorTask(settings, [name, operatorTasks[name]], { origin: originOf(settings), argument, output });
 }

@@ -4,8 +4,11 @@ import QRCode from 'qrcode';
 import { hasAdministrator } from '../accounts/users';
 import { presentLink, setupLink } from '../links/links';
 import { OperatorError } from '../operator-error';
-import { readSettings, type Settings } from '../settings';
+import { readSettings } from '../settings';
 import { startServer } from '../start-server';
+import { openOperatorChannel } from './operator-channel';
+import { operatorTasks } from './operator-commands';
+import { originOf } from './origin';
 
 /** The command is built into `dist/server`, beside the front ends. */
 const FRONT_ENDS = fileURLToPath(new URL('..', import.meta.url));
@@ -19,18 +22,17 @@ function lanAddress(): string {
   return chosen.address;
 }
 
-function localOrigin({ HOST }: Settings, port: number): string {
-  const host = HOST === '0.0.0.0' || HOST === '::' ? 'localhost' : HOST;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
-}
-
 export async function serve({ lan }: { lan?: boolean }): Promise<void> {
   const lanHost = lan ? lanAddress() : undefined;
   const settings = readSettings(lan ? { ...process.env, HOST: '0.0.0.0' } : process.env);
   const server = await startServer({ settings, frontEnds: FRONT_ENDS });
   if (lanHost) settings.PUBLIC_URL ??= `http://${lanHost}:${server.port}`;
-  const origin = settings.PUBLIC_URL ?? localOrigin(settings, server.port);
-  const { db } = server.services;
+  const origin = originOf(settings, server.port);
+  const { db, database } = server.services;
+  const closeChannel =
+    database.dataDir === undefined
+      ? undefined
+      : await openOperatorChannel(database.dataDir, operatorTasks, { database, origin });
 
   const lines = [
     'Guest List is running.',
@@ -51,9 +53,13 @@ export async function serve({ lan }: { lan?: boolean }): Promise<void> {
       `  ${presentLink(await setupLink(db), origin).url}`,
     );
   }
-  console.log(lines.join('\n'));
 
+  async function stop(): Promise<void> {
+    await closeChannel?.();
+    await server.stop();
+    process.exit(0);
+  }
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  console.log(lines.join('\n'));
 }

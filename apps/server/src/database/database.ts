@@ -5,6 +5,12 @@ import type { Db, Tables } from './tables';
 export interface Database {
   db: Db;
   signals: Signals;
+  /** Where the embedded database lies. */
+  dataDir?: string;
+  /** For work that needs one session throughout. Unlike a transaction, it lets other queries run meanwhile. */
+  onOneConnection<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Whether another guestlist process is connected. */
+  isShared(): Promise<boolean>;
   close(): Promise<void>;
 }
 

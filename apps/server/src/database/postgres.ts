@@ -63,7 +63,13 @@ function relaySignals(pool: pg.Pool, config: pg.ClientConfig): { signals: Signal
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+  const name = `guestlist ${randomUUID()}`;
+  const config = {
+    application_name: name,
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
   const pool = new pg.Pool(config);
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   try {
@@ -77,9 +83,15 @@ export async function openPostgres(url: string): Promise<Database> {
   return {
     db,
     signals: relay.signals,
+    onOneConnection: (work) => db.connection().execute(work),
+    async isShared() {
+      const others = `select from pg_stat_activity
+        where datname = current_database() and application_name like 'guestlist %' and application_name <> $1`;
+      return (await pool.query(others, [name])).rows.length > 0;
+    },
     async close() {
       await relay.stop();
-      await db.destroy();
+      await pool.end();
     },
   };
 }

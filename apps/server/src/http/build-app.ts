@@ -20,6 +20,7 @@ export async function buildApp(
   const app: FastifyInstance = Fastify({
     loggerInstance: services.log,
     bodyLimit: limits.requestBytes,
+    trustProxy: (_, hop) => hop < services.settings.TRUST_PROXY,
     logController: new LogController({ disableRequestLogging: true }),
   });
   app.setErrorHandler(handleError);

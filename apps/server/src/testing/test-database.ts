@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
-import { PGliteDialect } from 'kysely-pglite-dialect';
 import pg from 'pg';
-import { connect, type Database } from '../database/database';
+import type { Database } from '../database/database';
+import { asDatabase } from '../database/embedded';
 import { openPostgres } from '../database/postgres';
-import { Signals } from '../database/signals';
 
 /** Makes an empty database on the Postgres at `serverUrl`, and returns its URL. */
 export async function createScratchDatabase(serverUrl: string): Promise<string> {
@@ -20,6 +19,5 @@ export async function createScratchDatabase(serverUrl: string): Promise<string> 
 export async function openTestDatabase(): Promise<Database> {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (serverUrl) return openPostgres(await createScratchDatabase(serverUrl));
-  const db = connect(new PGliteDialect(await PGlite.create()));
-  return { db, signals: new Signals(), close: () => db.destroy() };
+  return asDatabase(await PGlite.create());
 }
