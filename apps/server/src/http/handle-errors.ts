@@ -3,6 +3,8 @@ import { languageOf } from '@guestlist/messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { failure, HttpError } from './http-error';
 
+const POSTGRES_DISK_FULL = '53100';
+
 export function languageOfRequest(request: FastifyRequest): Language {
   return languageOf(request.headers['accept-language']);
 }
@@ -16,7 +18,7 @@ function asHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (status < 500) return failure(400, 'invalid', { detail: error.message });
   // A database error's other properties quote the row, and rows are guests' details.
   request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack }, 'request failed');
-  return failure(500, 'unavailable');
+  return error.code === POSTGRES_DISK_FULL ? failure(507, 'disk_full') : failure(500, 'unavailable');
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {

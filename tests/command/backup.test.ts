@@ -1,0 +1,37 @@
+import { existsSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { generateGuests } from '@guestlist/domain/testing';
+import { ApiUser, PASSWORD } from '@guestlist/server/testing';
+import { expect, onTestFinished, test } from 'vitest';
+import { Command, scratchFolder } from '../support/command';
+
+test('backup asks the running server, restore waits for it to stop, and the list comes back', async () => {
+  const scratch = scratchFolder();
+  const settings = { DATA_DIR: path.join(scratch.path, 'data') };
+  const file = path.join(scratch.path, 'saved.gz');
+  const run = (...args) => new Command(args, settings).finished;
+  expect(await run('backup', file)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('There is no database'),
+  });
+  expect(existsSync(file)).toBe(false);
+
+  let server = await Command.serve(settings);
+  onTestFinished(async () => {
+    await server.stop();
+    scratch.remove();
+  });
+  const producer = await ApiUser.signUp(server.url, 'Paula', server.setupLink.hash.slice(1));
+  const eventId = await producer.createEvent();
+  await producer.addGuests(eventId, generateGuests(300, 2));
+  expect(await run('backup', file)).toMatchObject({ status: 0, stderr: '' });
+  expect(statSync(file).mode & 0o077).toBe(0);
+  expect(await run('restore', file)).toMatchObject({ status: 1, stderr: expect.stringContaining('is in use') });
+
+  await producer.must('DELETE', `/events/${eventId}`);
+  expect(await server.stop()).toMatchObject({ status: 0, stderr: '' });
+  expect(await run('restore', file)).toMatchObject({ status: 0, stdout: expect.stringContaining('before-restore') });
+  server = await Command.serve(settings);
+  const grant = await new ApiUser(server.url).must('POST', '/session', { login: producer.login, password: PASSWORD });
+  expect(await new ApiUser(server.url, grant).must('GET', `/events/${eventId}/counts`)).toMatchObject({ total: 300 });
+});
