@@ -1,4 +1,12 @@
-import { visibilityFor, type Changes, type Party, type Role, type Setup } from '@guestlist/domain';
+import {
+  clientVersionOf,
+  compareText,
+  visibilityFor,
+  type Changes,
+  type Party,
+  type Role,
+  type Setup,
+} from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables';
 import { failure } from '../http/http-error';
@@ -18,6 +26,8 @@ export interface PartyRow {
 export interface StoredChanges {
   place: Place;
   reset: boolean;
+  /** The version up to which the reader holds everything, or 0 if that is not known. */
+  held: number;
   setup: Setup;
   setupChanged: boolean;
   rows: PartyRow[];
@@ -80,6 +90,7 @@ export function readChanges(
     return {
       place: { version, mark, reloads: setup.reloads, after: last && { version: last.version, id: last.id } },
       reset: !known,
+      held: known && !known.after ? known.version : 0,
       setup,
       setupChanged: head.setupVersion > (known?.version ?? 0),
       rows,
@@ -94,10 +105,13 @@ export function changesFor(role: Role, stored: StoredChanges, now: number): Chan
   const removed: string[] = [];
   for (const row of rows) {
     const party = partyIn(row);
+    if (role === 'client' && party && clientVersionOf(party) <= stored.held) continue;
     const shown = party && visible.party(party);
     if (shown) guests.push(shown);
     else if (!reset) removed.push(row.id);
   }
+  // Rows come in order of their last change, which at an event is the order of arrival.
+  if (role === 'client') guests.sort((a, b) => compareText(a.id, b.id));
   const setup = stored.setupChanged ? visible.setup : undefined;
   const more = place.after !== undefined;
   return { cursor: cursorFor(role, place), more, version: place.version, reset, role, setup, guests, removed, now };

@@ -75,6 +75,8 @@ export const partySchema = v.object({
   companions: v.array(personSchema),
   /** The list version that last changed it. */
   version: v.number(),
+  /** The last version at which the client could see it change, where that is not `version`. */
+  clientVersion: v.optional(v.number()),
 });
 export type Party = v.InferOutput<typeof partySchema>;
 

@@ -1,6 +1,6 @@
 import { isListed, type Party, type Person } from './party';
 import type { Role } from './roles';
-import type { Setup } from './setup';
+import { newSetup, type Setup } from './setup';
 
 /** What a role may see of an event. Everything that leaves the server passes through it. */
 export interface Visibility {
@@ -32,14 +32,29 @@ export function visibilityFor(role: Role, setup: Setup): Visibility {
 
   function forClient(party: Party): Party | undefined {
     if (!isKnownToClient(party)) return undefined;
-    const { name, phone, version } = party;
+    const { name, phone } = party;
     const companions = party.companions.filter(isKnownToClient).map(personForClient);
-    return { ...personForClient(party), name, phone, version, companions };
+    return { ...personForClient(party), name, phone, version: clientVersionOf(party), companions };
   }
 
   if (role === 'producer') return { setup, party: forStaff };
   if (role === 'receptionist') return { setup: { ...setup, fields }, party: forStaff };
-  return { setup: { ...setup, fields, staffNames: {} }, party: forClient };
+  const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
+  const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
+  return { setup: { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads }, party: forClient };
+}
+
+export function clientVersionOf(party: Party): number {
+  return party.clientVersion ?? party.version;
+}
+
+/** A changed party's `clientVersion`. Sending the client a party at its check-in would tell them who has come. */
+export function clientVersionAfter(setup: Setup, before: Party | undefined, after: Party): number | undefined {
+  const visible = visibilityFor('client', setup);
+  const looks = (party: Party | undefined): string =>
+    JSON.stringify({ ...(party && visible.party(party)), version: 0 });
+  if (looks(before) !== looks(after)) return undefined;
+  return before ? clientVersionOf(before) : 0;
 }
 
 export function isKnownToClient(person: Person): boolean {

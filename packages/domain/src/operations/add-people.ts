@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { isListed, origins, type Origin } from '../model/party';
 import { roles } from '../model/roles';
 import { idSchema } from '../model/values';
+import { isKnownToClient } from '../model/visibility';
 import type { Refusal } from './outcome';
 import {
   checkCompanionCount,
@@ -64,6 +65,7 @@ export const addCompanion = defineRule(
     apply(work, { guestId, companion, origin }) {
       const party = work.open(guestId)?.party;
       if (!party) return { code: 'unknown_person' };
+      if (work.author.role === 'client' && !isKnownToClient(party)) return { code: 'forbidden' };
       const refusal =
         checkCompanionCount(party.companions.filter(isListed).length + 1) ?? checkNewPeople(work, [companion], origin);
       if (refusal) return refusal;

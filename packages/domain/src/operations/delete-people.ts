@@ -27,7 +27,8 @@ export const deletePeople = defineRule(
         for (const leaver of person === party ? listedIn(party) : [person].filter(isListed)) {
           if (!mayChange(work, leaver)) return { code: 'forbidden' };
           const unseen = presenceOf(leaver).standing.some(({ id, action }) => action === 'in' && !seen.has(id));
-          if (unseen) return { code: 'has_attended' };
+          // The client is not told why, since attendance is not theirs to know.
+          if (unseen) return { code: work.author.role === 'client' ? 'forbidden' : 'has_attended' };
           leaver.deletedAt = work.at;
           delete leaver.revivedAt;
         }

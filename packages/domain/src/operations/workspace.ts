@@ -2,6 +2,7 @@ import { Immer, original } from 'immer';
 import { findPerson, type Party, type Person } from '../model/party';
 import type { Author } from '../model/roles';
 import { staffName, type Setup } from '../model/setup';
+import { clientVersionAfter } from '../model/visibility';
 import type { Draft, ListSource } from './draft';
 import type { Remark } from './outcome';
 
@@ -81,7 +82,8 @@ export class Workspace {
     if (this.openedSetup) this.draft.setup = immer.finishDraft(this.openedSetup);
     return [...results].map(([id, party]) => {
       const before = this.draft.party(id);
-      const after = party && { ...party, version: this.version };
+      const clientVersion = party && clientVersionAfter(this.draft.setup, before, party);
+      const after = party && { ...party, version: this.version, clientVersion };
       this.draft.put(id, after);
       return { before, after };
     });
