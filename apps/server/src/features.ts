@@ -2,11 +2,13 @@ import { accountRoutes } from './accounts/routes';
 import { backupRoutes } from './backups/routes';
 import { eventRoutes } from './events/routes';
 import { staffRoutes } from './events/staff-routes';
+import { historyRoutes } from './history/routes';
 import { openApiRoute } from './http/openapi';
 import { requestRates } from './http/request-rates';
 import type { Router } from './http/router';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './list/routes';
+import { profileRoutes } from './profile/routes';
 import type { Services } from './services';
 import { streamRoute } from './stream/route';
 
@@ -18,10 +20,12 @@ export const features: Feature[] = [
   requestRates,
   openApiRoute,
   accountRoutes,
+  profileRoutes,
   backupRoutes,
   linkRoutes,
   eventRoutes,
   staffRoutes,
   listRoutes,
+  historyRoutes,
   streamRoute,
 ];

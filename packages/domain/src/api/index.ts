@@ -5,6 +5,7 @@ export * from './history';
 export * from './imports';
 export * from './links';
 export * from './list';
+export * from './profile';
 export * from './reports';
 export * from './rsvp';
 export * from './search';

@@ -16,7 +16,7 @@ export const linkPaths: Record<LinkKind, string> = {
   client: '/manager/client',
 };
 
-const linkSchema = v.object({
+export const linkSchema = v.object({
   url: v.string(),
   secret: v.string(),
   /** False when the address works only on the server's own machine. */

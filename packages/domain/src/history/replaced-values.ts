@@ -14,7 +14,7 @@ export const replacedValueSchema = v.object({
 });
 export type ReplacedValue = v.InferOutput<typeof replacedValueSchema>;
 
-const TRACKED = [...personProperties, ...partyProperties, 'deletedAt'] as const;
+const TRACKED = [...personProperties, ...partyProperties, 'deletedAt', 'rehearsal'] as const;
 
 function replacedIn(before: Person & Partial<Party>, after: Person & Partial<Party>): ReplacedValue[] {
   const fieldIds = Object.keys({ ...before.values, ...after.values });

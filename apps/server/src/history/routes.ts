@@ -1,0 +1,59 @@
+import {
+  listClientRemovals,
+  personIdsIn,
+  readHistory,
+  staffName,
+  type OperationEntry,
+  type Party,
+  type Setup,
+} from '@guestlist/domain';
+import { readSetup } from '../events/event-store';
+import type { Router } from '../http/router';
+import { loadPartiesOf } from '../list/party-store';
+import type { Services } from '../services';
+import { clientRemovals } from './client-removals';
+import { appliedOperations, type LoggedOperation, type Moment } from './logged-operations';
+
+const PAGE_ENTRIES = 50;
+const END_OF_TIME = 2 ** 31 - 1;
+
+function momentOf(text: string | undefined): Moment {
+  const [version = END_OF_TIME, position = 0] = text?.split('.').map(Number) ?? [];
+  return { version, position };
+}
+
+function operationEntry(logged: LoggedOperation, setup: Setup, party: Party | undefined): OperationEntry {
+  const { id, operation, authorId, receivedAt } = logged;
+  const members = party && new Set(personIdsIn(party));
+  const isShown = (personId: string): boolean => members?.has(personId) ?? true;
+  return {
+    type: 'operation',
+    id,
+    at: Math.min(operation.at, receivedAt.getTime()),
+    by: staffName(setup, authorId),
+    operation,
+    personIds: logged.personIds.filter(isShown),
+    replaced: logged.replaced.filter(({ personId }) => isShown(personId)),
+  };
+}
+
+export function historyRoutes(router: Router, services: Services): void {
+  const { db } = services;
+
+  router.serve(readHistory, async ({ eventId, query: { before, scope, personId } }) => {
+    const [party] = await loadPartiesOf(db, eventId, personId === undefined ? [] : [personId]);
+    // A device may ask about a guest whom it has yet to send.
+    if (personId !== undefined && !party) return { entries: [] };
+    const query = { eventId, scope, party, before: momentOf(before), limit: PAGE_ENTRIES + 1 };
+    const logged = await appliedOperations(db, query);
+    const setup = await readSetup(db, eventId);
+    const page = logged.slice(0, PAGE_ENTRIES);
+    const last = logged.length > PAGE_ENTRIES ? page.at(-1) : undefined;
+    return {
+      entries: page.map((each) => operationEntry(each, setup, party)),
+      next: last && `${last.version}.${last.position}`,
+    };
+  });
+
+  router.serve(listClientRemovals, async ({ eventId }) => ({ removals: await clientRemovals(services, eventId) }));
+}

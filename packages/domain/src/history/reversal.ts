@@ -1,0 +1,58 @@
+import type { EventList } from '../list/event-list';
+import type { Person } from '../model/party';
+import { editIntents, restoreIntents } from '../operations/intents';
+import type { Intent } from '../operations/operation';
+import { partyProperties, personProperties, type PersonChanges } from '../operations/person-input';
+import type { OperationEntry } from './history-entry';
+import type { ReplacedValue } from './replaced-values';
+
+export interface Reversal {
+  /** Empty when nothing is left to take back. */
+  intents: Intent[];
+  /** Values that stay as they are, because they changed again or their field no longer takes the old one. */
+  kept: number;
+}
+
+const PROPERTIES = new Set<string>([...personProperties, ...partyProperties]);
+
+function canPutBack(list: EventList, { personId, field, from, to }: ReplacedValue): boolean {
+  const person: Person | undefined = list.person(personId);
+  // Someone merged away has no values of their own any more.
+  if (person?.id !== personId) return false;
+  if (PROPERTIES.has(field) || field === 'deletedAt') return (Reflect.get(person, field) ?? null) === to;
+  const custom = list.setup.fields.find(({ id }) => id === field);
+  const takesIt = from === null || custom?.kind !== 'choice' || custom.options.includes(String(from));
+  return custom !== undefined && takesIt && (person.values[field] ?? null) === to;
+}
+
+function editsPuttingBack(values: ReplacedValue[], rehearsed: Set<string>, seenVersion: number): Intent[] {
+  const changesByPerson = new Map<string, PersonChanges>();
+  for (const { personId, field, from } of values) {
+    const changes = changesByPerson.get(personId) ?? {};
+    // An edit writes a real answer, which one from a rehearsal must not become.
+    if (field === 'rsvp' && rehearsed.has(personId)) changes.rsvp = 'none';
+    else Reflect.set(PROPERTIES.has(field) ? changes : (changes.values ??= {}), field, from);
+    changesByPerson.set(personId, changes);
+  }
+  const alike = new Map<string, { changes: PersonChanges; personIds: string[] }>();
+  for (const [personId, changes] of changesByPerson) {
+    const key = JSON.stringify(changes);
+    const group = alike.get(key) ?? { changes, personIds: [] };
+    group.personIds.push(personId);
+    alike.set(key, group);
+  }
+  return [...alike.values()].flatMap(({ personIds, changes }) => editIntents(personIds, changes, seenVersion));
+}
+
+/** What takes back an edit or a deletion, without touching anything that was changed after it. */
+export function reversalOf(list: EventList, { operation, replaced }: OperationEntry, seenVersion: number): Reversal {
+  if (operation.kind !== 'people.edit' && operation.kind !== 'people.delete') return { intents: [], kept: 0 };
+  const rehearsed = new Set(replaced.filter(({ field }) => field === 'rehearsal').map(({ personId }) => personId));
+  const values = replaced.filter(({ field }) => field !== 'rehearsal');
+  const returning = values.filter((value) => canPutBack(list, value));
+  const intents =
+    operation.kind === 'people.delete'
+      ? restoreIntents(returning.map(({ personId }) => personId))
+      : editsPuttingBack(returning, rehearsed, seenVersion);
+  return { intents, kept: values.length - returning.length };
+}
