@@ -2,7 +2,7 @@ import { withMeaning } from './columns/column';
 import { NOT_GUESTS } from './columns/header-words';
 import { headCount, type SheetReading } from './read-sheet';
 import { startsWithGivenName } from './words/known-names';
-import { isCircle } from './words/people-words';
+import { isListHeading } from './words/people-words';
 import { containing, shareOf, wordsOf } from './words/words';
 
 const SET_ASIDE = containing(`exemplo, example, ejemplo, sample, antig[ao], old, backup, rascunho, draft, removidos,
@@ -26,7 +26,7 @@ export function chooseSheets(sheets: SheetReading[]): Set<SheetReading> {
     return (
       hasNameHeader(sheet) ||
       shareOf(sheet.parties, ({ name }) => startsWithGivenName(name)) >= 0.25 ||
-      isCircle(sheet.name)
+      isListHeading(sheet.name)
     );
   });
   const used = new Set<SheetReading>();

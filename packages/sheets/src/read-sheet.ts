@@ -10,7 +10,7 @@ import { exportedColumns, readExportedEntry, unguardRow } from './parties/export
 import { fitLimits } from './parties/fit-limits';
 import { groupEntries } from './parties/households';
 import { readEntry } from './parties/read-entry';
-import { findHeaderRow, headersAt, scoreHeader, standsAboveData } from './rows/find-header';
+import { findFirstDataRow, findHeaderRow, headersAt, scoreHeader, standsAboveData } from './rows/find-header';
 import { keepGuestRows, keepGuestTables, rowSummary, type SourceRow } from './rows/guest-rows';
 import { fillMerged, sourceRows } from './rows/source-rows';
 import { SheetLog } from './sheet-log';
@@ -39,8 +39,9 @@ export function readSheet(grid: Grid, country: string, choices: ReadingChoices):
   const log = new SheetLog(grid.name, choices.answers);
   const top = chooseHeader(grid, log);
   let headers = top === undefined ? [] : [...headersAt(grid.rows, top)];
-  let rows = sourceRows(grid, top === undefined ? 0 : top + 1);
-  grid.rows.slice(0, top ?? 0).forEach((cells, index) => {
+  const firstRow = top === undefined ? findFirstDataRow(grid.rows) : top + 1;
+  let rows = sourceRows(grid, firstRow);
+  grid.rows.slice(0, top ?? firstRow).forEach((cells, index) => {
     if (cells.length > 0) log.warn('text_skipped', index + 1, rowSummary(cells));
   });
 

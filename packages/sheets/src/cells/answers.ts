@@ -1,7 +1,7 @@
 import type { Band, Charge, Rsvp } from '@guestlist/domain';
-import { containing, exactly, startingWith, wordsOf } from '../words/words';
+import { containing, exactly, remembering, startingWith, wordsOf } from '../words/words';
 
-const NOTHING = /^(?:[-–—_.?/\s]*|n\/a|n\/d|null|undefined|nan|#n\/[ad]|#ref!|#value!|#valor!)$/i;
+const NOTHING = /^(?:[-–—_.?/\s]*|n\/a|n\/d|null|undefined|nan|#n\/[ad]|#[a-z/0]+[!?])$/i;
 
 /** Empty, or what people and programs write in place of nothing. */
 export function isBlank(text: string): boolean {
@@ -34,10 +34,10 @@ const DECLINED = containing(`nao, no, not, cannot, can t, cant, won t, wont, una
 const CONFIRMED = containing(`sim, si, yes, confirm\\w+, conf, attending, attend, attended, accept\\w*, aceit\\w+,
   acept\\w+, going, coming, be there, count me in, vou, vai, vamos, vao, vem, irei, ira, iremos, estarei, estaremos, estare,
   comparec\\w+, asist\\w+, voy, va, presente, aprovad[ao], approved, aprobad[ao], pag[ao], paid, completed, checked in,
-  registered, com certeza, claro`);
+  registered, valid[ao]?, ativo, activo, active, emitido, issued, concluido, com certeza, claro`);
 
 /** 'none' for an answer that is still open, and undefined for text that is not an answer. */
-export function readRsvp(text: string): Rsvp | undefined {
+export const readRsvp = remembering((text): Rsvp | undefined => {
   const words = wordsOf(text);
   if (words === 'none' || words === 'na' || words === 'p') return 'none';
   const plain = readYesNo(text);
@@ -49,7 +49,7 @@ export function readRsvp(text: string): Rsvp | undefined {
   if (UNDECIDED.test(words)) return 'none';
   if (DECLINED.test(words)) return 'declined';
   return CONFIRMED.test(words) || words === 'c' ? 'confirmed' : undefined;
-}
+});
 
 const BANDS: [Band, RegExp][] = [
   ['infant', containing('bebes?, baby, infant, infante, colo, toddler, meses, months?')],

@@ -1,7 +1,7 @@
 import type { Band } from '@guestlist/domain';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { CHILD, FAMILY_SEATS, MANY_SEATS, NAME_TO_COME, ONE_SEAT, TITLE } from '../words/people-words';
-import { containing, exactly, wordsOf } from '../words/words';
+import { containing, exactly, shareOf, wordsOf } from '../words/words';
 import { readCount, readNumber } from './counts';
 import { takeAside } from './remarks';
 
@@ -19,6 +19,10 @@ export interface NameHints {
   size?: number;
   /** The cell is known to be a list, as in a companions column. */
   list?: boolean;
+  /** The column writes names as "Prado, Lia". */
+  surnameFirst?: boolean;
+  /** Companions have columns of their own, so a doubtful cell is more likely one person. */
+  companionsApart?: boolean;
 }
 
 export interface SplitNames {
@@ -29,7 +33,7 @@ export interface SplitNames {
 const MAX_SEATS = 500;
 // "com" and "with" must be in lower case, and a capital E between lower-case words is an initial.
 const JOINT =
-  /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|c\/) )(?![^()]*\))/;
+  /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]*\))/;
 /** Without their accents, or with a capital, these words for relatives are names. */
 const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
 const SUFFIX = exactly('jr, sr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds');
@@ -47,6 +51,7 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
   if (COMPANY.test(wordsOf(text))) return { people: [{ name: text }], doubtful: false };
   const [first = '', ...rest] = text.split(JOINT);
   const parts = [first.trim()];
+  const jointHints = rest.length > 2 && !hints.list ? { ...hints, list: true } : hints;
   let doubtful = false;
   let couple = false;
   for (let index = 0; index < rest.length; index += 2) {
@@ -54,15 +59,23 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
     const right = rest[index + 1]?.trim() ?? '';
     const left = parts.at(-1) ?? '';
     if (right === '') continue;
-    const verdict = judgeJoint(left, joint.trim(), right, { ...hints, list: hints.list || rest.length > 2 });
+    const verdict = judgeJoint(left, joint.trim(), right, jointHints);
     doubtful ||= !verdict.sure;
-    couple = verdict.split && /^(?:e|y|and|&)$/i.test(joint.trim());
+    if (verdict.split && parts.length === 1) couple = /^(?:e|y|and|&)$/i.test(joint.trim());
     if (verdict.split) parts.push(right);
-    else parts[parts.length - 1] = left + joint + right;
+    else parts[parts.length - 1] = left + joint.replace(/ ?\n ?/, ' ') + right;
   }
   const people = parts.flatMap((part, index) => mentionsIn(part, index > 0 || hints.list === true));
-  if (couple && parts.length === 2) shareSurname(people);
+  if (couple && !people[2]?.name) shareSurname(people);
   return { people, doubtful };
+}
+
+export function isFiledBySurname(names: string[]): boolean {
+  return (
+    shareOf(names, (name) => name.split(',').length === 2) >= 0.8 &&
+    shareOf(names, startsWithGivenName) < 0.2 &&
+    names.length > 1
+  );
 }
 
 function ownWords(name: string): string[] {
@@ -76,16 +89,22 @@ function judgeJoint(left: string, joint: string, right: string, hints: NameHints
   if (joint === ',' && (SUFFIX.test(wordsOf(right)) || /^\d+ ?(?:anos?|años?|years?|meses)/.test(right))) {
     return surely(false);
   }
-  if (seatsIn(right)) return surely(true);
+  if (/^[;+&|/]/.test(joint) || seatsIn(right)) return surely(true);
   const { size } = hints;
   const [leftWords, rightWords] = [ownWords(left).length, ownWords(right).length];
   if (joint === ',') {
+    if (hints.surnameFirst && !left.includes(',')) return surely(false);
     if (hints.list || (size ?? 0) > 1 || (startsWithGivenName(left) && !startsWithSurname(right))) return surely(true);
     // "Prado, Lia" is one person, filed by surname.
     if (leftWords === 1 || size === 1 || startsWithSurname(left) || /^d[aeo]s? /i.test(left)) {
       return { split: false, sure: size === 1 || startsWithSurname(left) || startsWithGivenName(right) };
     }
     return { split: true, sure: rightWords > 1 };
+  }
+  if (joint === '' && !hints.list && !startsWithGivenName(right)) {
+    // A line break may only wrap a long name.
+    const wrapped = rightWords === 1 || startsWithSurname(right) || /^\p{Ll}/u.test(right);
+    return { split: size === undefined ? !wrapped : size > 1, sure: size !== undefined };
   }
   if (!/^[ey]$/i.test(joint)) return surely(true);
   if (joint !== joint.toLowerCase() && /\p{Ll}/u.test(left) && leftWords === 1 && !startsWithGivenName(right)) {
@@ -96,7 +115,7 @@ function judgeJoint(left: string, joint: string, right: string, hints: NameHints
   if (leftWords < 2 || startsWithGivenName(right)) return surely(true);
   if (startsWithSurname(right) || /^d[aeo]s? /i.test(right)) return surely(false);
   if (rightWords > 1) return surely(true);
-  return { split: size !== 1, sure: size !== undefined };
+  return { split: size === undefined ? !hints.companionsApart : size > 1, sure: size === 1 };
 }
 
 function isFamilyName(text: string): boolean {

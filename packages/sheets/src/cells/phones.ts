@@ -16,6 +16,9 @@ const BETWEEN_PHONES = /\s*(?:[/;,|\n]|:::)\s*| (?:ou|or|o|e|y|and|-) (?=[+(\d])
 
 /** The first valid phone in a cell, completed from the row's country and area code columns. */
 export function readPhone(text: string, context: PhoneContext): PhoneCell {
+  const [, digit, decimals = '', exponent] = /^(\d)[.,](\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  // Scientific notation that still has every digit.
+  if (digit && decimals.length === Number(exponent)) return readPhone(digit + decimals, context);
   if (text.length > 200 || isRoundedNumber(text)) return { leftOver: true };
   const whole = complete(text, context);
   if (whole) return { phone: whole, leftOver: /\p{L}{3}/u.test(text) };

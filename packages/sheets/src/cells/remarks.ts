@@ -13,9 +13,9 @@ export interface Remarks {
 }
 
 const CHAT_STAMP =
-  /^\[[\d/.:, apm\u202f-]{8,30}\] [^:]{1,40}: ?|^\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d(?:\s?[ap]m)? - [^:]{1,40}: ?/i;
+  /^[\u200e\u200f]?(?:\[[\d/.:, apm\u202f-]{8,30}\]|\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d(?:\s?[ap]m)? -) [^:\n]{1,40}: ?/gim;
 const BULLET =
-  /^(?:\d{1,5} ?(?:[.)º°:]|[-–—])+\s*(?=\D)|\d{1,2}\uFE0F?\u20E3\s*|[-–—•·▪◦●○>→]+\s*|\*\s+|\[[ x]?\]\s*)/i;
+  /^(?:\d{1,5} ?(?:[.)º°:]|[-–—])+\s*(?=\D)|\d{1,3} (?=\p{Lu}\p{Ll}+ \p{L})|\d{1,2}\uFE0F?\u20E3\s*|[-–—•·▪◦●○>→]+\s*|\*\s+|\[[ xX]?\]\s*)/u;
 const PHONE =
   /\b(?:(?:tel|cel|fone|whats|whatsapp|zap|phone|cell)\b[.: ]*)[+(]*\d[\d ().-]{6,20}\d|[+(]{0,2}\d[\d ().-]{6,20}\d/i;
 const EMAIL = /<?[\w.+-]{1,64}@[\w.-]{1,64}>?/;
@@ -28,8 +28,10 @@ const ANSWER =
   pendente, pending, pendiente, a confirmar, (?:not )?(?:coming|attending|going), declined, cancel\\w+, recusou,
   nao (?:podera|pode|vai poder) ir, can t (?:come|make it), nao confirm\\w+`);
 
-export function withoutChatStamp(text: string): string {
-  return text.replace(/^[\u200e\u200f]+/, '').replace(CHAT_STAMP, '');
+/** Removes the time and sender that WhatsApp puts before each copied message. */
+export function withoutChatStamps(text: string): string {
+  const isChat = text.trimStart().slice(0, 200).search(CHAT_STAMP) === 0;
+  return isChat ? text.replace(CHAT_STAMP, '') : text;
 }
 
 export function hasBullet(text: string): boolean {

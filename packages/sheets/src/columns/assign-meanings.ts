@@ -1,7 +1,7 @@
 import type { ColumnMeaning } from '@guestlist/domain';
 import { isBlank, readRsvp } from '../cells/answers';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { isCircle, isNamedFamily, isNameLike, isSide } from '../words/people-words';
+import { isListHeading, isNamedFamily, isNameLike, isSide } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { byRank, withMeaning, type Column } from './column';
 import { judgeColumn } from './judge-column';
@@ -30,10 +30,12 @@ export function collectColumns(headers: string[], rows: string[][]): Column[] {
       if (sample.length < SAMPLE_SIZE && !isBlank(cell)) sample.push(cell);
     });
   }
-  return Array.from(values, (sample = [], index): Column => {
-    const header = headers[index]?.replace(/\s+/g, ' ') ?? '';
-    return { index, header, clue: readHeader(header), values: sample, meaning: 'field' };
-  }).filter(({ header, values: sample }) => header !== '' || sample.length > 0);
+  return values
+    .map((sample, index): Column => {
+      const header = headers[index]?.replace(/\s+/g, ' ') ?? '';
+      return { index, header, clue: readHeader(header), values: sample, meaning: 'field' };
+    })
+    .filter(({ header, values: sample }) => header !== '' || sample.length > 0);
 }
 
 /** A few cells past an empty column are a summary beside the list: their "Total" is nobody's head count. */
@@ -69,6 +71,9 @@ function settleNames(columns: Column[]): void {
       // In Portugal, "apelido" is the surname.
       const surname = column.clue.words === 'apelido' && shareOf(column.values, startsWithSurname) >= 0.4;
       if (column.clue.standIn) column.meaning = surname ? 'lastName' : 'field';
+      // "Assistant's name" beside a first name.
+      else if (column.meaning === 'name' && column.clue.rank < 2 && withMeaning(own, 'firstName').length > 0)
+        column.meaning = 'field';
     }
   }
   for (const column of columns) {
@@ -78,6 +83,16 @@ function settleNames(columns: Column[]): void {
   }
   const [best, ...others] = byRank(withMeaning(columns, 'name'));
   for (const column of others) column.meaning = otherNameColumn(column, best ?? column);
+  // "Bringing anyone?", then "If so, what is their name?"
+  for (const [place, column] of columns.entries()) {
+    const asks =
+      all.includes(column) &&
+      column.meaning === 'field' &&
+      !column.clue.standIn &&
+      /\?|^(?:se|if|si) /i.test(column.header);
+    if (asks && ['companions', 'companionCount'].includes(columns[place - 1]?.meaning ?? ''))
+      column.meaning = 'companions';
+  }
   if (withMeaning(columns, 'name', 'firstName').length > 0) return;
 
   const lists = columns.filter(
@@ -104,11 +119,6 @@ function settleNames(columns: Column[]): void {
   );
   const column = chosen ?? fallback ?? (columns.length === 1 ? columns[0] : undefined);
   if (column && column.meaning !== 'phone') column.meaning = 'name';
-}
-
-/** Heads a column that is a list of its own: "Família da noiva", "Mesa 3". */
-export function isListHeading(header: string): boolean {
-  return isCircle(header) || /^(?:mesa|table) \d+$/i.test(header);
 }
 
 function otherNameColumn(column: Column, best: Column): ColumnMeaning {
@@ -171,7 +181,7 @@ function settleGroups(columns: Column[], rows: string[][]): void {
           .some((word) => word.length > 2 && own.has(word));
       };
       const isKey = (value = ''): boolean => /^\p{L}{0,3}[- ]?\d+$/u.test(value) || isNamedFamily(value);
-      if (shareOf(filled, (row) => isKey(row[index]) || namesItsPeople(row)) >= 0.6) column.meaning = 'household';
+      if (shareOf(filled, (row) => isKey(row[index]) || namesItsPeople(row)) >= 0.5) column.meaning = 'household';
     }
   }
 }

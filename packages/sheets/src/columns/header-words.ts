@@ -36,10 +36,11 @@ export const COMPANION = containing(
   PARTNER_WORDS,
   `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus 1s?, mais 1, dependentes?, agregados?,
   accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|someone|anyone|guests),
-  (?:additional|extra|other) (?:guests?|people|persons?|names?|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
+  (?:additional|extra|other) (?:guests?|people|persons?|names|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
   (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), levar alguem,
   (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
-  (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest, ^familiares$, ^par$`,
+  (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
+  nomes? del[ae]s?, their names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
 export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?');
 export const ADULTS = containing('adult[ao]s?, adults?');

@@ -49,6 +49,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
   switch (kind) {
     case 'name':
       if (mostly(values, isCount)) return SEATS.test(words) ? 'partySize' : 'field';
+      if (words === 'guest' && mostly(values, isYesNo)) return 'companions';
       return mostly(values, isYesNo) || (mostly(values, isSide) && !clue.words.includes('nome'))
         ? judgeValues(values, country)
         : 'name';

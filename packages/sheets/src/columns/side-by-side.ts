@@ -1,7 +1,7 @@
 import { tableLabel } from '@guestlist/domain';
 import type { Section } from '../rows/guest-rows';
-import { isCircle } from '../words/people-words';
-import { isListHeading } from './assign-meanings';
+import { isCircle, isListHeading } from '../words/people-words';
+
 import { withMeaning, type Column } from './column';
 
 export interface Block {

@@ -36,7 +36,7 @@ export function checkSize(rows: number, columns: number): void {
 
 /** A raw cell as text. Numbers keep every digit, and dates become ISO dates. */
 export function cellText(value: unknown): string {
-  if (typeof value === 'string') return value.replaceAll('\0', '').trim();
+  if (typeof value === 'string') return (value.includes('\0') ? value.replaceAll('\0', '') : value).trim();
   if (typeof value === 'boolean') return String(value);
   if (typeof value === 'number') return String(Number.isInteger(value) ? value : Number(value.toPrecision(15)));
   return value instanceof Date && !Number.isNaN(value.getTime()) ? dateText(value) : '';
@@ -51,7 +51,8 @@ function dateText(date: Date): string {
 }
 
 export function rowText(cells: readonly unknown[]): string[] {
-  const row = Array.from(cells, cellText);
+  const row: string[] = [];
+  for (const cell of cells) row.push(cellText(cell));
   while (row.at(-1) === '') row.pop();
   return row;
 }

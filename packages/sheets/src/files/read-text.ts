@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { hasBullet, withoutChatStamp } from '../cells/remarks';
+import { hasBullet, withoutChatStamps } from '../cells/remarks';
 import { findHeaderRow } from '../rows/find-header';
 import { isNameLike } from '../words/people-words';
 import { shareOf } from '../words/words';
@@ -12,10 +12,10 @@ const SAMPLE_LENGTH = 100_000;
 export function splitText(source: string): string[][] {
   const declared = /^"?sep=(.)"?[,;\t]*\r?\n?/i.exec(source);
   // Excel does not show the sep= line, so it is not counted as a row.
-  const text = source.slice(declared?.[0].length).replace(/\r\r\n/g, '\r\n');
+  const text = withoutChatStamps(source.slice(declared?.[0].length));
   const delimiter = declared?.[1] ?? chooseDelimiter(text.slice(0, SAMPLE_LENGTH));
   if (delimiter) return parse(text, delimiter);
-  const lines = text.split(/\r\n|[\r\n]/).map((line) => withoutChatStamp(unquoted(line.trim())));
+  const lines = text.split(/\r\n|[\r\n]/).map((line) => unquoted(line.trim()));
   const filled = lines.filter(Boolean);
   const names = filled.length === 1 ? (filled[0]?.split(/[,;]/) ?? []) : [];
   return (names.length > 2 && names.every(isNameLike) ? names : lines).map((line) => rowText([line]));
@@ -27,7 +27,7 @@ function unquoted(line: string): string {
 
 function parse(text: string, delimiter: string): string[][] {
   // Line ends can be mixed. One inside quotes is the cell's own, and stays as it is.
-  const even = text.replace(/(?<=^|[,;\t|\r\n])"[^"]*(?:""[^"]*)*"|\r\n?/g, (found) =>
+  const even = text.replace(/(?<=^|[,;\t|\r\n])"[^"]*(?:""[^"]*)*"|\r{1,2}\n|\r/g, (found) =>
     found[0] === '"' ? found : '\n',
   );
   const { data, errors } = Papa.parse<string[]>(even, { delimiter, newline: '\n' });

@@ -1,8 +1,8 @@
-import { read, type CellObject, type ParsingOptions, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { limits } from '@guestlist/domain';
-import { unzipSync, zipSync } from 'fflate';
-import readXlsx from 'read-excel-file/node';
+import { read, SSF, type CellObject, type ParsingOptions, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { zipSync } from 'fflate';
+import readXlsx, { readSheet } from 'read-excel-file/node';
 import { rowText, Unreadable, type Grid } from './grid';
+import { unpack } from './unpack';
 
 const OPTIONS: ParsingOptions = { dense: true, cellDates: true, cellNF: true, cellFormula: false, cellHTML: false };
 /** Formats such as 00000-000, which show zeros that the stored number lacks. */
@@ -36,24 +36,15 @@ export function readOtherWorkbook(source: Uint8Array | string): Grid[] {
   });
 }
 
-function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
-  let size = 0;
-  unzipSync(bytes, {
-    filter(part) {
-      size += Math.max(part.originalSize, part.size);
-      return false;
-    },
-  });
-  if (size > limits.unpackedBytes) {
-    throw new Unreadable({ code: 'unpacked_too_large', limit: limits.unpackedBytes / 2 ** 20 });
-  }
-  return unzipSync(bytes, { filter: ({ name }) => /(?:\.xml|\.rels|\.bin|\.rdf|\.vml|mimetype)$/i.test(name) });
-}
-
 /** read-excel-file has the better cells, but only SheetJS reports merges, hidden sheets and number formats. */
 async function readXlsxSheets(file: Buffer): Promise<Grid[]> {
-  const sheets = await readXlsx(file);
   const outline = read(file, { ...OPTIONS, sheetRows: 1 });
+  const names = outline.SheetNames.filter((name) => (outline.Sheets[name]?.['!type'] ?? 'sheet') === 'sheet');
+  // Asked for every sheet, read-excel-file fails on one that is a chart.
+  const sheets =
+    names.length === outline.SheetNames.length
+      ? await readXlsx(file)
+      : await Promise.all(names.map(async (sheet) => ({ sheet, data: await readSheet(file, sheet) })));
   const formats: unknown[] = Object.values(Reflect.get(outline, 'SSF') ?? {});
   const padded = formats.some((format) => PADDED_FORMAT.test(String(format))) ? read(file, OPTIONS) : undefined;
   return sheets.map(({ sheet, data }) => {
@@ -70,7 +61,7 @@ function cellsOf(sheet: WorkSheet | undefined): ((CellObject | undefined)[] | un
 }
 
 function paddedText(cell: CellObject | undefined): string | undefined {
-  return cell?.t === 'n' && PADDED_FORMAT.test(String(cell.z)) ? cell.w : undefined;
+  return cell?.t === 'n' && PADDED_FORMAT.test(String(cell.z)) ? String(SSF.format(cell.z, cell.v)) : undefined;
 }
 
 function toGrid(book: WorkBook, name: string, rows: string[][]): Grid {

@@ -49,7 +49,8 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
   } else if (size < people.length && first.sizeColumn) {
     log.warn('count_differs', lead.row, first.source.cells[first.sizeColumn.index], first.sizeColumn);
   }
-  while (people.length < (size ?? 0)) people.push({ row: lead.row, table: lead.table, rsvp: lead.rsvp });
+  const band = entries.flatMap((entry) => entry.people).find(({ vague }) => vague)?.band;
+  while (people.length < (size ?? 0)) people.push({ row: lead.row, table: lead.table, rsvp: lead.rsvp, band });
   markChildren(
     people,
     entries.reduce((sum, entry) => sum + entry.children, 0),
@@ -63,9 +64,8 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
       ? [...entry.notes, [entry.people[0]?.name ?? [], formatPhone(entry.phone, reader.country)].flat().join(': ')]
       : entry.notes,
   );
-  return {
+  return Object.assign(plain(guest), {
     sheet: log.sheet,
-    ...plain(guest),
     name,
     partyId: first.partyId,
     phone,
@@ -74,7 +74,7 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
     vip: entries.find((entry) => entry.vip)?.vip,
     notes: [...new Set(notes)].join('\n') || undefined,
     companions: people.filter((person) => person !== guest).map(plain),
-  };
+  });
 }
 
 /** A count given once, or repeated on each member's row, is the party's. Differing counts are each row's own. */
@@ -113,6 +113,6 @@ function inherit(people: EntryPerson[], guest: EntryPerson, entries: Entry[]): v
   }
 }
 
-function plain({ slot: _slot, vague: _vague, ...person }: EntryPerson): ReadPerson {
-  return person;
+function plain({ row, personId, name, table, rsvp, band, charge, authorisedBy, values }: EntryPerson): ReadPerson {
+  return { row, personId, name, table, rsvp, band, charge, authorisedBy, values };
 }

@@ -1,8 +1,10 @@
 import type { ColumnMeaning, ReadPerson } from '@guestlist/domain';
-import { isBlank } from '../cells/answers';
+import { isBlank, readRole } from '../cells/answers';
+import { isFiledBySurname, type NameHints } from '../cells/names';
 import { byRank, titleOf, type Column } from '../columns/column';
 import type { SourceRow } from '../rows/guest-rows';
 import type { SheetLog } from '../sheet-log';
+import { shareOf } from '../words/words';
 
 export interface EntryPerson extends ReadPerson {
   /** The companion columns that named them. */
@@ -32,15 +34,21 @@ export interface Entry {
 export class RowReader {
   readonly log: SheetLog;
   readonly country: string;
-  readonly all: Column[];
+  readonly nameHints: NameHints;
+  /** The "companion of" column says "guest" or "companion" in place of a name. */
+  readonly marksRoles: boolean;
   readonly #byMeaning = new Map<ColumnMeaning, Column[]>();
 
   constructor(columns: Column[], country: string, log: SheetLog) {
-    this.all = columns;
     this.country = country;
     this.log = log;
     for (const column of columns) this.#byMeaning.set(column.meaning, [...this.columns(column.meaning), column]);
     this.#byMeaning.set('phone', byRank(this.columns('phone')));
+    this.nameHints = {
+      surnameFirst: isFiledBySurname(this.columns('name')[0]?.values ?? []),
+      companionsApart: this.columns('companions').length + this.columns('companionCount').length > 0,
+    };
+    this.marksRoles = shareOf(this.columns('companionOf')[0]?.values ?? [], readRole) > 0.5;
   }
 
   columns(meaning: ColumnMeaning): Column[] {

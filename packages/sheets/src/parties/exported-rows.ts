@@ -30,7 +30,7 @@ export function exportedColumns(headers: string[], rows: string[][]): Column[] |
   const known = headers.map(exportColumnOf);
   const personId = known.lastIndexOf('personId');
   if (personId < 0 || !known.includes('partyId') || !known.includes('name')) return undefined;
-  if (rows.length > 0 && !rows.some((row) => readId(row[personId]))) return undefined;
+  if (rows.length > 0 && !rows.some((row) => readId(unguardText(row[personId] ?? '')))) return undefined;
   return collectColumns(headers, rows).map((column) => {
     const { index } = column;
     const own = known[index];

@@ -31,14 +31,14 @@ export function fitLimits(party: ReadParty, log: SheetLog): ReadParty[] {
   const notes = [party.notes ?? [], [...new Set(overflow)]].flat().join('\n');
   if (notes) party.notes = fit(notes, limits.notesLength, party.row);
 
-  const { companions, ...guest } = party;
+  const { companions, sheet, label, group, row, name } = party;
   if (companions.length <= limits.companionsPerGuest) return [party];
   log.warn('party_split', party.row, party.name);
   const parties = [{ ...party, companions: companions.slice(0, limits.companionsPerGuest) }];
   for (let start = limits.companionsPerGuest; start < companions.length; start += limits.companionsPerGuest + 1) {
     const [lead, ...others] = companions.slice(start, start + limits.companionsPerGuest + 1);
-    const { sheet, label, group, row } = guest;
-    parties.push({ sheet, label, group, row, ...lead, name: lead?.name ?? guest.name, companions: others });
+
+    parties.push({ sheet, label, group, row, ...lead, name: lead?.name ?? name, companions: others });
   }
   return parties;
 }

@@ -1,6 +1,6 @@
 import { readRole } from '../cells/answers';
 import type { Column } from '../columns/column';
-import type { Section } from '../rows/guest-rows';
+import { rowSummary, type Section } from '../rows/guest-rows';
 import { isSide } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import type { Entry, RowReader } from './entry';
@@ -29,7 +29,7 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     const role = host === undefined ? undefined : readRole(host);
     const own = entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keyOf(entry);
     const name = linked ? wordsOf(entry.people[0]?.name ?? '') : '';
-    if (own === undefined && host && !role && wordsOf(host) !== name && !isRoleColumn(reader)) {
+    if (own === undefined && host && !role && wordsOf(host) !== name && !reader.marksRoles) {
       waiting.push([entry, wordsOf(host)]);
       continue;
     }
@@ -39,12 +39,15 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
       shared.some(({ index }) => source.merged?.has(index)) ||
       (key === undefined &&
         ((entry.dependent && entry.people.length > 0) ||
-          (host !== undefined && role !== 'guest' && isRoleColumn(reader))));
+          (host !== undefined && role !== 'guest' && reader.marksRoles)));
     let group = followsAbove ? previous : key === undefined || key === NEW ? undefined : byKey.get(key);
     if (!group) {
       group = [];
       groups.push(group);
       if (key !== undefined) byKey.set(key, group);
+    }
+    if (group === previous && key === undefined && !source.merged && entry.dependent) {
+      reader.log.warn('joined_above', source.number, rowSummary(source.cells));
     }
     group.push(entry);
     if (name && !byName.has(name)) byName.set(name, group);
@@ -62,14 +65,6 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   return groups;
 }
 
-const roleColumns = new WeakMap<RowReader, boolean>();
-
-function isRoleColumn(reader: RowReader): boolean {
-  const known = roleColumns.get(reader) ?? shareOf(reader.columns('companionOf')[0]?.values ?? [], readRole) > 0.5;
-  roleColumns.set(reader, known);
-  return known;
-}
-
 // Keys are folded words, so these cannot be one.
 const ABOVE = '<above>';
 const NEW = '<new>';
@@ -83,7 +78,11 @@ function keyReader(entries: Entry[], reader: RowReader): (entry: Entry) => strin
     const text = textOf(entry);
     if (DITTO.test(text)) return ABOVE;
     const words = wordsOf(text);
-    if (!words || NO_KEY.test(words) || (column.clue.kind === 'family' && !column.chosen && isSide(text)))
+    if (
+      !words ||
+      NO_KEY.test(words) ||
+      (column.clue.kind !== 'household' && column.meaning === 'household' && !column.chosen && isSide(text))
+    )
       return undefined;
     // Ids may differ by case alone.
     return /\d/.test(words) && /\p{Ll}.*\p{Lu}|\d\p{Lu}.*\p{Ll}/u.test(text) ? `=${text}` : words;
@@ -111,7 +110,7 @@ function blankMeansAbove(entries: Entry[], keys: (string | undefined)[], column:
     shareOf([...uses.values()], (count) => count > 1) > 0.1
   )
     return false;
-  if (shareOf([...uses.values()], (count) => count > 1) >= 0.5) return false;
+  if (shareOf([...uses.values()], (count) => count > 1) > 0.5) return false;
   const blanks = entries.filter(({ source }) => !source.cells[column.index]);
   const ownCounts =
     shareOf(blanks, (entry) => entry.size !== undefined) > 0.5 && entries.some(({ size = 0 }) => size > 1);

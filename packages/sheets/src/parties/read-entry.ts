@@ -77,7 +77,7 @@ function readPersonCells(entry: Entry, reader: RowReader): void {
     return value;
   };
 
-  each('table', true, (people, text) => NO_TABLE.test(wordsOf(text)) || set(people, 'table', tableLabel(text)));
+  each('table', true, (people, text) => NO_TABLE.test(wordsOf(text)) || set(people, 'table', tableIn(text)));
   each('rsvp', true, (people, text, column) => set(people, 'rsvp', answerIn(text, column)));
   each('charge', true, (people, text) => set(people, 'charge', readCharge(text)));
   each('authorisedBy', true, (people, text) => set(people, 'authorisedBy', text) ?? true);
@@ -98,4 +98,9 @@ function answerIn(text: string, column: Column): Rsvp | undefined {
   // An unticked checkbox is not a refusal.
   if (/^(?:false|falso)$/i.test(text)) return 'none';
   return readRsvp(text) ?? (readCount(text) ? 'confirmed' : undefined);
+}
+
+/** Programs that take a table for a number write "12.0". */
+function tableIn(text: string): string {
+  return tableLabel(text.replace(/^(\d+)[.,]0+$/, '$1').replace(/[０-９]/g, (digit) => digit.normalize('NFKC')));
 }

@@ -69,13 +69,17 @@ function refuseCount(entry: Entry, reader: RowReader, column: Column, text: stri
 
 function add(entry: Entry, people: Mention[], slot?: string): void {
   for (const { name, band, vague, aside } of people) {
-    entry.people.push({ row: entry.source.number, name: name || undefined, band, vague, slot });
+    entry.people.push({ row: entry.source.number, name: name?.trim() || undefined, band, vague, slot });
     if (aside) entry.notes.push(entry.people.length > 1 && name ? `${name}: ${aside}` : aside);
   }
 }
 
 function tidy(text: string): string {
-  return text.replace(/[^\S\n]+/g, ' ').normalize();
+  const plain = /[<&]/.test(text) ? text.replace(/<\/?[a-z]{1,6}>|&nbsp;/gi, ' ').replaceAll('&amp;', '&') : text;
+  return plain
+    .replace(/[^\S\n]+/g, ' ')
+    .trim()
+    .normalize();
 }
 
 function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined): Remarks | undefined {
@@ -107,7 +111,7 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
     return undefined;
   }
   const { names, remarks } = takeRemarks(text);
-  const { people, doubtful } = splitNames(names, { size: size ?? remarks.count?.people });
+  const { people, doubtful } = splitNames(names, { ...reader.nameHints, size: size ?? remarks.count?.people });
   if (!people[0]?.name || !/\p{L}/u.test(people[0].name)) {
     add(entry, [{ name: text }]);
     return undefined;
@@ -143,7 +147,7 @@ function readCompanionCells(entry: Entry, reader: RowReader): { count?: Count; y
   let yes = false;
   for (const meaning of ['companions', 'childNames', 'companionCount'] as const) {
     for (const { column, text } of reader.cells(row, meaning)) {
-      const cell = text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(text.normalize());
+      const cell = text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(tidy(text));
       if (cell.unclear || (cell.count?.people ?? 0) >= MAX_HEAD_COUNT) refuseCount(entry, reader, column, text);
       else if (cell.count && meaning === 'childNames')
         add(
@@ -166,7 +170,8 @@ function readCompanionCells(entry: Entry, reader: RowReader): { count?: Count; y
       const people = cell.people
         .filter(({ name }) => !column.repeatsGuest || !inNameCell.some((person) => isSameName(person.name, name)))
         .map((person): Mention => ({
-          ...person,
+          aside: person.aside,
+          vague: person.vague,
           name: person.name && withSurname(person.name, surname),
           band: person.band ?? (meaning === 'childNames' ? 'child' : undefined),
         }));

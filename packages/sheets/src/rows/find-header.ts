@@ -1,9 +1,9 @@
 import { isPhoneLike } from '../cells/phones';
-import { isListHeading } from '../columns/assign-meanings';
+
 import { CHILDREN, COMPANION, MONEY, NOT_GUESTS, PERSON } from '../columns/header-words';
 import { headerWords, readHeader } from '../columns/read-header';
 import { startsWithGivenName } from '../words/known-names';
-import { isCircle, isNamedFamily } from '../words/people-words';
+import { isCircle, isListHeading, isNamedFamily } from '../words/people-words';
 import { shareOf } from '../words/words';
 
 const ROWS_SEARCHED = 60;
@@ -104,4 +104,15 @@ export function headersAt(rows: string[][], index: number): string[] {
     if (own && isList && readHeader(own).kind === 'name') return `${own} (${span})`;
     return own && !COMPANION.test(words) && !CHILDREN.test(words) ? own : `${span} ${own}`.trim();
   });
+}
+
+/** Where a table without a header starts: after a few narrower rows that an empty one sets apart, or else at 0. */
+export function findFirstDataRow(rows: string[][]): number {
+  const blank = rows.slice(0, 8).findIndex((row, index) => row.length === 0 && index > 0);
+  const above = rows.slice(0, Math.max(blank, 0)).filter((row) => row.length > 0);
+  const below = rows.slice(blank + 1, blank + 50).filter((row) => row.length > 0);
+  const isTitle = (row: string[]): boolean =>
+    shareOf(below, (other) => other.length > row.length) > 0.6 &&
+    !row.some((cell) => isPhoneLike(cell) || startsWithGivenName(cell) || isListHeading(cell));
+  return above.length > 0 && above.every(isTitle) ? blank + 1 : 0;
 }

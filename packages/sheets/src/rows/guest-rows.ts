@@ -112,9 +112,9 @@ export function keepGuestRows(
       .map(({ index }) => index);
   const sample = rows.slice(0, 300);
   const usual = {
-    usuallyBulleted: shareOf(sample, (row) => hasBullet(nameOf(row))) >= 0.4,
-    usuallyWide: shareOf(sample, (row) => filledIn(row).length > 1) >= 0.5,
-    usuallyUpperCase: shareOf(sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
+    bulleted: shareOf(sample, (row) => hasBullet(nameOf(row))) >= 0.4,
+    wide: shareOf(sample, (row) => filledIn(row).length > 1) >= 0.5,
+    upperCase: shareOf(sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
   };
   const holdsPeople = new Set(
     withMeaning(columns, 'companions', 'childNames', 'label', 'household').map(({ index }) => index),
@@ -125,6 +125,7 @@ export function keepGuestRows(
   let section = opening;
   let skipping = false;
   let afterBreak = false;
+  let hasHeadings = false;
   for (const [place, row] of rows.entries()) {
     if (personId && row.cells[personId.index]) {
       guests.push(row);
@@ -135,7 +136,7 @@ export function keepGuestRows(
     const at = nameAt(row) ?? filled[0] ?? row.cells.findIndex((cell) => /\p{L}/u.test(cell));
     if (at < 0 || (filled.length === 0 && at > (names[0]?.index ?? 0))) continue;
     const setting: RowSetting = {
-      ...usual,
+      usual,
       text: row.cells[at] ?? '',
       inNameColumn: nameAt(row) !== undefined,
       others: filled.filter((index) => index !== at).map((index) => row.cells[index] ?? ''),
@@ -166,7 +167,13 @@ export function keepGuestRows(
         family: verdict.family,
       };
     } else if (verdict.kind === 'text') log.warn('text_skipped', row.number, summary());
-    else guests.push({ ...row, section, afterBlank: setting.afterBlank });
+    else {
+      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank))
+        log.warn('maybe_heading', row.number, summary());
+      const { number, cells, merged } = row;
+      guests.push({ number, cells, merged, section, afterBlank: setting.afterBlank });
+    }
+    hasHeadings ||= verdict.kind === 'heading';
     afterBreak = guests.at(-1)?.number !== row.number;
   }
   return { guests, total: totals.length === 1 ? totals[0] : undefined };

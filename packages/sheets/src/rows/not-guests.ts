@@ -29,7 +29,7 @@ const SENTENCE =
 const TABLE_HEADING = /^(?:mesa|table)\b[ :#]*(?:n[º°o.]* ?)?(\d+\b)?/i;
 
 export type RowVerdict =
-  | { kind: 'guest' | 'text' | 'otherTable' }
+  | { kind: 'guest' | 'maybeHeading' | 'text' | 'otherTable' }
   | { kind: 'total'; total?: number }
   | { kind: 'heading'; table?: string; group?: string; family?: string };
 
@@ -43,10 +43,8 @@ export interface RowSetting {
   afterBlank: boolean;
   /** A cell merged across columns. */
   spans: boolean;
-  /** Most guests' rows have a bullet, or more than one cell. */
-  usuallyBulleted: boolean;
-  usuallyWide: boolean;
-  usuallyUpperCase: boolean;
+  /** What most rows are like. A wide row has more than one cell. */
+  usual: { bulleted: boolean; wide: boolean; upperCase: boolean };
   /** The next row's name cell. */
   next: string;
 }
@@ -84,12 +82,12 @@ function isTotal(row: RowSetting, words: string, onlyNumbers: boolean): boolean 
 }
 
 function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
-  if (!/[\p{L}\d]/u.test(text)) return { kind: 'text' };
+  if (!/[\p{L}\d]/u.test(text) || text.startsWith('```')) return { kind: 'text' };
   const label = text.replace(/ ?\(\d+[^)]*\)|[ :=*_-]+$/g, '');
   const table = TABLE_HEADING.exec(label);
   if (table && (table[1] || words.split(' ').length <= 4)) return { kind: 'heading', table: table[1] ?? label };
   const bulleted = hasBullet(row.text) && !/^[-–—]{2}/.test(row.text);
-  if (isCircle(label) && !(bulleted && row.usuallyBulleted && /^(?:pais|padres|parents|avos|abuelos)\b/.test(words))) {
+  if (isCircle(label) && !(bulleted && row.usual.bulleted && /^(?:pais|padres|parents|avos|abuelos)\b/.test(words))) {
     return { kind: 'heading', group: label };
   }
   if (!personal && NOT_GUESTS.test(words) && words.split(' ').length <= 3 && row.afterBlank)
@@ -99,14 +97,14 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
     return { kind: 'text' };
 
   const marked = row.spans || text.endsWith(':') || /^(?:\*[^*]+\*|[-–—=#_]{2}.*)$/.test(row.text);
-  const standsOut = row.usuallyBulleted ? !bulleted : row.usuallyWide;
+  const standsOut = row.usual.bulleted ? !bulleted : row.usual.wide;
   if (isNamedFamily(label) && !/\d/.test(text)) {
     const leads = row.next !== '' && !isNamedFamily(undecorated(row.next));
     const heads = marked || (leads && row.inNameColumn && !bulleted && (row.afterBlank || standsOut));
     return heads ? { kind: 'heading', family: label } : { kind: 'guest' };
   }
-  const shouts = text === text.toUpperCase() && /\p{Lu}{3}/u.test(text) && !row.usuallyUpperCase;
-  const leadsBullets = row.usuallyBulleted && !bulleted && hasBullet(row.next) && row.afterBlank;
+  const shouts = text === text.toUpperCase() && /\p{Lu}{3}/u.test(text) && !row.usual.upperCase;
+  const leadsBullets = row.usual.bulleted && !bulleted && hasBullet(row.next) && row.afterBlank;
   if (
     marked ||
     (!personal &&
@@ -115,5 +113,5 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
   ) {
     return long ? { kind: 'text' } : { kind: 'heading', group: label };
   }
-  return { kind: 'guest' };
+  return { kind: standsOut && row.inNameColumn && !personal ? 'maybeHeading' : 'guest' };
 }

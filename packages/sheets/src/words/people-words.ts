@@ -92,3 +92,8 @@ export function isNameLike(text: string): boolean {
 export function isSameName(name: string | undefined, other: string | undefined): boolean {
   return Boolean(name && other) && `${wordsOf(name ?? '')} `.startsWith(`${wordsOf(other ?? '')} `);
 }
+
+/** Heads a column or a sheet that is a list of its own: "Família da noiva", "Mesa 3". */
+export function isListHeading(header: string): boolean {
+  return isCircle(header) || /^(?:mesa|table) \d+$/i.test(header);
+}

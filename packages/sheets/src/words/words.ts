@@ -2,14 +2,16 @@ import { fold } from '@guestlist/domain';
 
 /** No header, answer or heading is longer, and the patterns below stay quick. */
 const MAX_LENGTH = 240;
+const REMEMBERED = 2000;
 
 /** Text as the vocabularies see it: folded words and numbers with one space between them. */
-export function wordsOf(text: string): string {
-  return fold(text.slice(0, MAX_LENGTH))
+export const wordsOf = remembering((text): string => {
+  const start = text.slice(0, MAX_LENGTH);
+  return fold(/[\uFF01-\uFF5E]/.test(start) ? start.normalize('NFKC') : start)
     .replace(/\((?:s|as?|os?|es|ren)\)|['’]s\b/g, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
-}
+});
 
 function either(lists: string[]): string {
   return lists
@@ -43,4 +45,16 @@ export const LINKING_WORDS =
 
 export function shareOf<T>(values: readonly T[], test: (value: T) => unknown): number {
   return values.length === 0 ? 0 : values.filter((value) => test(value)).length / values.length;
+}
+
+/** Lists repeat their answers and counts thousands of times. The result must not be changed by its user. */
+export function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    if (results.has(text)) return results.get(text) as Result;
+    const result = read(text);
+    if (results.size >= REMEMBERED) results.clear();
+    if (text.length <= MAX_LENGTH) results.set(text, result);
+    return result;
+  };
 }

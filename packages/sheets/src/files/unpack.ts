@@ -1,0 +1,60 @@
+import { utils } from '@e965/xlsx';
+import { limits } from '@guestlist/domain';
+import { unzipSync } from 'fflate';
+import { checkSize, Unreadable } from './grid';
+
+const READ_PARTS = /(?:\.xml|\.rels|\.bin|\.rdf|\.vml|mimetype)$/i;
+const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/i;
+/** The parser fills the whole rectangle up to the last cell, however empty it is. */
+const MAX_RECTANGLE = 40_000_000;
+
+/** The parts of a zipped workbook, refused before any is inflated if they claim to be too large. */
+export function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
+  let size = 0;
+  unzipSync(bytes, {
+    filter(part) {
+      size += Math.max(part.originalSize, part.size);
+      return false;
+    },
+  });
+  if (size > limits.unpackedBytes) {
+    throw new Unreadable({ code: 'unpacked_too_large', limit: limits.unpackedBytes / 2 ** 20 });
+  }
+
+  const parts: Record<string, Uint8Array> = unzipSync(bytes, {
+    filter: ({ name }) => READ_PARTS.test(name),
+  });
+  // An .ods repeats in its content the styles that cells use; the rest only makes SheetJS print complaints.
+  if (parts['styles.xml']) parts['styles.xml'] = Buffer.from('<styles/>');
+  for (const [path, part] of Object.entries(parts)) {
+    if (!/^xl\/.*\.xml$/i.test(path)) continue;
+    // XML reads a raw CRLF as one line feed, which read-excel-file does not do.
+    let xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1').replaceAll('\r\n', '\n');
+    if (WORKSHEET.test(path)) xml = filledCells(xml);
+    // It also knows only one spelling of the old Mac date system.
+    else if (path === 'xl/workbook.xml') xml = xml.replace('date1904="true"', 'date1904="1"');
+    parts[path] = Buffer.from(xml, 'latin1');
+  }
+  return parts;
+}
+
+/** A worksheet without the cells that are only coloured, which can run to the millionth row, checked for size. */
+function filledCells(sheet: string): string {
+  const xml = sheet
+    .replace(/<(?:\w+:)?c r="[A-Z]+\d+"[^<>]*\/>/g, '')
+    .replace(/<(?:\w+:)?row r="\d+"[^<>]*(?:\/>|><\/(?:\w+:)?row>)|<(?:\w+:)?dimension [^<>]*\/>/g, '');
+  let rows = 0;
+  let lastRow = '0';
+  let lastColumn = 'A';
+  for (const [, column = '', row = ''] of xml.matchAll(/<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"/g)) {
+    if (row !== lastRow) rows += 1;
+    lastRow = row;
+    if (column.length > lastColumn.length || (column.length === lastColumn.length && column > lastColumn))
+      lastColumn = column;
+  }
+  const columns = utils.decode_col(lastColumn) + 1;
+  checkSize(rows - 1, columns);
+  const rowsAllowed = Math.floor(MAX_RECTANGLE / columns);
+  if (Number(lastRow) > rowsAllowed) throw new Unreadable({ code: 'too_many_rows', limit: rowsAllowed });
+  return xml;
+}
