@@ -1,60 +1,86 @@
-import { presenceOf } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
-import { isListed, listedIn, type Party, type Person } from '../model/party';
-import { tableKey } from '../model/tables';
-import { compareText, fold, initialOf } from '../text/fold';
-import type { FoundGuests, GuestSearch, NamedPerson, SearchMatch } from './found-guests';
+import type { Party } from '../model/party';
+import type { Setup } from '../model/setup';
+import { compareText, fold } from '../text/fold';
+import { directoryIndex, LETTERS } from './directory';
+import { explain } from './explain';
+import { sieveFor, type Sieve } from './filters';
+import type { FoundGuests, GuestRow, GuestSearch, SectionSpan } from './found-guests';
+import { rank, type Run } from './ranking';
+import { runQuery, type Findings } from './run-query';
+import { filledIndex } from './word-index';
 
-const listed = (list: EventList): Party[] => [...list.parties()].filter(isListed);
+export const SHORTEST_QUERY = 2;
 
-export function findGuests(list: EventList, { query = '', letter, table, status, group }: GuestSearch): FoundGuests {
-  const typed = fold(query.trim());
-  const section = typed.length < 2 ? 'all' : 'name';
-  const peopleOf = (party: Party): Person[] =>
-    listedIn(party).filter(
-      (person) =>
-        (!table || tableKey(person.table ?? '') === tableKey(table)) &&
-        (!status || presenceOf(person).status === status),
+/** Searches the custom fields of `setup` only, so the server passes the setup that its caller may see. */
+export function findGuests(list: EventList, search: GuestSearch, setup: Setup = list.setup): FoundGuests {
+  const query = search.query?.trim() ?? '';
+  const sieve = sieveFor(search);
+  const { passes } = sieve;
+  if (query.length < SHORTEST_QUERY) {
+    const { shelves } = list.index(directoryIndex);
+    return rowsOf(
+      shelves.map((shelf) => ({ section: 'all', shelf: passes ? shelf.where(passes) : shelf })),
+      sieve,
     );
-  const matchesOf = (party: Party): SearchMatch[] =>
-    listedIn(party).flatMap(({ id, name = '' }): SearchMatch[] => {
-      const at = section === 'all' ? -1 : fold(name).indexOf(typed);
-      return at < 0 ? [] : [{ personId: id, field: 'name', text: name, ranges: [[at, at + typed.length]] }];
-    });
-  const matching = listed(list).filter((party) => section === 'all' || matchesOf(party).length > 0);
-  const parties = matching
-    .filter((party) => (!letter || initialOf(party.name) === letter) && (!group || party.group === group))
-    .filter((party) => peopleOf(party).length > 0)
-    .sort((a, b) => compareText(fold(a.name), fold(b.name)));
+  }
+  const findings = runQuery(filledIndex(list), query, setup);
+  return rowsOf(rank(findings, passes), sieve, findings);
+}
+
+function rowsOf(runs: readonly Run[], sieve: Sieve, findings?: Findings): FoundGuests {
+  const sections: SectionSpan[] = [];
+  const ends: number[] = [];
+  let length = 0;
+  for (const { section, shelf } of runs) {
+    const count = shelf.members.length;
+    const open = sections[sections.length - 1];
+    if (open?.section === section) open.length += count;
+    else if (count > 0) sections.push({ section, start: length, length: count });
+    ends.push((length += count));
+  }
+
+  function readRow(index: number): GuestRow | undefined {
+    const at = ends.findIndex((end) => index < end);
+    const run = runs[at];
+    const listing = run?.shelf.inOrder()[index - (ends[at - 1] ?? 0)];
+    if (!run || !listing) return undefined;
+    const matches = findings ? explain(findings, listing, run.section) : [];
+    return { party: listing.party, people: sieve.peopleOf(listing.party), section: run.section, matches };
+  }
+
+  const rows = new Map<number, GuestRow | undefined>();
+  let allParties: Party[] | undefined;
+  let allIds: string[] | undefined;
+  const parties = (): Party[] =>
+    (allParties ??= runs.flatMap(({ shelf }) => shelf.inOrder().map(({ party }) => party)));
   return {
-    length: parties.length,
+    length,
     rowAt(index) {
-      const party = parties[index];
-      return party && { party, people: peopleOf(party), section, matches: matchesOf(party) };
+      if (!rows.has(index)) rows.set(index, readRow(index));
+      return rows.get(index);
     },
-    parties: () => parties,
-    partyIds: () => parties.map((party) => party.id),
-    sections: parties.length > 0 ? [{ section, start: 0, length: parties.length }] : [],
-    hiddenByFilters: section === 'all' ? 0 : matching.length - parties.length,
+    parties,
+    partyIds: () => (allIds ??= parties().map(({ id }) => id)),
+    sections,
+    hiddenByFilters: findings ? findings.scores.slots.length - length : 0,
   };
 }
 
+/** The initials that some listed guest has: A to Z, then "#". */
 export function lettersInUse(list: EventList): string[] {
-  return [...new Set(listed(list).map((party) => initialOf(party.name)))].sort();
+  const { shelves } = list.index(directoryIndex);
+  return LETTERS.split('').filter((_, letter) => shelves[letter]?.members.length);
 }
 
 export function groupsInUse(list: EventList): string[] {
-  return [...new Set(listed(list).flatMap((party) => party.group ?? []))].sort();
+  const groups = [...list.index(directoryIndex).groups.keys()];
+  return groups.sort((a, b) => compareText(fold(a), fold(b)) || compareText(a, b));
 }
 
+/** Whether another listed guest has this guest's name, so that their rows need more to tell them apart. */
 export function hasNamesake(list: EventList, party: Party): boolean {
-  return listed(list).some((other) => other.id !== party.id && fold(other.name) === fold(party.name));
-}
-
-export function similarNames(list: EventList, name: string, limit = 5): NamedPerson[] {
-  const typed = fold(name.trim());
-  return listed(list)
-    .flatMap((party) => listedIn(party).map((person) => ({ party, person })))
-    .filter(({ person }) => typed.length >= 2 && fold(person.name ?? '').includes(typed))
-    .slice(0, limit);
+  const directory = list.index(directoryIndex);
+  const listing = directory.listingOf(party.id);
+  return listing !== undefined && directory.hasNamesake(listing);
 }

@@ -1,0 +1,39 @@
+import type { Setup } from '../model/setup';
+import { matchFields, matchNumbers, matchPunctuation, matchStaff, staffMatching } from './match-details';
+import { matchNames } from './match-names';
+import { QueryReader, type Reading } from './readings';
+import { Scores } from './scores';
+import type { WordIndex } from './word-index';
+
+/** What a query found, and what is needed to say afterwards why a row is there. */
+export interface Findings {
+  index: WordIndex;
+  setup: Setup;
+  query: string;
+  words: string[];
+  readings: Reading[];
+  staffIds: string[];
+  scores: Scores;
+}
+
+export function runQuery(index: WordIndex, query: string, setup: Setup): Findings {
+  const scores = new Scores(index.names.length);
+  const reader = new QueryReader(index.lexicon, query);
+  const { words } = reader;
+  const readings: Reading[] = [];
+  function tryReadings(more: readonly Reading[]): void {
+    for (const reading of more) matchNames(index, reading, scores);
+    readings.push(...more);
+  }
+
+  if (words.length === 0) matchPunctuation(index, query, setup, scores);
+  else {
+    tryReadings(reader.readings());
+    matchFields(index, reader, setup, scores);
+    matchNumbers(index, query, scores);
+    if (scores.slots.length === 0) tryReadings(reader.shorterReadings());
+  }
+  const staffIds = staffMatching(setup, query, words);
+  matchStaff(index, staffIds, scores);
+  return { index, setup, query, words, readings, staffIds, scores };
+}
