@@ -50,6 +50,7 @@ export function isOnePlainName(text: string): boolean {
 export function splitNames(text: string, hints: NameHints = {}): SplitNames {
   if (COMPANY.test(wordsOf(text))) return { people: [{ name: text }], doubtful: false };
   const [first = '', ...rest] = text.split(JOINT);
+  if (rest.length > 2 * MAX_SEATS) return { people: [{ name: text }], doubtful: true };
   const parts = [first.trim()];
   const jointHints = rest.length > 2 && !hints.list ? { ...hints, list: true } : hints;
   let doubtful = false;

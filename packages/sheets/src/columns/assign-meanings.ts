@@ -1,13 +1,14 @@
-import type { ColumnMeaning } from '@guestlist/domain';
-import { isBlank, readRsvp } from '../cells/answers';
-import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { isListHeading, isNamedFamily, isNameLike, isSide } from '../words/people-words';
+import { isBlank, readYesNo } from '../cells/answers';
+import { isNamedFamily } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { byRank, withMeaning, type Column } from './column';
+import { NAME } from './header-words';
 import { judgeColumn } from './judge-column';
 import { readHeader } from './read-header';
+import { guessWithoutHeaders, settleNames } from './settle-names';
 
 const SAMPLE_SIZE = 300;
+const HOW_MANY_OF_THEM = /^(?:(?:se sim|if (?:yes|so)|si si) )?(?:[cq]uant[ao]s|how many)$/;
 
 /** One column for each that has a header or a value, with the meaning that fits it beside the others. */
 export function assignMeanings(headers: string[], rows: string[][], country: string): Column[] {
@@ -15,6 +16,7 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   for (const column of columns) column.meaning = judgeColumn(column, country);
   dropSideNotes(columns, rows.length);
   settleNames(columns);
+  settleFollowUps(columns);
   if (headers.length === 0) guessWithoutHeaders(columns);
   settleGroups(columns, rows);
   settleRivals(columns);
@@ -57,106 +59,27 @@ function dropSideNotes(columns: Column[], rowCount: number): void {
   for (const column of beside) column.meaning = 'ignore';
 }
 
-function peopleScore({ values }: Column): number {
-  const distinct = new Set(values).size / (values.length || 1);
-  const names = shareOf(values, (value) => isNameLike(value) && !isSide(value) && !readRsvp(value));
-  return names < 0.5 ? 0 : names * distinct + shareOf(values, startsWithGivenName) + Math.min(values.length, 20) / 20;
-}
-
-function settleNames(columns: Column[]): void {
-  const all = withMeaning(columns, 'name', 'firstName', 'middleName', 'lastName');
-  const own = all.filter(({ clue, values }) => !clue.standIn && values.length > 0);
-  if (withMeaning(own, 'name', 'firstName').length > 0) {
-    for (const column of all) {
-      // In Portugal, "apelido" is the surname.
-      const surname = column.clue.words === 'apelido' && shareOf(column.values, startsWithSurname) >= 0.4;
-      if (column.clue.standIn) column.meaning = surname ? 'lastName' : 'field';
-      // "Assistant's name" beside a first name.
-      else if (column.meaning === 'name' && column.clue.rank < 2 && withMeaning(own, 'firstName').length > 0)
-        column.meaning = 'field';
-    }
-  }
-  for (const column of columns) {
-    const besideFirstName =
-      withMeaning(columns, 'firstName').length > 0 && withMeaning(columns, 'lastName').length === 0;
-    if (column.clue.words === 'family name' && besideFirstName) column.meaning = 'lastName';
-  }
-  const [best, ...others] = byRank(withMeaning(columns, 'name'));
-  for (const column of others) column.meaning = otherNameColumn(column, best ?? column);
-  // "Bringing anyone?", then "If so, what is their name?"
+/** After "Bringing anyone?", a bare "How many?" or "If so, what is the name?" is about them. */
+function settleFollowUps(columns: Column[]): void {
   for (const [place, column] of columns.entries()) {
-    const asks =
-      all.includes(column) &&
+    const before = columns[place - 1];
+    if (!before || withMeaning([before], 'companions', 'companionCount', 'children').length === 0) continue;
+    const { words, standIn, kind } = column.clue;
+    const aboutChildren = before.meaning === 'children';
+    if (
       column.meaning === 'field' &&
-      !column.clue.standIn &&
-      /\?|^(?:se|if|si) /i.test(column.header);
-    if (asks && ['companions', 'companionCount'].includes(columns[place - 1]?.meaning ?? ''))
-      column.meaning = 'companions';
-  }
-  if (withMeaning(columns, 'name', 'firstName').length > 0) return;
-
-  const lists = columns.filter(
-    ({ header, meaning, values }) =>
-      meaning !== 'phone' &&
-      isListHeading(header) &&
-      shareOf(values, isNameLike) > 0.7 &&
-      shareOf(values, isSide) < 0.5,
-  );
-  if (lists.length > 1) {
-    for (const column of lists) column.meaning = 'name';
-    return;
-  }
-  const [chosen] = [
-    ...withMeaning(columns, 'field')
-      .filter((column) => ['unknown', 'maybePhone'].includes(column.clue.kind) && peopleScore(column) > 0)
-      .sort((a, b) => peopleScore(b) - b.index / 4 - (peopleScore(a) - a.index / 4)),
-  ].filter(
-    (column) =>
-      withMeaning(columns, 'label', 'household').length === 0 || shareOf(column.values, startsWithGivenName) > 0.2,
-  );
-  const fallback = withMeaning(columns, 'label', 'household', 'lastName', 'group').find(
-    ({ values }) => shareOf(values, (value) => isNameLike(value) && !isSide(value)) > 0.5,
-  );
-  const column = chosen ?? fallback ?? (columns.length === 1 ? columns[0] : undefined);
-  if (column && column.meaning !== 'phone') column.meaning = 'name';
-}
-
-function otherNameColumn(column: Column, best: Column): ColumnMeaning {
-  // The same header again starts a second list beside the first.
-  if (column.clue.words === best.clue.words || (isListHeading(column.header) && isListHeading(best.header)))
-    return 'name';
-  const plural = /\b(?:guests|convidados|invitados|nomes|names|nombres|integrantes|membros|members)\b/;
-  const sparse = column.values.length < best.values.length;
-  if (plural.test(column.clue.words) || (sparse && /\bguest\b/.test(column.clue.words))) return 'companions';
-  if (/\bguest\b/.test(best.clue.words) && best.values.length < column.values.length && column.index < best.index) {
-    // "Name, Guest name": the second is whom they bring.
-    best.meaning = 'companions';
-    return 'name';
-  }
-  if (plural.test(best.clue.words) && column.index < best.index) return 'label';
-  return 'field';
-}
-
-function guessWithoutHeaders(columns: Column[]): void {
-  const [name] = withMeaning(columns, 'name');
-  if (!name) return;
-  const oneWord = ({ values }: Column): number => shareOf(values, (value) => !value.includes(' '));
-  for (const column of withMeaning(columns, 'field')) {
-    const { values } = column;
-    if (shareOf(values, (value) => !/\d/.test(value) && value.length < 20 && readRsvp(value)) >= 0.9)
-      column.meaning = 'rsvp';
-    else if (shareOf(values, isNameLike) < 0.9 || column.index < name.index) continue;
-    else if (shareOf(values, startsWithGivenName) >= 0.4) column.meaning = 'companions';
-    else if (column.index === name.index + 1 && oneWord(name) > 0.6) column.meaning = 'lastName';
-  }
-  const [surname] = columns;
-  if (
-    surname &&
-    surname.index === name.index - 1 &&
-    oneWord(name) > 0.6 &&
-    shareOf(surname.values, startsWithSurname) > 0.4
-  ) {
-    surname.meaning = 'lastName';
+      kind === 'name' &&
+      !standIn &&
+      NAME.test(words) &&
+      /\?|^(?:se|if|si) /i.test(column.header)
+    ) {
+      column.meaning = aboutChildren ? 'childNames' : 'companions';
+    } else if (column.meaning === 'partySize' && HOW_MANY_OF_THEM.test(words)) {
+      column.meaning = aboutChildren ? 'children' : 'companionCount';
+      // The yes is one of those counted, not one more.
+      if (aboutChildren && shareOf(before.values, (value) => readYesNo(value) !== undefined) > 0.9)
+        before.meaning = 'field';
+    }
   }
 }
 

@@ -4,7 +4,7 @@ import { containing, exactly, LINKING_WORDS, madeOf } from '../words/words';
 const NAME_WORDS = 'nomes?, names?, nombres?, fullname';
 const PERSON_WORDS = `convidad[ao]s?, invitad[ao]s?, guests?, participantes?, participants?, attendees?, asistentes?,
   invitees?, pessoas?, personas?, person, people, inscrit[ao]s?, titular, integrantes, membros?, members?, miembros,
-  alun[ao], formand[ao], colaborador, funcionario, employee, hospede, quem, who, quien`;
+  alun[ao], formand[ao], colaborador, funcionario, employee, hospede, holder, portador, beneficiario, quem, who, quien`;
 
 export const NAME = containing(NAME_WORDS, 'se chama, te llamas');
 export const PERSON = containing(PERSON_WORDS);
@@ -15,6 +15,9 @@ export const ONLY_ABOUT_THE_GUEST = madeOf(
   LINKING_WORDS,
   `complet[ao]s?, full, principal, main, primary, lead, seu, teu, su, tu, your, qual, cual, es, what, is, lista, list,
   display, 1, sobrenome, apellidos?, apelido, first, last, surname, contato, contact, contacto, cliente, customer, client`,
+);
+export const TICKET_HOLDER = exactly(
+  'ticket ?holder(?: name)?, (?:titular|portador) (?:do|del) (?:ingresso|boleto|bilhete), nome no ingresso',
 );
 export const FIRST_NAME = containing(
   'first ?names?, given ?name, forename, primeiro nome, primer nombre, nome proprio, prenome, nombre de pila, fname, ^first$',

@@ -93,6 +93,7 @@ function aboutContact(words: string): Clue | undefined {
 
 function aboutName(words: string): Clue | undefined {
   if (H.HOW_MANY.test(words)) return undefined;
+  if (H.TICKET_HOLDER.test(words)) return { kind: 'name', rank: 4 };
   const part = H.WHOLE_NAME.test(words) && H.NAME.test(words) ? undefined : namePart(words);
   const named = part !== undefined || H.NAME.test(words);
   if (H.BUYER.test(words) && !H.OTHER.test(words.replace(/\bcracha\b/, '')) && (named || !words.includes(' '))) {

@@ -40,6 +40,7 @@ test.each([
   ['too many bytes', 'file_too_large', () => Buffer.alloc(limits.uploadBytes + 1, 'a')],
   ['too much to unpack', 'unpacked_too_large', claimingHugeParts],
   ['too many rows', 'too_many_rows', () => `Nome\n${'Lia\n'.repeat(limits.uploadRows + 1)}`],
+  ['millions of empty lines', 'too_many_rows', () => `${'\n'.repeat(2_000_000)}Lia`],
   ['too many columns', 'too_many_columns', () => `Nome,${'a,'.repeat(3000)}\nLia,1`],
   ['too many seats', 'too_many_people', () => `Nome,Pessoas\n${'Lia,500\n'.repeat(401)}`],
   [

@@ -3,13 +3,16 @@ import { hasBullet, withoutChatStamps } from '../cells/remarks';
 import { findHeaderRow } from '../rows/find-header';
 import { isNameLike } from '../words/people-words';
 import { shareOf } from '../words/words';
-import { rowText } from './grid';
+import { checkSize, rowText } from './grid';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 100_000;
+/** All that Excel can save. Empty lines do not count as rows, but each takes memory. */
+const MAX_LINES = 2 ** 20 + 1;
 
 /** The cells of a delimited file, or one cell a line for a list that someone typed. */
 export function splitText(source: string): string[][] {
+  checkLineCount(source);
   const declared = /^"?sep=(.)"?[,;\t]*\r?\n?/i.exec(source);
   // Excel does not show the sep= line, so it is not counted as a row.
   const text = withoutChatStamps(source.slice(declared?.[0].length));
@@ -19,6 +22,14 @@ export function splitText(source: string): string[][] {
   const filled = lines.filter(Boolean);
   const names = filled.length === 1 ? (filled[0]?.split(/[,;]/) ?? []) : [];
   return (names.length > 2 && names.every(isNameLike) ? names : lines).map((line) => rowText([line]));
+}
+
+function checkLineCount(text: string): void {
+  let lines = 0;
+  for (let at = 0; at < text.length; at++) {
+    if (text[at] === '\n' || (text[at] === '\r' && text[at + 1] !== '\n')) lines += 1;
+  }
+  if (lines > MAX_LINES) checkSize(lines, 0);
 }
 
 function unquoted(line: string): string {

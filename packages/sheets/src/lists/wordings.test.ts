@@ -3,6 +3,36 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    'a sum formula copied beside headings and spare rows',
+    'BR',
+    'NOMES;ADULTOS;CRIANÇAS;TOTAL\nFAMÍLIA DO NOIVO;;;0\nJUREMA E ODAIR;2;1;3\nKAUÃ;1;;1\n;;;0\nSOMA;3;1;4',
+    ['JUREMA / ODAIR / ? child', 'KAUÃ'],
+  ],
+  [
+    'a ticket holder beside the purchaser',
+    'US',
+    'Booking Ref,Purchaser,Ticket Holder,Ticket Name,State\nB1,Priya Rao,Priya Rao,Early Bird,NJ\nB1,Priya Rao,Dev Rao,Early Bird,NJ\nB2,Omar Aziz,Li Wei,VIP,NY',
+    ['Priya Rao / Dev Rao', 'Li Wei'],
+  ],
+  [
+    'how many children, as a follow-up',
+    'BR',
+    'Nome,Vai levar crianças?,Quantas?,Telefone fixo,Celular\nJurema Paiva,Sim,2,61 3333-0001,61 98888-0001\nOdair Lins,Não,,61 3333-0002,',
+    ['Jurema Paiva +5561988880001 / ? child / ? child', 'Odair Lins +556133330002'],
+  ],
+  [
+    'a head table',
+    'US',
+    'Name,Table\nTable 1 (8 seats),\nPriya Rao,\nHead Table,\nOmar Aziz,',
+    ['Priya Rao #1', 'Omar Aziz #Head Table'],
+  ],
+  [
+    'how many companions, as a follow-up',
+    'BR',
+    'Nome,Acompanhante?,Quantos?\nJurema Paiva,Sim,2\nOdair Lins,Não,',
+    ['Jurema Paiva / ? / ?', 'Odair Lins'],
+  ],
+  [
     'British headers',
     'US',
     'Surname,Forename,Mob,Table No.,No. of Guests,Coming?\nQuill,Nora,2015550141,T1,2,Y\nHart,Wes,,T2,1,N',

@@ -7,6 +7,9 @@ import { shareOf } from '../words/words';
 import { scoreHeader } from './find-header';
 import { judgeRow, type RowSetting } from './not-guests';
 
+/** What formulas and checkboxes show in a template's spare rows. */
+const UNUSED_CELL = /^(?:0|false|falso)$/i;
+
 /** What the heading above a row says of it. */
 export interface Section {
   table?: string;
@@ -135,6 +138,7 @@ export function keepGuestRows(
     // A heading or a total may sit in a column that is dropped, such as the row numbers.
     const at = nameAt(row) ?? filled[0] ?? row.cells.findIndex((cell) => /\p{L}/u.test(cell));
     if (at < 0 || (filled.length === 0 && at > (names[0]?.index ?? 0))) continue;
+    if (filled.length > 0 && filled.every((index) => UNUSED_CELL.test(row.cells[index] ?? ''))) continue;
     const setting: RowSetting = {
       usual,
       text: row.cells[at] ?? '',

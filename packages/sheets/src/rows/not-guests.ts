@@ -61,7 +61,8 @@ export function judgeRow(row: RowSetting): RowVerdict {
     );
     return { kind: 'total', total: whole && numbers.length === 1 ? numbers[0] : undefined };
   }
-  const alone = row.others.length === 0;
+  // A formula copied down the sheet puts a 0 beside each heading.
+  const alone = row.others.length === 0 || (row.others.every((cell) => cell === '0') && isCircle(text));
   const personal = startsWithGivenName(text) || TITLE.test(words.split(' ', 1)[0] ?? '');
   if (!personal && REMARK.test(words) && (alone || row.inNameColumn) && !isCircle(text)) {
     // Some of these words are also names, so a short one needs more evidence.
@@ -84,6 +85,7 @@ function isTotal(row: RowSetting, words: string, onlyNumbers: boolean): boolean 
 function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
   if (!/[\p{L}\d]/u.test(text) || text.startsWith('```')) return { kind: 'text' };
   const label = text.replace(/ ?\(\d+[^)]*\)|[ :=*_-]+$/g, '');
+  if (/^(?:\w+ ){1,2}table$/.test(words) && !personal) return { kind: 'heading', table: label };
   const table = TABLE_HEADING.exec(label);
   if (table && (table[1] || words.split(' ').length <= 4)) return { kind: 'heading', table: table[1] ?? label };
   const bulleted = hasBullet(row.text) && !/^[-–—]{2}/.test(row.text);
