@@ -33,7 +33,7 @@ export interface SplitNames {
 const MAX_SEATS = 500;
 // "com" and "with" must be in lower case, and a capital E between lower-case words is an initial.
 const JOINT =
-  /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]*\))/;
+  /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]{0,200}\))/;
 /** Without their accents, or with a capital, these words for relatives are names. */
 const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
 const SUFFIX = exactly('jr, sr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds');

@@ -34,7 +34,7 @@ async function open(file: Buffer): Promise<Grid[]> {
   const head = text.slice(0, 4096).trimStart();
   // Many web systems save an HTML table or SpreadsheetML under the name .xls.
   if (head.startsWith('<') && /<(?:table|workbook)\b/i.test(text)) return namingFaults(() => readOtherWorkbook(text));
-  if (isBinary(head) || /^(?:<[?!a-z]|\{\s*["\\]|\[\s*\{|BEGIN:VCARD)/i.test(head)) {
+  if (isBinary(head) || /^(?:<(?:[?!]|html|svg)|\{\s*["\\]|\[\s*\{|BEGIN:VCARD)/i.test(head)) {
     throw new Unreadable({ code: 'not_a_spreadsheet' });
   }
   return [{ name: '', hidden: false, rows: splitText(text), merges: [], plainText: true }];

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { hasBullet, withoutChatStamps } from '../cells/remarks';
-import { findHeaderRow } from '../rows/find-header';
+import { findHeaderRow, scoreHeader } from '../rows/find-header';
 import { isNameLike } from '../words/people-words';
 import { shareOf } from '../words/words';
 import { checkSize, rowText } from './grid';
@@ -65,8 +65,10 @@ function scoreDelimiter(sample: string, delimiter: string): number {
   const rows = raw.map(rowText);
   const top = findHeaderRow(rows) ?? -1;
   const headerWidth = rows[top]?.filter(Boolean).length ?? 0;
-  if (headerWidth > 1 || (raw[top]?.length ?? 0) > 1) return 1 + headerWidth;
   const split = shareOf(raw, (cells) => cells.length > 1);
+  // A row of guests cut at the wrong mark can pass for a header, but the rows around it are then not cut at all.
+  const isHeader = (raw[top]?.length ?? 0) > 1 && (split >= 0.5 || scoreHeader(rows[top] ?? []).namesGuests);
+  if (isHeader) return 1 + headerWidth * split;
   if (delimiter === '\t') return split >= 0.3 ? 1 : 0;
   if (split < 0.6 || shareOf(raw, ([first = '']) => hasBullet(first)) > 0.5) return 0;
   // People put a space after a comma, and programs do not.

@@ -3,6 +3,12 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    'empty rows within and between households',
+    'BR',
+    'Família,Nome\nMelo,Iara Melo\n\n,Ciro Melo\n,Bia\n\n,Otto Weiss',
+    ['Iara Melo / Ciro Melo / Bia', 'Otto Weiss'],
+  ],
+  [
     'a sum formula copied beside headings and spare rows',
     'BR',
     'NOMES;ADULTOS;CRIANÇAS;TOTAL\nFAMÍLIA DO NOIVO;;;0\nJUREMA E ODAIR;2;1;3\nKAUÃ;1;;1\n;;;0\nSOMA;3;1;4',

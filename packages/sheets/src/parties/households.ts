@@ -93,7 +93,8 @@ function keyReader(entries: Entry[], reader: RowReader): (entry: Entry) => strin
 
   const hasBlanks = entries.some((entry) => textOf(entry) === '' && entry.people.length > 0);
   if (hasBlanks && reader.log.ask('blank_continues_party', blankMeansAbove(entries, keys, column), column)) {
-    return (entry) => ((textOf(entry) === '' && !entry.source.afterBlank) || keyOf(entry) === ABOVE ? ABOVE : NEW);
+    const apart = setApart(entries);
+    return (entry) => ((textOf(entry) === '' && !apart.has(entry)) || keyOf(entry) === ABOVE ? ABOVE : NEW);
   }
   const filled = keys.filter(Boolean);
   const isId = column.clue.kind === 'household' || column.meaning === 'label';
@@ -115,4 +116,16 @@ function blankMeansAbove(entries: Entry[], keys: (string | undefined)[], column:
   const ownCounts =
     shareOf(blanks, (entry) => entry.size !== undefined) > 0.5 && entries.some(({ size = 0 }) => size > 1);
   return keys[0] !== undefined && !ownCounts;
+}
+
+/** An empty row ends a household, unless the list is double-spaced or the surname carries on. */
+function setApart(entries: Entry[]): Set<Entry> {
+  if (shareOf(entries.slice(1), ({ source }) => source.afterBlank) > 0.8) return new Set();
+  const surname = (entry: Entry | undefined): string | undefined =>
+    wordsOf(entry?.people[0]?.name ?? '')
+      .split(' ')
+      .at(-1);
+  return new Set(
+    entries.filter((entry, index) => entry.source.afterBlank && surname(entry) !== surname(entries[index - 1])),
+  );
 }

@@ -20,7 +20,7 @@ const REMARK =
   nao (?:altere|apague|remova|esquecer|esqueca), escribe, escriba, ingrese, ingresa, llena, llenar, completar, obrigatorio, opcional,
   required, optional, obligatorio, campo, campos, ex, exemplo, example, e g, ejemplo, ej, lista, listado, guest list, casamento, boda, wedding,
   aniversario, festa, fiesta, atualizad[ao], actualizad[ao], updated, last updated, ultima atualizacao, gerado, generated, generado,
-  exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
+  source, evento, event, venue, autor, author, exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
   buenos dias, buenas, good morning, segue, seguem, aqui, here, obrigad[ao], gracias, thanks, thank you, valeu, beijos?, bjs?, abracos?,
   saludos, falta, faltam, faltan, depois, acho que, por enquanto, e isso, that all, that it, let me, midia oculta, media omitted, mensagem apagada, fim, end of`);
 const SENTENCE =
