@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
-/** The root package's dependencies hold WebAssembly or native code, and stay outside the bundle. */
+/** The root package's dependencies hold WebAssembly, native code or a worker's script, and stay outside the bundle. */
 const root = JSON.parse(readFileSync('../../package.json', 'utf8')) as { dependencies: Record<string, string> };
 
 await build({
-  entryPoints: ['src/cli/guestlist.ts'],
-  entryNames: '[name]',
+  entryPoints: { guestlist: 'src/cli/guestlist.ts', 'sheet-worker': 'src/imports/worker-tasks.ts' },
   outdir: '../../dist/server',
   bundle: true,
   platform: 'node',

@@ -6,6 +6,7 @@ import { historyRoutes } from './history/routes';
 import { openApiRoute } from './http/openapi';
 import { requestRates } from './http/request-rates';
 import type { Router } from './http/router';
+import { importRoutes } from './imports/routes';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './list/routes';
 import { profileRoutes } from './profile/routes';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   eventRoutes,
   staffRoutes,
   listRoutes,
+  importRoutes,
   historyRoutes,
   streamRoute,
 ];

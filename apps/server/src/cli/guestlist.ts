@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError } from '../operator-error';
 import { backup, restore } from './operator-commands';
+import { preview } from './preview';
 import { serve } from './serve';
 
 const program = new Command('guestlist').description('Guest lists, WhatsApp RSVP and door check-in');
@@ -22,6 +23,13 @@ program
   .description('replace everything with a backup; stop the server first')
   .argument('<file>', 'a file made by backup')
   .action(restore);
+
+program
+  .command('preview')
+  .description('print, as JSON, how a guest list would be read; nothing is stored')
+  .argument('<file>', 'an .xlsx, .xls, .ods, .csv or .txt file')
+  .option('--country <code>', 'the country of phones that have no country code', 'BR')
+  .action(preview);
 
 program.addHelpText(
   'after',

@@ -11,7 +11,7 @@ function attendance({ id, entries }: Seen, action: Entry['action']): Extract<Int
   return { kind: 'attendance', personId: id, action, seen: entries[entries.length - 1]?.id };
 }
 
-function inBatches<Item>(items: readonly Item[]): Item[][] {
+export function inBatches<Item>(items: readonly Item[]): Item[][] {
   const size = limits.peoplePerEdit;
   return Array.from({ length: Math.ceil(items.length / size) }, (_, at) => items.slice(at * size, (at + 1) * size));
 }

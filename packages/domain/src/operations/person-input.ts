@@ -55,6 +55,10 @@ export const personProperties = ['name', 'table', 'rsvp', 'band', 'charge', 'aut
 const CLIENT_MAY_SET = new Set(['id', 'name', 'phone', 'table', 'band', 'values', 'companions']);
 const NUMBER = /^[-+]?\d+(?:[.,]\d+)*$/;
 
+export function isNumberText(value: string): boolean {
+  return NUMBER.test(value);
+}
+
 /** Checks what is being written to a person against the event's fields and the author's role. */
 export function checkPersonInput(work: Workspace, input: NewPerson | PersonChanges): Refusal | undefined {
   const { role } = work.author;
@@ -66,7 +70,7 @@ export function checkPersonInput(work: Workspace, input: NewPerson | PersonChang
     const field = work.list.setup.fields.find(({ id }) => id === fieldId);
     if (!field || (field.private && role !== 'producer')) return { code: 'unknown_field' };
     if (value === null) continue;
-    if (field.kind === 'number' && !NUMBER.test(value)) return { code: 'not_a_number', field: field.label };
+    if (field.kind === 'number' && !isNumberText(value)) return { code: 'not_a_number', field: field.label };
     if (field.kind === 'choice' && !field.options.includes(value)) return { code: 'not_a_choice', field: field.label };
   }
   return undefined;

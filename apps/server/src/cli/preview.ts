@@ -1,0 +1,32 @@
+import { readFile, stat } from 'node:fs/promises';
+import { eventDetailsSchema, limits } from '@guestlist/domain';
+import { describeFailure, describeWarning } from '@guestlist/messages/sheets';
+import * as v from 'valibot';
+import { HttpError } from '../http/http-error';
+import { SheetWorkers } from '../imports/sheet-workers';
+import { messageOf, OperatorError } from '../operator-error';
+
+async function readBytes(file: string): Promise<Buffer> {
+  try {
+    if ((await stat(file)).size <= limits.uploadBytes) return await readFile(file);
+  } catch (error) {
+    throw new OperatorError(`Cannot read ${file} (${messageOf(error)}).`);
+  }
+  throw new OperatorError(describeFailure({ code: 'file_too_large', limit: limits.uploadBytes / 2 ** 20 }, 'en'));
+}
+
+export async function preview(file: string, options: { country: string }): Promise<void> {
+  const country = v.safeParse(eventDetailsSchema.entries.country, options.country);
+  if (!country.success) throw new OperatorError('--country takes a two-letter code, such as BR or US.');
+  const bytes = await readBytes(file);
+  const workers = new SheetWorkers();
+  try {
+    const reading = await workers.run('read', { bytes, country: country.output });
+    const warnings = reading.warnings.map((warning) => ({ ...warning, message: describeWarning(warning, 'en') }));
+    console.log(JSON.stringify({ ...reading, warnings }, undefined, 2));
+  } catch (error) {
+    throw error instanceof HttpError ? new OperatorError(error.message) : error;
+  } finally {
+    await workers.close();
+  }
+}

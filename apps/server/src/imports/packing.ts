@@ -1,0 +1,31 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const ITEMS_PER_PACK = 1000;
+
+/** A long array as JSON texts. Passed to or from a worker whole, it would hold up the door while it was copied. */
+export type Packed<Item> = (string & { readonly holds?: Item })[];
+
+export async function pack<Item>(items: readonly Item[]): Promise<Packed<Item>> {
+  const packed: string[] = [];
+  for (let start = 0; start < items.length; start += ITEMS_PER_PACK) {
+    packed.push(JSON.stringify(items.slice(start, start + ITEMS_PER_PACK)));
+    await nextTurn();
+  }
+  return packed;
+}
+
+export async function unpack<Item>(packed: Packed<Item>): Promise<Item[]> {
+  const items: Item[] = [];
+  for (const text of packed) {
+    items.push(...(JSON.parse(text) as Item[]));
+    await nextTurn();
+  }
+  return items;
+}
+
+/** `map`, letting other requests in between. */
+export async function mapInTurns<Item, Result>(items: readonly Item[], map: (item: Item) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) if (results.push(map(item)) % ITEMS_PER_PACK === 0) await nextTurn();
+  return results;
+}

@@ -1,0 +1,75 @@
+import type { Person } from '../model/party';
+import { cellIn, isPartyProperty, isSameCell, type Cell, type CellChange, type Cells } from './cells';
+import { nameKey, type Incoming, type Known } from './sides';
+
+/** These always have a value, so an empty cell cannot clear them. */
+const NEVER_CLEARED = ['name', 'rsvp', 'band'];
+
+export interface MergeRules {
+  /** The properties and fields whose empty cells clear a value. */
+  clearable: ReadonlySet<string>;
+  /** The list's version when it was last exported. */
+  exportedVersion: number | undefined;
+  preferFile: boolean;
+}
+
+export interface Merge {
+  said: Cells;
+  changes: CellChange[];
+  conflicts: CellChange[];
+}
+
+function isAnswer(rsvp: Cell | undefined): boolean {
+  return rsvp === 'confirmed' || rsvp === 'declined';
+}
+
+function decide(
+  field: string,
+  wanted: Cell | undefined,
+  { person, record }: Known,
+  exportedVersion: number | undefined,
+): 'apply' | 'keep' | 'conflict' {
+  const [current, base] = [cellIn(person, field), record?.said[field]];
+  const stamp = person.edits?.[field];
+  const isAsImported = isSameCell(field, current, base);
+  const isNews = !isSameCell(field, wanted, base);
+  if (field === 'rsvp') {
+    if (person.rehearsal || !isAnswer(current)) return isAnswer(wanted) && isNews ? 'apply' : 'keep';
+    // A guest's answer outlasts any file, even a row of our own, which may come from an older export.
+    if (stamp && !isAsImported) return isNews && isAnswer(wanted) ? 'conflict' : 'keep';
+  }
+  if (exportedVersion !== undefined && (stamp?.version ?? 0) <= exportedVersion) return 'apply';
+  if (!isNews) return 'keep';
+  const isUntouchedDefault = !stamp && base === undefined && field === 'band' && current === 'adult';
+  if (isAsImported || isUntouchedDefault) return 'apply';
+  return field === 'name' && nameKey(wanted) === nameKey(current) ? 'keep' : 'conflict';
+}
+
+function holds(person: Person, partyId: string, field: string): boolean {
+  return person.id === partyId || !isPartyProperty(field);
+}
+
+/**
+ * A three-way merge of what the last import said, what the file says and what the list holds. A row of this event's
+ * own export is measured against the list as it was exported instead.
+ */
+export function mergeCells(incoming: Incoming, known: Known, rules: MergeRules): Merge {
+  const { person, party, record } = known;
+  const merge: Merge = { said: { ...record?.said, ...incoming.cells }, changes: [], conflicts: [] };
+  const exportedVersion = incoming.exportedAs === person.id ? rules.exportedVersion : undefined;
+  const leads = incoming.party[0] === incoming;
+  for (const field of new Set([...Object.keys(incoming.cells), ...rules.clearable])) {
+    const wanted = incoming.cells[field];
+    if (wanted === undefined) {
+      if (NEVER_CLEARED.includes(field) || (!leads && isPartyProperty(field))) continue;
+      delete merge.said[field];
+    }
+    const current = cellIn(person, field);
+    if (isSameCell(field, wanted, current) || !holds(person, party.id, field)) continue;
+    const verdict = decide(field, wanted, known, exportedVersion);
+    if (verdict === 'keep') continue;
+    const isApplied = verdict === 'apply' || rules.preferFile;
+    (isApplied ? merge.changes : merge.conflicts).push({ field, from: current ?? null, to: wanted ?? null });
+  }
+  return merge;
+}

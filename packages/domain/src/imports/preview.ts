@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { fieldSchema } from '../model/setup';
+import { readingChoicesSchema, readingSchema } from './reading';
+
+export const importChoicesSchema = v.object({
+  ...readingChoicesSchema.entries,
+  /** Whether each doubtful match is the same person, by `Doubt.id`. */
+  matches: v.optional(v.record(v.string(), v.boolean())),
+  /** Lets the file replace values that were changed on the list. */
+  preferFile: v.optional(v.boolean()),
+  /** Adds again the people who were deleted from the list. */
+  addDeleted: v.optional(v.boolean()),
+});
+export type ImportChoices = v.InferOutput<typeof importChoicesSchema>;
+
+const text = v.optional(v.string());
+const cell = v.nullable(v.union([v.string(), v.literal(true)]));
+const cellChangeSchema = v.object({ field: v.string(), from: cell, to: cell });
+
+/** Enough of someone to tell them from a namesake. */
+const sketchSchema = v.object({ name: text, phone: text, table: text, companionOf: text });
+export type Sketch = v.InferOutput<typeof sketchSchema>;
+
+const doubtSchema = v.object({
+  id: v.string(),
+  reason: v.picklist([
+    'other_phone',
+    'namesake',
+    'same_phone',
+    'similar_name',
+    'same_companion',
+    'other_party',
+    'same_seat',
+  ]),
+  sheet: v.string(),
+  row: v.number(),
+  inFile: sketchSchema,
+  onList: sketchSchema,
+  /** The answer that this plan used. */
+  same: v.boolean(),
+});
+export type Doubt = v.InferOutput<typeof doubtSchema>;
+
+export const fates = ['added', 'updated', 'unchanged', 'deleted'] as const;
+/** `deleted`: they were deleted from the list, and stay so. */
+export type Fate = (typeof fates)[number];
+
+const plannedPersonSchema = v.object({
+  row: v.number(),
+  fate: v.picklist(fates),
+  /** By property or custom field id, as they will be on the list. */
+  cells: v.record(v.string(), v.union([v.string(), v.literal(true)])),
+  changes: v.optional(v.array(cellChangeSchema)),
+  /** Changes that are not made, because the list was edited too. */
+  conflicts: v.optional(v.array(cellChangeSchema)),
+});
+export type PlannedPerson = v.InferOutput<typeof plannedPersonSchema>;
+
+/** The guest comes first. */
+const plannedPartySchema = v.object({ sheet: v.string(), people: v.array(plannedPersonSchema) });
+export type PlannedParty = v.InferOutput<typeof plannedPartySchema>;
+
+/** People, guests and companions alike. */
+export const importTallySchema = v.object({
+  added: v.number(),
+  updated: v.number(),
+  unchanged: v.number(),
+  deleted: v.number(),
+});
+export type ImportTally = v.InferOutput<typeof importTallySchema>;
+
+export const importPreviewSchema = v.object({
+  ...v.pick(readingSchema, ['people', 'sheets', 'warnings', 'questions']).entries,
+  tally: importTallySchema,
+  /** The head count of the list afterwards. */
+  total: v.number(),
+  /** The custom fields that the file fills. */
+  fields: v.array(v.object({ ...fieldSchema.entries, isNew: v.boolean() })),
+  parties: v.array(plannedPartySchema),
+  doubts: v.array(doubtSchema),
+  /** On the list and not in the file. They stay. */
+  missing: v.array(sketchSchema),
+});
+export type ImportPreview = v.InferOutput<typeof importPreviewSchema>;
