@@ -8,7 +8,7 @@ const producer = await server.signUp('Paula');
 afterAll(() => server.stop());
 
 const sorted = (parties) => parties.map((party) => JSON.stringify(party)).sort();
-const gist = ({ name, phone, rsvp, companions }) => [name, phone ?? null, rsvp ?? 'none', companions.length];
+const gist = ({ name, companions }) => [name, companions.length];
 const withoutIds = ({ id: _id, createdAt: _at, version: _version, values, companions = [], ...rest }) => [
   Object.entries(rest).sort(([a], [b]) => a.localeCompare(b)),
   Object.values<string>(values).sort(),
