@@ -10,6 +10,7 @@ import { importRoutes } from './imports/routes';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './list/routes';
 import { profileRoutes } from './profile/routes';
+import { rsvpRoutes } from './rsvp/routes';
 import type { Services } from './services';
 import { streamRoute } from './stream/route';
 
@@ -29,5 +30,6 @@ export const features: Feature[] = [
   listRoutes,
   importRoutes,
   historyRoutes,
+  rsvpRoutes,
   streamRoute,
 ];

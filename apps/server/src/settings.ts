@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { OperatorError } from './operator-error';
 
 const wholeNumber = v.pipe(v.string(), v.digits('must be a whole number'), v.transform(Number));
+const atLeastOne = v.pipe(wholeNumber, v.minValue(1, 'must be at least 1'));
 const yesOrNo = v.pipe(
   v.picklist(['true', 'false'], 'must be true or false'),
   v.transform((value) => value === 'true'),
@@ -13,6 +14,22 @@ const webAddress = v.pipe(
   v.transform((url) => url.replace(/\/$/, '')),
 );
 
+const apiAddress = v.pipe(
+  v.string(),
+  v.regex(/^https?:\/\/[^\s?#]+$/, 'must be an address, such as https://graph.facebook.com/v26.0'),
+  v.transform((url) => url.replace(/\/$/, '')),
+);
+const word = v.optional(v.pipe(v.string(), v.trim(), v.regex(/^[!-~]+$/, 'must have no spaces or accents')));
+
+/** All or none: with only some, a producer would get a rehearsal while expecting real messages. */
+const whatsAppAccount = {
+  WHATSAPP_TOKEN: word,
+  WHATSAPP_PHONE_NUMBER_ID: word,
+  WHATSAPP_APP_SECRET: v.optional(v.string()),
+  WHATSAPP_VERIFY_TOKEN: v.optional(v.string()),
+  WHATSAPP_TEMPLATE: word,
+};
+
 const settingsSchema = v.object({
   PORT: v.optional(v.pipe(wholeNumber, v.maxValue(65_535, 'must be at most 65535')), '3000'),
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -21,7 +38,12 @@ const settingsSchema = v.object({
   PUBLIC_URL: v.optional(webAddress),
   TRUST_PROXY: v.optional(wholeNumber, '0'),
   OPEN_SIGNUP: v.optional(yesOrNo, 'false'),
-  REQUESTS_PER_MINUTE: v.optional(v.pipe(wholeNumber, v.minValue(1, 'must be at least 1')), '3000'),
+  REQUESTS_PER_MINUTE: v.optional(atLeastOne, '3000'),
+  RSVP_INBOUND_SECRET: v.optional(v.string()),
+  ...whatsAppAccount,
+  WHATSAPP_API_URL: v.optional(apiAddress, 'https://graph.facebook.com/v26.0'),
+  WHATSAPP_DAILY_LIMIT: v.optional(atLeastOne, '250'),
+  WHATSAPP_MESSAGES_PER_SECOND: v.optional(atLeastOne, '20'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'), 'warn'),
 });
 
@@ -29,6 +51,11 @@ export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const needed = Object.keys(whatsAppAccount);
+  const missing = needed.filter((name) => !given[name]);
+  if (missing.length > 0 && missing.length < needed.length) {
+    throw new OperatorError(`${missing.join(', ')} must be set too, or else none of ${needed.join(', ')}.`);
+  }
   const parsed = v.safeParse(settingsSchema, given, { abortPipeEarly: true });
   if (parsed.success) return parsed.output;
   throw new OperatorError(parsed.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));

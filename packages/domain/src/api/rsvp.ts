@@ -1,1 +1,276 @@
-export {};
+import * as v from 'valibot';
+import { limits } from '../model/limits';
+import { rsvps } from '../model/party';
+import { producers } from '../model/roles';
+import { fieldSchema, languages } from '../model/setup';
+import { filledTextSchema, idSchema, isoInstantSchema, nameSchema, textSchema } from '../model/values';
+import { answers, messageKinds } from '../rsvp/stages';
+import { secretSchema } from './accounts';
+import { endpoint } from './endpoint';
+
+const kind = v.optional(v.picklist(messageKinds), 'invitation');
+const replyText = textSchema(limits.notesLength);
+const personAnswer = v.object({ id: idSchema, rsvp: v.picklist(answers) });
+
+/** Why a message did not go, or why sending has paused. */
+// prettier-ignore
+export const sendProblems = [
+  'unknown_outcome', 'undeliverable', 'held_back', 'stopped', 'busy', 'refused',
+  'credentials', 'template', 'account',
+] as const;
+export type SendProblem = (typeof sendProblems)[number];
+
+/** Why a reply waits for the producer. */
+export const inboxReasons = ['unclear', 'shared_phone', 'untraced', 'late', 'stop'] as const;
+export type InboxReason = (typeof inboxReasons)[number];
+
+export const replyForms = ['text', 'audio', 'reaction', 'other'] as const;
+export type ReplyForm = (typeof replyForms)[number];
+
+/** Given when the daily limit holds messages back: when the next of them goes, and about when the last does. */
+const delaySchema = v.object({ dailyLimit: v.number(), today: v.number(), resumesAt: v.number(), endsAt: v.number() });
+export type SendDelay = v.InferOutput<typeof delaySchema>;
+
+export const previewRsvp = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/rsvp/preview',
+  summary: 'What a send would do now: the message, who gets it, and who is left out',
+  access: producers,
+  query: v.object({ kind }),
+  response: v.object({
+    message: v.string(),
+    recipients: v.number(),
+    skippedNoPhone: v.number(),
+    skippedStopped: v.number(),
+    /** Queued, failed, in someone's hands, or contacted too recently. */
+    skippedBusy: v.number(),
+    delay: v.optional(delaySchema),
+  }),
+});
+
+export const sendRsvp = endpoint({
+  method: 'POST',
+  path: '/rsvp/send',
+  summary: 'Queue invitations or reminders. The caller attests that these guests agreed to be written to',
+  access: producers,
+  body: v.object({ eventId: idSchema, kind }),
+  response: v.object({ queued: v.number(), skippedNoPhone: v.number(), rehearsal: v.boolean() }),
+});
+
+const problemSchema = v.object({
+  id: v.string(),
+  partyId: v.string(),
+  problem: v.picklist(sendProblems),
+  /** Meta's error code. */
+  code: v.optional(v.number()),
+});
+export type FailedMessage = v.InferOutput<typeof problemSchema>;
+
+const inboxItemSchema = v.object({
+  id: v.string(),
+  partyId: v.string(),
+  reason: v.picklist(inboxReasons),
+  form: v.picklist(replyForms),
+  /** Left out when the reply may belong to another event. */
+  text: v.optional(v.string()),
+  rehearsal: v.boolean(),
+  at: v.number(),
+});
+export type InboxItem = v.InferOutput<typeof inboxItemSchema>;
+
+const contactNoteSchema = v.object({
+  partyId: v.string(),
+  outcome: v.picklist(['opened', 'no_answer']),
+  note: v.optional(v.string()),
+  by: v.string(),
+  at: v.number(),
+});
+export type ContactNote = v.InferOutput<typeof contactNoteSchema>;
+
+export const readRsvpStatus = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/rsvp',
+  summary: 'Progress of the sending, with up to 100 each of failures, inbox replies and contact notes',
+  access: producers,
+  response: v.object({
+    provider: v.picklist(['rehearsal', 'cloud']),
+    open: v.boolean(),
+    /** Whether messages carry the link to the guest's page, which needs PUBLIC_URL. */
+    linksPage: v.boolean(),
+    messages: v.object({ waiting: v.number(), sent: v.number(), delivered: v.number(), failed: v.number() }),
+    pausedFor: v.optional(v.picklist(sendProblems)),
+    delay: v.optional(delaySchema),
+    failures: v.array(problemSchema),
+    inbox: v.array(inboxItemSchema),
+    inboxSize: v.number(),
+    notes: v.array(contactNoteSchema),
+  }),
+});
+export type RsvpStatus = v.InferOutput<typeof readRsvpStatus.response>;
+
+export const retryRsvp = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/retry',
+  summary: 'Resume, and queue failed messages again. One whose outcome is unknown goes only if named by `messageId`',
+  access: producers,
+  body: v.object({ messageId: v.optional(idSchema) }),
+});
+
+export const cancelRsvp = endpoint({
+  method: 'DELETE',
+  path: '/events/:eventId/rsvp/queue',
+  summary: 'Drop the messages that have not gone yet',
+  access: producers,
+});
+
+export const playRsvpReply = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/rehearsal',
+  summary: "Play a guest's reply to a rehearsed invitation",
+  access: producers,
+  body: v.object({ partyId: idSchema, text: v.pipe(replyText, v.nonEmpty()) }),
+});
+
+export const endRsvpRehearsal = endpoint({
+  method: 'DELETE',
+  path: '/events/:eventId/rsvp/rehearsal',
+  summary: 'Return everyone in the rehearsal to pending',
+  access: producers,
+});
+
+export const settleRsvpReply = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/inbox/:replyId',
+  summary: 'Take a reply out of the inbox, recording what it meant for each person',
+  access: producers,
+  body: v.object({ people: v.array(personAnswer), stop: v.optional(v.boolean()) }),
+});
+
+const contactSchema = v.object({
+  partyId: v.string(),
+  message: v.string(),
+  chatUrl: v.string(),
+  earlier: v.optional(contactNoteSchema),
+});
+export type Contact = v.InferOutput<typeof contactSchema>;
+
+export const takeRsvpContact = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/contacts',
+  summary: "Reserve the next guest to write to from one's own WhatsApp",
+  access: producers,
+  /** `holderId` tells devices apart, since two people may share a login. */
+  body: v.object({ holderId: idSchema, kind }),
+  response: v.object({ contact: v.optional(contactSchema), remaining: v.number(), skippedNoPhone: v.number() }),
+});
+
+export const contactOutcomes = ['opened', 'sent', ...answers, 'no_answer', 'stop', 'skipped', 'released'] as const;
+export type ContactOutcome = (typeof contactOutcomes)[number];
+
+export const recordRsvpContact = endpoint({
+  method: 'PUT',
+  path: '/events/:eventId/rsvp/contacts/:partyId',
+  summary: 'Record what came of writing to a guest. `opened` only keeps the reservation',
+  access: producers,
+  body: v.object({ holderId: idSchema, kind, outcome: v.picklist(contactOutcomes), note: v.optional(textSchema(500)) }),
+});
+
+export const readGuestPageLink = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/rsvp/pages/:partyId',
+  summary: "The link to a guest's personal page",
+  access: producers,
+  response: v.object({ url: v.string() }),
+});
+
+const guestPageSchema = v.object({
+  event: v.object({
+    name: v.string(),
+    venue: v.optional(v.string()),
+    startsAt: v.number(),
+    timeZone: v.string(),
+    language: v.picklist(languages),
+  }),
+  addressee: v.string(),
+  open: v.boolean(),
+  closesAt: v.number(),
+  fields: v.array(fieldSchema),
+  people: v.array(
+    v.object({
+      id: v.string(),
+      name: v.optional(v.string()),
+      mayName: v.boolean(),
+      rsvp: v.picklist(rsvps),
+      values: v.record(v.string(), v.string()),
+    }),
+  ),
+});
+export type GuestPage = v.InferOutput<typeof guestPageSchema>;
+
+export const readGuestPage = endpoint({
+  method: 'POST',
+  path: '/rsvp/page',
+  summary: "A guest's personal page. It changes nothing",
+  access: 'anyone',
+  body: v.object({ secret: secretSchema }),
+  response: guestPageSchema,
+});
+
+const pageAnswerSchema = v.object({
+  ...personAnswer.entries,
+  name: v.nullish(nameSchema),
+  values: v.optional(v.record(idSchema, v.nullable(filledTextSchema(limits.valueLength)))),
+});
+export type PageAnswer = v.InferOutput<typeof pageAnswerSchema>;
+
+export const answerGuestPage = endpoint({
+  method: 'PUT',
+  path: '/rsvp/page',
+  summary: 'Answer for the people of one invitation',
+  access: 'anyone',
+  body: v.object({
+    secret: secretSchema,
+    people: v.pipe(v.array(pageAnswerSchema), v.nonEmpty(), v.maxLength(limits.companionsPerGuest + 1)),
+  }),
+  response: guestPageSchema,
+});
+
+export const receiveRsvpReply = endpoint({
+  method: 'POST',
+  path: '/rsvp/inbound',
+  summary: 'A reply for the local provider. The bearer token is RSVP_INBOUND_SECRET',
+  access: 'anyone',
+  body: v.object({
+    from: v.pipe(v.string(), v.regex(/^\+?[\d ()-]{6,30}$/, 'Expected a phone with its country code')),
+    text: replyText,
+    messageId: filledTextSchema(256),
+    timestamp: isoInstantSchema,
+  }),
+  response: v.object({ matched: v.boolean() }),
+});
+
+export const readRsvpInboundSecret = endpoint({
+  method: 'GET',
+  path: '/rsvp/inbound-secret',
+  summary: 'The bearer token of `POST /rsvp/inbound`',
+  access: 'administrator',
+  response: v.object({ secret: v.string() }),
+});
+
+export const verifyWhatsAppWebhook = endpoint({
+  method: 'GET',
+  path: '/rsvp/whatsapp',
+  summary: "Meta's handshake: answers with `hub.challenge` as plain text",
+  access: 'anyone',
+  query: v.object({ 'hub.mode': v.literal('subscribe'), 'hub.verify_token': v.string(), 'hub.challenge': v.string() }),
+  response: 'file',
+});
+
+export const receiveWhatsAppWebhook = endpoint({
+  method: 'POST',
+  path: '/rsvp/whatsapp',
+  summary: "Meta's replies and statuses, as JSON signed in `X-Hub-Signature-256`",
+  access: 'anyone',
+  body: v.unknown(),
+  response: v.object({}),
+});

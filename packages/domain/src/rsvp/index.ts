@@ -1,1 +1,4 @@
-export {};
+export * from './phone-key';
+export * from './read-reply';
+export * from './rsvp-counts';
+export * from './stages';

@@ -1,0 +1,60 @@
+export const rsvp = [
+  `create table rsvp_campaigns (
+    event_id uuid primary key references events on delete cascade,
+    paused_for text,
+    attested_by uuid,
+    attested_at timestamptz
+  )`,
+  `create table rsvp_messages (
+    id uuid primary key,
+    event_id uuid not null references events on delete cascade,
+    party_id uuid not null,
+    kind text not null,
+    channel text not null,
+    status text not null,
+    problem text,
+    error_code integer,
+    attempts integer not null default 0,
+    phone_hash text not null,
+    wa_hash text,
+    user_hash text,
+    provider_message_id text,
+    due_at timestamptz not null,
+    sent_at timestamptz
+  )`,
+  `create index on rsvp_messages (event_id, party_id)`,
+  `create index on rsvp_messages (event_id, channel, due_at) where status = 'queued'`,
+  `create index on rsvp_messages (sent_at) where status = 'sending'`,
+  `create index on rsvp_messages (channel, sent_at) where sent_at is not null`,
+  `create index on rsvp_messages (phone_hash)`,
+  `create index on rsvp_messages (wa_hash) where wa_hash is not null`,
+  `create index on rsvp_messages (user_hash) where user_hash is not null`,
+  `create index on rsvp_messages (provider_message_id) where provider_message_id is not null`,
+  `create table rsvp_replies (
+    id uuid primary key,
+    event_id uuid not null references events on delete cascade,
+    party_id uuid not null,
+    provider_message_id text not null,
+    form text not null,
+    text text,
+    reason text,
+    rehearsal boolean not null,
+    settled boolean not null,
+    at timestamptz not null,
+    unique (provider_message_id, event_id, party_id)
+  )`,
+  `create index on rsvp_replies (event_id, party_id)`,
+  `create table rsvp_contacts (
+    event_id uuid not null references events on delete cascade,
+    party_id uuid not null,
+    holder_id uuid,
+    held_until timestamptz,
+    outcome text,
+    note text,
+    by text,
+    at timestamptz,
+    primary key (event_id, party_id)
+  )`,
+  // It references nothing, so that it outlives guests and events.
+  `create table rsvp_stops (phone_hash text not null, scope text not null, primary key (scope, phone_hash))`,
+];

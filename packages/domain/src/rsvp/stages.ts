@@ -1,0 +1,54 @@
+import { limits } from '../model/limits';
+import { isListed, listedIn, type Party, type Person, type Rsvp } from '../model/party';
+import type { Author } from '../model/roles';
+import type { Field, Setup } from '../model/setup';
+import type { Intent } from '../operations/operation';
+
+export const answers = ['confirmed', 'declined'] as const;
+export type Answer = (typeof answers)[number];
+
+export const messageKinds = ['invitation', 'reminder'] as const;
+export type MessageKind = (typeof messageKinds)[number];
+
+/** The authors of what a guest answered, and of what the sending job records. Neither has an account. */
+export const guestAuthor: Author = { id: 'guest', displayName: '', role: 'guest' };
+export const senderAuthor: Author = { id: 'rsvp', displayName: '', role: 'guest' };
+
+/** Walk-ins were never invited, and have no part in the RSVP. */
+export function invitedIn(party: Party): Person[] {
+  return isListed(party) ? listedIn(party).filter(({ origin }) => origin !== 'walk_in') : [];
+}
+
+/** What a rehearsal set counts only within the rehearsal. */
+export function rsvpOf(person: Person, rehearsing: boolean): Rsvp {
+  return person.rehearsal && !rehearsing ? 'none' : person.rsvp;
+}
+
+/** Invitations go to guests who are pending, and reminders to parties in which someone has yet to answer. */
+export function isDue(party: Party, kind: MessageKind, rehearsing: boolean): boolean {
+  const people = invitedIn(party);
+  if (kind === 'invitation') return people.includes(party) && rsvpOf(party, rehearsing) === 'none';
+  return people.some((person) => person.rsvp === 'sent' && (person.rehearsal ?? false) === rehearsing);
+}
+
+export function rsvpClosingTime(setup: Setup): number {
+  return Math.min(setup.startsAt, setup.rsvpClosesAt ?? Infinity);
+}
+
+export function isRsvpOpen(setup: Setup, now: number): boolean {
+  return now < rsvpClosingTime(setup) && setup.archivedAt === undefined;
+}
+
+export function askedFields(setup: Setup): Field[] {
+  return setup.fields.filter((field) => field.asked && !field.private);
+}
+
+export function rsvpIntents(people: readonly Pick<Person, 'id'>[], rsvp: Rsvp, rehearsing = false): Intent[] {
+  const unsent = people.map(({ id }) => id);
+  const intents: Intent[] = [];
+  while (unsent.length > 0) {
+    const personIds = unsent.splice(0, limits.peoplePerEdit);
+    intents.push({ kind: 'rsvp.record', personIds, rsvp, rehearsal: rehearsing || undefined });
+  }
+  return intents;
+}
