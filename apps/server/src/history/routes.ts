@@ -7,11 +7,11 @@ import {
   type Party,
   type Setup,
 } from '@guestlist/domain';
-import { readSetup } from '../events/event-store';
 import type { Router } from '../http/router';
 import { loadPartiesOf } from '../list/party-store';
 import type { Services } from '../services';
 import { clientRemovals } from './client-removals';
+import { importEntries } from './logged-imports';
 import { appliedOperations, type LoggedOperation, type Moment } from './logged-operations';
 
 const PAGE_ENTRIES = 50;
@@ -41,18 +41,19 @@ export function historyRoutes(router: Router, services: Services): void {
   const { db } = services;
 
   router.serve(readHistory, async ({ eventId, query: { before, scope, personId } }) => {
+    const event = db.selectFrom('events').select(['version', 'setup']).where('id', '=', eventId);
+    const { version, setup } = await event.executeTakeFirstOrThrow();
     const [party] = await loadPartiesOf(db, eventId, personId === undefined ? [] : [personId]);
     // A device may ask about a guest whom it has yet to send.
-    if (personId !== undefined && !party) return { entries: [] };
+    if (personId !== undefined && !party) return { version, entries: [] };
     const query = { eventId, scope, party, before: momentOf(before), limit: PAGE_ENTRIES + 1 };
-    const logged = await appliedOperations(db, query);
-    const setup = await readSetup(db, eventId);
-    const page = logged.slice(0, PAGE_ENTRIES);
-    const last = logged.length > PAGE_ENTRIES ? page.at(-1) : undefined;
-    return {
-      entries: page.map((each) => operationEntry(each, setup, party)),
-      next: last && `${last.version}.${last.position}`,
-    };
+    const operations = (await appliedOperations(db, query)).map((logged) => {
+      return { version: logged.version, position: logged.position, entry: operationEntry(logged, setup, party) };
+    });
+    const found = [...operations, ...(await importEntries(db, query, setup))];
+    const page = found.sort((a, b) => b.version - a.version || b.position - a.position).slice(0, PAGE_ENTRIES);
+    const last = found.length > PAGE_ENTRIES ? page.at(-1) : undefined;
+    return { version, entries: page.map(({ entry }) => entry), next: last && `${last.version}.${last.position}` };
   });
 
   router.serve(listClientRemovals, async ({ eventId }) => ({ removals: await clientRemovals(services, eventId) }));

@@ -20,7 +20,12 @@ export const readHistory = endpoint({
     /** Only what happened to this person's party. */
     personId: v.optional(idSchema),
   }),
-  response: v.object({ entries: v.array(historyEntrySchema), next: v.optional(v.string()) }),
+  response: v.object({
+    entries: v.array(historyEntrySchema),
+    next: v.optional(v.string()),
+    /** The history holds at least this version of the list. */
+    version: v.number(),
+  }),
 });
 
 export const listClientRemovals = endpoint({

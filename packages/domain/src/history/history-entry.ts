@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { importTallySchema } from '../imports/preview';
 import { operationSchema } from '../operations/operation';
 import { replacedValueSchema } from './replaced-values';
 
@@ -22,9 +23,10 @@ export type OperationEntry = v.InferOutput<typeof operationEntrySchema>;
 const importEntrySchema = v.object({
   type: v.literal('import'),
   ...authored,
+  /** Empty for pasted text. */
   fileName: v.string(),
-  added: v.number(),
-  updated: v.number(),
+  tally: importTallySchema,
+  undoneAt: v.optional(v.number()),
 });
 export type ImportEntry = v.InferOutput<typeof importEntrySchema>;
 
