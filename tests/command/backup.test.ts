@@ -5,7 +5,7 @@ import { ApiUser, PASSWORD } from '@guestlist/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { Command, scratchFolder } from '../support/command';
 
-test('backup asks the running server, restore waits for it to stop, and the list comes back', async () => {
+test('backup and reset-password ask the running server, restore waits for it to stop, and the list comes back', async () => {
   const scratch = scratchFolder();
   const settings = { DATA_DIR: path.join(scratch.path, 'data') };
   const file = path.join(scratch.path, 'saved.gz');
@@ -27,6 +27,14 @@ test('backup asks the running server, restore waits for it to stop, and the list
   expect(await run('backup', file)).toMatchObject({ status: 0, stderr: '' });
   expect(statSync(file).mode & 0o077).toBe(0);
   expect(await run('restore', file)).toMatchObject({ status: 1, stderr: expect.stringContaining('is in use') });
+
+  const reset = await run('reset-password', producer.login.toUpperCase());
+  const secret = reset.stdout.trim().split(`${server.url}/manager/reset#`)[1];
+  expect(await producer.must('POST', '/links/describe', { secret })).toEqual({ kind: 'reset' });
+  expect(await run('reset-password', 'stranger')).toMatchObject({
+    status: 1,
+    stderr: 'No account has the login "stranger".\n',
+  });
 
   await producer.must('DELETE', `/events/${eventId}`);
   expect(await server.stop()).toMatchObject({ status: 0, stderr: '' });

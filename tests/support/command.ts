@@ -6,6 +6,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const BUILT_COMMAND = fileURLToPath(new URL('../../dist/server/guestlist.js', import.meta.url));
+// The package test points these at an installed copy.
+const { GUESTLIST_NODE = process.execPath, GUESTLIST_COMMAND = BUILT_COMMAND } = process.env;
 
 export interface Finished {
   status: number | null;
@@ -21,7 +23,7 @@ export class Command {
   stderr = '';
 
   constructor(args: string[], settings: Record<string, string>) {
-    this.process = spawn(process.execPath, [BUILT_COMMAND, ...args], { env: { PORT: '0', ...settings } });
+    this.process = spawn(GUESTLIST_NODE, [GUESTLIST_COMMAND, ...args], { env: { PORT: '0', ...settings } });
     this.process.stdout?.on('data', (chunk: Buffer) => (this.stdout += chunk.toString()));
     this.process.stderr?.on('data', (chunk: Buffer) => (this.stderr += chunk.toString()));
     this.finished = once(this.process, 'close').then(([status]) => ({

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { OperatorError } from '../operator-error';
-import { backup, restore } from './operator-commands';
+import { backup, resetPassword, restore } from './operator-commands';
 import { preview } from './preview';
 import { serve } from './serve';
 
@@ -30,6 +30,12 @@ program
   .argument('<file>', 'an .xlsx, .xls, .ods, .csv or .txt file')
   .option('--country <code>', 'the country of phones that have no country code', 'BR')
   .action(preview);
+
+program
+  .command('reset-password')
+  .description('print a one-time link that sets a new password')
+  .argument('<login>', "the account's login")
+  .action(resetPassword);
 
 program.addHelpText(
   'after',

@@ -1,4 +1,6 @@
 import path from 'node:path';
+import { PassThrough, type Writable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { BackupShelf, saveWhole } from '../backups/backup-files';
 import { backupFileName } from '../backups/backup-format';
 import { restoreBackup } from '../backups/restore-backup';
@@ -7,19 +9,21 @@ import { appliedMigrations } from '../database/migrate';
 import { openDatabase } from '../database/open-database';
 import { tableNames } from '../database/own-tables';
 import { OperatorError } from '../operator-error';
+import { createResetLink } from '../profile/reset-links';
 import { readSettings } from '../settings';
 import { runOperatorTask, type OperatorTask } from './operator-channel';
 import { originOf } from './origin';
 
 export const operatorTasks = {
   backup: ({ database, output }) => writeBackup(database, Date.now(), output),
+  'reset-password': async ({ database, origin, argument, output }) => {
+    const link = await createResetLink(database.db, argument.trim().toLowerCase(), origin, Date.now());
+    if (!link) throw new OperatorError(`No account has the login "${argument}".`);
+    output.end(link.url);
+  },
 } satisfies Record<string, OperatorTask>;
 
-function runTask(
-  name: keyof typeof operatorTasks,
-  argument: string,
-  output: Parameters<OperatorTask>[0]['output'],
-): Promise<void> {
+function runTask(name: keyof typeof operatorTasks, argument: string, output: Writable): Promise<void> {
   const settings = readSettings(process.env);
   return runOperatorTask(settings, [name, operatorTasks[name]], { origin: originOf(settings), argument, output });
 }
@@ -28,6 +32,12 @@ export async function backup(given: string | undefined): Promise<void> {
   const file = path.resolve(given ?? backupFileName(Date.now()));
   await saveWhole(file, (output) => runTask('backup', '', output));
   console.log(`Saved ${file}`);
+}
+
+export async function resetPassword(login: string): Promise<void> {
+  const output = new PassThrough();
+  await runTask('reset-password', login, output);
+  console.log(`This link sets a new password. It works once, within an hour:\n  ${await text(output)}`);
 }
 
 export async function restore(file: string): Promise<void> {
