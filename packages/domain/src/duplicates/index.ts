@@ -1,1 +1,2 @@
-export {};
+export { likelyDuplicates, type DuplicateReason, type LikelyDuplicate } from './likely-duplicates';
+export * from './look-alike-walk-ins';

@@ -5,7 +5,7 @@ import type { Listing } from './directory';
 import type { SearchMatch, SearchSection, TextRange } from './found-guests';
 import { rangesOf } from './highlight';
 import { phoneDigitsIn, tableNumberIn } from './match-details';
-import { chooseWords, scoreName } from './match-names';
+import { chooseWords, isSpreadOver, scoreName } from './match-names';
 import { positionOf, type Reading } from './readings';
 import type { Findings } from './run-query';
 import { sectionOf } from './scores';
@@ -24,7 +24,10 @@ export function explain(findings: Findings, { slot, party }: Listing, section: S
     return [...details, ...partialNameMatches(findings, names, rest)];
   }
   const scored = scoredNames(findings.readings, names).filter(({ score }) => sectionOf(score) === section);
-  if (scored.length === 0) return partialNameMatches(findings, names, findings.words);
+  if (scored.length === 0) {
+    const spread = findings.readings.find((reading) => isSpreadOver(reading, names));
+    return partialNameMatches(findings, names, spread?.terms.map(({ text }) => text) ?? []);
+  }
   return scored.map(({ name, reading }) => nameMatch(name, rangesOf(name.written, keysTaken(reading, name))));
 }
 
@@ -83,7 +86,9 @@ function detailMatches(findings: Findings, party: Party): SearchMatch[] {
   const table = tableNumberIn(query);
   const matches: SearchMatch[] = [];
   for (const { personId, field, text } of detailsOf(party)) {
-    if (!fields.has(field)) continue;
+    // A party often shares a table, which is worth saying once.
+    const isSaid = matches.some((match) => match.text === text && (match.fieldId ?? match.field) === field);
+    if (isSaid || !fields.has(field)) continue;
     const own = wordsOf(text);
     const held = words.filter((typed, at) => own.some((word) => literalFit(word, typed, positionOf(at, words))));
     if (field === 'table' && table && own.includes(table)) held.push(table);

@@ -1,6 +1,5 @@
 import type { EventList } from '../list/event-list';
 import type { Party } from '../model/party';
-import type { Setup } from '../model/setup';
 import { compareText, fold } from '../text/fold';
 import { directoryIndex, LETTERS } from './directory';
 import { explain } from './explain';
@@ -12,8 +11,7 @@ import { filledIndex } from './word-index';
 
 export const SHORTEST_QUERY = 2;
 
-/** Searches the custom fields of `setup` only, so the server passes the setup that its caller may see. */
-export function findGuests(list: EventList, search: GuestSearch, setup: Setup = list.setup): FoundGuests {
+export function findGuests(list: EventList, search: GuestSearch): FoundGuests {
   const query = search.query?.trim() ?? '';
   const sieve = sieveFor(search);
   const { passes } = sieve;
@@ -24,7 +22,7 @@ export function findGuests(list: EventList, search: GuestSearch, setup: Setup = 
       sieve,
     );
   }
-  const findings = runQuery(filledIndex(list), query, setup);
+  const findings = runQuery(filledIndex(list), query, list.setup);
   return rowsOf(rank(findings, passes), sieve, findings);
 }
 

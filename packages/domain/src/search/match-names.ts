@@ -26,7 +26,8 @@ export function chooseWords(terms: readonly Term[], words: readonly NameWord[], 
     for (let w = 0; w < words.length; w++) {
       const fit = fits[(words[w] as NameWord).id];
       if (!fit) continue;
-      const cost = (COSTS[fit] as number) * COST_STEP + fit;
+      // A lone word inside a name is a name match, so it must not give way to a similar word.
+      const cost = terms.length === 1 ? fit : (COSTS[fit] as number) * COST_STEP + fit;
       if (cost < bestCost && (t === 0 || chosen.lastIndexOf(w, t - 1) < 0)) {
         best = w;
         bestCost = cost;

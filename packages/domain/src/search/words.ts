@@ -12,7 +12,7 @@ const FILLERS = new Set(
 
 /** What is compared of a text: no case, accents, spaces or punctuation. */
 export function keyOf(text: string): string {
-  return fold(text).replace(PUNCTUATION, '');
+  return piecesOf(text).join('');
 }
 
 /** The key of each run between spaces: "Ana Côrte-Real" gives "ana" and "cortereal". */
@@ -22,7 +22,8 @@ export function wordsOf(text: string): string[] {
 
 /** Like `wordsOf`, but punctuation parts words too: "ana", "corte" and "real". */
 export function piecesOf(text: string): string[] {
-  return fold(text).split(PUNCTUATION).filter(Boolean);
+  // Greek's lower-case sigma depends on where a word ends, which a half-typed word cannot tell.
+  return fold(text).replace(/ς/g, 'σ').split(PUNCTUATION).filter(Boolean);
 }
 
 export function isFiller(word: string): boolean {

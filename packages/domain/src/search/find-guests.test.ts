@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+import { ListBench, receptionist } from '../testing';
+import { findGuests, groupsInUse, hasNamesake, highlightParts, lettersInUse, similarNames } from '.';
+
+function benchOf(...guests) {
+  const bench = new ListBench();
+  for (const name of guests) bench.add(name);
+  return bench;
+}
+const names = ({ list }, search) =>
+  findGuests(list, search)
+    .parties()
+    .map(({ name }) => name);
+const marked = ({ list }, query) =>
+  findGuests(list, { query })
+    .rowAt(0)
+    ?.matches.map(({ field, text, ranges }) => {
+      return `${field}: ${highlightParts(text, ranges)
+        .map((part) => (part.matched ? `[${part.text}]` : part.text))
+        .join('')}`;
+    });
+
+test('with no query everyone is listed A to Z, accents aside', () => {
+  const bench = benchOf('Zé', '3 Marias', 'Érica', 'Ana', 'Álvaro');
+  expect(names(bench, { query: 'z' })).toEqual(['Álvaro', 'Ana', 'Érica', 'Zé', '3 Marias']);
+  expect(lettersInUse(bench.list)).toEqual(['A', 'E', 'Z', '#']);
+  expect(names(bench, { letter: 'E' })).toEqual(['Érica']);
+});
+
+test('whole words come before starts, insides, similar names, fields and staff', () => {
+  const bench = benchOf('Amarita Luz', 'Ritta Melo', 'Ritamar Reis', 'Zilda Rita', 'Rita Zanin', 'Otto');
+  bench.add('Bento', { notes: 'Comes with Rita' });
+  bench.apply([{ kind: 'attendance', personId: bench.add('Abel').id, action: 'in' }], receptionist);
+  const order = ['Rita Zanin', 'Zilda Rita', 'Ritamar Reis', 'Amarita Luz', 'Ritta Melo', 'Bento', 'Abel'];
+  expect(names(bench, { query: 'rita' })).toEqual(order);
+  const { sections } = findGuests(bench.list, { query: 'rita' });
+  expect(sections.map(({ section, start }) => `${section} ${start}`)).toEqual([
+    'name 0',
+    'similar 4',
+    'field 5',
+    'staff 6',
+  ]);
+});
+
+test('"acm" lists only the guest from Acme', () => {
+  const bench = benchOf('Ana Campos', 'Ahmed Cam', 'Alma Macedo', 'Achmed Acácio');
+  const field = { id: bench.newId(), label: 'Company', kind: 'text', options: [] };
+  bench.apply([{ kind: 'field.add', field }]);
+  bench.add('Otto', { values: { [field.id]: 'Acme' } });
+  expect(names(bench, { query: 'acm' })).toEqual(['Otto']);
+  expect(marked(bench, 'otto acm')).toEqual(['custom: [Acm]e', 'name: [Otto]']);
+});
+
+test.each([
+  ['lia', ['name: [Lia]']],
+  ['lia davila', ["name: José [D'Ávila] Gonçalves", 'name: [Lia]']],
+  ['gonsalves ze', ["name: [José] D'Ávila [Gonçalves]"]],
+  ['seu jose avi', ["name: [José] D'[Ávi]la Gonçalves"]],
+  ['josegoncalves', ["name: [José] D'Ávila [Gonçalves]"]],
+  ['jose maria goncalves', ["name: [José] D'Ávila [Gonçalves]"]],
+  ['(051) 99180-4057', ['phone: +55[51991804057]']],
+  ['mesa 04', ['table: [4]']],
+  ['??', ['notes: Vegan[??]']],
+])('a row shows what "%s" matched', (query, expected) => {
+  const bench = new ListBench();
+  bench.add("José D'Ávila Gonçalves", { phone: '+5551991804057', table: '4', notes: 'Vegan??' }, [{ name: 'Lia' }]);
+  expect(marked(bench, query)).toEqual(expected);
+});
+
+test('a table filter shows only those who sit there, and counts the matches it hides', () => {
+  const bench = new ListBench();
+  bench.add('Paulo Reis', { table: '5', group: 'Noivo' }, [{ name: 'Lia Reis', table: '3' }]);
+  bench.add('Otto Reis', { table: '5', group: 'Amigos' });
+  const found = findGuests(bench.list, { query: 'reis', table: 'Mesa 03' });
+  expect([found.length, found.hiddenByFilters]).toEqual([1, 1]);
+  expect(found.rowAt(0).people.map(({ name }) => name)).toEqual(['Lia Reis']);
+  expect(groupsInUse(bench.list)).toEqual(['Amigos', 'Noivo']);
+  expect(names(bench, { group: 'Noivo' })).toEqual(['Paulo Reis']);
+});
+
+test('namesakes and similar names are known before a walk-in is saved', () => {
+  const bench = benchOf('Tiago Sousa');
+  const [thiago, otto] = [bench.add('Thiago Souza'), bench.add('Otto', { notes: 'Tiago Sousa' })];
+  bench.add('ÓTTO');
+  expect([thiago, otto].map((party) => hasNamesake(bench.list, party))).toEqual([false, true]);
+  expect(similarNames(bench.list, 'Tiago Sousa').map(({ person }) => person.name)).toEqual([
+    'Tiago Sousa',
+    'Thiago Souza',
+  ]);
+});
