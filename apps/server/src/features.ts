@@ -11,6 +11,7 @@ import { linkRoutes } from './links/routes';
 import { listRoutes } from './list/routes';
 import { profileRoutes } from './profile/routes';
 import { rsvpRoutes } from './rsvp/routes';
+import { searchRoutes } from './search/routes';
 import type { Services } from './services';
 import { streamRoute } from './stream/route';
 
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   eventRoutes,
   staffRoutes,
   listRoutes,
+  searchRoutes,
   importRoutes,
   historyRoutes,
   rsvpRoutes,
