@@ -1,7 +1,9 @@
 import { accountRoutes } from './accounts/routes';
 import { backupRoutes } from './backups/routes';
+import { deviceRoutes } from './devices/routes';
 import { eventRoutes } from './events/routes';
 import { staffRoutes } from './events/staff-routes';
+import { handInRoutes } from './hand-ins/routes';
 import { historyRoutes } from './history/routes';
 import { openApiRoute } from './http/openapi';
 import { requestRates } from './http/request-rates';
@@ -34,4 +36,6 @@ export const features: Feature[] = [
   historyRoutes,
   rsvpRoutes,
   streamRoute,
+  deviceRoutes,
+  handInRoutes,
 ];

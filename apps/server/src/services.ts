@@ -6,6 +6,7 @@ import type { Database } from './database/database';
 import { generatedSecret } from './database/secrets';
 import type { Signals } from './database/signals';
 import type { Db } from './database/tables';
+import { DeviceRegister } from './devices/device-register';
 import { ListViews } from './list/views';
 import { ListWriter } from './list/writer';
 import type { Settings } from './settings';
@@ -23,6 +24,7 @@ export interface Services {
   access: Access;
   writer: ListWriter;
   views: ListViews;
+  devices: DeviceRegister;
 }
 
 export async function createServices(
@@ -43,5 +45,6 @@ export async function createServices(
     access: new Access(db, tokens, now),
     writer: new ListWriter(db, signals, now),
     views: new ListViews(db),
+    devices: new DeviceRegister(db, signals, now),
   };
 }

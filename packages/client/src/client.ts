@@ -2,17 +2,22 @@ import { signIn, signOut, type Endpoint, type Language, type SessionGrant, type 
 import { EventDirectory } from './account/event-directory';
 import { Session } from './account/session';
 import { Http, type Answer, type Call } from './api/http';
-import type { Platform } from './platform';
+import type { Platform, TabNews } from './platform';
 import { keys } from './replica/keys';
-import type { QueueRecord } from './replica/queue';
+import { loadDeviceId } from './sync/device-id';
 import { DoorClock } from './sync/door-clock';
 import { EventSync } from './sync/event-sync';
+import { handInLeftBehind } from './sync/hand-in';
+import { RetryingTask } from './sync/retrying-task';
+import { storedWork } from './sync/stored-work';
 
 export interface ClientOptions {
   platform: Platform;
   /** Without a trailing slash. */
   serverUrl: string;
   language: () => Language;
+  /** Lists this device for the producer as a door's whoever holds it. A receptionist's is always listed. */
+  atDoor?: boolean;
 }
 
 interface SignedIn {
@@ -27,24 +32,32 @@ export class Client {
   readonly serverUrl: string;
   readonly session: Session;
   readonly doorClock: DoorClock;
+  readonly atDoor: boolean;
   /** Resolves once the stored sign-in has been read. */
   readonly ready: Promise<void>;
   private signedIn: SignedIn | undefined;
-  private readonly unsubscribes: (() => void)[];
+  private loadedDeviceId: Promise<string> | undefined;
+  private wiped = Promise.resolve();
+  private readonly courier: RetryingTask;
+  private readonly unsubscribes: ((() => void) | undefined)[];
 
-  constructor({ platform, serverUrl, language }: ClientOptions) {
+  constructor({ platform, serverUrl, language, atDoor = false }: ClientOptions) {
+    this.atDoor = atDoor;
     this.platform = platform;
     this.serverUrl = serverUrl;
-    this.session = new Session(new Http(platform, serverUrl, language), platform.vault);
+    this.session = new Session(new Http(platform, serverUrl, language), platform);
     this.doorClock = new DoorClock(platform.clock, platform.storage);
+    this.courier = new RetryingTask(platform.clock, () => this.ready.then(() => handInLeftBehind(this)));
     this.unsubscribes = [
-      platform.network.onReconnect(() => this.syncAll()),
+      platform.tabs?.listen((news) => this.hear(news)),
+      platform.network.onReconnect(() => void this.reconnect()),
       this.session.state.subscribe(({ user, expired }, before) => {
         if (user?.id !== this.signedIn?.user.id) this.switchTo(user);
-        else if (before.expired && !expired) this.syncAll();
+        else if (before.expired && !expired) void this.resume();
       }),
     ];
     this.ready = this.doorClock.restore().then(() => this.session.restore());
+    void this.courier.run();
   }
 
   /** Calls any endpoint as the signed-in user. It needs a connection, and throws `ApiError`. */
@@ -58,13 +71,15 @@ export class Client {
     return grant;
   }
 
-  /** Removes the user's lists from the device. Unsent work stays, and goes out when the same user signs in again. */
+  /**
+   * Removes the user's lists from the device. Unsent work stays, and goes out when the same user signs in again. A
+   * receptionist's is also handed in under their name.
+   */
   async signOut(): Promise<void> {
-    const { id } = this.current().user;
     const told = this.call(signOut, {}).catch(() => undefined);
     await this.session.forget();
-    const clear = [keys.list(id), keys.notices(id), keys.events(id)];
-    await Promise.all([this.platform.storage.write({ clear }).catch(() => undefined), told]);
+    void this.courier.run();
+    await Promise.all([this.wiped, told]);
   }
 
   get directory(): EventDirectory {
@@ -80,19 +95,18 @@ export class Client {
 
   /** How many operations on this device have not reached the server, by event id. */
   async unsentWork(): Promise<Map<string, number>> {
-    const prefix = keys.queue(this.current().user.id);
-    const counts = new Map<string, number>();
-    for (const [key, value] of await this.platform.storage.read(prefix).catch(() => [])) {
-      const [eventId = ''] = key.slice(prefix.length).split('/');
-      const isUnsent = (JSON.parse(value) as QueueRecord).landedVersion === undefined;
-      if (isUnsent) counts.set(eventId, (counts.get(eventId) ?? 0) + 1);
-    }
-    return counts;
+    const work = await storedWork(this.platform.storage, this.current().user.id);
+    return new Map([...work].filter(([, unsent]) => unsent > 0));
+  }
+
+  deviceId(): Promise<string> {
+    return (this.loadedDeviceId ??= loadDeviceId(this.platform));
   }
 
   close(): void {
-    for (const unsubscribe of this.unsubscribes) unsubscribe();
-    this.switchTo(undefined);
+    for (const unsubscribe of this.unsubscribes) unsubscribe?.();
+    this.courier.stop();
+    this.closeEvents();
   }
 
   private current(): SignedIn {
@@ -100,20 +114,45 @@ export class Client {
     return this.signedIn;
   }
 
-  private syncAll(): void {
-    for (const event of this.signedIn?.events.values() ?? []) void event.sync();
+  private hear(news: TabNews): void {
+    if (news.type === 'session') void this.session.follow();
+    else if (news.userId === this.signedIn?.user.id) void this.event(news.eventId).hear(news);
+  }
+
+  private async reconnect(): Promise<void> {
+    // A tab that was frozen has heard no news.
+    if (this.platform.tabs) await this.session.follow();
+    await this.resume();
+  }
+
+  /** Work from an earlier visit or a closed tab goes out without being looked for, as does any that a restore lost. */
+  private async resume(): Promise<void> {
+    const { signedIn } = this;
+    void this.courier.run();
+    if (!signedIn) return;
+    for (const event of signedIn.events.values()) void event.resume();
+    for (const eventId of (await storedWork(this.platform.storage, signedIn.user.id)).keys()) {
+      if (this.signedIn === signedIn && !signedIn.events.has(eventId)) void this.event(eventId).resume();
+    }
   }
 
   private switchTo(user: User | undefined): void {
+    const leaver = this.signedIn?.user.id;
+    this.closeEvents();
+    if (leaver !== undefined) {
+      const clear = [keys.list(leaver), keys.notices(leaver), keys.events(leaver)];
+      this.wiped = this.platform.storage.write({ clear }).catch(() => undefined);
+    }
+    if (user) {
+      const directory = new EventDirectory(user.id, this.session, this.platform.storage);
+      this.signedIn = { user, directory, events: new Map() };
+    }
+    void this.resume();
+  }
+
+  private closeEvents(): void {
     this.signedIn?.directory.close();
     for (const event of this.signedIn?.events.values() ?? []) event.close();
     this.signedIn = undefined;
-    if (!user) return;
-    const directory = new EventDirectory(user.id, this.session, this.platform.storage);
-    const signedIn = (this.signedIn = { user, directory, events: new Map() });
-    // Opening an event sends its queue, so work left from an earlier visit goes out without being looked for.
-    void this.unsentWork().then((unsent) => {
-      if (this.signedIn === signedIn) for (const eventId of unsent.keys()) this.event(eventId);
-    });
   }
 }

@@ -9,4 +9,4 @@ export type { Submission } from './replica/replica';
 export type { ReplicaState } from './replica/replica-state';
 export * from './replica/submission-text';
 export * from './standard-platform';
-export type { EventSync } from './sync/event-sync';
+export type { EventSync, ShiftEnd } from './sync/event-sync';

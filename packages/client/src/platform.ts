@@ -45,11 +45,22 @@ export interface Clock {
   after(ms: number, callback: () => void): () => void;
 }
 
+export type EventNews = { type: 'queued' | 'shift-ended' } | { type: 'dismissed'; noticeId: string };
+export type TabNews = { type: 'session' } | (EventNews & { userId: string; eventId: string });
+
+/** Reaches the other clients that share this one's storage. News may be lost: storage is what counts. */
+export interface Tabs {
+  announce(news: TabNews): void;
+  listen(listener: (news: TabNews) => void): () => void;
+}
+
 /** All that the client needs from the device it runs on. */
 export interface Platform {
   storage: DeviceStorage;
   vault: Vault;
   network: Network;
   clock: Clock;
+  /** Only where storage is shared, as between a browser's tabs. */
+  tabs?: Tabs;
   newId(): string;
 }

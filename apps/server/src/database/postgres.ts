@@ -10,7 +10,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 1000;
 const COALESCE_MS = 10;
 /** Keeps a notification under Postgres's 8,000 bytes. */
-const SIGNALS_PER_NOTIFICATION = 150;
+const SIGNALS_PER_NOTIFICATION = 60;
 
 /** A lost connection also fails whichever query was using it, and that is where it gets reported. */
 const ignore = (): void => undefined;

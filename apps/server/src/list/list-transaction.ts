@@ -1,6 +1,7 @@
 import {
   applyOperation,
   Draft,
+  mayYetApply,
   peopleNamedBy,
   personIdsIn,
   replacedValues,
@@ -9,6 +10,7 @@ import {
   type Operation,
   type Outcome,
   type Party,
+  type Refusal,
   type ReplacedValue,
   type Setup,
 } from '@guestlist/domain';
@@ -78,6 +80,13 @@ export class ListTransaction {
     return operations.map((each) => this.outcomes.get(each.operation.deviceOpId) ?? this.decide(each));
   }
 
+  /** Refuses operations for good, unless they have an outcome already. */
+  async refuse(operations: readonly AuthoredOperation[], refusal: Refusal): Promise<Outcome[]> {
+    await this.recall(operations.map(({ operation }) => operation.deviceOpId));
+    const outcome: Outcome = { status: 'refused', refusal };
+    return operations.map((each) => this.outcomes.get(each.operation.deviceOpId) ?? this.record(each, outcome, []));
+  }
+
   /** Makes the commit raise the version though no operation did, as when staged parties are published. */
   markChanged(): void {
     this.hasChanged = true;
@@ -120,8 +129,10 @@ export class ListTransaction {
   private decide({ author, operation }: AuthoredOperation): Outcome {
     const effect = applyOperation(this.draft, operation, { author, now: this.now, version: this.version });
     const { outcome } = effect;
-    // Not final: after a restore, the person may yet come back from another device's queue.
-    if (outcome.status === 'refused' && outcome.refusal.code === 'unknown_person') return outcome;
+    return mayYetApply(outcome) ? outcome : this.record({ author, operation }, outcome, replacedValues(effect));
+  }
+
+  private record({ author, operation }: AuthoredOperation, outcome: Outcome, replaced: ReplacedValue[]): Outcome {
     this.hasChanged ||= outcome.status === 'applied';
     this.outcomes.set(operation.deviceOpId, outcome);
     this.log.push({
@@ -131,7 +142,7 @@ export class ListTransaction {
       person_ids: peopleNamedBy(operation),
       operation,
       outcome,
-      replaced: replacedValues(effect),
+      replaced,
     });
     return outcome;
   }

@@ -12,6 +12,7 @@ import {
 } from '@guestlist/domain';
 import { remarkText } from '@guestlist/messages/refusals';
 import { readSetup } from '../events/event-store';
+import { sealReceipt } from '../hand-ins/receipts';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
@@ -20,10 +21,11 @@ import { changesFor, readChanges } from './read-changes';
 import { refusalFailure } from './refusal-failure';
 import { submitUnchecked } from './submit-unchecked';
 
-export function listRoutes(router: Router, { db, writer, views, now }: Services): void {
-  router.serve(pullChanges, async ({ eventId, role, query }) =>
-    changesFor(role, await readChanges(db, eventId, placeOf(query.since, role)), now()),
-  );
+export function listRoutes(router: Router, { db, writer, views, tokens, now }: Services): void {
+  router.serve(pullChanges, async ({ eventId, role, query, author: { id: userId, displayName } }) => ({
+    ...changesFor(role, await readChanges(db, eventId, placeOf(query.since, role)), now()),
+    receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
+  }));
 
   router.serve(pushOperations, async ({ eventId, author, body }) => ({
     outcomes: await submitUnchecked(body.operations, (operations) => writer.submit(eventId, author, operations)),

@@ -1,54 +1,74 @@
-import { roles, streamClose, type StreamMessage } from '@guestlist/domain';
+import { idSchema, roles, streamClose, type StreamMessage } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
+import * as v from 'valibot';
 import type { Signal } from '../database/signals';
 import { HttpError } from '../http/http-error';
+import { cursorFor } from '../list/cursor';
 import { messageOf } from '../operator-error';
 import type { Services } from '../services';
 import { EventStream, type Subscriber } from './event-stream';
 import { pullFrame } from './frames';
 
-/** Signals can be lost, and tokens and door links run out, so every stream is looked over this often. */
-const SWEEP_EVERY_MS = 5000;
 const TRY_AGAIN_LATER = 1013;
+const greetingSchema = v.pipe(v.string(), v.parseJson(), v.object({ token: v.string() }));
 
-export function send(socket: WebSocket, message: StreamMessage | StreamMessage[]): void {
+function send(socket: WebSocket, message: StreamMessage | StreamMessage[]): void {
   socket.send(JSON.stringify(message));
 }
 
-export function closeFor(socket: WebSocket, error: unknown): void {
+function closeFor(socket: WebSocket, error: unknown): void {
   if (!(error instanceof HttpError)) socket.close(TRY_AGAIN_LATER);
   else socket.close(error.status === 401 ? streamClose.signedOut : streamClose.noAccess);
 }
 
 /** This process's open streams, by event. */
 export class StreamHub {
+  /** Resolves once the last signal has been acted on. */
+  settled: Promise<void> = Promise.resolve();
   private readonly streams = new Map<string, EventStream>();
   private readonly stopListening: () => void;
-  private readonly sweeper = setInterval(() => this.hear('missed'), SWEEP_EVERY_MS).unref();
   private accessChecked: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly services: Services) {
     this.stopListening = services.signals.listen((signal) => this.hear(signal));
   }
 
-  /** Throws what a request with this token would get. */
-  async subscribe(socket: WebSocket, eventId: string, token: string): Promise<EventStream> {
-    const { access } = this.services;
+  /** Answers a socket's first message: it is subscribed, or closed as a request with its token would be refused. */
+  async greet(socket: WebSocket, eventId: string, text: string): Promise<void> {
+    const greeting = v.safeParse(greetingSchema, text);
+    if (!greeting.success) return socket.close(streamClose.signedOut);
+    if (!v.is(idSchema, eventId)) return socket.close(streamClose.noAccess);
+    await this.subscribe(socket, eventId.toLowerCase(), greeting.output.token).catch((error: unknown) =>
+      closeFor(socket, error),
+    );
+  }
+
+  /** Checks every subscriber's access, and every event's version. */
+  sweep(): Promise<void> {
+    this.hear('missed');
+    return this.settled;
+  }
+
+  close(): void {
+    this.stopListening();
+  }
+
+  private async subscribe(socket: WebSocket, eventId: string, token: string): Promise<void> {
+    const { access, now } = this.services;
     const bearer = await access.bearerOf(token);
     const { role } = await access.authorise(bearer, roles, eventId);
-    if (!role || socket.readyState !== socket.OPEN) throw new Error('The socket closed before it was ready');
+    if (!role || socket.readyState !== socket.OPEN) return;
     const stream = this.streams.get(eventId) ?? new EventStream(eventId, this.services);
     const subscriber = { socket, bearer, role };
     this.streams.set(eventId, stream);
     stream.subscribers.add(subscriber);
     socket.once('close', () => this.leave(stream, subscriber));
     if (!stream.place) await stream.catchUp();
-    return stream;
-  }
-
-  close(): void {
-    clearInterval(this.sweeper);
-    this.stopListening();
+    socket.on('message', () => {
+      const cursor = stream.place && cursorFor(subscriber.role, stream.place);
+      send(socket, { type: 'pong', now: now(), cursor });
+    });
+    send(socket, { type: 'ready' });
   }
 
   private leave(stream: EventStream, subscriber: Subscriber): void {
@@ -58,9 +78,9 @@ export class StreamHub {
 
   private hear(signal: Signal): void {
     if (signal === 'access' || signal === 'missed') this.accessChecked = this.checkAccess();
-    if (signal === 'access') return;
+    if (signal !== 'missed' && !signal.startsWith('list:')) return;
     // Someone who was just removed must not get the change that follows.
-    this.accessChecked
+    this.settled = this.accessChecked
       .then(() => (signal === 'missed' ? this.catchUpAll() : this.streams.get(signal.slice('list:'.length))?.catchUp()))
       .catch((error: unknown) => this.services.log.warn({ reason: messageOf(error) }, 'a stream could not catch up'));
   }

@@ -1,13 +1,13 @@
-import { idSchema, streamClose } from '@guestlist/domain';
+import { streamClose } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
-import * as v from 'valibot';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
-import { closeFor, send, StreamHub } from './hub';
+import { StreamHub } from './hub';
 
 const GREETING_WITHIN_MS = 10_000;
 const PROBE_EVERY_MS = 30_000;
-const greetingSchema = v.pipe(v.string(), v.parseJson(), v.object({ token: v.string() }));
+/** Signals can be lost, and tokens and door links run out, so every stream is looked over this often. */
+export const SWEEP_EVERY_MS = 5000;
 
 /** A phone that walks out of range closes nothing, so its socket is found by a probe that gets no answer. */
 function dropWhenSilent(socket: WebSocket): void {
@@ -22,25 +22,18 @@ function dropWhenSilent(socket: WebSocket): void {
 
 export function streamRoute({ app }: Router, services: Services): void {
   const hub = new StreamHub(services);
-  app.addHook('onClose', async () => hub.close());
-
-  async function greet(socket: WebSocket, eventId: string, text: string): Promise<void> {
-    const greeting = v.safeParse(greetingSchema, text);
-    if (!greeting.success) return socket.close(streamClose.signedOut);
-    if (!v.is(idSchema, eventId)) return socket.close(streamClose.noAccess);
-    const stream = await hub.subscribe(socket, eventId.toLowerCase(), greeting.output.token);
-    socket.on('message', () =>
-      send(socket, { type: 'pong', now: services.now(), version: stream.place?.version ?? 0 }),
-    );
-    send(socket, { type: 'ready' });
-  }
+  const sweeper = setInterval(() => void hub.sweep(), SWEEP_EVERY_MS).unref();
+  app.addHook('onClose', async () => {
+    clearInterval(sweeper);
+    hub.close();
+  });
 
   app.get<{ Params: { eventId: string } }>('/events/:eventId/stream', { websocket: true }, (socket, request) => {
     const deadline = setTimeout(() => socket.close(streamClose.signedOut), GREETING_WITHIN_MS).unref();
     dropWhenSilent(socket);
     socket.once('message', (data: Buffer) => {
       clearTimeout(deadline);
-      greet(socket, request.params.eventId, data.toString()).catch((error: unknown) => closeFor(socket, error));
+      void hub.greet(socket, request.params.eventId, data.toString());
     });
   });
 }

@@ -2,7 +2,7 @@ import { refreshSession, type Endpoint, type SessionGrant, type User } from '@gu
 import { createStore } from 'zustand/vanilla';
 import { failedWith } from '../api/api-error';
 import type { Answer, Call, Http } from '../api/http';
-import type { Vault } from '../platform';
+import type { Platform } from '../platform';
 
 export interface SessionState {
   /** False until the vault has been read. */
@@ -16,11 +16,13 @@ export interface SessionState {
 export class Session {
   readonly state = createStore<SessionState>(() => ({ restored: false, expired: false }));
   private grant: SessionGrant | undefined;
+  /** False while the vault lacks this tab's sign-in. */
+  private isStored = true;
   private refreshing: Promise<string> | undefined;
 
   constructor(
     private readonly http: Http,
-    private readonly vault: Vault,
+    private readonly platform: Pick<Platform, 'vault' | 'tabs'>,
   ) {}
 
   async restore(): Promise<void> {
@@ -29,14 +31,25 @@ export class Session {
 
   /** Takes up the answer of any route that signs someone in. */
   async begin(grant: SessionGrant): Promise<void> {
-    // Without storage the sign-in lasts for this visit, and the list says that it cannot be saved.
-    await this.vault.set(JSON.stringify(grant)).catch(() => undefined);
+    await this.store(JSON.stringify(grant));
     this.hold(grant);
   }
 
   async forget(): Promise<void> {
     this.hold(undefined);
-    await this.vault.set(null).catch(() => undefined);
+    await this.store(null);
+  }
+
+  /** Follows a sign-in or sign-out made in another tab. A vault that cannot be read signs nobody out. */
+  async follow(): Promise<void> {
+    const held = this.grant;
+    const stored = await this.read().catch(() => held);
+    if (this.isStored && this.grant === held && stored?.token !== held?.token) this.hold(stored);
+  }
+
+  /** Here or in another tab. */
+  async isSignedIn(userId: string): Promise<boolean> {
+    return (await this.read())?.user.id === userId || this.grant?.user.id === userId;
   }
 
   /** Calls as `userId` or not at all, so that one person's work never goes out under another's name. */
@@ -71,7 +84,10 @@ export class Session {
     const { refreshToken } = isOurs ? stored : held;
     try {
       const grant = await this.http.send(refreshSession, { body: { refreshToken } });
-      if (this.grant === held) await (isOurs ? this.begin(grant) : this.hold(grant));
+      if (this.grant !== held) return grant.token;
+      // Held before it is stored, so that a sign-out meanwhile has the last word.
+      this.hold(grant);
+      if (isOurs) await this.store(JSON.stringify(grant));
       return grant.token;
     } catch (error) {
       if (failedWith(error, 401) && this.grant === held) this.state.setState({ expired: true });
@@ -84,8 +100,23 @@ export class Session {
     return this.grant;
   }
 
-  private async stored(): Promise<SessionGrant | undefined> {
-    const text = await this.vault.get().catch(() => null);
+  private async store(text: string | null): Promise<void> {
+    const { vault, tabs } = this.platform;
+    // Without storage a sign-in lasts for this visit, and the list says that it cannot be saved.
+    this.isStored = false;
+    this.isStored = await vault.set(text).then(
+      () => true,
+      () => false,
+    );
+    if (this.isStored) tabs?.announce({ type: 'session' });
+  }
+
+  private stored(): Promise<SessionGrant | undefined> {
+    return this.read().catch(() => undefined);
+  }
+
+  private async read(): Promise<SessionGrant | undefined> {
+    const text = await this.platform.vault.get();
     return text === null ? undefined : (JSON.parse(text) as SessionGrant);
   }
 

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import type { Platform } from '../platform';
+import type { Platform, TabNews, Tabs } from '../platform';
 import { standardNetwork, systemClock } from '../standard-platform';
 import { storageVault } from '../storage-vault';
 import { indexedDbStorage } from './indexed-db-storage';
@@ -18,6 +18,18 @@ function onReconnect(listener: () => void): () => void {
   };
 }
 
+function browserTabs(name: string): Tabs {
+  const channel = new BroadcastChannel(name);
+  return {
+    announce: (news) => channel.postMessage(news),
+    listen(listener) {
+      const onMessage = ({ data }: MessageEvent<TabNews>): void => listener(data);
+      channel.addEventListener('message', onMessage);
+      return () => channel.removeEventListener('message', onMessage);
+    },
+  };
+}
+
 /** Pages that use one `name` share a sign-in and a queue: the manager and the app do. */
 export function browserPlatform(name = 'guestlist'): Platform {
   const storage = indexedDbStorage(name);
@@ -26,6 +38,7 @@ export function browserPlatform(name = 'guestlist'): Platform {
     vault: storageVault(storage),
     network: standardNetwork(onReconnect),
     clock: systemClock,
+    tabs: browserTabs(name),
     // `crypto.randomUUID` is missing on plain HTTP, and the library then uses `getRandomValues`.
     newId: () => uuid(),
   };

@@ -1,6 +1,9 @@
 /** Where things lie in a device's storage. Each user has their own corner. Without an event, the prefix of all. */
 export const keys = {
   clockOffset: 'clock-offset',
+  deviceIds: 'device/',
+  receipts: 'receipts/',
+  receipt: (userId: string, eventId: string): string => `${keys.receipts}${userId}/${eventId}`,
   events: (userId: string): string => `${userId}/events`,
   list: (userId: string, eventId?: string): string => shelf(userId, 'list', eventId),
   queue: (userId: string, eventId?: string): string => shelf(userId, 'queue', eventId),
@@ -9,9 +12,4 @@ export const keys = {
 
 function shelf(userId: string, name: string, eventId: string | undefined): string {
   return eventId === undefined ? `${userId}/${name}/` : `${userId}/${name}/${eventId}/`;
-}
-
-/** A number that sorts rightly as text. */
-export function sortable(count: number): string {
-  return String(count).padStart(10, '0');
 }

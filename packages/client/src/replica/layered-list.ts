@@ -7,6 +7,7 @@ import {
   type Circumstances,
   type Draft,
   type Operation,
+  type Outcome,
   type Party,
   type Setup,
 } from '@guestlist/domain';
@@ -40,13 +41,15 @@ export class LayeredList {
   }
 
   /** Lays operations on top. One that no longer applies shows nothing; the server will say why. */
-  replay(operations: readonly Operation[], circumstances: Circumstances): void {
-    if (operations.length === 0) return;
+  replay(operations: readonly Operation[], circumstances: Circumstances): Outcome[] {
+    if (operations.length === 0) return [];
     const draft = draftOver(this.list);
-    for (const operation of operations) {
-      applyOperation(draft, operation, { ...circumstances, now: Math.max(circumstances.now, operation.at) });
-    }
+    const outcomes = operations.map((operation) => {
+      const now = Math.max(circumstances.now, operation.at);
+      return applyOperation(draft, operation, { ...circumstances, now }).outcome;
+    });
     this.lay(draft);
+    return outcomes;
   }
 
   lay(draft: Draft): void {

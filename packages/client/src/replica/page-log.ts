@@ -1,66 +1,52 @@
-import type { Changes, Party, Role, Setup } from '@guestlist/domain';
+import type { Changes } from '@guestlist/domain';
 import type { StorageWrite } from '../platform';
-import { sortable } from './keys';
 
-/** Changes, with what they follow: a cursor exactly, or any complete list at version `from` or later. */
-export interface Page {
+interface Page {
   changes: Changes;
+  /** The cursor that the changes were laid over. A reset has none. */
   after?: string;
-  from?: number;
 }
 
-/** How far a device's confirmed list has got. */
-export interface Position {
-  cursor: string;
-  role: Role;
-  /** False while a pull has pages to go. */
-  complete: boolean;
-  /** The version at which the list was last complete. */
-  version: number;
-  /** Server time of the last page. */
-  updatedAt: number;
-}
-
-export function follows(position: Position | undefined, { changes, after, from }: Page): boolean {
-  if (changes.reset) return true;
-  if (!position) return false;
-  if (after === position.cursor) return true;
-  const spansPosition = from !== undefined && from <= position.version && position.version <= changes.version;
-  return spansPosition && position.complete && changes.role === position.role;
-}
-
-export function positionAfter(position: Position | undefined, changes: Changes): Position {
-  const { cursor, role, more, reset, now } = changes;
-  const lastComplete = reset ? 0 : (position?.version ?? 0);
-  return { cursor, role, complete: !more, version: more ? lastComplete : changes.version, updatedAt: now };
-}
-
-/** Two successive pages as one. */
-export function joinPages(first: Changes, next: Changes): Changes {
-  const replaced = new Set([...next.removed, ...next.guests.map(({ id }) => id)]);
-  const guests = [...first.guests.filter(({ id }) => !replaced.has(id)), ...next.guests];
-  return { ...next, reset: first.reset, setup: next.setup ?? first.setup, guests };
-}
-
-export function snapshotOf(position: Position, setup: Setup, guests: Party[]): Page {
-  const { cursor, role, version, updatedAt } = position;
-  return { changes: { cursor, role, version, now: updatedAt, setup, guests, removed: [], more: false, reset: true } };
+interface Link {
+  changes: Changes;
+  previous?: Link;
 }
 
 /**
- * The confirmed list on disk: the pages as they arrived, each holding its rows and its cursor together. Appending is
- * quick at any list size. A page that does not follow those before it is skipped on reading, so two tabs, or a write
- * that failed, can leave the stored list behind but never with a hole.
+ * The confirmed list on disk: the pages as they arrived, each holding its rows and its cursor together, so appending
+ * is quick at any list size. Two tabs write the same log, and a write may fail, so pages are read back only along an
+ * unbroken chain of cursors: the stored list can be behind, but never has a hole.
  */
 export class PageLog {
   length = 0;
 
   constructor(readonly prefix: string) {}
 
-  append(page: Page): StorageWrite {
-    const { reset, version } = page.changes;
-    if (reset) this.length = 0;
-    const key = `${this.prefix}${sortable(version)}-${sortable(this.length++)}`;
-    return { clear: reset ? [this.prefix] : [], put: [[key, JSON.stringify(page)]] };
+  /** The chain of pages that gets furthest, starting with its reset. */
+  read(records: [key: string, value: string][]): Changes[] {
+    const byStart = new Map<string | undefined, Changes[]>();
+    for (const [, text] of records) {
+      const { changes, after } = JSON.parse(text) as Page;
+      byStart.set(after, [...(byStart.get(after) ?? []), changes]);
+    }
+    this.length = records.length;
+    const links: Link[] = (byStart.get(undefined) ?? []).map((changes) => ({ changes }));
+    let furthest: Link | undefined;
+    for (const link of links) {
+      const { cursor, version } = link.changes;
+      if (version >= (furthest?.changes.version ?? 0)) furthest = link;
+      links.push(...(byStart.get(cursor) ?? []).map((changes) => ({ changes, previous: link })));
+      byStart.delete(cursor);
+    }
+    const chain: Changes[] = [];
+    for (let link = furthest; link; link = link.previous) chain.push(link.changes);
+    return chain.reverse();
+  }
+
+  append(changes: Changes, cursorBefore: string | undefined): StorageWrite {
+    const page: Page = { changes, after: changes.reset ? undefined : cursorBefore };
+    this.length = changes.reset ? 1 : this.length + 1;
+    const key = `${this.prefix}${page.after ?? ''}>${changes.cursor}`;
+    return { clear: changes.reset ? [this.prefix] : [], put: [[key, JSON.stringify(page)]] };
   }
 }

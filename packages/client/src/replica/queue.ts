@@ -1,14 +1,23 @@
-import type { Operation } from '@guestlist/domain';
+import { everyoneIn, peopleNamedBy, type EventList, type Operation } from '@guestlist/domain';
 import type { StorageWrite } from '../platform';
-import { sortable } from './keys';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const KEEP_DELIVERED_MS = 7 * DAY_MS;
+const KEEP_HANDED_IN_MS = 30 * DAY_MS;
 
 /** What is stored of an operation. */
 export interface QueueRecord {
   operation: Operation;
-  /** Set once the stored list holds its effect. Only door work is kept past that. */
+  /** Door work is kept after it lands, in case the server loses it. This is its event's end. */
+  keptFrom?: number;
+  /** Set while the confirmed list holds its effect. */
   landedVersion?: number;
+  /** It has landed before. */
+  delivered?: true;
   /** The list was reloaded since it was made, so the person it names may have yet to come back. */
   survivedReload?: true;
+  /** The server holds it for the producer to accept. */
+  handedIn?: true;
   /** The author has been told that this check-in was a repeat. */
   told?: true;
 }
@@ -20,6 +29,25 @@ export interface QueueItem extends QueueRecord {
    * contact, since the database may have been restored meanwhile. Sending again is harmless.
    */
   progress: 'saving' | 'unsent' | 'waiting' | { acknowledgedAt: number };
+  /** The list's cursor when it was last sent. */
+  sentFrom?: string;
+  /** The list reached the version of its acknowledgement without showing it, so it was sent once more. */
+  doubted?: boolean;
+}
+
+export function isUndelivered({ landedVersion, handedIn }: QueueRecord): boolean {
+  return landedVersion === undefined && !handedIn;
+}
+
+function entryTimeIn(list: EventList | undefined, { deviceOpId }: Operation, personId: string): number | undefined {
+  const party = list?.partyOf(personId);
+  const entries = party ? everyoneIn(party).flatMap((person) => person.entries) : [];
+  return entries.find(({ id }) => id === deviceOpId)?.at;
+}
+
+function isMissingFrom(list: EventList, operation: Operation): boolean {
+  if (operation.kind === 'attendance') return entryTimeIn(list, operation, operation.personId) === undefined;
+  return 'origin' in operation && peopleNamedBy(operation).some((id) => !list.partyOf(id));
 }
 
 /** A user's operations on one event, in the order they made them. */
@@ -31,30 +59,39 @@ export class Queue {
 
   constructor(readonly prefix: string) {}
 
-  /** Takes in stored records that it does not hold yet. `version` is how far the list has got. */
-  load(records: [key: string, value: string][], version: number): void {
+  /** Takes in stored records that it does not hold yet, and drops those past keeping. The list is at `version`. */
+  load(records: [key: string, value: string][], version: number, now: number): StorageWrite {
+    const remove: string[] = [];
     for (const [key, value] of records) {
-      const item: QueueItem = { ...(JSON.parse(value) as QueueRecord), key, progress: 'unsent' };
-      const id = item.operation.deviceOpId;
-      this.lastNumber = Math.max(this.lastNumber, parseInt(key.slice(this.prefix.length), 10));
+      const [number = '', id = ''] = key.slice(this.prefix.length).split(':');
+      this.lastNumber = Math.max(this.lastNumber, Number(number));
       if (this.find(id)) continue;
-      const isInList = item.landedVersion !== undefined && item.landedVersion <= version;
-      (isInList ? this.landed : this.open).set(id, item);
+      const item: QueueItem = { ...(JSON.parse(value) as QueueRecord), key, progress: 'unsent' };
+      const age = now - Math.max(item.keptFrom ?? 0, item.operation.at);
+      if (item.handedIn ? age > KEEP_HANDED_IN_MS : item.delivered && age > KEEP_DELIVERED_MS) remove.push(key);
+      else ((item.landedVersion ?? Infinity) <= version ? this.landed : this.open).set(id, item);
     }
+    return { remove };
   }
 
   find(deviceOpId: string): QueueItem | undefined {
     return this.open.get(deviceOpId) ?? this.landed.get(deviceOpId);
   }
 
-  add(operation: Operation): QueueItem {
-    const key = `${this.prefix}${sortable(++this.lastNumber)}-${operation.deviceOpId}`;
-    const item: QueueItem = { operation, key, progress: 'saving' };
+  /** All that is on disk, open or landed, in its first order. */
+  saved(): QueueItem[] {
+    const items = [...this.landed.values(), ...this.open.values()].filter(({ progress }) => progress !== 'saving');
+    return items.sort((a, b) => (a.key < b.key ? -1 : 1));
+  }
+
+  add(operation: Operation, keptFrom: number | undefined): QueueItem {
+    const key = `${this.prefix}${String(++this.lastNumber).padStart(10, '0')}:${operation.deviceOpId}`;
+    const item: QueueItem = { operation, keptFrom, key, progress: 'saving' };
     this.open.set(operation.deviceOpId, item);
     return item;
   }
 
-  withProgress(progress: 'unsent' | 'waiting'): QueueItem[] {
+  withProgress(progress: 'saving' | 'unsent' | 'waiting'): QueueItem[] {
     return [...this.open.values()].filter((item) => item.progress === progress);
   }
 
@@ -62,33 +99,43 @@ export class Queue {
     for (const item of this.open.values()) if (typeof item.progress === 'object') item.progress = 'unsent';
   }
 
-  /** Closes the operations whose effect a list at `version` holds. */
-  land(version: number, isKept: (operation: Operation) => boolean): StorageWrite {
+  /** For a device with no list, which has no cursor to tell it that the server lost something. */
+  retryEverything(): void {
+    for (const item of this.relist()) item.progress = 'unsent';
+  }
+
+  /** Closes the operations that the confirmed list holds at `version`. With no list, an acknowledgement is enough. */
+  land(list: EventList | undefined, version: number): StorageWrite {
     const kept: QueueItem[] = [];
     const remove: string[] = [];
     for (const [id, item] of this.open) {
-      if (typeof item.progress !== 'object' || item.progress.acknowledgedAt > version) continue;
+      const { progress, operation } = item;
+      if (typeof progress !== 'object' || (list && progress.acknowledgedAt > version)) continue;
+      if (list && !item.doubted && isMissingFrom(list, operation)) {
+        Object.assign(item, { progress: 'unsent', doubted: true });
+        continue;
+      }
       this.open.delete(id);
-      item.landedVersion = item.progress.acknowledgedAt;
-      if (isKept(item.operation)) kept.push(item);
-      else remove.push(item.key);
+      if (item.keptFrom === undefined) {
+        remove.push(item.key);
+        continue;
+      }
+      // Should it have to be sent again, it keeps the door time that the server gave it.
+      const at = operation.kind === 'attendance' ? entryTimeIn(list, operation, operation.personId) : undefined;
+      item.operation = { ...operation, at: at ?? operation.at };
+      Object.assign(item, { landedVersion: progress.acknowledgedAt, delivered: true, handedIn: undefined });
+      this.landed.set(id, item);
+      kept.push(item);
     }
-    for (const item of kept) this.landed.set(item.operation.deviceOpId, item);
     return { ...saving(kept), remove };
   }
 
-  /** Queues everything again, in its first order, because the server may have lost it. */
+  /** Queues everything again, because the server may have lost it. */
   reopen(): StorageWrite {
-    const items = [...this.landed.values(), ...this.open.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
-    this.landed.clear();
-    this.open.clear();
-    for (const item of items) {
-      delete item.landedVersion;
-      item.survivedReload = true;
-      if (item.progress !== 'saving') item.progress = 'unsent';
-      this.open.set(item.operation.deviceOpId, item);
-    }
-    return saving(items);
+    const saved = this.relist();
+    for (const item of saved) Object.assign(item, { landedVersion: undefined, progress: 'unsent', doubted: false });
+    for (const item of this.open.values()) item.survivedReload = true;
+    return saving(saved);
   }
 
   drop(items: readonly QueueItem[]): StorageWrite {
@@ -98,12 +145,21 @@ export class Queue {
     }
     return { remove: items.map(({ key }) => key) };
   }
+
+  /** Makes every item open, in its first order, and returns those on disk. */
+  private relist(): QueueItem[] {
+    const [saved, unsaved] = [this.saved(), this.withProgress('saving')];
+    this.landed.clear();
+    this.open.clear();
+    for (const item of [...saved, ...unsaved]) this.open.set(item.operation.deviceOpId, item);
+    return saved;
+  }
 }
 
 export function saving(items: readonly QueueItem[]): StorageWrite {
   return {
-    put: items.map(({ key, operation, landedVersion, survivedReload, told }) => {
-      const record: QueueRecord = { operation, landedVersion, survivedReload, told };
+    put: items.map(({ key, operation, keptFrom, landedVersion, delivered, survivedReload, handedIn, told }) => {
+      const record: QueueRecord = { operation, keptFrom, landedVersion, delivered, survivedReload, handedIn, told };
       return [key, JSON.stringify(record)];
     }),
   };

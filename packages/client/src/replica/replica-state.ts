@@ -1,5 +1,7 @@
-import { noCounts, type Counts, type EventList, type Role, type Setup } from '@guestlist/domain';
+import { countsOf, noCounts, type Counts, type EventList, type Role, type Setup } from '@guestlist/domain';
+import type { ConfirmedList } from './confirmed-list';
 import type { Notice } from './notices';
+import { isUndelivered, type Queue } from './queue';
 
 export interface ReplicaState {
   /** False until the device's storage has been read. */
@@ -18,10 +20,12 @@ export interface ReplicaState {
   updatedAt?: number;
   /** Parties to mark "pending sync". */
   pendingParties: ReadonlySet<string>;
-  /** Operations that the confirmed list does not hold yet. */
+  /** Operations that the confirmed list does not hold yet, apart from those handed in. */
   pending: number;
   /** Of those, the ones that name someone the server does not have yet. */
   waiting: number;
+  /** Operations that the server holds for the producer to accept, because their author could no longer get in. */
+  handedIn: number;
   notices: readonly Notice[];
   /** The last read or write of the device's storage failed, so the list may not open offline. */
   storageFailed: boolean;
@@ -29,6 +33,8 @@ export interface ReplicaState {
   connection: 'connecting' | 'live' | 'paused';
   /** The server says that this user is no longer on the event. */
   accessEnded: boolean;
+  /** The user ended their shift, so the list was wiped. Watching the event anew loads it again. */
+  shiftEnded: boolean;
 }
 
 export function initialState(): ReplicaState {
@@ -41,9 +47,29 @@ export function initialState(): ReplicaState {
     pendingParties: new Set(),
     pending: 0,
     waiting: 0,
+    handedIn: 0,
     notices: [],
     storageFailed: false,
     connection: 'connecting',
     accessEnded: false,
+    shiftEnded: false,
+  };
+}
+
+export function stateOf({ layers, position }: ConfirmedList, queue: Queue): Partial<ReplicaState> {
+  const open = [...queue.open.values()];
+  const pending = open.filter(isUndelivered);
+  return {
+    list: layers?.list,
+    setup: layers?.list.setup,
+    counts: layers ? countsOf(layers.list) : noCounts,
+    role: position?.role,
+    complete: position?.complete ?? false,
+    version: position?.version ?? 0,
+    updatedAt: position?.updatedAt,
+    pendingParties: layers?.pendingParties ?? new Set(),
+    pending: pending.length,
+    waiting: pending.filter(({ progress }) => progress === 'waiting').length,
+    handedIn: open.filter(({ handedIn }) => handedIn).length,
   };
 }

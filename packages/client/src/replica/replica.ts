@@ -1,10 +1,10 @@
 import {
   applyOperation,
-  countsOf,
   draftOver,
   isDoorWork,
-  noCounts,
+  mayYetApply,
   peopleNamedBy,
+  type Changes,
   type Circumstances,
   type Operation,
   type Outcome,
@@ -12,17 +12,16 @@ import {
   type User,
 } from '@guestlist/domain';
 import { createStore } from 'zustand/vanilla';
-import type { DeviceStorage, StorageWrite } from '../platform';
+import type { Platform, StorageWrite } from '../platform';
 import type { DoorClock } from '../sync/door-clock';
+import { ConfirmedList } from './confirmed-list';
 import { keys } from './keys';
-import { LayeredList } from './layered-list';
-import { newRepeatsIn, refusalNotice, remarkNotice, type Notice } from './notices';
-import { follows, PageLog, positionAfter, snapshotOf, type Page, type Position } from './page-log';
+import { NoticeBoard } from './notice-board';
+import { newRepeatsIn, refusalNotice, remarkNotice } from './notices';
 import { Queue, saving, type QueueItem } from './queue';
-import { initialState, type ReplicaState } from './replica-state';
-
-const KEEP_DOOR_WORK_MS = 7 * 24 * 60 * 60 * 1000;
-const COMPACT_AFTER_PAGES = 500;
+import { keepingReceipt } from './receipt';
+import { ReplicaDisk } from './replica-disk';
+import { initialState, stateOf, type ReplicaState } from './replica-state';
 
 export type Submission =
   { status: 'saved'; operations: Operation[] } | { status: 'refused'; refusal: Refusal } | { status: 'not_saved' };
@@ -31,215 +30,155 @@ export type Submission =
 export class Replica {
   readonly state = createStore<ReplicaState>(initialState);
   readonly queue: Queue;
-  position: Position | undefined;
-  private layers: LayeredList | undefined;
-  private readonly log: PageLog;
-  private readonly notices = new Map<string, Notice>();
-  private readonly noticePrefix: string;
+  readonly confirmed: ConfirmedList;
+  private readonly board: NoticeBoard;
+  private readonly disk: ReplicaDisk;
+  private receipt: StorageWrite | undefined;
 
   constructor(
     private readonly user: User,
-    eventId: string,
-    private readonly storage: DeviceStorage,
+    private readonly eventId: string,
+    platform: Platform,
     private readonly clock: DoorClock,
   ) {
-    this.log = new PageLog(keys.list(user.id, eventId));
+    this.confirmed = new ConfirmedList(keys.list(user.id, eventId));
     this.queue = new Queue(keys.queue(user.id, eventId));
-    this.noticePrefix = keys.notices(user.id, eventId);
+    this.board = new NoticeBoard(keys.notices(user.id, eventId));
+    this.disk = new ReplicaDisk(platform, (storageFailed) => this.state.setState({ storageFailed }));
   }
 
   async open(): Promise<void> {
-    try {
-      const prefixes = [this.log.prefix, this.queue.prefix, this.noticePrefix];
-      const [pages = [], queued = [], notices = []] = await Promise.all(prefixes.map((key) => this.storage.read(key)));
-      for (const [, text] of pages) {
-        const page = JSON.parse(text) as Page;
-        if (follows(this.position, page)) this.confirm(page);
-      }
-      this.log.length = pages.length;
-      this.queue.load(queued, this.position?.version ?? 0);
-      for (const [key, text] of notices) this.notices.set(key, JSON.parse(text) as Notice);
-      void this.save(...this.tidy());
-    } catch {
-      this.state.setState({ storageFailed: true });
-    }
-    this.rebase();
-    this.publish({ opened: true });
+    const { confirmed, queue, board } = this;
+    const [pages = [], queued = [], notices = []] = await this.disk.read(confirmed.prefix, queue.prefix, board.prefix);
+    board.load(notices);
+    this.commit([confirmed.load(pages), this.loadQueue(queued)], { opened: true });
+  }
+
+  /** Takes up what another tab has queued. */
+  async adoptQueue(): Promise<void> {
+    const [queued = []] = await this.disk.read(this.queue.prefix);
+    this.commit([this.loadQueue(queued)]);
   }
 
   /** Shows operations at once, all or none, and resolves when they are on disk. */
   async submit(operations: Operation[]): Promise<Submission> {
-    const { layers } = this;
+    const { layers } = this.confirmed;
     if (!layers) return { status: 'refused', refusal: { code: 'forbidden' } };
-    const draft = draftOver(layers.list);
+    const { list } = layers;
+    const draft = draftOver(list);
     for (const operation of operations) {
       const { outcome } = applyOperation(draft, operation, { ...this.circumstances(), now: operation.at });
       if (outcome.status === 'refused') return outcome;
     }
+    const items = operations.map((each) =>
+      this.queue.add(each, isDoorWork(each, list) ? list.setup.endsAt : undefined),
+    );
     layers.lay(draft);
-    const items = operations.map((operation) => this.queue.add(operation));
-    const saved = this.save(saving(items));
+    const saved = this.disk.save(saving(items));
     this.publish();
     if (await saved) {
       for (const item of items) item.progress = 'unsent';
       return { status: 'saved', operations };
     }
     this.queue.drop(items);
-    this.rebase();
-    this.publish();
+    this.commit([]);
     return { status: 'not_saved' };
   }
 
-  /** Takes in confirmed changes. False if they do not follow what is here. */
-  receive(page: Page): boolean {
-    if (!follows(this.position, page)) return false;
-    const { changes } = page;
-    const isNews = changes.cursor !== this.position?.cursor || changes.reset;
-    const writes = [changes.reset ? this.queue.reopen() : {}, isNews ? this.log.append(page) : {}];
-    const { list } = this.confirm(page);
-    for (const item of this.queue.withProgress('waiting')) {
-      if (isNews && list.partyOf(peopleNamedBy(item.operation)[0] ?? '')) item.progress = 'unsent';
+  /** Takes in confirmed changes that follow any of these cursors. False if the list is at none of them. */
+  receive({ receipt, ...changes }: Changes, follows: readonly (string | undefined)[]): boolean {
+    const { confirmed, queue } = this;
+    if (!confirmed.fits(changes, follows)) return false;
+    const writes = [changes.reset ? queue.reopen() : {}, confirmed.take(changes)];
+    if (receipt !== undefined && (changes.reset || !this.receipt)) {
+      this.receipt = keepingReceipt(this.user.id, this.eventId, { secret: receipt, role: changes.role });
+      writes.push(this.receipt);
     }
-    writes.push(this.land());
-    this.replay();
-    const parties = changes.guests.flatMap(({ id }) => list.party(id) ?? []);
-    for (const { item, notice } of newRepeatsIn(parties, list, this.queue)) {
+    const list = confirmed.layers?.list;
+    for (const { item, notice } of list ? newRepeatsIn(changes.guests, list, queue) : []) {
       item.told = true;
-      writes.push(saving([item]), this.note(notice));
+      writes.push(saving([item]), this.board.pin(notice));
     }
-    void this.save(...writes);
-    this.publish({ accessEnded: false });
+    this.commit(writes, { accessEnded: false });
+    if (!changes.more) void this.disk.repair(() => [confirmed.snapshot(), saving(queue.saved()), this.receipt ?? {}]);
     return true;
   }
 
   /** Takes in the server's answers to operations from the queue. */
   settle(answers: [QueueItem, Outcome][]): void {
     const writes: StorageWrite[] = [];
+    const list = this.confirmed.layers?.list;
     for (const [item, outcome] of answers) {
       const { operation } = item;
-      const list = this.layers?.list;
       if (outcome.status === 'applied') {
         item.progress = { acknowledgedAt: outcome.version };
         // A repeated check-in is noticed from the rows instead, and an edit sent again was remarked on the first time.
-        const remarks = item.survivedReload ? [] : (outcome.remarks ?? []);
+        const remarks = item.delivered ? [] : (outcome.remarks ?? []);
         for (const remark of remarks.filter(({ code }) => code !== 'already_checked_in')) {
-          writes.push(this.note(remarkNotice(list, operation.deviceOpId, remark)));
+          writes.push(this.board.pin(remarkNotice(list, operation.deviceOpId, remark)));
         }
-      } else if (outcome.refusal.code === 'unknown_person' && this.mayYetArrive(item)) item.progress = 'waiting';
+      } else if (mayYetApply(outcome) && this.isWorthWaiting(item)) item.progress = 'waiting';
       else {
-        writes.push(this.queue.drop([item]), this.note(refusalNotice(list, operation, outcome.refusal)));
-        this.rebase();
+        writes.push(this.queue.drop([item]), this.board.pin(refusalNotice(list, operation, outcome.refusal)));
+        // What follows a refused addition names someone who will never exist.
+        if ('origin' in operation) writes.push(this.rebase());
       }
     }
-    writes.push(this.land());
-    this.rebase();
-    void this.save(...writes);
-    this.publish();
+    this.commit(writes);
+  }
+
+  /** Stores changes to the queue or the notices, and shows the list as it now is. */
+  commit(writes: StorageWrite[], also: Partial<ReplicaState> = {}): void {
+    void this.disk.save(...writes, this.rebase());
+    this.publish(also);
   }
 
   dismiss(noticeId: string): void {
-    this.notices.delete(this.noticePrefix + noticeId);
-    void this.save({ remove: [this.noticePrefix + noticeId] });
+    void this.disk.save(this.board.remove(({ id }) => id === noticeId));
     this.publish();
   }
 
-  /** Removes the list from the device. The queue stays. */
-  async wipe(): Promise<void> {
-    this.layers = undefined;
-    this.position = undefined;
-    this.notices.clear();
-    this.publish();
-    await this.save({ clear: [this.log.prefix, this.noticePrefix] });
+  /** Removes the list from the device. The queue stays, and so do refusals: they are work that did not land. */
+  async wipe(also: Partial<ReplicaState>): Promise<void> {
+    const writes = [this.confirmed.wipe(), this.board.remove((notice) => 'remark' in notice), this.rebase()];
+    this.publish(also);
+    await this.disk.save(...writes);
   }
 
-  /** The person exists as far as this device knew, so the server must have lost them: another device will tell it. */
-  private mayYetArrive({ operation, survivedReload }: QueueItem): boolean {
-    return survivedReload ?? peopleNamedBy(operation).every((id) => this.layers?.list.partyOf(id));
+  private loadQueue(records: [string, string][]): StorageWrite {
+    return this.queue.load(records, this.confirmed.position?.version ?? 0, this.clock.now());
   }
 
-  private confirm({ changes }: Page): LayeredList {
-    const layers = changes.reset && changes.setup ? new LayeredList(changes.setup) : this.layers;
-    if (!layers) throw new Error('A list must start with a reset');
-    layers.confirm(changes);
-    this.position = positionAfter(this.position, changes);
-    this.layers = layers;
-    return layers;
+  /** What it names existed as far as this device knew, so the server has lost that: another device will tell it. */
+  private isWorthWaiting({ operation, delivered, survivedReload }: QueueItem): boolean {
+    const list = this.confirmed.layers?.list;
+    if (operation.kind === 'seat.settle') return delivered === true;
+    return survivedReload ?? (!list || peopleNamedBy(operation).every((id) => list.partyOf(id)));
   }
 
-  private land(): StorageWrite {
-    const { layers, position } = this;
-    return layers && position ? this.queue.land(position.version, (done) => isDoorWork(done, layers.list)) : {};
-  }
-
-  private rebase(): void {
-    this.layers?.confirm();
-    this.replay();
-  }
-
-  private replay(): void {
-    const operations = [...this.queue.open.values()].map(({ operation }) => operation);
-    this.layers?.replay(operations, this.circumstances());
+  /** Closes what has landed, lays the rest over the confirmed list, and wakes what no longer has to wait. */
+  private rebase(): StorageWrite {
+    const { layers, position } = this.confirmed;
+    layers?.confirm();
+    const landing = this.queue.land(layers?.list, position?.version ?? 0);
+    const items = [...this.queue.open.values()];
+    const operations = items.map(({ operation }) => operation);
+    for (const [index, outcome] of layers?.replay(operations, this.circumstances()).entries() ?? []) {
+      const item = items[index];
+      const hasNews = item?.progress === 'waiting' && item.sentFrom !== position?.cursor;
+      if (hasNews && !mayYetApply(outcome)) item.progress = 'unsent';
+    }
+    return landing;
   }
 
   private circumstances(): Circumstances {
-    const { role = 'client', version = 0 } = this.position ?? {};
+    const { role = 'client', version = 0 } = this.confirmed.position ?? {};
     const { id, displayName } = this.user;
     return { author: { id, displayName, role }, now: this.clock.now(), version: version + 1 };
   }
 
-  private tidy(): StorageWrite[] {
-    const { layers, position, log, queue } = this;
-    if (!layers || !position?.complete) return [];
-    const setup = layers.confirmedSetup;
-    const isLongPast = this.clock.now() > setup.endsAt + KEEP_DOOR_WORK_MS;
-    return [
-      log.length > COMPACT_AFTER_PAGES ? log.append(snapshotOf(position, setup, layers.confirmedParties())) : {},
-      isLongPast ? queue.drop([...queue.landed.values()]) : {},
-    ];
-  }
-
-  private note(notice: Notice): StorageWrite {
-    const key = this.noticePrefix + notice.id;
-    this.notices.set(key, notice);
-    return { put: [[key, JSON.stringify(notice)]] };
-  }
-
-  /** Stores the writes as one. */
-  private async save(...writes: StorageWrite[]): Promise<boolean> {
-    const clear = writes.flatMap((write) => write.clear ?? []);
-    const remove = writes.flatMap((write) => write.remove ?? []);
-    const removed = new Set(remove);
-    const put = writes.flatMap((write) => write.put ?? []).filter(([key]) => !removed.has(key));
-    if (clear.length + remove.length + put.length === 0) return true;
-    const saved = await this.storage.write({ clear, remove, put }).then(
-      () => true,
-      () => false,
-    );
-    // A small write that fits does not make up for a page that was lost.
-    if (!saved || clear.includes(this.log.prefix)) this.state.setState({ storageFailed: !saved });
-    return saved;
-  }
-
   private publish(also: Partial<ReplicaState> = {}): void {
-    const { layers, position, queue } = this;
-    const previous = this.state.getState();
-    const notices = [...this.notices.values()];
-    const sameNotices =
-      notices.length === previous.notices.length && notices.every((n, i) => n === previous.notices[i]);
-    this.state.setState({
-      list: layers?.list,
-      revision: previous.revision + 1,
-      setup: layers?.list.setup,
-      counts: layers ? countsOf(layers.list) : noCounts,
-      role: position?.role,
-      complete: position?.complete ?? false,
-      version: position?.version ?? 0,
-      updatedAt: position?.updatedAt,
-      pendingParties: layers?.pendingParties ?? new Set(),
-      pending: queue.open.size,
-      waiting: queue.withProgress('waiting').length,
-      notices: sameNotices ? previous.notices : notices,
-      ...also,
-    });
+    const revision = this.state.getState().revision + 1;
+    this.state.setState({ ...stateOf(this.confirmed, this.queue), notices: this.board.notices, revision, ...also });
   }
 }

@@ -1,11 +1,21 @@
 import type { Changes } from '@guestlist/domain';
-import { joinPages } from '../replica/page-log';
 import type { Replica } from '../replica/replica';
 
-/** Pulls from the replica's cursor until it has caught up. */
-export async function pullList(replica: Replica, fetchPage: (since?: string) => Promise<Changes>): Promise<void> {
-  for (;;) {
-    const { position } = replica;
+function joinPages(first: Changes, next: Changes): Changes {
+  const replaced = new Set([...next.removed, ...next.guests.map(({ id }) => id)]);
+  const guests = [...first.guests.filter(({ id }) => !replaced.has(id)), ...next.guests];
+  return { ...next, reset: first.reset, setup: next.setup ?? first.setup, guests };
+}
+
+/** Pulls from the replica's cursor until it has caught up, or `isWanted` turns false. */
+export async function pullList(
+  replica: Replica,
+  fetchPage: (since?: string) => Promise<Changes>,
+  isWanted: () => boolean,
+): Promise<void> {
+  const { confirmed } = replica;
+  while (isWanted()) {
+    const { position } = confirmed;
     let changes = await fetchPage(position?.cursor);
     // On a reload the door keeps the list that it has until the new one is whole.
     const replacesList = changes.reset && position !== undefined && position.version > 0;
@@ -13,7 +23,10 @@ export async function pullList(replica: Replica, fetchPage: (since?: string) => 
       const next = await fetchPage(changes.cursor);
       changes = next.reset ? next : joinPages(changes, next);
     }
-    const from = position?.complete ? position.version : undefined;
-    if (replica.receive({ changes, after: position?.cursor, from }) && !changes.more) return;
+    if (!isWanted()) return;
+    const wasTaken = replica.receive(changes, [position?.cursor]);
+    // If not, the stream moved the list on meanwhile, and may have taken it further than this answer.
+    const isCurrent = wasTaken ? !changes.more : (confirmed.position?.version ?? 0) >= changes.version;
+    if (isCurrent) return;
   }
 }

@@ -25,6 +25,7 @@ export async function pushQueue(
   for (;;) {
     const batch = nextBatch(replica.queue.withProgress('unsent'));
     if (batch.length === 0) return;
+    for (const item of batch) item.sentFrom = replica.confirmed.position?.cursor;
     const outcomes = await send(batch.map(({ operation }) => operation)).catch((error: unknown): Outcome[] => {
       if (!failedWith(error, 413) || batch.length > 1) throw error;
       return [{ status: 'refused', refusal: { code: 'too_large' } }];

@@ -20,6 +20,8 @@ export const changesSchema = v.object({
   removed: v.array(v.string()),
   /** The server's clock. */
   now: v.number(),
+  /** On a pull by door staff: their proof for `POST /hand-ins`. */
+  receipt: v.optional(v.string()),
 });
 export type Changes = v.InferOutput<typeof changesSchema>;
 
@@ -30,9 +32,9 @@ export function changedParties({ guests, removed }: Changes): Map<string, Party 
   return changed;
 }
 
-/** Changes that serve any reader whose complete list is at version `from` or later. */
+/** Changes that serve a reader who is at any of the cursors in `follows`. */
 export interface LiveChanges extends Changes {
-  from: number;
+  follows: string[];
 }
 
 export interface ChangeMessage {
@@ -53,7 +55,7 @@ export type StreamMessage =
   | ChangeMessage
   | { type: 'ready' }
   /** The answer to `{type: 'ping'}`. */
-  | { type: 'pong'; now: number; version: number };
+  | { type: 'pong'; now: number; cursor?: string };
 
 /** WebSocket close codes: 4000 plus the HTTP status with the same meaning. */
 export const streamClose = { signedOut: 4401, noAccess: 4404 } as const;

@@ -21,6 +21,7 @@ export const refusalCodes = [
   'same_person',
   'too_large',
   'seat_already_named',
+  'not_disputed',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];
 
@@ -49,3 +50,8 @@ export const outcomeSchema = v.variant('status', [
   v.object({ status: v.literal('refused'), refusal: refusalSchema }),
 ]);
 export type Outcome = v.InferOutput<typeof outcomeSchema>;
+
+/** Not a final refusal: after a restore, what the operation names may yet come back from another device's queue. */
+export function mayYetApply(outcome: Outcome): boolean {
+  return outcome.status === 'refused' && ['unknown_person', 'not_disputed'].includes(outcome.refusal.code);
+}

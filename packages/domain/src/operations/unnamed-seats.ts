@@ -48,7 +48,7 @@ export const settleSeat = defineRule(
       const { party, person } = found;
       const seat = current(person);
       const disputed = disputedEntries(seat).find(({ id }) => id === entryId);
-      if (!disputed) return { code: 'unknown_entry' };
+      if (!disputed) return { code: 'not_disputed' };
       if (secondPersonId === undefined) {
         person.settledEntries = [...(seat.settledEntries ?? []), entryId];
         return undefined;

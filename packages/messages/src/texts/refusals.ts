@@ -26,6 +26,7 @@ export const refusals = defineTexts(
       too_large: 'This change is too large to send. Make it in smaller steps.',
       same_person: 'These are already one person.',
       seat_already_named: 'This seat was already given another name.',
+      not_disputed: 'This question was already settled.',
     },
     remark: {
       already_checked_in: 'Already checked in at {{time}} by {{by}}',
@@ -57,6 +58,7 @@ export const refusals = defineTexts(
       too_large: 'Esta alteração é grande demais para enviar. Faça-a em partes.',
       same_person: 'Já são a mesma pessoa.',
       seat_already_named: 'Este lugar já recebeu outro nome.',
+      not_disputed: 'Esta dúvida já foi resolvida.',
     },
     remark: {
       already_checked_in: 'Check-in já feito às {{time}} por {{by}}',

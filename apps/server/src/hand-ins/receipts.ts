@@ -1,0 +1,20 @@
+import type { Tokens } from '../accounts/tokens';
+
+/**
+ * Proof that someone worked on an event. It needs no row in the database, so it outlives their access, their session,
+ * and a restore that loses their user. All it allows is handing work in.
+ */
+export interface Receipt {
+  eventId: string;
+  userId: string;
+  displayName: string;
+}
+
+export function sealReceipt(tokens: Tokens, receipt: Receipt): string {
+  return tokens.seal('receipt', Buffer.from(JSON.stringify(receipt)).toString('base64url'));
+}
+
+export function openReceipt(tokens: Tokens, sealed: string): Receipt | undefined {
+  const text = tokens.unseal('receipt', sealed);
+  return text === undefined ? undefined : (JSON.parse(Buffer.from(text, 'base64url').toString()) as Receipt);
+}

@@ -1,0 +1,55 @@
+import { decideHandIn, handIn, limits, listHandIns, mayYetApply, type Outcome } from '@guestlist/domain';
+import { failure } from '../http/http-error';
+import type { Router } from '../http/router';
+import { parseEach } from '../list/submit-unchecked';
+import type { Services } from '../services';
+import { heldOperations, heldWork, hold, releaseDecided } from './hand-in-store';
+import { openReceipt, type Receipt } from './receipts';
+
+const HAND_IN_FOR_MS = 30 * 24 * 60 * 60 * 1000;
+
+export function handInRoutes(router: Router, { db, tokens, writer, devices, now }: Services): void {
+  /** Counted from the author's removal, or else from the event's end. */
+  async function isInTime({ eventId, userId }: Receipt): Promise<boolean> {
+    const event = await db
+      .selectFrom('events')
+      .leftJoin('memberships', (join) => join.onRef('eventId', '=', 'events.id').on('userId', '=', userId))
+      .select(['endsAt', 'endedAt'])
+      .where('events.id', '=', eventId)
+      .executeTakeFirst();
+    return event !== undefined && now() < (event.endedAt ?? event.endsAt).getTime() + HAND_IN_FOR_MS;
+  }
+
+  // It answers with no body whatever the operations name, so that it tells nothing of the list.
+  router.serve(handIn, async ({ body }) => {
+    const receipt = openReceipt(tokens, body.secret);
+    if (!receipt || !(await isInTime(receipt))) throw failure(404, 'not_found');
+    const valid = parseEach(body.operations).filter((each) => 'kind' in each);
+    const arrived = valid.map((operation) => ({ ...operation, at: Math.min(operation.at, now()) }));
+    await hold(db, receipt, arrived);
+    if (body.device) await devices.hearIfKnown(receipt, body.device);
+  });
+
+  router.serve(listHandIns, async ({ eventId }) => ({ handIns: await heldWork(db, eventId) }));
+
+  router.serve(decideHandIn, async ({ eventId, params, body: { decision, upTo } }) => {
+    const undecided = (await heldOperations(db, eventId))
+      .filter(({ userId, position }) => userId === params.userId && position <= upTo)
+      .map(({ userId: id, displayName, operation }) => ({
+        author: { id, displayName, role: 'receptionist' as const },
+        operation,
+      }));
+    const outcomes: Outcome[] = [];
+    while (undecided.length > 0) {
+      const batch = undecided.splice(0, limits.operationsPerRequest);
+      const decided = await writer.transact(eventId, (transaction) =>
+        decision === 'accept' ? transaction.apply(batch) : transaction.refuse(batch, { code: 'forbidden' }),
+      );
+      outcomes.push(...decided);
+    }
+    await releaseDecided(db, eventId);
+    const applied = outcomes.filter(({ status }) => status === 'applied').length;
+    const waiting = outcomes.filter(mayYetApply).length;
+    return { applied, waiting, refused: outcomes.length - applied - waiting };
+  });
+}

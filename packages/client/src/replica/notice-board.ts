@@ -1,0 +1,25 @@
+import type { StorageWrite } from '../platform';
+import type { Notice } from './notices';
+
+/** A user's undismissed notices on one event. Each change returns the write that keeps the disk in step. */
+export class NoticeBoard {
+  /** A new array after every change. */
+  notices: readonly Notice[] = [];
+
+  constructor(readonly prefix: string) {}
+
+  load(records: [key: string, value: string][]): void {
+    this.notices = records.map(([, text]) => JSON.parse(text) as Notice);
+  }
+
+  pin(notice: Notice): StorageWrite {
+    this.notices = [...this.notices.filter(({ id }) => id !== notice.id), notice];
+    return { put: [[this.prefix + notice.id, JSON.stringify(notice)]] };
+  }
+
+  remove(isRemoved: (notice: Notice) => boolean): StorageWrite {
+    const remove = this.notices.filter(isRemoved).map(({ id }) => this.prefix + id);
+    this.notices = this.notices.filter((notice) => !isRemoved(notice));
+    return { remove };
+  }
+}

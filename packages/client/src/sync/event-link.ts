@@ -1,0 +1,85 @@
+import type { DeviceReport, Endpoint } from '@guestlist/domain';
+import { failedWith } from '../api/api-error';
+import type { Answer, Call } from '../api/http';
+import type { StorageWrite } from '../platform';
+import { keys } from '../replica/keys';
+import { readReceipts } from '../replica/receipt';
+import type { Replica } from '../replica/replica';
+import { handInParcel } from './hand-in';
+import { RetryingTask } from './retrying-task';
+import type { SyncContext } from './sync-context';
+
+/** One user's requests about one event. When the server no longer lets them in, it hands their queue in instead. */
+export class EventLink {
+  closed = false;
+  readonly handingIn: RetryingTask;
+  private readonly tasks: RetryingTask[];
+  /** Operations handed in since the last break in contact, in which the server may have lost them. */
+  private readonly offered = new Set<string>();
+
+  constructor(
+    private readonly context: SyncContext,
+    readonly userId: string,
+    readonly eventId: string,
+    private readonly replica: Replica,
+    readonly standing: () => Omit<DeviceReport, 'deviceId'>,
+  ) {
+    this.handingIn = new RetryingTask(context.platform.clock, () => this.handIn());
+    this.tasks = [this.handingIn];
+  }
+
+  /** Work that is tried again until it succeeds or the user is locked out, and ends with the link. */
+  task(work: () => Promise<void>): RetryingTask {
+    const task = new RetryingTask(this.context.platform.clock, () =>
+      work().catch((error: unknown) => {
+        if (!this.isLockout(error)) throw error;
+      }),
+    );
+    this.tasks.push(task);
+    return task;
+  }
+
+  async call<E extends Endpoint>(endpoint: E, call: Call<E>): Promise<Answer<E>> {
+    try {
+      const answer = await this.context.session.callAs(this.userId, endpoint, call);
+      if (this.closed) throw new Error('The event was closed meanwhile');
+      return answer;
+    } catch (error) {
+      if (this.closed) throw error;
+      if (this.isLockout(error)) {
+        this.replica.queue.forgetAcknowledgements();
+        if (failedWith(error, 404)) await this.replica.wipe({ accessEnded: true });
+        void this.handingIn.run();
+      } else this.doubt();
+      throw error;
+    }
+  }
+
+  /** After a break in contact, whatever the server said before it may no longer hold. */
+  doubt(): void {
+    this.replica.queue.forgetAcknowledgements();
+    this.offered.clear();
+  }
+
+  close(): void {
+    this.closed = true;
+    for (const task of this.tasks) task.stop();
+  }
+
+  private isLockout(error: unknown): boolean {
+    return failedWith(error, 404) || (failedWith(error, 401) && this.context.session.state.getState().expired);
+  }
+
+  private async handIn(): Promise<void> {
+    const { context, replica, offered } = this;
+    const [receipt] = await readReceipts(context.platform.storage, keys.receipt(this.userId, this.eventId));
+    if (!receipt || this.closed) return;
+    // A producer who only has to sign in again keeps their work, which needs a producer's rights.
+    const keepsWork = receipt.role === 'producer' && !replica.state.getState().accessEnded;
+    const items = keepsWork ? [] : replica.queue.saved().filter(({ key }) => !offered.has(key));
+    const record = (write: StorageWrite): unknown => this.closed || replica.commit([write]);
+    if (await handInParcel(context, { receipt, items, record, standing: this.standing })) {
+      for (const { key } of items) offered.add(key);
+    }
+  }
+}
