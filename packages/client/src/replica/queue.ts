@@ -14,8 +14,6 @@ export interface QueueRecord {
   landedVersion?: number;
   /** It has landed before. */
   delivered?: true;
-  /** The list was reloaded since it was made, so the person it names may have yet to come back. */
-  survivedReload?: true;
   /** The server holds it for the producer to accept. */
   handedIn?: true;
   /** The author has been told that this check-in was a repeat. */
@@ -45,9 +43,15 @@ function entryTimeIn(list: EventList | undefined, { deviceOpId }: Operation, per
   return entries.find(({ id }) => id === deviceOpId)?.at;
 }
 
+function peopleAddedBy(operation: Operation): readonly string[] {
+  if (operation.kind === 'party.add') return peopleNamedBy(operation);
+  if (operation.kind === 'companion.add') return [operation.companion.id];
+  return operation.kind === 'seat.settle' && operation.secondPersonId ? [operation.secondPersonId] : [];
+}
+
 function isMissingFrom(list: EventList, operation: Operation): boolean {
   if (operation.kind === 'attendance') return entryTimeIn(list, operation, operation.personId) === undefined;
-  return 'origin' in operation && peopleNamedBy(operation).some((id) => !list.partyOf(id));
+  return peopleAddedBy(operation).some((id) => !list.partyOf(id));
 }
 
 /** A user's operations on one event, in the order they made them. */
@@ -134,8 +138,18 @@ export class Queue {
   reopen(): StorageWrite {
     const saved = this.relist();
     for (const item of saved) Object.assign(item, { landedVersion: undefined, progress: 'unsent', doubted: false });
-    for (const item of this.open.values()) item.survivedReload = true;
     return saving(saved);
+  }
+
+  /** The open operations that name someone whom only this refused one would have added. */
+  dependingOn(refused: Operation): QueueItem[] {
+    const neverAdded = new Set(peopleAddedBy(refused));
+    if (neverAdded.size === 0) return [];
+    return [...this.open.values()].filter(({ operation }) => {
+      if (operation === refused || !peopleNamedBy(operation).some((id) => neverAdded.has(id))) return false;
+      for (const id of peopleAddedBy(operation)) neverAdded.add(id);
+      return true;
+    });
   }
 
   drop(items: readonly QueueItem[]): StorageWrite {
@@ -158,8 +172,8 @@ export class Queue {
 
 export function saving(items: readonly QueueItem[]): StorageWrite {
   return {
-    put: items.map(({ key, operation, keptFrom, landedVersion, delivered, survivedReload, handedIn, told }) => {
-      const record: QueueRecord = { operation, keptFrom, landedVersion, delivered, survivedReload, handedIn, told };
+    put: items.map(({ key, operation, keptFrom, landedVersion, delivered, handedIn, told }) => {
+      const record: QueueRecord = { operation, keptFrom, landedVersion, delivered, handedIn, told };
       return [key, JSON.stringify(record)];
     }),
   };

@@ -3,7 +3,6 @@ import {
   draftOver,
   isDoorWork,
   mayYetApply,
-  peopleNamedBy,
   type Changes,
   type Circumstances,
   type Operation,
@@ -117,11 +116,14 @@ export class Replica {
         for (const remark of remarks.filter(({ code }) => code !== 'already_checked_in')) {
           writes.push(this.board.pin(remarkNotice(list, operation.deviceOpId, remark)));
         }
-      } else if (mayYetApply(outcome) && this.isWorthWaiting(item)) item.progress = 'waiting';
+      } else if (mayYetApply(outcome)) item.progress = 'waiting';
       else {
-        writes.push(this.queue.drop([item]), this.board.pin(refusalNotice(list, operation, outcome.refusal)));
-        // What follows a refused addition names someone who will never exist.
-        if ('origin' in operation) writes.push(this.rebase());
+        const dependants = outcome.refusal.code === 'id_taken' ? [] : this.queue.dependingOn(operation);
+        writes.push(this.queue.drop([item, ...dependants]));
+        writes.push(this.board.pin(refusalNotice(list, operation, outcome.refusal)));
+        for (const each of dependants) {
+          writes.push(this.board.pin(refusalNotice(list, each.operation, { code: 'unknown_person' })));
+        }
       }
     }
     this.commit(writes);
@@ -147,13 +149,6 @@ export class Replica {
 
   private loadQueue(records: [string, string][]): StorageWrite {
     return this.queue.load(records, this.confirmed.position?.version ?? 0, this.clock.now());
-  }
-
-  /** What it names existed as far as this device knew, so the server has lost that: another device will tell it. */
-  private isWorthWaiting({ operation, delivered, survivedReload }: QueueItem): boolean {
-    const list = this.confirmed.layers?.list;
-    if (operation.kind === 'seat.settle') return delivered === true;
-    return survivedReload ?? (!list || peopleNamedBy(operation).every((id) => list.partyOf(id)));
   }
 
   /** Closes what has landed, lays the rest over the confirmed list, and wakes what no longer has to wait. */

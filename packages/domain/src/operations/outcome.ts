@@ -21,7 +21,8 @@ export const refusalCodes = [
   'same_person',
   'too_large',
   'seat_already_named',
-  'not_disputed',
+  'already_settled',
+  'nothing_to_undo',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];
 
@@ -53,5 +54,5 @@ export type Outcome = v.InferOutput<typeof outcomeSchema>;
 
 /** Not a final refusal: after a restore, what the operation names may yet come back from another device's queue. */
 export function mayYetApply(outcome: Outcome): boolean {
-  return outcome.status === 'refused' && ['unknown_person', 'not_disputed'].includes(outcome.refusal.code);
+  return outcome.status === 'refused' && ['unknown_person', 'unknown_entry'].includes(outcome.refusal.code);
 }

@@ -59,7 +59,7 @@ export const recordAttendance = defineRule(
       entry.seen = seen === 'latest' ? person.entries[person.entries.length - 1]?.id : seen;
       if (action === 'undo') {
         entry.undoes = undoes ?? [...presenceOf(person).standing].pop()?.id;
-        if (entry.undoes === undefined) return { code: 'unknown_entry' };
+        if (entry.undoes === undefined) return { code: 'nothing_to_undo' };
       }
       const checkInsBefore = checkInIds(person);
       const written = append(person, entry);

@@ -1,6 +1,7 @@
 import { current } from 'immer';
 import * as v from 'valibot';
-import { disputedEntries, presenceOf } from '../attendance/presence';
+import { presenceOf } from '../attendance/presence';
+import { everyoneIn, type Entry } from '../model/party';
 import { doorStaff, producers } from '../model/roles';
 import { idSchema, nameSchema } from '../model/values';
 import { fold } from '../text/fold';
@@ -47,8 +48,11 @@ export const settleSeat = defineRule(
       if (!found) return { code: 'unknown_person' };
       const { party, person } = found;
       const seat = current(person);
-      const disputed = disputedEntries(seat).find(({ id }) => id === entryId);
-      if (!disputed) return { code: 'not_disputed' };
+      // It need not be in dispute yet: after a restore, the other door's check-in may come back later.
+      const isDisputed = ({ id, action }: Entry): boolean => id === entryId && action === 'in';
+      if (!everyoneIn(party).some(({ entries }) => entries.some(isDisputed))) return { code: 'unknown_entry' };
+      const disputed = seat.entries.find(isDisputed);
+      if (!disputed || seat.settledEntries?.includes(entryId)) return { code: 'already_settled' };
       if (secondPersonId === undefined) {
         person.settledEntries = [...(seat.settledEntries ?? []), entryId];
         return undefined;

@@ -26,7 +26,8 @@ export const refusals = defineTexts(
       too_large: 'This change is too large to send. Make it in smaller steps.',
       same_person: 'These are already one person.',
       seat_already_named: 'This seat was already given another name.',
-      not_disputed: 'This question was already settled.',
+      nothing_to_undo: 'There is nothing to undo for this person.',
+      already_settled: 'This question was already settled.',
     },
     remark: {
       already_checked_in: 'Already checked in at {{time}} by {{by}}',
@@ -58,7 +59,8 @@ export const refusals = defineTexts(
       too_large: 'Esta alteração é grande demais para enviar. Faça-a em partes.',
       same_person: 'Já são a mesma pessoa.',
       seat_already_named: 'Este lugar já recebeu outro nome.',
-      not_disputed: 'Esta dúvida já foi resolvida.',
+      nothing_to_undo: 'Não há nada a desfazer para esta pessoa.',
+      already_settled: 'Esta dúvida já foi resolvida.',
     },
     remark: {
       already_checked_in: 'Check-in já feito às {{time}} por {{by}}',
