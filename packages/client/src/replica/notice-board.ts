@@ -14,7 +14,11 @@ export class NoticeBoard {
 
   pin(notice: Notice): StorageWrite {
     this.notices = [...this.notices.filter(({ id }) => id !== notice.id), notice];
-    return { put: [[this.prefix + notice.id, JSON.stringify(notice)]] };
+    return this.storing([notice]);
+  }
+
+  storing(notices = this.notices): StorageWrite {
+    return { put: notices.map((notice) => [this.prefix + notice.id, JSON.stringify(notice)]) };
   }
 
   remove(isRemoved: (notice: Notice) => boolean): StorageWrite {

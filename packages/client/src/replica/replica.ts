@@ -99,8 +99,15 @@ export class Replica {
       writes.push(saving([item]), this.board.pin(notice));
     }
     this.commit(writes, { accessEnded: false });
-    if (!changes.more) void this.disk.repair(() => [confirmed.snapshot(), saving(queue.saved()), this.receipt ?? {}]);
+    this.repairDisk();
     return true;
+  }
+
+  /** The server says that the list is as it was at this time of its own. */
+  confirmCurrent(updatedAt: number): void {
+    if (this.confirmed.position) this.confirmed.position.updatedAt = updatedAt;
+    this.state.setState({ updatedAt });
+    this.repairDisk();
   }
 
   /** Takes in the server's answers to operations from the queue. */
@@ -145,6 +152,12 @@ export class Replica {
     const writes = [this.confirmed.wipe(), this.board.remove((notice) => 'remark' in notice), this.rebase()];
     this.publish(also);
     await this.disk.save(...writes);
+  }
+
+  private repairDisk(): void {
+    const { confirmed, queue, board, receipt = {} } = this;
+    if (!confirmed.position?.complete) return;
+    void this.disk.repair(() => [confirmed.snapshot(), saving(queue.saved()), board.storing(), receipt]);
   }
 
   private loadQueue(records: [string, string][]): StorageWrite {

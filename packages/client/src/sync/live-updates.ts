@@ -43,7 +43,7 @@ export class LiveUpdates {
 
   private hear(message: StreamMessage, pingedAt: number): void {
     const { replica, errands } = this;
-    const { opened, version, complete, pending, waiting } = replica.state.getState();
+    const { opened, version, pending, waiting } = replica.state.getState();
     if (message.type === 'ready') {
       this.cancelPoll?.();
       replica.state.setState({ connection: 'live' });
@@ -51,7 +51,7 @@ export class LiveUpdates {
     } else if (message.type === 'pong') {
       this.context.doorClock.observe(message.now, pingedAt);
       if (message.cursor !== replica.confirmed.position?.cursor || pending > waiting) errands.pull();
-      else if (complete) replica.state.setState({ updatedAt: message.now });
+      else replica.confirmCurrent(message.now);
     } else if (message.type === 'pull') errands.pull();
     else if (message.changes) {
       const { follows, ...changes } = message.changes;

@@ -1,0 +1,29 @@
+import { parseArgs } from 'node:util';
+import { simulate } from './simulate';
+import { openWorldDatabase } from './world/virtual-server';
+
+const { values } = parseArgs({
+  options: { from: { type: 'string', default: '1' }, seeds: { type: 'string', default: '1000' } },
+});
+const [first, count] = [Number(values.from), Number(values.seeds)];
+if (!Number.isInteger(first) || !Number.isInteger(count) || count < 1) {
+  throw new Error('--from and --seeds take whole numbers');
+}
+
+const database = await openWorldDatabase();
+const failed: number[] = [];
+let operations = 0;
+for (let done = 1; done <= count; done++) {
+  const seed = first + done - 1;
+  try {
+    operations += (await simulate(database, seed)).log.length;
+  } catch (error) {
+    failed.push(seed);
+    console.error(count === 1 ? error : (error as Error).message);
+  }
+  if (done % 10 === 0 || done === count) {
+    console.log(`${done} seeds, ${operations} operations, failed: ${failed.join(' ') || 'none'}`);
+  }
+}
+await database.close();
+process.exitCode = failed.length > 0 ? 1 : 0;

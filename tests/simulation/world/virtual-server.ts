@@ -1,0 +1,123 @@
+import { createWriteStream } from 'node:fs';
+import path from 'node:path';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { pino } from 'pino';
+import { accountRoutes } from '../../../apps/server/src/accounts/routes';
+import { restoreBackup } from '../../../apps/server/src/backups/restore-backup';
+import { writeBackup } from '../../../apps/server/src/backups/write-backup';
+import type { Database } from '../../../apps/server/src/database/database';
+import { migrate, MIGRATIONS_TABLE } from '../../../apps/server/src/database/migrate';
+import { tableNames } from '../../../apps/server/src/database/own-tables';
+import { Signals } from '../../../apps/server/src/database/signals';
+import { deviceRoutes } from '../../../apps/server/src/devices/routes';
+import { staffRoutes } from '../../../apps/server/src/events/staff-routes';
+import { handInRoutes } from '../../../apps/server/src/hand-ins/routes';
+import { handleError } from '../../../apps/server/src/http/handle-errors';
+import { Router } from '../../../apps/server/src/http/router';
+import { listRoutes } from '../../../apps/server/src/list/routes';
+import { createServices, type Services } from '../../../apps/server/src/services';
+import { readSettings } from '../../../apps/server/src/settings';
+import { StreamHub } from '../../../apps/server/src/stream/hub';
+import { SWEEP_EVERY_MS } from '../../../apps/server/src/stream/route';
+import { openTestDatabase } from '../../../apps/server/src/testing/test-database';
+import { scratchFolder } from '../../support/command';
+import type { Timeline } from './timeline';
+
+export interface Request {
+  method: 'GET' | 'POST' | 'DELETE';
+  url: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+export interface Reply {
+  status: number;
+  body: string;
+}
+
+export async function openWorldDatabase(): Promise<Database> {
+  const database = await openTestDatabase();
+  await migrate(database.db, async () => undefined);
+  return database;
+}
+
+/** The real routes, write path and streams on a real database, with virtual time and no sockets. */
+export class VirtualServer {
+  services!: Services;
+  /** Undefined while the server is down. */
+  hub: StreamHub | undefined;
+  /** Called when the process ends, which closes its connections. */
+  readonly onStop = new Set<() => void>();
+  private app: FastifyInstance | undefined;
+  private cancelSweep: (() => void) | undefined;
+  private readonly folder = scratchFolder();
+  private readonly backupFile = path.join(this.folder.path, 'backup.gz');
+
+  constructor(
+    private readonly database: Database,
+    private readonly timeline: Timeline,
+  ) {
+    timeline.settle = async () => this.hub?.settled;
+  }
+
+  async empty(): Promise<void> {
+    const tables = (await tableNames(this.database.db)).filter((name) => name !== MIGRATIONS_TABLE);
+    await sql`truncate ${sql.join(tables.map((name) => sql.id(name)))}`.execute(this.database.db);
+  }
+
+  /** Starts as a new process would: with nothing but the database. */
+  async start(): Promise<void> {
+    if (this.app) return;
+    const process = { settings: readSettings({}), log: pino({ level: 'error' }), now: () => this.timeline.now };
+    this.services = await createServices({ ...this.database, signals: new Signals() }, process);
+    const app: FastifyInstance = Fastify({ loggerInstance: process.log });
+    app.setErrorHandler(handleError);
+    const router = new Router(app, this.services.access);
+    for (const feature of [accountRoutes, staffRoutes, listRoutes, deviceRoutes, handInRoutes]) {
+      feature(router, this.services);
+    }
+    await app.ready();
+    this.app = app;
+    this.hub = new StreamHub(this.services);
+    this.sweepLater();
+  }
+
+  async stop(): Promise<void> {
+    const { app } = this;
+    this.cancelSweep?.();
+    this.hub?.close();
+    this.app = this.hub = undefined;
+    for (const hangUp of this.onStop) hangUp();
+    this.onStop.clear();
+    await app?.close();
+  }
+
+  /** Undefined when nothing is listening. */
+  async answer({ method, url, headers, body }: Request): Promise<Reply | undefined> {
+    const response = await this.app?.inject({ method, url, headers, payload: body });
+    return response && { status: response.statusCode, body: response.body };
+  }
+
+  backUp(): Promise<void> {
+    return writeBackup(this.database, this.timeline.now, createWriteStream(this.backupFile));
+  }
+
+  /** Leaves the server stopped, with the database as it was at `backUp`. */
+  async restore(): Promise<void> {
+    await this.stop();
+    await restoreBackup(this.database.db, this.backupFile);
+  }
+
+  async close(): Promise<void> {
+    await this.stop();
+    this.folder.remove();
+  }
+
+  private sweepLater(): void {
+    this.cancelSweep = this.timeline.after(SWEEP_EVERY_MS, () => {
+      this.sweepLater();
+      return this.hub?.sweep();
+    });
+  }
+}

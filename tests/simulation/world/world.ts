@@ -1,0 +1,72 @@
+import { newSetup, type NewParty, type Operation, type Role, type SessionGrant } from '@guestlist/domain';
+import { insertUser, type UserRow } from '../../../apps/server/src/accounts/users';
+import type { Database } from '../../../apps/server/src/database/database';
+import { insertEvent } from '../../../apps/server/src/events/event-store';
+import { admit } from '../../../apps/server/src/events/memberships';
+import { Device } from './device';
+import { Dice } from './dice';
+import { Timeline } from './timeline';
+import { VirtualServer, type Request } from './virtual-server';
+import { Wire } from './wire';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+
+/** One event that is starting now, its server and its devices, all in virtual time. */
+export class World {
+  readonly timeline = new Timeline();
+  readonly dice: Dice;
+  readonly server: VirtualServer;
+  eventId = '';
+  producer!: UserRow;
+
+  private constructor(database: Database, seed: number) {
+    this.dice = new Dice(seed);
+    this.server = new VirtualServer(database, this.timeline);
+  }
+
+  /** It empties the database first. */
+  static async create(database: Database, seed: number, guests: NewParty[]): Promise<World> {
+    const world = new World(database, seed);
+    const { server, timeline, dice } = world;
+    await server.empty();
+    await server.start();
+    const { id, displayName } = (world.producer = await world.newUser('Paula', 'account'));
+    const setup = newSetup({ name: 'Casamento de Lia e Rui', startsAt: timeline.now });
+    world.eventId = await insertEvent(database.db, id, setup, timeline.now);
+    const stamp = () => ({ deviceOpId: dice.id(), at: timeline.now - 48 * HOUR });
+    const additions = guests.map((party): Operation => ({ kind: 'party.add', party, origin: 'list', ...stamp() }));
+    await server.services.writer.submit(world.eventId, { id, displayName, role: 'producer' }, additions);
+    return world;
+  }
+
+  /** `door` is a receptionist who came by the door link. */
+  async hire(displayName: string, role: Role | 'door' = 'receptionist'): Promise<UserRow> {
+    const user = await this.newUser(displayName, role === 'door' ? 'door' : 'account');
+    await admit(this.server.services.db, this.eventId, user.id, role === 'door' ? 'receptionist' : role);
+    return user;
+  }
+
+  signIn(user: UserRow): Promise<SessionGrant> {
+    return this.server.services.sessions.start(user);
+  }
+
+  newDevice(): Device {
+    const { eventId, server, timeline, dice } = this;
+    return new Device(eventId, timeline, new Wire(server, timeline, dice), dice);
+  }
+
+  /** A request about the event, as the producer, that no fault touches. */
+  async ask(method: Request['method'], path: string, body?: object) {
+    const { token } = await this.signIn(this.producer);
+    const headers = { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) };
+    const url = `/events/${this.eventId}${path}`;
+    const reply = await this.server.answer({ method, url, headers, body: body && JSON.stringify(body) });
+    if (!reply || reply.status >= 300) throw new Error(`${method} ${path}: ${JSON.stringify(reply)}`);
+    return reply.body === '' ? undefined : JSON.parse(reply.body);
+  }
+
+  private async newUser(displayName: string, kind: UserRow['kind']): Promise<UserRow> {
+    return (await insertUser(this.server.services.db, { kind, displayName, createdAt: new Date(this.timeline.now) }))!;
+  }
+}

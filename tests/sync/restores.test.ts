@@ -1,0 +1,87 @@
+import { walkInIntents } from '@guestlist/domain';
+import { expect, test } from 'vitest';
+import { openVenue } from './venue';
+
+test('after a restore the devices bring every check-in back, and one on a lost walk-in waits for it', async () => {
+  const { staff, submit, checkIn, pass, ids, world, entries, counts } = await openVenue();
+  const [paula, rita, bruno] = [await staff('Paula', 'producer'), await staff('Rita'), await staff('Bruno')];
+  await checkIn(rita.app, ids[0]);
+  await pass();
+  await world.server.backUp();
+  const [walkIn, lateGuest] = [world.dice.id(), world.dice.id()];
+  await submit(rita.app, walkInIntents({ id: walkIn, name: 'Ana', companions: [] }).slice(0, 1));
+  await submit(paula.app, [
+    { kind: 'party.add', party: { id: lateGuest, name: 'Rui', companions: [] }, origin: 'list' },
+  ]);
+  await checkIn(rita.app, ...ids.slice(1, 10));
+  await pass();
+  await checkIn(bruno.app, walkIn, lateGuest, ...ids.slice(10, 20));
+  await pass();
+  const before = await entries();
+
+  rita.wire.state = 'offline';
+  await world.server.restore();
+  await world.server.start();
+  await pass(10_000);
+  expect(bruno.app.state).toMatchObject({ pending: 1, waiting: 1, counts: { present: 12 } });
+  rita.wire.reconnect();
+  await pass();
+  expect(await entries()).toEqual(before);
+  for (const { app } of [paula, rita, bruno]) {
+    expect(app.state).toMatchObject({ pending: 0, notices: [], counts: await counts() });
+  }
+});
+
+test('stream messages do not hide a restore from a device whose version has come round again', async () => {
+  const { staff, checkIn, pass, ids, world } = await openVenue();
+  const [rita, bruno] = [await staff('Rita'), await staff('Bruno')];
+  await world.server.backUp();
+  bruno.wire.state = 'offline';
+  await checkIn(rita.app, ids[1]);
+  await pass();
+  rita.wire.loses = ({ url }) => url.includes('/guests');
+  await world.server.restore();
+  await world.server.start();
+  bruno.wire.reconnect();
+  for (const id of ids.slice(2, 6)) {
+    await pass(4000);
+    await checkIn(bruno.app, id);
+  }
+  rita.wire.loses = () => false;
+  await pass(30_000);
+  expect([rita, bruno].map(({ app }) => app.state.counts.present)).toEqual([5, 5]);
+});
+
+test('a phone whose shift has ended still brings its check-ins back, without loading the list', async () => {
+  const { staff, checkIn, timeline, pass, ids, world, counts } = await openVenue();
+  const { app, wire } = await staff('Rita');
+  await world.server.backUp();
+  await checkIn(app, ids[1], ids[2]);
+  await timeline.wait(app.event.endShift());
+  await world.server.restore();
+  await world.server.start();
+  wire.reconnect();
+  await pass();
+  expect((await counts()).present).toBe(2);
+  expect(app.state).toMatchObject({ list: undefined, pending: 0 });
+});
+
+test("a door-link user whom the restore never heard of hands their night's work in", async () => {
+  const { staff, checkIn, pass, ids, world, entries } = await openVenue();
+  await world.server.backUp();
+  const { app, user } = await staff('Rita', 'door');
+  await checkIn(app, ids[1], ids[2]);
+  await pass();
+  const before = await entries();
+  await world.server.restore();
+  await world.server.start();
+  await pass(10_000);
+  await checkIn(app, ids[3]);
+  await pass();
+  expect(app.state).toMatchObject({ pending: 0, handedIn: 1, counts: { present: 3 } });
+
+  const [{ upTo, ...held }] = (await world.ask('GET', '/hand-ins')).handIns;
+  expect(held).toMatchObject({ displayName: 'Rita', checkIns: 3 });
+  await world.ask('POST', `/hand-ins/${user.id}`, { decision: 'accept', upTo });
+  expect(await entries()).toMatchObject([...before, { personId: ids[3], by: 'Rita' }]);
+});
