@@ -35,12 +35,12 @@ export async function openVenue(size = 60) {
     entries: async () => (await world.ask('GET', '/attendance')).entries,
     submit,
 
-    async checkIn(app: App, ...personIds: string[]) {
+    checkIn: async (app: App, ...personIds: string[]) => {
       for (const id of personIds) await submit(app, checkInIntents([app.state.list!.person(id)!]));
     },
 
     /** Someone new on a device of their own, with the list loaded and live. */
-    async staff(name: string, role: Role | 'door' = 'receptionist', clockError = 0) {
+    staff: async (name: string, role: Role | 'door' = 'receptionist', clockError = 0) => {
       const user = await world.hire(name, role);
       const device = Object.assign(world.newDevice(), { clockError });
       const app = await device.launch(await world.signIn(user));
