@@ -1,7 +1,7 @@
 export type { DirectoryState } from './account/event-directory';
 export type { SessionState } from './account/session';
 export * from './api/api-error';
-export type { Answer, Call } from './api/http';
+export { Http, type Answer, type Call } from './api/http';
 export * from './client';
 export * from './platform';
 export { noticeText, type Notice } from './replica/notices';

@@ -1,0 +1,6 @@
+export * from './use-awaited-guests';
+export * from './use-own-whatsapp';
+export * from './use-reply-settling';
+export * from './use-rsvp-send';
+export * from './use-rsvp-status';
+export * from './use-rsvp-wording';

@@ -1,0 +1,60 @@
+import {
+  cancelRsvp,
+  endRsvpRehearsal,
+  readRsvpStatus,
+  retryRsvp,
+  rsvpTalliesOf,
+  type Party,
+  type RsvpCounts,
+  type RsvpStatus,
+} from '@guestlist/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { ApiError } from '../../api/api-error';
+import { useEvent, useFromList } from '../event-context';
+import { useEndpoint, useEndpointAction } from '../use-endpoint';
+
+const REFRESH_MS = 2000;
+/** Queueing, retrying or clearing a very long list takes a while. */
+export const LONG_WORK_MS = 180_000;
+
+export function useEventParams(): { eventId: string } {
+  return { eventId: useEvent().eventId };
+}
+
+export function useRsvpStatus(): UseQueryResult<RsvpStatus, ApiError> {
+  return useEndpoint(readRsvpStatus, { params: useEventParams() }, { refetchInterval: REFRESH_MS });
+}
+
+/** From the list on this device, so live and there offline. When `rehearsing`, the screen must say so. */
+export function useRsvpCounts(): { counts: RsvpCounts; rehearsing: boolean } {
+  const { rehearsed, peopleInRehearsal } = useFromList(rsvpTalliesOf);
+  return { counts: rehearsed, rehearsing: peopleInRehearsal > 0 };
+}
+
+export function useRsvpParty(partyId: string | undefined): Party | undefined {
+  return useFromList(useCallback((list) => list.partyOf(partyId ?? ''), [partyId]));
+}
+
+export interface RsvpControls {
+  /** With no id, resumes and retries every failure. */
+  retry(messageId?: string): void;
+  dropQueue(): void;
+  endRehearsal(): void;
+  isBusy: boolean;
+  problem?: string;
+}
+
+export function useRsvpControls(): RsvpControls {
+  const call = { params: useEventParams(), timeoutMs: LONG_WORK_MS };
+  const retrying = useEndpointAction(retryRsvp);
+  const dropping = useEndpointAction(cancelRsvp);
+  const ending = useEndpointAction(endRsvpRehearsal);
+  return {
+    retry: (messageId) => retrying.mutate({ ...call, body: { messageId } }),
+    dropQueue: () => dropping.mutate(call),
+    endRehearsal: () => ending.mutate(call),
+    isBusy: retrying.isPending || dropping.isPending || ending.isPending,
+    problem: (retrying.error ?? dropping.error ?? ending.error)?.message,
+  };
+}

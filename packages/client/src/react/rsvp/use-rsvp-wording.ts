@@ -1,0 +1,32 @@
+import type { ContactNote, FailedMessage, InboxItem, SendDelay } from '@guestlist/domain';
+import { longTime } from '@guestlist/messages/invitation';
+import { rsvpTexts } from '@guestlist/messages/rsvp';
+import { useEventState } from '../event-context';
+import { useLanguage, useTexts } from '../language';
+
+export interface RsvpWording {
+  time(at: number): string;
+  delay(delay: SendDelay): string;
+  failure(message: FailedMessage): string;
+  note(note: ContactNote): string;
+  reply(item: InboxItem): string;
+}
+
+/** The sentences that both front ends make of the RSVP's status, with times on the event's clock. */
+export function useRsvpWording(): RsvpWording {
+  const t = useTexts(rsvpTexts);
+  const language = useLanguage();
+  const timeZone = useEventState((state) => state.setup?.timeZone) ?? 'UTC';
+  const time = (at: number): string => longTime(at, timeZone, language);
+  return {
+    time,
+    delay: ({ dailyLimit, today, resumesAt, endsAt }) =>
+      t('delay', { limit: dailyLimit, today, resumes: time(resumesAt), ends: time(endsAt) }),
+    failure: ({ problem, code }) => t(`problem.${problem}`) + (code === undefined ? '' : ` (${code})`),
+    note: ({ outcome, by, at, note = '' }) => t(`own.earlier.${outcome}`, { by, time: time(at), note }),
+    reply: ({ form, text }) => {
+      if (form === 'text') return `“${text}”`;
+      return text ? `${t(`inbox.form.${form}`)}: ${text}` : t(`inbox.form.${form}`);
+    },
+  };
+}
