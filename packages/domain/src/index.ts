@@ -1,6 +1,7 @@
 export * from './api';
 export * from './api/endpoint';
 export * from './attendance/counts';
+export * from './attendance/door-questions';
 export * from './attendance/presence';
 export * from './duplicates';
 export * from './history/history-entry';

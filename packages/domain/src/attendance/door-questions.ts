@@ -1,0 +1,42 @@
+import type { EventList, ListIndex } from '../list/event-list';
+import { listedIn, type Entry, type Party, type Person } from '../model/party';
+import { checkInBefore, disputedEntries } from './presence';
+
+/** Something that happened at the door and that only the producer can rule on. */
+export type DoorQuestion = { key: string; party: Party; person: Person } & (
+  | { kind: 'disputed_seat'; first: Entry; second: Entry }
+  /** Deleted, and then brought back by a check-in. */
+  | { kind: 'revived' }
+);
+
+function questionsIn(party: Party): DoorQuestion[] {
+  const questions: DoorQuestion[] = [];
+  for (const person of listedIn(party)) {
+    if (person.revivedAt !== undefined) questions.push({ kind: 'revived', key: person.id, party, person });
+    for (const second of person.entries.length > 1 ? disputedEntries(person) : []) {
+      const first = checkInBefore(person, second);
+      if (first) questions.push({ kind: 'disputed_seat', key: second.id, party, person, first, second });
+    }
+  }
+  return questions;
+}
+
+function questionIndex(parties: Iterable<Party>): ListIndex & { byParty: Map<string, DoorQuestion[]> } {
+  const byParty = new Map<string, DoorQuestion[]>();
+  function update(before: Party | undefined, after: Party | undefined): void {
+    if (before) byParty.delete(before.id);
+    const questions = after ? questionsIn(after) : [];
+    if (after && questions.length > 0) byParty.set(after.id, questions);
+  }
+  for (const party of parties) update(undefined, party);
+  return { byParty, update };
+}
+
+function askedAt(question: DoorQuestion): number {
+  return question.kind === 'revived' ? (question.person.revivedAt ?? 0) : question.second.at;
+}
+
+/** Oldest first. */
+export function doorQuestions(list: EventList): DoorQuestion[] {
+  return [...list.index(questionIndex).byParty.values()].flat().sort((a, b) => askedAt(a) - askedAt(b));
+}
