@@ -68,8 +68,9 @@ export function mergeCells(incoming: Incoming, known: Known, rules: MergeRules):
     if (isSameCell(field, wanted, current) || !holds(person, party.id, field)) continue;
     const verdict = decide(field, wanted, known, exportedVersion);
     if (verdict === 'keep') continue;
-    const isApplied = verdict === 'apply' || rules.preferFile;
-    (isApplied ? merge.changes : merge.conflicts).push({ field, from: current ?? null, to: wanted ?? null });
+    const change = { field, from: current ?? null, to: wanted ?? null };
+    if (verdict === 'conflict') merge.conflicts.push(change);
+    if (verdict === 'apply' || rules.preferFile) merge.changes.push(change);
   }
   return merge;
 }

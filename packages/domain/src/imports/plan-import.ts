@@ -149,6 +149,7 @@ export function planImport(
   const { pairs, doubts } = matching.pairing;
   const tally = { added: 0, updated: 0, unchanged: 0, deleted: 0 };
   const plans: PartyPlan[] = [];
+  let conflicts = 0;
   const parties = file.map((party) => {
     const plan: PartyPlan = { intents: [], records: [] };
     const host = party[0] && pairs.get(party[0])?.party;
@@ -156,7 +157,10 @@ export function planImport(
       const known = pairs.get(incoming);
       return known ? planKnown(incoming, known, plan, planning) : planNew(incoming, host, plan, planning);
     });
-    for (const { fate } of people) tally[fate] += 1;
+    for (const person of people) {
+      tally[person.fate] += 1;
+      conflicts += person.conflicts?.length ?? 0;
+    }
     if (plan.records.length > 0) plans.push(plan);
     return { sheet: party[0]?.sheet ?? '', people };
   });
@@ -166,7 +170,19 @@ export function planImport(
   const shownFields = [...fields.targets.values()].map(({ field, isNew }) => ({ ...field, isNew }));
   const missing = missingFrom(list, matching);
   return {
-    preview: { people, sheets, warnings, questions, tally, total, fields: shownFields, parties, doubts, missing },
+    preview: {
+      people,
+      sheets,
+      warnings,
+      questions,
+      tally,
+      conflicts,
+      total,
+      fields: shownFields,
+      parties,
+      doubts,
+      missing,
+    },
     fields: { imported: fields.imported, intents: fields.intents },
     parties: plans,
     refusal: refusalOf(list, total, plans),

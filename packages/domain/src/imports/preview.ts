@@ -51,7 +51,7 @@ const plannedPersonSchema = v.object({
   /** By property or custom field id, as they will be on the list. */
   cells: v.record(v.string(), v.union([v.string(), v.literal(true)])),
   changes: v.optional(v.array(cellChangeSchema)),
-  /** Changes that are not made, because the list was edited too. */
+  /** Changes that meet an edit of the list. They are among `changes` only if the file is preferred. */
   conflicts: v.optional(v.array(cellChangeSchema)),
 });
 export type PlannedPerson = v.InferOutput<typeof plannedPersonSchema>;
@@ -72,6 +72,8 @@ export type ImportTally = v.InferOutput<typeof importTallySchema>;
 export const importPreviewSchema = v.object({
   ...v.pick(readingSchema, ['people', 'sheets', 'warnings', 'questions']).entries,
   tally: importTallySchema,
+  /** Values on which the file and an edit of the list disagree, whichever of the two is used. */
+  conflicts: v.number(),
   /** The head count of the list afterwards. */
   total: v.number(),
   /** The custom fields that the file fills. */

@@ -1,0 +1,93 @@
+import {
+  useEndpoint,
+  useEndpointAction,
+  useEvent,
+  useEventState,
+  useLanguage,
+  useTexts,
+} from '@guestlist/client/react';
+import { listImports, undoImport, type PastImport } from '@guestlist/domain';
+import { importPageTexts } from '@guestlist/messages/import-page';
+import { useState, type ReactElement } from 'react';
+import styles from './import.module.css';
+import { LONG_WORK_MS } from './long-work';
+import { Problem } from './problem';
+import { LongTable, Section } from './section';
+
+const COUNTED = ['added', 'updated', 'unchanged'] as const;
+
+function Undo({ past, onUndone }: { past: PastImport; onUndone: () => void }): ReactElement {
+  const t = useTexts(importPageTexts);
+  const { eventId } = useEvent();
+  const undoing = useEndpointAction(undoImport);
+  const [isAsking, setAsking] = useState(false);
+  const { undoneAt, spared } = undoing.data ?? past;
+  const undo = (): void =>
+    undoing.mutate({ params: { eventId, importId: past.id }, timeoutMs: LONG_WORK_MS }, { onSuccess: onUndone });
+
+  if (undoing.isPending) return <span role="status">{t('past.undoing')}</span>;
+  if (undoneAt !== undefined)
+    return <span role="status">{spared > 0 ? t('past.spared', { count: spared }) : t('past.undone')}</span>;
+  if (past.added + past.updated === 0) return <span className={styles.faded}>{t('fate.unchanged')}</span>;
+  if (!isAsking) {
+    const label = t('past.undoOf', { file: past.fileName || t('pastedText') });
+    return (
+      <button type="button" className={styles.button} aria-label={label} onClick={() => setAsking(true)}>
+        {t('past.undo')}
+      </button>
+    );
+  }
+  return (
+    <div className={styles.line}>
+      <p>{t('past.confirm')}</p>
+      <button type="button" className={styles.button} data-danger onClick={undo}>
+        {t('past.confirmed')}
+      </button>
+      <button type="button" className={styles.button} autoFocus onClick={() => setAsking(false)}>
+        {t('cancel')}
+      </button>
+      <Problem error={undoing.error} />
+    </div>
+  );
+}
+
+export function PastImports({ onUndone }: { onUndone: () => void }): ReactElement | null {
+  const t = useTexts(importPageTexts);
+  const language = useLanguage();
+  const timeZone = useEventState((state) => state.setup?.timeZone);
+  const { data, error } = useEndpoint(listImports, { params: { eventId: useEvent().eventId } });
+  const times = new Intl.DateTimeFormat(language, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    hourCycle: 'h23',
+    timeZone,
+  });
+  if (!data?.imports.length) return <Problem error={error} />;
+  return (
+    <Section title={t('past.title')}>
+      <LongTable
+        headers={[
+          t('past.when'),
+          t('past.file'),
+          t('past.by'),
+          ...COUNTED.map((fate) => t(`tally.${fate}`)),
+          t('past.undo'),
+        ]}
+        items={data.imports}
+        rows={(past) => (
+          <tr key={past.id}>
+            <td className={styles.short}>{times.format(past.at)}</td>
+            <td>{past.fileName || t('pastedText')}</td>
+            <td>{past.by}</td>
+            {COUNTED.map((fate) => (
+              <td key={fate}>{past[fate].toLocaleString(language)}</td>
+            ))}
+            <td className={styles.undo}>
+              <Undo past={past} onUndone={onUndone} />
+            </td>
+          </tr>
+        )}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,124 @@
+import { failedWith } from '@guestlist/client';
+import { useClient, useEndpoint, useEvent, useTexts } from '@guestlist/client/react';
+import {
+  importUpload,
+  previewUpload,
+  readUploadProgress,
+  type ImportChoices,
+  type PastImport,
+} from '@guestlist/domain';
+import { importPageTexts } from '@guestlist/messages/import-page';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Columns } from './columns';
+import { Missing, Warnings } from './findings';
+import styles from './import.module.css';
+import { LONG_WORK_MS } from './long-work';
+import { Parties } from './parties';
+import { Problem } from './problem';
+import { Doubts, Questions } from './questions';
+import type { Upload } from './source';
+
+const PROGRESS_EVERY_MS = 400;
+
+type Params = { eventId: string; uploadId: string };
+
+function Progress({ params }: { params: Params }): ReactElement {
+  const t = useTexts(importPageTexts);
+  const { data } = useEndpoint(readUploadProgress, { params }, { refetchInterval: PROGRESS_EVERY_MS });
+  return (
+    <label className={styles.progress}>
+      {t('importing')}
+      <progress value={data?.progress || undefined} />
+    </label>
+  );
+}
+
+interface Props {
+  upload: Upload;
+  onCancel: () => void;
+  onImported: (done: PastImport) => void;
+}
+
+export function Preview({ upload, onCancel, onImported }: Props): ReactElement {
+  const t = useTexts(importPageTexts);
+  const word = useTexts(vocabulary);
+  const client = useClient();
+  const params = { eventId: useEvent().eventId, uploadId: upload.id };
+  const [choices, setChoices] = useState<ImportChoices>({});
+  const call = { params, body: choices, timeoutMs: LONG_WORK_MS };
+  const reading = useQuery({
+    queryKey: [previewUpload.path, call],
+    queryFn: () => client.call(previewUpload, call),
+    placeholderData: keepPreviousData,
+    networkMode: 'always',
+    retry: false,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const importing = useMutation({
+    networkMode: 'always',
+    mutationFn: () => client.call(importUpload, call),
+    onSuccess: onImported,
+  });
+  const preview = reading.data;
+  const editing = preview && { preview, choices, onChange: setChoices };
+  const people = (count: number): string => word('people', { count });
+
+  return (
+    <>
+      <header className={styles.masthead}>
+        <div aria-live="polite">
+          <p className={styles.faded}>{upload.name || t('pastedText')}</p>
+          {preview && (
+            <h2>
+              {t('headCount', {
+                people: people(preview.people),
+                parties: word('parties', { count: preview.parties.length }),
+              })}
+            </h2>
+          )}
+          {reading.isFetching ? (
+            <p>{t('reading')}</p>
+          ) : (
+            preview && <p>{preview.people > 0 ? t('totalAfter', { people: people(preview.total) }) : t('nobody')}</p>
+          )}
+        </div>
+        {importing.isPending ? (
+          <Progress params={params} />
+        ) : (
+          <div className={styles.line}>
+            <button type="button" className={styles.button} onClick={onCancel}>
+              {t('cancel')}
+            </button>
+            {reading.error && !failedWith(reading.error, 400, 404, 413) && (
+              <button type="button" className={styles.button} onClick={() => void reading.refetch()}>
+                {t('retry')}
+              </button>
+            )}
+            <button
+              type="button"
+              className={styles.main}
+              disabled={!preview?.people || reading.isFetching}
+              onClick={() => importing.mutate()}
+            >
+              {t('import')}
+            </button>
+          </div>
+        )}
+        <Problem error={reading.error ?? importing.error} />
+      </header>
+      {editing && (
+        <fieldset className={styles.body} disabled={importing.isPending}>
+          <Questions {...editing} />
+          <Doubts {...editing} />
+          <Columns {...editing} />
+          <Warnings warnings={preview.warnings} />
+          <Parties preview={preview} />
+          <Missing people={preview.missing} />
+        </fieldset>
+      )}
+    </>
+  );
+}
