@@ -23,14 +23,16 @@ const later = (ms) => ({ ...server.services, now: () => Date.now() + ms });
 /** Makes the database refuse rows, as a full disk would. */
 async function breakTable(table, allowed) {
   await sql.raw(`alter table ${table} add constraint broken check (${allowed}) not valid`).execute(db);
-  const mend = async () => void (await sql.raw(`alter table ${table} drop constraint if exists broken`).execute(db));
+  const mend = async () => {
+    await sql.raw(`alter table ${table} drop constraint if exists broken`).execute(db);
+  };
   onTestFinished(mend);
   return mend;
 }
 
 test('imports that race, or are repeated, double nobody and leave nothing behind', async () => {
   const eventId = await producer.createEvent();
-  const { id } = await producer.must('POST', `/events/${eventId}/uploads?name=list.xlsx`, wedding);
+  const { id } = await producer.must<{ id: string }>('POST', `/events/${eventId}/uploads?name=list.xlsx`, wedding);
   const commit = () => producer.must('POST', `/events/${eventId}/uploads/${id}/import`, {});
   const [first, second, ...direct] = await Promise.all([
     commit(),
@@ -66,13 +68,13 @@ test('edits that a failure cut short after the publishing commit are finished by
   const eventId = await producer.createEvent();
   await send(eventId, longList(150));
   const mend = await breakTable('import_records', 'pending is not null or position < 1');
-  const { id } = await producer.must('POST', `/events/${eventId}/uploads`, longList(150, 2));
+  const { id } = await producer.must<{ id: string }>('POST', `/events/${eventId}/uploads`, longList(150, 2));
   expect(await producer.must('POST', `/events/${eventId}/uploads/${id}/import`, {})).toMatchObject({ updated: 300 });
-  const tables = async () => [...new Set((await producer.guests(eventId)).map(({ table }) => table))].sort();
-  expect(await tables()).toEqual(['1', '2']);
+  const tables = async () => new Set((await producer.guests(eventId)).map(({ table }) => table));
+  expect(await tables()).toEqual(new Set(['1', '2']));
   await mend();
   await sweepImports(server.services);
-  expect(await tables()).toEqual(['2']);
+  expect(await tables()).toEqual(new Set(['2']));
 });
 
 test('the sweep clears abandoned batches and old uploads, and leaves live ones', async () => {

@@ -16,7 +16,8 @@ async function eventWith(rows, header = HEADER) {
   const id = await producer.createEvent();
   const at = `/events/${id}`;
   const fileOf = (lines, top = header) => Buffer.from([top, ...lines].join('\n'));
-  const upload = async (file) => `${at}/uploads/${(await producer.must('POST', `${at}/uploads`, file)).id}`;
+  const upload = async (file) =>
+    `${at}/uploads/${(await producer.must<{ id: string }>('POST', `${at}/uploads`, file)).id}`;
   const people = async () =>
     (await producer.guests(id)).flatMap((party) => [party, ...party.companions]).filter((each) => !each.deletedAt);
   const person = async (name) => (await people()).find((each) => each.name === name)!;

@@ -92,6 +92,6 @@ export function sketchOfKnown({ party, person }: Pick<Known, 'party' | 'person'>
 
 export function sketchOfIncoming(incoming: Incoming): Sketch {
   const { name, phone, table } = incoming.cells as Sketch;
-  const [guest] = incoming.party;
-  return { name, phone, table, companionOf: guest === incoming ? undefined : (guest?.cells as Sketch).name };
+  const [guest = incoming] = incoming.party;
+  return { name, phone, table, companionOf: guest === incoming ? undefined : (guest.cells as Sketch).name };
 }
