@@ -27,6 +27,8 @@ export const entrySchema = v.object({
   undoes: text,
   /** Copied from a paper list, so `at` is not a door time. */
   paper: flag,
+  /** On a check-in: the list version that wrote it, which tells whether a closed statement counted it. */
+  version: v.optional(v.number()),
 });
 export type Entry = v.InferOutput<typeof entrySchema>;
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { billingSchema } from './billing';
 import { limits } from './limits';
 import { charges, type Charge, type Person } from './party';
 import { countSchema, filledTextSchema, idSchema, instantSchema, nameSchema, tableSchema } from './values';
@@ -60,6 +61,9 @@ export const setupSchema = v.object({
   /** Tables that the producer declared. People may sit at others: see `tablesOf`. */
   tables: v.array(seatingTableSchema),
   chargeRule: chargeRuleSchema,
+  billing: v.optional(billingSchema),
+  /** The one term of the caterer's contract that receptionists are told. */
+  headsContracted: v.optional(v.number()),
   /** Display names of all who have written to the list, by id. */
   staffNames: v.record(v.string(), v.string()),
   /** Raised when devices must drop what they hold and load the list again. */

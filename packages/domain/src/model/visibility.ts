@@ -38,7 +38,7 @@ export function visibilityFor(role: Role, setup: Setup): Visibility {
   }
 
   if (role === 'producer') return { setup, party: forStaff };
-  if (role === 'receptionist') return { setup: { ...setup, fields }, party: forStaff };
+  if (role === 'receptionist') return { setup: { ...setup, fields, billing: undefined }, party: forStaff };
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
   const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
   return { setup: { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads }, party: forClient };

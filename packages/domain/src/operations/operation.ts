@@ -1,6 +1,14 @@
 import * as v from 'valibot';
 import { addCompanion, addParty } from './add-people';
 import { deletePeople, restorePeople } from './delete-people';
+import {
+  addAdjustment,
+  closeStatement,
+  dismissLookAlike,
+  editContract,
+  removeAdjustment,
+  reopenStatement,
+} from './edit-billing';
 import { editPeople, recordRsvp } from './edit-people';
 import { addField, deleteField, editEvent, editField, editTables } from './edit-setup';
 import { mergePeople } from './merge-people';
@@ -24,6 +32,12 @@ export const rules = [
   editField,
   deleteField,
   editTables,
+  editContract,
+  addAdjustment,
+  removeAdjustment,
+  closeStatement,
+  reopenStatement,
+  dismissLookAlike,
 ] as const;
 
 export const operationSchema = v.variant(

@@ -20,6 +20,8 @@ export const refusalCodes = [
   'ends_before_start',
   'same_person',
   'too_large',
+  'too_many_adjustments',
+  'statement_closed',
   'seat_already_named',
   'already_settled',
   'nothing_to_undo',

@@ -57,6 +57,7 @@ export const recordAttendance = defineRule(
       const person = holderOf(party, (action === 'undo' && undoes) || '') ?? found.person;
       const entry: Entry = { id, action, at: work.at, by: work.author.id, paper };
       entry.seen = seen === 'latest' ? person.entries[person.entries.length - 1]?.id : seen;
+      if (action === 'in') entry.version = work.version;
       if (action === 'undo') {
         entry.undoes = undoes ?? [...presenceOf(person).standing].pop()?.id;
         if (entry.undoes === undefined) return { code: 'nothing_to_undo' };

@@ -1,1 +1,12 @@
-export {};
+export * from '../model/billing';
+export type { Breakdowns, Share } from './breakdowns';
+export * from './caveats';
+export * from './event-clock';
+export * from './figures';
+export * from './money';
+export * from './papers';
+export type { PersonLine } from './person-line';
+export * from './report';
+export { linesOf } from './rosters';
+export * from './statement';
+export { equivalentHeads, headsOf, type Heads } from './tallies';

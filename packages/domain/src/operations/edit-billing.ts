@@ -1,0 +1,100 @@
+import * as v from 'valibot';
+import { adjustmentSchema, billBasisSchema, contractSchema, MOST_ADJUSTMENTS, type Billing } from '../model/billing';
+import { producers } from '../model/roles';
+import { countSchema, idSchema } from '../model/values';
+import { defineRule } from './rule';
+import type { Workspace } from './workspace';
+
+const MOST_LOOK_ALIKES = 50;
+
+function openBilling(work: Workspace): Billing {
+  const setup = work.openSetup();
+  setup.billing ??= { adjustments: [], distinctFrom: {} };
+  return setup.billing;
+}
+
+export const editContract = defineRule(
+  'contract.edit',
+  { contract: contractSchema },
+  {
+    roles: producers,
+    apply(work, { contract }) {
+      openBilling(work).contract = contract;
+      work.openSetup().headsContracted = contract.heads;
+      return undefined;
+    },
+  },
+);
+
+export const addAdjustment = defineRule(
+  'adjustment.add',
+  { adjustment: adjustmentSchema },
+  {
+    roles: producers,
+    apply(work, { adjustment }) {
+      const { adjustments } = openBilling(work);
+      if (adjustments.some(({ id }) => id === adjustment.id)) return { code: 'id_taken' };
+      return adjustments.push(adjustment) > MOST_ADJUSTMENTS
+        ? { code: 'too_many_adjustments', limit: MOST_ADJUSTMENTS }
+        : undefined;
+    },
+  },
+);
+
+export const removeAdjustment = defineRule(
+  'adjustment.remove',
+  { adjustmentId: idSchema },
+  {
+    roles: producers,
+    apply(work, { adjustmentId }) {
+      const billing = openBilling(work);
+      billing.adjustments = billing.adjustments.filter(({ id }) => id !== adjustmentId);
+      return undefined;
+    },
+  },
+);
+
+/** It carries the figures that the producer saw, since those are what was agreed with the caterer, offline too. */
+export const closeStatement = defineRule(
+  'statement.close',
+  { basis: billBasisSchema, seenVersion: countSchema },
+  {
+    roles: producers,
+    apply(work, { basis, seenVersion }) {
+      if (work.list.setup.billing?.closed) return { code: 'statement_closed' };
+      openBilling(work).closed = { basis, seenVersion, at: work.at, by: work.author.id };
+      return undefined;
+    },
+  },
+);
+
+export const reopenStatement = defineRule(
+  'statement.reopen',
+  {},
+  {
+    roles: producers,
+    apply(work) {
+      delete openBilling(work).closed;
+      return undefined;
+    },
+  },
+);
+
+/** Rules that a walk-in is none of the people they resemble. The other ruling is `people.merge`. */
+export const dismissLookAlike = defineRule(
+  'look-alike.dismiss',
+  { walkInId: idSchema, otherIds: v.pipe(v.array(idSchema), v.maxLength(MOST_LOOK_ALIKES)) },
+  {
+    roles: producers,
+    people: ({ walkInId }) => [walkInId],
+    apply(work, { walkInId, otherIds }) {
+      if (!work.list.partyOf(walkInId)) return { code: 'unknown_person' };
+      const { distinctFrom } = openBilling(work);
+      distinctFrom[walkInId] = [...new Set([...otherIds, ...(distinctFrom[walkInId] ?? [])])].slice(
+        0,
+        MOST_LOOK_ALIKES,
+      );
+      return undefined;
+    },
+  },
+);

@@ -1,0 +1,95 @@
+import * as v from 'valibot';
+import { hasAttended, presenceOf } from '../attendance/presence';
+import { isListed, type Person } from '../model/party';
+import { staffName, type Setup } from '../model/setup';
+import { tableKey } from '../model/tables';
+import type { NamedPerson } from '../search/found-guests';
+import { compareText, fold } from '../text/fold';
+import { isNoShow } from './tallies';
+
+const shareSchema = v.object({
+  /** Missing for those with no table, group or value. */
+  label: v.optional(v.string()),
+  /** The listed, and the deleted who came. */
+  people: v.number(),
+  attended: v.number(),
+  walkIns: v.number(),
+  noShows: v.number(),
+});
+export type Share = v.InferOutput<typeof shareSchema>;
+
+export const breakdownsSchema = v.object({
+  byTable: v.array(shareSchema),
+  byGroup: v.array(shareSchema),
+  byField: v.array(v.object({ id: v.string(), label: v.string(), private: v.boolean(), shares: v.array(shareSchema) })),
+  /** Arrivals that each person served, and walk-ins that they registered. */
+  byStaff: v.array(v.object({ name: v.string(), served: v.number(), registered: v.number() })),
+});
+export type Breakdowns = v.InferOutput<typeof breakdownsSchema>;
+
+/** Groups by label, in the order of `keyOf`, with the unlabelled last. Labels with one key are one group. */
+export function groupedBy<Item>(
+  items: readonly Item[],
+  labelOf: (item: Item) => string | undefined,
+  keyOf: (label: string) => string = fold,
+): { label?: string; items: Item[] }[] {
+  const keys = new Map<string | undefined, string>([[undefined, '1']]);
+  const groups = new Map<string, { label?: string; items: Item[] }>();
+  for (const item of items) {
+    const label = labelOf(item);
+    const key = keys.get(label) ?? `0${keyOf(label ?? '')}`;
+    const group = groups.get(key) ?? { label, items: [] };
+    // The same spelling is chosen on every device, whatever order its list is in.
+    if (label !== undefined && label < (group.label ?? '')) group.label = label;
+    group.items.push(item);
+    keys.set(label, key);
+    groups.set(key, group);
+  }
+  return [...groups].sort(([a], [b]) => compareText(a, b)).map(([, group]) => group);
+}
+
+function shareOf({ label, items }: { label?: string; items: NamedPerson[] }): Share {
+  const came = items.filter(({ person }) => hasAttended(person));
+  return {
+    label,
+    people: items.length,
+    attended: came.length,
+    walkIns: came.filter(({ person }) => person.origin === 'walk_in').length,
+    noShows: items.filter(({ person }) => isNoShow(person)).length,
+  };
+}
+
+function staffShares(people: readonly Person[], setup: Setup): Breakdowns['byStaff'] {
+  const shares = new Map<string, Breakdowns['byStaff'][number]>();
+  function credit(userId: string, work: 'served' | 'registered'): void {
+    const share = shares.get(userId) ?? { name: staffName(setup, userId), served: 0, registered: 0 };
+    share[work] += 1;
+    shares.set(userId, share);
+  }
+  for (const person of people) {
+    const [arrival] = presenceOf(person).standing;
+    if (!arrival) continue;
+    credit(arrival.by, 'served');
+    if (person.origin === 'walk_in') credit(person.createdBy, 'registered');
+  }
+  return [...shares.values()].sort((a, b) => b.served - a.served || compareText(fold(a.name), fold(b.name)));
+}
+
+export function breakdownsOf(everyone: readonly NamedPerson[], setup: Setup): Breakdowns {
+  const counted = everyone.filter(({ person }) => isListed(person) || hasAttended(person));
+  const choiceFields = setup.fields.filter(({ kind }) => kind === 'choice');
+  return {
+    byTable: groupedBy(counted, ({ person }) => person.table, tableKey).map(shareOf),
+    byGroup: groupedBy(counted, ({ party }) => party.group).map(shareOf),
+    byField: choiceFields.map((field) => ({
+      id: field.id,
+      label: field.label,
+      private: field.private ?? false,
+      shares: groupedBy(counted, ({ person }) => person.values[field.id]).map(shareOf),
+    })),
+    byStaff: staffShares(
+      counted.map(({ person }) => person),
+      setup,
+    ),
+  };
+}

@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import type { DoorDevice, HeldWork } from '../api/sync';
+import { lookAlikeWalkIns, type LookAlikeWalkIn } from '../duplicates';
+import type { EventList } from '../list/event-list';
+
+/** A reason why the figures may yet change. While there is one, report and statement are provisional. */
+export const caveatSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('device'),
+    deviceId: v.string(),
+    userId: v.string(),
+    displayName: v.string(),
+    heardAt: v.number(),
+    waiting: v.number(),
+  }),
+  v.object({ kind: v.literal('hand_in'), displayName: v.string(), operations: v.number() }),
+  v.object({ kind: v.literal('look_alikes'), count: v.number() }),
+  /** The reader is offline, and cannot know where the doors stand. */
+  v.object({ kind: v.literal('doors_unknown') }),
+]);
+export type Caveat = v.InferOutput<typeof caveatSchema>;
+
+export interface Doors {
+  devices: readonly DoorDevice[];
+  handIns: readonly HeldWork[];
+}
+
+export function unreviewedLookAlikes(list: EventList): LookAlikeWalkIn[] {
+  const distinctFrom = list.setup.billing?.distinctFrom ?? {};
+  return lookAlikeWalkIns(list).flatMap((found) => {
+    const ruledOut = distinctFrom[found.walkIn.person.id] ?? [];
+    const resembles = found.resembles.filter(({ person }) => !ruledOut.includes(person.id));
+    return resembles.length > 0 ? [{ ...found, resembles }] : [];
+  });
+}
+
+export function caveatsOf(doors: Doors | undefined, lookAlikes: readonly LookAlikeWalkIn[]): Caveat[] {
+  const caveats: Caveat[] = doors ? [] : [{ kind: 'doors_unknown' }];
+  for (const { mayHoldWork, deviceId, userId, displayName, heardAt, waiting } of doors?.devices ?? []) {
+    if (mayHoldWork) caveats.push({ kind: 'device', deviceId, userId, displayName, heardAt, waiting });
+  }
+  for (const { displayName, operations } of doors?.handIns ?? [])
+    caveats.push({ kind: 'hand_in', displayName, operations });
+  if (lookAlikes.length > 0) caveats.push({ kind: 'look_alikes', count: lookAlikes.length });
+  return caveats;
+}

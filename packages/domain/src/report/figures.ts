@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { countsSchema } from '../attendance/counts';
+import type { EventList } from '../list/event-list';
+import { countsOf } from '../list/list-counts';
+import { peopleByChargeSchema } from '../model/billing';
+import { personLineSchema } from './person-line';
+import { linesOf } from './rosters';
+import { headsOf, QUARTER_MS, talliesIndex } from './tallies';
+
+const LATEST_ARRIVALS = 20;
+/** Longer lulls are cut out, so that a trial check-in a week early does not flatten the night. */
+const LONGEST_LULL_MS = 2 * 60 * 60_000;
+
+const quarterSchema = v.object({ start: v.number(), arrivals: v.number() });
+export type Quarter = v.InferOutput<typeof quarterSchema>;
+
+export const figuresSchema = v.object({
+  attended: v.number(),
+  walkIns: v.number(),
+  deleted: v.number(),
+  onPaper: v.number(),
+  cameAfterDeclining: v.number(),
+  noShows: v.number(),
+  counts: countsSchema,
+  heads: v.object({
+    people: peopleByChargeSchema,
+    used: v.number(),
+    contracted: v.optional(v.number()),
+    runOut: v.boolean(),
+  }),
+  /** First check-ins by quarter of an hour, at door time. */
+  curve: v.array(quarterSchema),
+  /** Newest first. */
+  latest: v.array(personLineSchema),
+});
+export type Figures = v.InferOutput<typeof figuresSchema>;
+
+function curveOf(quarters: ReadonlyMap<number, number>): Quarter[] {
+  const starts = [...quarters.keys()].sort((a, b) => a - b);
+  return starts.flatMap((start, index) => {
+    const lull = (starts[index + 1] ?? start + QUARTER_MS) - start - QUARTER_MS;
+    const empty = lull > LONGEST_LULL_MS ? 1 : lull / QUARTER_MS;
+    return Array.from({ length: 1 + empty }, (_, step) => ({
+      start: start + step * QUARTER_MS,
+      arrivals: step === 0 ? (quarters.get(start) ?? 0) : 0,
+    }));
+  });
+}
+
+/** The source of every total on a dashboard, a report or a statement. After a change it revisits only that party. */
+export function figuresOf(list: EventList): Figures {
+  const { tallies, quarters } = list.index(talliesIndex);
+  return {
+    ...tallies,
+    counts: countsOf(list),
+    heads: headsOf(list),
+    curve: curveOf(quarters),
+    latest: linesOf(list, 'doorArrivals', -LATEST_ARRIVALS).reverse(),
+  };
+}

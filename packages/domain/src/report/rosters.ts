@@ -1,0 +1,72 @@
+import { presenceOf } from '../attendance/presence';
+import type { EventList, IndexBuilder, ListIndex } from '../list/event-list';
+import { everyoneIn, isListed, type Party, type Person } from '../model/party';
+import { compareText } from '../text/fold';
+import { nameOrder, personLineOf, type PersonLine } from './person-line';
+import { isNoShow } from './tallies';
+
+interface Member {
+  order: string;
+  party: Party;
+  person: Person;
+}
+
+type Roster = IndexBuilder<ListIndex & { members: Member[] }>;
+
+function placeOf(members: readonly Member[], order: string): number {
+  let [low, high] = [0, members.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((members[middle]?.order ?? '') < order) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Some of a list's people, kept in order as parties change. `orderOf` leaves a person out by giving nothing. */
+function roster(orderOf: (party: Party, person: Person) => string | undefined): Roster {
+  const membersIn = (party: Party | undefined): Member[] =>
+    (party ? everyoneIn(party) : []).flatMap((person) => {
+      const order = party && orderOf(party, person);
+      // The party's id keeps the key unique while a merge moves someone from one party to another.
+      return party && order !== undefined ? [{ order: order + person.id + party.id, party, person }] : [];
+    });
+  return (parties) => {
+    const members = [...parties].flatMap(membersIn).sort((a, b) => compareText(a.order, b.order));
+    return {
+      members,
+      update(before, after) {
+        for (const { order } of membersIn(before)) members.splice(placeOf(members, order), 1);
+        for (const member of membersIn(after)) members.splice(placeOf(members, member.order), 0, member);
+      },
+    };
+  };
+}
+
+/** Paper marks have no time, and come last. */
+function arrivalOrder(person: Person): string | undefined {
+  const [arrival] = presenceOf(person).standing;
+  return arrival && (arrival.paper ? '~' : String(arrival.at).padStart(15, '0'));
+}
+
+function doorOrder(person: Person): string | undefined {
+  const order = arrivalOrder(person);
+  return order === '~' ? undefined : order;
+}
+
+export const rosters = {
+  /** Oldest first, like the next two. */
+  doorArrivals: roster((_, person) => doorOrder(person)),
+  walkIns: roster((_, person) => (person.origin === 'walk_in' ? arrivalOrder(person) : undefined)),
+  /** Arrivals that the producer is told of. */
+  notable: roster((party, person) => (party.vip || person.origin === 'walk_in' ? doorOrder(person) : undefined)),
+  /** A to Z, like the next. */
+  noShows: roster((party, person) => (isNoShow(person) ? nameOrder(party, person) : undefined)),
+  listed: roster((party, person) => (isListed(person) ? nameOrder(party, person) : undefined)),
+};
+
+/** A roster's people, or a slice of them as `Array.slice` cuts it. */
+export function linesOf(list: EventList, name: keyof typeof rosters, start?: number, end?: number): PersonLine[] {
+  const members = list.index(rosters[name]).members.slice(start, end);
+  return members.map(({ party, person }) => personLineOf(party, person, list.setup));
+}
