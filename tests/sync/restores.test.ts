@@ -66,6 +66,30 @@ test('a phone whose shift has ended still brings its check-ins back, without loa
   expect(app.state).toMatchObject({ list: undefined, pending: 0 });
 });
 
+test('a check-in that is still waiting at the end of a shift is handed in, and stays held until it can apply', async () => {
+  const { staff, submit, checkIn, timeline, pass, world, counts } = await openVenue();
+  const [paula, rita] = [await staff('Paula', 'producer'), await staff('Rita')];
+  await world.server.backUp();
+  const id = world.dice.id();
+  await submit(rita.app, walkInIntents({ id, name: 'Ana', companions: [] }).slice(0, 1));
+  await pass();
+  await checkIn(paula.app, id);
+  await pass();
+  rita.wire.state = 'offline';
+  await world.server.restore();
+  await world.server.start();
+  await pass(10_000);
+  expect(await timeline.wait(paula.app.event.endShift())).toEqual({ status: 'ended' });
+
+  const [{ upTo }] = (await world.ask('GET', '/hand-ins')).handIns;
+  const accept = () => world.ask('POST', `/hand-ins/${paula.user.id}`, { decision: 'accept', upTo });
+  expect(await accept()).toEqual({ applied: 0, refused: 0, waiting: 1 });
+  rita.wire.reconnect();
+  await pass();
+  expect(await accept()).toEqual({ applied: 1, refused: 0, waiting: 0 });
+  expect((await counts()).present).toBe(1);
+});
+
 test("a door-link user whom the restore never heard of hands their night's work in", async () => {
   const { staff, checkIn, pass, ids, world, entries } = await openVenue();
   await world.server.backUp();

@@ -75,8 +75,10 @@ export class EventLink {
     const [receipt] = await readReceipts(context.platform.storage, keys.receipt(this.userId, this.eventId));
     if (!receipt || this.closed) return;
     // A producer who only has to sign in again keeps their work, which needs a producer's rights.
-    const keepsWork = receipt.role === 'producer' && !replica.state.getState().accessEnded;
-    const items = keepsWork ? [] : replica.queue.saved().filter(({ key }) => !offered.has(key));
+    const hasNoWayIn =
+      replica.state.getState().accessEnded || (context.session.state.getState().expired && receipt.role !== 'producer');
+    const stuck = hasNoWayIn ? replica.queue.saved() : replica.queue.withProgress('waiting');
+    const items = stuck.filter(({ key }) => !offered.has(key));
     const record = (write: StorageWrite): unknown => this.closed || replica.commit([write]);
     if (await handInParcel(context, { receipt, items, record, standing: this.standing })) {
       for (const { key } of items) offered.add(key);
