@@ -24,7 +24,7 @@ const CHECK_HAND_INS_EVERY_MS = 15_000;
 
 export interface AttentionChoice {
   label: string;
-  /** To show, and have confirmed, before `choose`. */
+  /** Choosing it first shows this, and asks again. */
   warning?: string;
   choose: () => void;
 }
@@ -33,6 +33,8 @@ export interface AttentionItem {
   key: string;
   title: string;
   lines: string[];
+  /** Set while a choice awaits confirmation. `choices` are then that one and Cancel. */
+  warning?: string;
   choices: AttentionChoice[];
 }
 
@@ -57,6 +59,7 @@ export function useAttention(): Attention {
   const held = useEndpoint(listHandIns, { params }, { enabled, refetchInterval: CHECK_HAND_INS_EVERY_MS });
   const deciding = useEndpointAction(decideHandIn);
   const [result, setResult] = useState<Attention['result']>();
+  const [doubtedKey, setDoubtedKey] = useState<string>();
   const time = (at: number): string => clockTime(at, list.setup.timeZone);
 
   async function submit(intents: Intent[]): Promise<void> {
@@ -122,6 +125,29 @@ export function useAttention(): Attention {
     };
   }
 
+  function confirming(item: AttentionItem): AttentionItem {
+    const grave = item.choices.find(({ warning }) => warning !== undefined);
+    if (!grave) return item;
+    if (item.key !== doubtedKey) {
+      const asking = { ...grave, choose: () => setDoubtedKey(item.key) };
+      return { ...item, choices: item.choices.map((choice) => (choice === grave ? asking : choice)) };
+    }
+    const cancel = (): void => setDoubtedKey(undefined);
+    const goAhead = (): void => {
+      cancel();
+      grave.choose();
+    };
+    // Cancel takes the place of the button just pressed, so that a double tap destroys nothing.
+    return {
+      ...item,
+      warning: grave.warning,
+      choices: [
+        { ...grave, choose: goAhead },
+        { label: t('cancel'), choose: cancel },
+      ],
+    };
+  }
+
   const items = enabled ? [...(held.data?.handIns ?? []).map(handInItem), ...questions.map(questionItem)] : [];
-  return { items, result, handInsUnknown: held.isError, busy: deciding.isPending };
+  return { items: items.map(confirming), result, handInsUnknown: held.isError, busy: deciding.isPending };
 }

@@ -5,8 +5,8 @@ export const attentionTexts = defineTexts(
     title: 'Needs your attention',
     count_one: '{{count, number}} thing needs your attention',
     count_other: '{{count, number}} things need your attention',
+    review: 'Review',
     empty: 'Nothing to decide.',
-    emptyHint: 'Questions from the door, and work handed in late, show here.',
     handInsUnknown: 'Handed-in work cannot be checked without a connection.',
     seat: {
       title: 'Same person or two?',
@@ -51,8 +51,8 @@ export const attentionTexts = defineTexts(
     title: 'Precisa da sua atenção',
     count_one: '{{count, number}} item precisa da sua atenção',
     count_other: '{{count, number}} itens precisam da sua atenção',
+    review: 'Revisar',
     empty: 'Nada a decidir.',
-    emptyHint: 'Dúvidas da recepção e registros entregues depois aparecem aqui.',
     handInsUnknown: 'Sem conexão, não dá para conferir os registros entregues.',
     seat: {
       title: 'Uma pessoa ou duas?',
