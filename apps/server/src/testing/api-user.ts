@@ -41,7 +41,7 @@ export class ApiUser {
     const isUpload = body instanceof Uint8Array;
     const headers: Record<string, string> = this.grant ? { authorization: `Bearer ${this.grant.token}` } : {};
     if (body !== undefined) headers['content-type'] = isUpload ? 'application/octet-stream' : 'application/json';
-    return fetch(this.url + path, { method, headers, body: isUpload ? body : JSON.stringify(body) });
+    return fetch(this.url + path, { method, headers, body: isUpload ? new Uint8Array(body) : JSON.stringify(body) });
   }
 
   async send<Body = Record<string, unknown>>(method: string, path: string, body?: unknown): Promise<ApiAnswer<Body>> {

@@ -1,0 +1,65 @@
+import { failedWith } from '@guestlist/client';
+import { useClient, useEndpoint, useTexts } from '@guestlist/client/react';
+import { serverInfo } from '@guestlist/domain';
+import { shellTexts } from '@guestlist/messages/manager-shell';
+import { Anchor, Button, Stack, Text, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Link } from 'wouter';
+import { FrontPage } from '../kit/page';
+import { Problem } from '../kit/states';
+
+export function SignInForm({ login = '' }: { login?: string }): ReactElement {
+  const t = useTexts(shellTexts);
+  const client = useClient();
+  const form = useForm({ initialValues: { login, password: '' } });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => client.signIn(form.values.login, form.values.password),
+    networkMode: 'always',
+  });
+  return (
+    <form onSubmit={form.onSubmit(() => mutate())}>
+      <Stack>
+        <TextInput
+          label={t('login')}
+          required
+          withAsterisk={false}
+          autoComplete="username"
+          autoCapitalize="none"
+          {...form.getInputProps('login')}
+        />
+        <TextInput
+          label={t('password')}
+          required
+          withAsterisk={false}
+          type="password"
+          autoComplete="current-password"
+          {...form.getInputProps('password')}
+        />
+        <Problem message={failedWith(error, 0) ? t('signInUnavailable') : error?.message} />
+        <Button type="submit" loading={isPending}>
+          {t('signIn')}
+        </Button>
+      </Stack>
+    </form>
+  );
+}
+
+export function SignInPage(): ReactElement {
+  const t = useTexts(shellTexts);
+  const server = useEndpoint(serverInfo, {}).data;
+  return (
+    <FrontPage title={t('signIn')} hint={server?.hasAdministrator === false && t('noAdministrator')}>
+      <SignInForm />
+      <Text size="sm" c="dimmed" ta="center" mt="lg">
+        {t('forgotten')}{' '}
+        {server?.openSignup && (
+          <Anchor component={Link} href="/join" inherit underline="always">
+            {t('createAccount')}
+          </Anchor>
+        )}
+      </Text>
+    </FrontPage>
+  );
+}

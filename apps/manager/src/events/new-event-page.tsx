@@ -1,0 +1,47 @@
+import { useEndpointAction, useLanguage, useTexts } from '@guestlist/client/react';
+import { createEvent } from '@guestlist/domain';
+import { eventTexts } from '@guestlist/messages/manager-events';
+import type { ReactElement } from 'react';
+import { useLocation } from 'wouter';
+import { useHistoryState } from 'wouter/use-browser-location';
+import { PageHeader } from '../kit/page';
+import { HomeFrame } from '../shell/home-frame';
+import { EventForm, type FormDetails } from './event-form';
+
+/** Passed as history state to start from another event. */
+export interface Duplication {
+  copyOf: string;
+  details: Omit<FormDetails, 'startsAt' | 'endsAt'>;
+}
+
+export function NewEventPage(): ReactElement {
+  const t = useTexts(eventTexts);
+  const language = useLanguage();
+  const [, navigate] = useLocation();
+  const duplication = useHistoryState<Duplication | null>();
+  const { mutateAsync, error } = useEndpointAction(createEvent);
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+  async function create({ startsAt, endsAt, ...details }: FormDetails): Promise<void> {
+    const times = {
+      startsAt: new Date(startsAt).toISOString(),
+      endsAt: endsAt === undefined ? undefined : new Date(endsAt).toISOString(),
+    };
+    const created = await mutateAsync({ body: { ...details, ...times, copyOf: duplication?.copyOf } }).catch(
+      () => undefined,
+    );
+    if (created) navigate(`/events/${created.id}/guests`, { replace: true });
+  }
+
+  return (
+    <HomeFrame>
+      <PageHeader title={t('newEvent')} hint={duplication && t('duplicateHint')} />
+      <EventForm
+        initial={duplication?.details ?? { name: '', timeZone, country: 'BR', language }}
+        action={t('create')}
+        problem={error?.message}
+        onSave={create}
+      />
+    </HomeFrame>
+  );
+}

@@ -1,0 +1,103 @@
+import { useClient, useEvent, useEventState, useTexts } from '@guestlist/client/react';
+import { deleteEvent, type EventChanges, type Setup } from '@guestlist/domain';
+import { eventTexts } from '@guestlist/messages/manager-events';
+import { shellTexts } from '@guestlist/messages/manager-shell';
+import { Button, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { useLocation } from 'wouter';
+import { Confirm } from '../kit/confirm';
+import { PageHeader, Section } from '../kit/page';
+import { useSubmit } from '../kit/use-submit';
+import { EventForm, type FormDetails } from './event-form';
+import type { Duplication } from './new-event-page';
+
+function detailsOf({ name, venue, timeZone, country, language, startsAt, endsAt }: Setup): FormDetails {
+  return { name, venue, timeZone, country, language, startsAt, endsAt };
+}
+
+function Details({ setup }: { setup: Setup }): ReactElement {
+  const t = useTexts(shellTexts);
+  const submit = useSubmit();
+  const [saved, setSaved] = useState(() => detailsOf(setup));
+
+  async function save(details: FormDetails): Promise<void> {
+    const changed = Object.entries(details).filter(([key, value]) => value !== Reflect.get(saved, key));
+    const changes: EventChanges = { ...Object.fromEntries(changed), endsAt: details.endsAt };
+    if (details.venue === undefined && saved.venue !== undefined) changes.venue = null;
+    if (await submit([{ kind: 'event.edit', changes }], t('saved'))) setSaved(details);
+  }
+
+  return <EventForm initial={saved} action={t('save')} onSave={save} />;
+}
+
+function Deletion({ name }: { name: string }): ReactElement {
+  const t = useTexts(eventTexts);
+  const client = useClient();
+  const { eventId } = useEvent();
+  const [, navigate] = useLocation();
+  const [typed, setTyped] = useState<string>();
+
+  async function remove(): Promise<void> {
+    await client.call(deleteEvent, { params: { eventId }, timeoutMs: 120_000 });
+    await client.directory.refresh();
+    navigate('/');
+  }
+
+  return (
+    <Section title={t('delete')} hint={t('deleteHint')}>
+      <Button variant="outline" color="red" onClick={() => setTyped('')}>
+        {t('delete')}
+      </Button>
+      {typed !== undefined && (
+        <Confirm
+          title={t('delete')}
+          action={t('deleteForGood')}
+          disabled={typed.trim() !== name}
+          onConfirm={remove}
+          onClose={() => setTyped(undefined)}
+        >
+          {t('deleteHint')}
+          <TextInput
+            data-autofocus
+            label={t('typeName', { name })}
+            value={typed}
+            onChange={({ target }) => setTyped(target.value)}
+          />
+        </Confirm>
+      )}
+    </Section>
+  );
+}
+
+export function SettingsPage(): ReactElement | null {
+  const t = useTexts(eventTexts);
+  const title = useTexts(shellTexts)('page.settings');
+  const { eventId } = useEvent();
+  const submit = useSubmit();
+  const [, navigate] = useLocation();
+  const setup = useEventState((state) => state.setup);
+  if (!setup) return null;
+  const { name, venue, timeZone, country, language, archivedAt } = setup;
+  const duplication: Duplication = { copyOf: eventId, details: { name, venue, timeZone, country, language } };
+  const toggleArchived = (): Promise<boolean> =>
+    submit([{ kind: 'event.edit', changes: { archivedAt: archivedAt === undefined ? Date.now() : null } }]);
+  return (
+    <div>
+      <PageHeader title={title} />
+      <Section title={t('details')}>
+        <Details setup={setup} />
+      </Section>
+      <Section title={t('duplicate')} hint={t('duplicateHint')}>
+        <Button variant="default" onClick={() => navigate('/events/new', { state: duplication })}>
+          {t('duplicate')}
+        </Button>
+      </Section>
+      <Section title={t('archive')} hint={t('archiveHint')}>
+        <Button variant="default" onClick={() => void toggleArchived()}>
+          {t(archivedAt === undefined ? 'archive' : 'unarchive')}
+        </Button>
+      </Section>
+      <Deletion name={name} />
+    </div>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTexts } from '@guestlist/client/react';
+import { shellTexts } from '@guestlist/messages/manager-shell';
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Problem } from './states';
+
+interface Props {
+  title: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+  disabled?: boolean;
+  /** The dialog closes when it resolves, and shows the message if it throws. */
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Asks before something that cannot be undone. Render it only while it is open. */
+export function Confirm({ title, action, disabled, onConfirm, onClose, children }: Props): ReactElement {
+  const t = useTexts(shellTexts);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: onConfirm,
+    onSuccess: onClose,
+    networkMode: 'always',
+  });
+  return (
+    <Modal opened onClose={onClose} title={title}>
+      <Stack>
+        {children}
+        <Problem message={error?.message} />
+        <Group justify="end" gap="xs">
+          <Button variant="default" onClick={onClose}>
+            {t('cancel')}
+          </Button>
+          <Button color="red" disabled={disabled} loading={isPending} onClick={() => mutate()}>
+            {action}
+          </Button>
+        </Group>
+      </Stack>
+    </Modal>
+  );
+}

@@ -1,0 +1,91 @@
+import { EventContext, useEventState, useLanguage, useTexts, useWatchedEvent } from '@guestlist/client/react';
+import { shellTexts } from '@guestlist/messages/manager-shell';
+import { Button } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import { ChevronLeft } from 'lucide-react';
+import { Suspense, type ReactElement } from 'react';
+import { Link, Redirect } from 'wouter';
+import { eventDate } from '../events/event-time';
+import { Empty, Loading } from '../kit/states';
+import { AccountMenu, ExpiredBanner } from './account-menu';
+import { eventPages, type PageName } from './event-pages';
+import { PageBoundary } from './page-boundary';
+import styles from './shell.module.css';
+import { Notices, SyncStatus } from './sync-status';
+
+const pageNames = Object.keys(shellTexts.en.page) as PageName[];
+
+function Navigation({ eventId, current }: { eventId: string; current: PageName }): ReactElement {
+  const t = useTexts(shellTexts);
+  const language = useLanguage();
+  const setup = useEventState((state) => state.setup);
+  useDocumentTitle(`${t(`page.${current}`)} · ${setup?.name ?? ''}`);
+  return (
+    <nav className={styles.side} aria-label={t('eventPages')}>
+      <Link href="/" className={`caps ${styles.back}`}>
+        <ChevronLeft size={14} /> {t('events')}
+      </Link>
+      <header className={styles.masthead}>
+        <p className="serif">{setup?.name}</p>
+        <small>{setup && eventDate(setup, language)}</small>
+      </header>
+      <div className={styles.links}>
+        {pageNames.map((name) => {
+          const Icon = eventPages[name]?.icon;
+          return (
+            Icon && (
+              <Link key={name} href={`/events/${eventId}/${name}`} aria-current={name === current ? 'page' : undefined}>
+                <Icon size={17} /> {t(`page.${name}`)}
+              </Link>
+            )
+          );
+        })}
+      </div>
+      <footer>
+        <SyncStatus />
+        <AccountMenu />
+      </footer>
+    </nav>
+  );
+}
+
+function Content({ eventId, page }: { eventId: string; page: PageName }): ReactElement {
+  const t = useTexts(shellTexts);
+  const role = useEventState((state) => state.role);
+  const accessEnded = useEventState((state) => state.accessEnded);
+  const isPaused = useEventState((state) => state.connection === 'paused');
+  const Page = eventPages[page]?.Page;
+  if (accessEnded) return <Empty title={t('noAccess')}>{t('noAccessHint')}</Empty>;
+  if (!role) return isPaused ? <Empty title={t('notHereYet')}>{t('notHereYetHint')}</Empty> : <Loading />;
+  if (role === 'producer' && Page) return <Page />;
+  return (
+    <Empty title={t('producersOnly')}>
+      <Button component="a" href={`/app/events/${eventId}`}>
+        {t('openDoorApp')}
+      </Button>
+    </Empty>
+  );
+}
+
+/** Pages inside it can count on the list being there, and on the user being a producer. */
+export function EventLayout({ eventId, page }: { eventId: string; page: string | undefined }): ReactElement {
+  const event = useWatchedEvent(eventId);
+  const current = pageNames.find((name) => name === page);
+  if (!current) return <Redirect to={`/events/${eventId}/guests`} replace />;
+  return (
+    <EventContext value={event}>
+      <div className={styles.event}>
+        <Navigation eventId={eventId} current={current} />
+        <main className={styles.main}>
+          <ExpiredBanner />
+          <Notices />
+          <PageBoundary key={current}>
+            <Suspense fallback={<Loading />}>
+              <Content eventId={eventId} page={current} />
+            </Suspense>
+          </PageBoundary>
+        </main>
+      </div>
+    </EventContext>
+  );
+}

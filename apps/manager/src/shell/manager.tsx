@@ -1,0 +1,71 @@
+import { Client } from '@guestlist/client';
+import { browserPlatform } from '@guestlist/client/browser';
+import { ClientContext, currentLanguage, useSession, useTexts } from '@guestlist/client/react';
+import { shellTexts } from '@guestlist/messages/manager-shell';
+import { MantineProvider, MantineThemeProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Suspense, type ReactElement } from 'react';
+import { Redirect, Route, Router, Switch } from 'wouter';
+import { JoinPage } from '../entry/join-page';
+import { SignInPage } from '../entry/sign-in-page';
+import { EventsPage } from '../events/events-page';
+import { Loading } from '../kit/states';
+import { mantineColours, mantineTheme } from '../look/mantine-theme';
+import { EventLayout } from './event-layout';
+import { lazyPage } from './lazy-page';
+import { PageBoundary } from './page-boundary';
+
+const client = new Client({ platform: browserPlatform(), serverUrl: location.origin, language: currentLanguage });
+const queries = new QueryClient();
+const NewEventPage = lazyPage(() => import('../events/new-event-page'), 'NewEventPage');
+
+function SignedInRoutes(): ReactElement {
+  const { user } = useSession();
+  if (!user) return <SignInPage />;
+  return (
+    <Switch key={user.id}>
+      <Route path="/" component={EventsPage} />
+      <Route path="/events/new">
+        <NewEventPage />
+      </Route>
+      <Route path="/events/:eventId/:page?">
+        {({ eventId, page }) => <EventLayout key={eventId} eventId={eventId} page={page} />}
+      </Route>
+      <Redirect to="/" replace />
+    </Switch>
+  );
+}
+
+function Routes(): ReactElement {
+  if (!useSession().restored) return <Loading />;
+  return (
+    <Switch>
+      <Route path="/join" component={JoinPage} />
+      <Route component={SignedInRoutes} />
+    </Switch>
+  );
+}
+
+export function Manager(): ReactElement {
+  const close = { defaultProps: { 'aria-label': useTexts(shellTexts)('close') } };
+  const closing = { defaultProps: { closeButtonProps: close.defaultProps } };
+  return (
+    <MantineProvider theme={mantineTheme} cssVariablesResolver={mantineColours} defaultColorScheme="auto">
+      <MantineThemeProvider theme={{ components: { CloseButton: close, Notification: closing } }}>
+        <ClientContext value={client}>
+          <QueryClientProvider client={queries}>
+            <Router base="/manager">
+              <PageBoundary>
+                <Suspense fallback={<Loading />}>
+                  <Routes />
+                </Suspense>
+              </PageBoundary>
+            </Router>
+            <Notifications position="bottom-left" />
+          </QueryClientProvider>
+        </ClientContext>
+      </MantineThemeProvider>
+    </MantineProvider>
+  );
+}
