@@ -23,6 +23,8 @@ export async function preview(file: string, options: { country: string }): Promi
   try {
     const reading = await workers.run('read', { bytes, country: country.output });
     const warnings = reading.warnings.map((warning) => ({ ...warning, message: describeWarning(warning, 'en') }));
+    // A reader such as `head` closes the pipe once it has had enough.
+    process.stdout.on('error', ({ code }: NodeJS.ErrnoException) => (process.exitCode = code === 'EPIPE' ? 0 : 1));
     console.log(JSON.stringify({ ...reading, warnings }, undefined, 2));
   } catch (error) {
     throw error instanceof HttpError ? new OperatorError(error.message) : error;

@@ -50,11 +50,10 @@ export function clientVersionOf(party: Party): number {
 
 /** A changed party's `clientVersion`. Sending the client a party at its check-in would tell them who has come. */
 export function clientVersionAfter(setup: Setup, before: Party | undefined, after: Party): number | undefined {
+  if (!before) return isKnownToClient(after) ? undefined : 0;
   const visible = visibilityFor('client', setup);
-  const looks = (party: Party | undefined): string =>
-    JSON.stringify({ ...(party && visible.party(party)), version: 0 });
-  if (looks(before) !== looks(after)) return undefined;
-  return before ? clientVersionOf(before) : 0;
+  const looks = (party: Party): string => JSON.stringify({ ...visible.party(party), version: 0 });
+  return looks(before) === looks(after) ? clientVersionOf(before) : undefined;
 }
 
 export function isKnownToClient(person: Person): boolean {
