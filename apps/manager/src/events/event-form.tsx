@@ -1,5 +1,5 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { languages, limits, type EventDetails } from '@guestlist/domain';
+import { instantOfWallTime, languages, limits, wallTime, type EventDetails } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -8,7 +8,6 @@ import { isNotEmpty, useForm } from '@mantine/form';
 import { getCountries } from 'libphonenumber-js/max';
 import { useMemo, type ReactElement } from 'react';
 import { Problem } from '../kit/states';
-import { instantOf, wallTimeOf } from './event-time';
 
 export type FormDetails = Pick<EventDetails, 'name' | 'startsAt' | 'venue' | 'timeZone' | 'country' | 'language'> & {
   endsAt?: number;
@@ -25,7 +24,7 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
   const t = useTexts(eventTexts);
   const required = useTexts(shellTexts)('required');
   const language = useLanguage();
-  const shown = (at: number | undefined): string => (at === undefined ? '' : wallTimeOf(at, initial.timeZone));
+  const shown = (at: number | undefined): string => (at === undefined ? '' : wallTime(at, initial.timeZone));
   const form = useForm({
     initialValues: {
       ...initial,
@@ -40,8 +39,9 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
     },
     // Moving the start moves the end with it.
     onValuesChange({ startsAt, endsAt }, before) {
-      const shift = instantOf(startsAt, 'UTC') - instantOf(before.startsAt, 'UTC');
-      if (shift && endsAt !== '') form.setFieldValue('endsAt', wallTimeOf(instantOf(endsAt, 'UTC') + shift, 'UTC'));
+      const shift = instantOfWallTime(startsAt, 'UTC') - instantOfWallTime(before.startsAt, 'UTC');
+      if (shift && endsAt !== '')
+        form.setFieldValue('endsAt', wallTime(instantOfWallTime(endsAt, 'UTC') + shift, 'UTC'));
     },
   });
   const countries = useMemo(() => {
@@ -64,8 +64,8 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
     language: guestLanguage,
   }: typeof form.values): Promise<unknown> {
     const times = {
-      startsAt: instantOf(startsAt, timeZone),
-      endsAt: endsAt === '' ? undefined : instantOf(endsAt, timeZone),
+      startsAt: instantOfWallTime(startsAt, timeZone),
+      endsAt: endsAt === '' ? undefined : instantOfWallTime(endsAt, timeZone),
     };
     return onSave({ name, venue: venue.trim() || undefined, timeZone, country, language: guestLanguage, ...times });
   }
