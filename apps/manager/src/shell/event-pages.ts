@@ -1,5 +1,5 @@
 import type { shellTexts } from '@guestlist/messages/manager-shell';
-import { Settings, type LucideIcon } from 'lucide-react';
+import { MailCheck, Settings, type LucideIcon } from 'lucide-react';
 import type { ComponentType } from 'react';
 import { lazyPage } from './lazy-page';
 
@@ -8,5 +8,6 @@ export type PageName = keyof typeof shellTexts.en.page;
 /** An event's pages. The navigation lists them in the order of their titles in `shellTexts.page`. */
 // prettier-ignore
 export const eventPages: Partial<Record<PageName, { icon: LucideIcon; Page: ComponentType }>> = {
+  rsvp: { icon: MailCheck, Page: lazyPage(() => import('../rsvp/rsvp-page'), 'RsvpPage') },
   settings: { icon: Settings, Page: lazyPage(() => import('../events/settings-page'), 'SettingsPage') },
 };

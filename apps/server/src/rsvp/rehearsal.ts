@@ -1,7 +1,6 @@
 import { everyoneIn, rsvpIntents, senderAuthor, type Party, type Person } from '@guestlist/domain';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { applyIntents, PARTIES_PER_TRANSACTION, type RsvpContext } from './context';
-import { slices } from './slices';
+import { gently, slices } from './slices';
 import { rehearsalScope } from './stops';
 
 const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(({ rehearsal }) => rehearsal);
@@ -10,7 +9,7 @@ const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(({ rehe
 export async function endRehearsal({ db, views, writer }: RsvpContext, eventId: string): Promise<void> {
   const some = db.selectFrom('rsvpMessages').select('id').where('eventId', '=', eventId);
   const dropSome = db.deleteFrom('rsvpMessages').where('id', 'in', some.where('channel', '=', 'rehearsal').limit(1000));
-  while ((await dropSome.executeTakeFirstOrThrow()).numDeletedRows > 0) await nextTurn();
+  while ((await gently(() => dropSome.executeTakeFirstOrThrow())).numDeletedRows > 0);
   await db.deleteFrom('rsvpReplies').where('eventId', '=', eventId).where('rehearsal', '=', true).execute();
   await db.deleteFrom('rsvpStops').where('scope', '=', rehearsalScope(eventId)).execute();
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isRsvpOpen, type Author, type MessageKind } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../database/tables';
@@ -7,7 +6,7 @@ import { readSetup } from '../../events/event-store';
 import type { ListTransaction } from '../../list/list-transaction';
 import { DAY_MS, PARTIES_PER_TRANSACTION, rsvpFailure, type RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
-import { slices } from '../slices';
+import { gently, slices } from '../slices';
 import type { MessageRow } from '../tables';
 import { audienceAmong, audienceOf } from './audience';
 
@@ -101,6 +100,6 @@ export async function cancelQueued({ db, writer }: RsvpContext, eventId: string)
   const some = db.selectFrom('rsvpMessages').select('id').where('eventId', '=', eventId).where('status', '=', 'queued');
   const dropSome = (transaction: ListTransaction): Promise<{ numDeletedRows: bigint }> =>
     transaction.db.deleteFrom('rsvpMessages').where('id', 'in', some.limit(1000)).executeTakeFirstOrThrow();
-  while ((await writer.transact(eventId, dropSome)).numDeletedRows > 0) await nextTurn();
+  while ((await gently(() => writer.transact(eventId, dropSome))).numDeletedRows > 0);
   await resume(db, eventId);
 }

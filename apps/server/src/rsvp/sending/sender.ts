@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { RsvpContext } from '../context';
 import { SEND_TIMEOUT_MS } from '../providers/cloud-provider';
+import { gently } from '../slices';
 import { claim } from './claim';
 import { allowance } from './pace';
 import { recordReports } from './reports';
@@ -60,15 +61,16 @@ export class Sender {
     const { count, waitMs } = await allowance(context, context.db);
     if (count === 0) return waitMs;
 
-    const batch = await context.writer.transact(next.eventId, (transaction) => claim(context, transaction));
-    await nextTurn();
+    const batch = await gently(() =>
+      context.writer.transact(next.eventId, (transaction) => claim(context, transaction)),
+    );
     const reports = await Promise.all(
       batch.guests.map(async (guest) => ({
         ...(await context.provider.send(guest, batch)),
         messageId: guest.messageId,
       })),
     );
-    await recordReports(context, reports);
+    await gently(() => recordReports(context, reports));
     return 0;
   }
 

@@ -1,19 +1,29 @@
-import { findGuests, invitedIn, isDue, rsvpIntents, type Answer, type EventList, type Party } from '@guestlist/domain';
+import {
+  findGuests,
+  invitedIn,
+  isDue,
+  rsvpIntents,
+  type Answer,
+  type ContactNote,
+  type EventList,
+  type Party,
+} from '@guestlist/domain';
 import { useCallback, useState } from 'react';
 import { submissionProblem } from '../../replica/submission-text';
 import { useEvent, useFromList } from '../event-context';
 import { useLanguage } from '../language';
 
 const SHOWN = 10;
+const NO_NOTES: readonly ContactNote[] = [];
 
 export interface AwaitedGuests {
   query: string;
-  setQuery(query: string): void;
+  setQuery: (query: string) => void;
   /** Those who owe an answer, or with a query whoever matches it. */
-  parties: Party[];
+  guests: { party: Party; note?: ContactNote }[];
   hasMore: boolean;
   /** For the whole party. It is a list edit, so it works offline. */
-  answer(party: Party, answer: Answer): void;
+  answer: (party: Party, answer: Answer) => void;
   problem?: string;
 }
 
@@ -28,7 +38,7 @@ export function firstGuests(list: EventList, query: string, fits: (party: Party)
   return parties;
 }
 
-export function useAwaitedGuests(): AwaitedGuests {
+export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
   const event = useEvent();
   const language = useLanguage();
   const [query, setQuery] = useState('');
@@ -36,12 +46,15 @@ export function useAwaitedGuests(): AwaitedGuests {
   const parties = useFromList(
     useCallback(
       (list) => {
+        const noted = new Set(notes.map(({ partyId }) => partyId));
         const isSearch = query.trim().length > 1;
         const fits = (party: Party): boolean =>
-          isSearch ? invitedIn(party).length > 0 : isDue(party, 'reminder', false);
+          isSearch
+            ? invitedIn(party).length > 0
+            : isDue(party, 'reminder', false) || (noted.has(party.id) && isDue(party, 'invitation', false));
         return firstGuests(list, query, fits, SHOWN + 1);
       },
-      [query],
+      [query, notes],
     ),
   );
   async function answer(party: Party, rsvp: Answer): Promise<void> {
@@ -50,7 +63,9 @@ export function useAwaitedGuests(): AwaitedGuests {
   return {
     query,
     setQuery,
-    parties: parties.slice(0, SHOWN),
+    guests: parties
+      .slice(0, SHOWN)
+      .map((party) => ({ party, note: notes.find(({ partyId }) => partyId === party.id) })),
     hasMore: parties.length > SHOWN,
     answer: (party, rsvp) => void answer(party, rsvp),
     problem,

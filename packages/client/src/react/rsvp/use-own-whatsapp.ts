@@ -25,10 +25,10 @@ export interface OwnWhatsApp {
   turn?: Turn;
   hasOpened: boolean;
   note: string;
-  setNote(note: string): void;
-  start(kind: MessageKind): void;
+  setNote: (note: string) => void;
+  start: (kind: MessageKind) => void;
   /** Anything but `opened` moves on to the next guest. `released` ends the round. */
-  record(outcome: ContactOutcome): void;
+  record: (outcome: ContactOutcome) => void;
   isBusy: boolean;
   problem?: string;
 }

@@ -5,12 +5,12 @@ import { useEventParams, useRsvpParty } from './use-rsvp-status';
 
 export interface ReplySettling {
   party?: Party;
-  people: { person: Person; chosen?: Answer; choose(answer: Answer): void }[];
+  people: { person: Person; chosen?: Answer; choose: (answer: Answer) => void }[];
   /** Missing when the reply was itself a request to stop. */
-  stop?: { asked: boolean; set(asked: boolean): void };
+  stop?: { asked: boolean; set: (asked: boolean) => void };
   /** False when settling would only take the reply out of the inbox. */
   changesSomething: boolean;
-  settle(): void;
+  settle: () => void;
   isBusy: boolean;
   problem?: string;
 }

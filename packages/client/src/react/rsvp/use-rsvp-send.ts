@@ -10,11 +10,11 @@ export interface RsvpSend {
   /** Missing while it loads. `facts` say who gets the message, who does not, and when. */
   preview?: { message: string; facts: string[]; confirmLabel: string };
   /** Only a real send asks for it. */
-  consent?: { given: boolean; set(given: boolean): void };
+  consent?: { given: boolean; set: (given: boolean) => void };
   canSend: boolean;
   isSending: boolean;
   problem?: string;
-  send(): void;
+  send: () => void;
 }
 
 /** The step between choosing to send and sending. */

@@ -38,9 +38,9 @@ export function useRsvpParty(partyId: string | undefined): Party | undefined {
 
 export interface RsvpControls {
   /** With no id, resumes and retries every failure. */
-  retry(messageId?: string): void;
-  dropQueue(): void;
-  endRehearsal(): void;
+  retry: (messageId?: string) => void;
+  dropQueue: () => void;
+  endRehearsal: () => void;
   isBusy: boolean;
   problem?: string;
 }
@@ -57,4 +57,10 @@ export function useRsvpControls(): RsvpControls {
     isBusy: retrying.isPending || dropping.isPending || ending.isPending,
     problem: (retrying.error ?? dropping.error ?? ending.error)?.message,
   };
+}
+
+/** Whether `retry()` with no id has anything to do. */
+export function canRetry({ open, pausedFor, failures }: RsvpStatus): boolean {
+  const hasFailures = failures.some(({ problem }) => problem !== 'unknown_outcome' && problem !== 'stopped');
+  return open && (pausedFor !== undefined || hasFailures);
 }

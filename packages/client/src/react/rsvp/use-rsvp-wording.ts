@@ -1,11 +1,25 @@
-import type { ContactNote, FailedMessage, InboxItem, SendDelay } from '@guestlist/domain';
+import {
+  formatPhone,
+  invitedIn,
+  type ContactNote,
+  type FailedMessage,
+  type InboxItem,
+  type Party,
+  type Person,
+  type SendDelay,
+} from '@guestlist/domain';
 import { longTime } from '@guestlist/messages/invitation';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
+import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useEventState } from '../event-context';
 import { useLanguage, useTexts } from '../language';
 
 export interface RsvpWording {
   time(at: number): string;
+  name(person: Person): string;
+  state(person: Person): string;
+  /** Its size, its state and its phone. */
+  party(party: Party): string;
   delay(delay: SendDelay): string;
   failure(message: FailedMessage): string;
   note(note: ContactNote): string;
@@ -18,8 +32,21 @@ export function useRsvpWording(): RsvpWording {
   const language = useLanguage();
   const timeZone = useEventState((state) => state.setup?.timeZone) ?? 'UTC';
   const time = (at: number): string => longTime(at, timeZone, language);
+  const words = useTexts(vocabulary);
+  const country = useEventState((state) => state.setup?.country);
+  const state = ({ rsvp, rehearsal }: Person): string =>
+    words(`rsvp.${rsvp}`) + (rehearsal ? ` (${t('rehearsalMark')})` : '');
   return {
     time,
+    state,
+    name: (person) => person.name ?? words('unnamedSeat'),
+    party: (party) => {
+      const people = invitedIn(party);
+      const phone = party.phone ? [formatPhone(party.phone, country)] : [];
+      return [words('people', { count: people.length }), [...new Set(people.map(state))].join(', '), ...phone].join(
+        ' · ',
+      );
+    },
     delay: ({ dailyLimit, today, resumesAt, endsAt }) =>
       t('delay', { limit: dailyLimit, today, resumes: time(resumesAt), ends: time(endsAt) }),
     failure: ({ problem, code }) => t(`problem.${problem}`) + (code === undefined ? '' : ` (${code})`),

@@ -1,0 +1,120 @@
+import {
+  useOwnWhatsApp,
+  useRsvpParty,
+  useRsvpWording,
+  useTexts,
+  type OwnWhatsApp as Round,
+} from '@guestlist/client/react';
+import type { Contact, ContactOutcome } from '@guestlist/domain';
+import { rsvpTexts } from '@guestlist/messages/rsvp';
+import { Button, Group, Stack, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { Confirm } from '../kit/confirm';
+import { Section } from '../kit/page';
+import { Banner, Problem } from '../kit/states';
+import styles from './rsvp.module.css';
+
+function GuestInHand({ round, contact }: { round: Round; contact: Contact }): ReactElement {
+  const t = useTexts(rsvpTexts);
+  const wording = useRsvpWording();
+  const party = useRsvpParty(contact.partyId);
+  const [isStopping, setIsStopping] = useState(false);
+
+  function openChat(): void {
+    round.record('opened');
+    window.open(contact.chatUrl, '_blank', 'noreferrer');
+  }
+  const button = (outcome: Exclude<ContactOutcome, 'opened' | 'released'>): ReactElement => (
+    <Button
+      variant={outcome === 'sent' && round.hasOpened ? 'filled' : 'default'}
+      disabled={round.isBusy}
+      onClick={() => (outcome === 'stop' ? setIsStopping(true) : round.record(outcome))}
+    >
+      {t(`own.outcome.${outcome}`)}
+    </Button>
+  );
+
+  return (
+    <>
+      <div aria-live="polite">
+        <h3>{party?.name}</h3>
+        <p className={styles.faded}>{party && wording.party(party)}</p>
+      </div>
+      {contact.earlier && <Banner tone="caution">{wording.note(contact.earlier)}</Banner>}
+      {isStopping && (
+        <Confirm
+          title={party?.name ?? ''}
+          action={t('own.outcome.stop')}
+          onConfirm={async () => round.record('stop')}
+          onClose={() => setIsStopping(false)}
+        >
+          {t('own.stopQuestion')}
+        </Confirm>
+      )}
+      <blockquote>{contact.message}</blockquote>
+      <Group gap="xs">
+        <Button variant={round.hasOpened ? 'default' : 'filled'} disabled={round.isBusy} onClick={openChat}>
+          {t('own.open')}
+        </Button>
+        <span className={styles.faded}>{t('own.ask')}</span>
+      </Group>
+      <Group gap="xs">
+        {button('sent')}
+        {button('confirmed')}
+        {button('declined')}
+        {button('stop')}
+        {button('skipped')}
+      </Group>
+      <Group gap="xs" align="end">
+        <TextInput
+          className={styles.field}
+          label={t('own.note')}
+          maxLength={500}
+          value={round.note}
+          onChange={({ target }) => round.setNote(target.value)}
+        />
+        {button('no_answer')}
+      </Group>
+    </>
+  );
+}
+
+export function OwnWhatsApp({ isMain }: { isMain: boolean }): ReactElement {
+  const t = useTexts(rsvpTexts);
+  const round = useOwnWhatsApp();
+  const { turn } = round;
+  return (
+    <Section title={t('own.title')}>
+      <Stack gap="sm">
+        <p className={styles.faded}>
+          {!turn ? t('own.about') : turn.contact ? t('own.remaining', { count: turn.remaining }) : t('own.done')}
+        </p>
+        {turn?.contact && <GuestInHand round={round} contact={turn.contact} />}
+        <Problem message={round.problem} />
+        {turn ? (
+          <Group gap="xs">
+            <Button variant="default" onClick={() => round.record('released')}>
+              {t('own.finish')}
+            </Button>
+            {turn.skippedNoPhone > 0 && (
+              <span className={styles.faded}>{t('noPhone', { count: turn.skippedNoPhone })}</span>
+            )}
+          </Group>
+        ) : (
+          <Group gap="xs">
+            <Button
+              variant={isMain ? 'filled' : 'default'}
+              disabled={round.isBusy}
+              onClick={() => round.start('invitation')}
+            >
+              {t('own.invitation')}
+            </Button>
+            <Button variant="default" disabled={round.isBusy} onClick={() => round.start('reminder')}>
+              {t('own.reminder')}
+            </Button>
+          </Group>
+        )}
+      </Stack>
+    </Section>
+  );
+}

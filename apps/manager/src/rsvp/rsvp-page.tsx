@@ -1,0 +1,73 @@
+import { useRsvpControls, useRsvpCounts, useRsvpStatus, useLanguage, useTexts } from '@guestlist/client/react';
+import { rsvps } from '@guestlist/domain';
+import { rsvpTexts } from '@guestlist/messages/rsvp';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Button } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { PageHeader } from '../kit/page';
+import { Banner, Loading, Problem } from '../kit/states';
+import { AutomaticSending } from './automatic-sending';
+import { AwaitedGuests } from './awaited-guests';
+import { GuestPageSettings } from './guest-page-settings';
+import { Inbox } from './inbox';
+import { OwnWhatsApp } from './own-whatsapp';
+import styles from './rsvp.module.css';
+
+function Counts(): ReactElement {
+  const t = useTexts(rsvpTexts);
+  const words = useTexts(vocabulary);
+  const language = useLanguage();
+  const { counts, rehearsing } = useRsvpCounts();
+  const controls = useRsvpControls();
+  return (
+    <>
+      <div className={styles.counts}>
+        {rsvps.map((state) => (
+          <div key={state} role="group" aria-label={words(`rsvp.${state}`)} data-state={state}>
+            <span className="caps">{words(`rsvp.${state}`)}</span>
+            <span>
+              <strong>{counts[state].people.toLocaleString(language)}</strong>{' '}
+              {t('peopleUnit', { count: counts[state].people })}
+            </span>
+            <span className={styles.faded}>{words('parties', { count: counts[state].parties })}</span>
+          </div>
+        ))}
+      </div>
+      {rehearsing && (
+        <Banner tone="caution">
+          <span>{t('rehearsing')}</span>
+          <Button variant="default" disabled={controls.isBusy} onClick={controls.endRehearsal}>
+            {t('endRehearsal')}
+          </Button>
+        </Banner>
+      )}
+      <Problem message={controls.problem} />
+    </>
+  );
+}
+
+export function RsvpPage(): ReactElement {
+  const t = useTexts(rsvpTexts);
+  const { data: status, error } = useRsvpStatus();
+  return (
+    <div className={styles.page}>
+      <PageHeader title={t('title')} />
+      <Counts />
+      <Problem message={error?.message} />
+      {status && !status.open && <Banner tone="caution">{t('closed')}</Banner>}
+      <div className={styles.columns}>
+        <div>
+          {!status && !error && <Loading />}
+          {status?.provider === 'cloud' && <AutomaticSending status={status} />}
+          {status?.open && <OwnWhatsApp isMain={status.provider !== 'cloud'} />}
+          {status?.provider === 'rehearsal' && <AutomaticSending status={status} />}
+          {status && <GuestPageSettings linksPage={status.linksPage} />}
+        </div>
+        <div>
+          {status && <Inbox items={status.inbox} size={status.inboxSize} />}
+          <AwaitedGuests notes={status?.notes} />
+        </div>
+      </div>
+    </div>
+  );
+}
