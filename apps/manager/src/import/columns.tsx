@@ -3,6 +3,7 @@ import { columnMeanings, type ColumnMeaning, type ReadColumn } from '@guestlist/
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { sheetTexts } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Checkbox, NativeSelect } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { withReading, type Editing } from './choices';
 import styles from './import.module.css';
@@ -20,13 +21,15 @@ function Sheets({ preview: { sheets }, choices, onChange }: Editing): ReactEleme
     );
   return (
     <Section title={t('sheets')}>
-      <div className={styles.line}>
+      <div className={styles.choices}>
         {sheets.map(({ name, hidden, used, people }) => (
-          <label key={name} className={styles.choice}>
-            <input type="checkbox" checked={chosen.includes(name)} onChange={() => toggle(name)} />
-            {name}
-            <small>{used ? word('people', { count: people }) : hidden && t('hidden')}</small>
-          </label>
+          <Checkbox
+            key={name}
+            label={name}
+            description={used ? word('people', { count: people }) : hidden && t('hidden')}
+            checked={chosen.includes(name)}
+            onChange={() => toggle(name)}
+          />
         ))}
       </div>
     </Section>
@@ -44,7 +47,8 @@ function Column({ sheet, column, choices, onChange }: Editing & { sheet: string;
   return (
     <li>
       <strong title={header}>{header}</strong>
-      <select
+      <NativeSelect
+        my={4}
         aria-label={t('columns.meaning', { column: header })}
         value={own?.meaning ?? column.meaning}
         onChange={({ target }) => choose(target.value as ColumnMeaning)}
@@ -54,7 +58,7 @@ function Column({ sheet, column, choices, onChange }: Editing & { sheet: string;
             {sheetText(`meaning.${meaning}`)}
           </option>
         ))}
-      </select>
+      </NativeSelect>
       {samples.map((sample, at) => (
         <small key={at}>{sample}</small>
       ))}

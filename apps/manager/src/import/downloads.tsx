@@ -2,36 +2,10 @@ import { useClient, useEvent, useEventState, useTexts } from '@guestlist/client/
 import { downloadTemplate, exportEndpoints, exportFormats, exportPeople } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { DownloadButton } from '../kit/download-button';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
-import { Problem } from './problem';
-
-interface DownloadProps {
-  label: string;
-  fileName: string;
-  fetchFile: () => Promise<Blob>;
-}
-
-function DownloadButton({ label, fileName, fetchFile }: DownloadProps): ReactElement {
-  const download = useMutation({
-    networkMode: 'always',
-    async mutationFn() {
-      const href = URL.createObjectURL(await fetchFile());
-      Object.assign(document.createElement('a'), { href, download: fileName }).click();
-      setTimeout(() => URL.revokeObjectURL(href), LONG_WORK_MS);
-    },
-  });
-  return (
-    <>
-      <button type="button" className={styles.button} disabled={download.isPending} onClick={() => download.mutate()}>
-        {label}
-      </button>
-      <Problem error={download.error} />
-    </>
-  );
-}
 
 export function TemplateButton(): ReactElement {
   const t = useTexts(importPageTexts);
@@ -40,7 +14,9 @@ export function TemplateButton(): ReactElement {
   const fetchFile = (): Promise<Blob> =>
     client.call(downloadTemplate, { params: { eventId }, query: {}, timeoutMs: LONG_WORK_MS });
   return (
-    <DownloadButton label={t('source.template')} fileName={`${t('export.template')}.xlsx`} fetchFile={fetchFile} />
+    <DownloadButton fileName={`${t('export.template')}.xlsx`} fetchFile={fetchFile}>
+      {t('source.template')}
+    </DownloadButton>
   );
 }
 
@@ -70,10 +46,12 @@ export function ExportButtons({ personIds }: { personIds?: string[] }): ReactEle
       {exportFormats.map((format) => (
         <DownloadButton
           key={format}
-          label={t(`export.${format}`)}
+
           fileName={`${name}.${format}`}
           fetchFile={() => fetchFile(format)}
-        />
+        >
+          {t(`export.${format}`)}
+        </DownloadButton>
       ))}
     </div>
   );

@@ -3,14 +3,14 @@ import { discardUpload, type PastImport } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'wouter';
+import { PageHeader } from '../kit/page';
 import { ExportButtons } from './downloads';
 import styles from './import.module.css';
 import { PastImports } from './past-imports';
 import { Preview } from './preview';
 import { Source, type Upload } from './source';
 
-/** `guestsHref` is where the list itself is, for the router. */
-export function ImportPage({ guestsHref }: { guestsHref: string }): ReactElement {
+export function ImportPage(): ReactElement {
   const t = useTexts(importPageTexts);
   const client = useClient();
   const event = useEvent();
@@ -39,12 +39,12 @@ export function ImportPage({ guestsHref }: { guestsHref: string }): ReactElement
 
   return (
     <div className={styles.page}>
-      <h1>{t('title')}</h1>
+      {!upload && <PageHeader title={t('title')}>{hasGuests && <ExportButtons />}</PageHeader>}
       <div role="status">
         {done && (
           <p className={styles.done}>
             {t('done', { added: done.added, updated: done.updated, unchanged: done.unchanged })}{' '}
-            <Link href={guestsHref}>{t('seeGuests')}</Link>
+            <Link href={`/events/${event.eventId}/guests`}>{t('seeGuests')}</Link>
           </p>
         )}
       </div>
@@ -53,7 +53,6 @@ export function ImportPage({ guestsHref }: { guestsHref: string }): ReactElement
       ) : (
         <>
           <Source pasted={pasted} onPastedChange={setPasted} onUploaded={begin} />
-          {hasGuests && <ExportButtons />}
           <PastImports onUndone={() => setDone(undefined)} />
         </>
       )}

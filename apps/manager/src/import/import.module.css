@@ -1,98 +1,22 @@
 .page {
+  flex: none;
   max-width: 76rem;
   overflow-wrap: anywhere;
 
-  h1,
-  h2 {
-    margin: 0;
-    font-family: var(--serif);
-    font-weight: 600;
-    font-variant-numeric: lining-nums;
-  }
-  h1 {
-    margin-bottom: var(--space-lg);
-    font-size: var(--text-title);
-  }
-  h2 {
-    font-size: var(--text-name);
-  }
-  p {
+  :where(p) {
     margin: 0;
   }
   small {
     color: var(--faded);
     font-size: var(--text-small);
   }
-  a {
-    color: var(--accent);
-  }
-  input {
-    accent-color: var(--accent);
-  }
-
-  select,
-  textarea {
-    box-sizing: border-box;
-    width: 100%;
-    padding: var(--space-sm);
-    border: 1px solid var(--edge);
-    border-radius: var(--radius);
-    background: var(--sheet);
-    color: var(--ink);
-    font: inherit;
-  }
-}
-
-.button,
-.main {
-  position: relative;
-  justify-self: start;
-  padding: var(--space-sm) var(--space-lg);
-  border: 1px solid var(--edge);
-  border-radius: var(--radius);
-  background: none;
-  color: var(--ink);
-  font: inherit;
-  white-space: nowrap;
-  cursor: pointer;
-
-  &:hover {
-    background: var(--wash);
-  }
-  &:disabled {
-    opacity: 0.5;
-    cursor: default;
-  }
-  &:focus-visible,
-  &:has(:focus-visible) {
-    outline: 2px solid var(--accent);
-    outline-offset: 2px;
-  }
-  &[aria-pressed='true'] {
+  [aria-pressed='true'] {
     border-color: var(--ink);
     background: var(--ink);
     color: var(--paper);
   }
-  &[data-danger] {
-    border-color: var(--danger);
-    color: var(--danger);
-  }
 }
 
-.main,
-.main:hover {
-  border-color: var(--accent);
-  background: var(--accent);
-  color: var(--on-accent);
-  font-weight: 600;
-}
-.unseen {
-  position: absolute;
-  inset: 0;
-  width: 100%;
-  opacity: 0;
-  cursor: pointer;
-}
 .faded {
   color: var(--faded);
 }
@@ -103,23 +27,10 @@
   gap: var(--space-sm);
 }
 
-.problem,
-.page .problem,
-.page .done {
-  flex-basis: 100%;
-  margin: var(--space-sm) 0;
-  padding: var(--space-sm) var(--space-md);
-  border-left: 3px solid;
-  color: var(--danger);
-}
-.page .done {
+.done {
   margin-bottom: var(--space-lg);
   color: var(--good);
   font-weight: 600;
-}
-
-.page > .line {
-  margin-top: var(--space-md);
 }
 
 .sources {
@@ -152,18 +63,17 @@
 .paste {
   display: grid;
   flex: 2 1 18rem;
-  grid-template-rows: auto minmax(10rem, 1fr) auto;
   gap: var(--space-sm);
 
-  textarea {
-    resize: vertical;
+  > button {
+    justify-self: start;
   }
 }
 
 .masthead {
   position: sticky;
   z-index: 1;
-  top: 0;
+  top: calc(-1 * var(--space-xl));
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -173,8 +83,20 @@
   border-bottom: 3px double var(--edge);
   background: var(--paper);
 
+  h1 {
+    color: var(--faded);
+    font: inherit;
+  }
   h2 {
     font-size: var(--text-display);
+  }
+}
+
+.failure {
+  flex-basis: 100%;
+
+  &:empty {
+    display: none;
   }
 }
 
@@ -199,6 +121,10 @@
   grid-template-columns: minmax(0, 1fr);
   gap: var(--space-sm);
   margin: var(--space-xl) 0 var(--space-sm);
+
+  > button {
+    justify-self: start;
+  }
 }
 
 .question {
@@ -210,13 +136,11 @@
   border-left: 3px solid var(--caution);
 }
 
-.choice {
+.choices {
   display: flex;
-  align-items: center;
-  gap: var(--space-xs);
-  padding: var(--space-xs) var(--space-sm) var(--space-xs) 0;
-  white-space: nowrap;
-  cursor: pointer;
+  flex-wrap: wrap;
+  gap: var(--space-sm) var(--space-lg);
+  padding: var(--space-xs) 0;
 }
 
 .columns {
@@ -233,9 +157,6 @@
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;
-  }
-  select {
-    margin: var(--space-xs) 0;
   }
 }
 
@@ -261,9 +182,6 @@
   }
   tr:not([data-companion]) td {
     border-top: 1px solid var(--rule);
-  }
-  .button {
-    padding-block: var(--space-xs);
   }
   [data-fate='added'] {
     color: var(--good);

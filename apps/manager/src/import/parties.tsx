@@ -11,6 +11,7 @@ import {
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Button } from '@mantine/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import styles from './import.module.css';
 import { LongTable, RowNumber, Section } from './section';
@@ -107,15 +108,9 @@ export function Parties({
     <Section title={t('parties')} count={parties.length}>
       <div className={styles.line}>
         {filters.map(({ key, label, count }) => (
-          <button
-            key={label}
-            type="button"
-            className={styles.button}
-            aria-pressed={key === shown}
-            onClick={() => setWanted(key)}
-          >
+          <Button key={label} variant="default" size="xs" aria-pressed={key === shown} onClick={() => setWanted(key)}>
             {label} {count.toLocaleString(language)}
-          </button>
+          </Button>
         ))}
       </div>
       <LongTable

@@ -8,10 +8,12 @@ import {
 } from '@guestlist/client/react';
 import { listImports, undoImport, type PastImport } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
+import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import { Confirm } from '../kit/confirm';
+import { Problem } from '../kit/states';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
-import { Problem } from './problem';
 import { LongTable, Section } from './section';
 
 const COUNTED = ['added', 'updated', 'unchanged'] as const;
@@ -22,32 +24,24 @@ function Undo({ past, onUndone }: { past: PastImport; onUndone: () => void }): R
   const undoing = useEndpointAction(undoImport);
   const [isAsking, setAsking] = useState(false);
   const { undoneAt, spared } = undoing.data ?? past;
-  const undo = (): void =>
-    undoing.mutate({ params: { eventId, importId: past.id }, timeoutMs: LONG_WORK_MS }, { onSuccess: onUndone });
+  const undo = (): Promise<void> =>
+    undoing.mutateAsync({ params: { eventId, importId: past.id }, timeoutMs: LONG_WORK_MS }).then(onUndone);
 
-  if (undoing.isPending) return <span role="status">{t('past.undoing')}</span>;
   if (undoneAt !== undefined)
     return <span role="status">{spared > 0 ? t('past.spared', { count: spared }) : t('past.undone')}</span>;
   if (past.added + past.updated === 0) return <span className={styles.faded}>{t('fate.unchanged')}</span>;
-  if (!isAsking) {
-    const label = t('past.undoOf', { file: past.fileName || t('pastedText') });
-    return (
-      <button type="button" className={styles.button} aria-label={label} onClick={() => setAsking(true)}>
-        {t('past.undo')}
-      </button>
-    );
-  }
+  const title = t('past.undoOf', { file: past.fileName || t('pastedText') });
   return (
-    <div className={styles.line}>
-      <p>{t('past.confirm')}</p>
-      <button type="button" className={styles.button} data-danger onClick={undo}>
-        {t('past.confirmed')}
-      </button>
-      <button type="button" className={styles.button} autoFocus onClick={() => setAsking(false)}>
-        {t('cancel')}
-      </button>
-      <Problem error={undoing.error} />
-    </div>
+    <>
+      <Button variant="default" size="compact-sm" aria-label={title} onClick={() => setAsking(true)}>
+        {t('past.undo')}
+      </Button>
+      {isAsking && (
+        <Confirm title={title} action={t('past.confirmed')} onConfirm={undo} onClose={() => setAsking(false)}>
+          {t('past.confirm')}
+        </Confirm>
+      )}
+    </>
   );
 }
 
@@ -55,14 +49,14 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactElemen
   const t = useTexts(importPageTexts);
   const language = useLanguage();
   const timeZone = useEventState((state) => state.setup?.timeZone);
-  const { data, error } = useEndpoint(listImports, { params: { eventId: useEvent().eventId } });
+  const { data, error, refetch } = useEndpoint(listImports, { params: { eventId: useEvent().eventId } });
   const times = new Intl.DateTimeFormat(language, {
     dateStyle: 'medium',
     timeStyle: 'short',
     hourCycle: 'h23',
     timeZone,
   });
-  if (!data?.imports.length) return <Problem error={error} />;
+  if (!data?.imports.length) return <Problem message={error?.message} onRetry={refetch} />;
   return (
     <Section title={t('past.title')}>
       <LongTable

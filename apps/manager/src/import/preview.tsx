@@ -9,14 +9,15 @@ import {
 } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Button } from '@mantine/core';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { Problem } from '../kit/states';
 import { Columns } from './columns';
 import { Missing, Warnings } from './findings';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
 import { Parties } from './parties';
-import { Problem } from './problem';
 import { Doubts, Questions } from './questions';
 import type { Upload } from './source';
 
@@ -70,7 +71,7 @@ export function Preview({ upload, onCancel, onImported }: Props): ReactElement {
     <>
       <header className={styles.masthead}>
         <div aria-live="polite">
-          <p className={styles.faded}>{upload.name || t('pastedText')}</p>
+          <h1>{upload.name || t('pastedText')}</h1>
           {preview && (
             <h2>
               {t('headCount', {
@@ -89,26 +90,22 @@ export function Preview({ upload, onCancel, onImported }: Props): ReactElement {
           <Progress params={params} />
         ) : (
           <div className={styles.line}>
-            <button type="button" className={styles.button} onClick={onCancel}>
+            <Button variant="default" onClick={onCancel}>
               {t('cancel')}
-            </button>
-            {reading.error && !failedWith(reading.error, 400, 404, 413) && (
-              <button type="button" className={styles.button} onClick={() => void reading.refetch()}>
-                {t('retry')}
-              </button>
-            )}
-            <button
-              type="button"
-              className={styles.main}
-              disabled={!preview?.people || reading.isFetching}
-              onClick={() => importing.mutate()}
-            >
+            </Button>
+            <Button disabled={!preview?.people || reading.isFetching} onClick={() => importing.mutate()}>
               {t('import')}
-            </button>
+            </Button>
           </div>
         )}
-        <Problem error={reading.error ?? importing.error} />
+        <div className={styles.failure}>
+          <Problem message={importing.error?.message} />
+        </div>
       </header>
+      <Problem
+        message={reading.error?.message}
+        onRetry={failedWith(reading.error, 400, 404, 413) ? undefined : reading.refetch}
+      />
       {editing && (
         <fieldset className={styles.body} disabled={importing.isPending}>
           <Questions {...editing} />

@@ -1,6 +1,7 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeQuestion } from '@guestlist/messages/sheets';
+import { Radio } from '@mantine/core';
 import { useId, type ReactElement } from 'react';
 import { withReading, type Editing } from './choices';
 import { PersonSketch } from './findings';
@@ -16,12 +17,15 @@ interface Asked {
 function Either({ question, answer, onAnswer, labels }: Asked & { labels: [yes: string, no: string] }): ReactElement {
   const name = useId();
   return (
-    <div role="radiogroup" aria-label={question} className={styles.line}>
+    <div role="radiogroup" aria-label={question} className={styles.choices}>
       {[true, false].map((value) => (
-        <label key={String(value)} className={styles.choice}>
-          <input type="radio" name={name} checked={answer === value} onChange={() => onAnswer(value)} />
-          {labels[value ? 0 : 1]}
-        </label>
+        <Radio
+          key={String(value)}
+          name={name}
+          label={labels[value ? 0 : 1]}
+          checked={answer === value}
+          onChange={() => onAnswer(value)}
+        />
       ))}
     </div>
   );

@@ -1,5 +1,6 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
 import { importPageTexts } from '@guestlist/messages/import-page';
+import { Button } from '@mantine/core';
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import styles from './import.module.css';
 
@@ -50,9 +51,9 @@ export function LongTable<Item>({ headers, items, rows, first = 10 }: TableProps
         <tbody>{items.slice(0, shown).map(rows)}</tbody>
       </table>
       {items.length > shown && (
-        <button type="button" className={styles.button} onClick={() => setShown(shown + Math.min(shown * 4, 1000))}>
+        <Button variant="default" onClick={() => setShown(shown + Math.min(shown * 4, 1000))}>
           {t('showMore', { count: items.length - shown })}
-        </button>
+        </Button>
       )}
     </>
   );

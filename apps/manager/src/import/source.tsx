@@ -2,12 +2,13 @@ import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/re
 import { limits, uploadFile } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeFailure } from '@guestlist/messages/sheets';
+import { Button, FileButton, Textarea } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { useId, useState, type DragEvent, type ReactElement } from 'react';
+import { useRef, useState, type DragEvent, type ReactElement } from 'react';
+import { Problem } from '../kit/states';
 import { TemplateButton } from './downloads';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
-import { Problem } from './problem';
 
 const MEGABYTES = limits.uploadBytes / 2 ** 20;
 
@@ -28,7 +29,7 @@ export function Source({ pasted, onPastedChange, onUploaded }: Props): ReactElem
   const language = useLanguage();
   const client = useClient();
   const { eventId } = useEvent();
-  const pasteId = useId();
+  const forgetFile = useRef<() => void>(null);
   const [isOver, setOver] = useState(false);
   const sending = useMutation({
     networkMode: 'always',
@@ -47,52 +48,50 @@ export function Source({ pasted, onPastedChange, onUploaded }: Props): ReactElem
     onSuccess: onUploaded,
   });
 
-  function send(files: FileList | null): void {
-    if (files?.[0] && !sending.isPending) sending.mutate(files[0]);
+  function send(file: File | null): void {
+    if (file && !sending.isPending) sending.mutate(file);
+    // Or choosing the same file again, once it is mended, would do nothing.
+    forgetFile.current?.();
   }
 
   function track(drag: DragEvent): void {
     if (!drag.dataTransfer.types.includes('Files')) return;
     drag.preventDefault();
     setOver(drag.type === 'dragover');
-    if (drag.type === 'drop') send(drag.dataTransfer.files);
+    if (drag.type === 'drop') send(drag.dataTransfer.files.item(0));
   }
 
   return (
     <div onDragOver={track} onDragLeave={track} onDrop={track}>
-      <Problem error={sending.error} />
+      <Problem message={sending.error?.message} />
       <div className={styles.sources}>
         <div className={styles.drop} data-over={isOver || undefined}>
           <h2>{t(sending.isPending ? 'reading' : 'source.drop')}</h2>
           <p className={styles.faded}>{t('source.kinds', { megabytes: MEGABYTES })}</p>
-          <label className={styles.main}>
-            {t('source.choose')}
-            <input
-              type="file"
-              className={styles.unseen}
-              onChange={({ target }) => {
-                send(target.files);
-                target.value = '';
-              }}
-            />
-          </label>
+          <FileButton resetRef={forgetFile} onChange={send}>
+            {(props) => (
+              <Button loading={sending.isPending} {...props}>
+                {t('source.choose')}
+              </Button>
+            )}
+          </FileButton>
         </div>
         <div className={styles.paste}>
-          <label htmlFor={pasteId}>{t('source.paste')}</label>
-          <textarea
-            id={pasteId}
+          <Textarea
+            label={t('source.paste')}
             placeholder={t('source.example')}
+            rows={7}
+            resize="vertical"
             value={pasted}
             onChange={({ target }) => onPastedChange(target.value)}
           />
-          <button
-            type="button"
-            className={styles.button}
+          <Button
+            variant="default"
             disabled={pasted.trim() === '' || sending.isPending}
             onClick={() => sending.mutate(new File([pasted], ''))}
           >
             {t('source.read')}
-          </button>
+          </Button>
         </div>
       </div>
       <div className={styles.line}>

@@ -1,5 +1,5 @@
 import type { shellTexts } from '@guestlist/messages/manager-shell';
-import { MailCheck, Settings, type LucideIcon } from 'lucide-react';
+import { FileUp, MailCheck, Settings, type LucideIcon } from 'lucide-react';
 import type { ComponentType } from 'react';
 import { lazyPage } from './lazy-page';
 
@@ -9,5 +9,6 @@ export type PageName = keyof typeof shellTexts.en.page;
 // prettier-ignore
 export const eventPages: Partial<Record<PageName, { icon: LucideIcon; Page: ComponentType }>> = {
   rsvp: { icon: MailCheck, Page: lazyPage(() => import('../rsvp/rsvp-page'), 'RsvpPage') },
+  import: { icon: FileUp, Page: lazyPage(() => import('../import/import-page'), 'ImportPage') },
   settings: { icon: Settings, Page: lazyPage(() => import('../events/settings-page'), 'SettingsPage') },
 };
