@@ -23,6 +23,7 @@ export * from './model/visibility';
 export * from './operations/apply-operation';
 export * from './operations/door-work';
 export * from './operations/draft';
+export * from './operations/field-intents';
 export * from './operations/intents';
 export * from './operations/operation';
 export * from './operations/outcome';

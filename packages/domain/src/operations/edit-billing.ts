@@ -5,7 +5,7 @@ import { countSchema, idSchema } from '../model/values';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
-const MOST_LOOK_ALIKES = 50;
+export const MOST_LOOK_ALIKES = 50;
 
 function openBilling(work: Workspace): Billing {
   const setup = work.openSetup();
