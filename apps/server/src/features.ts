@@ -12,6 +12,7 @@ import { importRoutes } from './imports/routes';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './list/routes';
 import { profileRoutes } from './profile/routes';
+import { reportRoutes } from './reports/routes';
 import { rsvpRoutes } from './rsvp/routes';
 import { searchRoutes } from './search/routes';
 import type { Services } from './services';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   importRoutes,
   historyRoutes,
   rsvpRoutes,
+  reportRoutes,
   streamRoute,
   deviceRoutes,
   handInRoutes,

@@ -43,7 +43,7 @@ export type RouteContext<E extends Endpoint> = Authorised<E> & {
 type Result<E extends Endpoint> = E['response'] extends 'file'
   ? Buffer | NodeJS.ReadableStream
   : E['response'] extends v.GenericSchema
-    ? OutputOf<E['response']>
+    ? OutputOf<E['response']> | Buffer // Already serialised, as by a worker.
     : void;
 
 export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {

@@ -12,7 +12,7 @@ import type { SheetFile } from './worker-tasks';
 /** Room for the ids of everyone in the largest event. */
 const PERSON_IDS_BYTES = 8 * 2 ** 20;
 
-function attach(reply: FastifyReply, name: string, { bytes, contentType }: SheetFile): Buffer {
+export function attach(reply: FastifyReply, name: string, { bytes, contentType }: SheetFile): Buffer {
   reply.type(contentType).header('content-disposition', `attachment; filename="${name}"`);
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 }

@@ -7,6 +7,7 @@ import {
   planImport,
   type Circumstances,
   type Counts,
+  type Doors,
   type ImportChoices,
   type ImportHistory,
   type ImportPlan,
@@ -20,6 +21,8 @@ import {
   type Setup,
 } from '@guestlist/domain';
 import { contentTypes, exportList, exportTemplate, readGuestList, type ExportFormat } from '@guestlist/sheets';
+import type { DocumentOrder } from '../reports/compose-document';
+import { writeDocument, writeReport } from '../reports/tasks';
 import { buildChunks, type Chunk } from './build-chunks';
 import { pack, unpack, type Packed } from './packing';
 
@@ -109,6 +112,14 @@ const tasks = {
     const parties = personIds ? new Set(personIds.flatMap((id) => list.partyOf(id) ?? [])) : byName(list);
     const options = { format, language, fields: list.setup.fields, personIds: personIds && new Set(personIds) };
     return { bytes: await exportList(parties, options), contentType: contentTypes[format] };
+  },
+
+  async report(input: { list: PackedList; doors: Doors }): Promise<SheetFile> {
+    return writeReport(await listOf(input.list), input.doors);
+  },
+
+  async document(input: { list: PackedList; doors: Doors; order: DocumentOrder }): Promise<SheetFile> {
+    return writeDocument(await listOf(input.list), input.doors, input.order);
   },
 
   async template(options: Parameters<typeof exportTemplate>[0]): Promise<SheetFile> {

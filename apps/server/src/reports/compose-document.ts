@@ -1,0 +1,88 @@
+import {
+  eventDateTime,
+  reportOf,
+  statementOf,
+  type Caveat,
+  type DocumentFormat,
+  type DocumentName,
+  type EventList,
+  type Language,
+} from '@guestlist/domain';
+import {
+  breakdownSections,
+  catererSections,
+  closingText,
+  curveSection,
+  doorListSection,
+  joined,
+  logSection,
+  peopleSections,
+  statementSections,
+  tableListSection,
+  totalsSection,
+  Wording,
+  type Section,
+} from '@guestlist/messages/documents';
+
+export interface DocumentOrder {
+  name: DocumentName;
+  format: DocumentFormat;
+  fields: string[];
+  language: Language;
+  now: number;
+}
+
+export interface ComposedDocument {
+  say: Wording;
+  title: string;
+  /** Lines under the event's name. */
+  facts: string[];
+  /** Why it is provisional, if it is. */
+  caveats: string[];
+  sections: Section[];
+}
+
+function reportSections(list: EventList, format: DocumentFormat, say: Wording): Section[] {
+  const report = reportOf(list);
+  // The file is for the client, who may not see private fields.
+  const byField = report.byField.filter((field) => !field.private);
+  return [
+    totalsSection(report, say),
+    curveSection(report, say),
+    ...breakdownSections({ ...report, byField }, say),
+    ...peopleSections(report, say),
+    // On paper, the entries that stand would only repeat "Who attended".
+    logSection(format === 'pdf' ? 'fallen' : 'log', report.log, say),
+  ];
+}
+
+/** `findCaveats` is asked only for the documents that can be provisional. */
+export function composeDocument(list: EventList, order: DocumentOrder, findCaveats: () => Caveat[]): ComposedDocument {
+  const { name, language } = order;
+  const { startsAt, venue, timeZone } = list.setup;
+  const say = new Wording(list.setup, language);
+  const statement = name === 'statement' ? statementOf(list) : undefined;
+  const isAccount = name === 'report' || name === 'statement';
+  const sections: Record<DocumentName, () => Section[]> = {
+    report: () => reportSections(list, order.format, say),
+    statement: () => (statement ? statementSections(statement, say) : []),
+    'caterer-sheet': () => catererSections(list, order.fields, say),
+    'door-list': () => [doorListSection(list, say)],
+    'table-list': () => [tableListSection(list, say)],
+  };
+  const facts = [
+    joined(eventDateTime(startsAt, timeZone, language), venue),
+    joined(
+      say.t('issued', { when: eventDateTime(order.now, timeZone, language) }),
+      isAccount && say.t('zone', { zone: timeZone.replaceAll('_', ' ') }),
+    ),
+    (statement && closingText(statement, say)) ?? '',
+  ];
+  return {
+    say,
+    title: say.t(`document.${name}`),
+    facts: facts.filter(Boolean),
+    caveats: isAccount ? findCaveats().map((caveat) => say.caveat(caveat)) : [],
+    sections: sections[name](),
+  };
+}

@@ -1,0 +1,85 @@
+import type { Language } from '@guestlist/domain';
+import { cellText, type Column, type Row } from '@guestlist/messages/documents';
+import { ink, lineHeight, page, type Canvas, type TextStyle } from './canvas';
+
+const HEADER: TextStyle = { face: 'bold', size: 7, colour: ink.faded };
+const HEADING: TextStyle = { face: 'serif', size: 13, colour: ink.accent };
+const PLAIN: TextStyle = { face: 'regular', size: 9, colour: ink.ink };
+const TOTAL: TextStyle = { face: 'bold', size: 10, colour: ink.ink };
+const [GUTTER, PADDING, INDENT, BOX] = [8, 2.5, 14, 9];
+
+/** A table that runs over as many pages as it needs, with its header and its current heading on each. */
+export function drawTable(canvas: Canvas, columns: Column[], rows: Row[], language: Language): void {
+  const unit = (page.width + GUTTER) / columns.reduce((sum, { weight }) => sum + weight, 0);
+  let edge = page.left;
+  const places = columns.map(({ weight, numeric }) => {
+    const place = { left: edge, width: weight * unit - GUTTER, numeric };
+    edge += weight * unit;
+    return place;
+  });
+  let heading: string | undefined;
+
+  function drawBox(ticked: boolean, left: number): void {
+    const top = canvas.y + 1.5;
+    canvas.pdf.rect(left, top, BOX, BOX).lineWidth(0.7).stroke(ink.ink);
+    if (ticked)
+      canvas.pdf
+        .path(`M${left + 2} ${top + 4.5}l2 2.5l3.5 -5`)
+        .lineWidth(1.2)
+        .stroke(ink.ink);
+  }
+
+  function drawCells({ cells, style }: Row, text: TextStyle): void {
+    const set = places.map(({ left, width, numeric }, index) => {
+      const cell = cells[index] ?? '';
+      const indent = style === 'under' && index < 2 ? INDENT : 0;
+      const lines = typeof cell === 'boolean' ? [] : canvas.wrap(cellText(cell, language), text, width - indent);
+      return { cell, lines, numeric, x: numeric ? left + width : left + indent };
+    });
+    const height = Math.max(...set.map(({ lines }) => lines.length));
+    // A row moves to the next page whole, unless it is very tall.
+    makeRoom(Math.min(height, 8) * lineHeight(text) + 2 * PADDING);
+    canvas.y += PADDING;
+    for (let line = 0; line < height; line++) {
+      makeRoom(lineHeight(text));
+      for (const { cell, lines, numeric, x } of set) {
+        if (typeof cell === 'boolean' && line === 0) drawBox(cell, x);
+        canvas.write(lines[line] ?? '', text, x, canvas.y, numeric ? 'right' : 'left');
+      }
+      canvas.y += lineHeight(text);
+    }
+    canvas.y += PADDING;
+  }
+
+  function drawHeader(): void {
+    drawCells({ cells: columns.map(({ label }) => label.toUpperCase()) }, HEADER);
+    canvas.rule(ink.ink);
+    if (heading !== undefined) drawHeading(heading);
+  }
+
+  function drawHeading(text: string): void {
+    canvas.y += 6;
+    canvas.paragraph(text, HEADING);
+    canvas.rule(ink.edge);
+  }
+
+  function makeRoom(height: number): void {
+    if (canvas.makeRoom(height)) drawHeader();
+  }
+
+  drawHeader();
+  for (const row of rows) {
+    if (row.style === 'heading') {
+      heading = cellText(row.cells[0] ?? '', language);
+      if (canvas.makeRoom(60)) drawHeader();
+      else drawHeading(heading);
+    } else if (row.style === 'total') {
+      canvas.rule(ink.ink);
+      drawCells(row, TOTAL);
+      canvas.doubleRule();
+    } else {
+      drawCells(row, PLAIN);
+      canvas.rule();
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export * from './paper-sections';
+export * from './report-sections';
+export * from './section';
+export * from './statement-sections';
+export * from './wording';

@@ -1,0 +1,56 @@
+import { eventClock, type Caveat, type Language, type PersonLine, type Setup } from '@guestlist/domain';
+import { reportTexts } from '../texts/report';
+import { vocabulary } from '../texts/vocabulary';
+import { translator, type Translate } from '../translator';
+
+type Named = Pick<PersonLine, 'name' | 'companionOf'>;
+
+/** A report's words for one event, in one language. */
+export class Wording {
+  readonly t: Translate<typeof reportTexts>;
+  readonly term: Translate<typeof vocabulary>;
+
+  constructor(
+    readonly setup: Setup,
+    readonly language: Language,
+  ) {
+    this.t = translator(reportTexts, language);
+    this.term = translator(vocabulary, language);
+  }
+
+  time(at: number): string {
+    return eventClock(at, this.setup);
+  }
+
+  name({ name, companionOf }: Named): string {
+    return name ?? this.t('seatOf', { name: companionOf });
+  }
+
+  /** Nothing for a guest, or for an unnamed seat, whose `name` already says it. */
+  company({ name, companionOf }: Named): string {
+    return name !== undefined && companionOf !== undefined ? this.t('mark.with', { name: companionOf }) : '';
+  }
+
+  table(label: string | undefined): string {
+    if (label === undefined) return this.term('noTable');
+    return /^\d/.test(label) ? this.term('tableNumber', { table: label }) : label;
+  }
+
+  arrival({ arrivedAt }: PersonLine): string {
+    return arrivedAt === undefined ? this.t('mark.paper') : this.time(arrivedAt);
+  }
+
+  caveat(caveat: Caveat): string {
+    if (caveat.kind === 'doors_unknown') return this.t('caveat.doors_unknown');
+    if (caveat.kind === 'look_alikes') return this.t('caveat.look_alikes', { count: caveat.count });
+    if (caveat.kind === 'hand_in') return this.t('caveat.hand_in', { name: caveat.displayName });
+    const values = { name: caveat.displayName, time: this.time(caveat.heardAt) };
+    return caveat.waiting > 0
+      ? this.t('caveat.waiting', { ...values, count: caveat.waiting })
+      : this.t('caveat.silent', values);
+  }
+}
+
+export function joined(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
