@@ -1,7 +1,6 @@
 import { downloadTemplate, exportEndpoints, exportFormats, exportPeople, type Language } from '@guestlist/domain';
 import type { ExportFormat } from '@guestlist/sheets';
 import type { FastifyReply } from 'fastify';
-import { sql } from 'kysely';
 import { readSetup } from '../events/event-store';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
@@ -29,7 +28,7 @@ export function exportRoutes(router: Router, services: Services, workers: SheetW
     await db
       .insertInto('listExports')
       .values({ eventId, version: list.version })
-      .onConflict((row) => row.column('eventId').doUpdateSet({ version: sql`excluded.version` }))
+      .onConflict((row) => row.doNothing())
       .execute();
     return attach(reply, `guests.${options.format}`, file);
   }

@@ -149,6 +149,7 @@ async function publish(transaction: ListTransaction, attempt: Attempt): Promise<
   draft.counts = sum(draft.counts, counts);
   await batch.publish(db, version);
   transaction.markChanged();
+  if (prepared.isOwnExport) await db.deleteFrom('listExports').where('eventId', '=', eventId).execute();
   await updateUpload(db, eventId, upload.id, { bytes: null });
   const row = await db
     .insertInto('imports')

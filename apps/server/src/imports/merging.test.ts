@@ -141,6 +141,7 @@ test('rows of an export are taken by id, and what was edited after the export is
   await event.edit('Caio Neves', { table: '33' });
   const exported = await (await producer.fetch('GET', `/events/${event.id}/export.csv`)).text();
   await event.edit('Ana Prado', { table: '11', rsvp: 'confirmed' });
+  await producer.fetch('GET', `/events/${event.id}/export.xlsx`);
   const edited = exported.replace('Bia Lemos', 'Zuleica e Zeca +2').replace(',33,', ',3,');
   expect(await event.import([], {}, edited)).toMatchObject({ added: 0, updated: 2 });
   expect(await event.names()).toEqual(['Ana Prado', 'Caio Neves', 'Rui Prado', 'Zuleica e Zeca +2']);

@@ -41,7 +41,7 @@ declare module '../database/tables' {
       records: Json<ImportRecord[]>;
       pending: ColumnType<Intent[] | null, string | null, null>;
     };
-    /** The list's version when it was last exported. */
+    /** The list's version at its first export since one was last imported back. */
     listExports: { eventId: string; version: number };
   }
 }

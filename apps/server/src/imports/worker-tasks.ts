@@ -41,6 +41,7 @@ export interface PlanInput {
 
 export interface PreparedImport extends Pick<ImportPreview, 'people' | 'tally' | 'warnings' | 'doubts'> {
   fields: ImportPlan['fields'];
+  isOwnExport: boolean;
   chunks: Chunk[];
   /** Of the new parties. */
   counts: Counts;
@@ -97,8 +98,9 @@ const tasks = {
     if ('failure' in planned) return planned;
     if (planned.refusal) return { refusal: planned.refusal };
     const built = buildChunks(planned, input.list.setup, input.circumstances);
+    const { fields, isOwnExport } = planned;
     const { people, tally, warnings, doubts } = planned.preview;
-    return 'refusal' in built ? built : { ...built, people, tally, warnings, doubts, fields: planned.fields };
+    return 'refusal' in built ? built : { ...built, people, tally, warnings, doubts, fields, isOwnExport };
   },
 
   async export(input: {

@@ -8,7 +8,7 @@ const NEVER_CLEARED = ['name', 'rsvp', 'band'];
 export interface MergeRules {
   /** The properties and fields whose empty cells clear a value. */
   clearable: ReadonlySet<string>;
-  /** The list's version when it was last exported. */
+  /** The version of the oldest export that may yet come back. Any edit after it may be newer than the file. */
   exportedVersion: number | undefined;
   preferFile: boolean;
 }
@@ -38,7 +38,7 @@ function decide(
     // A guest's answer outlasts any file, even a row of our own, which may come from an older export.
     if (stamp && !isAsImported) return isNews && isAnswer(wanted) ? 'conflict' : 'keep';
   }
-  if (exportedVersion !== undefined && (stamp?.version ?? 0) <= exportedVersion) return 'apply';
+  if (exportedVersion !== undefined) return (stamp?.version ?? 0) <= exportedVersion ? 'apply' : 'conflict';
   if (!isNews) return 'keep';
   const isUntouchedDefault = !stamp && base === undefined && field === 'band' && current === 'adult';
   if (isAsImported || isUntouchedDefault) return 'apply';

@@ -38,6 +38,8 @@ export interface ImportPlan {
   preview: ImportPreview;
   fields: Pick<FieldPlan, 'imported' | 'intents'>;
   parties: PartyPlan[];
+  /** The file is an export of this same list. */
+  isOwnExport: boolean;
   /** Why it cannot be carried out. */
   refusal?: Refusal;
 }
@@ -185,6 +187,7 @@ export function planImport(
     },
     fields: { imported: fields.imported, intents: fields.intents },
     parties: plans,
+    isOwnExport: [...pairs].some(([{ exportedAs }, { id }]) => exportedAs === id),
     refusal: refusalOf(list, total, plans),
   };
 }
