@@ -1,4 +1,7 @@
 import type { SendProblem } from '@guestlist/domain';
+import * as v from 'valibot';
+
+export const errorCodeSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2 ** 31 - 1));
 
 /** Meta's error codes. Its HTTP statuses say little: a rate limit comes as 400, and a lasting fault as 500. */
 const CODES: [SendProblem, number[]][] = [

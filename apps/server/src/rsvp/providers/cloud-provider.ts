@@ -1,6 +1,6 @@
 import type { Language } from '@guestlist/domain';
 import * as v from 'valibot';
-import { problemOf } from './cloud-errors';
+import { errorCodeSchema, problemOf } from './cloud-errors';
 import type { Addressee, Report, RsvpProvider } from './provider';
 
 export const SEND_TIMEOUT_MS = 20_000;
@@ -12,7 +12,7 @@ const acceptedSchema = v.object({
   messages: v.tuple([v.object({ id: v.string() })]),
   contacts: v.optional(v.array(v.object({ wa_id: v.optional(v.string()), user_id: v.optional(v.string()) })), []),
 });
-const refusedSchema = v.object({ error: v.object({ code: v.pipe(v.number(), v.integer()) }) });
+const refusedSchema = v.object({ error: v.object({ code: errorCodeSchema }) });
 const unconnectedSchema = v.object({ cause: v.object({ code: v.picklist(NEVER_CONNECTED) }) });
 
 export interface CloudAccount {

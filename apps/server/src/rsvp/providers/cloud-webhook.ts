@@ -1,7 +1,7 @@
 import { idSchema, instantSchema, limits, type ReplyForm } from '@guestlist/domain';
 import * as v from 'valibot';
 import { slices } from '../slices';
-import { problemOf } from './cloud-errors';
+import { errorCodeSchema, problemOf } from './cloud-errors';
 import type { Reply, Report, RsvpListener } from './provider';
 
 /** Meta adds fields and types without notice, so what does not fit is passed over and never fails the batch. */
@@ -47,7 +47,7 @@ const statusSchema = v.object({
   biz_opaque_callback_data: loosely(idSchema),
   recipient_id: text,
   recipient_user_id: text,
-  errors: each(v.object({ code: v.pipe(v.number(), v.integer()) })),
+  errors: each(v.object({ code: errorCodeSchema })),
 });
 
 const valueSchema = v.object({

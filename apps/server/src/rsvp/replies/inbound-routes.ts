@@ -14,7 +14,7 @@ import { rsvpFailure, type RsvpContext } from '../context';
 import { isSameSecret } from '../keys';
 import { readWebhook } from '../providers/cloud-webhook';
 import type { RsvpListener } from '../providers/provider';
-import { recordReports } from '../sending/reports';
+import { groupedReports } from '../sending/grouped-reports';
 import { receiveReply, stopWriting } from './receive-reply';
 
 export async function localInboundRoutes(router: Router, context: RsvpContext): Promise<void> {
@@ -52,7 +52,7 @@ export function webhookRoutes(router: Router, context: RsvpContext): void {
   const { WHATSAPP_APP_SECRET, WHATSAPP_VERIFY_TOKEN, WHATSAPP_PHONE_NUMBER_ID } = context.settings;
   const listener: RsvpListener = {
     onReply: (reply) => receiveReply(context, reply, ['cloud']),
-    onReports: (reports) => recordReports(context, reports),
+    onReports: groupedReports(context),
     onStop: (sender) => stopWriting(context, sender),
   };
 
