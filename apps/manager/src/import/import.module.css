@@ -170,7 +170,7 @@
   td {
     padding: var(--space-xs) var(--space-md) var(--space-xs) 0;
     text-align: left;
-    vertical-align: baseline;
+    vertical-align: top;
   }
   th {
     border-bottom: 1px solid var(--edge);
@@ -196,6 +196,11 @@
   }
 }
 
+.table .choices {
+  align-items: center;
+  padding: 0;
+}
+
 .place {
   width: 1%;
   min-width: 3rem;
@@ -216,8 +221,6 @@
 }
 .table .companion {
   padding-left: var(--space-lg);
-  font-family: var(--serif);
-  font-size: var(--text-body);
 }
 .change {
   color: var(--ink);

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { readGuestList, writeTable } from '@guestlist/sheets';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../testing';
 
@@ -39,3 +40,22 @@ test.each(JSON.parse(fixture('expected.json').toString()))(
     expect(sorted((await producer.guests(copyId)).map(withoutIds))).toEqual(sorted(guests.map(withoutIds)));
   },
 );
+
+test('the same 450 with three added and one changed gives 453', async () => {
+  const eventId = await producer.createEvent();
+  const send = (bytes) => producer.must('POST', `/events/${eventId}/imports`, bytes);
+  await send(fixture('wedding-450.xlsx'));
+  const result = await readGuestList(fixture('wedding-450.xlsx'), { country: 'BR' });
+  const rows = (result.ok ? result.reading.parties : []).map(({ name, phone = '', companions }, at) => [
+    name,
+    at === 7 ? '51999990000' : phone,
+    companions.map((each) => each.name ?? '+1').join('; '),
+  ]);
+  const added = [['Iara Fontes'], ['Otto Queiroz'], ['Zilda Amaral']];
+  const file = await writeTable([['Nome', 'Telefone', 'Acompanhantes'], ...added, ...rows], {
+    format: 'xlsx',
+    language: 'pt-BR',
+  });
+  expect(await send(file)).toMatchObject({ added: 3, updated: 1, unchanged: 449 });
+  expect(await producer.must('GET', `/events/${eventId}/counts`)).toMatchObject({ total: 453 });
+});
