@@ -45,7 +45,11 @@ function editsPuttingBack(values: ReplacedValue[], rehearsed: Set<string>, seenV
 }
 
 /** What takes back an edit or a deletion, without touching anything that was changed after it. */
-export function reversalOf(list: EventList, { operation, replaced }: OperationEntry, seenVersion: number): Reversal {
+export function reversalOf(
+  list: EventList,
+  { operation, replaced }: Pick<OperationEntry, 'operation' | 'replaced'>,
+  seenVersion: number,
+): Reversal {
   if (operation.kind !== 'people.edit' && operation.kind !== 'people.delete') return { intents: [], kept: 0 };
   const rehearsed = new Set(replaced.filter(({ field }) => field === 'rehearsal').map(({ personId }) => personId));
   const values = replaced.filter(({ field }) => field !== 'rehearsal');

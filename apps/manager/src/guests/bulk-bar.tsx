@@ -1,0 +1,90 @@
+import { useTexts } from '@guestlist/client/react';
+import { restoreIntents, type NamedPerson } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import { Button, NativeSelect, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import type { GuestColumn } from './columns';
+import styles from './guests.module.css';
+import { useRemoval } from './removal';
+import { useListActions } from './use-list-actions';
+
+interface Props {
+  rows: NamedPerson[];
+  columns: GuestColumn[];
+  areDeleted: boolean;
+  onClear: () => void;
+}
+
+function SetForm({ rows, columns }: Pick<Props, 'rows' | 'columns'>): ReactElement {
+  const t = useTexts(guestTexts);
+  const actions = useListActions();
+  const settable = columns.filter(({ key, read }) => read && key !== 'name' && key !== 'phone');
+  const [{ key, text, problem }, setForm] = useState<{ key: string; text: string; problem?: string }>({
+    key: 'table',
+    text: '',
+  });
+  const column = settable.find((each) => each.key === key);
+  const field = {
+    'aria-label': t('value'),
+    value: text,
+    error: problem,
+    onChange: ({ target }: { target: { value: string } }) => setForm({ key, text: target.value }),
+  };
+
+  function apply(): void {
+    const changes = column?.read?.(text) ?? {};
+    if (typeof changes === 'string') setForm({ key, text, problem: changes });
+    else void actions.edit([{ rows, changes }], t('changed', { count: rows.length }));
+  }
+
+  return (
+    <form
+      onSubmit={(submitting) => {
+        submitting.preventDefault();
+        apply();
+      }}
+    >
+      <NativeSelect
+        aria-label={t('columnToSet')}
+        data={settable.map((each) => ({ value: each.key, label: each.label }))}
+        value={key}
+        onChange={({ target: { value } }) =>
+          setForm({ key: value, text: settable.find((each) => each.key === value)?.options?.[0] ?? '' })
+        }
+      />
+      {column?.options ? (
+        <NativeSelect {...field} data={column.options} />
+      ) : (
+        <TextInput {...field} placeholder={t('emptyClears')} />
+      )}
+      <Button type="submit" variant="outline">
+        {t('apply')}
+      </Button>
+    </form>
+  );
+}
+
+export function BulkBar({ rows, columns, areDeleted, onClear }: Props): ReactElement {
+  const t = useTexts(guestTexts);
+  const actions = useListActions();
+  const { remove, dialog } = useRemoval();
+  const restore = (): Promise<boolean> =>
+    actions.submit(restoreIntents(rows.map(({ person }) => person.id)), t('restored'));
+  return (
+    <section className={styles.bulk} aria-label={t('selection')}>
+      <b>{t('selected', { count: rows.length })}</b>
+      {!areDeleted && <SetForm rows={rows} columns={columns} />}
+      <Button
+        variant="outline"
+        color={areDeleted ? undefined : 'red'}
+        onClick={() => (areDeleted ? void restore() : remove(rows))}
+      >
+        {t(areDeleted ? 'restore' : 'delete')}
+      </Button>
+      <Button variant="subtle" onClick={onClear}>
+        {t('clearSelection')}
+      </Button>
+      {dialog}
+    </section>
+  );
+}

@@ -1,0 +1,95 @@
+import { useEventState, useTexts } from '@guestlist/client/react';
+import { presenceOf, type NamedPerson } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Check, Clock, PanelRight } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import type { RenderEditCellProps } from 'react-data-grid';
+import type { GuestColumn } from './columns';
+import styles from './guests.module.css';
+
+/** A row while its cell is being typed in. */
+export type GridRow = NamedPerson & { typed?: string };
+
+/** A cell follows its own party, so a live change repaints that party's cells and nothing else. */
+function useFreshRow(row: NamedPerson): NamedPerson {
+  const party = useEventState(({ list }) => list?.partyOf(row.person.id)) ?? row.party;
+  const person = useEventState(({ list }) => list?.person(row.person.id)) ?? row.person;
+  return { party, person };
+}
+
+interface NameProps {
+  row: NamedPerson;
+  /** Whether the row above is of the same party. */
+  continuesParty: boolean;
+  onOpen: (partyId: string) => void;
+}
+
+export function NameCell({ row, continuesParty, onOpen }: NameProps): ReactElement {
+  const t = useTexts(guestTexts);
+  const word = useTexts(vocabulary);
+  const { party, person } = useFreshRow(row);
+  const isPending = useEventState((state) => state.connection === 'paused' && state.pendingParties.has(party.id));
+  const isGuest = person.id === party.id;
+  return (
+    <span className={styles.name} data-indented={(!isGuest && continuesParty) || undefined}>
+      <span>
+        {person.name === undefined ? (
+          <i>{word('unnamedSeat')}</i>
+        ) : (
+          <bdi className={isGuest ? 'serif' : undefined}>{person.name}</bdi>
+        )}
+        {!isGuest && !continuesParty && <small> {t('with', { name: party.name })}</small>}
+      </span>
+      {isPending && <Clock size={14} aria-label={t('pendingSync')} />}
+      <button
+        type="button"
+        tabIndex={-1}
+        aria-label={t('open', { name: person.name ?? party.name })}
+        onClick={() => onOpen(party.id)}
+      >
+        <PanelRight size={15} />
+      </button>
+    </span>
+  );
+}
+
+export function TextCell({ row, column }: { row: NamedPerson; column: GuestColumn }): ReactNode {
+  const t = useTexts(guestTexts);
+  const word = useTexts(vocabulary);
+  const fresh = useFreshRow(row);
+  const { party, person } = fresh;
+  if (column.ofParty && person.id !== party.id) return null;
+  if (column.key === 'rsvp' && person.rehearsal)
+    return <i data-tone="none">{t('rehearsal', { rsvp: word(`rsvp.${person.rsvp}`) })}</i>;
+  const tone = column.key === 'presence' ? presenceOf(person).status : column.key === 'rsvp' ? person.rsvp : undefined;
+  return (
+    <span data-tone={tone}>
+      {tone === 'present' && <Check size={14} />} {column.text(fresh)}
+    </span>
+  );
+}
+
+function focusAndSelect(input: HTMLTextAreaElement | HTMLSelectElement | null): void {
+  input?.focus();
+  if (input instanceof HTMLTextAreaElement) input.select();
+}
+
+export function CellEditor({ row, onRowChange, of }: RenderEditCellProps<GridRow> & { of: GuestColumn }): ReactElement {
+  const shown = of.text(useFreshRow(row));
+  const field = {
+    ref: focusAndSelect,
+    className: styles.editor,
+    'aria-label': of.label,
+    value: row.typed ?? shown,
+    onChange: ({ target }: { target: { value: string } }) => onRowChange({ ...row, typed: target.value }),
+  };
+  if (!of.options) return <textarea {...field} rows={1} wrap="off" />;
+  return (
+    <select {...field}>
+      {[...new Set([...of.options, shown])].map((option) => (
+        <option key={option}>{option}</option>
+      ))}
+    </select>
+  );
+}

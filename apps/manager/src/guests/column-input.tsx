@@ -1,0 +1,36 @@
+import type { NamedPerson } from '@guestlist/domain';
+import { NativeSelect, Textarea, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import type { GuestColumn } from './columns';
+import { useListActions } from './use-list-actions';
+
+/** Saves when it is left. Text that is refused stays in it, with the reason. */
+export function ColumnInput({ row, column }: { row: NamedPerson; column: GuestColumn }): ReactElement {
+  const actions = useListActions();
+  const [draft, setDraft] = useState<{ text: string; problem?: string }>();
+  const shown = column.text(row);
+
+  async function save(text: string): Promise<void> {
+    const changes = text === shown ? undefined : column.read?.(text);
+    if (typeof changes === 'string') return setDraft({ text, problem: changes });
+    if (!changes || (await actions.edit([{ rows: [row], changes }])))
+      setDraft((now) => (now?.text === text ? undefined : now));
+  }
+
+  const field = { label: column.label, error: draft?.problem, value: draft?.text ?? shown };
+  if (column.options) {
+    return (
+      <NativeSelect
+        {...field}
+        data={[...new Set([...column.options, shown])]}
+        onChange={({ target }) => void save(target.value)}
+      />
+    );
+  }
+  const typing = {
+    onChange: ({ target }: { target: { value: string } }) => setDraft({ text: target.value }),
+    onBlur: () => void save(field.value),
+  };
+  if (column.key === 'notes') return <Textarea {...field} {...typing} autosize style={{ gridColumn: '1 / -1' }} />;
+  return <TextInput {...field} {...typing} onKeyDown={({ key }) => key === 'Enter' && void save(field.value)} />;
+}

@@ -1,0 +1,187 @@
+import {
+  bands,
+  chargeOf,
+  charges,
+  clockTime,
+  fold,
+  formatPhone,
+  isNumberText,
+  limits,
+  normalizePhone,
+  presenceOf,
+  rsvps,
+  tableKey,
+  type Field,
+  type Language,
+  type NamedPerson,
+  type PersonChanges,
+  type Setup,
+} from '@guestlist/domain';
+import { translator } from '@guestlist/messages';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import { refusalText } from '@guestlist/messages/refusals';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+
+/** One property of a person as text: how the grid, the drawer, bulk edits and filters show it and take it back. */
+export interface GuestColumn {
+  key: string;
+  label: string;
+  width: number;
+  /** Held by the guest for the whole party. */
+  ofParty?: boolean;
+  /** The texts that it can take. */
+  options?: string[];
+  text(row: NamedPerson): string;
+  /** By default, the folded text. */
+  sortKey?(row: NamedPerson): string | number | undefined;
+  /** The change that typed text stands for, or why it cannot be taken. Missing on a column that is only read. */
+  read?: (typed: string) => PersonChanges | string;
+}
+
+type Typing = Pick<GuestColumn, 'options' | 'read'>;
+
+export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
+  const word = translator(vocabulary, language);
+  const t = translator(guestTexts, language);
+  const words = vocabulary[language];
+
+  function free(field: string, limit: number, change: (text: string | null) => PersonChanges | string): Typing {
+    return {
+      read: (typed) => (typed.trim().length > limit ? t('tooLong', { field, limit }) : change(typed.trim() || null)),
+    };
+  }
+
+  function choice(field: string, choices: [string, PersonChanges][]): Typing {
+    const read = (typed: string): PersonChanges | string =>
+      (choices.find(([text]) => text === typed) ?? choices.find(([text]) => fold(text) === fold(typed.trim())))?.[1] ??
+      refusalText({ code: 'not_a_choice', field }, language);
+    return { options: choices.map(([text]) => text), read };
+  }
+
+  function partyText(key: 'group' | 'label' | 'notes', width: number, limit: number): GuestColumn {
+    const label = word(`property.${key}`);
+    return {
+      key,
+      label,
+      width,
+      ofParty: true,
+      text: ({ party }) => party[key] ?? '',
+      ...free(label, limit, (text) => ({ [key]: text })),
+    };
+  }
+
+  function custom({ id, label, kind, options }: Field): GuestColumn {
+    const set = (value: string | null): PersonChanges => ({ values: { [id]: value } });
+    const column = { key: id, label, width: 130, text: ({ person }: NamedPerson) => person.values[id] ?? '' };
+    if (kind === 'choice')
+      return {
+        ...column,
+        ...choice(
+          label,
+          ['', ...options].map((text) => [text, set(text || null)]),
+        ),
+      };
+    if (kind === 'text') return { ...column, ...free(label, limits.valueLength, set) };
+    return {
+      ...column,
+      sortKey: ({ person }) =>
+        id in person.values ? parseFloat(person.values[id]?.replace(',', '.') ?? '') : undefined,
+      ...free(label, limits.valueLength, (text) =>
+        text === null || isNumberText(text) ? set(text) : refusalText({ code: 'not_a_number', field: label }, language),
+      ),
+    };
+  }
+
+  const { property } = words;
+  return [
+    {
+      key: 'name',
+      label: property.name,
+      width: 270,
+      text: ({ person }) => person.name ?? '',
+      ...free(property.name, limits.nameLength, (name) => ({ name })),
+    },
+    {
+      key: 'table',
+      label: property.table,
+      width: 80,
+      text: ({ person }) => person.table ?? '',
+      sortKey: ({ person }) => person.table && tableKey(person.table),
+      ...free(property.table, limits.tableLength, (table) => ({ table })),
+    },
+    {
+      key: 'phone',
+      label: property.phone,
+      width: 150,
+      ofParty: true,
+      text: ({ party }) => (party.phone === undefined ? '' : formatPhone(party.phone, setup.country)),
+      ...free(property.phone, limits.nameLength, (text) => {
+        const phone = text === null ? null : normalizePhone(text, setup.country);
+        return phone === undefined ? t('badPhone', { text: text ?? '' }) : { phone };
+      }),
+    },
+    {
+      key: 'rsvp',
+      label: property.rsvp,
+      width: 120,
+      text: ({ person }) => words.rsvp[person.rehearsal ? 'none' : person.rsvp],
+      ...choice(
+        property.rsvp,
+        rsvps.map((rsvp) => [words.rsvp[rsvp], { rsvp }]),
+      ),
+    },
+    {
+      key: 'presence',
+      label: t('presence'),
+      width: 140,
+      text({ person }) {
+        const { status, standing } = presenceOf(person);
+        const last = standing.at(-1);
+        return last && !last.paper
+          ? `${words.status[status]} ${clockTime(last.at, setup.timeZone)}`
+          : words.status[status];
+      },
+      sortKey: ({ person }) => presenceOf(person).standing[0]?.at,
+    },
+    partyText('group', 130, limits.nameLength),
+    {
+      key: 'band',
+      label: property.band,
+      width: 116,
+      text: ({ person }) => words.band[person.band],
+      ...choice(
+        property.band,
+        bands.map((band) => [words.band[band], { band }]),
+      ),
+    },
+    {
+      key: 'charge',
+      label: property.charge,
+      width: 110,
+      text: ({ person }) => words.charge[chargeOf(person, setup)],
+      ...choice(property.charge, [
+        ...charges.map((charge): [string, PersonChanges] => [words.charge[charge], { charge }]),
+        [t('chargeByAge'), { charge: null }],
+      ]),
+    },
+    ...setup.fields.map(custom),
+    {
+      key: 'vip',
+      label: property.vip,
+      width: 64,
+      ofParty: true,
+      text: ({ party }) => (party.vip ? property.vip : ''),
+      ...choice(property.vip, [
+        ['', { vip: null }],
+        [property.vip, { vip: true }],
+      ]),
+    },
+    partyText('label', 150, limits.nameLength),
+    partyText('notes', 240, limits.notesLength),
+    { key: 'origin', label: property.origin, width: 110, text: ({ person }) => words.origin[person.origin] },
+  ];
+}
+
+export function isEditable(column: GuestColumn, { party, person }: NamedPerson): boolean {
+  return column.read !== undefined && (!column.ofParty || person.id === party.id);
+}

@@ -1,0 +1,206 @@
+import 'react-data-grid/lib/styles.css';
+import { useEvent, useTexts } from '@guestlist/client/react';
+import type { NamedPerson } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import Papa from 'papaparse';
+import { createContext, memo, useContext, useMemo, useRef, type ReactElement } from 'react';
+import {
+  DataGrid,
+  renderCheckbox,
+  SelectColumn,
+  type CellKeyboardEvent,
+  type CellKeyDownArgs,
+  type Column,
+  type DataGridHandle,
+  type RenderCheckboxProps,
+} from 'react-data-grid';
+import { complain } from '../kit/use-submit';
+import { CellEditor, NameCell, TextCell, type GridRow } from './cells';
+import { isEditable, type GuestColumn } from './columns';
+import styles from './guests.module.css';
+import { freshRow, type View } from './shown-people';
+import { useListActions } from './use-list-actions';
+
+const ROW_HEIGHT = 30;
+const RowsContext = createContext<readonly NamedPerson[]>([]);
+const keyOf = ({ person }: NamedPerson): string => person.id;
+
+interface Props {
+  rows: NamedPerson[];
+  columns: GuestColumn[];
+  sort: View['sort'];
+  selected: ReadonlySet<string>;
+  onSort: (sort: View['sort']) => void;
+  onSelect: (personIds: ReadonlySet<string>) => void;
+  onOpen: (partyId: string) => void;
+}
+
+interface Typed {
+  row: NamedPerson | undefined;
+  column: GuestColumn | undefined;
+  text: string;
+}
+
+function PlacedName({
+  row,
+  rowIdx,
+  onOpen,
+}: {
+  row: NamedPerson;
+  rowIdx: number;
+  onOpen: Props['onOpen'];
+}): ReactElement {
+  const above = useContext(RowsContext)[rowIdx - 1];
+  return <NameCell row={row} continuesParty={above?.party.id === row.party.id} onOpen={onOpen} />;
+}
+
+function SelectBox(props: RenderCheckboxProps): ReactElement {
+  const t = useTexts(guestTexts);
+  return renderCheckbox({ ...props, 'aria-label': t(props.indeterminate === undefined ? 'select' : 'selectAll') });
+}
+
+const renderers = { renderCheckbox: (props: RenderCheckboxProps) => <SelectBox {...props} /> };
+
+function gridColumn(column: GuestColumn, onOpen: Props['onOpen']): Column<GridRow> {
+  const { key, label, width } = column;
+  return {
+    key,
+    name: label,
+    width,
+    frozen: key === 'name',
+    resizable: true,
+    sortable: true,
+    headerCellClass: 'caps',
+    editable: (row) => isEditable(column, row),
+    editorOptions: { closeOnExternalRowChange: false },
+    renderCell: ({ row, rowIdx }) =>
+      key === 'name' ? (
+        <PlacedName row={row} rowIdx={rowIdx} onOpen={onOpen} />
+      ) : (
+        <TextCell row={row} column={column} />
+      ),
+    renderEditCell: (props) => <CellEditor {...props} of={column} />,
+  };
+}
+
+export const GuestGrid = memo(function GuestGrid({
+  rows,
+  columns,
+  sort,
+  selected,
+  onSort,
+  onSelect,
+  onOpen,
+}: Props): ReactElement {
+  const t = useTexts(guestTexts);
+  const event = useEvent();
+  const actions = useListActions();
+  const grid = useRef<DataGridHandle>(null);
+  const gridColumns = useMemo(
+    () => [SelectColumn, ...columns.map((column) => gridColumn(column, onOpen))],
+    [columns, onOpen],
+  );
+  // The grid's first column is the check box.
+  const columnAt = (idx: number): GuestColumn | undefined => columns[idx - 1];
+
+  function textOf(column: GuestColumn | undefined, row: NamedPerson): string | undefined {
+    const { list } = event.state.getState();
+    return list && column?.text(freshRow(list, row));
+  }
+
+  /** All of the cells are written, or none. */
+  function write(cells: Typed[]): void {
+    const edits = [];
+    for (const { row, column, text } of cells) {
+      if (!row || !column?.read || !isEditable(column, row) || text === textOf(column, row)) continue;
+      const changes = column.read(text);
+      if (typeof changes === 'string') return complain(changes);
+      edits.push({ rows: [row], changes });
+    }
+    if (edits.length > 0) void actions.edit(edits);
+  }
+
+  function onKeyDown(cell: CellKeyDownArgs<GridRow>, key: CellKeyboardEvent): void {
+    if (!cell.column || !cell.row) return;
+    const { row, rowIdx } = cell;
+    const { idx } = cell.column;
+    const column = columnAt(idx);
+    if (cell.mode === 'ACTIVE') {
+      const opens = key.key === 'Enter' && (key.ctrlKey || key.metaKey);
+      const clears = key.key === 'Delete' || key.key === 'Backspace';
+      if (opens || clears || ((key.ctrlKey || key.metaKey) && /^[zy]$/i.test(key.key))) key.preventGridDefault();
+      if (opens) onOpen(row.party.id);
+      if (clears) write([{ row, column, text: '' }]);
+      return;
+    }
+    if (key.key !== 'Enter' && key.key !== 'Tab') return;
+    const reading = row.typed === undefined ? undefined : column?.read?.(row.typed);
+    if (key.key === 'Tab' && typeof reading !== 'string') return;
+    key.preventGridDefault();
+    key.preventDefault();
+    if (typeof reading !== 'string') {
+      cell.onClose(true, true);
+      grid.current?.setActivePosition({ idx, rowIdx: rowIdx + 1 }, { shouldFocus: true });
+    } else if (key.target instanceof HTMLTextAreaElement) {
+      // The editor stays open, with what was typed.
+      key.target.setCustomValidity(reading);
+      key.target.reportValidity();
+    }
+  }
+
+  return (
+    <RowsContext value={rows}>
+      <DataGrid<GridRow, unknown, string>
+        ref={grid}
+        className={styles.grid}
+        aria-label={t('grid')}
+        columns={gridColumns}
+        rows={rows}
+        rowKeyGetter={keyOf}
+        rowHeight={ROW_HEIGHT}
+        renderers={renderers}
+        selectedRows={selected}
+        onSelectedRowsChange={onSelect}
+        sortColumns={sort ? [{ columnKey: sort.key, direction: sort.descending ? 'DESC' : 'ASC' }] : []}
+        onSortColumnsChange={(sorts) => {
+          const last = sorts.at(-1);
+          onSort(last && { key: last.columnKey, descending: last.direction === 'DESC' });
+        }}
+        onCellKeyDown={onKeyDown}
+        onRowsChange={(changed, { indexes, column }) =>
+          write(
+            indexes.flatMap((index) => {
+              const row = changed[index];
+              return row?.typed === undefined ? [] : [{ row, column: columnAt(column.idx), text: row.typed }];
+            }),
+          )
+        }
+        onFill={({ columnKey, sourceRow, targetRow }) => ({
+          ...targetRow,
+          typed: textOf(
+            columns.find(({ key }) => key === columnKey),
+            sourceRow,
+          ),
+        })}
+        onCellCopy={({ row, column }, copying) => {
+          copying.clipboardData.setData('text/plain', textOf(columnAt(column.idx), row) ?? '');
+          copying.preventDefault();
+        }}
+        onCellPaste={({ row, column }, pasting) => {
+          const top = rows.indexOf(row);
+          const { data } = Papa.parse<string[]>(pasting.clipboardData.getData('text/plain').replace(/\r?\n$/, ''), {
+            delimiter: '\t',
+          });
+          if (top + data.length > rows.length) complain(t('pastedTooMany'));
+          else
+            write(
+              data.flatMap((line, down) =>
+                line.map((text, across) => ({ row: rows[top + down], column: columnAt(column.idx + across), text })),
+              ),
+            );
+          return row;
+        }}
+      />
+    </RowsContext>
+  );
+});

@@ -1,0 +1,122 @@
+import { useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
+import type { Setup } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import { shellTexts } from '@guestlist/messages/manager-shell';
+import { Button, Checkbox, TextInput } from '@mantine/core';
+import { Search } from 'lucide-react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { Link } from 'wouter';
+import { ExportButtons } from '../import/downloads';
+import { PageHeader } from '../kit/page';
+import { Empty, Loading } from '../kit/states';
+import { BulkBar } from './bulk-bar';
+import { guestColumns } from './columns';
+import { Filters } from './filters';
+import { GuestGrid } from './guest-grid';
+import styles from './guests.module.css';
+import { PartyDrawer } from './party-drawer';
+import { QuickAdd } from './quick-add';
+import { plainView, type View } from './shown-people';
+import { Counters, ShownTotals } from './totals';
+import { UndoButtons } from './undo-buttons';
+import { useShownPeople } from './use-shown-people';
+
+const NOBODY: ReadonlySet<string> = new Set();
+
+function NoRows({ isNarrowed, onShowAll }: { isNarrowed: boolean; onShowAll: () => void }): ReactElement {
+  const t = useTexts(guestTexts);
+  const { eventId } = useEvent();
+  if (!useEventState((state) => state.complete)) return <Loading />;
+  if (isNarrowed) {
+    return (
+      <Empty title={t('noMatch')}>
+        <Button variant="default" onClick={onShowAll}>
+          {t('showAll')}
+        </Button>
+      </Empty>
+    );
+  }
+  return (
+    <Empty title={t('noGuests')}>
+      {t('noGuestsHint')}
+      <Button variant="outline" component={Link} href={`/events/${eventId}/import`}>
+        {t('importList')}
+      </Button>
+    </Empty>
+  );
+}
+
+function Guests({ setup }: { setup: Setup }): ReactElement {
+  const t = useTexts(guestTexts);
+  const title = useTexts(shellTexts)('page.guests');
+  const language = useLanguage();
+  const [view, setView] = useState(plainView);
+  const [selected, setSelected] = useState(NOBODY);
+  const [openId, setOpenId] = useState<string>();
+  const columns = useMemo(() => guestColumns(setup, language), [setup, language]);
+  const shownView = useDeferredValue(view);
+  const { rows, totals } = useShownPeople(columns, shownView);
+  const change = (changes: Partial<View>): void => setView({ ...view, ...changes });
+  const sortBy = useCallback((sort: View['sort']) => setView((before) => ({ ...before, sort })), []);
+  // Only what is on show counts as picked, so that a bulk change never reaches someone hidden by a filter.
+  const picked = useMemo(
+    () => (selected.size === 0 ? [] : rows.filter(({ person }) => selected.has(person.id))),
+    [rows, selected],
+  );
+  const isNarrowed = shownView.query.trim() !== '' || shownView.deleted || Object.keys(shownView.filters).length > 0;
+  const personIds = useMemo(() => (isNarrowed ? rows.map(({ person }) => person.id) : undefined), [isNarrowed, rows]);
+
+  return (
+    <div className={styles.page}>
+      <PageHeader title={title}>
+        <Counters />
+      </PageHeader>
+      <QuickAdd />
+      <div className={styles.tools}>
+        <TextInput
+          type="search"
+          aria-label={t('search')}
+          placeholder={t('search')}
+          leftSection={<Search size={16} />}
+          value={view.query}
+          onChange={({ target }) => change({ query: target.value })}
+        />
+        <Filters columns={columns} filters={view.filters} onChange={(filters) => change({ filters })} />
+        <Checkbox
+          ml="auto"
+          label={t('showDeleted')}
+          checked={view.deleted}
+          onChange={({ target }) => change({ deleted: target.checked })}
+        />
+        <UndoButtons />
+      </div>
+      <div className={styles.sheet}>
+        {rows.length === 0 ? (
+          <NoRows isNarrowed={isNarrowed} onShowAll={() => setView(plainView)} />
+        ) : (
+          <GuestGrid
+            rows={rows}
+            columns={columns}
+            sort={view.sort}
+            selected={selected}
+            onSort={sortBy}
+            onSelect={setSelected}
+            onOpen={setOpenId}
+          />
+        )}
+      </div>
+      {picked.length > 0 && (
+        <BulkBar rows={picked} columns={columns} areDeleted={shownView.deleted} onClear={() => setSelected(NOBODY)} />
+      )}
+      <ShownTotals totals={totals}>
+        {rows.length > 0 && !shownView.deleted && <ExportButtons personIds={personIds} />}
+      </ShownTotals>
+      {openId !== undefined && <PartyDrawer partyId={openId} columns={columns} onClose={() => setOpenId(undefined)} />}
+    </div>
+  );
+}
+
+export function GuestsPage(): ReactElement | undefined {
+  const setup = useEventState((state) => state.setup);
+  return setup && <Guests setup={setup} />;
+}

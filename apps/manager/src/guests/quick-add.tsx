@@ -1,0 +1,59 @@
+import { useClient, useEventState, useTexts } from '@guestlist/client/react';
+import { formatPhone } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Button, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import styles from './guests.module.css';
+import { readPartyLine } from './party-line';
+import { useListActions } from './use-list-actions';
+
+export function QuickAdd(): ReactElement {
+  const t = useTexts(guestTexts);
+  const word = useTexts(vocabulary);
+  const { platform } = useClient();
+  const actions = useListActions();
+  const country = useEventState((state) => state.setup?.country ?? '');
+  const [line, setLine] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const { name, companions, table, phone, badPhone } = readPartyLine(line, country);
+  const reading = [
+    name,
+    word('people', { count: companions.length + 1 }),
+    table && word('tableNumber', { table }),
+    phone && formatPhone(phone, country),
+  ];
+
+  async function add(): Promise<void> {
+    if (name === '') return setProblem(t('nameFirst'));
+    if (badPhone !== undefined) return setProblem(t('badPhone', { text: badPhone }));
+    const people = companions.map((each) => ({ id: platform.newId(), name: each }));
+    const party = { id: platform.newId(), name, table, phone, companions: people };
+    setLine('');
+    if (!(await actions.submit([{ kind: 'party.add', origin: 'list', party }], t('added', { name })))) setLine(line);
+  }
+
+  return (
+    <form
+      className={styles.quickAdd}
+      onSubmit={(submitting) => {
+        submitting.preventDefault();
+        void add();
+      }}
+    >
+      <TextInput
+        aria-label={t('addParty')}
+        placeholder={t('addExample')}
+        description={problem ? undefined : name ? reading.filter(Boolean).join(' · ') : t('addHint')}
+        inputWrapperOrder={['input', 'description', 'error']}
+        error={problem}
+        value={line}
+        onChange={({ target }) => {
+          setLine(target.value);
+          setProblem(undefined);
+        }}
+      />
+      <Button type="submit">{t('add')}</Button>
+    </form>
+  );
+}

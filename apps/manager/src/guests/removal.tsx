@@ -1,0 +1,45 @@
+import { useEvent, useTexts } from '@guestlist/client/react';
+import { deleteIntents, hasAttended, listedIn, type Intent, type NamedPerson } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Confirm } from '../kit/confirm';
+import { freshRow } from './shown-people';
+import { useListActions } from './use-list-actions';
+
+/** Deleting can be undone, so it asks first only when it takes more than was picked, or someone who came. */
+export function useRemoval(): { remove: (rows: readonly NamedPerson[]) => void; dialog: ReactNode } {
+  const t = useTexts(guestTexts);
+  const event = useEvent();
+  const actions = useListActions();
+  const [asking, setAsking] = useState<{ intents: Intent[]; people: number; unpicked: number; attended: number }>();
+  const carryOut = (intents: Intent[], count: number): Promise<boolean> =>
+    actions.submit(intents, t('deleted', { count }));
+
+  function remove(picked: readonly NamedPerson[]): void {
+    const { list } = event.state.getState();
+    if (!list) return;
+    const rows = picked.map((row) => freshRow(list, row));
+    const leaving = new Set(rows.flatMap(({ party, person }) => (person.id === party.id ? listedIn(party) : [person])));
+    const intents = deleteIntents(
+      list,
+      rows.map(({ person }) => person.id),
+    );
+    const attended = [...leaving].filter(hasAttended).length;
+    const unpicked = leaving.size - rows.length;
+    if (attended + unpicked > 0) setAsking({ intents, people: leaving.size, unpicked, attended });
+    else void carryOut(intents, leaving.size);
+  }
+
+  const dialog: ReactElement | undefined = asking && (
+    <Confirm
+      title={t('deleteTitle', { count: asking.people })}
+      action={t('delete')}
+      onConfirm={() => carryOut(asking.intents, asking.people)}
+      onClose={() => setAsking(undefined)}
+    >
+      {asking.unpicked > 0 && <span>{t('deleteTakesCompanions', { count: asking.unpicked })}</span>}
+      {asking.attended > 0 && <span>{t('deleteAttended', { count: asking.attended })}</span>}
+    </Confirm>
+  );
+  return { remove, dialog };
+}

@@ -1,0 +1,93 @@
+import {
+  everyoneIn,
+  findGuests,
+  fold,
+  isListed,
+  listedIn,
+  presenceOf,
+  tableKey,
+  type Band,
+  type EventList,
+  type NamedPerson,
+  type Party,
+} from '@guestlist/domain';
+import type { GuestColumn } from './columns';
+
+export interface View {
+  query: string;
+  /** The text wanted, by column key. An empty text wants an empty cell; for `presence` it is a status. */
+  filters: Record<string, string>;
+  sort?: { key: string; descending: boolean };
+  deleted: boolean;
+}
+
+export const plainView: View = { query: '', filters: {}, deleted: false };
+
+function testFor(column: GuestColumn, wanted: string): (row: NamedPerson) => boolean {
+  if (column.key === 'presence') return ({ person }) => presenceOf(person).status === wanted;
+  const keyOf = column.key === 'table' ? tableKey : fold;
+  const key = keyOf(wanted);
+  return (row) => keyOf(column.text(row)) === key;
+}
+
+function deletedPeople(list: EventList, query: string): NamedPerson[] {
+  const wanted = fold(query.trim());
+  const deletedIn = (party: Party): NamedPerson[] =>
+    everyoneIn(party).flatMap((person) => (isListed(person) ? [] : [{ party, person }]));
+  return [...list.parties()]
+    .flatMap(deletedIn)
+    .filter(({ party, person }) => fold(`${party.name} ${person.name ?? ''}`).includes(wanted))
+    .sort((a, b) => (b.person.deletedAt ?? 0) - (a.person.deletedAt ?? 0));
+}
+
+/** Empty cells come last in either direction. */
+function sorted(rows: NamedPerson[], column: GuestColumn, descending: boolean): NamedPerson[] {
+  const keyed = rows.map((row) => ({
+    row,
+    key: column.sortKey ? column.sortKey(row) : fold(column.text(row)) || undefined,
+  }));
+  keyed.sort(({ key: a }, { key: b }) => {
+    if (a === undefined || b === undefined) return Number(a === undefined) - Number(b === undefined);
+    return (a < b ? -1 : a > b ? 1 : 0) * (descending ? -1 : 1);
+  });
+  return keyed.map(({ row }) => row);
+}
+
+/** One row for each person. Unsorted, parties stay together, in the door's order. */
+export function shownPeople(list: EventList, columns: readonly GuestColumn[], view: View): NamedPerson[] {
+  const { query, filters, sort } = view;
+  let rows: NamedPerson[] = view.deleted ? deletedPeople(list, query) : [];
+  for (const party of view.deleted ? [] : findGuests(list, { query }).parties()) {
+    for (const person of listedIn(party)) rows.push({ party, person });
+  }
+  for (const column of columns) {
+    const wanted = filters[column.key];
+    if (wanted !== undefined) rows = rows.filter(testFor(column, wanted));
+  }
+  const sortColumn = columns.find(({ key }) => key === sort?.key);
+  return sort && sortColumn ? sorted(rows, sortColumn, sort.descending) : rows;
+}
+
+/** The row's person as they are now. */
+export function freshRow(list: EventList, row: NamedPerson): NamedPerson {
+  const party = list.party(row.party.id);
+  if (party === row.party) return row;
+  const person = list.person(row.person.id);
+  return person ? { party: list.partyOf(person.id) ?? row.party, person } : row;
+}
+
+export interface Totals {
+  people: number;
+  parties: number;
+  bands: Record<Band, number>;
+}
+
+export function totalsOf(list: EventList, rows: readonly NamedPerson[]): Totals {
+  const bands = { adult: 0, teen: 0, child: 0, infant: 0 };
+  const parties = new Set<string>();
+  for (const row of rows) {
+    bands[freshRow(list, row).person.band] += 1;
+    parties.add(row.party.id);
+  }
+  return { people: rows.length, parties: parties.size, bands };
+}

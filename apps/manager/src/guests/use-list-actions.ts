@@ -1,0 +1,33 @@
+import { useEvent } from '@guestlist/client/react';
+import { editIntents, type Intent, type NamedPerson, type PersonChanges } from '@guestlist/domain';
+import { useMemo } from 'react';
+import { announce } from '../kit/use-submit';
+import { undoStackOf } from './undo-stack';
+
+export interface ListActions {
+  /** Undoable. It resolves to whether the change was made, and says why if not. */
+  submit(intents: readonly Intent[], done?: string): Promise<boolean>;
+  edit(edits: readonly { rows: readonly NamedPerson[]; changes: PersonChanges }[], done?: string): Promise<boolean>;
+}
+
+export function useListActions(): ListActions {
+  const event = useEvent();
+  return useMemo(() => {
+    const submit: ListActions['submit'] = async (intents, done) =>
+      announce(await undoStackOf(event).submit(intents), done);
+    const edit: ListActions['edit'] = (edits, done) => {
+      const { version } = event.state.getState();
+      return submit(
+        edits.flatMap(({ rows, changes }) =>
+          editIntents(
+            rows.map(({ person }) => person.id),
+            changes,
+            version,
+          ),
+        ),
+        done,
+      );
+    };
+    return { submit, edit };
+  }, [event]);
+}

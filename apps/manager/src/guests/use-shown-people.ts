@@ -1,0 +1,26 @@
+import { useEventState, useFromList } from '@guestlist/client/react';
+import type { EventList, NamedPerson } from '@guestlist/domain';
+import { useMemo } from 'react';
+import type { GuestColumn } from './columns';
+import { revisionsIndex, type Revisions } from './revisions';
+import { shownPeople, totalsOf, type Totals, type View } from './shown-people';
+
+const itself = (list: EventList): EventList => list;
+
+/** The list, as a value that is new whenever the chosen revision is. */
+export function useListAt(pick: (revisions: Revisions) => number): { list: EventList } {
+  const list = useFromList(itself);
+  const revision = useEventState(() => pick(list.index(revisionsIndex)));
+  return useMemo(() => ({ list, revision }), [list, revision]);
+}
+
+/** As in a spreadsheet, an edit does not move its row. Only a filter, or people coming and going, rearranges them. */
+export function useShownPeople(columns: readonly GuestColumn[], view: View): { rows: NamedPerson[]; totals: Totals } {
+  const isFiltered = Object.keys(view.filters).length > 0;
+  const arranged = useListAt(({ members, details, attendance }) =>
+    Math.max(members, isFiltered ? details : 0, 'presence' in view.filters ? attendance : 0),
+  );
+  const edited = useListAt(({ details }) => details);
+  const rows = useMemo(() => shownPeople(arranged.list, columns, view), [arranged, columns, view]);
+  return { rows, totals: useMemo(() => totalsOf(edited.list, rows), [edited, rows]) };
+}
