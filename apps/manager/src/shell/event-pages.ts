@@ -1,5 +1,5 @@
 import type { shellTexts } from '@guestlist/messages/manager-shell';
-import { FileUp, MailCheck, Settings, type LucideIcon } from 'lucide-react';
+import { Armchair, FileUp, History, IdCard, MailCheck, Settings, Share2, type LucideIcon } from 'lucide-react';
 import type { ComponentType } from 'react';
 import { lazyPage } from './lazy-page';
 
@@ -10,5 +10,9 @@ export type PageName = keyof typeof shellTexts.en.page;
 export const eventPages: Partial<Record<PageName, { icon: LucideIcon; Page: ComponentType }>> = {
   rsvp: { icon: MailCheck, Page: lazyPage(() => import('../rsvp/rsvp-page'), 'RsvpPage') },
   import: { icon: FileUp, Page: lazyPage(() => import('../import/import-page'), 'ImportPage') },
+  seating: { icon: Armchair, Page: lazyPage(() => import('../seating/seating-page'), 'SeatingPage') },
+  staff: { icon: IdCard, Page: lazyPage(() => import('../staff/staff-page'), 'StaffPage') },
+  share: { icon: Share2, Page: lazyPage(() => import('../share/share-page'), 'SharePage') },
+  history: { icon: History, Page: lazyPage(() => import('../history/history-page'), 'HistoryPage') },
   settings: { icon: Settings, Page: lazyPage(() => import('../events/settings-page'), 'SettingsPage') },
 };

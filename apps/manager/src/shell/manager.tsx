@@ -19,6 +19,8 @@ import { PageBoundary } from './page-boundary';
 const client = new Client({ platform: browserPlatform(), serverUrl: location.origin, language: currentLanguage });
 const queries = new QueryClient();
 const NewEventPage = lazyPage(() => import('../events/new-event-page'), 'NewEventPage');
+const AccountPage = lazyPage(() => import('../account/account-page'), 'AccountPage');
+const ResetPage = lazyPage(() => import('../account/reset-page'), 'ResetPage');
 
 function SignedInRoutes(): ReactElement {
   const { user } = useSession();
@@ -26,6 +28,9 @@ function SignedInRoutes(): ReactElement {
   return (
     <Switch key={user.id}>
       <Route path="/" component={EventsPage} />
+      <Route path="/account">
+        <AccountPage />
+      </Route>
       <Route path="/events/new">
         <NewEventPage />
       </Route>
@@ -42,6 +47,9 @@ function Routes(): ReactElement {
   return (
     <Switch>
       <Route path="/join" component={JoinPage} />
+      <Route path="/reset">
+        <ResetPage />
+      </Route>
       <Route component={SignedInRoutes} />
     </Switch>
   );

@@ -1,0 +1,103 @@
+import { useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { clientClosingTime, type EventList, type Party, type Setup } from '@guestlist/domain';
+import { clientPageTexts } from '@guestlist/messages/client-page';
+import { useState, type ReactElement } from 'react';
+import { toast, Toaster } from './toast';
+import { answers, countAnswers, type Answer } from './answers';
+import styles from './client-page.module.css';
+import { PartyRows } from './party-rows';
+import { PasteSheet } from './paste-sheet';
+import { PartySheet } from './party-sheet';
+import { Sheet } from './sheet';
+import { SyncNotes } from './sync-notes';
+import { useClosed } from './use-closed';
+
+const setupOf = (list: EventList): Setup => list.setup;
+
+export function ClientList(): ReactElement {
+  const t = useTexts(clientPageTexts);
+  const language = useLanguage();
+  const setup = useFromList(setupOf);
+  const total = useEventState((state) => state.counts.total);
+  const closesAt = clientClosingTime(setup);
+  const closed = useClosed(closesAt);
+  const [query, setQuery] = useState('');
+  const [answer, setAnswer] = useState<Answer>();
+  const [open, setOpen] = useState<Party | 'new' | 'paste'>();
+
+  const { name, startsAt, venue, timeZone } = setup;
+  const day = new Date(startsAt).toLocaleDateString(language, { timeZone, dateStyle: 'long' });
+  const when = new Date(closesAt).toLocaleString(language, { timeZone, dateStyle: 'long', timeStyle: 'short' });
+  function finish(message?: string): void {
+    setOpen(undefined);
+    if (message) toast(message);
+  }
+
+  return (
+    <Sheet eyebrow={t('eyebrow')} title={name} subtitle={venue ? `${day} · ${venue}` : day}>
+      <HeadCount total={total} cap={setup.clientHeadCap} chosen={answer} onChoose={setAnswer} />
+      <output className={closed ? styles.note : styles.aside}>{closed ? t('closed') : t('openUntil', { when })}</output>
+      <SyncNotes />
+      {total > 0 ? (
+        <>
+          <input
+            type="search"
+            className={styles.input}
+            aria-label={t('search')}
+            placeholder={t('search')}
+            value={query}
+            onChange={(event) => setQuery(event.target.value)}
+          />
+          <PartyRows query={query} answer={answer} onOpen={closed ? undefined : setOpen} />
+        </>
+      ) : (
+        !closed && (
+          <div className={styles.empty}>
+            <h2>{t('empty')}</h2>
+            <p className={styles.aside}>{t('emptyHelp')}</p>
+          </div>
+        )
+      )}
+      {!closed && (
+        <div className={styles.bar}>
+          <button type="button" className={styles.button} onClick={() => setOpen('paste')}>
+            {t('paste')}
+          </button>
+          <button type="button" className={styles.main} onClick={() => setOpen('new')}>
+            {t('add')}
+          </button>
+        </div>
+      )}
+      <Toaster />
+      {open === 'paste' && <PasteSheet setup={setup} onDone={finish} />}
+      {open && open !== 'paste' && (
+        <PartySheet setup={setup} party={open === 'new' ? undefined : open} onDone={finish} />
+      )}
+    </Sheet>
+  );
+}
+
+interface HeadCountProps {
+  total: number;
+  cap: number | undefined;
+  chosen: Answer | undefined;
+  onChoose: (answer: Answer | undefined) => void;
+}
+
+/** The figures are also the filter. */
+function HeadCount({ total, cap, chosen, onChoose }: HeadCountProps): ReactElement {
+  const t = useTexts(clientPageTexts);
+  const language = useLanguage();
+  const counts = useFromList(countAnswers);
+  const figure = (answer: Answer | undefined, count: number, label: string): ReactElement => (
+    <button key={label} type="button" aria-pressed={answer === chosen} onClick={() => onChoose(answer)}>
+      <b>{count.toLocaleString(language)}</b> <span>{label}</span>
+    </button>
+  );
+  return (
+    <div className={styles.figures}>
+      {figure(undefined, total, cap === undefined ? t('people') : t('peopleOf', { cap }))}
+      {answers.map((answer) => figure(answer, counts[answer], t(answer)))}
+    </div>
+  );
+}

@@ -1,0 +1,105 @@
+import { useTexts } from '@guestlist/client/react';
+import { clientPageTexts } from '@guestlist/messages/client-page';
+import { X } from 'lucide-react';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { flushSync } from 'react-dom';
+import { showModal } from './show-modal';
+import styles from './client-page.module.css';
+
+interface FormSheetProps {
+  title: string;
+  /** Closing then asks first. */
+  hasTyping: boolean;
+  problem: string | undefined;
+  actions: ReactNode;
+  onSubmit: () => Promise<void>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form that fills a phone's screen, and is a dialog on a larger one. */
+export function FormSheet(props: FormSheetProps): ReactElement {
+  const { title, hasTyping, problem, actions, onSubmit, onClose, children } = props;
+  const t = useTexts(clientPageTexts);
+  const titleId = useId();
+  const [isLeaving, setLeaving] = useState(false);
+  const [isBusy, setBusy] = useState(false);
+  const leave = (): void => (hasTyping ? setLeaving(true) : onClose());
+  return (
+    <dialog
+      ref={showModal}
+      className={styles.dialog}
+      aria-labelledby={titleId}
+      onCancel={(event) => {
+        event.preventDefault();
+        leave();
+      }}
+      // A browser lets a page refuse only one Escape in a row.
+      onClose={({ currentTarget: dialog }) => dialog.isConnected && !dialog.open && dialog.showModal()}
+    >
+      <form
+        noValidate
+        aria-busy={isBusy}
+        onSubmit={(event) => {
+          event.preventDefault();
+          if (isBusy) return;
+          setBusy(true);
+          const form = event.currentTarget;
+          void onSubmit().finally(() => {
+            // Drawn at once, so that a field at fault is marked and can be brought into view.
+            flushSync(() => setBusy(false));
+            form.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+          });
+        }}
+      >
+        <header>
+          <h2 id={titleId}>{title}</h2>
+          <button type="button" className={styles.plain} aria-label={t('close')} onClick={leave}>
+            <X />
+          </button>
+        </header>
+        <div className={styles.body}>{children}</div>
+        <footer>
+          {problem && (
+            <p role="alert" className={styles.problem}>
+              {problem}
+            </p>
+          )}
+          {isLeaving ? (
+            <Question
+              text={t('discardQuestion')}
+              yes={t('discard')}
+              no={t('keepEditing')}
+              onYes={onClose}
+              onNo={() => setLeaving(false)}
+            />
+          ) : (
+            actions
+          )}
+        </footer>
+      </form>
+    </dialog>
+  );
+}
+
+interface QuestionProps {
+  text: string;
+  yes: string;
+  no: string;
+  onYes: () => void;
+  onNo: () => void;
+}
+
+export function Question({ text, yes, no, onYes, onNo }: QuestionProps): ReactElement {
+  return (
+    <>
+      <p role="alert">{text}</p>
+      <button type="button" className={styles.button} autoFocus onClick={onNo}>
+        {no}
+      </button>
+      <button type="button" className={styles.danger} onClick={onYes}>
+        {yes}
+      </button>
+    </>
+  );
+}

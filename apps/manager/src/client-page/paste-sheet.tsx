@@ -1,0 +1,137 @@
+import { submissionProblem, type ApiError } from '@guestlist/client';
+import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/react';
+import { formatPhone, readPastedText, type Setup, type WordedWarning } from '@guestlist/domain';
+import { clientPageTexts } from '@guestlist/messages/client-page';
+import { useId, useState, type ReactElement } from 'react';
+import styles from './client-page.module.css';
+import { FormSheet } from './form-sheet';
+import { pastedParties, type PastedParty } from './pasted-parties';
+
+const READING_TIMEOUT_MS = 30_000;
+
+interface Preview {
+  rows: (PastedParty & { isChosen: boolean })[];
+  warnings: WordedWarning[];
+}
+
+export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?: string) => void }): ReactElement {
+  const t = useTexts(clientPageTexts);
+  const language = useLanguage();
+  const client = useClient();
+  const event = useEvent();
+  const id = useId();
+  const [text, setText] = useState('');
+  const [preview, setPreview] = useState<Preview>();
+  const [problem, setProblem] = useState<string>();
+  const chosen = preview?.rows.filter(({ isChosen }) => isChosen).map(({ party }) => party) ?? [];
+  const count = chosen.reduce((people, { companions }) => people + 1 + companions.length, 0);
+
+  function show(next: Preview | undefined): void {
+    setPreview(next);
+    setProblem(undefined);
+  }
+
+  async function read(): Promise<void> {
+    const call = { params: { eventId: event.eventId }, body: { text }, timeoutMs: READING_TIMEOUT_MS };
+    const reading = await client.call(readPastedText, call).catch((error: ApiError) => setProblem(error.message));
+    const { list } = event.state.getState();
+    if (!reading || !list) return;
+    if (reading.people === 0) return setProblem(t('nobodyRead'));
+    const rows = pastedParties(reading, list, () => client.platform.newId());
+    show({ rows: rows.map((row) => ({ ...row, isChosen: !row.isListed })), warnings: reading.warnings });
+  }
+
+  async function add(): Promise<void> {
+    const submission = await event.submit(chosen.map((party) => ({ kind: 'party.add', party, origin: 'client' })));
+    if (submission.status === 'saved') onDone(t('addedAll', { count }));
+    else setProblem(submissionProblem(submission, language));
+  }
+
+  const actions = (
+    <>
+      {preview && (
+        <button type="button" className={styles.button} onClick={() => show(undefined)}>
+          {t('back')}
+        </button>
+      )}
+      <button className={styles.main} disabled={preview ? count === 0 : text.trim() === ''}>
+        {preview ? t('addAll', { count }) : t('read')}
+      </button>
+    </>
+  );
+
+  return (
+    <FormSheet
+      title={t('paste')}
+      hasTyping={text.trim() !== ''}
+      problem={problem}
+      actions={actions}
+      onSubmit={preview ? add : read}
+      onClose={() => onDone()}
+    >
+      {preview ? (
+        <Choices preview={preview} country={setup.country} onChange={show} />
+      ) : (
+        <div className={styles.field}>
+          <label htmlFor={id}>{t('pasteLabel')}</label>
+          <textarea
+            id={id}
+            data-first
+            rows={10}
+            className={styles.input}
+            placeholder={t('pasteExample')}
+            value={text}
+            onChange={({ target }) => setText(target.value)}
+          />
+          <small>{t('pasteHelp')}</small>
+        </div>
+      )}
+    </FormSheet>
+  );
+}
+
+interface ChoicesProps {
+  preview: Preview;
+  country: string;
+  onChange: (preview: Preview) => void;
+}
+
+function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProps): ReactElement {
+  const t = useTexts(clientPageTexts);
+  const toggle = (partyId: string): void =>
+    onChange({
+      warnings,
+      rows: rows.map((row) => (row.party.id === partyId ? { ...row, isChosen: !row.isChosen } : row)),
+    });
+  return (
+    <>
+      <p>{t('check')}</p>
+      {warnings.length > 0 && (
+        <ul className={styles.warnings}>
+          {warnings.map(({ row, message }, index) => (
+            <li key={index}>{row === undefined ? message : t('line', { row, reason: message })}</li>
+          ))}
+        </ul>
+      )}
+      <div>
+        {rows.map(({ party, isListed, isChosen }) => {
+          const companions = party.companions.flatMap(({ name }) => name ?? []);
+          const details = [companions.join(', '), party.phone && formatPhone(party.phone, country)];
+          return (
+            <label key={party.id} className={styles.choice}>
+              <input type="checkbox" checked={isChosen} onChange={() => toggle(party.id)} />
+              <span>
+                <span className={styles.guest}>
+                  {party.name}
+                  {party.companions.length > 0 && ` +${party.companions.length}`}
+                </span>{' '}
+                <small>{details.filter(Boolean).join(' · ')}</small>{' '}
+                {isListed && <small className={styles.unsent}>{t('listedAlready')}</small>}
+              </span>
+            </label>
+          );
+        })}
+      </div>
+    </>
+  );
+}

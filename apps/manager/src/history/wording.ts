@@ -1,0 +1,203 @@
+import {
+  bands,
+  formatPhone,
+  presenceOf,
+  type EventList,
+  type HistoryEntry,
+  type Language,
+  type Operation,
+  type OperationEntry,
+  type ReplacedValue,
+} from '@guestlist/domain';
+import { translator, type Translate } from '@guestlist/messages';
+import { historyTexts } from '@guestlist/messages/history';
+import { fieldLabel } from '@guestlist/messages/refusals';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+
+export interface Detail {
+  label: string;
+  from?: string;
+  to: string;
+}
+
+export interface Description {
+  headline: string;
+  /** Says that it does not count, and why. */
+  mark?: string;
+  details: Detail[];
+}
+
+type Of<Kind> = Extract<Operation, { kind: Kind }>;
+type DetailName = keyof typeof historyTexts.en.detail;
+
+const TABLES_NAMED = 8;
+
+/** Puts history entries into words, with the names and labels that the list has now. */
+export class Wording {
+  private readonly t: Translate<typeof historyTexts>;
+  private readonly words: (typeof vocabulary)['pt-BR'];
+
+  constructor(
+    private readonly list: EventList,
+    private readonly language: Language,
+  ) {
+    this.t = translator(historyTexts, language);
+    this.words = vocabulary[language];
+  }
+
+  of(entry: HistoryEntry): Description {
+    const { t } = this;
+    if (entry.type === 'operation') return { details: [], ...this.operation(entry) };
+    const { fileName: file, tally, undoneAt } = entry;
+    const { added, updated, deleted } = tally;
+    return {
+      headline: t(file ? 'did.import' : 'did.importPasted', { file }),
+      mark: undoneAt === undefined ? undefined : t('mark.undone'),
+      details: this.settings({ added, updated: updated || undefined, deleted: deleted || undefined, undoneAt }),
+    };
+  }
+
+  private operation({ operation, personIds, replaced }: OperationEntry): Partial<Description> & { headline: string } {
+    const { t, list } = this;
+    const who = this.people(personIds);
+    const guest = list.partyOf(personIds[0] ?? '')?.name;
+    switch (operation.kind) {
+      case 'attendance':
+        return this.attendance(operation, who);
+      case 'party.add': {
+        const { name, companions } = operation.party;
+        const party = companions.length > 0 ? `${name} +${companions.length}` : name;
+        return { headline: t(operation.origin === 'walk_in' ? 'did.walkIn' : 'did.add', { who: party }) };
+      }
+      case 'companion.add': {
+        const { name } = operation.companion;
+        return { headline: t(name === undefined ? 'did.addSeat' : 'did.addCompanion', { who: name, guest }) };
+      }
+      case 'people.edit':
+        return { headline: t('did.edit', { who }), details: this.values(replaced, personIds.length > 1) };
+      case 'rsvp.record': {
+        const headline = t('did.rsvp', { who, rsvp: this.words.rsvp[operation.rsvp] });
+        return { headline, mark: operation.rehearsal && t('mark.rehearsal') };
+      }
+      case 'people.delete':
+      case 'people.restore': {
+        const touched = this.people([...new Set([...personIds, ...replaced.map(({ personId }) => personId)])]);
+        return { headline: t(operation.kind === 'people.delete' ? 'did.delete' : 'did.restore', { who: touched }) };
+      }
+      case 'people.merge':
+        return { headline: t('did.merge', { who: this.name(operation.keptId) }) };
+      case 'seat.name':
+        return { headline: t('did.nameSeat', { name: operation.name, guest }) };
+      case 'seat.settle': {
+        const key = operation.secondPersonId === undefined ? 'did.onePerson' : 'did.twoPeople';
+        return { headline: t(key, { who: this.name(operation.personId) }) };
+      }
+      case 'event.edit':
+        return { headline: t('did.editEvent'), details: this.settings(operation.changes) };
+      case 'field.add':
+        return { headline: t('did.addField', { field: operation.field.label }) };
+      case 'field.edit': {
+        const position = operation.position === undefined ? undefined : operation.position + 1;
+        const details = this.settings({ ...operation.changes, position });
+        return { headline: t('did.editField', { field: this.label(operation.fieldId) }), details };
+      }
+      case 'look-alike.dismiss':
+        return { headline: t('did.dismissLookAlike', { who: this.name(personIds[0] ?? '') }) };
+      case 'contract.edit':
+        return { headline: t('did.editContract') };
+      case 'adjustment.add':
+      case 'adjustment.remove':
+        return { headline: t(operation.kind === 'adjustment.add' ? 'did.addAdjustment' : 'did.removeAdjustment') };
+      case 'statement.close':
+      case 'statement.reopen':
+        return { headline: t(operation.kind === 'statement.close' ? 'did.closeStatement' : 'did.reopenStatement') };
+      case 'field.delete':
+        return { headline: t('did.deleteField') };
+      case 'tables.edit':
+        return { headline: t('did.editTables'), details: this.tables(operation) };
+    }
+  }
+
+  private attendance(
+    { deviceOpId, personId, action, paper }: Of<'attendance'>,
+    who: string,
+  ): Omit<Description, 'details'> {
+    const { t } = this;
+    const party = this.list.partyOf(personId);
+    // Splitting a disputed seat moves its entries to another of the party.
+    const holder =
+      party && [party, ...party.companions].find(({ entries }) => entries.some(({ id }) => id === deviceOpId));
+    const entries = holder?.entries ?? [];
+    const entry = entries.find(({ id }) => id === deviceOpId);
+    if (action === 'undo') {
+      const undone = entries.find(({ id }) => id === entry?.undoes);
+      return { headline: t(undone?.action === 'out' ? 'did.undoOut' : 'did.undoIn', { who }) };
+    }
+    const headline = t(paper ? 'did.paper' : `did.${action}`, { who });
+    const { standing, repeated } = presenceOf({ entries });
+    if (!entry || standing.includes(entry)) return { headline };
+    if (entries.some(({ undoes }) => undoes === deviceOpId)) return { headline, mark: t('mark.undone') };
+    return { headline, mark: t(repeated.includes(entry) ? 'mark.repeated' : 'mark.void') };
+  }
+
+  private name(personId: string): string {
+    const guest = this.list.partyOf(personId)?.name;
+    return this.list.person(personId)?.name ?? (guest ? this.t('seatOf', { name: guest }) : this.t('someone'));
+  }
+
+  private people([first = '', ...others]: string[]): string {
+    const name = this.name(first);
+    return others.length === 0 ? name : this.t('andOthers', { name, count: others.length });
+  }
+
+  private label(field: string): string {
+    return fieldLabel(field, this.list.setup, this.language) || this.t('deletedField');
+  }
+
+  private values(replaced: ReplacedValue[], ofMany: boolean): Detail[] {
+    return replaced
+      .filter(({ field }) => field !== 'rehearsal')
+      .map(({ personId, field, from, to }) => ({
+        label: ofMany ? `${this.name(personId)} · ${this.label(field)}` : this.label(field),
+        from: this.value(field, from),
+        to: this.value(field, to),
+      }));
+  }
+
+  private value(field: string, value: unknown): string {
+    const { t, words, language } = this;
+    const { country, timeZone } = this.list.setup;
+    if (field === 'vip' || typeof value === 'boolean') return t(value ? 'yes' : 'no');
+    if (Array.isArray(value)) return value.join(', ') || t('blank');
+    if (typeof value === 'number') {
+      if (!field.endsWith('At')) return value.toLocaleString(language);
+      return new Date(value).toLocaleString(language, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
+    }
+    if (typeof value !== 'string') return t('blank');
+    if (field === 'phone') return formatPhone(value, country);
+    const isCoded = field === 'rsvp' || field === 'band' || field === 'charge' || field === 'language';
+    return isCoded ? Reflect.get(words[field], value) : value;
+  }
+
+  private settings(
+    changes: Partial<Record<DetailName, unknown>> & Pick<Of<'event.edit'>['changes'], 'chargeRule'>,
+  ): Detail[] {
+    const { band, charge } = this.words;
+    const rule = changes.chargeRule;
+    const chargeRule = rule && bands.map((each) => `${band[each]}: ${charge[rule[each]]}`);
+    return Object.entries({ ...changes, chargeRule })
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => ({ label: this.t(`detail.${name as DetailName}`), to: this.value(name, value) }));
+  }
+
+  private tables({ set = [], remove = [] }: Of<'tables.edit'>): Detail[] {
+    const { t } = this;
+    const some = (labels: string[]): string[] | undefined => {
+      const count = labels.length - TABLES_NAMED;
+      if (labels.length === 0) return undefined;
+      return count > 0 ? [...labels.slice(0, TABLES_NAMED), t('andMore', { count })] : labels;
+    };
+    const labels = set.map(({ label, capacity: count }) => (count ? `${label} (${t('seats', { count })})` : label));
+    return this.settings({ tablesSet: some(labels), tablesRemoved: some(remove) });
+  }
+}

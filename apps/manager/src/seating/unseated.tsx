@@ -1,0 +1,51 @@
+import { useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import type { EventList } from '@guestlist/domain';
+import { seatingTexts } from '@guestlist/messages/seating';
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useDropTarget, useSeating } from './moving';
+import { sittersAt, UNSEATED, type Sitters } from './seating-plan';
+import styles from './seating.module.css';
+import { SittersEntry } from './sitters-entry';
+
+const USUAL_ENTRY_HEIGHT = 44;
+const unseatedIn = (list: EventList): Sitters[] => sittersAt(list, UNSEATED);
+
+export function Unseated(): ReactElement {
+  const t = useTexts(seatingTexts);
+  const language = useLanguage();
+  const { found } = useSeating();
+  const all = useFromList(unseatedIn);
+  const shown = useMemo(() => (found ? all.filter(({ party }) => found.has(party.id)) : all), [all, found]);
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  const rows = useVirtualizer({
+    count: shown.length,
+    getScrollElement: () => scroller,
+    estimateSize: () => USUAL_ENTRY_HEIGHT,
+    overscan: 8,
+  });
+  const count = all.reduce((sum, { people }) => sum + people.length, 0);
+  return (
+    <section className={styles.unseated} aria-label={t('unseated')} {...useDropTarget(undefined)}>
+      <header className={styles.heading}>
+        <h2>{t('unseated')}</h2>
+        <span>{count.toLocaleString(language)}</span>
+      </header>
+      <div ref={setScroller} className={styles.scroller}>
+        {shown.length === 0 && <p className={styles.nothing}>{t(all.length === 0 ? 'allSeated' : 'noMatch')}</p>}
+        <div style={{ height: rows.getTotalSize() }} className={styles.track}>
+          {rows.getVirtualItems().map(({ index, start }) => {
+            const sitters = shown[index];
+            return (
+              sitters && (
+                <div key={sitters.party.id} ref={rows.measureElement} data-index={index} style={{ top: start }}>
+                  <SittersEntry sitters={sitters} />
+                </div>
+              )
+            );
+          })}
+        </div>
+      </div>
+    </section>
+  );
+}

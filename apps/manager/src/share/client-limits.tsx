@@ -1,0 +1,62 @@
+import { useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { instantOfWallTime, wallTime, type EventChanges, type EventList, type Setup } from '@guestlist/domain';
+import { shareTexts } from '@guestlist/messages/share-page';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Button } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { Field, Form } from '../kit/form';
+import { useSubmit } from '../kit/use-submit';
+
+const setupOf = (list: EventList): Setup => list.setup;
+
+export function ClientLimits(): ReactElement {
+  const t = useTexts(shareTexts);
+  const word = useTexts(vocabulary);
+  const language = useLanguage();
+  const submit = useSubmit();
+  const { clientClosesAt, clientHeadCap, startsAt, timeZone } = useFromList(setupOf);
+  const total = useEventState((state) => state.counts.total);
+  // Only what was typed in: the other field keeps following the event.
+  const [typed, setTyped] = useState<{ closes?: string; cap?: string }>({});
+  const [problems, setProblems] = useState<typeof typed>({});
+  const start = new Date(startsAt).toLocaleString(language, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
+
+  async function save(form: HTMLFormElement): Promise<void> {
+    const changes: EventChanges = {};
+    const found: typeof typed = {};
+    if (typed.closes !== undefined)
+      changes.clientClosesAt = typed.closes ? instantOfWallTime(typed.closes, timeZone) : null;
+    if (typed.cap !== undefined) changes.clientHeadCap = typed.cap.trim() ? Number(typed.cap) : null;
+    // A date typed only in part has the same empty value as none.
+    if (!form.checkValidity() || !((changes.clientClosesAt ?? 0) >= 0)) found.closes = t('closesBad');
+    else if ((changes.clientClosesAt ?? 0) > startsAt) found.closes = t('closesLate');
+    if (!/^\s*\d{0,9}\s*$/.test(typed.cap ?? '')) found.cap = t('capBad');
+    setProblems(found);
+    if (found.closes || found.cap || Object.keys(changes).length === 0) return;
+    if (await submit([{ kind: 'event.edit', changes }], t('saved'))) setTyped({});
+  }
+
+  return (
+    <Form onSubmit={save}>
+      <Field
+        type="datetime-local"
+        label={t('closes')}
+        description={t('closesHelp', { start })}
+        error={problems.closes}
+        value={typed.closes ?? (clientClosesAt === undefined ? '' : wallTime(clientClosesAt, timeZone))}
+        onChange={(closes) => setTyped({ ...typed, closes })}
+      />
+      <Field
+        inputMode="numeric"
+        label={t('cap')}
+        description={t('capHelp', { people: word('people', { count: total }) })}
+        error={problems.cap}
+        value={typed.cap ?? clientHeadCap ?? ''}
+        onChange={(cap) => setTyped({ ...typed, cap })}
+      />
+      <Button variant="default" type="submit">
+        {t('save')}
+      </Button>
+    </Form>
+  );
+}

@@ -1,0 +1,94 @@
+import { useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
+import { addStaff, inviteToEvent, type StaffMember } from '@guestlist/domain';
+import { staffTexts } from '@guestlist/messages/staff-page';
+import { Button, Stack } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { Chips } from '../kit/chips';
+import { Field, Form } from '../kit/form';
+import { Help } from '../kit/lines';
+import { PageHeader, Section } from '../kit/page';
+import { Problem } from '../kit/states';
+import { toast } from '../kit/toast';
+import { LinkField } from '../links/link-field';
+import { StandingLink } from '../links/standing-link';
+import { DoorPoster } from './door-poster';
+import { StaffList } from './staff-list';
+
+const ROLES = ['receptionist', 'producer'] as const;
+
+export function StaffPage(): ReactElement {
+  const t = useTexts(staffTexts);
+  const door = {
+    label: t('door.title'),
+    make: t('door.make'),
+    disable: t('door.revoke'),
+    disableQuestion: t('door.revokeQuestion'),
+  };
+  return (
+    <>
+      <PageHeader title={t('title')} />
+      <Section title={t('team')} hint={t('teamHelp')}>
+        <Stack align="start" maw="44rem">
+          <StaffList />
+        </Stack>
+      </Section>
+      <Section title={t('add')} hint={t('addHelp')}>
+        <Stack align="start" maw="44rem">
+          <AddStaff />
+        </Stack>
+      </Section>
+      <Section title={t('door.title')} hint={t('door.help')}>
+        <Stack align="start" maw="44rem">
+          <StandingLink kind="door" words={door}>
+            {(link) => <DoorPoster link={link} />}
+          </StandingLink>
+        </Stack>
+      </Section>
+    </>
+  );
+}
+
+function AddStaff(): ReactElement {
+  const t = useTexts(staffTexts);
+  const params = { eventId: useEvent().eventId };
+  const [role, setRole] = useState<StaffMember['role']>('receptionist');
+  const [login, setLogin] = useState('');
+  const [isBlank, setBlank] = useState(false);
+  const add = useEndpointAction(addStaff);
+  const invite = useEndpointAction(inviteToEvent);
+
+  function onAdded({ displayName: name }: StaffMember): void {
+    setLogin('');
+    toast(t('added', { name }));
+  }
+  function addByLogin(): void {
+    setBlank(login.trim() === '');
+    if (login.trim()) add.mutate({ params, body: { login, role } }, { onSuccess: onAdded });
+  }
+  function choose(chosen: StaffMember['role']): void {
+    setRole(chosen);
+    // The link on screen gives the other role.
+    invite.reset();
+  }
+
+  return (
+    <>
+      <Chips label={t('role')} value={role} options={ROLES} describe={(each) => t(`as.${each}`)} onChange={choose} />
+      <Button onClick={() => invite.mutate({ params, body: { role } })}>{t('invite')}</Button>
+      <Problem message={invite.error?.message} />
+      {invite.data && <LinkField label={t('invitation')} link={invite.data} />}
+      <Help>{t('inviteHelp')}</Help>
+      <Form onSubmit={addByLogin}>
+        <Field
+          label={t('login')}
+          error={isBlank ? t('loginNeeded') : add.error?.message}
+          value={login}
+          onChange={setLogin}
+        />
+        <Button variant="default" type="submit">
+          {t('addByLogin')}
+        </Button>
+      </Form>
+    </>
+  );
+}

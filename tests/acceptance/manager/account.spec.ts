@@ -1,0 +1,65 @@
+import { ApiUser, PASSWORD } from '@guestlist/server/testing';
+import { expect, expectAccessible, test } from '../../support/browser';
+
+const NEW_PASSWORD = 'seven paper lanterns';
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const signIn = async (server, { login }, password) =>
+  new ApiUser(server.url, await server.nobody.must('POST', '/session', { login, password }));
+
+test('a producer changes name, password and language, and signs out other devices', async ({ server, open }) => {
+  const producer = await server.signUp('Paula');
+  const page = await open('/manager/account', { as: producer });
+  await page.getByLabel('Your name').fill('Paula Leão');
+  await button(page, 'Save name').click();
+  await expect(page.getByText('Name saved')).toBeVisible();
+  await expect(page.getByText('Administration')).toHaveCount(0);
+
+  const phone = await signIn(server, producer, PASSWORD);
+  expect(phone.grant?.user.displayName).toBe('Paula Leão');
+  await page.getByLabel('Current password').fill('a wrong guess');
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  await button(page, 'Change password').click();
+  await expect(page.getByLabel('Current password')).toHaveAccessibleDescription(/not your current password/);
+  await expect(page.getByLabel('New password')).toHaveValue(NEW_PASSWORD);
+  await expectAccessible(page);
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await button(page, 'Change password').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  expect((await phone.send('GET', '/events')).status).toBe(401);
+
+  await signIn(server, producer, NEW_PASSWORD);
+  await button(page, 'Sign out other devices').click();
+  await expect(page.getByText('1 other device signed out')).toBeVisible();
+  await page.getByRole('main').getByText('Português (Brasil)').click();
+  await page.reload();
+  await expect(page.getByLabel('Seu nome')).toHaveValue('Paula Leão');
+});
+
+test('the administrator invites, downloads a backup, and lets someone reset a password once', async ({
+  server,
+  open,
+}) => {
+  const [alda, rita] = [await server.signUp('Alda'), await server.signUp('Rita Fontes')];
+  await server.services.db.updateTable('users').set({ administrator: true }).where('id', '=', alda.id).execute();
+  const page = await open('/manager/account', { as: await signIn(server, alda, PASSWORD) });
+  await button(page, 'Make an invitation link').click();
+  await expect(page.getByRole('textbox', { name: 'Invitation link' })).toHaveValue(/\/manager\/join#./);
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download backup').click()]);
+  expect(download.suggestedFilename()).toMatch(/^guestlist-.*\.gz$/);
+
+  await page.getByLabel('Find an account').fill(rita.login);
+  await button(page, 'Reset the password of Rita Fontes').click();
+  const url = await page.getByRole('textbox', { name: 'Reset link for Rita Fontes' }).inputValue();
+  await expectAccessible(page);
+
+  const hers = await open(url);
+  await hers.getByLabel('New password').fill('password');
+  await button(hers, 'Save and sign in').click();
+  await expect(hers.getByLabel('New password')).toHaveAccessibleDescription(/most common/);
+  await expectAccessible(hers);
+  await hers.getByLabel('New password').fill(NEW_PASSWORD);
+  await button(hers, 'Save and sign in').click();
+  await expect(hers.getByText('Rita Fontes')).toBeVisible();
+  expect((await rita.send('GET', '/events')).status).toBe(401);
+  await expect((await open(url)).getByText('This link no longer works')).toBeVisible();
+});

@@ -1,0 +1,46 @@
+import { ApiUser } from '@guestlist/server/testing';
+import { expect, expectAccessible, test } from '../../support/browser';
+
+test('staff come by login, invitation and door link, and are removed', async ({ server, open }) => {
+  const [producer, rita] = [await server.signUp('Paula'), await server.signUp('Rita Fontes')];
+  const eventId = await producer.createEvent();
+  const page = await open(`/manager/events/${eventId}/staff`, { as: producer });
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const member = (name) => page.getByRole('listitem').filter({ hasText: name });
+  const secretOf = async (name) => (await page.getByRole('textbox', { name }).inputValue()).split('#')[1];
+  const statusFor = async (user) => (await user.send('GET', `/events/${eventId}/counts`)).status;
+
+  await page.getByLabel('Login').fill('nobody@example.com');
+  await button('Add by login').click();
+  await expect(page.getByLabel('Login')).toHaveAccessibleDescription(/No account has this login/);
+  await expect(page.getByLabel('Login')).toHaveValue('nobody@example.com');
+  await page.getByLabel('Login').fill(rita.login);
+  await button('Add by login').click();
+  await expect(member('Rita Fontes')).toContainText('Receptionist');
+  await expect(button('Remove Paula')).toHaveCount(0);
+
+  await page.getByText('Co-producer').click();
+  await button('Make an invitation link').click();
+  await ApiUser.signUp(server.url, 'Otto Lima', await secretOf('Invitation link'));
+  await button('Make the door link').click();
+  const join = { secret: await secretOf('Door link'), displayName: 'Vera' };
+  const vera = new ApiUser(server.url, await server.nobody.must('POST', '/links/join', join));
+  await expect(member('Otto Lima')).toContainText('Producer');
+  await expect(member('Vera')).toContainText('By the door link');
+  await expect(page.getByText('This link opens only on this computer')).toHaveCount(2);
+  await expectAccessible(page);
+
+  await page.emulateMedia({ media: 'print' });
+  await expect(page.getByRole('heading')).toHaveText(['Casamento de Lia e Rui']);
+  await expect(page.getByRole('img', { name: 'QR code of the door link' })).toBeVisible();
+  await page.emulateMedia({ media: 'screen' });
+
+  await button('Remove Rita Fontes').click();
+  await button('Remove').click();
+  await expect(member('Rita Fontes')).toHaveCount(0);
+  expect([await statusFor(rita), await statusFor(vera)]).toEqual([404, 200]);
+  await button('Revoke the door link').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Revoke the door link' }).click();
+  await expect(button('Make the door link')).toBeVisible();
+  expect(await statusFor(vera)).toBe(404);
+});
