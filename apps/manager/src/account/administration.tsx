@@ -16,7 +16,7 @@ export function Administration({ selfId }: { selfId: string }): ReactElement {
   const t = useTexts(accountTexts);
   const invite = useEndpointAction(inviteToServer);
   const client = useClient();
-const [today] = useState(() => new Date().toISOString().slice(0, 10));
+  const [today] = useState(() => new Date().toISOString().slice(0, 10));
   return (
     <>
       <PageHeader title={t('admin.title')} />
@@ -31,7 +31,12 @@ const [today] = useState(() => new Date().toISOString().slice(0, 10));
       </Section>
       <Section title={t('admin.backup')} hint={t('admin.backupHelp')}>
         <Stack align="start" maw="44rem">
-          <DownloadButton fileName={`guestlist-${today}.backup.gz`} fetchFile={() => client.call(downloadBackup, { timeoutMs: BACKUP_TIMEOUT_MS })}>{t('admin.download')}</DownloadButton>
+          <DownloadButton
+            fileName={`guestlist-${today}.backup.gz`}
+            fetchFile={() => client.call(downloadBackup, { timeoutMs: BACKUP_TIMEOUT_MS })}
+          >
+            {t('admin.download')}
+          </DownloadButton>
         </Stack>
       </Section>
       <Section title={t('admin.accounts')} hint={t('admin.accountsHelp')}>

@@ -15,6 +15,7 @@ import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Drawer, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import { GuestHistory } from '../history/guest-history';
 import { useSubmit } from '../kit/use-submit';
 import { ColumnInput } from './column-input';
 import type { GuestColumn } from './columns';
@@ -155,6 +156,7 @@ export function PartyDrawer({
   return (
     <Drawer opened onClose={close} title={party.name} size="lg" overlayProps={{ backgroundOpacity: 0.15 }}>
       <PartyDetails party={party} columns={columns} />
+      <GuestHistory partyId={party.id} />
     </Drawer>
   );
 }
