@@ -1,5 +1,17 @@
 import type { shellTexts } from '@guestlist/messages/manager-shell';
-import { Armchair, FileUp, History, IdCard, MailCheck, Settings, Share2, type LucideIcon } from 'lucide-react';
+import {
+  Columns3,
+  Copy,
+  List,
+  Armchair,
+  FileUp,
+  History,
+  IdCard,
+  MailCheck,
+  Settings,
+  Share2,
+  type LucideIcon,
+} from 'lucide-react';
 import type { ComponentType } from 'react';
 import { lazyPage } from './lazy-page';
 
@@ -14,5 +26,8 @@ export const eventPages: Partial<Record<PageName, { icon: LucideIcon; Page: Comp
   staff: { icon: IdCard, Page: lazyPage(() => import('../staff/staff-page'), 'StaffPage') },
   share: { icon: Share2, Page: lazyPage(() => import('../share/share-page'), 'SharePage') },
   history: { icon: History, Page: lazyPage(() => import('../history/history-page'), 'HistoryPage') },
+  guests: { icon: List, Page: lazyPage(() => import('../guests/guests-page'), 'GuestsPage') },
+  duplicates: { icon: Copy, Page: lazyPage(() => import('../duplicates/duplicates-page'), 'DuplicatesPage') },
+  fields: { icon: Columns3, Page: lazyPage(() => import('../fields/fields-page'), 'FieldsPage') },
   settings: { icon: Settings, Page: lazyPage(() => import('../events/settings-page'), 'SettingsPage') },
 };
