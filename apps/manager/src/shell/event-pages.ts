@@ -1,5 +1,7 @@
 import type { shellTexts } from '@guestlist/messages/manager-shell';
 import {
+  Activity,
+  ScrollText,
   Columns3,
   Copy,
   List,
@@ -29,5 +31,7 @@ export const eventPages: Partial<Record<PageName, { icon: LucideIcon; Page: Comp
   guests: { icon: List, Page: lazyPage(() => import('../guests/guests-page'), 'GuestsPage') },
   duplicates: { icon: Copy, Page: lazyPage(() => import('../duplicates/duplicates-page'), 'DuplicatesPage') },
   fields: { icon: Columns3, Page: lazyPage(() => import('../fields/fields-page'), 'FieldsPage') },
+  live: { icon: Activity, Page: lazyPage(() => import('../live/live-page'), 'LivePage') },
+  report: { icon: ScrollText, Page: lazyPage(() => import('../report/report-page'), 'ReportPage') },
   settings: { icon: Settings, Page: lazyPage(() => import('../events/settings-page'), 'SettingsPage') },
 };

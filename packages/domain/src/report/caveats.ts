@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { DoorDevice, HeldWork } from '../api/sync';
 import { lookAlikeWalkIns, type LookAlikeWalkIn } from '../duplicates';
 import type { EventList } from '../list/event-list';
+import type { Intent } from '../operations/operation';
 
 /** A reason why the figures may yet change. While there is one, report and statement are provisional. */
 export const caveatSchema = v.variant('kind', [
@@ -32,6 +33,16 @@ export function unreviewedLookAlikes(list: EventList): LookAlikeWalkIn[] {
     const resembles = found.resembles.filter(({ person }) => !ruledOut.includes(person.id));
     return resembles.length > 0 ? [{ ...found, resembles }] : [];
   });
+}
+
+/** The walk-in is that other person: their check-ins fold into one head. */
+export function samePersonIntents({ walkIn }: LookAlikeWalkIn, personId: string): Intent[] {
+  return [{ kind: 'people.merge', keptId: personId, mergedId: walkIn.person.id }];
+}
+
+export function differentPeopleIntents({ walkIn, resembles }: LookAlikeWalkIn): Intent[] {
+  const otherIds = resembles.map(({ person }) => person.id);
+  return [{ kind: 'look-alike.dismiss', walkInId: walkIn.person.id, otherIds }];
 }
 
 export function caveatsOf(doors: Doors | undefined, lookAlikes: readonly LookAlikeWalkIn[]): Caveat[] {

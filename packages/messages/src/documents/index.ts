@@ -1,3 +1,4 @@
+export * from './live-wording';
 export * from './paper-sections';
 export * from './report-sections';
 export * from './section';

@@ -1,4 +1,4 @@
-import type { Figures, LogLine, PersonLine, Report, Share } from '@guestlist/domain';
+import { QUARTER_MS, type Figures, type LogLine, type PersonLine, type Report, type Share } from '@guestlist/domain';
 import { figure, words, type Section } from './section';
 import { joined, type Wording } from './wording';
 
@@ -22,7 +22,11 @@ export function curveSection({ curve, onPaper }: Figures, say: Wording): Section
     note: onPaper > 0 ? t('paperLeftOut', { count: onPaper }) : undefined,
     drawing: 'bars',
     columns: [words(t('column.time')), figure(t('column.arrivals'))],
-    rows: () => curve.map(({ start, arrivals }) => ({ cells: [say.time(start), arrivals] })),
+    rows: () =>
+      curve.map(({ start, arrivals }, index) => {
+        const isLull = (curve[index + 1]?.start ?? 0) > start + QUARTER_MS;
+        return { cells: [isLull ? '…' : say.time(start), arrivals] };
+      }),
   };
 }
 

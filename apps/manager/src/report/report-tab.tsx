@@ -1,0 +1,80 @@
+import { useEventState, useTexts, useWording } from '@guestlist/client/react';
+import { reportOf, type Report } from '@guestlist/domain';
+import {
+  breakdownSections,
+  cellText,
+  curveSection,
+  logSection,
+  peopleSections,
+  totalsSection,
+} from '@guestlist/messages/documents';
+import { reportScreens } from '@guestlist/messages/report-screens';
+import { Tabs, TextInput } from '@mantine/core';
+import { useThrottledValue } from '@mantine/hooks';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { BigFigures } from './big-figures';
+import { CurveChart } from './curve-chart';
+import { SectionTable } from './section-table';
+
+const PEOPLE_PER_MS_OF_REST = 5;
+
+/** The report walks the whole list, so while the door is busy a longer list is read again less often. */
+function useReport(): Report {
+  const list = useEventState((state) => state.list);
+  const rest = useEventState((state) => (state.complete ? state.counts.total / PEOPLE_PER_MS_OF_REST : 500));
+  const revision = useThrottledValue(
+    useEventState((state) => state.revision),
+    rest,
+  );
+  const snapshot = useMemo(() => ({ list, revision }), [list, revision]);
+  return useMemo(() => {
+    if (!snapshot.list) throw new Error('The list is not on this device yet');
+    return reportOf(snapshot.list);
+  }, [snapshot]);
+}
+
+export function ReportTab(): ReactElement {
+  const t = useTexts(reportScreens);
+  const say = useWording();
+  const report = useReport();
+  const [chosen, choose] = useState<string | null>(null);
+  const [filter, setFilter] = useState('');
+  const settledFilter = useDeferredValue(filter);
+  const sections = useMemo(
+    () => [...peopleSections(report, say), ...breakdownSections(report, say), logSection('log', report.log, say)],
+    [report, say],
+  );
+  const current = sections.find(({ key }) => key === chosen) ?? sections[0];
+  const totals = totalsSection(report, say)
+    .rows()
+    .map(({ cells }) => cells.map((cell) => cellText(cell, say.language)));
+  return (
+    <>
+      <BigFigures figures={totals.map(([label = '', value = '']) => ({ label, value }))} />
+      <CurveChart section={curveSection(report, say)} />
+      {current && (
+        <Tabs value={current.key} onChange={choose}>
+          <Tabs.List>
+            {sections.map(({ key, title }) => (
+              <Tabs.Tab key={key} value={key}>
+                {title}
+              </Tabs.Tab>
+            ))}
+          </Tabs.List>
+          <Tabs.Panel value={current.key}>
+            <TextInput
+              type="search"
+              my="sm"
+              maw="20rem"
+              aria-label={t('filter')}
+              placeholder={t('filter')}
+              value={filter}
+              onChange={({ target }) => setFilter(target.value)}
+            />
+            <SectionTable key={current.key} section={current} filter={settledFilter} />
+          </Tabs.Panel>
+        </Tabs>
+      )}
+    </>
+  );
+}
