@@ -82,7 +82,8 @@ class Night {
     const { device, app } = seat;
     const { dice, timeline } = this.world;
     const forAWhile = (undo: () => unknown) => timeline.after(dice.below(25_000), undo);
-    const reopenTabs = () => this.seats.forEach((each) => each.app.state.shiftEnded && each.app.show());
+    const reopenTabs = () =>
+      this.seats.forEach((each) => each.app.isSignedIn && each.app.state.shiftEnded && each.app.show());
     const troubles = [
       () => ((device.wire.state = 'offline'), forAWhile(() => device.wire.reconnect())),
       () => ((device.wire.state = 'silent'), forAWhile(() => (device.wire.state = 'up'))),

@@ -8,6 +8,7 @@ import { Link, Redirect } from 'wouter';
 import { eventDate } from '../events/event-time';
 import { Empty, Loading } from '../kit/states';
 import { AccountMenu, ExpiredBanner } from './account-menu';
+import { Attention } from './attention';
 import { eventPages, type PageName } from './event-pages';
 import { PageBoundary } from './page-boundary';
 import styles from './shell.module.css';
@@ -79,6 +80,7 @@ export function EventLayout({ eventId, page }: { eventId: string; page: string |
         <main className={styles.main}>
           <ExpiredBanner />
           <Notices />
+          <Attention />
           <PageBoundary key={current}>
             <Suspense fallback={<Loading />}>
               <Content eventId={eventId} page={current} />

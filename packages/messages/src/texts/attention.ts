@@ -44,8 +44,6 @@ export const attentionTexts = defineTexts(
     },
     deleteWarning: 'They checked in. They will leave the counters, and stay in the report.',
     cancel: 'Cancel',
-    handedIn_one: '{{count, number}} change was handed in for the producer to accept. Nothing was lost.',
-    handedIn_other: '{{count, number}} changes were handed in for the producer to accept. Nothing was lost.',
   },
   {
     title: 'Precisa da sua atenção',
@@ -90,7 +88,5 @@ export const attentionTexts = defineTexts(
     },
     deleteWarning: 'Essa pessoa fez check-in. Ela sai dos contadores e continua no relatório.',
     cancel: 'Cancelar',
-    handedIn_one: '{{count, number}} alteração foi entregue para a produção aceitar. Nada se perdeu.',
-    handedIn_other: '{{count, number}} alterações foram entregues para a produção aceitar. Nada se perdeu.',
   },
 );

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { TestServer } from '@guestlist/server/testing';
+import { expect, expectAccessible, test } from '../../support/browser';
+
+/** A seat used at two doors, a deleted guest who came, and a check-in handed in by someone who was removed. */
+async function troubledEvent(server: TestServer) {
+  const producer = await server.signUp('Paula');
+  const eventId = await producer.createEvent();
+  const carla = await producer.addGuest(eventId, 'Carla Prado', {}, [undefined]);
+  const hugo = await producer.addGuest(eventId, 'Hugo Reis');
+  const [rita, bruno] = [await producer.hire(eventId, 'Rita'), await producer.admitByLink(eventId, 'door', 'Bruno')];
+  for (const door of [rita, bruno]) await door.checkIn(eventId, carla.companions[0].id);
+  await producer.apply(eventId, [{ kind: 'people.delete', personIds: [hugo.id] }]);
+  await rita.checkIn(eventId, hugo.id);
+  const { receipt } = await bruno.must('GET', `/events/${eventId}/guests`);
+  await producer.must('DELETE', `/events/${eventId}/staff/${bruno.id}`);
+  const checkIn = { kind: 'attendance', deviceOpId: randomUUID(), at: Date.now(), personId: carla.id, action: 'in' };
+  await server.nobody.must('POST', '/hand-ins', { secret: receipt, operations: [checkIn] });
+  return { producer, eventId };
+}
+
+for (const [frontEnd, pathOf] of Object.entries({
+  manager: (eventId: string) => `/manager/events/${eventId}/settings`,
+})) {
+  test(`the producer settles a seat, a revival and a hand-in in the ${frontEnd}`, async ({ open, server }) => {
+    const { producer, eventId } = await troubledEvent(server);
+    const page = await open(pathOf(eventId), { as: producer });
+    const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+    await expect(page.getByText('3 things need your attention')).toBeVisible();
+    await press('Review');
+    await expect(page.getByText('Hugo Reis is back on the list')).toBeVisible();
+    await press('Reject');
+    await expect(page.getByText('Rejected work never counts')).toBeVisible();
+    await expectAccessible(page);
+    await press('Cancel');
+    for (const choice of ['Accept', 'Two people', 'Keep on the list']) await press(choice);
+    await expect(page.getByText('Nothing to decide.')).toBeVisible();
+    const counts = () => producer.must('GET', `/events/${eventId}/counts`);
+    await expect.poll(counts).toMatchObject({ total: 4, present: 4, walkIns: 1 });
+  });
+}
