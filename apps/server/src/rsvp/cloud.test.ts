@@ -40,7 +40,7 @@ test('the documented template is the one that producers are shown', () => {
   }
 });
 
-test('the webhook answers the handshake, and takes only what is signed and within its limit', async () => {
+test('the webhook answers the handshake, and takes only what is signed, however large or odd', async () => {
   const shake = (token) =>
     fetch(`${server.url}/rsvp/whatsapp?hub.mode=subscribe&hub.verify_token=${token}&hub.challenge=42`);
   expect(await (await shake('verify token')).text()).toBe('42');

@@ -2,8 +2,10 @@ import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 import { ApiUser, PASSWORD, startTestServer } from '../../testing';
 import { openTestDatabase } from '../../testing/test-database';
+import { RsvpKeys } from '../keys';
 import { MockWhatsApp } from '../testing/mock-whatsapp';
 import { RsvpDesk } from '../testing/rsvp-desk';
+import { Sender } from './sender';
 
 const PATIENT = { timeout: 30_000 };
 const DAY_MS = 86_400_000;
@@ -80,9 +82,13 @@ test('a message that a crash cut short is not sent again, and its status settles
   await meta.post([{ statuses: [meta.status(meta.sentTo(guest.phone)[0], 'delivered')] }]);
   expect(await desk.answers(guest)).toEqual(['sent']);
   expect(meta.sentTo(guest.phone)).toHaveLength(1);
+});
 
-  const transact = vi.spyOn(servers[0].services.writer, 'transact');
-  await desk.call('POST', '/retry', {});
-  await desk.status();
+test('with nothing to send, the job opens no transaction', async () => {
+  const { services } = servers[0];
+  const transact = vi.spyOn(services.writer, 'transact');
+  const sender = new Sender({ ...services, keys: new RsvpKeys('key'), provider: { channel: 'cloud', send: vi.fn() } });
+  await sender.wake();
+  await sender.stop();
   expect(transact).not.toHaveBeenCalled();
 });
