@@ -29,7 +29,7 @@ export class ConfirmedList {
 
   load(records: [key: string, value: string][]): StorageWrite {
     for (const changes of this.log.read(records)) this.lay(changes);
-    return this.log.length > COMPACT_AFTER_PAGES ? this.snapshot() : {};
+    return this.log.hasStrays || this.log.length > COMPACT_AFTER_PAGES ? this.snapshot() : {};
   }
 
   /** Versions repeat after a restore, so only a cursor proves that changes fit what is here. */

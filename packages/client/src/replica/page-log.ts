@@ -19,6 +19,8 @@ interface Link {
  */
 export class PageLog {
   length = 0;
+  /** Pages were read that follow a lost one. Left there, they could join the chain later from a history since undone. */
+  hasStrays = false;
 
   constructor(readonly prefix: string) {}
 
@@ -38,6 +40,7 @@ export class PageLog {
       links.push(...(byStart.get(cursor) ?? []).map((changes) => ({ changes, previous: link })));
       byStart.delete(cursor);
     }
+    this.hasStrays = links.length < records.length;
     const chain: Changes[] = [];
     for (let link = furthest; link; link = link.previous) chain.push(link.changes);
     return chain.reverse();

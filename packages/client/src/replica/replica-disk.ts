@@ -6,6 +6,8 @@ const REPAIR_EVERY_MS = 30_000;
 /** A replica's writes, and whether any has been lost. */
 export class ReplicaDisk {
   private failedAt: number | undefined;
+  /** Left on disk, a settled operation would show again at the next start. */
+  private readonly lostRemovals = new Set<string>();
 
   constructor(
     private readonly platform: Pick<Platform, 'storage' | 'clock'>,
@@ -32,6 +34,7 @@ export class ReplicaDisk {
       await this.platform.storage.write({ clear, remove, put });
       return true;
     } catch {
+      for (const key of remove) this.lostRemovals.add(key);
       this.fail();
       return false;
     }
@@ -42,7 +45,11 @@ export class ReplicaDisk {
     const now = this.platform.clock.monotonic();
     if (this.failedAt === undefined || now - this.failedAt < REPAIR_EVERY_MS) return;
     this.failedAt = undefined;
-    if ((await this.save(...everything())) && this.failedAt === undefined) this.report(false);
+    const writes = everything();
+    for (const [key] of writes.flatMap(({ put = [] }) => put)) this.lostRemovals.delete(key);
+    const remove = [...this.lostRemovals];
+    this.lostRemovals.clear();
+    if ((await this.save(...writes, { remove })) && this.failedAt === undefined) this.report(false);
   }
 
   private fail(): void {
