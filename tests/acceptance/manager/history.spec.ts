@@ -38,4 +38,9 @@ test('the history tells who did what, follows the list, and undoes an edit and a
   await expect(entry('Imported family.csv')).toHaveCount(0);
   await page.getByRole('button', { name: 'Show older' }).click();
   await expect(entry('Imported family.csv')).toContainText(/Added.*1.*Paula/);
+
+  await page.getByRole('link', { name: 'Guests' }).click();
+  await page.getByRole('button', { name: /^Open.*Marina Costa/ }).click();
+  const own = page.getByRole('region', { name: 'History' }).getByRole('listitem');
+  await expect(own).toHaveText([/Edited/, /Checked in/, /Checked in/, /Edited/, /Imported family.csv/]);
 });
