@@ -1,5 +1,5 @@
 import { useTexts } from '@guestlist/client/react';
-import type { Section as WordedSection } from '@guestlist/messages/documents';
+import { curveBars, type Section as WordedSection } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { typeScale } from '@guestlist/theme';
 import type { ReactElement } from 'react';
@@ -10,9 +10,7 @@ const SMALL = { fill: 'var(--faded)', fontSize: typeScale.label.size };
 
 export function CurveChart({ section }: { section: WordedSection }): ReactElement {
   const t = useTexts(liveTexts);
-  const bars = section
-    .rows()
-    .map(({ cells: [time, arrivals] }) => ({ time: time as string, arrivals: Number(arrivals) }));
+  const bars = curveBars(section);
   const spoken = bars.map(({ time, arrivals }) => `${time}: ${arrivals}`).join('; ');
   return (
     <Section title={section.title} hint={section.note ?? (bars.length === 0 && t('nobodyYet'))}>

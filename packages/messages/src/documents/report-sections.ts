@@ -30,6 +30,10 @@ export function curveSection({ curve, onPaper }: Figures, say: Wording): Section
   };
 }
 
+export function curveBars(curve: Section): { time: string; arrivals: number }[] {
+  return curve.rows().map(({ cells: [time, arrivals] }) => ({ time: time as string, arrivals: arrivals as number }));
+}
+
 function attendeeSection(key: 'people' | 'declined', lines: PersonLine[], say: Wording): Section {
   const { t, term } = say;
   const notes = (line: PersonLine): string =>

@@ -27,6 +27,8 @@ export interface Section {
   title: string;
   note?: string;
   columns: Column[];
+  /** The column that a narrow screen sets as the row's figure. By default, the last. */
+  chief?: number;
   /** A function, so that a screen words only the table that it shows. */
   rows: () => Row[];
   /** Where it can be drawn: `figures` as large numbers, `bars` as a chart. Its rows are then a label and a number. */

@@ -21,6 +21,7 @@ function headsSection({ people, equivalentHeads }: Bill, { t, term }: Wording): 
   return {
     key: 'heads',
     title: t('section.heads'),
+    chief: 1,
     columns: [words(term('property.charge'), 3), figure(t('column.attended')), figure(t('bill.equivalent'), 2)],
     rows: () => [
       ...charges.map((charge) => ({ cells: [term(`charge.${charge}`), people[charge], heads[charge]] })),
@@ -62,6 +63,7 @@ function admissionsSection(key: 'walkIns' | 'late', lines: PersonLine[], say: Wo
   return {
     key,
     title: t(`section.${key}`),
+    chief: 1,
     columns: [
       words(term('property.name'), 3.5),
       words(t('column.time'), 1.3),

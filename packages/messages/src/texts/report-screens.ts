@@ -31,7 +31,6 @@ export const reportScreens = defineTexts(
       amount: 'Amount',
       reason: 'Reason',
       add: 'Add',
-      addOne: 'Add a deposit or adjustment',
       remove: 'Remove {{reason}}',
     },
     problem: {
@@ -99,7 +98,6 @@ export const reportScreens = defineTexts(
       amount: 'Valor',
       reason: 'Motivo',
       add: 'Adicionar',
-      addOne: 'Adicionar sinal ou ajuste',
       remove: 'Remover {{reason}}',
     },
     problem: {
