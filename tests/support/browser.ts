@@ -15,7 +15,7 @@ interface Visit extends BrowserContextOptions {
 type Open = (path: string, visit?: Visit) => Promise<Page>;
 
 /** Stores a sign-in where `browserPlatform` keeps it. */
-async function storeSession(page: Page, user: ApiUser) {
+export async function storeSession(page: Page, user: ApiUser) {
   await page.goto(`${user.url}/health`);
   await page.evaluate(async (grant) => {
     const opening = indexedDB.open('guestlist', 1);
