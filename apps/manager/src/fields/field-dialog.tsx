@@ -1,102 +1,81 @@
-import { submissionProblem } from '@guestlist/client';
-import { useClient, useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
-import { limits, type Field, type Intent } from '@guestlist/domain';
+import { useEventState, useTexts } from '@guestlist/client/react';
+import { fieldSchema, limits, type Field } from '@guestlist/domain';
 import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button, Checkbox, Group, Modal, NativeSelect, Stack, Textarea, TextInput } from '@mantine/core';
-import { isNotEmpty, useForm } from '@mantine/form';
-import { useMemo, useState, type ReactElement } from 'react';
-import { holdersOfDropped, successionIntents } from './option-changes';
+import { Button, Checkbox, Group, Modal, NativeSelect, NumberInput, Stack, Textarea, TextInput } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Banner, Problem } from '../kit/states';
+import { useReturnFocus } from '../kit/use-return-focus';
+import { useFieldForm } from './use-field-form';
 
-const KINDS = ['text', 'number', 'choice'] as const;
-
-function optionsIn(lines: string): string[] {
-  return [...new Set(lines.split('\n').flatMap((line) => line.trim() || []))];
+interface Props {
+  /** Missing for a new field. */
+  field: Field | undefined;
+  fields: readonly Field[];
+  onClose: () => void;
 }
 
-/** Adds a field, or edits the one given. */
-export function FieldDialog({ field, onClose }: { field?: Field; onClose: () => void }): ReactElement {
+/** No choice has a line break, so none can be mistaken for this. */
+const CLEAR = '\n';
+
+export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
   const t = useTexts(fieldTexts);
   const shell = useTexts(shellTexts);
-  const word = useTexts(vocabulary);
-  const language = useLanguage();
-  const { platform } = useClient();
-  const event = useEvent();
-  const [successors, setSuccessors] = useState(new Map<string, string>());
-  const form = useForm({
-    initialValues: {
-      label: field?.label ?? '',
-      kind: field?.kind ?? 'text',
-      lines: field?.options.join('\n') ?? '',
-      private: field?.private ?? false,
-    },
-    validate: {
-      label: isNotEmpty(shell('required')),
-      lines(lines, { kind }) {
-        const given = optionsIn(lines);
-        const areFit = given.length > 0 && given.every(({ length }) => length <= limits.nameLength);
-        return kind !== 'choice' || areFit ? null : t('optionsRule', { limit: limits.nameLength });
-      },
-    },
+  const words = useTexts(vocabulary);
+  const complete = useEventState((state) => state.complete);
+  const { form, options, questions, answer, save } = useFieldForm(field, fields);
+  useReturnFocus();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: save,
+    onSuccess: (isSaved) => isSaved && onClose(),
+    networkMode: 'always',
   });
-  const { kind, lines } = form.values;
-  const options = useMemo(() => (kind === 'choice' ? optionsIn(lines) : []), [kind, lines]);
-  const list = useEventState((state) => state.list);
-  const version = useEventState((state) => state.version);
-  const holders = useMemo(
-    () => (list && field?.kind === 'choice' ? holdersOfDropped(list, field, options) : new Map<string, string[]>()),
-    [list, field, options],
-  );
-
-  async function save({ label, private: isPrivate }: typeof form.values): Promise<void> {
-    const terms = { label, options, private: isPrivate };
-    const intents: Intent[] = field
-      ? [
-          { kind: 'field.edit', fieldId: field.id, changes: terms },
-          ...successionIntents(field, holders, successors, version),
-        ]
-      : [{ kind: 'field.add', field: { id: platform.newId(), kind, ...terms } }];
-    const problem = submissionProblem(await event.submit(intents), language);
-    if (problem === undefined) onClose();
-    else form.setFieldError('label', problem);
-  }
+  const fates = [
+    { value: '', label: t('choose') },
+    ...options.map((choice) => ({ value: choice, label: t('changeTo', { choice }) })),
+    { value: CLEAR, label: t('clear') },
+  ];
 
   return (
-    <Modal opened onClose={onClose} closeOnClickOutside={!form.isDirty()} title={t(field ? 'edit' : 'add')}>
-      <form onSubmit={form.onSubmit(save)}>
+    <Modal opened title={t(field ? 'edit' : 'add')} onClose={onClose} closeOnClickOutside={!form.isDirty()}>
+      <form onSubmit={form.onSubmit(() => mutate())}>
         <Stack>
           <TextInput
             data-autofocus
-            label={t('label')}
+            label={t('name')}
             maxLength={limits.fieldLabelLength}
             {...form.getInputProps('label')}
           />
-          <NativeSelect
-            label={t('kind')}
-            disabled={field !== undefined}
-            data={KINDS.map((value) => ({ value, label: word(`fieldKind.${value}`) }))}
-            {...form.getInputProps('kind')}
-          />
-          {kind === 'choice' && (
-            <Textarea
-              label={t('options')}
-              description={t('optionsHint')}
-              autosize
-              minRows={3}
-              {...form.getInputProps('lines')}
+          {field ? (
+            <NumberInput label={t('position')} allowDecimal={false} hideControls {...form.getInputProps('position')} />
+          ) : (
+            <NativeSelect
+              label={t('kind')}
+              description={t('kindHint')}
+              data={fieldSchema.entries.kind.options.map((value) => ({ value, label: words(`fieldKind.${value}`) }))}
+              {...form.getInputProps('kind')}
             />
           )}
-          {[...holders].map(([option, ids]) => (
+          {form.values.kind === 'choice' && (
+            <Textarea
+              label={t('choices')}
+              description={t('choicesHint')}
+              rows={5}
+              resize="vertical"
+              {...form.getInputProps('choices')}
+            />
+          )}
+          {questions.length > 0 && <Banner tone="caution">{t('stranded')}</Banner>}
+          {questions.map(({ choice, count, fate }) => (
             <NativeSelect
-              key={option}
-              label={t('inUse', { option, count: ids.length })}
-              data={[
-                { value: '', label: t('clearValue') },
-                ...options.map((value) => ({ value, label: t('changeTo', { option: value }) })),
-              ]}
-              value={successors.get(option) ?? ''}
-              onChange={({ target }) => setSuccessors(new Map(successors).set(option, target.value))}
+              key={choice}
+              label={t('fateOf', { choice, count })}
+              data={fates}
+              value={fate === null ? CLEAR : (fate ?? '')}
+              error={fate === undefined && form.errors[`fate:${choice}`]}
+              onChange={({ target: { value } }) => answer(choice, value === CLEAR ? null : value || undefined)}
             />
           ))}
           <Checkbox
@@ -104,11 +83,20 @@ export function FieldDialog({ field, onClose }: { field?: Field; onClose: () => 
             description={t('privateHint')}
             {...form.getInputProps('private', { type: 'checkbox' })}
           />
+          <Checkbox
+            label={t('asked')}
+            description={t('askedHint')}
+            {...form.getInputProps('asked', { type: 'checkbox' })}
+          />
+          <Problem message={error?.message} />
           <Group justify="end" gap="xs">
             <Button variant="default" onClick={onClose}>
               {shell('cancel')}
             </Button>
-            <Button type="submit">{shell('save')}</Button>
+            {/* Who holds a choice is known only once the whole list is here. */}
+            <Button type="submit" loading={isPending || (!complete && form.isDirty('choices'))}>
+              {shell('save')}
+            </Button>
           </Group>
         </Stack>
       </form>

@@ -1,116 +1,99 @@
 import { useEvent, useEventState, useTexts } from '@guestlist/client/react';
-import { deleteFieldIntents, type Field } from '@guestlist/domain';
+import { fold, type Field } from '@guestlist/domain';
 import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { shellTexts } from '@guestlist/messages/manager-shell';
-import { vocabulary } from '@guestlist/messages/vocabulary';
-import { ActionIcon, Button, Group, Table, Text } from '@mantine/core';
-import { ArrowDown, ArrowUp, Pencil, Trash2 } from 'lucide-react';
-import { memo, useState, type ReactElement } from 'react';
-import { Confirm } from '../kit/confirm';
+import { Button, Table, TextInput, VisuallyHidden } from '@mantine/core';
+import { Plus, Search } from 'lucide-react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { PageHeader } from '../kit/page';
 import { Empty } from '../kit/states';
 import { useSubmit } from '../kit/use-submit';
+import { DeleteField } from './delete-field';
 import { FieldDialog } from './field-dialog';
+import { FieldRow } from './field-row';
 
-type Task = { kind: 'edit'; field?: Field } | { kind: 'delete'; field: Field };
-
-interface RowProps {
-  field: Field;
-  position: number;
-  isLast: boolean;
-  onTask: (task: Task) => void;
-}
-
-const FieldRow = memo(function FieldRow({ field, position, isLast, onTask }: RowProps): ReactElement {
-  const t = useTexts(fieldTexts);
-  const word = useTexts(vocabulary);
-  const submit = useSubmit();
-  const moveTo = (place: number): void =>
-    void submit([{ kind: 'field.edit', fieldId: field.id, changes: {}, position: place }]);
-  const buttons = [
-    { name: 'moveUp', Icon: ArrowUp, disabled: position === 0, act: () => moveTo(position - 1) },
-    { name: 'moveDown', Icon: ArrowDown, disabled: isLast, act: () => moveTo(position + 1) },
-    { name: 'editOne', Icon: Pencil, disabled: false, act: () => onTask({ kind: 'edit', field }) },
-    { name: 'deleteOne', Icon: Trash2, disabled: false, act: () => onTask({ kind: 'delete', field }) },
-  ] as const;
-  return (
-    <Table.Tr>
-      <Table.Th scope="row" className="serif" fz="md">
-        {field.label}
-      </Table.Th>
-      <Table.Td>
-        <Text size="sm" lineClamp={1}>
-          {word(`fieldKind.${field.kind}`)}
-          {field.kind === 'choice' && `: ${field.options.join(', ')}`}
-        </Text>
-      </Table.Td>
-      <Table.Td c="dimmed">{t(field.private ? 'seenByProducers' : 'seenByAll')}</Table.Td>
-      <Table.Td>
-        <Group gap={4} justify="end" wrap="nowrap">
-          {buttons.map(({ name, Icon, disabled, act }) => (
-            <ActionIcon
-              key={name}
-              variant="subtle"
-              color="gray"
-              bg="none"
-              disabled={disabled}
-              title={t(name, { label: field.label })}
-              aria-label={t(name, { label: field.label })}
-              onClick={act}
-            >
-              <Icon size={16} />
-            </ActionIcon>
-          ))}
-        </Group>
-      </Table.Td>
-    </Table.Tr>
-  );
-});
+/** From this many fields, finding one by name is quicker than by eye. */
+const MANY = 10;
 
 export function FieldsPage(): ReactElement {
   const t = useTexts(fieldTexts);
-  const title = useTexts(shellTexts)('page.fields');
   const event = useEvent();
   const submit = useSubmit();
   const fields = useEventState((state) => state.setup?.fields) ?? [];
-  const [task, setTask] = useState<Task>();
-  const close = (): void => setTask(undefined);
+  const [query, setQuery] = useState('');
+  const [editing, setEditing] = useState<Field | 'new'>();
+  const [deleting, setDeleting] = useState<Field>();
+  const wanted = fold(query.trim());
+  const shown = [...fields.entries()].filter(([, { label }]) => fold(label).includes(wanted));
 
-  async function remove({ id }: Field): Promise<void> {
-    const { list, version } = event.state.getState();
-    if (list) await submit(deleteFieldIntents(list, id, version));
-  }
+  const move = useCallback(
+    (fieldId: string, step: number) => {
+      const current = event.state.getState().setup?.fields ?? [];
+      const position = current.findIndex(({ id }) => id === fieldId) + step;
+      if (current[position]) void submit([{ kind: 'field.edit', fieldId, changes: {}, position }]);
+    },
+    [event, submit],
+  );
 
   return (
-    <div>
-      <PageHeader title={title} hint={t('hint')}>
-        <Button onClick={() => setTask({ kind: 'edit' })}>{t('add')}</Button>
+    <>
+      <PageHeader title={useTexts(shellTexts)('page.fields')} hint={t('hint')}>
+        {(fields.length >= MANY || query !== '') && (
+          <TextInput
+            type="search"
+            aria-label={t('find')}
+            placeholder={t('find')}
+            leftSection={<Search size={16} />}
+            value={query}
+            onChange={({ target }) => setQuery(target.value)}
+          />
+        )}
+        <Button leftSection={<Plus size={16} />} onClick={() => setEditing('new')}>
+          {t('add')}
+        </Button>
       </PageHeader>
-      {fields.length === 0 && <Empty title={t('none')}>{t('noneHint')}</Empty>}
-      <Table aria-label={title}>
-        <Table.Tbody>
-          {fields.map((field, position) => (
-            <FieldRow
-              key={field.id}
-              field={field}
-              position={position}
-              isLast={position === fields.length - 1}
-              onTask={setTask}
-            />
-          ))}
-        </Table.Tbody>
-      </Table>
-      {task?.kind === 'edit' && <FieldDialog field={task.field} onClose={close} />}
-      {task?.kind === 'delete' && (
-        <Confirm
-          title={t('deleteOne', { label: task.field.label })}
-          action={t('delete')}
-          onConfirm={() => remove(task.field)}
-          onClose={close}
-        >
-          {t('deleteWarning')}
-        </Confirm>
+      {fields.length === 0 && <Empty title={t('empty')}>{t('emptyHint')}</Empty>}
+      {fields.length > 0 && shown.length === 0 && <Empty title={t('noneFound')} />}
+      {shown.length > 0 && (
+        <Table.ScrollContainer minWidth={640} type="native" flex="none">
+          <Table layout="fixed" highlightOnHover verticalSpacing={4}>
+            <Table.Thead>
+              <Table.Tr>
+                <Table.Th className="caps" w="5.5rem">
+                  {t('position')}
+                </Table.Th>
+                <Table.Th className="caps">{t('name')}</Table.Th>
+                <Table.Th className="caps">{t('kind')}</Table.Th>
+                <Table.Th className="caps">{t('seenBy')}</Table.Th>
+                <Table.Th w="10rem" pos="relative">
+                  <VisuallyHidden>{t('actions')}</VisuallyHidden>
+                </Table.Th>
+              </Table.Tr>
+            </Table.Thead>
+            <Table.Tbody>
+              {shown.map(([place, field]) => (
+                <FieldRow
+                  key={field.id}
+                  field={field}
+                  place={place}
+                  isLast={place === fields.length - 1}
+                  onMove={move}
+                  onEdit={setEditing}
+                  onDelete={setDeleting}
+                />
+              ))}
+            </Table.Tbody>
+          </Table>
+        </Table.ScrollContainer>
       )}
-    </div>
+      {editing && (
+        <FieldDialog
+          field={editing === 'new' ? undefined : editing}
+          fields={fields}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      {deleting && <DeleteField field={deleting} onClose={() => setDeleting(undefined)} />}
+    </>
   );
 }

@@ -16,6 +16,7 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Drawer, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { GuestHistory } from '../history/guest-history';
+import { useReturnFocus } from '../kit/use-return-focus';
 import { useSubmit } from '../kit/use-submit';
 import { ColumnInput } from './column-input';
 import type { GuestColumn } from './columns';
@@ -145,6 +146,7 @@ export function PartyDrawer({
   onClose: () => void;
 }): ReactElement | null {
   const party = useEventState(({ list }) => list?.partyOf(partyId));
+  useReturnFocus();
   if (!party) return null;
 
   function close(): void {

@@ -4,6 +4,7 @@ import { Button, Group, Modal, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Problem } from './states';
+import { useReturnFocus } from './use-return-focus';
 
 interface Props {
   title: string;
@@ -19,6 +20,7 @@ interface Props {
 /** Asks before something that cannot be undone. Render it only while it is open. */
 export function Confirm({ title, action, disabled, onConfirm, onClose, children }: Props): ReactElement {
   const t = useTexts(shellTexts);
+  useReturnFocus();
   const { mutate, isPending, error } = useMutation({
     mutationFn: onConfirm,
     onSuccess: onClose,

@@ -1,0 +1,33 @@
+import { useEventState, useTexts } from '@guestlist/client/react';
+import { formatPhone, isListed, presenceOf, rsvpOf, type NamedPerson } from '@guestlist/domain';
+import { duplicateTexts } from '@guestlist/messages/manager-duplicates';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+
+export const columns = ['phone', 'table', 'rsvp', 'presence', 'origin'] as const;
+export type Column = (typeof columns)[number];
+
+type Particulars = Partial<Record<Column | 'company', string>> & { name: string };
+
+/** What tells two look-alikes apart, in words. */
+export function useParticulars(): { labelOf: (column: Column) => string; describe: (who: NamedPerson) => Particulars } {
+  const t = useTexts(duplicateTexts);
+  const words = useTexts(vocabulary);
+  const country = useEventState((state) => state.setup?.country);
+  return {
+    labelOf: (column) => (column === 'presence' ? t('presence') : words(`property.${column}`)),
+    describe({ party, person }) {
+      const isGuest = person.id === party.id;
+      const names = party.companions.filter(isListed).map(({ name }) => name ?? words('unnamedSeat'));
+      const ownCompany = names.length > 0 ? t('with', { names: names.join(', ') }) : undefined;
+      return {
+        name: person.name ?? words('unnamedSeat'),
+        company: isGuest ? ownCompany : t('companionOf', { name: party.name }),
+        phone: isGuest && party.phone ? formatPhone(party.phone, country) : undefined,
+        table: person.table,
+        rsvp: words(`rsvp.${rsvpOf(person, false)}`),
+        presence: words(`status.${presenceOf(person).status}`),
+        origin: words(`origin.${person.origin}`),
+      };
+    },
+  };
+}

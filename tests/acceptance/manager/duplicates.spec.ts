@@ -1,0 +1,46 @@
+import { presenceOf } from '@guestlist/domain';
+import { expect, expectAccessible, test } from '../../support/browser';
+
+test('a producer merges duplicates without losing RSVP or attendance', async ({ server, open }) => {
+  const producer = await server.signUp('Paula');
+  const eventId = await producer.createEvent();
+  const kept = await producer.addGuest(eventId, 'Heloísa Zanetti', { table: '4' });
+  const twin = await producer.addGuest(eventId, 'Heloisa Zanetti', { table: '9', rsvp: 'confirmed' }, ['Téo Zanetti']);
+  await producer.checkIn(eventId, twin.id);
+  for (const name of ['Rui Prado', 'Lia Becker', 'Tio Rui']) {
+    await producer.addGuest(eventId, name, { phone: '+5551998765432' });
+  }
+  const page = await open(`/manager/events/${eventId}/duplicates`, { as: producer });
+  const dialog = page.getByRole('dialog');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Same phone', 'Same name']);
+  await expectAccessible(page);
+
+  await test.step('the merge is shown before it is made', async () => {
+    await page.getByRole('button', { name: 'Keep this one: Heloísa Zanetti' }).click();
+    await expect(dialog.getByRole('definition')).toHaveText(['—', '4', 'Confirmed', 'Present', 'List']);
+    await expect(dialog).toContainText('Not kept: Name: Heloisa Zanetti; Table: 9.');
+    await expectAccessible(page);
+    await dialog.getByRole('button', { name: 'Merge' }).click();
+    await expect.poll(async () => (await producer.guests(eventId)).length).toBe(4);
+    const merged = (await producer.guests(eventId)).find(({ id }) => id === kept.id);
+    expect(merged).toMatchObject({ table: '4', rsvp: 'confirmed', companions: [{ name: 'Téo Zanetti' }] });
+    expect(merged && presenceOf(merged).status).toBe('present');
+  });
+
+  await test.step('of three who share a phone, only those ticked are merged', async () => {
+    await page.getByRole('button', { name: 'Keep this one: Rui Prado' }).click();
+    await expect(dialog.getByRole('button', { name: 'Merge' })).toBeDisabled();
+    await dialog.getByLabel('Tio Rui').check();
+    await dialog.getByRole('button', { name: 'Merge' }).click();
+    await expect(page.getByRole('rowheader')).toHaveText(['Rui Prado', 'Lia Becker']);
+  });
+
+  await test.step('people marked as different stay so on another device', async () => {
+    await page.getByRole('button', { name: 'Different people' }).click();
+    await expect(page.getByText('No likely duplicates')).toBeVisible();
+    const elsewhere = await open(`/manager/events/${eventId}/duplicates`, { as: producer, locale: 'pt-BR' });
+    await expect(elsewhere.getByText('Nenhum provável duplicado')).toBeVisible();
+    await elsewhere.getByRole('tab', { name: 'Marcados como diferentes (1)' }).click();
+    await expect(elsewhere.getByRole('rowheader')).toHaveText(['Rui Prado', 'Lia Becker']);
+  });
+});
