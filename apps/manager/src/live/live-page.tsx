@@ -38,10 +38,14 @@ export function LivePage(): ReactElement {
   const figures = useFromList(figuresOf);
   const { ref, toggle, fullscreen } = useFullscreenElement<HTMLDivElement>();
   const { counts, heads } = figures;
-  const counters = (['present', 'left', 'notArrived', 'walkIns'] as const).map((key) => ({
-    label: say.term(`counts.${key}`),
-    value: counts[key].toLocaleString(say.language),
-  }));
+  const counters = (['present', 'left', 'notArrived', 'walkIns'] as const).map((key) => {
+    const label = say.term(`counts.${key}`);
+    const count = key === 'notArrived' ? counts.declined : 0;
+    return {
+      label: count > 0 ? t('ofWhomDeclined', { label, count }) : label,
+      value: counts[key].toLocaleString(say.language),
+    };
+  });
   return (
     <div ref={ref} className={styles.board}>
       <PageHeader title={fullscreen ? say.setup.name : t('title')}>

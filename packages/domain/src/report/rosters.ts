@@ -28,8 +28,9 @@ function roster(orderOf: (party: Party, person: Person) => string | undefined): 
   const membersIn = (party: Party | undefined): Member[] =>
     (party ? everyoneIn(party) : []).flatMap((person) => {
       const order = party && orderOf(party, person);
-      // The party's id keeps the key unique while a merge moves someone from one party to another.
-      return party && order !== undefined ? [{ order: order + person.id + party.id, party, person }] : [];
+      if (!party || order === undefined) return [];
+      // Ties go by party, guest first. The key stays unique while a merge moves someone between parties.
+      return [{ order: order + party.id + (person === party ? '' : person.id), party, person }];
     });
   return (parties) => {
     const members = [...parties].flatMap(membersIn).sort((a, b) => compareText(a.order, b.order));

@@ -23,7 +23,7 @@ export const reportTexts = defineTexts(
       hand_in: "Work handed in by {{name}} awaits the producer's decision.",
       look_alikes_one: '1 walk-in looks like someone else on the list, and has not been reviewed.',
       look_alikes_other: '{{count, number}} walk-ins look like others on the list, and have not been reviewed.',
-      doors_unknown: 'Without a connection, there is no telling what the other devices hold.',
+      doors_unknown: 'This device is offline or catching up, so others may hold check-ins that it has not seen.',
     },
     section: {
       totals: 'Totals',
@@ -124,7 +124,8 @@ export const reportTexts = defineTexts(
       look_alikes_one: '1 extra se parece com outra pessoa da lista e ainda não foi conferido.',
       look_alikes_other:
         '{{count, number}} extras se parecem com outras pessoas da lista e ainda não foram conferidos.',
-      doors_unknown: 'Sem conexão, não dá para saber o que os outros aparelhos ainda guardam.',
+      doors_unknown:
+        'Este aparelho está sem conexão ou se atualizando, e os outros podem ter check-ins que ele não viu.',
     },
     section: {
       totals: 'Totais',
