@@ -10,9 +10,9 @@ const DEBIAN = '/usr/lib/postgresql';
 
 export function postgresProgram(name: string): string {
   const debian = fs.existsSync(DEBIAN) ? fs.readdirSync(DEBIAN).map((version) => `${DEBIAN}/${version}/bin`) : [];
-  const folders = [...(process.env.PATH?.split(path.delimiter) ?? []), ...debian];
-  const folder = folders.find((each) => fs.existsSync(path.join(each, 'initdb')));
-  if (!folder) throw new Error('This needs a Postgres server: install one, and put its initdb on PATH.');
+  const folders = [...debian.reverse(), ...(process.env.PATH?.split(path.delimiter) ?? [])];
+  const folder = folders.find((each) => fs.existsSync(path.join(each, name)));
+  if (!folder) throw new Error(`This needs a Postgres server: install one, and put its ${name} on PATH.`);
   return path.join(folder, name);
 }
 

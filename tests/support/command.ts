@@ -24,6 +24,9 @@ export class Command {
 
   constructor(args: string[], settings: Record<string, string>) {
     this.process = spawn(GUESTLIST_NODE, [GUESTLIST_COMMAND, ...args], { env: { PORT: '0', ...settings } });
+    const stopWithUs = (): void => void this.process.kill('SIGKILL');
+    process.once('exit', stopWithUs);
+    this.process.once('close', () => process.off('exit', stopWithUs));
     this.process.stdout?.on('data', (chunk: Buffer) => (this.stdout += chunk.toString()));
     this.process.stderr?.on('data', (chunk: Buffer) => (this.stderr += chunk.toString()));
     this.finished = once(this.process, 'close').then(([status]) => ({
