@@ -1,0 +1,54 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FBF7EE" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#171213" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/app.webmanifest" />
+    <link rel="icon" href="/app/icon-192.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="preload" href="/app/serif-latin.woff2" as="font" type="font/woff2" crossorigin />
+    <style id="expo-reset">
+      @font-face {
+        font-family: 'Source Serif 4';
+        font-display: swap;
+        src: url('/app/serif-latin.woff2');
+      }
+      @font-face {
+        font-family: 'Source Serif 4';
+        font-display: swap;
+        src: url('/app/serif-latin-ext.woff2');
+        unicode-range: U+0100-0130, U+0132-0151, U+0154-024F, U+1E00-1EFF;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        color-scheme: light dark;
+        background: #fbf7ee;
+        touch-action: manipulation;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #171213;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript. Este aplicativo precisa de JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

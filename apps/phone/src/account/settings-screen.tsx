@@ -1,0 +1,35 @@
+import { useClient, useLanguage, useSession, useTexts } from '@guestlist/client/react';
+import { languages } from '@guestlist/domain';
+import { phoneAccount } from '@guestlist/messages/phone-account';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import type { ReactElement } from 'react';
+import { Button, Choice, confirm, goBack, Item, Screen } from '../kit';
+import { remember } from '../shell/connection';
+
+export function SettingsScreen(): ReactElement {
+  const t = useTexts(phoneAccount);
+  const words = useTexts(vocabulary);
+  const client = useClient();
+  const { user } = useSession();
+
+  async function signOut(): Promise<void> {
+    const count = [...(await client.unsentWork()).values()].reduce((sum, each) => sum + each, 0);
+    const detail = t(user?.kind === 'door' ? 'unsentDoor' : 'unsentAccount');
+    if (count > 0 && !(await confirm({ title: t('unsent', { count }), detail, action: t('signOutAnyway') }))) return;
+    remember({ doorLink: undefined });
+    await client.signOut();
+  }
+
+  return (
+    <Screen title={t('settings')} onBack={() => goBack('/events')}>
+      <Item title={user?.displayName ?? ''} detail={[user?.login, client.serverUrl].filter(Boolean).join('\n')} />
+      <Choice
+        label={t('language')}
+        options={languages.map((value) => ({ value, label: words(`language.${value}`) }))}
+        value={useLanguage()}
+        onChange={(language) => remember({ language })}
+      />
+      <Button icon="left" label={t('signOut')} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { failedWith } from '@guestlist/client';
+import { useClient, useSession, useTexts } from '@guestlist/client/react';
+import { signIn } from '@guestlist/domain';
+import { phoneAccount } from '@guestlist/messages/phone-account';
+import { phoneCommon } from '@guestlist/messages/phone-common';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+import { Button, Field, hideToast, toast } from '../kit';
+import { canChooseServer } from '../platform/device';
+import { clientFor } from '../shell/connection';
+import { startAt } from '../shell/start-at';
+import { serverUrlIn } from './addresses';
+import { Welcome } from './welcome';
+
+const formSchema = v.object({
+  ...signIn.body.entries,
+  server: v.pipe(v.string(), v.nonEmpty(), v.transform(serverUrlIn), v.string()),
+});
+
+export function SignInScreen(): ReactElement {
+  const t = useTexts(phoneAccount);
+  const common = useTexts(phoneCommon);
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: valibotResolver(formSchema),
+    defaultValues: { server: useClient().serverUrl, login: useSession().user?.login ?? '', password: '' },
+  });
+
+  const submit: () => Promise<void> = handleSubmit(async ({ server, login, password }) => {
+    hideToast();
+    try {
+      await (await clientFor(server)).signIn(login, password);
+      startAt('/events');
+    } catch (error) {
+      const text = failedWith(error, 0, 502, 503) ? t('unavailable') : (error as Error).message;
+      toast({ text, failed: true, action: { label: common('retry'), run: submit } });
+    }
+  });
+
+  return (
+    <Welcome detail={t('tagline')}>
+      {canChooseServer && (
+        <Field
+          control={control}
+          name="server"
+          label={t('server')}
+          invalid={t('badServer')}
+          hint={t('serverHint')}
+          inputMode="url"
+          autoCapitalize="none"
+        />
+      )}
+      <Field
+        control={control}
+        name="login"
+        label={t('login')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <Field
+        control={control}
+        name="password"
+        label={t('password')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
+      <Button kind="main" label={t('signIn')} busy={formState.isSubmitting} onPress={submit} />
+      <Button label={t('joinByLink')} onPress={() => router.push('/join')} />
+    </Welcome>
+  );
+}

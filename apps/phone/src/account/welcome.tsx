@@ -1,0 +1,43 @@
+import { useLanguage, useTexts } from '@guestlist/client/react';
+import { languages } from '@guestlist/domain';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Ornament, Screen, space, Text } from '../kit';
+import { remember } from '../shell/connection';
+
+interface Props {
+  title?: string;
+  detail: string;
+  children: ReactNode;
+}
+
+/** The frame of the two ways in, set like an invitation. */
+export function Welcome({ title, detail, children }: Props): ReactElement {
+  const words = useTexts(vocabulary);
+  const current = useLanguage();
+  return (
+    <Screen>
+      <View style={{ gap: space.lg, paddingTop: space.xxl, paddingBottom: space.lg }}>
+        <Ornament />
+        <Text role="heading" aria-level={1} variant="display" centred>
+          {title ?? words('product')}
+        </Text>
+        <Text tone="faded" centred>
+          {detail}
+        </Text>
+      </View>
+      {children}
+      {languages
+        .filter((language) => language !== current)
+        .map((language) => (
+          <Button
+            key={language}
+            kind="plain"
+            label={words(`language.${language}`)}
+            onPress={() => remember({ language })}
+          />
+        ))}
+    </Screen>
+  );
+}

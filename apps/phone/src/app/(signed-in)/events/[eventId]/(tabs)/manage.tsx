@@ -1,0 +1,4 @@
+import { forProducers } from '../../../../../event/event-layout';
+import { ManageScreen } from '../../../../../manage/manage-screen';
+
+export default forProducers(ManageScreen);

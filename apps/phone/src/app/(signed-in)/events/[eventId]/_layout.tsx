@@ -1,0 +1,1 @@
+export { EventLayout as default } from '../../../../event/event-layout';

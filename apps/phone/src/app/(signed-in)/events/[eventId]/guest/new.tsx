@@ -1,0 +1,4 @@
+import { forProducers } from '../../../../../event/event-layout';
+import { NewGuestScreen } from '../../../../../guest-form/guest-screen';
+
+export default forProducers(NewGuestScreen);

@@ -1,0 +1,4 @@
+import { forProducers } from '../../../../event/event-layout';
+import { ShareScreen } from '../../../../manage/share-screen';
+
+export default forProducers(ShareScreen);

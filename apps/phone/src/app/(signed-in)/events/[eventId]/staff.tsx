@@ -1,0 +1,4 @@
+import { forProducers } from '../../../../event/event-layout';
+import { StaffScreen } from '../../../../manage/staff-screen';
+
+export default forProducers(StaffScreen);

@@ -1,0 +1,84 @@
+import { useTexts } from '@guestlist/client/react';
+import { staffName, type Person } from '@guestlist/domain';
+import { phoneDoor } from '@guestlist/messages/phone-door';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSetup } from '../event/use-open-event';
+import { cornerRadius, Fill, Icon, space, Text, themedStyles, Touchable } from '../kit';
+import { TableNumeral } from './table-numeral';
+import { hasDeclined, isPresent, lastEntryOf, useStanding } from './use-standing';
+
+const BOX = 32;
+
+interface Props {
+  person: Person;
+  onToggle: () => void;
+  /** Buttons that belong to this person. */
+  children: ReactNode;
+}
+
+export function PersonLine({ person, onToggle, children }: Props): ReactElement {
+  const t = useTexts(phoneDoor);
+  const words = useTexts(vocabulary);
+  const styles = useStyles();
+  const setup = useSetup();
+  const { text, tone, icon } = useStanding([person], setup.timeZone);
+  const last = lastEntryOf(person);
+  const by = last && staffName(setup, last.by);
+  const present = isPresent(person);
+  const tags = [
+    person.band !== 'adult' && words(`band.${person.band}`),
+    person.charge === 'staff' && words('charge.staff'),
+    person.origin === 'walk_in' && words('origin.walk_in'),
+    person.authorisedBy && `${words('property.authorisedBy')} ${person.authorisedBy}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  // The guest can see this screen, so private values stay off it for producers too.
+  const values = setup.fields.filter((field) => !field.private && person.values[field.id]);
+
+  return (
+    <View style={styles.person}>
+      <Touchable role="checkbox" aria-checked={present} onPress={onToggle} style={styles.toggle}>
+        <View style={[styles.box, present && styles.ticked]}>
+          {last && <Icon name={icon} tone={present ? 'paper' : 'faded'} />}
+        </View>
+        <Fill>
+          <Text variant="name" tone={person.name ? 'ink' : 'faded'}>
+            {person.name ?? words('unnamedSeat')}
+          </Text>
+          <Text variant="small" tone={tone}>
+            {!last && hasDeclined(person) ? t('hadDeclined') : by ? `${text} ${t('by', { name: by })}` : text}
+          </Text>
+          {tags !== '' && (
+            <Text variant="small" tone="faded">
+              {tags}
+            </Text>
+          )}
+          {values.map(({ id, label }) => (
+            <Text key={id} variant="small" strong>{`${label}: ${person.values[id]}`}</Text>
+          ))}
+        </Fill>
+        <TableNumeral table={person.table} />
+      </Touchable>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  person: { borderTopWidth: 1, borderColor: colours.rule },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  box: {
+    width: BOX,
+    height: BOX,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colours.edge,
+    borderRadius: cornerRadius,
+  },
+  ticked: { backgroundColor: colours.good, borderColor: colours.good },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: BOX + space.xs },
+}));

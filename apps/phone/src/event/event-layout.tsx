@@ -1,0 +1,68 @@
+import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
+import { phoneCommon } from '@guestlist/messages/phone-common';
+import { phoneDoor } from '@guestlist/messages/phone-door';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { resetDoor } from '../guest-list/door-state';
+import { Button, Empty, Screen, Text } from '../kit';
+import { AppBanners } from '../shell/app-banners';
+import { BareStack } from '../shell/root-layout';
+import { useEventPath, useIsProducer } from './use-open-event';
+
+export function EventLayout(): ReactElement {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  useEffect(() => resetDoor, [eventId]);
+  return (
+    <EventContext key={eventId} value={useWatchedEvent(eventId)}>
+      <Gate />
+    </EventContext>
+  );
+}
+
+function Gate(): ReactElement {
+  const isOpen = useEventState(({ list, accessEnded }) => list !== undefined && !accessEnded);
+  return isOpen ? <BareStack /> : <WithoutList />;
+}
+
+function WithoutList(): ReactElement {
+  const t = useTexts(phoneDoor);
+  const common = useTexts(phoneCommon);
+  const event = useEvent();
+  const { accessEnded, shiftEnded, connection, pending, handedIn } = useEventState((state) => state);
+  const isOver = accessEnded || shiftEnded;
+  const isLoading = !isOver && connection !== 'paused';
+  const reason = shiftEnded ? 'shiftEnded' : accessEnded ? 'accessEnded' : 'notHere';
+  return (
+    <Screen>
+      <AppBanners />
+      <Empty
+        loading={isLoading}
+        title={isLoading ? common('loading') : t(reason)}
+        detail={isLoading ? undefined : t(`${reason}Detail`)}
+      >
+        {handedIn > 0 && (
+          <Text centred tone="good">
+            {t('handedIn', { count: handedIn })}
+          </Text>
+        )}
+        {pending > 0 && (
+          <Text centred tone="caution">
+            {t('unsent', { count: pending })}
+          </Text>
+        )}
+        {!isLoading && (!isOver || pending > 0) && (
+          <Button kind="main" label={common('retry')} onPress={() => event.sync()} />
+        )}
+        <Button label={t('toEvents')} onPress={() => router.dismissTo('/events')} />
+      </Empty>
+    </Screen>
+  );
+}
+
+/** Wraps a screen that only producers have. The server refuses everyone else in any case. */
+export function forProducers(Page: () => ReactElement): () => ReactElement {
+  return function ProducersOnly() {
+    const path = useEventPath();
+    return useIsProducer() ? <Page /> : <Redirect href={path} />;
+  };
+}

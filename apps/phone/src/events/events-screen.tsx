@@ -1,0 +1,87 @@
+import { useClient, useEvents, useLanguage, useSession, useTexts } from '@guestlist/client/react';
+import type { EventSummary } from '@guestlist/domain';
+import { phoneAccount } from '@guestlist/messages/phone-account';
+import { phoneCommon } from '@guestlist/messages/phone-common';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { FlatList, Linking } from 'react-native';
+import { Banner, Button, Empty, IconButton, Item, Screen, space, Text } from '../kit';
+import { AppBanners } from '../shell/app-banners';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+export function EventsScreen(): ReactElement {
+  const t = useTexts(phoneAccount);
+  const common = useTexts(phoneCommon);
+  const { serverUrl, directory, platform } = useClient();
+  const canCreate = useSession().user?.kind === 'account';
+  const { events, error, refresh } = useEvents();
+  const current = events?.filter(({ archivedAt }) => archivedAt === undefined);
+  useFocusEffect(
+    useCallback(() => {
+      void directory.refresh();
+      // Events are made in the browser, so the list is read again when the app comes back to the front.
+      return platform.network.onReconnect(() => void directory.refresh());
+    }, [directory, platform]),
+  );
+
+  const create = canCreate && (
+    <Button
+      kind={current?.length ? 'outline' : 'main'}
+      icon="add"
+      label={t('createEvent')}
+      onPress={() => Linking.openURL(`${serverUrl}/manager/events/new`)}
+    />
+  );
+  const retry = <Button kind="plain" label={common('retry')} onPress={refresh} />;
+  const empty = current ? (
+    <Empty title={t('noEvents')} detail={t(canCreate ? 'noEventsProducer' : 'noEventsDoor')}>
+      {create || <Button label={t('joinByLink')} onPress={() => router.push('/join')} />}
+    </Empty>
+  ) : (
+    <Empty loading={!error} title={common(error ? 'notLoaded' : 'loading')} detail={error?.message}>
+      {error && retry}
+    </Empty>
+  );
+
+  return (
+    <Screen
+      fixed
+      title={t('events')}
+      actions={<IconButton icon="settings" label={t('settings')} onPress={() => router.push('/settings')} />}
+      footer={current?.length ? create : undefined}
+    >
+      <AppBanners />
+      {events && error?.status === 0 && (
+        <Banner icon="offline" text={t('eventsOffline')}>
+          {retry}
+        </Banner>
+      )}
+      <FlatList
+        data={current}
+        renderItem={({ item }) => <EventLine event={item} />}
+        ListEmptyComponent={empty}
+        contentContainerStyle={{ paddingHorizontal: space.lg }}
+        {...usePullToRefresh(refresh)}
+      />
+    </Screen>
+  );
+}
+
+function EventLine({ event: { id, name, startsAt, timeZone, venue, counts } }: { event: EventSummary }): ReactElement {
+  const words = useTexts(vocabulary);
+  const when = new Date(startsAt).toLocaleString(useLanguage(), {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone,
+    hourCycle: 'h23',
+  });
+  return (
+    <Item title={name} detail={[when, venue].filter(Boolean).join('\n')} onPress={() => router.push(`/events/${id}`)}>
+      <Text variant="label" tone="faded" style={{ textAlign: 'right' }}>
+        <Text variant="title">{`${counts.present}/${counts.total}`}</Text>
+        {`\n${words('counts.present')}`}
+      </Text>
+    </Item>
+  );
+}

@@ -1,0 +1,139 @@
+import { useClient, useEvent, useTexts } from '@guestlist/client/react';
+import {
+  deleteIntents,
+  hasAttended,
+  listedIn,
+  newPartyFrom,
+  partyEditIntents,
+  restoreIntents,
+  withdrawWalkInIntents,
+  type Party,
+  type Person,
+} from '@guestlist/domain';
+import { phoneCommon } from '@guestlist/messages/phone-common';
+import { phoneDoor } from '@guestlist/messages/phone-door';
+import { phoneGuest } from '@guestlist/messages/phone-guest';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { GuestGone } from '../event/guest-gone';
+import { useEventPath, useIsProducer, useList, useRoutedParty } from '../event/use-open-event';
+import { useSubmit } from '../event/use-submit';
+import { Button, Chip, confirm, Field, goBack, Row, Screen, toast } from '../kit';
+import { Companions, CustomValues, Kind, TableAndPhone } from './party-fields';
+import { usePartyForm } from './use-party-form';
+
+export function NewGuestScreen(): ReactElement {
+  return <GuestForm />;
+}
+
+/** A producer edits anyone here. A receptionist corrects only a walk-in of their own. */
+export function EditGuestScreen(): ReactElement {
+  const current = useRoutedParty();
+  // The form outlives a deletion, so that what was typed is not snatched away.
+  const [party] = useState(current);
+  const { user } = useEvent();
+  const path = useEventPath();
+  const isProducer = useIsProducer();
+  const shown = current ?? party;
+  if (!shown) return <GuestGone />;
+  const mayEdit = isProducer || (shown.origin === 'walk_in' && shown.createdBy === user.id);
+  return mayEdit ? <GuestForm party={shown} /> : <Redirect href={path} />;
+}
+
+function GuestForm({ party }: { party?: Party }): ReactElement {
+  const t = useTexts(phoneGuest);
+  const door = useTexts(phoneDoor);
+  const common = useTexts(phoneCommon);
+  const words = useTexts(vocabulary);
+  const path = useEventPath();
+  const list = useList();
+  const submit = useSubmit();
+  const { user } = useEvent();
+  const { platform } = useClient();
+  const isProducer = useIsProducer();
+  const { form, opened, seenVersion, onValid, leave } = usePartyForm(() => party ?? { id: platform.newId() });
+  const { control } = form;
+  const namesOf = (people: Person[]): string => people.map(({ name }) => name ?? words('unnamedSeat')).join(', ');
+
+  function confirmDeletion(name: string, leavers: Person[]): Promise<boolean> {
+    const names = namesOf(leavers.filter(hasAttended));
+    return confirm({
+      title: t('deleteTitle', { name }),
+      detail: names ? t('hasAttended', { names }) : t('deleteDetail'),
+      action: t('delete'),
+    });
+  }
+
+  const save = onValid(async (values) => {
+    const removed = opened.companions.filter(({ id }) => !values.companions.some((kept) => kept.id === id));
+    const came = removed.flatMap(({ id }) => list.person(id) ?? []).filter(hasAttended);
+    // Built before asking, so that it vouches only for the check-ins that the question names.
+    const intents = party
+      ? partyEditIntents(list, opened, values, seenVersion)
+      : [{ kind: 'party.add', party: newPartyFrom(values), origin: 'list' } as const];
+    if (came.length > 0 && !(await confirmDeletion(namesOf(came), came))) return;
+    if (!(await submit(intents))) return;
+    toast({ text: t('saved', { name: values.name }) });
+    leave(() => goBack(path));
+  });
+
+  async function remove(guest: Party): Promise<void> {
+    const intents = isProducer ? deleteIntents(list, [guest.id]) : withdrawWalkInIntents(guest, guest, user.id);
+    if (!(await confirmDeletion(guest.name, isProducer ? listedIn(guest) : [])) || !(await submit(intents))) return;
+    const undo = { label: common('undo'), run: () => submit(restoreIntents([guest.id])) };
+    toast(
+      isProducer
+        ? { text: t('deleted', { name: guest.name }), action: undo }
+        : { text: door('withdrawn', { name: guest.name }) },
+    );
+    leave(() => router.dismissTo(path));
+  }
+
+  return (
+    <Screen
+      title={isProducer ? t(party ? 'editGuest' : 'newGuest') : door('correct')}
+      onBack={() => goBack(path)}
+      footer={<Button kind="main" label={common('save')} busy={form.formState.isSubmitting} onPress={save} />}
+    >
+      <Field control={control} name="name" label={words('property.name')} autoFocus={!party} autoCapitalize="words" />
+      <TableAndPhone form={form} />
+      <Kind form={form} />
+      {party?.origin === 'walk_in' && (
+        <Field control={control} name="authorisedBy" label={words('property.authorisedBy')} autoCapitalize="words" />
+      )}
+      {isProducer && (
+        <>
+          <Field control={control} name="notes" label={words('property.notes')} multiline autoCorrect />
+          <Companions form={form} />
+          <Field control={control} name="label" label={words('property.label')} autoCapitalize="words" />
+          <Field control={control} name="group" label={words('property.group')} />
+          <Row>
+            <Controller
+              control={control}
+              name="vip"
+              render={({ field: { value, onChange } }) => (
+                <Chip
+                  label={words('property.vip')}
+                  icon={value ? 'present' : 'not_arrived'}
+                  selected={value}
+                  onPress={() => onChange(!value)}
+                />
+              )}
+            />
+          </Row>
+          <CustomValues form={form} />
+        </>
+      )}
+      {party && (
+        <Button
+          kind="danger"
+          icon="delete"
+          label={isProducer ? t('deleteGuest') : door('withdraw')}
+          onPress={() => remove(party)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTexts } from '@guestlist/client/react';
+import { phoneDoor } from '@guestlist/messages/phone-door';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Icon, IconButton, Input, space, touchTarget } from '../kit';
+import { setQuery, useAdmission, useSearch } from './door-state';
+
+export function SearchBox(): ReactElement {
+  const t = useTexts(phoneDoor);
+  const query = useSearch((search) => search.query ?? '');
+  const input = useRef<TextInput>(null);
+  const { admission } = useAdmission();
+  const isInFront = useIsFocused();
+  useEffect(() => {
+    if (admission && isInFront) input.current?.focus();
+  }, [admission, isInFront]);
+
+  function clear(): void {
+    setQuery('');
+    input.current?.focus();
+  }
+
+  return (
+    <View style={styles.box}>
+      <Input
+        ref={input}
+        role="searchbox"
+        aria-label={t('search')}
+        placeholder={t('searchHint')}
+        value={query}
+        onChangeText={setQuery}
+        autoCapitalize="none"
+        spellCheck={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.glass}>
+        <Icon name="search" tone="faded" />
+      </View>
+      {query !== '' && (
+        <View style={styles.clear}>
+          <IconButton icon="close" label={t('clearSearch')} onPress={clear} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center', marginHorizontal: space.lg, marginTop: space.sm },
+  input: { paddingHorizontal: touchTarget - space.xs },
+  glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,91 @@
+import { useTexts } from '@guestlist/client/react';
+import { phoneCommon } from '@guestlist/messages/phone-common';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Button, IconButton } from './button';
+import { Text } from './text';
+import { column, cornerRadius, space, themedStyles, useColours } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** It holds typed text, so a stray tap outside does not close it. */
+  holdsInput?: boolean;
+  children: ReactNode;
+}
+
+/** Open while it is mounted. It sits at the bottom, in reach of a thumb. */
+export function Dialog({ title, onClose, holdsInput, children }: Props): ReactElement {
+  const t = useTexts(phoneCommon);
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+      <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: useColours().paper }]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        {!holdsInput && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
+        <View style={[styles.sheet, { marginTop: top + space.sm, marginBottom: bottom + space.sm }]}>
+          <View style={styles.header}>
+            <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface Question {
+  title: string;
+  detail: string;
+  action: string;
+}
+
+const useQuestion = create<{ asked?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
+
+/** Asks before something that cannot be undone. `Alert.alert` would do nothing in a browser. */
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useQuestion.setState({ asked: undefined });
+      resolve(yes);
+    };
+    useQuestion.setState({ asked: { ...question, answer } });
+  });
+}
+
+export function Confirmations(): ReactNode {
+  const t = useTexts(phoneCommon);
+  const { asked } = useQuestion();
+  if (!asked) return null;
+  return (
+    <Dialog title={asked.title} onClose={() => asked.answer(false)}>
+      <Text>{asked.detail}</Text>
+      <Button kind="danger" label={asked.action} onPress={() => asked.answer(true)} />
+      <Button label={t('cancel')} onPress={() => asked.answer(false)} />
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  veil: { opacity: 0.85 },
+  stage: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.sm },
+  sheet: {
+    ...column,
+    flexShrink: 1,
+    backgroundColor: colours.sheet,
+    borderWidth: 2,
+    borderColor: colours.ink,
+    borderRadius: cornerRadius,
+  },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: space.lg, paddingTop: space.xs },
+  title: { flex: 1, paddingTop: space.sm },
+  content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
+}));

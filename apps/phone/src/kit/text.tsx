@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { serifFont } from '../platform/shell';
+import { typeScale, useColours, type Tone } from './theme';
+
+type Variant = keyof typeof typeScale;
+
+const sized = (variant: Variant): TextStyle => ({
+  fontSize: typeScale[variant].size,
+  lineHeight: typeScale[variant].line,
+});
+const serif: TextStyle = { fontFamily: serifFont, fontVariant: ['lining-nums'] };
+
+const styles = StyleSheet.create({
+  label: { ...sized('label'), textTransform: 'uppercase', letterSpacing: 0.9, fontWeight: '600' },
+  small: sized('small'),
+  body: sized('body'),
+  name: { ...sized('name'), ...serif },
+  title: { ...sized('title'), ...serif },
+  display: { ...sized('display'), ...serif },
+  placeCard: { ...sized('placeCard'), ...serif },
+  strong: { fontWeight: '600' },
+  centred: { textAlign: 'center' },
+});
+
+/** Type that is large already grows less with the system's text size. */
+const GROWTH: Partial<Record<Variant, number>> = { title: 1.5, display: 1.3, placeCard: 1.1 };
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  strong?: boolean;
+  centred?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'ink', strong, centred, style, ...props }: Props): ReactElement {
+  const color = useColours()[tone];
+  const look = [styles[variant], strong && styles.strong, centred && styles.centred, { color }, style];
+  return <NativeText maxFontSizeMultiplier={GROWTH[variant]} style={look} {...props} />;
+}

@@ -1,0 +1,26 @@
+import { palettes, type Palette } from '@guestlist/theme';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+export { cornerRadius, iconStroke, space, touchTarget, typeScale } from '@guestlist/theme';
+export type Tone = keyof Palette;
+
+/** On a tablet, content keeps to a column that the eye can cross. */
+export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+
+function useScheme(): keyof typeof palettes {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColours(): Palette {
+  return palettes[useScheme()];
+}
+
+/** Builds a style sheet once for each colour scheme, and returns the hook that picks one. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colours: Palette) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(build(palettes.light)), dark: StyleSheet.create(build(palettes.dark)) };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}

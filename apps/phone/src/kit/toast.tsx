@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+import { column, cornerRadius, space, themedStyles, touchTarget } from './theme';
+
+interface Message {
+  text: string;
+  failed?: boolean;
+  action?: { label: string; run: () => unknown };
+}
+
+const SHOWN_MS = 5000;
+/** Clears a footer and a tab bar. */
+const RAISED_BY = touchTarget * 3;
+
+export function toast(message: Message): void {
+  Toast.show({ type: 'note', props: message, visibilityTime: SHOWN_MS });
+  AccessibilityInfo.announceForAccessibility(message.text);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function Note({ text, failed, action }: Message): ReactElement {
+  const styles = useStyles();
+  function act(): void {
+    hideToast();
+    action?.run();
+  }
+  return (
+    <View style={styles.margins}>
+      <View role={failed ? 'alert' : 'status'} style={styles.note}>
+        <Icon name={failed ? 'warning' : 'present'} tone={failed ? 'danger' : 'good'} />
+        <Text style={styles.text}>{text}</Text>
+        {action && <Button kind="plain" label={action.label} onPress={act} />}
+      </View>
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  note: ({ props, isVisible }): ReactNode => isVisible && <Note {...(props as Message)} />,
+};
+
+export function Toasts(): ReactElement {
+  return <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + RAISED_BY} />;
+}
+
+const useStyles = themedStyles((colours) => ({
+  margins: { ...column, paddingHorizontal: space.lg },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    backgroundColor: colours.sheet,
+    borderWidth: 2,
+    borderColor: colours.ink,
+    borderRadius: cornerRadius,
+  },
+  text: { flex: 1, paddingVertical: space.md },
+}));

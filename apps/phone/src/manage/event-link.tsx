@@ -1,0 +1,53 @@
+import { useEndpoint, useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
+import { disableEventLink, enableEventLink, readEventLink } from '@guestlist/domain';
+import { phoneCommon } from '@guestlist/messages/phone-common';
+import { phoneManage } from '@guestlist/messages/phone-manage';
+import type { ReactElement } from 'react';
+import { Banner, Button, confirm, Section, Text } from '../kit';
+import { ShownLink, useShareLink } from './shown-link';
+
+/** The event's door link or client's link: turning it on, showing it and revoking it. */
+export function EventLink({ kind }: { kind: 'door' | 'client' }): ReactElement {
+  const t = useTexts(phoneManage);
+  const common = useTexts(phoneCommon);
+  const share = useShareLink();
+  const call = { params: { eventId: useEvent().eventId, kind } };
+  const current = useEndpoint(readEventLink, call);
+  const enable = useEndpointAction(enableEventLink);
+  const disable = useEndpointAction(disableEventLink);
+  const link = current.data?.link;
+  const problem = current.error ?? (link ? disable.error : enable.error);
+  const isForClient = kind === 'client';
+
+  async function turnOff(): Promise<void> {
+    if (await confirm({ title: t('turnOffTitle'), detail: t('turnOffDetail'), action: t('turnOff') }))
+      disable.mutate(call);
+  }
+
+  return (
+    <Section title={t(`${kind}Link`)}>
+      <Text variant="small" tone="faded">
+        {t(`${kind}LinkDetail`)}
+      </Text>
+      {problem && (
+        <Banner tone="danger" text={problem.message}>
+          {current.error && <Button kind="plain" label={common('retry')} onPress={current.refetch} />}
+        </Banner>
+      )}
+      {link ? (
+        <>
+          <ShownLink link={link} qr={!isForClient} />
+          <Button kind="plain" label={t('turnOff')} busy={disable.isPending} onPress={turnOff} />
+        </>
+      ) : (
+        <Button
+          kind={isForClient ? 'main' : 'outline'}
+          icon="share"
+          label={t(isForClient ? 'shareClient' : 'shareDoor')}
+          busy={enable.isPending || current.isFetching}
+          onPress={() => enable.mutate(call, { onSuccess: ({ url }) => isForClient && void share(url) })}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { ClientContext, useSession } from '@guestlist/client/react';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Confirmations, Toasts, useColours } from '../kit';
+import { useShell } from '../platform/shell';
+import { start, useConnection } from './connection';
+
+/** Screens draw their own mastheads. */
+export function BareStack(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColours().paper } }} />;
+}
+
+export function RootLayout(): ReactNode {
+  const isReady = useShell();
+  const { client } = useConnection();
+  const [queries] = useState(() => new QueryClient());
+  useEffect(() => void start(), []);
+  if (!client || !isReady) return null;
+  return (
+    <ClientContext value={client}>
+      <QueryClientProvider client={queries}>
+        <StatusBar style="auto" />
+        <BareStack />
+        <Confirmations />
+        <Toasts />
+      </QueryClientProvider>
+    </ClientContext>
+  );
+}
+
+export function SignedInLayout(): ReactElement {
+  const { user } = useSession();
+  return user ? <BareStack key={user.id} /> : <Redirect href="/sign-in" />;
+}
+
+export function Home(): ReactElement {
+  return <Redirect href={useSession().user ? '/events' : '/sign-in'} />;
+}

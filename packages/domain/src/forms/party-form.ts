@@ -1,0 +1,135 @@
+import * as v from 'valibot';
+import type { EventList } from '../list/event-list';
+import { limits } from '../model/limits';
+import { bands, charges, isListed, type Party, type Person } from '../model/party';
+import type { Field, Setup } from '../model/setup';
+import { tableLabel } from '../model/tables';
+import { nameSchema, textSchema } from '../model/values';
+import { deleteIntents, editIntents } from '../operations/intents';
+import type { Intent } from '../operations/operation';
+import { isNumberText, type NewParty, type NewPerson, type PersonChanges } from '../operations/person-input';
+import { formatPhone } from '../phones/format-phone';
+
+/** A person as a form holds them: what is not given is empty text. */
+export const personFormSchema = v.object({
+  id: v.string(),
+  name: textSchema(limits.nameLength),
+  table: textSchema(limits.tableLength),
+  band: v.picklist(bands),
+  charge: v.optional(v.picklist(charges)),
+  authorisedBy: textSchema(limits.nameLength),
+});
+export type PersonForm = v.InferOutput<typeof personFormSchema>;
+
+export interface PartyForm extends PersonForm {
+  phone: string;
+  notes: string;
+  label: string;
+  group: string;
+  vip: boolean;
+  values: Record<string, string>;
+  companions: PersonForm[];
+}
+
+function valueSchema({ kind }: Field): v.GenericSchema<string | undefined, string> {
+  const fits = (text: string): boolean => kind !== 'number' || text === '' || isNumberText(text);
+  return v.optional(v.pipe(textSchema(limits.valueLength), v.check(fits)), '');
+}
+
+/** The phone is left as typed: reading it takes a large library, so the caller does that before building intents. */
+export function partyFormSchema(fields: readonly Field[]): v.GenericSchema<PartyForm> {
+  return v.object({
+    ...personFormSchema.entries,
+    name: nameSchema,
+    phone: v.pipe(v.string(), v.trim()),
+    notes: textSchema(limits.notesLength),
+    label: textSchema(limits.nameLength),
+    group: textSchema(limits.nameLength),
+    vip: v.boolean(),
+    values: v.object(Object.fromEntries(fields.map((field) => [field.id, valueSchema(field)]))),
+    companions: v.array(personFormSchema),
+  }) as v.GenericSchema<PartyForm>;
+}
+
+export function personFormOf(person: Partial<Person> & { id: string }): PersonForm {
+  const { id, name = '', table = '', band = 'adult', charge, authorisedBy = '' } = person;
+  return { id, name, table, band, charge, authorisedBy };
+}
+
+export function partyFormOf(party: Partial<Party> & { id: string }, setup: Setup): PartyForm {
+  const { phone, notes = '', label = '', group = '', vip = false, values = {}, companions = [] } = party;
+  return {
+    ...personFormOf(party),
+    phone: phone === undefined ? '' : formatPhone(phone, setup.country),
+    notes,
+    label,
+    group,
+    vip,
+    values: Object.fromEntries(setup.fields.map(({ id }) => [id, values[id] ?? ''])),
+    // Those who sit with the guest show no table of their own, and move when the guest does.
+    companions: companions
+      .filter(isListed)
+      .map((each) => personFormOf(each.table === party.table ? { ...each, table: '' } : each)),
+  };
+}
+
+function given<Values extends object>(values: Values): Partial<Values> {
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => value)) as Partial<Values>;
+}
+
+export function newPersonFrom(form: PersonForm): NewPerson {
+  return { ...given(form), id: form.id };
+}
+
+export function newPartyFrom({ vip, values, companions, ...form }: PartyForm): NewParty {
+  return {
+    ...given(form),
+    id: form.id,
+    name: form.name,
+    vip: vip || undefined,
+    values: given(values) as Record<string, string>,
+    companions: companions.map(newPersonFrom),
+  };
+}
+
+/** What differs, with null for what was emptied. */
+function differences(before: object, after: object): Record<string, unknown> {
+  const keys = new Set([...Object.keys(before), ...Object.keys(after)]);
+  const changed = [...keys].filter((key) => Reflect.get(before, key) !== Reflect.get(after, key));
+  return Object.fromEntries(changed.map((key) => [key, Reflect.get(after, key) || null]));
+}
+
+function editIfChanged(id: string, changes: PersonChanges, seenVersion: number): Intent[] {
+  return Object.keys(changes).length > 0 ? editIntents([id], changes, seenVersion) : [];
+}
+
+export function personEditIntents(opened: PersonForm, saved: PersonForm, seenVersion: number): Intent[] {
+  return editIfChanged(saved.id, differences(opened, saved), seenVersion);
+}
+
+/** Carries only what the user changed since the form was `opened`, so that others' edits in that time survive. */
+export function partyEditIntents(list: EventList, opened: PartyForm, saved: PartyForm, seenVersion: number): Intent[] {
+  const own = (form: PartyForm): object => ({ ...form, values: undefined, companions: undefined });
+  const seated = (companion: PersonForm, guest: PartyForm): PersonForm => ({
+    ...companion,
+    table: tableLabel(companion.table || guest.table),
+  });
+
+  // A field deleted while the form was open is in `opened` alone, and is not to be written.
+  const values = Object.entries(differences(opened.values, saved.values)).filter(([id]) => id in saved.values);
+  const guestChanges = differences(own(opened), own(saved));
+  if (values.length > 0) guestChanges.values = Object.fromEntries(values);
+  const removed = opened.companions.filter(({ id }) => !saved.companions.some((kept) => kept.id === id));
+  return [
+    ...editIfChanged(saved.id, guestChanges, seenVersion),
+    ...saved.companions.flatMap((companion): Intent[] => {
+      const before = opened.companions.find(({ id }) => id === companion.id);
+      if (before) return personEditIntents(seated(before, opened), seated(companion, saved), seenVersion);
+      return [{ kind: 'companion.add', guestId: saved.id, companion: newPersonFrom(companion), origin: 'list' }];
+    }),
+    ...deleteIntents(
+      list,
+      removed.map(({ id }) => id),
+    ),
+  ];
+}

@@ -1,0 +1,38 @@
+import { defineTexts } from '../define-texts';
+
+export const phoneCommon = defineTexts(
+  {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    save: 'Save',
+    undo: 'Undo',
+    retry: 'Retry',
+    dismiss: 'Dismiss',
+    loading: 'Loading…',
+    notLoaded: 'This could not be loaded',
+    required: 'Fill this in.',
+    tooLong: 'This is too long. Shorten it.',
+    invalid: 'This is not valid. Check it.',
+    discardTitle: 'Discard your changes?',
+    discardDetail: 'What you typed has not been saved.',
+    discard: 'Discard',
+  },
+  {
+    back: 'Voltar',
+    close: 'Fechar',
+    cancel: 'Cancelar',
+    save: 'Salvar',
+    undo: 'Desfazer',
+    retry: 'Tentar de novo',
+    dismiss: 'Dispensar',
+    loading: 'Carregando…',
+    notLoaded: 'Não foi possível carregar',
+    required: 'Preencha este campo.',
+    tooLong: 'O texto está longo demais. Encurte-o.',
+    invalid: 'Este valor não é válido. Confira.',
+    discardTitle: 'Descartar as alterações?',
+    discardDetail: 'O que você digitou não foi salvo.',
+    discard: 'Descartar',
+  },
+);
