@@ -1,4 +1,4 @@
-import { isListed, type Party, type Person } from './party';
+import { everyoneIn, isListed, type Party, type Person } from './party';
 import type { Role } from './roles';
 import { newSetup, type Setup } from './setup';
 
@@ -48,9 +48,21 @@ export function clientVersionOf(party: Party): number {
   return party.clientVersion ?? party.version;
 }
 
+/** A quick test by identity, for the commonest change of all. */
+function differOnlyInAttendance(before: Party, after: Party): boolean {
+  const [was, is] = [everyoneIn(before), everyoneIn(after)];
+  const isSame = (person: Person, earlier: Person | undefined): boolean =>
+    earlier !== undefined &&
+    [...Object.keys(person), ...Object.keys(earlier)].every(
+      (key) => key === 'entries' || key === 'companions' || Reflect.get(person, key) === Reflect.get(earlier, key),
+    );
+  return was.length === is.length && is.every((person, place) => person === was[place] || isSame(person, was[place]));
+}
+
 /** A changed party's `clientVersion`. Sending the client a party at its check-in would tell them who has come. */
 export function clientVersionAfter(setup: Setup, before: Party | undefined, after: Party): number | undefined {
   if (!before) return isKnownToClient(after) ? undefined : 0;
+  if (differOnlyInAttendance(before, after)) return clientVersionOf(before);
   const visible = visibilityFor('client', setup);
   const looks = (party: Party): string => JSON.stringify({ ...visible.party(party), version: 0 });
   return looks(before) === looks(after) ? clientVersionOf(before) : undefined;
