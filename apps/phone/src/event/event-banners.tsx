@@ -4,6 +4,7 @@ import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { memo, type ReactElement } from 'react';
 import { Banner, IconButton } from '../kit';
+import { HeadsWarning } from '../live/warnings';
 import { AppBanners } from '../shell/app-banners';
 import { useSetup } from './use-open-event';
 
@@ -22,6 +23,7 @@ export const EventBanners = memo(function EventBanners(): ReactElement {
       {useEventState((state) => state.storageFailed) && <Banner tone="danger" text={t('storageFailed')} />}
       {useEventState((state) => !state.complete) && <Banner text={t('incomplete')} />}
       {useEventState((state) => state.connection === 'paused') && <Banner icon="offline" text={t('livePaused')} />}
+      <HeadsWarning />
       {notice && (
         <Banner tone="danger" text={others.length > 0 ? t('moreNotices', { text, count: others.length }) : text}>
           <IconButton icon="close" label={common('dismiss')} onPress={() => event.dismiss(notice.id)} />

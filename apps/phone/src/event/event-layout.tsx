@@ -5,6 +5,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { resetDoor } from '../guest-list/door-state';
 import { Button, Empty, Screen, Text } from '../kit';
+import { LiveNotices } from '../live/warnings';
 import { AppBanners } from '../shell/app-banners';
 import { BareStack } from '../shell/root-layout';
 import { useEventPath, useIsProducer } from './use-open-event';
@@ -21,7 +22,14 @@ export function EventLayout(): ReactElement {
 
 function Gate(): ReactElement {
   const isOpen = useEventState(({ list, accessEnded }) => list !== undefined && !accessEnded);
-  return isOpen ? <BareStack /> : <WithoutList />;
+  const isProducer = useIsProducer();
+  if (!isOpen) return <WithoutList />;
+  return (
+    <>
+      <BareStack />
+      {isProducer && <LiveNotices />}
+    </>
+  );
 }
 
 function WithoutList(): ReactElement {

@@ -11,6 +11,7 @@ type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>
 /** The producer's tabs, in order. Each `route` is a file in app/(signed-in)/events/[eventId]/(tabs). */
 const TABS: { route: string; label: 'guests' | 'live' | 'manage'; icon: IconName }[] = [
   { route: 'index', label: 'guests', icon: 'list' },
+  { route: 'live', label: 'live', icon: 'live' },
   { route: 'manage', label: 'manage', icon: 'manage' },
 ];
 

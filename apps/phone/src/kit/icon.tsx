@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -34,6 +35,7 @@ const icons = {
   forward: ChevronRight,
   left: LogOut,
   list: List,
+  live: Activity,
   manage: SlidersHorizontal,
   not_arrived: Circle,
   offline: CloudOff,

@@ -1,6 +1,7 @@
 import { useClient, useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { phoneManage } from '@guestlist/messages/phone-manage';
+import { reportScreens } from '@guestlist/messages/report-screens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Item, Screen } from '../kit';
 export function ManageScreen(): ReactElement {
   const t = useTexts(phoneManage);
   const door = useTexts(phoneDoor);
+  const report = useTexts(reportScreens);
   const path = useEventPath();
   const { serverUrl } = useClient();
   const open = (route: string) => (): void => router.push(`${path}/${route}`);
@@ -19,6 +21,7 @@ export function ManageScreen(): ReactElement {
         <Item title={t('share')} detail={t('shareDetail')} onPress={open('share')} />
         <Item title={t('fields')} detail={t('fieldsDetail')} onPress={open('fields')} />
         <Item title={t('staff')} detail={t('staffDetail')} onPress={open('staff')} />
+        <Item title={report('title')} detail={report('summary')} onPress={open('report')} />
         <Item
           title={t('manager')}
           detail={t('managerDetail')}
