@@ -3,6 +3,7 @@ import { phoneManage } from '@guestlist/messages/phone-manage';
 import type { ReactElement } from 'react';
 import { useEventPath } from '../event/use-open-event';
 import { goBack, Screen } from '../kit';
+import { RsvpSection } from '../rsvp/rsvp-section';
 import { EventLink } from './event-link';
 
 export function ShareScreen(): ReactElement {
@@ -11,6 +12,7 @@ export function ShareScreen(): ReactElement {
   return (
     <Screen title={t('share')} onBack={() => goBack(`${path}/manage`)}>
       <EventLink kind="client" />
+      <RsvpSection />
     </Screen>
   );
 }
