@@ -1,11 +1,11 @@
 import { useClient, useEvent, useTexts, useWording } from '@guestlist/client/react';
-import { documentFormats, downloadDocument, type DocumentName } from '@guestlist/domain';
+import { DOCUMENT_SECONDS, documentFormats, downloadDocument, type DocumentName } from '@guestlist/domain';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { DownloadButton } from '../kit/download-button';
 
-const TIMEOUT_MS = 120_000;
+const TIMEOUT_MS = (DOCUMENT_SECONDS + 30) * 1000;
 
 interface Props {
   name: DocumentName;

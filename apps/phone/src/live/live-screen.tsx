@@ -54,7 +54,7 @@ function Devices(): ReactElement {
         {devices.map((device) => {
           const { standing, tone, detail } = deviceWording(device, say);
           return (
-            <Ledger key={device.userId + device.deviceId} label={device.displayName} detail={detail}>
+            <Ledger key={device.userId + device.deviceId} named label={device.displayName} detail={detail}>
               <Text variant="small" strong tone={tone}>
                 {standing}
               </Text>
@@ -74,6 +74,7 @@ function People({ lines }: { lines: PersonLine[] }): ReactElement {
       {lines.map((line) => (
         <Ledger
           key={line.id}
+          named
           label={say.name(line)}
           value={line.attended ? say.arrival(line) : undefined}
           detail={joined(

@@ -11,18 +11,22 @@ interface Props {
   detail?: string;
   /** A total, closed by a double rule. */
   large?: boolean;
+  /** The label is a person's name. */
+  named?: boolean;
   children?: ReactNode;
 }
 
 /** A ruled line with its figure at the right edge. */
-export function Ledger({ label, value, detail, large, children }: Props): ReactElement {
+export function Ledger({ label, value, detail, large, named, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View role="group" aria-label={[label, value].filter(Boolean).join(': ')}>
       <View style={[styles.line, !large && styles.ruled]}>
         <Row>
           <Fill>
-            <Text strong={large}>{label}</Text>
+            <Text variant={named ? 'name' : 'body'} strong={large}>
+              {label}
+            </Text>
             {detail ? (
               <Text variant="small" tone="faded">
                 {detail}

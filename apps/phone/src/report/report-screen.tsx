@@ -1,14 +1,21 @@
 import { useCaveats, useClient, useEvent, useFromList, useTexts, useWording } from '@guestlist/client/react';
 import { closeStatementIntents, figuresOf, statementOf } from '@guestlist/domain';
-import { closingText, joined, statementSections, totalsSection } from '@guestlist/messages/documents';
+import {
+  balanceOf,
+  cellText,
+  closingText,
+  joined,
+  statementSections,
+  totalsSection,
+} from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useEventPath, useList } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
-import { Button, confirm, DoubleRule, goBack, Screen, Text } from '../kit';
+import { Button, confirm, goBack, Screen, Text } from '../kit';
 import { AdjustmentDialog, ContractDialog } from './contract-dialogs';
-import { LedgerSection } from './ledger';
+import { Ledger, LedgerSection } from './ledger';
 import { LookAlikes, Provisional } from './provisional';
 
 export function ReportScreen(): ReactElement {
@@ -54,6 +61,7 @@ function CaterersStatement({ isProvisional }: { isProvisional: boolean }): React
     if (await confirm(question)) await submit([{ kind: 'statement.reopen' }]);
   }
 
+  const balance = statement && balanceOf(statement.amendment?.bill ?? statement.bill, say);
   const standing = statement
     ? joined(isProvisional && say.t('provisional'), closingText(statement, say))
     : t('contract.missing');
@@ -62,7 +70,7 @@ function CaterersStatement({ isProvisional }: { isProvisional: boolean }): React
       <Text role="heading" aria-level={2} variant="title">
         {t('tab.statement')}
       </Text>
-      <DoubleRule />
+      {balance && <Ledger large label={balance.label} value={cellText(balance.amount, say.language)} />}
       {standing ? <Text tone={statement && isProvisional ? 'caution' : 'faded'}>{standing}</Text> : null}
       {statement &&
         statementSections(statement, say).map((section) => <LedgerSection key={section.key} section={section} />)}

@@ -1,4 +1,4 @@
-import { downloadDocument, readReport, type Doors } from '@guestlist/domain';
+import { DOCUMENT_SECONDS, downloadDocument, readReport, type Doors } from '@guestlist/domain';
 import { reportTexts } from '@guestlist/messages/report';
 import { heldWork } from '../hand-ins/hand-in-store';
 import { HttpError } from '../http/http-error';
@@ -9,8 +9,19 @@ import { SheetWorkers } from '../imports/sheet-workers';
 import type { PackedList } from '../imports/worker-tasks';
 import type { Services } from '../services';
 
+const CAPS = { memoryMb: 2048, seconds: DOCUMENT_SECONDS };
+
+/** A worker that passed a cap advises on imports, which would not help here. */
+function rewordCap(error: unknown): never {
+  if (!(error instanceof HttpError)) throw error;
+  throw new HttpError(error.status, (language) => ({
+    ...error.describe(language),
+    message: reportTexts[language].tooLarge,
+  }));
+}
+
 export function reportRoutes(router: Router, services: Services): void {
-  const workers = new SheetWorkers();
+  const workers = new SheetWorkers(CAPS);
   router.app.addHook('onClose', () => workers.close());
 
   /** The doors are read first, so that work which a device says it has delivered is in the list. */
@@ -20,7 +31,7 @@ export function reportRoutes(router: Router, services: Services): void {
   }
 
   router.serve(readReport, async ({ eventId, reply }) => {
-    const { bytes, contentType } = await workers.run('report', await snapshot(eventId));
+    const { bytes, contentType } = await workers.run('report', await snapshot(eventId)).catch(rewordCap);
     reply.type(contentType);
     return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   });
@@ -30,7 +41,9 @@ export function reportRoutes(router: Router, services: Services): void {
     if (query.name === 'statement' && !input.list.setup.billing?.contract) {
       throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
     }
-    const file = await workers.run('document', { ...input, order: { ...query, language, now: services.now() } });
+    const file = await workers
+      .run('document', { ...input, order: { ...query, language, now: services.now() } })
+      .catch(rewordCap);
     return attach(reply, `${query.name}.${query.format}`, file);
   });
 }

@@ -11,6 +11,9 @@ export type DocumentName = (typeof documentNames)[number];
 export const documentFormats = ['pdf', 'xlsx'] as const;
 export type DocumentFormat = (typeof documentFormats)[number];
 
+/** The longest that the server works on one file. */
+export const DOCUMENT_SECONDS = 240;
+
 export const readReport = endpoint({
   method: 'GET',
   path: '/events/:eventId/report',

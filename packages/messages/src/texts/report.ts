@@ -15,6 +15,7 @@ export const reportTexts = defineTexts(
     page: 'Page {{page}} of {{pages}}',
     nothing: 'None.',
     noContract: "Enter the caterer's contract first.",
+    tooLarge: 'This list is too large for that file. Try the Excel version, or export the guests as .csv.',
     provisional: 'Provisional',
     caveat: {
       waiting_one: "{{name}}'s device had 1 unsent change at {{time}}.",
@@ -115,6 +116,7 @@ export const reportTexts = defineTexts(
     page: 'Página {{page}} de {{pages}}',
     nothing: 'Nenhum registro.',
     noContract: 'Informe primeiro o contrato do buffet.',
+    tooLarge: 'A lista é grande demais para esse arquivo. Tente a versão em Excel ou exporte os convidados em .csv.',
     provisional: 'Provisório',
     caveat: {
       waiting_one: 'O aparelho de {{name}} tinha 1 alteração por enviar às {{time}}.',
