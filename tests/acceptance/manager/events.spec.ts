@@ -12,6 +12,12 @@ test('a producer tries the sample, then edits, duplicates, archives and deletes 
   };
 
   await test.step('the sample is an ordinary event', async () => {
+    // Axe passes over text that is exactly the colour of its ground.
+    const create = page.getByRole('link', { name: 'Create event' });
+    await expect(create).not.toHaveCSS(
+      'color',
+      await create.evaluate((link) => getComputedStyle(link).backgroundColor),
+    );
     await button('Try a sample event').click();
     await expect(page.getByTestId('count-total')).toContainText('120');
     await expect.poll(async () => (await setupOnServer())?.tables.length).toBe(13);

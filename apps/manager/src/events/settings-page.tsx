@@ -22,7 +22,9 @@ function Details({ setup }: { setup: Setup }): ReactElement {
 
   async function save(details: FormDetails): Promise<void> {
     const changed = Object.entries(details).filter(([key, value]) => value !== Reflect.get(saved, key));
-    const changes: EventChanges = { ...Object.fromEntries(changed), endsAt: details.endsAt };
+    const changes: EventChanges = Object.fromEntries(changed);
+    // A new start alone would carry the end along with it.
+    if (changes.startsAt !== undefined) changes.endsAt = details.endsAt;
     if (details.venue === undefined && saved.venue !== undefined) changes.venue = null;
     if (await submit([{ kind: 'event.edit', changes }], t('saved'))) setSaved(details);
   }

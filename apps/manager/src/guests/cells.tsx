@@ -3,7 +3,7 @@ import { presenceOf, type NamedPerson } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Check, Clock, PanelRight } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import type { RenderEditCellProps } from 'react-data-grid';
 import type { GuestColumn } from './columns';
 import styles from './guests.module.css';
@@ -46,6 +46,11 @@ export function NameCell({ row, continuesParty, onOpen }: NameProps): ReactEleme
         type="button"
         tabIndex={-1}
         aria-label={t('open', { name: person.name ?? party.name })}
+        onFocus={(focusing) => {
+          // The cell keeps the keyboard, or the grid would be left without a tab stop.
+          focusing.stopPropagation();
+          focusing.currentTarget.closest<HTMLElement>('[role="gridcell"]')?.focus();
+        }}
         onClick={() => onOpen(party.id)}
       >
         <PanelRight size={15} />
@@ -75,14 +80,26 @@ function focusAndSelect(input: HTMLTextAreaElement | HTMLSelectElement | null): 
   if (input instanceof HTMLTextAreaElement) input.select();
 }
 
-export function CellEditor({ row, onRowChange, of }: RenderEditCellProps<GridRow> & { of: GuestColumn }): ReactElement {
+interface EditorProps extends RenderEditCellProps<GridRow> {
+  of: GuestColumn;
+  onEditing: (isEditing: boolean) => void;
+}
+
+export function CellEditor({ row, onRowChange, of, onEditing }: EditorProps): ReactElement {
+  useLayoutEffect(() => {
+    onEditing(true);
+    return () => onEditing(false);
+  }, [onEditing]);
   const shown = of.text(useFreshRow(row));
   const field = {
     ref: focusAndSelect,
     className: styles.editor,
     'aria-label': of.label,
     value: row.typed ?? shown,
-    onChange: ({ target }: { target: { value: string } }) => onRowChange({ ...row, typed: target.value }),
+    onChange({ target }: { target: HTMLTextAreaElement | HTMLSelectElement }) {
+      target.setCustomValidity('');
+      onRowChange({ ...row, typed: target.value });
+    },
   };
   if (!of.options) return <textarea {...field} rows={1} wrap="off" />;
   return (

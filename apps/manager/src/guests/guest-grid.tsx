@@ -20,6 +20,7 @@ import { isEditable, type GuestColumn } from './columns';
 import styles from './guests.module.css';
 import { freshRow, type View } from './shown-people';
 import { useListActions } from './use-list-actions';
+import { useSteadyCursor } from './use-steady-cursor';
 
 const ROW_HEIGHT = 30;
 const RowsContext = createContext<readonly NamedPerson[]>([]);
@@ -61,12 +62,13 @@ function SelectBox(props: RenderCheckboxProps): ReactElement {
 
 const renderers = { renderCheckbox: (props: RenderCheckboxProps) => <SelectBox {...props} /> };
 
-function gridColumn(column: GuestColumn, onOpen: Props['onOpen']): Column<GridRow> {
+function gridColumn(column: GuestColumn, onOpen: Props['onOpen'], onEditing: (is: boolean) => void): Column<GridRow> {
   const { key, label, width } = column;
   return {
     key,
     name: label,
-    width,
+    // On a phone, the frozen names must leave room for the rest.
+    width: Math.min(width, innerWidth / 2),
     frozen: key === 'name',
     resizable: true,
     sortable: true,
@@ -79,26 +81,26 @@ function gridColumn(column: GuestColumn, onOpen: Props['onOpen']): Column<GridRo
       ) : (
         <TextCell row={row} column={column} />
       ),
-    renderEditCell: (props) => <CellEditor {...props} of={column} />,
+    renderEditCell: (props) => <CellEditor {...props} of={column} onEditing={onEditing} />,
   };
 }
 
 export const GuestGrid = memo(function GuestGrid({
-  rows,
-  columns,
   sort,
   selected,
   onSort,
   onSelect,
   onOpen,
+  ...sheet
 }: Props): ReactElement {
   const t = useTexts(guestTexts);
   const event = useEvent();
   const actions = useListActions();
   const grid = useRef<DataGridHandle>(null);
+  const { rows, columns, setEditing, onMove } = useSteadyCursor(grid, sheet);
   const gridColumns = useMemo(
-    () => [SelectColumn, ...columns.map((column) => gridColumn(column, onOpen))],
-    [columns, onOpen],
+    () => [SelectColumn, ...columns.map((column) => gridColumn(column, onOpen, setEditing))],
+    [columns, onOpen, setEditing],
   );
   // The grid's first column is the check box.
   const columnAt = (idx: number): GuestColumn | undefined => columns[idx - 1];
@@ -112,7 +114,11 @@ export const GuestGrid = memo(function GuestGrid({
   function write(cells: Typed[]): void {
     const edits = [];
     for (const { row, column, text } of cells) {
-      if (!row || !column?.read || !isEditable(column, row) || text === textOf(column, row)) continue;
+      if (!row || !column || text === textOf(column, row)) continue;
+      if (!column.read || !isEditable(column, row)) {
+        if (text.trim() === '') continue;
+        return complain(t('notTypable', { field: column.label, name: row.person.name ?? row.party.name }));
+      }
       const changes = column.read(text);
       if (typeof changes === 'string') return complain(changes);
       edits.push({ rows: [row], changes });
@@ -139,8 +145,9 @@ export const GuestGrid = memo(function GuestGrid({
     key.preventGridDefault();
     key.preventDefault();
     if (typeof reading !== 'string') {
-      cell.onClose(true, true);
-      grid.current?.setActivePosition({ idx, rowIdx: rowIdx + 1 }, { shouldFocus: true });
+      // Moving on saves the cell too.
+      if (rowIdx + 1 < rows.length) grid.current?.setActivePosition({ idx, rowIdx: rowIdx + 1 }, { shouldFocus: true });
+      else cell.onClose(true, true);
     } else if (key.target instanceof HTMLTextAreaElement) {
       // The editor stays open, with what was typed.
       key.target.setCustomValidity(reading);
@@ -166,6 +173,7 @@ export const GuestGrid = memo(function GuestGrid({
           const last = sorts.at(-1);
           onSort(last && { key: last.columnKey, descending: last.direction === 'DESC' });
         }}
+        onActivePositionChange={onMove}
         onCellKeyDown={onKeyDown}
         onRowsChange={(changed, { indexes, column }) =>
           write(
@@ -183,7 +191,8 @@ export const GuestGrid = memo(function GuestGrid({
           ),
         })}
         onCellCopy={({ row, column }, copying) => {
-          copying.clipboardData.setData('text/plain', textOf(columnAt(column.idx), row) ?? '');
+          const text = textOf(columnAt(column.idx), row) ?? '';
+          copying.clipboardData.setData('text/plain', Papa.unparse([[text]], { delimiter: '\t' }));
           copying.preventDefault();
         }}
         onCellPaste={({ row, column }, pasting) => {
@@ -191,7 +200,10 @@ export const GuestGrid = memo(function GuestGrid({
           const { data } = Papa.parse<string[]>(pasting.clipboardData.getData('text/plain').replace(/\r?\n$/, ''), {
             delimiter: '\t',
           });
-          if (top + data.length > rows.length) complain(t('pastedTooMany'));
+          const overruns = data.some((line) =>
+            line.some((text, across) => text !== '' && !columnAt(column.idx + across)),
+          );
+          if (overruns || top + data.length > rows.length) complain(t('pastedTooMany'));
           else
             write(
               data.flatMap((line, down) =>

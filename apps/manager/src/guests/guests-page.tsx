@@ -1,4 +1,4 @@
-import { useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
+import { useEvent, useEventState, useTexts } from '@guestlist/client/react';
 import type { Setup } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { shellTexts } from '@guestlist/messages/manager-shell';
@@ -10,7 +10,6 @@ import { ExportButtons } from '../import/downloads';
 import { PageHeader } from '../kit/page';
 import { Empty, Loading } from '../kit/states';
 import { BulkBar } from './bulk-bar';
-import { guestColumns } from './columns';
 import { Filters } from './filters';
 import { GuestGrid } from './guest-grid';
 import styles from './guests.module.css';
@@ -19,6 +18,7 @@ import { QuickAdd } from './quick-add';
 import { plainView, type View } from './shown-people';
 import { Counters, ShownTotals } from './totals';
 import { UndoButtons } from './undo-buttons';
+import { useColumns } from './use-columns';
 import { useShownPeople } from './use-shown-people';
 
 const NOBODY: ReadonlySet<string> = new Set();
@@ -49,11 +49,10 @@ function NoRows({ isNarrowed, onShowAll }: { isNarrowed: boolean; onShowAll: () 
 function Guests({ setup }: { setup: Setup }): ReactElement {
   const t = useTexts(guestTexts);
   const title = useTexts(shellTexts)('page.guests');
-  const language = useLanguage();
   const [view, setView] = useState(plainView);
   const [selected, setSelected] = useState(NOBODY);
   const [openId, setOpenId] = useState<string>();
-  const columns = useMemo(() => guestColumns(setup, language), [setup, language]);
+  const columns = useColumns(setup);
   const shownView = useDeferredValue(view);
   const { rows, totals } = useShownPeople(columns, shownView);
   const change = (changes: Partial<View>): void => setView({ ...view, ...changes });
@@ -86,7 +85,10 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
           ml="auto"
           label={t('showDeleted')}
           checked={view.deleted}
-          onChange={({ target }) => change({ deleted: target.checked })}
+          onChange={({ target }) => {
+            change({ deleted: target.checked });
+            setSelected(NOBODY);
+          }}
         />
         <UndoButtons />
       </div>

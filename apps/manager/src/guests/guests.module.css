@@ -24,7 +24,7 @@
 .counters {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 var(--space-xl);
+  gap: 0 min(var(--space-xl), 2.5vw);
   margin: 0;
   text-align: end;
 

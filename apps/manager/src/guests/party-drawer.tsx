@@ -15,6 +15,7 @@ import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Drawer, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import { flushSync } from 'react-dom';
 import { GuestHistory } from '../history/guest-history';
 import { useReturnFocus } from '../kit/use-return-focus';
 import { useSubmit } from '../kit/use-submit';
@@ -150,9 +151,12 @@ export function PartyDrawer({
   if (!party) return null;
 
   function close(): void {
-    // Leaving a field is what saves it.
-    if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
-    onClose();
+    // Leaving a field is what saves it. If that is refused, the drawer stays this once to say why.
+    const field = document.activeElement;
+    if (!(field instanceof HTMLElement) || field.ariaInvalid === 'true') return onClose();
+    flushSync(() => field.blur());
+    if (field.ariaInvalid === 'true') field.focus();
+    else onClose();
   }
 
   return (

@@ -2,8 +2,9 @@ import type { EventSync, Submission } from '@guestlist/client';
 import {
   applyOperation,
   draftOver,
-  peopleNamedBy,
+  everyoneIn,
   replacedValues,
+  restoreIntents,
   reversalOf,
   type EventList,
   type Intent,
@@ -15,14 +16,17 @@ import { createStore } from 'zustand/vanilla';
 const DEPTH = 100;
 
 /** What one action of the user's did. */
-type Step = { operation: Operation; replaced: ReplacedValue[] }[];
+type Step = { operation: Operation; replaced: ReplacedValue[]; seenCheckIns: string[] }[];
 type Direction = 'undo' | 'redo';
 
-function opposite(list: EventList, { operation, replaced }: Step[number], seenVersion: number): Intent[] {
-  // These vouch for no check-in, so someone who has arrived meanwhile is not deleted.
+function opposite(list: EventList, { operation, replaced, seenCheckIns }: Step[number], seenVersion: number): Intent[] {
+  // These vouch for no later check-in, so someone who has arrived meanwhile is not deleted.
   if (operation.kind === 'party.add') return [{ kind: 'people.delete', personIds: [operation.party.id] }];
   if (operation.kind === 'companion.add') return [{ kind: 'people.delete', personIds: [operation.companion.id] }];
-  if (operation.kind === 'people.restore') return [{ kind: 'people.delete', personIds: [...peopleNamedBy(operation)] }];
+  if (operation.kind === 'people.restore')
+    return [{ kind: 'people.delete', personIds: operation.personIds, seenCheckIns }];
+  // A deletion's time is not known until it is made, so `reversalOf` would not recognise it.
+  if (operation.kind === 'people.delete') return restoreIntents(replaced.map(({ personId }) => personId));
   return reversalOf(list, { operation, replaced }, seenVersion).intents;
 }
 
@@ -69,7 +73,9 @@ export class UndoStack {
     return intents.map((intent) => {
       const operation = { ...intent, deviceOpId: '', at: now };
       const replaced = replacedValues(applyOperation(draft, operation, circumstances));
-      return { operation, replaced };
+      const restored = intent.kind === 'people.restore' ? intent.personIds.flatMap((id) => list.partyOf(id) ?? []) : [];
+      const entries = [...new Set(restored)].flatMap(everyoneIn).flatMap((person) => person.entries);
+      return { operation, replaced, seenCheckIns: entries.map(({ id }) => id) };
     });
   }
 }

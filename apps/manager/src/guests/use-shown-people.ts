@@ -1,6 +1,6 @@
 import { useEventState, useFromList } from '@guestlist/client/react';
-import type { EventList, NamedPerson } from '@guestlist/domain';
-import { useMemo } from 'react';
+import { warmSearch, type EventList, type NamedPerson } from '@guestlist/domain';
+import { useEffect, useMemo } from 'react';
 import type { GuestColumn } from './columns';
 import { revisionsIndex, type Revisions } from './revisions';
 import { shownPeople, totalsOf, type Totals, type View } from './shown-people';
@@ -8,10 +8,22 @@ import { shownPeople, totalsOf, type Totals, type View } from './shown-people';
 const itself = (list: EventList): EventList => list;
 
 /** The list, as a value that is new whenever the chosen revision is. */
-export function useListAt(pick: (revisions: Revisions) => number): { list: EventList } {
+function useListAt(pick: (revisions: Revisions) => number): { list: EventList } {
   const list = useFromList(itself);
   const revision = useEventState(() => pick(list.index(revisionsIndex)));
   return useMemo(() => ({ list, revision }), [list, revision]);
+}
+
+/** Builds the search's index a slice at a time, so that the first letters typed do not wait for it. */
+function useWarmSearch(arranged: { list: EventList }): void {
+  const complete = useEventState((state) => state.complete);
+  useEffect(() => {
+    let timer = complete ? setTimeout(warm) : undefined;
+    function warm(): void {
+      if (!warmSearch(arranged.list)) timer = setTimeout(warm);
+    }
+    return () => clearTimeout(timer);
+  }, [arranged, complete]);
 }
 
 /** As in a spreadsheet, an edit does not move its row. Only a filter, or people coming and going, rearranges them. */
@@ -20,6 +32,7 @@ export function useShownPeople(columns: readonly GuestColumn[], view: View): { r
   const arranged = useListAt(({ members, details, attendance }) =>
     Math.max(members, isFiltered ? details : 0, 'presence' in view.filters ? attendance : 0),
   );
+  useWarmSearch(arranged);
   const edited = useListAt(({ details }) => details);
   const rows = useMemo(() => shownPeople(arranged.list, columns, view), [arranged, columns, view]);
   return { rows, totals: useMemo(() => totalsOf(edited.list, rows), [edited, rows]) };

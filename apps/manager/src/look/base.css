@@ -21,7 +21,8 @@ body {
   font-size: var(--text-title);
 }
 
-:where(a) {
+/* Mantine's styles are in a layer, so any rule here would beat those of a link drawn as a button. */
+:where(a:not([class*='mantine-'])) {
   color: var(--accent);
 }
 

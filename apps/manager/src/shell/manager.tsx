@@ -70,7 +70,7 @@ export function Manager(): ReactElement {
                 </Suspense>
               </PageBoundary>
             </Router>
-            <Notifications position="bottom-left" />
+            <Notifications position="top-center" />
           </QueryClientProvider>
         </ClientContext>
       </MantineThemeProvider>

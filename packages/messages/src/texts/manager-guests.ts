@@ -12,8 +12,9 @@ export const guestTexts = defineTexts(
     pendingSync: 'Pending sync',
     tooLong: '"{{field}}" takes at most {{limit, number}} characters.',
     badPhone: 'Phone: "{{text}}" is not a valid number. Include the area code.',
+    notTypable: '"{{field}}" cannot be typed for {{name}}, so nothing was changed.',
     pastedTooMany:
-      'The pasted rows go past the end of the list, so nothing was changed. To add guests, paste them on the Import page.',
+      'The pasted cells go past the end of the list, so nothing was changed. To add guests, paste them on the Import page.',
     addParty: 'Add a party',
     addExample: 'Add a party: Carla Dias, Bia Dias +1 table 4 (51) 99999-0000',
     addHint:
@@ -87,8 +88,9 @@ export const guestTexts = defineTexts(
     pendingSync: 'Aguardando envio',
     tooLong: '"{{field}}" aceita no máximo {{limit, number}} caracteres.',
     badPhone: 'Telefone: "{{text}}" não é um número válido. Inclua o DDD.',
+    notTypable: 'Não dá para preencher "{{field}}" de {{name}}, e nada foi alterado.',
     pastedTooMany:
-      'As linhas coladas passam do fim da lista, e nada foi alterado. Para adicionar convidados, cole-os na página Importar.',
+      'As células coladas passam do fim da lista, e nada foi alterado. Para adicionar convidados, cole-os na página Importar.',
     addParty: 'Adicionar convite',
     addExample: 'Adicione um convite: Carla Dias, Bia Dias +1 mesa 4 (51) 99999-0000',
     addHint:
