@@ -70,7 +70,7 @@ export function Manager(): ReactElement {
                 </Suspense>
               </PageBoundary>
             </Router>
-            <Notifications position="top-center" />
+            <Notifications position="bottom-left" />
           </QueryClientProvider>
         </ClientContext>
       </MantineThemeProvider>
