@@ -15,7 +15,7 @@ export type Translate<T extends Texts<unknown>> = (
   values?: Record<string, string | number | undefined>,
 ) => string;
 
-const translators = new Map<unknown, Record<Language, unknown>>();
+const translators = new Map<unknown, Partial<Record<Language, unknown>>>();
 
 /**
  * Looks up one set of texts in one language. Each screen or module imports just the set that it shows, so a page
@@ -23,11 +23,8 @@ const translators = new Map<unknown, Record<Language, unknown>>();
  */
 export function translator<T extends Texts<unknown>>(texts: T, language: Language): Translate<T> {
   let byLanguage = translators.get(texts);
-  if (!byLanguage) {
-    byLanguage = { en: build(texts, 'en'), 'pt-BR': build(texts, 'pt-BR') };
-    translators.set(texts, byLanguage);
-  }
-  return byLanguage[language] as Translate<T>;
+  if (!byLanguage) translators.set(texts, (byLanguage = {}));
+  return (byLanguage[language] ??= build(texts, language)) as Translate<T>;
 }
 
 function build(texts: Texts<unknown>, language: Language): (key: string, values?: object) => string {
@@ -38,5 +35,8 @@ function build(texts: Texts<unknown>, language: Language): (key: string, values?
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return (key, values) => i18n.t(key, { count: values && Reflect.get(values, 'count'), replace: values });
+  // Lists ask for the same few words in every row.
+  const plain = Object.create(null) as Record<string, string>;
+  return (key, values) =>
+    values ? i18n.t(key, { count: Reflect.get(values, 'count'), replace: values }) : (plain[key] ??= i18n.t(key));
 }

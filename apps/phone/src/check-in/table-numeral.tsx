@@ -1,6 +1,6 @@
 import { useTexts } from '@guestlist/client/react';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../kit';
 
@@ -11,7 +11,7 @@ export function isNumeral(table: string): boolean {
   return table.length <= LONGEST_NUMERAL;
 }
 
-export function TableNumeral({ table }: { table: string | undefined }): ReactElement {
+export const TableNumeral = memo(function TableNumeral({ table }: { table: string | undefined }): ReactElement {
   const words = useTexts(vocabulary);
   return (
     <Text
@@ -25,6 +25,6 @@ export function TableNumeral({ table }: { table: string | undefined }): ReactEle
       {table ?? '–'}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ numeral: { maxWidth: '28%', textAlign: 'right' } });

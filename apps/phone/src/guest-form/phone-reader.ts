@@ -1,1 +1,1 @@
-export { normalizePhone } from '@guestlist/domain';
+export { normalizePhone } from '@guestlist/domain/phones';

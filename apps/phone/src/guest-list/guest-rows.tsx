@@ -1,36 +1,16 @@
 import { useEvent, useEventState, useFromList, useTexts } from '@guestlist/client/react';
-import {
-  findGuests,
-  hasNamesake,
-  SHORTEST_QUERY,
-  type EventList,
-  type FoundGuests,
-  type GuestSearch,
-} from '@guestlist/domain';
+import { findGuests, hasNamesake, SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useEventPath, useIsProducer, useList } from '../event/use-open-event';
 import { usePullToRefresh } from '../events/use-pull-to-refresh';
 import { Banner, Button, Empty, space, Text, typeScale } from '../kit';
 import { clearFilters, useSearch } from './door-state';
 import { GuestLine } from './guest-line';
-
-/** A row's place in the results, or the heading above a section. */
-type Slot = number | 'similar' | 'field' | 'staff';
-
-/** The list is given this many rows, and more as it scrolls, so a keystroke's cost does not grow with the event. */
-const FIRST_WINDOW = 30;
-const WINDOW_GROWTH = 3;
-
-function slotsOf({ sections }: FoundGuests, limit: number): Slot[] {
-  return sections.flatMap(({ section, start, length }) => {
-    const rows = Array.from({ length: Math.min(length, limit - start) }, (_, offset) => start + offset);
-    return section === 'all' || section === 'name' || rows.length === 0 ? rows : [section, ...rows];
-  });
-}
+import { windowOf, type Slot } from './row-layout';
+import { useViewport } from './use-viewport';
 
 export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement {
   const t = useTexts(phoneDoor);
@@ -40,26 +20,19 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
   const search = useSearch();
   const found = useFromList(useCallback((current: EventList) => findGuests(current, search), [search]));
   const pendingParties = useEventState((state) => state.pendingParties);
-  const [grown, setGrown] = useState({ search, limit: FIRST_WINDOW });
-  const limit = grown.search === search ? grown.limit : FIRST_WINDOW;
-  const slots = useMemo(() => slotsOf(found, limit), [found, limit]);
   const refresh = usePullToRefresh(() => event.sync());
-
-  const scroller = useRef<LegendListRef>(null);
-  const isScrolled = useRef(false);
-  useLayoutEffect(() => {
-    if (isScrolled.current) void scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search]);
 
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.ceil((typeScale.name.line + typeScale.small.line) * fontScale) + space.lg + 1;
   const headingHeight = Math.ceil(typeScale.label.line * fontScale) + space.lg;
+  const { from, to, scrollProps } = useViewport(search, rowHeight);
+  const { slots, top, height } = windowOf(found.sections, { row: rowHeight, heading: headingHeight }, from, to);
   const open = useCallback((partyId: string) => router.navigate(`${path}/party/${partyId}`), [path]);
 
-  function renderSlot({ item }: { item: Slot }): ReactNode {
+  function renderSlot(item: Slot): ReactNode {
     if (typeof item === 'string') {
       return (
-        <View style={{ height: headingHeight, justifyContent: 'flex-end', paddingHorizontal: space.lg }}>
+        <View key={item} style={{ height: headingHeight, justifyContent: 'flex-end', paddingHorizontal: space.lg }}>
           <Text role="heading" aria-level={2} variant="label" tone="accent">
             {t(item)}
           </Text>
@@ -70,6 +43,7 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
     if (!row) return null;
     return (
       <GuestLine
+        key={item}
         {...row}
         setup={list.setup}
         isPending={pendingParties.has(row.party.id)}
@@ -87,27 +61,15 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
           <Button kind="plain" label={t('clearFilters')} onPress={clearFilters} />
         </Banner>
       )}
-      <LegendList
-        key={fontScale}
-        ref={scroller}
-        style={{ flex: 1 }}
-        data={slots}
-        extraData={found}
-        keyExtractor={String}
-        renderItem={renderSlot}
-        recycleItems
-        drawDistance={rowHeight * 2}
-        estimatedItemSize={rowHeight}
-        getFixedItemSize={(slot) => (typeof slot === 'string' ? headingHeight : rowHeight)}
-        maintainVisibleContentPosition={false}
-        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-        onEndReached={() => limit < found.length && setGrown({ search, limit: limit * WINDOW_GROWTH })}
-        onEndReachedThreshold={1}
+      <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={found.hiddenByFilters > 0 ? undefined : <NoRows search={search} onWalkIn={onWalkIn} />}
+        refreshControl={<RefreshControl {...refresh} />}
         testID="guest-rows"
-        {...refresh}
-      />
+      >
+        <View style={{ height, paddingTop: top }}>{slots.map(renderSlot)}</View>
+        {found.length === 0 && found.hiddenByFilters === 0 && <NoRows search={search} onWalkIn={onWalkIn} />}
+      </ScrollView>
     </>
   );
 }

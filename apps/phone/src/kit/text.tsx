@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { serifFont } from '../platform/shell';
-import { typeScale, useColours, type Tone } from './theme';
+import { themedStyles, typeScale, type Tone } from './theme';
 
 type Variant = keyof typeof typeScale;
 
@@ -23,6 +23,11 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
 });
 
+const useTones = themedStyles((colours) => {
+  const tones = Object.entries(colours).map(([tone, color]) => [tone, { color }]);
+  return Object.fromEntries(tones) as Record<Tone, TextStyle>;
+});
+
 /** Type that is large already grows less with the system's text size. */
 const GROWTH: Partial<Record<Variant, number>> = { title: 1.5, display: 1.3, placeCard: 1.1 };
 
@@ -34,7 +39,6 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', strong, centred, style, ...props }: Props): ReactElement {
-  const color = useColours()[tone];
-  const look = [styles[variant], strong && styles.strong, centred && styles.centred, { color }, style];
+  const look = [styles[variant], strong && styles.strong, centred && styles.centred, useTones()[tone], style];
   return <NativeText maxFontSizeMultiplier={GROWTH[variant]} style={look} {...props} />;
 }

@@ -1,5 +1,6 @@
 import { palettes, type Palette } from '@guestlist/theme';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 export { cornerRadius, iconStroke, space, touchTarget, typeScale } from '@guestlist/theme';
 export type Tone = keyof Palette;
@@ -7,12 +8,11 @@ export type Tone = keyof Palette;
 /** On a tablet, content keeps to a column that the eye can cross. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
-function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** Read once at the root: in a browser, `useColorScheme` runs a media query in every render of every caller. */
+export const SchemeContext = createContext<keyof typeof palettes>('light');
 
 export function useColours(): Palette {
-  return palettes[useScheme()];
+  return palettes[useContext(SchemeContext)];
 }
 
 /** Builds a style sheet once for each colour scheme, and returns the hook that picks one. */
@@ -21,6 +21,6 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 ): () => Styles {
   const sheets = { light: StyleSheet.create(build(palettes.light)), dark: StyleSheet.create(build(palettes.dark)) };
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheets[useContext(SchemeContext)];
   };
 }

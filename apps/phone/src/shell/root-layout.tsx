@@ -3,7 +3,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Confirmations, Toasts, useColours } from '../kit';
+import { useColorScheme } from 'react-native';
+import { Confirmations, SchemeContext, Toasts, useColours } from '../kit';
 import { useShell } from '../platform/shell';
 import { start, useConnection } from './connection';
 
@@ -14,6 +15,7 @@ export function BareStack(): ReactElement {
 
 export function RootLayout(): ReactNode {
   const isReady = useShell();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { client } = useConnection();
   const [queries] = useState(() => new QueryClient());
   useEffect(() => void start(), []);
@@ -21,10 +23,12 @@ export function RootLayout(): ReactNode {
   return (
     <ClientContext value={client}>
       <QueryClientProvider client={queries}>
-        <StatusBar style="auto" />
-        <BareStack />
-        <Confirmations />
-        <Toasts />
+        <SchemeContext value={scheme}>
+          <StatusBar style="auto" />
+          <BareStack />
+          <Confirmations />
+          <Toasts />
+        </SchemeContext>
       </QueryClientProvider>
     </ClientContext>
   );
