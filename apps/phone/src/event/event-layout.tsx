@@ -7,12 +7,16 @@ import { resetDoor } from '../guest-list/door-state';
 import { Button, Empty, Screen, Text } from '../kit';
 import { LiveNotices } from '../live/warnings';
 import { AppBanners } from '../shell/app-banners';
+import { remember } from '../shell/connection';
 import { BareStack } from '../shell/root-layout';
 import { useEventPath, useIsProducer } from './use-open-event';
 
 export function EventLayout(): ReactElement {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  useEffect(() => resetDoor, [eventId]);
+  useEffect(() => {
+    remember({ lastEventId: eventId });
+    return resetDoor;
+  }, [eventId]);
   return (
     <EventContext key={eventId} value={useWatchedEvent(eventId)}>
       <Gate />

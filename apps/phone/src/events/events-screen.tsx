@@ -9,6 +9,7 @@ import { FlatList, Linking } from 'react-native';
 import { Banner, Button, Empty, IconButton, Item, Screen, space, Text } from '../kit';
 import { AppBanners } from '../shell/app-banners';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { useReadAhead } from './use-read-ahead';
 
 export function EventsScreen(): ReactElement {
   const t = useTexts(phoneAccount);
@@ -17,6 +18,7 @@ export function EventsScreen(): ReactElement {
   const canCreate = useSession().user?.kind === 'account';
   const { events, error, refresh } = useEvents();
   const current = events?.filter(({ archivedAt }) => archivedAt === undefined);
+  useReadAhead(current);
   useFocusEffect(
     useCallback(() => {
       void directory.refresh();

@@ -11,6 +11,7 @@ interface Preferences {
   language?: Language;
   /** The link that this user joined by, to hand on to an installed copy of the app. */
   doorLink?: string;
+  lastEventId?: string;
 }
 
 const KEY = 'app-preferences';
