@@ -22,10 +22,8 @@ export function useViewport(subject: unknown, step: number): Viewport {
   const isScrolled = scrolled.offset > 0;
   const isStale = isScrolled && scrolled.subject !== subject;
   useLayoutEffect(() => {
-    if (!isStale) return;
-    ref.current?.scrollTo({ y: 0, animated: false });
-    setScrolled({ subject, offset: 0 });
-  }, [isStale, subject]);
+    if (isStale) ref.current?.scrollTo({ y: 0, animated: false });
+  }, [isStale]);
 
   const height = steps * step;
   const [offset, margin] = isScrolled && !isStale ? [scrolled.offset, height] : [0, step];
@@ -37,11 +35,13 @@ export function useViewport(subject: unknown, step: number): Viewport {
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }) {
         const next = Math.max(Math.ceil(nativeEvent.contentOffset.y / step), 0) * step;
-        setScrolled((last) => (last.offset === next ? last : { subject, offset: next }));
+        setScrolled((last) => (last.offset === next && !isStale ? last : { subject, offset: next }));
       },
       onLayout({ nativeEvent: { layout } }) {
-        // In a browser, a screen that another covers has no size.
-        if (layout.height > 0) setSteps(Math.ceil(layout.height / step));
+        // In a browser, a screen that another covers has no size, and cannot be scrolled until it is back.
+        if (layout.height === 0) return;
+        setSteps(Math.ceil(layout.height / step));
+        if (isStale) ref.current?.scrollTo({ y: 0, animated: false });
       },
     },
   };
