@@ -21,6 +21,7 @@ async function troubledEvent(server: TestServer) {
 
 for (const [frontEnd, pathOf] of Object.entries({
   manager: (eventId: string) => `/manager/events/${eventId}/settings`,
+  phone: (eventId: string) => `/app/events/${eventId}`,
 })) {
   test(`the producer settles a seat, a revival and a hand-in in the ${frontEnd}`, async ({ open, server }) => {
     const { producer, eventId } = await troubledEvent(server);

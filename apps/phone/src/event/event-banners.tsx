@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { Banner, IconButton } from '../kit';
 import { HeadsWarning } from '../live/warnings';
 import { AppBanners } from '../shell/app-banners';
+import { Attention } from './attention';
 import { useSetup } from './use-open-event';
 
 /** Whatever the user must know before trusting the list. Notices come one at a time, until each is dismissed. */
@@ -24,6 +25,7 @@ export const EventBanners = memo(function EventBanners(): ReactElement {
       {useEventState((state) => !state.complete) && <Banner text={t('incomplete')} />}
       {useEventState((state) => state.connection === 'paused') && <Banner icon="offline" text={t('livePaused')} />}
       <HeadsWarning />
+      <Attention />
       {notice && (
         <Banner tone="danger" text={others.length > 0 ? t('moreNotices', { text, count: others.length }) : text}>
           <IconButton icon="close" label={common('dismiss')} onPress={() => event.dismiss(notice.id)} />
