@@ -3,14 +3,14 @@ import { findGuests, hasNamesake, SHORTEST_QUERY, type EventList, type GuestSear
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { router } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useEventPath, useIsProducer, useList } from '../event/use-open-event';
 import { usePullToRefresh } from '../events/use-pull-to-refresh';
 import { Banner, Button, Empty, space, Text, typeScale } from '../kit';
 import { clearFilters, useSearch } from './door-state';
 import { GuestLine } from './guest-line';
-import { windowOf, type Slot } from './row-layout';
-import { useViewport } from './use-viewport';
+import type { Slot } from './row-layout';
+import { SlotList } from './slot-list';
 
 export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement {
   const t = useTexts(phoneDoor);
@@ -25,8 +25,6 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.ceil((typeScale.name.line + typeScale.small.line) * fontScale) + space.lg + 1;
   const headingHeight = Math.ceil(typeScale.label.line * fontScale) + space.lg;
-  const { from, to, scrollProps } = useViewport(search, rowHeight);
-  const { slots, top, height } = windowOf(found.sections, { row: rowHeight, heading: headingHeight }, from, to);
   const open = useCallback((partyId: string) => router.navigate(`${path}/party/${partyId}`), [path]);
 
   function renderSlot(item: Slot): ReactNode {
@@ -61,15 +59,14 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
           <Button kind="plain" label={t('clearFilters')} onPress={clearFilters} />
         </Banner>
       )}
-      <ScrollView
-        {...scrollProps}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl {...refresh} />}
-        testID="guest-rows"
-      >
-        <View style={{ height, paddingTop: top }}>{slots.map(renderSlot)}</View>
-        {found.length === 0 && found.hiddenByFilters === 0 && <NoRows search={search} onWalkIn={onWalkIn} />}
-      </ScrollView>
+      <SlotList
+        found={found}
+        subject={search}
+        heights={{ row: rowHeight, heading: headingHeight }}
+        renderSlot={renderSlot}
+        refresh={refresh}
+        empty={found.hiddenByFilters > 0 ? undefined : <NoRows search={search} onWalkIn={onWalkIn} />}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
-import type { SearchSection, SectionSpan } from '@guestlist/domain';
+import type { FoundGuests, SearchSection, SectionSpan } from '@guestlist/domain';
+import type { ReactElement, ReactNode } from 'react';
 
 /** A row's place in the results, or the heading above a section. */
 export type Slot = number | Exclude<SearchSection, 'all' | 'name'>;
@@ -6,6 +7,16 @@ export type Slot = number | Exclude<SearchSection, 'all' | 'name'>;
 export interface Heights {
   row: number;
   heading: number;
+}
+
+export interface SlotListProps {
+  found: FoundGuests;
+  /** The list returns to its top when this changes. */
+  subject: unknown;
+  heights: Heights;
+  renderSlot: (slot: Slot) => ReactNode;
+  refresh: { refreshing: boolean; onRefresh: () => void };
+  empty: ReactElement | undefined;
 }
 
 export interface RowWindow {
