@@ -102,7 +102,7 @@ export const accountTexts = defineTexts(
       title: 'Escolha uma nova senha',
       help: 'Todos os seus outros aparelhos serão desconectados.',
       submit: 'Salvar e entrar',
-      toSignIn: 'Ir para a entrada',
+      toSignIn: 'Ir para o login',
     },
   },
 );

@@ -85,7 +85,7 @@ export const guestTexts = defineTexts(
     rehearsal: '{{rsvp}} (ensaio)',
     with: 'com {{name}}',
     open: 'Abrir {{name}}',
-    pendingSync: 'Aguardando envio',
+    pendingSync: 'Envio pendente',
     tooLong: '"{{field}}" aceita no máximo {{limit, number}} caracteres.',
     badPhone: 'Telefone: "{{text}}" não é um número válido. Inclua o DDD.',
     notTypable: 'Não dá para preencher "{{field}}" de {{name}}, e nada foi alterado.',
@@ -135,7 +135,7 @@ export const guestTexts = defineTexts(
     details: 'Detalhes',
     addCompanion: 'Adicionar acompanhante',
     checkIn: 'Check-in',
-    checkOut: 'Check-out',
+    checkOut: 'Registrar saída',
     totals: 'Totais das linhas exibidas',
     bands: {
       adult_one: '1 adulto',

@@ -59,7 +59,7 @@ export const phoneAccount = defineTexts(
     continueAs: 'Continuar como {{name}}',
     replacesUser: 'Entrar com outro nome encerra a sessão de {{name}} neste aparelho.',
     haveAccount: 'Tenho uma conta',
-    joinDetail: 'Você foi chamado para a recepção.',
+    joinDetail: 'A produção chamou você para a recepção.',
     yourName: 'Seu nome',
     nameHint: 'Ele aparece ao lado de cada check-in que você fizer.',
     join: 'Entrar',

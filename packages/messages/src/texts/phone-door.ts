@@ -146,7 +146,7 @@ export const phoneDoor = defineTexts(
     handedIn_other: '{{count, number}} alterações foram entregues à produção.',
     toEvents: 'Voltar aos eventos',
     moreNotices: '{{text}} (mais {{count}})',
-    ready: 'Pronto sem internet: {{people}}, atualizado às {{time}}',
+    ready: 'Funciona sem internet: {{people}}, atualizado às {{time}}',
     notReady: 'Ainda não funciona sem internet',
     unsent_zero: 'Tudo foi enviado',
     unsent_one: '1 alteração por enviar',

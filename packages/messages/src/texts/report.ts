@@ -108,7 +108,7 @@ export const reportTexts = defineTexts(
       report: 'Relatório do evento',
       statement: 'Acerto do buffet',
       'caterer-sheet': 'Previsão para o buffet',
-      'door-list': 'Lista de portaria, de A a Z',
+      'door-list': 'Lista da recepção, de A a Z',
       'table-list': 'Lista por mesa',
     },
     issued: 'Emitido em {{when}}',
