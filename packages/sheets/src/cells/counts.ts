@@ -29,6 +29,9 @@ const UNIT = madeOf(
   up, to, apenas, somente, so, solo, only, just, somos, seremos, vamos`,
 );
 
+/** "Seat 12" and "P-12" name one thing, where "12 seats" and "12 p" count people. */
+const NUMBERED_THING = /^(?:p|seat|lugar|convite|senha|ingresso|boleto|pase|ticket|entrada|cupo) ?\d+$/;
+
 export interface Count {
   people: number;
   /** How many of them are said to be children. */
@@ -42,6 +45,7 @@ export function readCount(text: string): Count | undefined {
   if (/^\d{1,6}(?:[.,]00?)?$/.test(text)) return { people: parseInt(text, 10), children: 0 };
   if (/\d\s?[-.,/:]\s?\d+(?!\d| \p{L})|^-\d|\d[eE][+-]?\d|\d (?:a|to) \d/u.test(text)) return undefined;
   const words = wordsOf(text).replace(/(\d)(?=[a-z])|(x)(?=\d)/g, '$& ');
+  if (NUMBERED_THING.test(words)) return undefined;
   if (/^(?:casal|couple|matrimonio)$/.test(words)) return { people: 2, children: 0, includesGuest: true };
   const self = /^(?:eu|me|yo) /.test(words);
   const count: Count = { people: self ? 1 : 0, children: 0 };

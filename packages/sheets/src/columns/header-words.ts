@@ -127,3 +127,6 @@ export const NOT_GUESTS =
 export const MONEY = containing(
   'valor, preco, precio, price, cost, custo, costo, amount, monto, importe, deposit, saldo',
 );
+/** "Years attending" is no answer to this invitation, and no head count. */
+export const OTHER_YEARS =
+  /^(?:(?:n|no|number|numero) (?:of|de) )?(?:years|anos|times|vezes) |\b(?:(?:last|previous|prior) years?|ano (?:passado|pasado|anterior))\b/;

@@ -126,6 +126,7 @@ function aboutParty(words: string): Clue {
   if (H.AUTHORISED.test(words)) return { kind: 'authorisedBy' };
   if (H.REGRETS.test(words)) return { kind: 'rsvp', rank: 0 };
   if (H.BAND.test(words)) return { kind: 'band' };
+  if (H.OTHER_YEARS.test(words)) return { kind: 'field' };
   if (/^relationship to\b/.test(words)) return { kind: 'group' };
   if (/\brsvp\b/.test(words) && !H.OTHER.test(words) && !H.NOTES.test(words)) return { kind: 'rsvp', rank: 3 };
   const question = words.split(' ').length > 3;

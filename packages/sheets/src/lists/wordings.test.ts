@@ -3,6 +3,18 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    'numbered passes and seats, which count nobody',
+    'US',
+    'Name,Additional guests,Parking,Placement\nPriya Rao,1,P-12,Seat 7\nOmar Aziz,,P30,Seat 4',
+    ['Priya Rao / ?', 'Omar Aziz'],
+  ],
+  [
+    'attendance in other years, which answers nothing',
+    'US',
+    'Name,Years attending,Attendance last year\nPriya Rao,4,Yes\nOmar Aziz,0,No',
+    ['Priya Rao', 'Omar Aziz'],
+  ],
+  [
     'empty rows within and between households',
     'BR',
     'Família,Nome\nMelo,Iara Melo\n\n,Ciro Melo\n,Bia\n\n,Otto Weiss',
