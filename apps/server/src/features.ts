@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes';
 import { backupRoutes } from './backups/routes';
 import { deviceRoutes } from './devices/routes';
+import { erasureRoutes } from './erasure/routes';
 import { eventRoutes } from './events/routes';
 import { staffRoutes } from './events/staff-routes';
 import { handInRoutes } from './hand-ins/routes';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   searchRoutes,
   importRoutes,
   historyRoutes,
+  erasureRoutes,
   rsvpRoutes,
   reportRoutes,
   streamRoute,

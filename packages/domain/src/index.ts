@@ -5,6 +5,7 @@ export * from './attendance/door-questions';
 export * from './attendance/presence';
 export * from './duplicates';
 export * from './forms/party-form';
+export * from './erasure';
 export * from './history/history-entry';
 export * from './history/replaced-values';
 export * from './history/reversal';

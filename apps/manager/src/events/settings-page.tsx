@@ -2,10 +2,11 @@ import { useClient, useEvent, useEventState, useTexts } from '@guestlist/client/
 import { deleteEvent, type EventChanges, type Setup } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
-import { Button, TextInput } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { useLocation } from 'wouter';
-import { Confirm } from '../kit/confirm';
+import { EventErasure } from '../erasure/event-erasure';
+import { ConfirmByName } from '../kit/confirm-by-name';
 import { PageHeader, Section } from '../kit/page';
 import { useSubmit } from '../kit/use-submit';
 import { EventForm, type FormDetails } from './event-form';
@@ -37,7 +38,6 @@ function Deletion({ name }: { name: string }): ReactElement {
   const client = useClient();
   const { eventId } = useEvent();
   const [, navigate] = useLocation();
-  const [typed, setTyped] = useState<string>();
 
   async function remove(): Promise<void> {
     await client.call(deleteEvent, { params: { eventId }, timeoutMs: 120_000 });
@@ -47,26 +47,13 @@ function Deletion({ name }: { name: string }): ReactElement {
 
   return (
     <Section title={t('delete')} hint={t('deleteHint')}>
-      <Button variant="outline" color="red" onClick={() => setTyped('')}>
-        {t('delete')}
-      </Button>
-      {typed !== undefined && (
-        <Confirm
-          title={t('delete')}
-          action={t('deleteForGood')}
-          disabled={typed.trim() !== name}
-          onConfirm={remove}
-          onClose={() => setTyped(undefined)}
-        >
-          {t('deleteHint')}
-          <TextInput
-            data-autofocus
-            label={t('typeName', { name })}
-            value={typed}
-            onChange={({ target }) => setTyped(target.value)}
-          />
-        </Confirm>
-      )}
+      <ConfirmByName
+        name={name}
+        title={t('delete')}
+        warning={t('deleteHint')}
+        action={t('deleteForGood')}
+        onConfirm={remove}
+      />
     </Section>
   );
 }
@@ -99,6 +86,7 @@ export function SettingsPage(): ReactElement | null {
           {t(archivedAt === undefined ? 'archive' : 'unarchive')}
         </Button>
       </Section>
+      <EventErasure setup={setup} />
       <Deletion name={name} />
     </div>
   );

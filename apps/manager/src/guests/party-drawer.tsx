@@ -16,6 +16,7 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Drawer, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
+import { ErasePersonButton } from '../erasure/erase-person-button';
 import { GuestHistory } from '../history/guest-history';
 import { useReturnFocus } from '../kit/use-return-focus';
 import { useSubmit } from '../kit/use-submit';
@@ -90,6 +91,7 @@ function PersonDetails({
             <Button size="compact-sm" variant="subtle" color="red" onClick={() => remove([row])}>
               {t(person.id === party.id ? 'deleteParty' : 'deleteCompanion')}
             </Button>
+            <ErasePersonButton person={person} />
           </Group>
         </>
       )}
@@ -117,6 +119,7 @@ function PartyDetails({ party, columns }: { party: Party; columns: GuestColumn[]
         <Button variant="outline" onClick={() => void actions.submit(restoreIntents([party.id]))}>
           {t('restore')}
         </Button>
+        <ErasePersonButton person={party} />
       </Group>
     );
   }

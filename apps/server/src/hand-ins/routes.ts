@@ -1,4 +1,13 @@
-import { decideHandIn, handIn, limits, listHandIns, mayYetApply, type Outcome } from '@guestlist/domain';
+import {
+  decideHandIn,
+  handIn,
+  limits,
+  listHandIns,
+  mayYetApply,
+  peopleNamedBy,
+  withoutErased,
+  type Outcome,
+} from '@guestlist/domain';
 import { failure } from '../http/http-error';
 import type { Router } from '../http/router';
 import { parseEach } from '../list/submit-unchecked';
@@ -26,7 +35,14 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
     if (!receipt || !(await isInTime(receipt))) throw failure(404, 'not_found');
     const valid = parseEach(body.operations).filter((each) => 'kind' in each);
     const arrived = valid.map((operation) => ({ ...operation, at: Math.min(operation.at, now()) }));
-    await hold(db, receipt, arrived);
+    await writer.transact(receipt.eventId, async (transaction) => {
+      await transaction.load(arrived.flatMap(peopleNamedBy));
+      await hold(
+        transaction.db,
+        receipt,
+        arrived.map((each) => withoutErased(transaction.draft, each)),
+      );
+    });
     if (body.device) await devices.hearIfKnown(receipt, body.device);
   });
 

@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { personIdsIn, type Party } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../database/tables';
+import { refuseIfErased } from '../erasure/refuse-if-erased';
 import { storingParties } from '../list/party-store';
 import type { Chunk } from './build-chunks';
 import { importFailure } from './import-failure';
@@ -70,6 +71,7 @@ export class StagedBatch {
   }
 
   private async change(db: Db, changes: { createdAt: Date } | { version: number }): Promise<void> {
+    await refuseIfErased(db, this.eventId);
     await db
       .updateTable('stagedBatches')
       .set(changes)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/tables';
+import { refuseIfErased } from '../erasure/refuse-if-erased';
 import { importFailure } from './import-failure';
 
 /** Older ones are dropped, so that uploads that are never imported cannot fill the disk. */
@@ -12,6 +13,7 @@ export interface Upload {
 }
 
 export async function keepUpload(db: Db, eventId: string, file: Omit<Upload, 'id'>, now: number): Promise<string> {
+  await refuseIfErased(db, eventId);
   const id = randomUUID();
   const newestFirst = db
     .selectFrom('importUploads')

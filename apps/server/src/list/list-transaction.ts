@@ -5,6 +5,7 @@ import {
   peopleNamedBy,
   personIdsIn,
   replacedValues,
+  withoutErased,
   type Author,
   type Counts,
   type Operation,
@@ -83,6 +84,7 @@ export class ListTransaction {
   /** Refuses operations for good, unless they have an outcome already. */
   async refuse(operations: readonly AuthoredOperation[], refusal: Refusal): Promise<Outcome[]> {
     await this.recall(operations.map(({ operation }) => operation.deviceOpId));
+    await this.load(operations.flatMap(({ operation }) => peopleNamedBy(operation)));
     const outcome: Outcome = { status: 'refused', refusal };
     return operations.map((each) => this.outcomes.get(each.operation.deviceOpId) ?? this.record(each, outcome, []));
   }
@@ -140,7 +142,7 @@ export class ListTransaction {
       position: this.log.length,
       author_id: author.id,
       person_ids: peopleNamedBy(operation),
-      operation,
+      operation: withoutErased(this.draft, operation),
       outcome,
       replaced,
     });

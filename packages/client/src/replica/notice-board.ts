@@ -1,5 +1,6 @@
+import type { EventList } from '@guestlist/domain';
 import type { StorageWrite } from '../platform';
-import type { Notice } from './notices';
+import { noticeWithoutErased, type Notice } from './notices';
 
 /** A user's undismissed notices on one event. Each change returns the write that keeps the disk in step. */
 export class NoticeBoard {
@@ -19,6 +20,11 @@ export class NoticeBoard {
 
   storing(notices = this.notices): StorageWrite {
     return { put: notices.map((notice) => [this.prefix + notice.id, JSON.stringify(notice)]) };
+  }
+
+  forgetErased(list: EventList): StorageWrite {
+    this.notices = this.notices.map((notice) => noticeWithoutErased(list, notice));
+    return this.storing();
   }
 
   remove(isRemoved: (notice: Notice) => boolean): StorageWrite {

@@ -1,9 +1,11 @@
 import {
   checkInBefore,
   everyoneIn,
+  isErased,
   peopleNamedBy,
   presenceOf,
   staffName,
+  withoutErased,
   type EventList,
   type Language,
   type Operation,
@@ -49,6 +51,13 @@ export function newRepeatsIn(parties: Party[], list: EventList, queue: Queue): {
       return [{ item, notice: remarkNotice(list, entry.id, remark) }];
     }),
   );
+}
+
+export function noticeWithoutErased(list: EventList, notice: Notice): Notice {
+  const { personId } = notice;
+  const isStale = personId !== undefined && (isErased(list, personId) || list.partyOf(personId)?.erased);
+  const renamed = isStale ? { ...notice, personName: nameIn(list, personId) } : notice;
+  return 'operation' in renamed ? { ...renamed, operation: withoutErased(list, renamed.operation) } : renamed;
 }
 
 export function noticeText(notice: Notice, setup: Setup | undefined, language: Language): string {

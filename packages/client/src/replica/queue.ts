@@ -1,4 +1,4 @@
-import { everyoneIn, peopleNamedBy, type EventList, type Operation } from '@guestlist/domain';
+import { everyoneIn, peopleNamedBy, withoutErased, type EventList, type Operation } from '@guestlist/domain';
 import type { StorageWrite } from '../platform';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -139,6 +139,15 @@ export class Queue {
     const saved = this.relist();
     for (const item of saved) Object.assign(item, { landedVersion: undefined, progress: 'unsent', doubted: false });
     return saving(saved);
+  }
+
+  forgetErased(list: EventList): StorageWrite {
+    const changed: QueueItem[] = [];
+    for (const item of [...this.landed.values(), ...this.open.values()]) {
+      const operation = withoutErased(list, item.operation);
+      if (operation !== item.operation) changed.push(Object.assign(item, { operation }));
+    }
+    return saving(changed);
   }
 
   /** The open operations that name someone whom only this refused one would have added. */

@@ -1,6 +1,7 @@
 import {
   applyOperation,
   draftOver,
+  everyoneIn,
   isDoorWork,
   mayYetApply,
   type Changes,
@@ -94,6 +95,9 @@ export class Replica {
       writes.push(this.receipt);
     }
     const list = confirmed.layers?.list;
+    const bringsErasure =
+      changes.setup?.erasure ?? changes.guests.some((party) => everyoneIn(party).some(({ erased }) => erased));
+    if (list && bringsErasure) writes.push(queue.forgetErased(list), this.board.forgetErased(list));
     for (const { item, notice } of list ? newRepeatsIn(changes.guests, list, queue) : []) {
       item.told = true;
       writes.push(saving([item]), this.board.pin(notice));

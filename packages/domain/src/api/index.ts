@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './administration';
+export * from './erasure';
 export * from './events';
 export * from './history';
 export * from './imports';

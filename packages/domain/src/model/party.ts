@@ -52,6 +52,8 @@ export const personSchema = v.object({
   deletedAt: v.optional(v.number()),
   /** A check-in brought them back after a deletion, and the producer has not reviewed that yet. */
   revivedAt: v.optional(v.number()),
+  /** Their personal data was erased, and none may be written again. */
+  erased: flag,
   /** Ids of people merged into this one. */
   aliases: v.optional(v.array(v.string())),
   /** The names that doors gave this seat while it was unnamed, first one first. */

@@ -66,6 +66,8 @@ export const setupSchema = v.object({
   headsContracted: v.optional(v.number()),
   /** Display names of all who have written to the list, by id. */
   staffNames: v.record(v.string(), v.string()),
+  /** Set once everyone's personal data is being erased. The event takes none after that. */
+  erasure: v.optional(v.picklist(['begun', 'done'])),
   /** Raised when devices must drop what they hold and load the list again. */
   reloads: v.number(),
 });

@@ -25,9 +25,9 @@ export function visibilityFor(role: Role, setup: Setup): Visibility {
 
   // Named field by field, so that whatever the model gains later stays hidden from the client.
   function personForClient(person: Person): Person {
-    const { id, name, table, band, origin, values, createdAt } = withVisibleValues(person);
+    const { id, name, table, band, origin, values, createdAt, erased } = withVisibleValues(person);
     const rsvp = person.rehearsal ? 'none' : person.rsvp;
-    return { id, name, table, band, rsvp, origin, values, createdAt, createdBy: '', entries: [] };
+    return { id, name, table, band, rsvp, origin, values, createdAt, erased, createdBy: '', entries: [] };
   }
 
   function forClient(party: Party): Party | undefined {
@@ -41,7 +41,10 @@ export function visibilityFor(role: Role, setup: Setup): Visibility {
   if (role === 'receptionist') return { setup: { ...setup, fields, billing: undefined }, party: forStaff };
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
   const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
-  return { setup: { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads }, party: forClient };
+  return {
+    setup: { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads, erasure: setup.erasure },
+    party: forClient,
+  };
 }
 
 export function clientVersionOf(party: Party): number {

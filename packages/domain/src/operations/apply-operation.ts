@@ -1,3 +1,4 @@
+import { withoutErased } from '../erasure/erase-traces';
 import type { Party } from '../model/party';
 import { clientClosingTime } from '../model/setup';
 import type { Draft } from './draft';
@@ -21,8 +22,12 @@ export function applyOperation(draft: Draft, operation: Operation, circumstances
   if (!rule.roles.includes(author.role)) return refused({ code: 'forbidden' });
   if (author.role === 'client' && now >= clientClosingTime(draft.setup)) return refused({ code: 'client_closed' });
 
+  // A late walk-in to an erased event still counts, with no name. A late edit has nothing left to say.
+  const allowed = withoutErased(draft, operation);
+  if (allowed !== operation && !('origin' in operation)) return refused({ code: 'erased' });
+
   const work = new Workspace(draft, circumstances, Math.min(operation.at, now));
-  const refusal = rule.apply(work, operation);
+  const refusal = rule.apply(work, allowed);
   if (refusal) return refused(refusal);
   const parties = work.keep();
   const { setup } = draft;

@@ -55,6 +55,8 @@ export const mergePeople = defineRule(
       // A party cannot lose its guest to one of its own companions.
       if (merged.person === kept.party) [kept, merged] = [merged, kept];
       if (!isListed(kept.person) || !isListed(merged.person)) return { code: 'guest_deleted' };
+      if (kept.person.erased || merged.person.erased) return { code: 'erased' };
+      if (kept.party.erased && merged.person === merged.party) return { code: 'erased' };
       absorbPerson(kept.person, current(merged.person));
       if (merged.person === merged.party) {
         absorbParty(kept.party, current(merged.party));

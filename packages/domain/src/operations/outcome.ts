@@ -15,6 +15,7 @@ export const refusalCodes = [
   'too_many_companions',
   'has_attended',
   'guest_deleted',
+  'erased',
   'client_closed',
   'head_cap',
   'ends_before_start',

@@ -97,6 +97,7 @@ export function createPerson(work: Workspace, input: NewPerson, origin: Origin):
     band: input.band ?? 'adult',
     values: input.values ?? {},
     origin,
+    ...(work.list.setup.erasure && { erased: true }),
     createdBy: work.author.id,
     createdAt: work.at,
     entries: [],

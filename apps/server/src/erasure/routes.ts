@@ -1,0 +1,18 @@
+import { eraseEvent, erasePerson } from '@guestlist/domain';
+import type { Router } from '../http/router';
+import type { Services } from '../services';
+import { eraseWholeEvent } from './erase-event';
+import { eraseOnePerson } from './erase-person';
+
+/** The log keeps each erasure's ids, so that it can be repeated if an older backup is restored. */
+export function erasureRoutes(router: Router, services: Services): void {
+  router.serve(erasePerson, async ({ eventId, author, params: { personId } }) => {
+    await services.writer.transact(eventId, (transaction) => eraseOnePerson(transaction, personId));
+    services.log.info({ eventId, personId, userId: author.id }, 'person erased');
+  });
+
+  router.serve(eraseEvent, async ({ eventId, author }) => {
+    await eraseWholeEvent(services, eventId);
+    services.log.info({ eventId, userId: author.id }, 'event erased');
+  });
+}

@@ -1,0 +1,16 @@
+import { producers } from '../model/roles';
+import { endpoint } from './endpoint';
+
+export const erasePerson = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/people/:personId/erasure',
+  summary: "Erases one guest's or companion's personal data for good. They still count in the totals",
+  access: producers,
+});
+
+export const eraseEvent = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/erasure',
+  summary: "Erases every guest's personal data for good and keeps the totals. If it is cut short, call it again",
+  access: producers,
+});
