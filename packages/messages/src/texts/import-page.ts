@@ -29,7 +29,7 @@ export const importPageTexts = defineTexts(
     no: 'No',
     preferFile_one: '1 value in the file would replace one that was set on the list. Use the file’s?',
     preferFile_other: '{{count, number}} values in the file would replace those set on the list. Use the file’s?',
-    addDeleted: 'This file has people whom you deleted from the list. Add them again?',
+    addDeleted: 'This file has people who were deleted from the list. Add them again?',
     doubts: {
       title: 'Same person?',
       inFile: 'In the file',
@@ -110,7 +110,7 @@ export const importPageTexts = defineTexts(
     no: 'Não',
     preferFile_one: '1 valor do arquivo substituiria outro definido na lista. Usar o do arquivo?',
     preferFile_other: '{{count, number}} valores do arquivo substituiriam os definidos na lista. Usar os do arquivo?',
-    addDeleted: 'Este arquivo traz pessoas que você excluiu da lista. Incluir de novo?',
+    addDeleted: 'Este arquivo traz pessoas que foram excluídas da lista. Incluir de novo?',
     doubts: {
       title: 'É a mesma pessoa?',
       inFile: 'No arquivo',

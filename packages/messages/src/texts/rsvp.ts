@@ -103,7 +103,7 @@ export const rsvpTexts = defineTexts(
     awaiting: {
       title: 'Record an answer',
       search: 'Find a guest',
-      empty: 'Nobody is awaited. Search to change any answer.',
+      empty: 'Invited guests wait here until they answer. Search to find anyone else.',
       noMatch: 'No guest matches.',
       more: 'Search to find the others.',
       copyLink: 'Personal link',
@@ -228,7 +228,7 @@ export const rsvpTexts = defineTexts(
     awaiting: {
       title: 'Registrar uma resposta',
       search: 'Buscar convidado',
-      empty: 'Ninguém está devendo resposta. Busque para mudar qualquer uma.',
+      empty: 'Quem recebeu a mensagem fica aqui até responder. Busque para achar os demais.',
       noMatch: 'Nenhum convidado encontrado.',
       more: 'Busque para encontrar os demais.',
       copyLink: 'Link pessoal',

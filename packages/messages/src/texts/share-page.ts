@@ -5,7 +5,7 @@ export const shareTexts = defineTexts(
     title: 'Share',
     link: "The client's link",
     intro:
-      'With it the client adds, edits and removes guests and sees who has confirmed, with no account. They never see your notes, private fields, staff or check-ins.',
+      'With the link, the client adds, edits and removes guests and sees who has confirmed, with no account. They never see your notes, private fields, staff or check-ins.',
     make: 'Make and copy the link',
     disable: 'Disable sharing',
     disableQuestion:
@@ -13,7 +13,7 @@ export const shareTexts = defineTexts(
     withClient: 'With the client',
     limits: 'Limits',
     closes: 'Closing date',
-    closesHelp: 'Then the page turns read-only. It always does when the event starts: {{start}}.',
+    closesHelp: 'After it the client can only read. Left empty, it is the start of the event: {{start}}.',
     closesLate: 'Closing date: choose a time before the event starts.',
     closesBad: 'Closing date: give both the day and the time.',
     cap: 'Head cap',
@@ -33,7 +33,7 @@ export const shareTexts = defineTexts(
     title: 'Compartilhar',
     link: 'Link do cliente',
     intro:
-      'Com ele o cliente adiciona, edita e remove convidados e vê quem confirmou, sem criar conta. Suas observações, os campos privados, a equipe e os check-ins nunca aparecem.',
+      'Com o link, o cliente adiciona, edita e remove convidados e vê quem confirmou, sem criar conta. Suas observações, os campos privados, a equipe e os check-ins nunca aparecem.',
     make: 'Criar e copiar o link',
     disable: 'Parar de compartilhar',
     disableQuestion:
@@ -41,7 +41,7 @@ export const shareTexts = defineTexts(
     withClient: 'Com o cliente',
     limits: 'Limites',
     closes: 'Prazo',
-    closesHelp: 'Depois dele a página fica só para leitura. No início do evento ela sempre fica: {{start}}.',
+    closesHelp: 'Depois dele, o cliente só consulta a lista. Em branco, vale o início do evento: {{start}}.',
     closesLate: 'Prazo: escolha um horário antes do início do evento.',
     closesBad: 'Prazo: informe o dia e o horário.',
     cap: 'Limite de pessoas',
