@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import { useList } from '../event/use-open-event';
 import { loadPhoneReader } from '../guest-form/load-phone-reader';
 
-const AFTER_FIRST_PAINT_MS = 100;
+/** Leaves the processor to the first paint and the first pull, and is still sooner than anyone starts typing. */
+const AFTER_OPENING_MS = 500;
 
 /** Once the list shows, indexes it a slice at a time, then fetches what a form will need while there is a network. */
 export function useWarmUp(): void {
@@ -15,7 +16,7 @@ export function useWarmUp(): void {
     let timer = setTimeout(function slice() {
       if (warmSearch(list)) void loadPhoneReader();
       else timer = setTimeout(slice);
-    }, AFTER_FIRST_PAINT_MS);
+    }, AFTER_OPENING_MS);
     return () => clearTimeout(timer);
   }, [list, complete]);
 }

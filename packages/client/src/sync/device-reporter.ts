@@ -46,8 +46,8 @@ export class DeviceReporter {
 
   private async send(): Promise<void> {
     if (!this.isDoorDevice()) return;
-    const deviceId = await this.context.deviceId();
     this.reported = this.link.standing();
+    const deviceId = await this.context.deviceId();
     await this.link.call(reportDevice, {
       params: { eventId: this.link.eventId },
       body: { deviceId, ...this.reported },
