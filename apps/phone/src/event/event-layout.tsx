@@ -1,7 +1,7 @@
 import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { resetDoor } from '../guest-list/door-state';
 import { Button, Empty, Screen, Text } from '../kit';
@@ -9,7 +9,8 @@ import { LiveNotices } from '../live/warnings';
 import { AppBanners } from '../shell/app-banners';
 import { remember } from '../shell/connection';
 import { BareStack } from '../shell/root-layout';
-import { useEventPath, useIsProducer } from './use-open-event';
+import { useProducerScreens } from './for-producers';
+import { useIsProducer } from './use-open-event';
 
 export function EventLayout(): ReactElement {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
@@ -27,6 +28,7 @@ export function EventLayout(): ReactElement {
 function Gate(): ReactElement {
   const isOpen = useEventState(({ list, accessEnded }) => list !== undefined && !accessEnded);
   const isProducer = useIsProducer();
+  useProducerScreens();
   if (!isOpen) return <WithoutList />;
   return (
     <>
@@ -69,12 +71,4 @@ function WithoutList(): ReactElement {
       </Empty>
     </Screen>
   );
-}
-
-/** Wraps a screen that only producers have. The server refuses everyone else in any case. */
-export function forProducers(Page: () => ReactElement): () => ReactElement {
-  return function ProducersOnly() {
-    const path = useEventPath();
-    return useIsProducer() ? <Page /> : <Redirect href={path} />;
-  };
 }

@@ -4,6 +4,7 @@ import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneManage } from '@guestlist/messages/phone-manage';
 import type { ReactElement } from 'react';
 import { Banner, Button, confirm, Section, Text } from '../kit';
+import { QrCode } from './qr-code';
 import { ShownLink, useShareLink } from './shown-link';
 
 /** The event's door link or client's link: turning it on, showing it and revoking it. */
@@ -36,7 +37,8 @@ export function EventLink({ kind }: { kind: 'door' | 'client' }): ReactElement {
       )}
       {link ? (
         <>
-          <ShownLink link={link} qr={!isForClient} />
+          {!isForClient && <QrCode text={link.url} />}
+<ShownLink link={link} />
           <Button kind="plain" label={t('turnOff')} busy={disable.isPending} onPress={turnOff} />
         </>
       ) : (

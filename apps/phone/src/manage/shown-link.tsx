@@ -1,17 +1,9 @@
 import { useTexts } from '@guestlist/client/react';
 import type { Link } from '@guestlist/domain';
 import { phoneManage } from '@guestlist/messages/phone-manage';
-import { palettes } from '@guestlist/theme';
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { toQR } from 'toqr';
+import type { ReactElement } from 'react';
 import { Banner, Button, Text, toast } from '../kit';
 import { shareLink } from '../platform/share-link';
-
-const QR_SIZE = 232;
-/** The blank border that scanners need, in modules. */
-const QUIET_ZONE = 4;
 
 export function useShareLink(): (url: string) => Promise<void> {
   const t = useTexts(phoneManage);
@@ -23,16 +15,13 @@ export function useShareLink(): (url: string) => Promise<void> {
 
 export function ShownLink({
   link: { url, reachable },
-  qr,
 }: {
   link: Pick<Link, 'url' | 'reachable'>;
-  qr?: boolean;
 }): ReactElement {
   const t = useTexts(phoneManage);
   const share = useShareLink();
   return (
     <>
-      {qr && <QrCode text={url} />}
       <Text selectable variant="small" testID="link">
         {url}
       </Text>
@@ -42,25 +31,3 @@ export function ShownLink({
   );
 }
 
-/** Dark on light in both themes, since some cameras do not read a negative. */
-function QrCode({ text }: { text: string }): ReactElement {
-  const t = useTexts(phoneManage);
-  const { side, outline } = useMemo(() => {
-    const modules = toQR(text);
-    const width = Math.sqrt(modules.length);
-    const square = (at: number): string =>
-      `M${(at % width) + QUIET_ZONE} ${Math.floor(at / width) + QUIET_ZONE}h1v1h-1z`;
-    return {
-      side: width + QUIET_ZONE * 2,
-      outline: Array.from(modules, (isDark, at) => (isDark ? square(at) : '')).join(''),
-    };
-  }, [text]);
-  return (
-    <View accessible role="img" aria-label={t('qr')} style={{ alignSelf: 'center' }}>
-      <Svg width={QR_SIZE} height={QR_SIZE} viewBox={`0 0 ${side} ${side}`}>
-        <Rect width={side} height={side} fill={palettes.light.sheet} />
-        <Path d={outline} fill={palettes.light.ink} />
-      </Svg>
-    </View>
-  );
-}

@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../event/event-layout';
-import { FieldsScreen } from '../../../../manage/fields-screen';
+import { forProducers } from '../../../../event/for-producers';
 
-export default forProducers(FieldsScreen);
+export default forProducers('FieldsScreen');

@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../event/event-layout';
-import { ReportScreen } from '../../../../report/report-screen';
+import { forProducers } from '../../../../event/for-producers';
 
-export default forProducers(ReportScreen);
+export default forProducers('ReportScreen');

@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../event/event-layout';
-import { ShareScreen } from '../../../../manage/share-screen';
+import { forProducers } from '../../../../event/for-producers';
 
-export default forProducers(ShareScreen);
+export default forProducers('ShareScreen');

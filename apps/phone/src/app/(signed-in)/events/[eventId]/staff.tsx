@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../event/event-layout';
-import { StaffScreen } from '../../../../manage/staff-screen';
+import { forProducers } from '../../../../event/for-producers';
 
-export default forProducers(StaffScreen);
+export default forProducers('StaffScreen');

@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../../event/event-layout';
-import { LiveScreen } from '../../../../../live/live-screen';
+import { forProducers } from '../../../../../event/for-producers';
 
-export default forProducers(LiveScreen);
+export default forProducers('LiveScreen');

@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../../event/event-layout';
-import { ManageScreen } from '../../../../../manage/manage-screen';
+import { forProducers } from '../../../../../event/for-producers';
 
-export default forProducers(ManageScreen);
+export default forProducers('ManageScreen');

@@ -1,4 +1,3 @@
-import { forProducers } from '../../../../../event/event-layout';
-import { NewGuestScreen } from '../../../../../guest-form/guest-screen';
+import { forProducers } from '../../../../../event/for-producers';
 
-export default forProducers(NewGuestScreen);
+export default forProducers('NewGuestScreen');

@@ -1,0 +1,7 @@
+export { NewGuestScreen } from '../guest-form/guest-screen';
+export { LiveScreen } from '../live/live-screen';
+export { FieldsScreen } from '../manage/fields-screen';
+export { ManageScreen } from '../manage/manage-screen';
+export { ShareScreen } from '../manage/share-screen';
+export { StaffScreen } from '../manage/staff-screen';
+export { ReportScreen } from '../report/report-screen';
