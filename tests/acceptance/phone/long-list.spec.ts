@@ -2,7 +2,10 @@ import { generateGuests } from '@guestlist/domain/testing';
 import { expect, test } from '../../support/browser';
 import { button, checkInParty, expectCounter, row, rows, searchBox, staffedEvent } from '../../support/phone';
 
-test('A long list draws the rows in view, keeps its place, and starts a new search at the top', async ({ server, open }) => {
+test('A long list draws the rows in view, keeps its place, and starts a new search at the top', async ({
+  server,
+  open,
+}) => {
   const { producer, receptionist, eventId, path } = await staffedEvent(server);
   await producer.addGuests(eventId, generateGuests(600, 1));
   await producer.addGuest(eventId, 'Aaron Abreu');

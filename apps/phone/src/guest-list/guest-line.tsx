@@ -3,7 +3,7 @@ import { highlightParts, listedIn, type GuestRow, type SearchMatch, type Setup }
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { TableNumeral } from '../check-in/table-numeral';
@@ -18,8 +18,13 @@ interface Props extends GuestRow {
   onOpen: (partyId: string) => void;
 }
 
-function Marked({ match }: { match: SearchMatch }): ReactNode {
+/** Most keystrokes only lengthen the marks. These reach `Marked` past the rest of the row, which is not drawn again. */
+const MatchesContext = createContext<readonly SearchMatch[]>([]);
+
+function Marked({ index }: { index: number }): ReactNode {
   const styles = useStyles();
+  const match = useContext(MatchesContext)[index];
+  if (!match) return null;
   return highlightParts(match.text, match.ranges).map(({ text, matched }, at) =>
     matched ? (
       <NativeText key={at} testID="match" style={styles.match}>
@@ -55,7 +60,7 @@ function Line({ party, people, matches, setup, isPending, isNamesake, height, on
       <View style={styles.words}>
         <View style={styles.title}>
           <Text variant="name" numberOfLines={1} style={styles.name}>
-            {inName ? <Marked match={inName} /> : party.name}
+            {inName ? <Marked index={matches.indexOf(inName)} /> : party.name}
           </Text>
           {companions.length > 0 && <Text variant="small" tone="faded" strong>{` +${companions.length} `}</Text>}
           {party.vip && <Text variant="label" tone="caution">{` ${words('property.vip')} `}</Text>}
@@ -66,7 +71,7 @@ function Line({ party, people, matches, setup, isPending, isNamesake, height, on
           </Text>
           {isPending && <Text variant="small" tone="caution">{` · ${t('pendingSync')}`}</Text>}
           {elsewhere && (matchLabel ? ` · ${matchLabel}: ` : ' · ')}
-          {elsewhere && <Marked match={elsewhere} />}
+          {elsewhere && <Marked index={matches.indexOf(elsewhere)} />}
           {details.map((detail) => ` · ${detail}`).join('')}
         </Text>
       </View>
@@ -80,12 +85,19 @@ function isSameLine(
   { people, matches, ...before }: Props,
   { people: nextPeople, matches: nextMatches, ...after }: Props,
 ): boolean {
-  return (
-    shallow(before, after) && shallow(people, nextPeople) && JSON.stringify(matches) === JSON.stringify(nextMatches)
-  );
+  const places = ({ personId, field, fieldId }: SearchMatch): string => `${personId} ${field} ${fieldId}`;
+  return shallow(before, after) && shallow(people, nextPeople) && shallow(matches.map(places), nextMatches.map(places));
 }
 
-export const GuestLine = memo(Line, isSameLine);
+const StableLine = memo(Line, isSameLine);
+
+export function GuestLine(props: Props): ReactElement {
+  return (
+    <MatchesContext value={props.matches}>
+      <StableLine {...props} />
+    </MatchesContext>
+  );
+}
 
 const useStyles = themedStyles((colours) => ({
   line: {

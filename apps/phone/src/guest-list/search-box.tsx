@@ -1,7 +1,7 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type RefObject, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Icon, IconButton, Input, space, touchTarget } from '../kit';
 import { setQuery, useAdmission, useSearch } from './door-state';
@@ -15,11 +15,6 @@ export function SearchBox(): ReactElement {
   useEffect(() => {
     if (admission && isInFront) input.current?.focus();
   }, [admission, isInFront]);
-
-  function clear(): void {
-    setQuery('');
-    input.current?.focus();
-  }
 
   return (
     <View style={styles.box}>
@@ -35,17 +30,36 @@ export function SearchBox(): ReactElement {
         enterKeyHint="search"
         style={styles.input}
       />
+      <Trimmings input={input} canClear={query !== ''} />
+    </View>
+  );
+}
+
+const Trimmings = memo(function Trimmings({
+  input,
+  canClear,
+}: {
+  input: RefObject<TextInput | null>;
+  canClear: boolean;
+}): ReactElement {
+  const t = useTexts(phoneDoor);
+  function clear(): void {
+    setQuery('');
+    input.current?.focus();
+  }
+  return (
+    <>
       <View style={styles.glass}>
         <Icon name="search" tone="faded" />
       </View>
-      {query !== '' && (
+      {canClear && (
         <View style={styles.clear}>
           <IconButton icon="close" label={t('clearSearch')} onPress={clear} />
         </View>
       )}
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center', marginHorizontal: space.lg, marginTop: space.sm },

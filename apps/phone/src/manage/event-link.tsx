@@ -38,7 +38,7 @@ export function EventLink({ kind }: { kind: 'door' | 'client' }): ReactElement {
       {link ? (
         <>
           {!isForClient && <QrCode text={link.url} />}
-<ShownLink link={link} />
+          <ShownLink link={link} />
           <Button kind="plain" label={t('turnOff')} busy={disable.isPending} onPress={turnOff} />
         </>
       ) : (

@@ -13,11 +13,7 @@ export function useShareLink(): (url: string) => Promise<void> {
   };
 }
 
-export function ShownLink({
-  link: { url, reachable },
-}: {
-  link: Pick<Link, 'url' | 'reachable'>;
-}): ReactElement {
+export function ShownLink({ link: { url, reachable } }: { link: Pick<Link, 'url' | 'reachable'> }): ReactElement {
   const t = useTexts(phoneManage);
   const share = useShareLink();
   return (
@@ -30,4 +26,3 @@ export function ShownLink({
     </>
   );
 }
-
