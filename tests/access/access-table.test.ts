@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import { rules } from '@guestlist/domain';
+import { ApiUser, startTestServer } from '@guestlist/server/testing';
+import { afterAll, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
+
+const E = '/events/:eventId';
+
+/** Written from docs/security.md, not from the endpoints' own `access`. */
+// prettier-ignore
+const ROUTES = {
+  anyone: [
+    'GET /health', 'GET /server', 'GET /openapi.json', 'POST /accounts', 'POST /session', 'POST /session/refresh',
+    'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
+    'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
+  ],
+  signedIn: ['GET /events', 'DELETE /session'],
+  account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
+  administrator: ['GET /backup', 'GET /accounts', 'POST /password-resets', 'POST /invitations', 'GET /rsvp/inbound-secret'],
+  member: [`GET ${E}/guests`, `POST ${E}/operations`],
+  editor: [`POST ${E}/readings`],
+  door: ['POST /attendance', `GET ${E}/attendance`, `GET ${E}/counts`, `GET ${E}/search`, `POST ${E}/devices`],
+  producer: [
+    `DELETE ${E}`, `GET ${E}/staff`, `POST ${E}/staff`, `DELETE ${E}/staff/:userId`, `POST ${E}/invitations`,
+    `GET ${E}/links/:kind`, `PUT ${E}/links/:kind`, `DELETE ${E}/links/:kind`, `GET ${E}/history`, `GET ${E}/client-removals`,
+    `POST ${E}/imports`, `GET ${E}/imports`, `POST ${E}/imports/:importId/undo`, `POST ${E}/uploads`,
+    `POST ${E}/uploads/:uploadId/preview`, `POST ${E}/uploads/:uploadId/import`, `GET ${E}/uploads/:uploadId`,
+    `DELETE ${E}/uploads/:uploadId`, `GET ${E}/export.xlsx`, `GET ${E}/export.csv`, `POST ${E}/export`, `GET ${E}/template`,
+    `GET ${E}/report`, `GET ${E}/document`, `GET ${E}/devices`, `POST ${E}/devices/:deviceId/users/:userId/write-off`,
+    `GET ${E}/hand-ins`, `POST ${E}/hand-ins/:userId`, `POST ${E}/erasure`, `POST ${E}/people/:personId/erasure`,
+    'POST /rsvp/send', `GET ${E}/rsvp`, `GET ${E}/rsvp/preview`, `POST ${E}/rsvp/retry`, `DELETE ${E}/rsvp/queue`,
+    `POST ${E}/rsvp/rehearsal`, `DELETE ${E}/rsvp/rehearsal`, `POST ${E}/rsvp/inbox/:replyId`, `POST ${E}/rsvp/contacts`,
+    `PUT ${E}/rsvp/contacts/:partyId`, `GET ${E}/rsvp/pages/:partyId`,
+  ],
+};
+const ACCOUNTS = ['stranger', 'receptionist', 'removed', 'producer'];
+const ADMITTED: Record<string, string[]> = {
+  signedIn: [...ACCOUNTS, 'door', 'client', 'disabled'],
+  account: ACCOUNTS,
+  administrator: [],
+  member: ['producer', 'receptionist', 'door', 'client'],
+  editor: ['producer', 'client'],
+  door: ['producer', 'receptionist', 'door'],
+  producer: ['producer'],
+};
+/** Run last, in this order, since each takes away what the others need. */
+const LAST = [`DELETE ${E}/links/:kind`, `POST ${E}/erasure`, `DELETE ${E}`, 'DELETE /session'];
+const PRIVATE = 'Segredíssimo';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+const served = server.router.endpoints.map(({ method, path }) => `${method} ${path}`);
+await server.signUp('Administrator');
+
+async function openEvent() {
+  const [producer, stranger] = [await server.signUp('Paula'), await server.signUp('Otto')];
+  const [eventId, otherEventId] = [await producer.createEvent(), await stranger.createEvent()];
+  const field = { id: randomUUID(), label: 'Fee', kind: 'text' as const, options: [], private: true };
+  await producer.apply(eventId, [{ kind: 'field.add', field }]);
+  const guest = await producer.addGuest(eventId, 'Lia Prado', { values: { [field.id]: PRIVATE } });
+  const removed = await producer.hire(eventId, 'Rita');
+  await producer.must('DELETE', `/events/${eventId}/staff/${removed.id}`);
+  const disabled = await producer.admitByLink(eventId, 'client');
+  await producer.must('DELETE', `/events/${eventId}/links/client`);
+  const page = JSON.stringify(await producer.must('GET', `/events/${eventId}/rsvp/pages/${guest.id}`));
+  const guestLink = new ApiUser(server.url, { ...producer.grant!, token: /#([\w.-]+)/.exec(page)![1]! });
+  const receptionist = await producer.hire(eventId, 'Rui');
+  const [door, client] = [
+    await producer.admitByLink(eventId, 'door', 'Davi'),
+    await producer.admitByLink(eventId, 'client'),
+  ];
+  const callers = {
+    nobody: server.nobody,
+    guestLink,
+    stranger,
+    removed,
+    disabled,
+    receptionist,
+    door,
+    client,
+    producer,
+  };
+  return { eventId, otherEventId, guest, callers };
+}
+
+async function listen(user: ApiUser, eventId: string) {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/events/${eventId}/stream`);
+  let heard = '';
+  socket.on('open', () => socket.send(JSON.stringify({ token: user.grant?.token })));
+  socket.on('message', (data: Buffer) => (heard += data.toString()));
+  await new Promise((resolve) => socket.once('message', resolve).once('close', resolve));
+  return { heard: () => heard, isOpen: () => socket.readyState === socket.OPEN };
+}
+
+test('every route has a line in the table', () => {
+  expect(Object.values(ROUTES).flat().sort(), 'Add each new route to ROUTES, under who may call it').toEqual(
+    [...served].sort(),
+  );
+});
+
+test('each route admits only those whom the table names, and shows private values only to a producer', async () => {
+  const { eventId, guest, callers } = await openEvent();
+  const params: Record<string, string> = { eventId, kind: 'door', partyId: guest.id };
+  const faults: string[] = [];
+  for (const route of [...served.filter((each) => !LAST.includes(each)), ...LAST]) {
+    const [group = ''] = Object.entries(ROUTES).find(([, routes]) => routes.includes(route)) ?? [];
+    const [method = '', template = ''] = route.split(' ');
+    const path = `${template.replace(/:(\w+)/g, (_, name) => params[name] ?? randomUUID())}?q=lia`;
+    for (const [name, user] of Object.entries(callers)) {
+      const response = await user.fetch(method, path, method === 'GET' ? undefined : { eventId });
+      const { status } = response;
+      const text = await response.text();
+      const isAdmitted = group === 'anyone' || ADMITTED[group]?.includes(name);
+      // A link's user may lose their session with their event.
+      const mayBeGone = group === 'anyone' || (group === 'signedIn' && !ACCOUNTS.includes(name));
+      const isUnknownId = /:(?!eventId)\w+Id/.test(template) && status === 404;
+      const isRefused = [401, 403, 404].includes(status);
+      const isRight = isAdmitted ? !isRefused || isUnknownId || mayBeGone : isRefused;
+      if (!isRight || status >= 500) faults.push(`${route} as ${name}: ${status}`);
+      if (name !== 'producer' && text.includes(PRIVATE)) faults.push(`${route} shows ${name} a private value`);
+    }
+  }
+  expect(faults).toEqual([]);
+});
+
+test('each operation is open only to the roles named here', () => {
+  const open = (role: string) =>
+    rules
+      .filter(({ roles }) => roles.some((each) => each === role))
+      .map(({ kind }) => kind)
+      .sort();
+  const edits = ['companion.add', 'party.add', 'people.delete', 'people.edit'];
+  expect(open('client')).toEqual(edits);
+  expect(open('receptionist')).toEqual(['attendance', ...edits, 'seat.name']);
+  expect(open('guest')).toEqual(['people.edit', 'rsvp.record']);
+});
+
+test('streams admit only members, carry no private value, and close when access ends', async () => {
+  const { eventId, guest, callers } = await openEvent();
+  const streams = await Promise.all(
+    Object.entries(callers).map(async ([name, user]) => ({ name, ...(await listen(user, eventId)) })),
+  );
+  const those = (holds: (stream: (typeof streams)[number]) => boolean) => streams.filter(holds).map(({ name }) => name);
+  const { producer, receptionist } = callers;
+  await producer.apply(eventId, [
+    { kind: 'people.edit', personIds: [guest.id], changes: { name: 'Lia Nova' }, seenVersion: 99 },
+  ]);
+  await expect
+    .poll(() => those(({ heard }) => heard().includes('Lia Nova')))
+    .toEqual(['receptionist', 'door', 'client', 'producer']);
+  expect(those(({ heard }) => heard().includes(PRIVATE))).toEqual(['producer']);
+
+  await producer.must('DELETE', `/events/${eventId}/staff/${receptionist.id}`);
+  await producer.must('DELETE', `/events/${eventId}/links/client`);
+  await expect.poll(() => those(({ isOpen }) => isOpen())).toEqual(['door', 'producer']);
+});
+
+test("another event's ids reach nothing from inside a permitted request", async () => {
+  const {
+    eventId,
+    otherEventId,
+    guest,
+    callers: { stranger, producer },
+  } = await openEvent();
+  const before = await producer.guests(eventId);
+  const at = `/events/${otherEventId}`;
+  const answers = [
+    await stranger.checkIn(otherEventId, guest.id),
+    await stranger.send('POST', `${at}/people/${guest.id}/erasure`),
+    await stranger.send('GET', `${at}/rsvp/pages/${guest.id}`),
+    await stranger.send('POST', '/events', { name: 'Copy', startsAt: '2030-01-01T00:00Z', copyOf: eventId }),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
+  expect(await stranger.apply(otherEventId, [{ kind: 'people.delete', personIds: [guest.id] }])).toMatchObject([
+    { refusal: { code: 'unknown_person' } },
+  ]);
+  const exported = await stranger.fetch('POST', `${at}/export`, { format: 'csv', personIds: [guest.id] });
+  const history = await stranger.fetch('GET', `${at}/history?personId=${guest.id}`);
+  expect((await exported.text()) + (await history.text())).not.toContain('Prado');
+  expect(await producer.guests(eventId)).toEqual(before);
+});
