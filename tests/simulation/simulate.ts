@@ -115,7 +115,13 @@ class Night {
 
   private async heal(): Promise<void> {
     for (const { wire } of this.devices) wire.faults = noFaults;
-    await this.world.timeline.pass(HEALING_MS);
+    const { world } = this;
+    await world.timeline.pass(HEALING_MS);
+    // Work that was still waiting when its shift ended is held for the producer.
+    const { handIns } = await world.ask('GET', '/hand-ins');
+    for (const { userId, upTo } of handIns)
+      await world.ask('POST', `/hand-ins/${userId}`, { decision: 'accept', upTo });
+    if (handIns.length > 0) await world.timeline.pass(HEALING_MS);
   }
 }
 

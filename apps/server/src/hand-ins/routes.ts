@@ -6,7 +6,9 @@ import {
   mayYetApply,
   peopleNamedBy,
   withoutErased,
+  type Operation,
   type Outcome,
+  type Role,
 } from '@guestlist/domain';
 import { failure } from '../http/http-error';
 import type { Router } from '../http/router';
@@ -49,10 +51,20 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
   router.serve(listHandIns, async ({ eventId }) => ({ handIns: await heldWork(db, eventId) }));
 
   router.serve(decideHandIn, async ({ eventId, params, body: { decision, upTo } }) => {
+    const producer = await db
+      .selectFrom('memberships')
+      .select('userId')
+      .where('eventId', '=', eventId)
+      .where('userId', '=', params.userId)
+      .where('role', '=', 'producer')
+      .where('endedAt', 'is', null)
+      .executeTakeFirst();
+    // Settling a seat is the one piece of door work that only a producer does.
+    const roleFor = ({ kind }: Operation): Role => (producer && kind === 'seat.settle' ? 'producer' : 'receptionist');
     const undecided = (await heldOperations(db, eventId))
       .filter(({ userId, position }) => userId === params.userId && position <= upTo)
       .map(({ userId: id, displayName, operation }) => ({
-        author: { id, displayName, role: 'receptionist' as const },
+        author: { id, displayName, role: roleFor(operation) },
         operation,
       }));
     const outcomes: Outcome[] = [];

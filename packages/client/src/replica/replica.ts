@@ -137,7 +137,10 @@ export class Replica {
         }
       }
     }
-    this.commit(writes);
+    // Laying a long queue over the list again is costly, and acknowledgements that the list has yet to reach change nothing.
+    const { version = Infinity } = this.confirmed.position ?? {};
+    const areAhead = answers.every(([, outcome]) => outcome.status === 'applied' && outcome.version > version);
+    if (writes.length > 0 || !areAhead) this.commit(writes);
   }
 
   /** Stores changes to the queue or the notices, and shows the list as it now is. */
