@@ -61,7 +61,8 @@ export function EventsScreen(): ReactElement {
       )}
       <FlatList
         data={current}
-        renderItem={({ item }) => <EventLine event={item} />}
+        extraData={error}
+        renderItem={({ item }) => <EventLine event={item} isStale={error !== undefined} />}
         ListEmptyComponent={empty}
         contentContainerStyle={{ paddingHorizontal: space.lg }}
         {...usePullToRefresh(refresh)}
@@ -70,7 +71,9 @@ export function EventsScreen(): ReactElement {
   );
 }
 
-function EventLine({ event: { id, name, startsAt, timeZone, venue, counts } }: { event: EventSummary }): ReactElement {
+/** Stale counts are left out: they lack this phone's own unsent check-ins, which would seem lost. */
+function EventLine({ event, isStale }: { event: EventSummary; isStale: boolean }): ReactElement {
+  const { id, name, startsAt, timeZone, venue, counts } = event;
   const words = useTexts(vocabulary);
   const when = new Date(startsAt).toLocaleString(useLanguage(), {
     dateStyle: 'medium',
@@ -80,10 +83,12 @@ function EventLine({ event: { id, name, startsAt, timeZone, venue, counts } }: {
   });
   return (
     <Item title={name} detail={[when, venue].filter(Boolean).join('\n')} onPress={() => router.push(`/events/${id}`)}>
-      <Text variant="label" tone="faded" style={{ textAlign: 'right' }}>
-        <Text variant="title">{`${counts.present}/${counts.total}`}</Text>
-        {`\n${words('counts.present')}`}
-      </Text>
+      {!isStale && (
+        <Text variant="label" tone="faded" style={{ textAlign: 'right' }}>
+          <Text variant="title">{`${counts.present}/${counts.total}`}</Text>
+          {`\n${words('counts.present')}`}
+        </Text>
+      )}
     </Item>
   );
 }
