@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta
       name="viewport"
-      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+      content="width=device-width, initial-scale=1, minimum-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FBF7EE" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#171213" />

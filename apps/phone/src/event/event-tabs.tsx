@@ -3,6 +3,7 @@ import { phoneDoor } from '@guestlist/messages/phone-door';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsCrowded } from '../guest-list/use-is-crowded';
 import { column, Icon, space, Text, themedStyles, Touchable, type IconName } from '../kit';
 import { useIsProducer } from './use-open-event';
 
@@ -20,10 +21,11 @@ export function EventTabs(): ReactElement {
   return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => isProducer && <TabBar {...props} />} />;
 }
 
-function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+function TabBar({ state, navigation, insets }: TabBarProps): ReactElement | null {
   const t = useTexts(phoneDoor);
   const styles = useStyles();
   const { name, params } = state.routes[state.index] ?? {};
+  if (useIsCrowded() && name === 'index') return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

@@ -46,8 +46,9 @@ export function Counters(): ReactElement {
 const styles = StyleSheet.create({
   counters: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },

@@ -62,8 +62,10 @@ function Line({ party, people, matches, setup, isPending, isNamesake, height, on
           <Text variant="name" numberOfLines={1} style={styles.name}>
             {inName ? <Marked index={matches.indexOf(inName)} /> : party.name}
           </Text>
-          {companions.length > 0 && <Text variant="small" tone="faded" strong>{` +${companions.length} `}</Text>}
-          {party.vip && <Text variant="label" tone="caution">{` ${words('property.vip')} `}</Text>}
+          {companions.length > 0 && (
+            <Text variant="small" tone="faded" strong style={styles.tag}>{` +${companions.length} `}</Text>
+          )}
+          {party.vip && <Text variant="label" tone="caution" style={styles.tag}>{` ${words('property.vip')} `}</Text>}
         </View>
         <Text variant="small" tone="faded" numberOfLines={1}>
           <Text variant="small" tone={standing.tone}>
@@ -111,5 +113,6 @@ const useStyles = themedStyles((colours) => ({
   words: { flex: 1 },
   title: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   name: { flexShrink: 1 },
+  tag: { flexShrink: 0 },
   match: { color: colours.accent, textDecorationLine: 'underline' },
 }));

@@ -8,17 +8,21 @@ import { Button, Fill, IconButton, Row, Screen, Touchable } from '../kit';
 import { useScreenAwake } from '../platform/feedback';
 import { Readiness } from '../shift/readiness';
 import { Counters } from './counters';
-import { useSearch } from './door-state';
+import { useAdmission, useSearch } from './door-state';
 import { FilterBar } from './filter-bar';
 import { GuestRows } from './guest-rows';
 import { PlaceCard } from './place-card';
 import { SearchBox } from './search-box';
+import { useIsCrowded, useIsShort } from './use-is-crowded';
 import { useWarmUp } from './use-warm-up';
 
 export function GuestListScreen(): ReactElement {
   const t = useTexts(phoneDoor);
   const path = useEventPath();
   const isProducer = useIsProducer();
+  const isCrowded = useIsCrowded();
+  const isShort = useIsShort();
+  const cardNeedsRoom = useAdmission(({ admission }) => isShort && admission !== undefined);
   useScreenAwake();
   useWarmUp();
 
@@ -40,17 +44,17 @@ export function GuestListScreen(): ReactElement {
   return (
     <Screen
       fixed
-      aboveTabs={isProducer}
+      aboveTabs={isProducer && !isCrowded}
       title={useSetup().name}
       onBack={() => router.dismissTo('/events')}
       actions={
         isProducer && <IconButton icon="add" label={t('addGuest')} onPress={() => router.push(`${path}/guest/new`)} />
       }
-      masthead={<Counters />}
+      masthead={!isCrowded && <Counters />}
       footer={footer}
     >
       <SearchBox />
-      <FilterBar />
+      {!isCrowded && !cardNeedsRoom && <FilterBar />}
       <EventBanners />
       <PlaceCard />
       <GuestRows onWalkIn={registerWalkIn} />

@@ -67,7 +67,7 @@ function CaterersStatement({ isProvisional }: { isProvisional: boolean }): React
     : t('contract.missing');
   return (
     <>
-      <Text role="heading" aria-level={2} variant="title">
+      <Text role="heading" aria-level={2} variant="name">
         {t('tab.statement')}
       </Text>
       {balance && <Ledger large label={balance.label} value={cellText(balance.amount, say.language)} />}

@@ -20,7 +20,7 @@ export function Readiness(): ReactElement {
         tone={isReady && pending === 0 ? 'good' : 'caution'}
       />
       <Fill>
-        <Text variant="small" tone="faded" maxFontSizeMultiplier={1.3}>
+        <Text variant="small" tone="faded" maxFontSizeMultiplier={1.3} numberOfLines={3}>
           {isReady
             ? t('ready', { people: words('people', { count: counts.total }), time: clockTime(updatedAt, timeZone) })
             : t('notReady')}
