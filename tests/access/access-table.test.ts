@@ -179,3 +179,37 @@ test("another event's ids reach nothing from inside a permitted request", async 
   expect((await exported.text()) + (await history.text())).not.toContain('Prado');
   expect(await producer.guests(eventId)).toEqual(before);
 });
+
+test('each kind of operation is forbidden to the roles that may not send it', async () => {
+  const { eventId, guest, callers } = await openEvent();
+  const [id, personIds] = [randomUUID(), [guest.id]];
+  const producerOnly = [
+    { kind: 'event.edit', changes: { name: 'Mine' } },
+    { kind: 'field.add', field: { id, label: 'Mine', kind: 'text', options: [] } },
+    { kind: 'field.edit', fieldId: id, changes: { private: false } },
+    { kind: 'field.delete', fieldId: id },
+    { kind: 'tables.edit', remove: ['1'] },
+    { kind: 'people.restore', personIds },
+    { kind: 'people.merge', keptId: guest.id, mergedId: id },
+    { kind: 'rsvp.record', personIds, rsvp: 'confirmed' },
+    { kind: 'seat.settle', personId: guest.id, entryId: id },
+    { kind: 'party.add', origin: 'list', party: { id, name: 'Mine', companions: [] } },
+  ];
+  const notAtTheDoor = [
+    { kind: 'people.edit', personIds, changes: { name: 'Mine' }, seenVersion: 0 },
+    { kind: 'people.delete', personIds },
+  ];
+  const notForTheClient = [
+    { kind: 'attendance', personId: guest.id, action: 'in' },
+    { kind: 'seat.name', personId: guest.id, name: 'Mine' },
+    { kind: 'people.edit', personIds, changes: { notes: 'Mine' }, seenVersion: 0 },
+  ];
+  for (const [name, barred] of Object.entries({
+    receptionist: notAtTheDoor,
+    door: notAtTheDoor,
+    client: notForTheClient,
+  })) {
+    const outcomes = await callers[name].apply(eventId, [...producerOnly, ...barred]);
+    expect(new Set(outcomes.map(({ refusal }) => refusal?.code)), name).toEqual(new Set(['forbidden']));
+  }
+});
