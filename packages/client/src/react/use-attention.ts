@@ -3,6 +3,7 @@ import {
   decideHandIn,
   deleteIntents,
   doorQuestions,
+  freeSeatsLike,
   listHandIns,
   restoreIntents,
   staffName,
@@ -82,6 +83,8 @@ export function useAttention(): Attention {
       const name = person.doorNames?.find((given) => given.by === by)?.name;
       return t(name ? 'seat.namedLine' : 'seat.line', { time: time(at), by: staffName(list.setup, by), name });
     };
+    // The last, because doors that are still offline are using the first.
+    const spareSeat = freeSeatsLike(person, party).pop();
     const settle = (secondPersonId?: string): void =>
       void submit([{ kind: 'seat.settle', personId: person.id, entryId: question.second.id, secondPersonId }]);
     return {
@@ -90,7 +93,7 @@ export function useAttention(): Attention {
       lines: [t('seat.text', { guest: party.name }), lineOf(question.first), lineOf(question.second)],
       choices: [
         { label: t('seat.one'), choose: () => settle() },
-        { label: t('seat.two'), choose: () => settle(platform.newId()) },
+        { label: t('seat.two'), choose: () => settle(spareSeat?.id ?? platform.newId()) },
       ],
     };
   }

@@ -40,3 +40,11 @@ function askedAt(question: DoorQuestion): number {
 export function doorQuestions(list: EventList): DoorQuestion[] {
   return [...list.index(questionIndex).byParty.values()].flat().sort((a, b) => askedAt(a) - askedAt(b));
 }
+
+/** The party's unused seats that could stand for `seat`. Doors tap the first free one, so they collide with seats to spare. */
+export function freeSeatsLike(seat: Person, party: Party): Person[] {
+  return listedIn(party).filter(
+    ({ name, entries, band, charge }) =>
+      name === undefined && entries.length === 0 && band === seat.band && charge === seat.charge,
+  );
+}

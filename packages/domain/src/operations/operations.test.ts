@@ -93,6 +93,19 @@ describe('attendance', () => {
     ]);
     expect(countsOf(bench.list)).toMatchObject({ total: 3, present: 2, walkIns: 1 });
   });
+
+  test("the second of two people on one seat takes the party's free seat, but never a used one", () => {
+    const bench = new ListBench();
+    const [seat, used, free] = bench.add('Acme', {}, [{}, {}, {}]).companions;
+    bench.apply(checkInIntents([seat, used]), receptionist);
+    bench.apply([{ kind: 'seat.name', personId: seat.id, name: 'Pedro' }, ...checkInIntents([seat])], otherDoor);
+    const [{ id: entryId }] = disputedEntries(bench.list.person(seat.id));
+    const settle = ({ id }) =>
+      codes(bench.apply([{ kind: 'seat.settle', personId: seat.id, entryId, secondPersonId: id }]));
+    expect([settle(used), settle(free)]).toEqual([['id_taken'], ['applied']]);
+    expect(bench.list.partyOf(seat.id).companions.map(({ name }) => name)).toEqual([undefined, undefined, 'Pedro']);
+    expect(countsOf(bench.list)).toMatchObject({ total: 4, present: 3, walkIns: 0 });
+  });
 });
 
 describe('deletion', () => {

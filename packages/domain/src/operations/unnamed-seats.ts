@@ -1,5 +1,6 @@
 import { current } from 'immer';
 import * as v from 'valibot';
+import { freeSeatsLike } from '../attendance/door-questions';
 import { presenceOf } from '../attendance/presence';
 import { everyoneIn, type Entry } from '../model/party';
 import { doorStaff, producers } from '../model/roles';
@@ -37,7 +38,7 @@ export const settleSeat = defineRule(
   {
     personId: idSchema,
     entryId: idSchema,
-    /** Given when they were two: the second becomes a walk-in companion with this id. */
+    /** Given when they were two: a free seat of the party for the second, or a new id for a walk-in companion. */
     secondPersonId: v.optional(idSchema),
   },
   {
@@ -57,7 +58,8 @@ export const settleSeat = defineRule(
         person.settledEntries = [...(seat.settledEntries ?? []), entryId];
         return undefined;
       }
-      if (work.list.partyOf(secondPersonId)) return { code: 'id_taken' };
+      const freeSeat = freeSeatsLike(person, party).find(({ id }) => id === secondPersonId);
+      if (!freeSeat && work.list.partyOf(secondPersonId)) return { code: 'id_taken' };
 
       const moving = new Set([entryId]);
       for (const entry of seat.entries) {
@@ -70,11 +72,17 @@ export const settleSeat = defineRule(
       const name = firstBy === disputed.by ? undefined : nameGivenBy(disputed.by);
       if (name !== undefined && name === seat.name) person.name = nameGivenBy(firstBy);
       person.entries = seat.entries.filter(({ id }) => !moving.has(id));
+      const entries = seat.entries.filter(({ id }) => moving.has(id));
+      if (freeSeat) {
+        freeSeat.entries = entries;
+        if (name !== undefined) Object.assign(freeSeat, { name, doorNames: [{ name, by: disputed.by }] });
+        return undefined;
+      }
       party.companions.push({
         ...createPerson(work, { id: secondPersonId, name, table: seat.table, band: seat.band }, 'walk_in'),
         createdBy: disputed.by,
         createdAt: disputed.at,
-        entries: seat.entries.filter(({ id }) => moving.has(id)),
+        entries,
       });
       return undefined;
     },
