@@ -141,7 +141,7 @@ function PartyCheckIn({ party }: { party: Party }): ReactElement {
       <Button icon="add" label={t('addCompanion')} onPress={() => setOpened({ dialog: 'companion' })} />
       {isPending && <Banner icon="pending" text={t('pendingSync')} />}
       {opened?.dialog === 'already-in' && chosen && <AlreadyIn person={chosen} onClose={close} />}
-      {opened?.dialog === 'seat' && chosen && <SeatDialog person={chosen} onClose={close} />}
+      {opened?.dialog === 'seat' && chosen && <SeatDialog person={chosen} letIn={letIn} onClose={close} />}
       {opened?.dialog === 'companion' && (
         <CompanionDialog party={party} person={chosen} letIn={letIn} onClose={close} />
       )}

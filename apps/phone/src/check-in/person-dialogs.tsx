@@ -1,5 +1,6 @@
 import { useClient, useEvent, useTexts } from '@guestlist/client/react';
 import {
+  checkInIntents,
   nameSchema,
   newPersonFrom,
   personEditIntents,
@@ -24,7 +25,14 @@ import { Banner, Button, Dialog, Field, Fill, Row } from '../kit';
 
 const seatForm = v.object({ name: nameSchema });
 
-export function SeatDialog({ person, onClose }: { person: Person; onClose: () => void }): ReactElement {
+interface SeatProps {
+  person: Person;
+  letIn: ReturnType<typeof useSubmit>;
+  onClose: () => void;
+}
+
+/** Whoever gives their name for a seat is usually standing at the door, so one tap also checks them in. */
+export function SeatDialog({ person, letIn, onClose }: SeatProps): ReactElement {
   const t = useTexts(phoneDoor);
   const common = useTexts(phoneCommon);
   const words = useTexts(vocabulary);
@@ -34,6 +42,11 @@ export function SeatDialog({ person, onClose }: { person: Person; onClose: () =>
   const save = handleSubmit(async ({ name }) => {
     if (await submit([{ kind: 'seat.name', personId: person.id, name }], setProblem)) onClose();
   });
+  const checkIn = checkInIntents([person]);
+  const saveAndCheckIn = handleSubmit(async ({ name }) => {
+    if (await letIn([{ kind: 'seat.name', personId: person.id, name }, ...checkIn], setProblem)) onClose();
+  });
+  const isOutside = checkIn.length > 0;
   return (
     <Dialog holdsInput title={t('nameSeat')} onClose={onClose}>
       <Field
@@ -42,10 +55,11 @@ export function SeatDialog({ person, onClose }: { person: Person; onClose: () =>
         label={words('property.name')}
         autoFocus
         autoCapitalize="words"
-        onSubmitEditing={() => void save()}
+        onSubmitEditing={() => void (isOutside ? saveAndCheckIn() : save())}
       />
       {problem && <Banner tone="danger" text={problem} />}
-      <Button kind="main" label={common('save')} onPress={save} />
+      {isOutside && <Button kind="main" label={t('saveAndCheckIn')} onPress={saveAndCheckIn} />}
+      <Button kind={isOutside ? 'outline' : 'main'} label={common('save')} onPress={save} />
     </Dialog>
   );
 }

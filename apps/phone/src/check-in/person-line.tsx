@@ -2,14 +2,16 @@ import { useTexts } from '@guestlist/client/react';
 import { staffName, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSetup } from '../event/use-open-event';
-import { cornerRadius, Fill, Icon, space, Text, themedStyles, Touchable } from '../kit';
+import { Button, cornerRadius, Fill, Icon, space, Text, themedStyles, Touchable } from '../kit';
 import { TableNumeral } from './table-numeral';
 import { hasDeclined, isPresent, lastEntryOf, useStanding } from './use-standing';
 
 const BOX = 32;
+/** More would push the rest of the party off the screen. */
+const VALUES_AT_FIRST = 4;
 
 interface Props {
   person: Person;
@@ -37,6 +39,8 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
     .join(' · ');
   // The guest can see this screen, so private values stay off it for producers too.
   const values = setup.fields.filter((field) => !field.private && person.values[field.id]);
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? values : values.slice(0, VALUES_AT_FIRST);
 
   return (
     <View style={styles.person}>
@@ -56,13 +60,18 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
               {tags}
             </Text>
           )}
-          {values.map(({ id, label }) => (
+          {shown.map(({ id, label }) => (
             <Text key={id} variant="small" strong>{`${label}: ${person.values[id]}`}</Text>
           ))}
         </Fill>
         <TableNumeral table={person.table} />
       </Touchable>
-      <View style={styles.buttons}>{children}</View>
+      <View style={styles.buttons}>
+        {shown.length < values.length && (
+          <Button kind="plain" label={t('allDetails', { total: values.length })} onPress={() => setShowsAll(true)} />
+        )}
+        {children}
+      </View>
     </View>
   );
 }
