@@ -1,4 +1,4 @@
-import { useTexts } from '@guestlist/client/react';
+import { useLanguage, useTexts } from '@guestlist/client/react';
 import { curveBars, type Section as WordedSection } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { typeScale } from '@guestlist/theme';
@@ -10,6 +10,7 @@ const SMALL = { fill: 'var(--faded)', fontSize: typeScale.label.size };
 
 export function CurveChart({ section }: { section: WordedSection }): ReactElement {
   const t = useTexts(liveTexts);
+  const language = useLanguage();
   const bars = curveBars(section);
   const spoken = bars.map(({ time, arrivals }) => `${time}: ${arrivals}`).join('; ');
   return (
@@ -23,7 +24,7 @@ export function CurveChart({ section }: { section: WordedSection }): ReactElemen
               fill="var(--accent)"
               maxBarSize={56}
               isAnimationActive={false}
-              label={{ ...SMALL, position: 'top' }}
+              label={{ ...SMALL, position: 'top', formatter: (arrivals) => Number(arrivals).toLocaleString(language) }}
             />
           </BarChart>
         </div>

@@ -1,3 +1,4 @@
+import { useLanguage } from '@guestlist/client/react';
 import { curveBars, type Section as WordedSection } from '@guestlist/messages/documents';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +9,7 @@ const BAR_HEIGHT = 96;
 /** It scrolls sideways, and keeps the latest quarter in view. */
 export function Curve({ section }: { section: WordedSection }): ReactElement {
   const styles = useStyles();
+  const language = useLanguage();
   const scroll = useRef<ScrollView>(null);
   const bars = curveBars(section);
   const tallest = bars.reduce((most, { arrivals }) => Math.max(most, arrivals), 1);
@@ -22,7 +24,7 @@ export function Curve({ section }: { section: WordedSection }): ReactElement {
         {bars.map(({ time, arrivals }, index) => (
           <View key={index} accessible role="img" aria-label={`${time}: ${arrivals}`} style={styles.quarter}>
             <Text variant="small" centred>
-              {arrivals}
+              {arrivals.toLocaleString(language)}
             </Text>
             <View style={[styles.bar, { height: (BAR_HEIGHT * arrivals) / tallest }]} />
             <Text variant="small" tone="faded" centred style={styles.time}>

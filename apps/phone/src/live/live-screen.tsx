@@ -1,16 +1,19 @@
 import { useDoorDevices, useFromList, useTexts, useWording } from '@guestlist/client/react';
-import { figuresOf, linesOf, tablesOf, type EventList, type PersonLine } from '@guestlist/domain';
+import { figuresOf, linesOf, tablesOf, type DoorDevice, type EventList, type PersonLine } from '@guestlist/domain';
 import { curveSection, deviceWording, headsText, joined, marksText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { useIsFocused } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EventBanners } from '../event/event-banners';
 import { Counters } from '../guest-list/counters';
-import { Screen, Section, space, Text } from '../kit';
+import { Button, Screen, Section, space, Text } from '../kit';
 import { Ledger } from '../report/ledger';
 import { Curve } from './curve';
 import { useShowMore } from './use-show-more';
+
+/** With more, only those in trouble are listed at first, so that the arrivals stay in view. */
+const FEW_DEVICES = 4;
 
 export function LiveScreen(): ReactElement {
   const t = useTexts(liveTexts);
@@ -47,11 +50,17 @@ function Devices(): ReactElement {
   const t = useTexts(liveTexts);
   const say = useWording();
   const { devices, status } = useDoorDevices();
+  const [showsAll, setShowsAll] = useState(false);
+  const isFolded = !showsAll && devices.length > FEW_DEVICES;
+  const needsLook = (device: DoorDevice): boolean =>
+    device.mayHoldWork || (device.state === 'on_shift' && !device.readyOffline);
+  const shown = isFolded ? devices.filter(needsLook) : devices;
+  const folded = devices.length - shown.length;
   return (
     <Section title={t('devices')}>
       {status === 'stale' && <Text tone="caution">{t('devicesUnknown')}</Text>}
       <View>
-        {devices.map((device) => {
+        {shown.map((device) => {
           const { standing, tone, detail } = deviceWording(device, say);
           return (
             <Ledger key={device.userId + device.deviceId} named label={device.displayName} detail={detail}>
@@ -62,6 +71,9 @@ function Devices(): ReactElement {
           );
         })}
       </View>
+      {folded > 0 && (
+        <Button kind="plain" label={t('showSoundDevices', { total: folded })} onPress={() => setShowsAll(true)} />
+      )}
     </Section>
   );
 }

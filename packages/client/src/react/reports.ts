@@ -34,10 +34,15 @@ export function useWording(): Wording {
   }, [setup, language]);
 }
 
+function byNaturalName(a: DoorDevice, b: DoorDevice): number {
+  return a.displayName.localeCompare(b.displayName, undefined, { numeric: true });
+}
+
 /** The door devices as last known. While the server is out of reach they are `stale`. */
 export function useDoorDevices(): { devices: DoorDevice[]; status: 'loading' | 'current' | 'stale' } {
   const { data, isError } = useEndpoint(listDevices, { params: { eventId: useEvent().eventId } }, POLLING);
-  return { devices: data?.devices ?? NO_DEVICES, status: isError ? 'stale' : data ? 'current' : 'loading' };
+  const devices = useMemo(() => (data ? [...data.devices].sort(byNaturalName) : NO_DEVICES), [data]);
+  return { devices, status: isError ? 'stale' : data ? 'current' : 'loading' };
 }
 
 /** Why the report is provisional, if it is. */

@@ -21,6 +21,7 @@ export const liveTexts = defineTexts(
     headsOf: '{{used, number}} of {{contracted, number}}',
     runOut: 'All {{contracted, number}} contracted heads are used.',
     devices: 'Door devices',
+    showSoundDevices: 'Show those with no problems ({{total}})',
     noDevices: 'No device has opened this event in the door app yet.',
     devicesUnknown: 'Without a connection, this may be out of date.',
     device: {
@@ -64,6 +65,7 @@ export const liveTexts = defineTexts(
     headsOf: '{{used, number}} de {{contracted, number}}',
     runOut: 'Os {{contracted, number}} pagantes contratados já entraram.',
     devices: 'Aparelhos da recepção',
+    showSoundDevices: 'Ver os que estão sem problemas ({{total}})',
     noDevices: 'Nenhum aparelho abriu este evento no app da recepção ainda.',
     devicesUnknown: 'Sem conexão, isto pode estar desatualizado.',
     device: {
