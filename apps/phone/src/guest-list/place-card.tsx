@@ -28,7 +28,7 @@ function Card({ partyId, operations }: Admission): ReactElement | null {
     const person = party && operation.kind === 'attendance' && findPerson(party, operation.personId);
     return person ? [{ person, entryId: operation.deviceOpId }] : [];
   });
-  const [first] = admitted;
+  const first = admitted.find(({ person }) => person.id === partyId) ?? admitted[0];
   if (!party || !first) return null;
   const { table } = first.person;
   const apart = admitted.filter(({ person }) => person.table !== table);
