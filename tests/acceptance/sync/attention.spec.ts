@@ -6,7 +6,7 @@ import { expect, expectAccessible, test } from '../../support/browser';
 async function troubledEvent(server: TestServer) {
   const producer = await server.signUp('Paula');
   const eventId = await producer.createEvent();
-  const carla = await producer.addGuest(eventId, 'Carla Prado', {}, [undefined]);
+  const carla = await producer.addGuest(eventId, 'Carla Prado', {}, [undefined, undefined]);
   const hugo = await producer.addGuest(eventId, 'Hugo Reis');
   const [rita, bruno] = [await producer.hire(eventId, 'Rita'), await producer.admitByLink(eventId, 'door', 'Bruno')];
   for (const door of [rita, bruno]) await door.checkIn(eventId, carla.companions[0].id);
@@ -37,6 +37,6 @@ for (const [frontEnd, pathOf] of Object.entries({
     for (const choice of ['Accept', 'Two people', 'Keep on the list']) await press(choice);
     await expect(page.getByText('Nothing to decide.')).toBeVisible();
     const counts = () => producer.must('GET', `/events/${eventId}/counts`);
-    await expect.poll(counts).toMatchObject({ total: 4, present: 4, walkIns: 1 });
+    await expect.poll(counts).toMatchObject({ total: 4, present: 4, walkIns: 0 });
   });
 }
