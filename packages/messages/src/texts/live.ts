@@ -51,7 +51,7 @@ export const liveTexts = defineTexts(
     fullScreen: 'Tela cheia',
     leaveFullScreen: 'Sair da tela cheia',
     dismiss: 'Dispensar',
-    ofWhomDeclined: '{{label}} (recusas: {{count, number}})',
+    ofWhomDeclined: '{{label}} (recusaram: {{count, number}})',
     latest: 'Últimas chegadas',
     nobodyYet: 'Ninguém chegou ainda. Os check-ins aparecem aqui na hora.',
     servedBy: 'Atendido por {{name}}',

@@ -151,7 +151,7 @@ export const reportTexts = defineTexts(
     },
     total: {
       attended: 'Compareceram',
-      walkIns: 'Cadastrados na hora',
+      walkIns: 'Extras',
       noShows: 'Confirmaram e faltaram',
       cameAfterDeclining: 'Vieram após recusar',
       deleted: 'Vieram e foram excluídos',
@@ -165,7 +165,7 @@ export const reportTexts = defineTexts(
       arrivals: 'Chegadas',
       time: 'Horário',
       servedBy: 'Atendido por',
-      admittedBy: 'Recebido por',
+      admittedBy: 'Atendido por',
       registeredBy: 'Cadastrado por',
       staff: 'Equipe',
       served: 'Atendidos',
