@@ -58,7 +58,6 @@ export type PlannedPerson = v.InferOutput<typeof plannedPersonSchema>;
 
 /** The guest comes first. */
 const plannedPartySchema = v.object({ sheet: v.string(), people: v.array(plannedPersonSchema) });
-export type PlannedParty = v.InferOutput<typeof plannedPartySchema>;
 
 /** People, guests and companions alike. */
 export const importTallySchema = v.object({

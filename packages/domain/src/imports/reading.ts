@@ -179,7 +179,6 @@ export const readingFailureCodes = [
   'too_many_columns',
   'too_many_people',
 ] as const;
-export type ReadingFailureCode = (typeof readingFailureCodes)[number];
 
 /** `limit` is in megabytes, rows, columns or people, as the code says. */
 export const readingFailureSchema = v.object({ code: v.picklist(readingFailureCodes), limit: v.optional(v.number()) });

@@ -30,6 +30,5 @@ export const notesSchema = filledTextSchema(limits.notesLength);
 export const e164Schema = v.pipe(v.string(), v.regex(/^\+[1-9]\d{5,16}$/, 'Expected an E.164 phone'));
 
 /** When a field was last edited, at which list version, and by whom. It settles concurrent edits. */
-export const editStampSchema = v.object({ at: v.number(), version: v.number(), by: v.string() });
-export type EditStamp = v.InferOutput<typeof editStampSchema>;
+const editStampSchema = v.object({ at: v.number(), version: v.number(), by: v.string() });
 export const editStampsSchema = v.record(v.string(), editStampSchema);
