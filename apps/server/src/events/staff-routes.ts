@@ -6,6 +6,8 @@ import type { Router } from '../http/router';
 import type { Services } from '../services';
 import { admit, membershipStands } from './memberships';
 
+const naturally = new Intl.Collator('pt', { numeric: true }).compare;
+
 export function staffRoutes(router: Router, { db, signals, now }: Services): void {
   async function staffOf(from: Db, eventId: string): Promise<StaffMember[]> {
     const rows = await from
@@ -17,9 +19,8 @@ export function staffRoutes(router: Router, { db, signals, now }: Services): voi
       .where('eventId', '=', eventId)
       .where('role', 'in', doorStaff)
       .where(membershipStands(now()))
-      .orderBy('role')
-      .orderBy('displayName')
       .execute();
+    rows.sort((a, b) => naturally(a.role, b.role) || naturally(a.displayName, b.displayName));
     return rows.map((row) => ({ ...row, login: row.login ?? undefined }));
   }
 
