@@ -2,23 +2,15 @@ import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import { limits } from '@guestlist/domain';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import { features } from '../features';
 import type { Services } from '../services';
 import { serveFrontEnds } from './front-ends';
 import { handleError } from './handle-errors';
 import { failure } from './http-error';
 import { Router } from './router';
+import { setSecurityHeaders } from './security-headers';
 
 const LARGEST_CLIENT_FRAME_BYTES = 4096;
-
-// Made once: Fastify's wrapper makes it again for each request, which took a sixteenth of a check-in's time.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    // A laptop at a venue serves plain HTTP, and Safari does not count WebSockets as 'self'.
-    directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", 'ws:', 'wss:'] },
-  },
-});
 
 /** The whole HTTP application, not yet listening. */
 export async function buildApp(
@@ -34,7 +26,7 @@ export async function buildApp(
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(failure(404, 'not_found')));
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
-  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
   await app.register(websocket, { options: { maxPayload: LARGEST_CLIENT_FRAME_BYTES } });
 

@@ -62,7 +62,9 @@ test('a very common password is refused', async () => {
 
 test('answers carry security headers, and are not cached', async () => {
   const { headers } = await server.nobody.fetch('GET', '/server');
-  expect(headers.get('content-security-policy')).toMatch(/script-src 'self';/);
+  expect(headers.get('content-security-policy')).toMatch(/^default-src 'none';/);
+  const page = await server.nobody.fetch('GET', '/manager/');
+  expect(page.headers.get('content-security-policy')).toMatch(/script-src 'self';/);
   expect(Object.fromEntries(headers)).toMatchObject({
     'x-content-type-options': 'nosniff',
     'referrer-policy': 'no-referrer',

@@ -1,0 +1,24 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import helmet from 'helmet';
+
+// Made once: Fastify's wrapper makes it again for each request, which took a sixteenth of a check-in's time.
+const setPageHeaders = helmet({
+  contentSecurityPolicy: {
+    // A laptop at a venue serves plain HTTP, and Safari does not count WebSockets as 'self'.
+    directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", 'ws:', 'wss:'] },
+  },
+});
+
+/** The rest of Helmet's concern only pages, and would outweigh the answer to a pull. */
+const API_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+export function setSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  if (!request.routeOptions.config.endpoint) return setPageHeaders(request.raw, reply.raw, () => done());
+  reply.headers(API_HEADERS);
+  done();
+}
