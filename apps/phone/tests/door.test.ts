@@ -1,0 +1,101 @@
+import './native-modules';
+import { linkPaths, listedIn, presenceOf } from '@guestlist/domain';
+import { notificationAsync } from 'expo-haptics';
+import { act, cleanup, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { ApiUser, PASSWORD } from '../../server/src/testing/api-user';
+import { storage } from '../src/platform/device';
+import { useConnection } from '../src/shell/connection';
+
+const SERVER = process.env.TEST_SERVER_URL!;
+configure({ asyncUtilTimeout: 20_000 });
+
+const tap = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const counter = (label: string) => screen.findByLabelText(label);
+
+/** The list draws no rows until it is told its size. */
+async function expectList(counterLabel: string) {
+  await counter(counterLabel);
+  const layout = { x: 0, y: 0, width: 360, height: 600 };
+  await act(async () => fireEvent(screen.getByTestId('guest-rows'), 'layout', { nativeEvent: { layout } }));
+}
+
+function launch() {
+  renderRouter('./src/app');
+  jest.useRealTimers();
+}
+
+function quit() {
+  cleanup();
+  useConnection.getState().client?.close();
+  useConnection.setState({ client: undefined });
+}
+
+async function wedding() {
+  const producer = await ApiUser.signUp(SERVER, 'Helena');
+  const eventId = await producer.createEvent();
+  await producer.addGuest(eventId, 'João Conceição', { table: '12' }, ['Marta Conceição']);
+  await producer.addGuest(eventId, 'Beatriz Nunes');
+  const presentOnServer = async () =>
+    (await producer.guests(eventId))
+      .flatMap(listedIn)
+      .filter((person) => presenceOf(person).standing.length > 0)
+      .map(({ name }) => name);
+  return { producer, eventId, presentOnServer };
+}
+
+async function signIn(login: string, password = PASSWORD) {
+  await type('Server address', SERVER);
+  await type('Login', login);
+  await type('Password', password);
+  await tap('Sign in');
+}
+
+// A real server answers when it will, so updates cannot all fall inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+afterEach(async () => {
+  await act(async () => useConnection.getState().client?.signOut());
+  quit();
+  await storage.write({ clear: [''] });
+});
+
+test('signs in at a typed address after a wrong password, and checks a party in with two taps', async () => {
+  const { producer, eventId, presentOnServer } = await wedding();
+  const { login } = await producer.hire(eventId, 'Bruno');
+  launch();
+  await signIn(login, 'not the password');
+  await screen.findByText('Wrong login or password.');
+  await signIn(login);
+  await tap(/Lia e Rui/);
+  await expectList('Not arrived: 3');
+
+  await type('Search', 'joao conseicao');
+  await waitFor(() => expect(screen.getAllByTestId('guest-row').length).toBe(1));
+  await tap(/João Conceição/);
+  await tap('Check in all');
+  expect(await screen.findByTestId('place-card')).toHaveTextContent(/João Conceição.*Table12/);
+  await counter('Present: 2');
+  expect(screen.getByLabelText('Search')).toHaveDisplayValue('');
+  expect(notificationAsync).toHaveBeenLastCalledWith('success');
+  await waitFor(async () => expect(await presentOnServer()).toEqual(['João Conceição', 'Marta Conceição']));
+});
+
+test('joins by a pasted door link, and registers a name that is not found as a walk-in', async () => {
+  const { producer, eventId, presentOnServer } = await wedding();
+  const { secret } = await producer.must<{ secret: string }>('PUT', `/events/${eventId}/links/door`);
+  launch();
+  await tap('Join with a door link');
+  await type('Door link', `${SERVER}${linkPaths.door}#${secret}`);
+  await tap('Continue');
+  await type('Your name', 'Rita');
+  await tap('Join');
+  await expectList('Not arrived: 3');
+
+  await type('Search', 'otávio de lemos');
+  await tap('Register as walk-in');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Otávio de Lemos');
+  await tap('Register and check in');
+  await counter('Walk-ins: 1');
+  await waitFor(async () => expect(await presentOnServer()).toEqual(['Otávio de Lemos']));
+});
