@@ -59,7 +59,9 @@ test('a receptionist signs in, reopens the app offline two hours later, and ends
 test('a new release reaches an installed app, which keeps its unsent work', async ({ open }, info) => {
   const frontEnds = info.outputPath('dist');
   const app = path.join(frontEnds, 'app');
-  fs.cpSync(new URL('../../../dist/app', import.meta.url), app, { recursive: true });
+  // Compressed copies would be served in place of the files that this test rewrites.
+  const filter = (file: string) => !/\.(br|gz)$/.test(file);
+  fs.cpSync(new URL('../../../dist/app', import.meta.url), app, { recursive: true, filter });
   const server = await startTestServer({}, { frontEnds });
   try {
     const { producer, receptionist, eventId, path: list } = await staffedEvent(server);
