@@ -26,9 +26,11 @@ export class SheetLog {
     });
   }
 
-  /** The producer's answer, or else `assumed`. */
+  /** The producer's answer, or else `assumed`. A question is put once. */
   ask(code: ReadingQuestionCode, assumed: boolean, column?: Column): boolean {
     const id = `${code}:${column?.index ?? ''}:${this.sheet}`;
+    const asked = this.questions.find((question) => question.id === id);
+    if (asked) return asked.answer;
     const answer = this.#answers[id] ?? assumed;
     this.questions.push({
       id,

@@ -55,6 +55,7 @@ export const readingWarningCodes = [
   'size_unknown',
   'bad_phone',
   'phone_ruined',
+  'ninth_digit_added',
   'unknown_value',
   'bad_count',
   'count_differs',
@@ -79,6 +80,7 @@ export const readingQuestionCodes = [
   'shared_value_is_party',
   'blank_continues_party',
   'first_row_is_header',
+  'phones_lack_ninth_digit',
 ] as const;
 export type ReadingQuestionCode = (typeof readingQuestionCodes)[number];
 

@@ -35,6 +35,7 @@ export const sheetTexts = defineTexts(
       size_unknown: '"{{value}}" does not say how many people come. Check its seats.',
       bad_phone: '"{{value}}" is not a valid phone. It was kept in the notes.',
       phone_ruined: 'The spreadsheet rounded the phone "{{value}}" and lost its digits. It was kept in the notes.',
+      ninth_digit_added: '"{{value}}" was given a ninth digit. Check that it did not lose another one.',
       unknown_value: '"{{value}}" under {{column}} was not understood. It was kept in the notes.',
       bad_count: '"{{value}}" under {{column}} is not a head count. It was kept in the notes.',
       count_differs: '{{column}} says {{value}}, but the row names more people. All were kept.',
@@ -46,6 +47,7 @@ export const sheetTexts = defineTexts(
       shared_value_is_party: 'Are people with the same {{column}} one party?',
       blank_continues_party: 'Does an empty {{column}} mean "same party as above"?',
       first_row_is_header: 'Is the first row a header?',
+      phones_lack_ninth_digit: 'Are the ten-digit mobiles old Brazilian numbers that only lack the ninth digit?',
     },
     meaning: {
       name: 'Name',
@@ -111,6 +113,7 @@ export const sheetTexts = defineTexts(
       size_unknown: '"{{value}}" não diz quantas pessoas vêm. Confira os lugares.',
       bad_phone: '"{{value}}" não é um telefone válido. O texto ficou nas observações.',
       phone_ruined: 'A planilha arredondou o telefone "{{value}}" e perdeu dígitos. O texto ficou nas observações.',
+      ninth_digit_added: '"{{value}}" ganhou o nono dígito. Confira se não é outro dígito que falta.',
       unknown_value: 'Não deu para entender "{{value}}" em {{column}}. O texto ficou nas observações.',
       bad_count: '"{{value}}" em {{column}} não é uma quantidade de pessoas. O texto ficou nas observações.',
       count_differs: '{{column}} diz {{value}}, mas a linha traz mais nomes. Todos foram mantidos.',
@@ -122,6 +125,7 @@ export const sheetTexts = defineTexts(
       shared_value_is_party: 'Quem tem o mesmo valor em {{column}} está no mesmo convite?',
       blank_continues_party: '{{column}} em branco quer dizer "mesmo convite da linha de cima"?',
       first_row_is_header: 'A primeira linha é o cabeçalho?',
+      phones_lack_ninth_digit: 'Os celulares de dez dígitos são números antigos, em que só falta o nono dígito?',
     },
     meaning: {
       name: 'Nome',

@@ -27,6 +27,15 @@ export function readPhone(text: string, context: PhoneContext): PhoneCell {
   return { phone: phones.find(Boolean), leftOver: true };
 }
 
+/**
+ * An area code and a run of eight digits, read as a Brazilian mobile from before the ninth digit. That is a guess: a
+ * present mobile that lost a digit looks the same. Few old mobiles began with 6 or 7, so such a run is left alone.
+ */
+export function guessOldMobile(text: string, context: PhoneContext): string | undefined {
+  const phone = readPhone(text.replace(/([89]\d{3})(\d{4})(?:[.,]0+)?(?!\d)/, '$1-$2'), context).phone;
+  return phone?.startsWith('+55') ? phone : undefined;
+}
+
 function complete(text: string, { country, countryCode = '', areaCode = '' }: PhoneContext): string | undefined {
   if (text.startsWith('+') || (!countryCode && !areaCode)) return normalizePhone(text, country);
   const code = /[1-9]\d{0,2}/.exec(countryCode)?.[0];

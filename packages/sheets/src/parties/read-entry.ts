@@ -1,7 +1,7 @@
 import { tableLabel, type Rsvp } from '@guestlist/domain';
 import { readBand, readCharge, readRsvp, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
-import { isRoundedNumber, readPhone } from '../cells/phones';
+import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
 import type { Column } from '../columns/column';
 import { REGRETS } from '../columns/header-words';
 import type { SourceRow } from '../rows/guest-rows';
@@ -43,10 +43,17 @@ export function readPhones(entry: Entry, reader: RowReader, besideName?: string)
   if (besideName) cells.push({ text: besideName });
   const codes = { countryCode: reader.text(row, 'countryCode'), areaCode: reader.text(row, 'areaCode') };
   for (const { column, text } of cells) {
-    const { phone, leftOver } = readPhone(text, { country: reader.country, ...codes });
+    const context = { country: reader.country, ...codes };
+    const sure = readPhone(text, context);
+    let { phone } = sure;
+    const guess = phone ? undefined : guessOldMobile(text, context);
+    if (guess && reader.log.ask('phones_lack_ninth_digit', true)) {
+      reader.log.warn('ninth_digit_added', row.number, text, column);
+      phone = guess;
+    }
     entry.phone ??= phone;
     if (!phone) reader.log.warn(isRoundedNumber(text) ? 'phone_ruined' : 'bad_phone', row.number, text, column);
-    if (leftOver || phone !== entry.phone) keepInNotes(entry, column, text);
+    if (sure.leftOver || phone !== entry.phone) keepInNotes(entry, column, text);
   }
 }
 
