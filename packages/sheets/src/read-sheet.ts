@@ -7,12 +7,14 @@ import { Unreadable, type Grid } from './files/grid';
 import { buildParty } from './parties/build-party';
 import { RowReader } from './parties/entry';
 import { exportedColumns, readExportedEntry, unguardRow } from './parties/exported-rows';
+import { foldFamilyRows } from './parties/family-rows';
 import { fitLimits } from './parties/fit-limits';
 import { groupEntries } from './parties/households';
 import { readEntry } from './parties/read-entry';
 import { findFirstDataRow, findHeaderRow, headersAt, scoreHeader, standsAboveData } from './rows/find-header';
 import { keepGuestRows, keepGuestTables, rowSummary, type SourceRow } from './rows/guest-rows';
 import { fillMerged, sourceRows } from './rows/source-rows';
+import { fillWrittenOnce } from './rows/written-once';
 import { SheetLog } from './sheet-log';
 
 export interface SheetReading {
@@ -99,6 +101,7 @@ function rowsOf({ columns }: Block, rows: SourceRow[]): SourceRow[] {
 function readBlock(rows: SourceRow[], { columns, section }: Block, country: string, log: SheetLog): ReadParty[] {
   const reader = new RowReader(columns, country, log);
   const { guests, total } = keepGuestRows(rows, columns, log, section);
+  if (reader.columns('personId').length === 0) fillWrittenOnce(guests, columns, log);
   let people = 0;
   const entries = guests.map((row) => {
     const entry = readExportedEntry(row, reader) ?? readEntry(row, reader);
@@ -106,7 +109,7 @@ function readBlock(rows: SourceRow[], { columns, section }: Block, country: stri
     return entry;
   });
   people = 0;
-  const parties = groupEntries(entries, reader).flatMap((group) => {
+  const parties = groupEntries(foldFamilyRows(entries, log), reader).flatMap((group) => {
     const party = buildParty(group, reader);
     if (!party) return [];
     checkHeadCount((people += headCount([party])));

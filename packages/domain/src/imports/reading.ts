@@ -79,6 +79,7 @@ export const readingQuestionCodes = [
   'count_includes_guest',
   'shared_value_is_party',
   'blank_continues_party',
+  'blank_repeats_above',
   'first_row_is_header',
   'phones_lack_ninth_digit',
 ] as const;

@@ -1,4 +1,5 @@
 import type { Band, Charge, Rsvp } from '@guestlist/domain';
+import { PARTNER_WORDS } from '../words/people-words';
 import { containing, exactly, remembering, startingWith, wordsOf } from '../words/words';
 
 const NOTHING = /^(?:[-–—_.?/\s]*|n\/a|n\/d|null|undefined|nan|#n\/[ad]|#[a-z/0]+[!?])$/i;
@@ -24,17 +25,28 @@ export function readYesNo(text: string): boolean | undefined {
 
 const UNDECIDED = containing(`pendente, pendiente, pending, aguardando, aguarda, esperando, espera, awaiting, waiting,
   waitlist(?:ed)?, talvez, tal vez, quizas?, maybe, tentative, duvida, duda, indecis[ao], undecided, unsure, not sure, unknown,
-  tbd, tbc, nao sei, nao sabe, no se, no sabe, ainda nao, aun no, todavia no, not yet, (?:a|por|sem|sin|falta) confirmar,
-  (?:sem|sin) (?:resposta|respuesta|retorno|confirmacao|responder), no (?:response|reply|answer|rsvp), (?:nao|no|not|hasn t)
-  (?:ha )?(?:respond\\w+|replied|confirm(?:ad[ao]|ou|ed|o)), unconfirmed, enviad[ao], sent, entregue, invited, convidad[ao],
-  invitad[ao], em aberto, em analise, opened, viewed, visualizado, needs action, nao pago, unpaid, provavel, likely`);
-const DECLINED = containing(`nao, no, not, cannot, can t, cant, won t, wont, unable, regrets?, regretfully, declin\\w+,
-  recus\\w+, rechaz\\w+, cancel\\w+, ausente, absent, desist\\w+, negad[ao], negativo, infelizmente, unfortunately, sorry,
-  lamento, lamentablemente, reembolsad[ao], estornad[ao], refunded, rejected, rejeitad[ao], miss`);
-const CONFIRMED = containing(`sim, si, yes, confirm\\w+, conf, attending, attend, attended, accept\\w*, aceit\\w+,
-  acept\\w+, going, coming, be there, count me in, vou, vai, vamos, vao, vem, irei, ira, iremos, estarei, estaremos, estare,
-  comparec\\w+, asist\\w+, voy, va, presente, aprovad[ao], approved, aprobad[ao], pag[ao], paid, completed, checked in,
-  registered, valid[ao]?, ativo, activo, active, emitido, issued, concluido, com certeza, claro`);
+  tbd, tbc, nao sei, nao sabe, no se, no sabe, ainda nao, aun no, todavia no, not yet, confirmar[ae]?, to (?:be )?confirm\\w*,
+  will confirm, vai ver, (?:sem|sin) (?:resposta|respuesta|retorno|confirmacao|responder|contato), no (?:response|reply|answer|rsvp),
+  (?:nao|no|not|n t|\\w+n t) (?:ha )?(?:respond\\w*|repl\\w+|confirm(?:ad[ao]|ou|ed|o)|atende\\w*|visualiz\\w+|contest\\w+|heard),
+  unconfirmed, enviad[ao], sent, entregue, invited, convidad[ao], invitad[ao], em aberto, em analise, opened, viewed, visualizado,
+  needs action, nao pago, unpaid, provavel\\w*, probabl\\w+, (?:un)?likely`);
+const COMING = `attend(?:ing|ed)?, going, coming, come, join(?:ing)?, be there, make it, vou, vai, vamos, vao, vem, virao?, ir, irei,
+  irao?, iremos, estarei, estaremos, estare, comparec\\w+, particip\\w+, asist\\w+, voy, van?, vienen?, vendran?, presente`;
+const NEGATION = containing('nao, no, not, cannot, can t, cant, won t, wont, unable');
+const ABOUT_COMING = containing(
+  COMING,
+  'posso, pode\\w*, puedo, podre\\w*, puede, available, this time, dessa vez, desta vez, thanks?, obrigad[ao], gracias',
+);
+const DECLINED =
+  containing(`regrets?, regretfully, declin\\w+, recus\\w+, rechaz\\w+, cancel\\w+, ausente, ausencia, absent,
+  desist\\w+, negad[ao], negativo, infelizmente, unfortunately, sadly, sorry, apolog\\w+, lamento, lamentablemente, reembolsad[ao],
+  estornad[ao], refunded, rejected, rejeitad[ao], miss, no show, from afar`);
+const CONFIRMED = containing(
+  COMING,
+  `sim, si, yes, confirm\\w+, conf, accept\\w*, aceit\\w+, acept\\w+, count me in, ^ja$, ^ok, booked, aprovad[ao], approved,
+  aprobad[ao], pag[ao], paid, completed?, checked in, registered, valid[ao]?, ativo, activo, active, emitido, issued, concluido,
+  com certeza, claro`,
+);
 
 /** 'none' for an answer that is still open, and undefined for text that is not an answer. */
 export const readRsvp = remembering((text): Rsvp | undefined => {
@@ -47,7 +59,9 @@ export const readRsvp = remembering((text): Rsvp | undefined => {
     return 'confirmed';
   }
   if (UNDECIDED.test(words)) return 'none';
-  if (DECLINED.test(words)) return 'declined';
+  if (DECLINED.test(words) || /^(?:n[aã]o|no) ?[,.!(–-]/i.test(text)) return 'declined';
+  // "Não vai" is a refusal, but "não consegui falar" is no answer at all.
+  if (NEGATION.test(words)) return ABOUT_COMING.test(words) ? 'declined' : undefined;
   return CONFIRMED.test(words) || words === 'c' ? 'confirmed' : undefined;
 });
 
@@ -84,7 +98,10 @@ export function readCharge(text: string): Charge | undefined {
 const LEAD_ROLE =
   exactly(`titular, principal, (?:convidad|invitad)[ao](?: principal| titular)?, (?:main |primary )?guest,
   primary, main, host, head, lead, responsavel`);
-const COMPANION_ROLE = exactly('acompanhante, acomp, acompanante, dependente, companion, plus one, additional guest');
+const COMPANION_ROLE = exactly(
+  PARTNER_WORDS,
+  'acompanhante, acomp, acompanante, dependente, companion, plus one, additional guest, filh[ao], hij[ao], son, daughter',
+);
 
 /** For a column that says which rows are guests, and which are companions of the guest above. */
 export function readRole(text: string): 'guest' | 'companion' | undefined {

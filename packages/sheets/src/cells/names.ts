@@ -36,7 +36,9 @@ const JOINT =
   /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]{0,200}\))/;
 /** Without their accents, or with a capital, these words for relatives are names. */
 const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
-const SUFFIX = exactly('jr, sr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds');
+const SUFFIX =
+  exactly(`jr, sr, jnr, snr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds, cpa, rn, mba, ret,
+  (?:(?:[cdkmo]be|[kq]c|dl|jp|mp|fr[cs]\\w?) ?)+`);
 const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates');
 const MAY_HOLD_MORE =
   /[^\p{L}\p{M} .'’-]| (?:e|y|and|com|con|with|mais|más|plus|ok|confirm\S+|vai|x) | - | (?:ok|confirm\S+|vai)$|^-/iu;

@@ -17,7 +17,8 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   dropSideNotes(columns, rows.length);
   settleNames(columns);
   settleFollowUps(columns);
-  if (headers.length === 0) guessWithoutHeaders(columns);
+  if (headers.length === 0) guessWithoutHeaders(columns, rows);
+  settleRowNumbers(columns, rows);
   settleGroups(columns, rows);
   settleRivals(columns);
   for (const column of withMeaning(columns, 'field')) if (column.values.length === 0) column.meaning = 'ignore';
@@ -83,6 +84,20 @@ function settleFollowUps(columns: Column[]): void {
   }
 }
 
+/** A "Nº" that counts up, but repeats or skips some rows on its way, numbers the invitations. */
+function settleRowNumbers(columns: Column[], rows: string[][]): void {
+  const [name] = withMeaning(columns, 'name', 'firstName');
+  const column = columns.find(({ clue }) => clue.kind === 'rowNumber');
+  if (!name || !column || withMeaning(columns, 'household', 'label').length > 0) return;
+  const cells = rows.slice(0, SAMPLE_SIZE).flatMap((row) => (row[name.index] ? [row[column.index] ?? ''] : []));
+  const numbers = cells.filter(Boolean).map(Number);
+  const last = numbers.at(-1) ?? 0;
+  const countsUp = numbers.every((number, place) => [0, 1].includes(number - (numbers[place - 1] ?? 0)));
+  // Rows that were added at the end without a number say nothing.
+  const numbered = cells.findLastIndex(Boolean) + 1;
+  if (countsUp && last > 1 && numbered - last >= numbered * 0.15) column.meaning = 'household';
+}
+
 /** "Group" may hold households, and "Family" may hold whole sides: the sizes and the values tell. */
 function settleGroups(columns: Column[], rows: string[][]): void {
   const names = withMeaning(columns, 'name', 'lastName');
@@ -116,6 +131,9 @@ function settleRivals(columns: Column[]): void {
     const { slot, kind } = column.clue;
     if (slot && kind !== 'childNames' && !slots.has(slot)) column.meaning = 'field';
   }
+  const counts = withMeaning(columns, 'adults', 'partySize', 'companionCount');
+  const parts = counts.filter(({ meaning, clue }) => meaning === 'adults' && clue.rank === 0);
+  if (parts.length < counts.length) for (const column of parts) column.meaning = 'field';
   if (withMeaning(columns, 'name').length > 1) return;
   for (const meaning of [
     'rsvp',

@@ -20,19 +20,19 @@ export const TICKET_HOLDER = exactly(
   'ticket ?holder(?: name)?, (?:titular|portador) (?:do|del) (?:ingresso|boleto|bilhete), nome no ingresso',
 );
 export const FIRST_NAME = containing(
-  'first ?names?, given ?name, forename, primeiro nome, primer nombre, nome proprio, prenome, nombre de pila, fname, ^first$',
+  'first ?names?, given ?name, forename, primeiro nome, primer nombre, nome proprio, prenome, nombre de pila, fname, first$',
 );
 export const MIDDLE_NAME = containing(
   'middle ?name, middle initial, ^middle$, nome do meio, segundo nome, segundo nombre, additional name',
 );
 export const LAST_NAME = containing(
-  'last ?names?, surnames?, sobrenomes?, apellidos?, ultimo nome, lname, ^last$, ^apelidos$',
+  'last ?names?, surnames?, sobrenomes?, apellidos?, ultimo nome, lname, last$, ^apelidos$',
 );
 export const WHOLE_NAME = containing(
   '(?:nome|nombres?|name|first) (?:e |y |and )?(?:sobrenome|apelido|apellidos?|surname|last), complet[ao]s?, full',
 );
 export const BUYER =
-  containing(`buyer, purchaser, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
+  containing(`buyer, purchaser, booker, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
   cracha, badge, nickname, apelido, apodo, file as`);
 
 export const COMPANION = containing(
@@ -43,10 +43,13 @@ export const COMPANION = containing(
   (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), levar alguem,
   (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
+  (?:everyone|anyone|who) else, quem mais, quien mas, secondary guest, add?t?n? l guests?, addt?l guests?,
   nomes? del[ae]s?, their names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
 export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?');
 export const ADULTS = containing('adult[ao]s?, adults?');
+/** Other ways to count a party in parts. */
+export const PART_OF_COUNT = exactly('homens, mulheres, hombres, mujeres, men, women, (?:nao )?pagantes');
 export const COMPANION_OF =
   containing(`(?:acompanhante|acompanante|dependente) de(?: quem)?$, (?:companion|guest|plus one) of$,
   vinculado a, vem com$, linked to`);
@@ -55,19 +58,21 @@ export const INCLUDING_YOU = containing(
 );
 export const HOW_MANY =
   containing(`qtd\\w*, qtde?, qt, qnt\\w*, qde, quant\\w*, qty, cant, cantidad, cuant[ao]s, how many, count,
-  headcount, total, size, tamanho, tamano, (?:number|no|n|num|nro|numero|nr) (?:of|de|in)`);
+  headcount, total, size, tamanho, tamano, (?:number|no|n|num|nro|numero|nr) (?:of|de|in|attending|coming|confirm\\w+)`);
 export const SEATS =
   containing(`pax, people, pessoas, personas, persons, guests, convidados, invitados, attendees, asistentes,
   lugares, assentos, seats, asientos, cupos?, pases, passes, boletos, ingressos, entradas, tickets, convites, invitaciones,
-  invites, senhas, pulseiras, vagas, admits?, invited, plazas, individuais, cubiertos, heads, integrantes, membros`);
+  invites, senhas, pulseiras, vagas, admits?, invited, plazas, individuais, cubiertos, heads, places, spots, covers, integrantes, membros`);
 export const SURELY_WITH_GUEST = containing(
   'total, size, tamanho, pessoas, personas, people, pax, headcount, party, boletos, pases, lugares, seats',
 );
 
 export const PHONE =
   containing(`telefones?, telefonos?, telephone, tel, telf, tlf, telef, fones?, phones?, phonenumber, celular(?:es)?, cel, cell,
-  cellphone, mobile, movil, telemovel, tlm, whats ?app, whats, wh?atsap+, wpp, zap, zapzap, whatts\\w*, sms, contact (?:number|no)`);
-export const MOBILE = containing('celular(?:es)?, cel, cell, cellphone, mobile, movil, telemovel, wh?at\\w+, wpp, zap');
+  cellphone, iphone, mobile, movil, telemovel, tlm, whats ?app, whats, wh?atsap+, wpp, zap, zapzap, whatts\\w*, sms, contact (?:number|no)`);
+export const MOBILE = containing(
+  'celular(?:es)?, cel, cell, cellphone, iphone, mobile, movil, telemovel, wh?at\\w+, wpp, zap',
+);
 export const MAYBE_PHONE = exactly(
   '(?:numero (?:de |para )?)?(?:contatos?|contactos?|contact(?: info)?), numero, number',
 );
@@ -81,7 +86,11 @@ export const RSVP =
   comparec\\w+, vai, vem, ira, going, coming, resposta, respuesta, response, reply, accept\\w*, join us, joining, make it, be there,
   estara presente, acompanas, acompanaras, contar com voce`);
 export const REGRETS = exactly(
-  'nao (?:vai|vem|ira|comparecera), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+',
+  'no, nao, nao (?:vai|vem|ira|comparecera), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+',
+);
+/** Says whether an answer came, not what it was. */
+export const ANSWERED = containing(
+  'received, returned, responded, replied, recebid[ao], respondeu, respondid[ao], respondio',
 );
 export const STATUS = containing('status, situacao, situacion, estado, estatus, retorno');
 
@@ -91,11 +100,11 @@ export const INVITATION = containing(
   'convite, invitation, invite, invitacion, envelope, sobre, addressee, mailing name',
 );
 export const IDENTIFIER = containing(
-  'id, cod, codigo, code, key, chave, clave, n, no, nr, nro, num, numero, number, ref',
+  'id, cod, codigo, code, key, chave, clave, n, no, nr, nro, num, numero, number, ref, reference, referencia',
 );
 export const GROUP =
   containing(`grupos?, groups?, lado, side, categoria, category, circulo, circle, turma, relationship to,
-  convidad[ao]s? (?:de|d[ao]|por), invitad[ao]s? (?:de|por), invited by, de parte, ^lista$, ^list$, origem`);
+  convidad[ao]s? (?:de|d[ao]|por), invitad[ao]s? (?:de|por), invited by, quem convidou, de parte, ^lista$, ^list$, origem`);
 export const BAND = containing(
   'faixa etaria, ^faixa$, idades?, edad(?:es)?, ages?, adulto? (?:ou |o |or )?(?:crianca|nino|child|kid), crianca (?:ou )?adulto',
 );

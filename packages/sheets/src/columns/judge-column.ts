@@ -1,7 +1,7 @@
 import { normalizePhone, type ColumnMeaning } from '@guestlist/domain';
 import { readBand, readCharge, readRole, readRsvp, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
-import { isPhoneLike, isTaxId } from '../cells/phones';
+import { guessOldMobile, isPhoneLike, isTaxId } from '../cells/phones';
 import { isNamedFamily, isNameLike, isSide } from '../words/people-words';
 import { containing, shareOf, wordsOf } from '../words/words';
 import type { Column } from './column';
@@ -61,7 +61,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       }
       return mostly(values, (value) => isCount(value) || isYesNo(value)) ? 'children' : 'childNames';
     case 'partySize':
-      if (emptyOr((value) => isCount(value) || isYesNo(value), 0.5)) return kind;
+      if (emptyOr((value) => isCount(value) || /^x$/i.test(value), 0.5)) return kind;
       return PERSON.test(words) && mostly(values, isNameLike) ? 'name' : judgeValues(values, country);
     case 'adults':
       if (emptyOr((value) => isCount(value) || isYesNo(value))) return kind;
@@ -69,7 +69,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
     case 'phone':
       return mostly(values, isYesNo, 0.8) ? 'field' : kind;
     case 'maybePhone':
-      if (mostly(values, isPhoneLike, 0.4)) return 'phone';
+      if (mostly(values, isPhoneLike, 0.2)) return 'phone';
       return isSequence(values) ? 'ignore' : 'field';
     case 'countryCode':
     case 'areaCode':
@@ -78,6 +78,8 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       return emptyOr((value) => readRsvp(value) ?? isCount(value), 0.5) ? kind : 'field';
     case 'status':
       return emptyOr(readRsvp, PAYMENT.test(words) ? 0.5 : 0.6) ? 'rsvp' : 'field';
+    case 'answered':
+      return mostly(values, isWordAnswer) ? 'rsvp' : 'field';
     case 'band':
       return emptyOr(readBand) ? kind : 'field';
     case 'charge':
@@ -90,6 +92,8 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       return judgeFamily(values, kind === 'invitation', header);
     case 'rowNumber':
       if (isSequence(values)) return 'ignore';
+      // "No" over ticks is the column for refusals.
+      if (words === 'no' && mostly(values, readYesNo, 1)) return 'rsvp';
       return mostly(values, isPhoneLike) && words !== 'id' ? judgeValues(values, country) : 'field';
     case 'unknown':
       return header === '' && isSequence(values) && values.length > 2 ? 'ignore' : judgeValues(values, country);
@@ -123,7 +127,8 @@ function judgeFamily(values: string[], invitation: boolean, header: string): Col
 /** For a column whose header says nothing. Only values that can hardly be anything else count. */
 function judgeValues(values: string[], country: string): ColumnMeaning {
   const some = values.slice(0, 40);
-  const isPhone = (value: string): unknown => isPhoneLike(value) && normalizePhone(value, country);
+  const isPhone = (value: string): unknown =>
+    isPhoneLike(value) && (normalizePhone(value, country) ?? guessOldMobile(value, { country }));
   if (mostly(some, isPhone, 0.5) && !mostly(some, isTaxId)) return 'phone';
   if (mostly(values, (value) => /^(?:mesa|table) \S+$/i.test(value), 0.7)) return 'table';
   if (

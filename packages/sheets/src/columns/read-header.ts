@@ -3,7 +3,8 @@ import { wordsOf } from '../words/words';
 import * as H from './header-words';
 
 /** What a header alone suggests. The kinds that are not meanings are settled by the column's values. */
-export type HeaderKind = ColumnMeaning | 'family' | 'invitation' | 'status' | 'maybePhone' | 'rowNumber' | 'unknown';
+export type HeaderKind =
+  ColumnMeaning | 'family' | 'invitation' | 'status' | 'answered' | 'maybePhone' | 'rowNumber' | 'unknown';
 
 export interface HeaderClue {
   kind: HeaderKind;
@@ -112,7 +113,7 @@ function aboutName(words: string): Clue | undefined {
     return { kind: 'label' };
   if (H.WHOLE_NAME.test(words) && !/\b(?:empresa|company|pai|mae|event\w*)\b/.test(words))
     return { kind: 'name', rank: 2 };
-  if (H.FAMILY.test(words) || H.GROUP.test(words)) return undefined;
+  if ((H.FAMILY.test(words) || H.GROUP.test(words)) && !/\b(?:names|nomes|nombres)\b/.test(words)) return undefined;
   return H.OTHER.test(words) || (H.EVENT.test(words) && !H.PERSON.test(words)) ? { kind: 'field' } : { kind: 'name' };
 }
 
@@ -124,7 +125,10 @@ function namePart(words: string): ColumnMeaning | undefined {
 
 function aboutParty(words: string): Clue {
   if (H.AUTHORISED.test(words)) return { kind: 'authorisedBy' };
+  if (words === 'no') return { kind: 'rowNumber', rank: 0 };
   if (H.REGRETS.test(words)) return { kind: 'rsvp', rank: 0 };
+  if (/^(?:yes|sim|si)$/.test(words)) return { kind: 'rsvp' };
+  if (H.ANSWERED.test(words) && !H.OTHER.test(words)) return { kind: 'answered' };
   if (H.BAND.test(words)) return { kind: 'band' };
   if (H.OTHER_YEARS.test(words)) return { kind: 'field' };
   if (/^relationship to\b/.test(words)) return { kind: 'group' };
@@ -136,6 +140,7 @@ function aboutParty(words: string): Clue {
   if (H.NOTES.test(words)) return { kind: 'notes' };
   if (/^(?:e |is )?vip$/.test(words)) return { kind: 'vip' };
   if (H.ADULTS.test(words)) return { kind: 'adults' };
+  if (H.PART_OF_COUNT.test(words)) return { kind: 'adults', rank: 0 };
   if (H.TABLE.test(words) && !H.SEATS.test(words)) return { kind: 'table' };
   const counted = H.HOW_MANY.test(words) || H.SEATS.test(words);
   const identifies = /\b(?:n|no|num|numero|nro) de (?:convite|pedido|familia|grupo|orden|invitacion|reserva)$/.test(

@@ -1,9 +1,15 @@
 import type { ColumnMeaning } from '@guestlist/domain';
 import { readRsvp } from '../cells/answers';
+import { splitNames } from '../cells/names';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { isListHeading, isNameLike, isSide } from '../words/people-words';
-import { shareOf } from '../words/words';
+import { isListHeading, isNamedFamily, isNameLike, isSide } from '../words/people-words';
+import { exactly, shareOf } from '../words/words';
 import { byRank, withMeaning, type Column } from './column';
+
+const HALF_OF_A_COUPLE = exactly(
+  '(?:nome d[ao] )?(?:ele|ela|him|her|homem|mulher|marido|espos[ao]|husband|wife|padrinho|madrinha|padrino|madrina)',
+  '(?:partner|spouse|conjuge) [12]',
+);
 
 function peopleScore({ values }: Column): number {
   const distinct = new Set(values).size / (values.length || 1);
@@ -47,6 +53,13 @@ function findNamesByValues(columns: Column[]): void {
     for (const column of lists) column.meaning = 'name';
     return;
   }
+  const couple = columns.filter(
+    ({ clue, values }) => HALF_OF_A_COUPLE.test(clue.words) && shareOf(values, isNameLike) > 0.7,
+  );
+  if (couple.length === 2) {
+    couple.forEach((column, place) => (column.meaning = place === 0 ? 'name' : 'companions'));
+    return;
+  }
   const [chosen] = withMeaning(columns, 'field')
     .filter((column) => ['unknown', 'maybePhone'].includes(column.clue.kind) && peopleScore(column) > 0)
     .sort((a, b) => peopleScore(b) - b.index / 4 - (peopleScore(a) - a.index / 4))
@@ -77,8 +90,21 @@ function otherNameColumn(column: Column, best: Column): ColumnMeaning {
   return 'field';
 }
 
+/** Small numbers could be tables. They are head counts when they keep agreeing with the names beside them. */
+function countsThePeople({ index, values }: Column, name: Column, rows: string[][]): boolean {
+  if (!values.every((value) => /^\d\d?$/.test(value))) return false;
+  const pairs = rows.slice(0, 100).flatMap((row) => {
+    const text = row[name.index]?.slice(0, 200) ?? '';
+    const { people } = splitNames(text);
+    const open = isNamedFamily(text) || people.some(({ vague }) => vague);
+    return row[index] ? [{ count: Number(row[index]), named: people.length, open }] : [];
+  });
+  const agreeing = pairs.filter(({ count, named, open }) => (open ? count > 1 : count === named));
+  return agreeing.length >= pairs.length * 0.75 && agreeing.some(({ count }) => count > 1);
+}
+
 /** Surnames, companions and answers, told by their values and their place beside the name. */
-export function guessWithoutHeaders(columns: Column[]): void {
+export function guessWithoutHeaders(columns: Column[], rows: string[][]): void {
   const [name] = withMeaning(columns, 'name');
   if (!name) return;
   const oneWord = ({ values }: Column): number => shareOf(values, (value) => !value.includes(' '));
@@ -86,6 +112,7 @@ export function guessWithoutHeaders(columns: Column[]): void {
     const { values } = column;
     if (shareOf(values, (value) => !/\d/.test(value) && value.length < 20 && readRsvp(value)) >= 0.9)
       column.meaning = 'rsvp';
+    else if (countsThePeople(column, name, rows)) column.meaning = 'partySize';
     else if (shareOf(values, isNameLike) < 0.9 || column.index < name.index) continue;
     else if (shareOf(values, startsWithGivenName) >= 0.4) column.meaning = 'companions';
     else if (column.index === name.index + 1 && oneWord(name) > 0.6) column.meaning = 'lastName';

@@ -1,7 +1,7 @@
 import { readRole } from '../cells/answers';
 import type { Column } from '../columns/column';
 import { rowSummary, type Section } from '../rows/guest-rows';
-import { isSide } from '../words/people-words';
+import { hostIn, isSameName, isSide } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import type { Entry, RowReader } from './entry';
 import { readId } from './exported-rows';
@@ -13,8 +13,8 @@ const NO_KEY =
 /** Gathers the entries of each party, in the order in which the parties first appear. */
 export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   const keyOf = keyReader(entries, reader);
-  const shared = (['household', 'label', 'phone', 'partySize', 'adults', 'name'] as const).flatMap((meaning) =>
-    reader.columns(meaning),
+  const shared = (['household', 'label', 'phone', 'partySize', 'adults', 'name', 'lastName'] as const).flatMap(
+    (meaning) => reader.columns(meaning),
   );
   const groups: Entry[][] = [];
   const byKey = new Map<string | Section, Entry[]>();
@@ -27,6 +27,7 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     const { source } = entry;
     const host = entry.partyId ? undefined : reader.text(source, 'companionOf');
     const role = host === undefined ? undefined : readRole(host);
+    if (isSeatOfSomeoneIn(previous, entry)) entry.dependent = true;
     const own = entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keyOf(entry);
     const name = linked ? wordsOf(entry.people[0]?.name ?? '') : '';
     if (own === undefined && host && !role && wordsOf(host) !== name && !reader.marksRoles) {
@@ -63,6 +64,12 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     }
   }
   return groups;
+}
+
+/** "Guest of Tess Alder" under Tess's own row is a seat of hers. The wording stands as its name until there is one. */
+function isSeatOfSomeoneIn(group: Entry[] | undefined, { people, partyId }: Entry): boolean {
+  const host = partyId ? undefined : hostIn(people[0]?.name ?? '');
+  return host !== undefined && group?.[0]?.people.some(({ name }) => isSameName(name, host)) === true;
 }
 
 // Keys are folded words, so these cannot be one.

@@ -20,6 +20,7 @@ export function readPeople(entry: Entry, reader: RowReader): Remarks | undefined
   const remarks = readGuestCell(entry, reader, size?.people ?? (adults && adults.people + (children?.people ?? 0)));
   const inNameCell = entry.people.filter(({ vague }) => !vague).length;
   const extra = readCompanionCells(entry, reader);
+  lendLoneSurname(entry, reader);
   const stated = size ?? remarks?.count;
 
   entry.children = children?.people ?? stated?.children ?? 0;
@@ -44,7 +45,25 @@ export function readPeople(entry: Entry, reader: RowReader): Remarks | undefined
     // With only a count of children, the names in the row may be theirs.
     if (!extra.count && children && named.length > 2) entry.size = Math.max(named.length, 1 + entry.children);
   }
+  entry.size ??= countInAnswer(entry, reader);
   return remarks;
+}
+
+/** "Yes - 3 people", or a 3 under "Confirmados", where the row has no other count. */
+function countInAnswer(entry: Entry, reader: RowReader): number | undefined {
+  const answer = reader.text(entry.source, 'rsvp');
+  const count = answer && readCount(answer.replace(/^(?:sim|s[ií]|yes|ok|confirm\p{L}+)[\s,:(–-]+|\)$/giu, ''));
+  const size = count ? count.people + Number(count.includesGuest === false) : 0;
+  return size > entry.people.length && size <= 20 && !entry.dependent ? size : undefined;
+}
+
+/** With no first name of its own, the row's surname is that of the person named beside it. */
+function lendLoneSurname({ source, people }: Entry, reader: RowReader): void {
+  const [surname, next] = people;
+  if (!surname?.name || !next?.name || reader.text(source, 'name') || reader.text(source, 'firstName')) return;
+  if (surname.name !== reader.text(source, 'lastName') || next.name.includes(' ')) return;
+  next.name = withSurname(next.name, surname.name);
+  people.shift();
 }
 
 function sumOf(entry: Entry, reader: RowReader, meaning: 'partySize' | 'adults' | 'children'): Count | undefined {

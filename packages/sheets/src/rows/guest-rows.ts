@@ -1,4 +1,5 @@
 import { isBlank } from '../cells/answers';
+import { isPhoneLike } from '../cells/phones';
 import { hasBullet } from '../cells/remarks';
 import { withMeaning, type Column } from '../columns/column';
 import { headerWords, readHeader } from '../columns/read-header';
@@ -119,6 +120,10 @@ export function keepGuestRows(
     wide: shareOf(sample, (row) => filledIn(row).length > 1) >= 0.5,
     upperCase: shareOf(sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
   };
+  // Where every other row has its count, one with nothing but a name stands out.
+  const alwaysFilled = withMeaning(columns, 'partySize', 'adults').some(({ index }) =>
+    sample.every((row) => filledIn(row).length <= 1 || row.cells[index]),
+  );
   const holdsPeople = new Set(
     withMeaning(columns, 'companions', 'childNames', 'label', 'household').map(({ index }) => index),
   );
@@ -145,9 +150,16 @@ export function keepGuestRows(
       inNameColumn: nameAt(row) !== undefined,
       others: filled.filter((index) => index !== at).map((index) => row.cells[index] ?? ''),
       afterBlank: row.afterBlank || afterBreak || place === 0,
+      opensTable: guests.length === 0,
       spans: row.spans === true,
       next: rows[place + 1]?.afterBlank ? '' : nameOf(rows[place + 1]),
     };
+    const above = guests.at(-1);
+    if (columns.length === 1 && above?.number === row.number - 1 && isPhoneLike(setting.text)) {
+      // A typed list may put each phone on the line under its name.
+      above.cells = above.cells.with(at, `${above.cells[at]} - ${setting.text}`);
+      continue;
+    }
     const verdict = judgeRow(setting);
     const summary = (): string => rowSummary(row.cells);
     if (row.afterBlank && section.family) section = { ...section, family: undefined };
@@ -172,7 +184,7 @@ export function keepGuestRows(
       };
     } else if (verdict.kind === 'text') log.warn('text_skipped', row.number, summary());
     else {
-      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank))
+      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank || alwaysFilled))
         log.warn('maybe_heading', row.number, summary());
       const { number, cells, merged } = row;
       guests.push({ number, cells, merged, section, afterBlank: setting.afterBlank });

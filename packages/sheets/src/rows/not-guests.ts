@@ -1,12 +1,12 @@
 import { readCount } from '../cells/counts';
 import { hasBullet, undecorated } from '../cells/remarks';
-import { NOT_GUESTS } from '../columns/header-words';
-import { startsWithGivenName } from '../words/known-names';
-import { isCircle, isNamedFamily, TITLE } from '../words/people-words';
-import { containing, LINKING_WORDS, madeOf, startingWith, wordsOf } from '../words/words';
+import { NAME, NOT_GUESTS } from '../columns/header-words';
+import { startsWithGivenName, startsWithSurname } from '../words/known-names';
+import { isCircle, isNamedFamily, mentionsCircle, NAME_TO_COME, TITLE } from '../words/people-words';
+import { containing, exactly, LINKING_WORDS, madeOf, startingWith, wordsOf } from '../words/words';
 
 const TOTAL = startingWith(
-  '(?:sub ?|grand )?tota(?:l|is|ls|les), soma, suma, sum, somatorio, contagem, headcount, quantidade, qtd',
+  '(?:sub ?|grand )?tota(?:l|is|ls|les), soma, suma, sum, somatorio, contagem, head ?count, quantidade, qtd',
 );
 const TALLY = madeOf(
   LINKING_WORDS,
@@ -26,6 +26,9 @@ const REMARK =
 const SENTENCE =
   containing(`que, nao, voce, vou, vamos, sao, esta, estao, tem, ainda, quando, mando, depois, deve, devem, ser, you, we, i,
   is, are, be, this, these, if, should, must, still, estan, son los, hay, aviso, lista, list`);
+const EMPTY_SEAT = exactly(
+  '(?:spare|empty|open|free|vacant) (?:seat|place), spare, vacant, (?:lugar )?(?:vago|livre|libre)',
+);
 const TABLE_HEADING = /^(?:mesa|table)\b[ :#]*(?:n[º°o.]* ?)?(\d+\b)?/i;
 
 export type RowVerdict =
@@ -41,6 +44,8 @@ export interface RowSetting {
   /** The row's other filled cells. */
   others: string[];
   afterBlank: boolean;
+  /** No guest comes before it. */
+  opensTable: boolean;
   /** A cell merged across columns. */
   spans: boolean;
   /** What most rows are like. A wide row has more than one cell. */
@@ -70,6 +75,9 @@ export function judgeRow(row: RowSetting): RowVerdict {
       /^(?:hi|ex|ps|ola|use|fill|nota|boda|festa|campos?|note|segue) \S+$/.test(words) && /^\S+ \p{Lu}/u.test(text);
     if (!short) return { kind: 'text' };
   }
+  // A template explains its columns in the row under the header.
+  if (row.opensTable && !personal && NAME.test(words) && !NAME_TO_COME.test(words) && !/[+(]/.test(text))
+    return { kind: 'text' };
   if (!alone && !(onlyNumbers && row.inNameColumn && TABLE_HEADING.exec(text)?.[1])) return { kind: 'guest' };
   return judgeLoneCell(row, text, words, personal);
 }
@@ -77,19 +85,21 @@ export function judgeRow(row: RowSetting): RowVerdict {
 function isTotal(row: RowSetting, words: string, onlyNumbers: boolean): boolean {
   if (TOTAL.test(words))
     return /^(?:sub ?|grand )?total/.test(words) || (onlyNumbers && !/^sum[a ]+\p{L}+$/u.test(words));
-  if (!row.inNameColumn && row.others.some((cell) => TOTAL.test(wordsOf(cell)))) return true;
+  const named = row.inNameColumn && /\p{L}/u.test(words);
+  if (!named && row.others.some((cell) => TOTAL.test(wordsOf(cell)))) return true;
   const counts = /\d/.test(words) || row.others.length > 0;
   return counts && onlyNumbers && TALLY.test(words) && /\p{L}/u.test(words) && !row.text.startsWith('+');
 }
 
 function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
-  if (!/[\p{L}\d]/u.test(text) || text.startsWith('```')) return { kind: 'text' };
+  if (!/\p{L}|^\+ ?\d\d?$/u.test(text) || text.startsWith('```') || EMPTY_SEAT.test(words)) return { kind: 'text' };
   const label = text.replace(/ ?\(\d+[^)]*\)|[ :=*_-]+$/g, '');
   if (/^(?:\w+ ){1,2}table$/.test(words) && !personal) return { kind: 'heading', table: label };
   const table = TABLE_HEADING.exec(label);
   if (table && (table[1] || words.split(' ').length <= 4)) return { kind: 'heading', table: table[1] ?? label };
   const bulleted = hasBullet(row.text) && !/^[-–—]{2}/.test(row.text);
-  if (isCircle(label) && !(bulleted && row.usual.bulleted && /^(?:pais|padres|parents|avos|abuelos)\b/.test(words))) {
+  const circle = isCircle(label) || (!bulleted && row.usual.wide && mentionsCircle(label));
+  if (circle && !(bulleted && row.usual.bulleted && /^(?:pais|padres|parents|avos|abuelos)\b/.test(words))) {
     return { kind: 'heading', group: label };
   }
   if (!personal && NOT_GUESTS.test(words) && words.split(' ').length <= 3 && row.afterBlank)
@@ -103,7 +113,10 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
   if (isNamedFamily(label) && !/\d/.test(text)) {
     const leads = row.next !== '' && !isNamedFamily(undecorated(row.next));
     const heads = marked || (leads && row.inNameColumn && !bulleted && (row.afterBlank || standsOut));
-    return heads ? { kind: 'heading', family: label } : { kind: 'guest' };
+    if (!heads) return { kind: 'guest' };
+    // "Família da Bia" is the bride's side, where "Família da Silva" is a household.
+    const owner = /^familia d[ao] (.+)/.exec(words)?.[1] ?? /^(.+)['’]s family$/i.exec(label)?.[1];
+    return owner && !startsWithSurname(owner) ? { kind: 'heading', group: label } : { kind: 'heading', family: label };
   }
   const shouts = text === text.toUpperCase() && /\p{Lu}{3}/u.test(text) && !row.usual.upperCase;
   const leadsBullets = row.usual.bulleted && !bulleted && hasBullet(row.next) && row.afterBlank;

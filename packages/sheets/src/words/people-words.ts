@@ -1,3 +1,4 @@
+import { startsWithGivenName, startsWithSurname } from './known-names';
 import { containing, exactly, LINKING_WORDS, madeOf, wordsOf } from './words';
 
 const POSSESSIVE = '(?:(?:[ao]s?|an|la|el|sua?s?|seus?|minhas?|meus?|mis?|my|his|her|their|the) )*';
@@ -45,7 +46,8 @@ const CIRCLE_WORDS = `familias?, familiares, family, families, parentes, parient
   madrinas, bridesmaids, groomsmen, damas, daminhas, pajens, cortejo, prim[ao]s, cousins, ti[ao]s, aunts, uncles, avos,
   abuelos, grandparents, irmaos, hermanos, siblings, sobrinhos, pais, padres, parents, lado, side, convidad[ao]s,
   invitad[ao]s, guests, vips?, staff, equipe, team, fornecedores, vendors, proveedores, imprensa, prensa, press,
-  patrocinadores, sponsors, autoridades, diretoria, clientes, clients, palestrantes, speakers, outros, otros, others?,
+  patrocinadores, sponsors, autoridades, diretoria, clientes, clients, palestrantes, speakers, board, directors, trustees,
+  committee, honou?rees, donors, patrons, volunteers, homenageados, outros, otros, others?,
   criancas, ninos, kids, children, adultos, adults, turma, galera, pessoal, grupo, group, party, extras, homens, mulheres`;
 
 const CIRCLE = containing(CIRCLE_WORDS);
@@ -65,9 +67,18 @@ const NAMED_FAMILY = /^(?:(?:the|la|a) )?(?:familia|fam|flia|family) \S|\S (?:fa
 /** "Família da noiva", "Work friends": a circle of guests, not a person and not a household. */
 export function isCircle(text: string): boolean {
   const words = wordsOf(text);
-  if (JUST_A_SIDE.test(words)) return true;
+  if (JUST_A_SIDE.test(words) || /^(?:[abc] list|lista? [abc])$/.test(words)) return true;
   if (/ (?:e|y|and) /.test(words) && !ONLY_GROUP_WORDS.test(words)) return false;
   return (CIRCLE.test(words) && ONLY_GROUP_WORDS.test(words)) || CIRCLE_OF_SOMEONE.test(words);
+}
+
+/** "Gold Sponsors", "Amigos crossfit": a plural for a circle, with a word or two that name nobody. */
+export function mentionsCircle(text: string): boolean {
+  const words = wordsOf(text).split(' ');
+  const isPlural = (word = ''): boolean => /(?:s|committee)$/.test(word) && CIRCLE.test(word);
+  const namesNobody =
+    !/[\d+&]| (?:e|y|and) /i.test(text) && !words.some((word) => startsWithGivenName(word) || startsWithSurname(word));
+  return words.length <= 4 && namesNobody && (isPlural(words[0]) || isPlural(words.at(-1)));
 }
 
 /** As the value of a family column: "Noiva", "Paterna" and "Amigos" name no household. */
@@ -81,6 +92,15 @@ export function isSide(text: string): boolean {
 export function isNamedFamily(text: string): boolean {
   const words = wordsOf(text);
   return NAMED_FAMILY.test(words) && !/(?:[&+]|\b(?:and|e|y)) ?fam/i.test(text) && !isSide(text);
+}
+
+/** Whom "Guest of Tess Alder", "Tess's plus one" or "Acompanhante da Lia" comes with. */
+export function hostIn(name: string): string | undefined {
+  const found =
+    /^(?:guest|plus one|companion|acompanhante|acomp\.?|acompa[nñ]ante) (?:of|d[aeo]) (.+)|^(.+)['’]s (?:guest|plus one|date)$/i.exec(
+      name,
+    );
+  return found?.[1] ?? found?.[2];
 }
 
 /** Could be one or more people's names: mostly letters, and not an address or a sentence. */
