@@ -1,5 +1,6 @@
 import { presenceOf } from '../attendance/presence';
 import { listedIn, type Party } from '../model/party';
+import type { Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import { compareText } from '../text/fold';
 import type { EventList, ListIndex } from './event-list';
@@ -15,45 +16,75 @@ export interface TableUsage {
   arrived: number;
 }
 
-function usageIndex(parties: Iterable<Party>): ListIndex & { byLabel: Map<string, TableUsage> } {
-  const byLabel = new Map<string, TableUsage>();
-  function tally(party: Party, sign: 1 | -1): void {
+type Seats = Pick<TableUsage, 'seated' | 'expected' | 'arrived'>;
+
+const NOBODY: Seats = { seated: 0, expected: 0, arrived: 0 };
+
+function withSeats(table: TableUsage, { seated, expected, arrived }: Seats): TableUsage {
+  return {
+    ...table,
+    seated: table.seated + seated,
+    expected: table.expected + expected,
+    arrived: table.arrived + arrived,
+  };
+}
+
+class UsageIndex implements ListIndex {
+  private readonly byLabel = new Map<string, TableUsage>();
+  /** Kept while the same tables exist, so that a check-in changes one entry and sorts nothing. */
+  private plan: { declared: Setup['tables']; tables: TableUsage[]; places: Map<string, number> } | undefined;
+
+  update(before: Party | undefined, after: Party | undefined): void {
+    // In this order, a party that sits alone does not empty its table on the way.
+    if (after) this.tally(after, 1);
+    if (before) this.tally(before, -1);
+  }
+
+  tables(declared: Setup['tables']): TableUsage[] {
+    if (this.plan?.declared !== declared) {
+      const byKey = new Map<string, TableUsage>();
+      for (const { label, capacity } of declared) {
+        const key = tableKey(label);
+        byKey.set(key, { key, label, capacity, ...NOBODY });
+      }
+      for (const usage of this.byLabel.values()) {
+        const table = byKey.get(usage.key);
+        byKey.set(usage.key, table ? withSeats(table, usage) : usage);
+      }
+      const tables = [...byKey.values()].sort((a, b) => compareText(a.key, b.key));
+      this.plan = { declared, tables, places: new Map(tables.map(({ key }, place) => [key, place])) };
+    }
+    return this.plan.tables.slice();
+  }
+
+  private tally(party: Party, sign: 1 | -1): void {
     for (const person of listedIn(party)) {
-      const label = person.table;
-      if (label === undefined) continue;
-      const usage = byLabel.get(label) ?? { key: tableKey(label), label, seated: 0, expected: 0, arrived: 0 };
+      if (person.table === undefined) continue;
       const arrived = presenceOf(person).status !== 'not_arrived';
-      usage.seated += sign;
-      if (arrived) usage.arrived += sign;
-      if (arrived || person.rsvp !== 'declined' || person.rehearsal) usage.expected += sign;
-      if (usage.seated > 0) byLabel.set(label, usage);
-      else byLabel.delete(label);
+      const expected = arrived || person.rsvp !== 'declined' || person.rehearsal;
+      this.add(person.table, { seated: sign, expected: expected ? sign : 0, arrived: arrived ? sign : 0 });
     }
   }
-  for (const party of parties) tally(party, 1);
-  return {
-    byLabel,
-    update(before, after) {
-      if (before) tally(before, -1);
-      if (after) tally(after, 1);
-    },
-  };
+
+  private add(label: string, seats: Seats): void {
+    const known = this.byLabel.get(label);
+    const usage = withSeats(known ?? { key: tableKey(label), label, ...NOBODY }, seats);
+    if (usage.seated > 0) this.byLabel.set(label, usage);
+    else this.byLabel.delete(label);
+    if (!known || usage.seated === 0) this.plan = undefined;
+    const place = this.plan?.places.get(usage.key) ?? -1;
+    const table = this.plan?.tables[place];
+    if (this.plan && table) this.plan.tables[place] = withSeats(table, seats);
+  }
+}
+
+function usageIndex(parties: Iterable<Party>): UsageIndex {
+  const index = new UsageIndex();
+  for (const party of parties) index.update(undefined, party);
+  return index;
 }
 
 /** Every table that is declared or has someone at it, in natural order. */
 export function tablesOf(list: EventList): TableUsage[] {
-  const tables = new Map<string, TableUsage>();
-  for (const { label, capacity } of list.setup.tables) {
-    const key = tableKey(label);
-    tables.set(key, { key, label, capacity, seated: 0, expected: 0, arrived: 0 });
-  }
-  for (const usage of list.index(usageIndex).byLabel.values()) {
-    const table = tables.get(usage.key);
-    if (table) {
-      table.seated += usage.seated;
-      table.expected += usage.expected;
-      table.arrived += usage.arrived;
-    } else tables.set(usage.key, { ...usage });
-  }
-  return [...tables.values()].sort((a, b) => compareText(a.key, b.key));
+  return list.index(usageIndex).tables(list.setup.tables);
 }

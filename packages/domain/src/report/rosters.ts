@@ -1,7 +1,7 @@
 import { presenceOf } from '../attendance/presence';
 import type { EventList, IndexBuilder, ListIndex } from '../list/event-list';
 import { everyoneIn, isListed, type Party, type Person } from '../model/party';
-import { compareText } from '../text/fold';
+import { OrderedSet } from './ordered-set';
 import { nameOrder, personLineOf, type PersonLine } from './person-line';
 import { isNoShow } from './tallies';
 
@@ -11,17 +11,7 @@ interface Member {
   person: Person;
 }
 
-type Roster = IndexBuilder<ListIndex & { members: Member[] }>;
-
-function placeOf(members: readonly Member[], order: string): number {
-  let [low, high] = [0, members.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((members[middle]?.order ?? '') < order) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+type Roster = IndexBuilder<ListIndex & { members: OrderedSet<Member> }>;
 
 /** Some of a list's people, kept in order as parties change. `orderOf` leaves a person out by giving nothing. */
 function roster(orderOf: (party: Party, person: Person) => string | undefined): Roster {
@@ -33,12 +23,12 @@ function roster(orderOf: (party: Party, person: Person) => string | undefined): 
       return [{ order: order + party.id + (person === party ? '' : person.id), party, person }];
     });
   return (parties) => {
-    const members = [...parties].flatMap(membersIn).sort((a, b) => compareText(a.order, b.order));
+    const members = new OrderedSet([...parties].flatMap(membersIn));
     return {
       members,
       update(before, after) {
-        for (const { order } of membersIn(before)) members.splice(placeOf(members, order), 1);
-        for (const member of membersIn(after)) members.splice(placeOf(members, member.order), 0, member);
+        for (const member of membersIn(before)) members.delete(member);
+        for (const member of membersIn(after)) members.add(member);
       },
     };
   };
@@ -66,7 +56,7 @@ export const rosters = {
   listed: roster((party, person) => (isListed(person) ? nameOrder(party, person) : undefined)),
 };
 
-/** A roster's people, or a slice of them as `Array.slice` cuts it. */
+/** A roster's people, or a slice of them. A negative `start` counts from the end. */
 export function linesOf(list: EventList, name: keyof typeof rosters, start?: number, end?: number): PersonLine[] {
   const members = list.index(rosters[name]).members.slice(start, end);
   return members.map(({ party, person }) => personLineOf(party, person, list.setup));
