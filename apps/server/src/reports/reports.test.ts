@@ -5,7 +5,7 @@ import { extractText } from 'unpdf';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ApiUser, startTestServer, type TestServer } from '../testing';
 
-const NAMES = ['Zé', 'Łukasz Đorđević', 'Érica Nguyễn', '王小明', 'Ana 🎉', 'Álvaro', '=1+1'];
+const NAMES = ['Zé', 'Łukasz Đorđević', 'Érica Nguyễn', '王小明', 'Ana 🎉 👩🏽‍🚀', 'Álvaro', '=1+1'];
 const contract = { heads: 2, currency: 'BRL', headCents: 18_000, extraCents: 25_050, staffCents: 0 } as const;
 const [diet, tier] = [randomUUID(), randomUUID()];
 let server: TestServer;
@@ -65,7 +65,7 @@ test('the API, the PDF and the workbook give one bill, and door times in the zon
 
 test('the door list keeps every letter of every name, from A to Z', async () => {
   const text = await pdfText('door-list');
-  const printed = ['=1+1', '王小明', 'Álvaro', 'Ana [U+1F389]', 'Érica Nguyễn', 'Łukasz Đorđević', 'Otto', 'Zé'];
+  const printed = ['=1+1', '王小明', 'Álvaro', 'Ana 🎉 👩🏽‍🚀', 'Érica Nguyễn', 'Łukasz Đorđević', 'Otto', 'Zé'];
   const places = printed.map((name) => text.indexOf(name));
   expect(places).not.toContain(-1);
   expect(places).toEqual(places.toSorted((a, b) => a - b));

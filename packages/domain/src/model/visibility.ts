@@ -62,11 +62,15 @@ function differOnlyInAttendance(before: Party, after: Party): boolean {
   return was.length === is.length && is.every((person, place) => person === was[place] || isSame(person, was[place]));
 }
 
+/** A bulk edit asks once for each party, with the same setup. */
+const clientViews = new WeakMap<Setup, Visibility>();
+
 /** A changed party's `clientVersion`. Sending the client a party at its check-in would tell them who has come. */
 export function clientVersionAfter(setup: Setup, before: Party | undefined, after: Party): number | undefined {
   if (!before) return isKnownToClient(after) ? undefined : 0;
   if (differOnlyInAttendance(before, after)) return clientVersionOf(before);
-  const visible = visibilityFor('client', setup);
+  const visible = clientViews.get(setup) ?? visibilityFor('client', setup);
+  clientViews.set(setup, visible);
   const looks = (party: Party): string => JSON.stringify({ ...visible.party(party), version: 0 });
   return looks(before) === looks(after) ? clientVersionOf(before) : undefined;
 }

@@ -9,6 +9,7 @@ type Named = Pick<PersonLine, 'name' | 'companionOf'>;
 export class Wording {
   readonly t: Translate<typeof reportTexts>;
   readonly term: Translate<typeof vocabulary>;
+  private readonly timesByMinute = new Map<number, string>();
 
   constructor(
     readonly setup: Setup,
@@ -19,7 +20,11 @@ export class Wording {
   }
 
   time(at: number): string {
-    return eventClock(at, this.setup);
+    // Asking for a zone's offset is slow, and a report asks for each line.
+    const minute = Math.floor(at / 60_000);
+    const time = this.timesByMinute.get(minute) ?? eventClock(at, this.setup);
+    this.timesByMinute.set(minute, time);
+    return time;
   }
 
   name({ name, companionOf }: Named): string {

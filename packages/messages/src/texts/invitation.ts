@@ -37,7 +37,7 @@ const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 export interface Wording {
   /** The template's {{1}} to {{4}}. */
   parameters: string[];
-  text: string;
+  readonly text: string;
 }
 
 /** Words an event's messages. `form` is the approved template, or a draft for the producer's own WhatsApp. */
@@ -52,6 +52,12 @@ export function invitationWriter(
   return (party, url) => {
     const name = oneLine(party.label ?? party.name);
     const page = url ? t('page', { url }) : t('noPage');
-    return { parameters: [name, event, occasion, page], text: t(form, { name, event, occasion, page }) };
+    return {
+      parameters: [name, event, occasion, page],
+      // Worded on demand: a send needs only the parameters.
+      get text() {
+        return t(form, { name, event, occasion, page });
+      },
+    };
   };
 }

@@ -1,9 +1,13 @@
 import { palettes } from '@guestlist/theme';
-import PDFDocument from 'pdfkit';
 import { fontOf, runsOf, type Face, type Run } from './fonts';
+import { LongDocument } from './long-document';
 
 export const ink = palettes.light;
 export const page = { left: 42, top: 46, width: 511, bottom: 788 };
+
+/** A joiner before a picture is not among them: it makes several emoji into one. */
+const INVISIBLES = /(?!\u200d\p{Extended_Pictographic})\p{Default_Ignorable_Code_Point}/gu;
+const graphemes = new Intl.Segmenter();
 
 export interface TextStyle {
   face: Face;
@@ -17,12 +21,20 @@ export function lineHeight({ size }: TextStyle): number {
 
 /** A4 pages with a cursor. It sets text itself, because pdfkit cannot fall back from one font to another. */
 export class Canvas {
-  readonly pdf: PDFKit.PDFDocument;
+  readonly pdf: LongDocument;
   y = page.top;
   private readonly registered = new Set<Face>();
 
   constructor(title: string, lang: string) {
-    this.pdf = new PDFDocument({ size: 'A4', margin: 0, bufferPages: true, lang, info: { Title: title } });
+    this.pdf = new LongDocument({
+      size: 'A4',
+      margin: 0,
+      autoFirstPage: false,
+      bufferPages: true,
+      lang,
+      info: { Title: title },
+    });
+    this.pdf.addPage();
   }
 
   /** Turns the page unless this much height is left, and says whether it did. */
@@ -39,14 +51,14 @@ export class Canvas {
 
   /** Lines that fit the width, ready for `write`. Nothing is cut off: a word that is too long is broken. */
   wrap(raw: string, style: TextStyle, width: number): string[] {
-    const visible = raw.normalize('NFC').replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+    const visible = raw.normalize('NFC').replace(INVISIBLES, '');
     const text = visible.replace(/[\p{Cc} ]+/gu, ' ').trim();
     const fits = (line: string): boolean => this.widthOf(line, style) <= width;
     if (text === '' || fits(text)) return [text];
     const lines: string[] = [];
     let line = '';
     for (const word of text.split(' ')) {
-      const pieces = fits(word) ? [word] : (word.match(/.\p{M}*/gsu) ?? []);
+      const pieces = fits(word) ? [word] : Array.from(graphemes.segment(word), ({ segment }) => segment);
       for (const [index, piece] of pieces.entries()) {
         const longer = line + (index === 0 && line ? ' ' : '') + piece;
         const isFull = line !== '' && !fits(longer);
@@ -61,12 +73,13 @@ export class Canvas {
   write(text: string, style: TextStyle, x: number, y: number, anchor: 'left' | 'middle' | 'right' = 'left'): void {
     if (text === '') return;
     let left = anchor === 'left' ? x : x - this.widthOf(text, style) / (anchor === 'middle' ? 2 : 1);
-    for (const run of runsOf(text, style.face)) {
+    const runs = runsOf(text, style.face);
+    for (const run of runs) {
       // Given features, pdfkit shapes a run whole and not word by word, which right-to-left text needs.
       const features = run.face === 'universal' ? [] : undefined;
-      const pdf = this.use(run, style).fillColor(style.colour);
+      const pdf = this.use(run, style).fillWith(style.colour);
       pdf.text(run.text, left, y + style.size, { lineBreak: false, baseline: 'alphabetic', features });
-      left += pdf.widthOfString(run.text);
+      if (run !== runs.at(-1)) left += pdf.widthOfString(run.text);
     }
   }
 
@@ -80,10 +93,10 @@ export class Canvas {
 
   rule(colour = ink.rule, y = this.y): void {
     this.pdf
+      .strokeWith(colour, 0.5)
       .moveTo(page.left, y)
       .lineTo(page.left + page.width, y)
-      .lineWidth(0.5)
-      .stroke(colour);
+      .stroke();
   }
 
   doubleRule(): void {
@@ -91,7 +104,7 @@ export class Canvas {
     this.rule(ink.ink, this.y + 2);
   }
 
-  private use({ face }: Run, { size }: TextStyle): PDFKit.PDFDocument {
+  private use({ face }: Run, { size }: TextStyle): LongDocument {
     if (!this.registered.has(face)) this.pdf.registerFont(face, fontOf(face).bytes);
     this.registered.add(face);
     return this.pdf.font(face).fontSize(size);

@@ -21,12 +21,13 @@ export function drawTable(canvas: Canvas, columns: Column[], rows: Row[], langua
 
   function drawBox(ticked: boolean, left: number): void {
     const top = canvas.y + 1.5;
-    canvas.pdf.rect(left, top, BOX, BOX).lineWidth(0.7).stroke(ink.ink);
+    const box = canvas.pdf.strokeWith(ink.ink, 0.7).rect(left, top, BOX, BOX);
     if (ticked)
-      canvas.pdf
-        .path(`M${left + 2} ${top + 4.5}l2 2.5l3.5 -5`)
-        .lineWidth(1.2)
-        .stroke(ink.ink);
+      box
+        .moveTo(left + 2, top + 4.5)
+        .lineTo(left + 4, top + 7)
+        .lineTo(left + 7.5, top + 2);
+    box.stroke();
   }
 
   function drawCells({ cells, style }: Row, text: TextStyle): void {

@@ -37,7 +37,10 @@ export function drawBars(canvas: Canvas, rows: Row[], language: Language): void 
       const height = (value / tallest) * CHART_HEIGHT;
       const count = cellText(value, language);
       if (value > 0) {
-        canvas.pdf.rect(middle - step * 0.4, base - height, step * 0.8, height).fill(ink.accent);
+        canvas.pdf
+          .fillWith(ink.accent)
+          .rect(middle - step * 0.4, base - height, step * 0.8, height)
+          .fill();
         const size = Math.min(AXIS.size, (AXIS.size * step) / canvas.widthOf(count, AXIS));
         canvas.write(count, { ...AXIS, size }, middle, base - height - size - 3, 'middle');
       }

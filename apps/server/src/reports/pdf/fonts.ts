@@ -7,10 +7,13 @@ const FILES = {
   regular: '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
   bold: '@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
   serif: '@expo-google-fonts/source-serif-4/600SemiBold/SourceSerif4_600SemiBold.ttf',
+  emoji: '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
   /** Plain, but it has every script of Unicode's basic plane, whatever the file's name says. */
   universal: '@fontsource/unifont/files/unifont-latin-400-normal.woff',
 };
 export type Face = keyof typeof FILES;
+
+const FALLBACKS: Face[] = ['regular', 'emoji', 'universal'];
 
 const loaded = new Map<Face, { bytes: Buffer; font: Font }>();
 
@@ -53,8 +56,9 @@ export function runsOf(text: string, face: Face): Run[] {
   for (const character of text) {
     const code = character.codePointAt(0) ?? 0;
     const last = runs.at(-1);
-    // A space stays in its run, so that the words of a right-to-left name keep their order.
-    const candidates = character === ' ' ? [last?.face ?? face] : [face, 'regular' as const, 'universal' as const];
+    // A joiner stays with its emoji, and a space with its words, so that those of a right-to-left name keep their order.
+    const staysInRun = last && character === (last.face === 'emoji' ? '\u200d' : ' ');
+    const candidates = staysInRun ? [last.face] : [face, ...FALLBACKS];
     const found = candidates.find((each) => fontOf(each).font.hasGlyphForCodePoint(code));
     const run = { face: found ?? face, text: found ? character : `[U+${code.toString(16).toUpperCase()}]` };
     if (last?.face === run.face) last.text += run.text;
