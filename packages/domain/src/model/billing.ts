@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 import { limits } from './limits';
-import { countSchema, filledTextSchema, idSchema } from './values';
+import { charges } from './party';
+import { countSchema, filledTextSchema, idSchema, instantSchema, textSchema } from './values';
 
 /** Small enough that the largest event's bill stays an exact integer. */
 export const MOST_CENTS = 10_000_000_000;
 export const MOST_ADJUSTMENTS = 100;
+/** More would not fit in the request that closes a statement. */
+export const MOST_FROZEN_WALK_INS = 3000;
 
 /** Each has a hundred cents. */
 export const currencies = ['BRL', 'USD', 'EUR', 'GBP', 'ARS', 'AUD', 'CAD', 'CHF', 'COP', 'MXN', 'UYU'] as const;
@@ -49,12 +52,34 @@ export const billBasisSchema = v.object({
 });
 export type BillBasis = v.InferOutput<typeof billBasisSchema>;
 
+/** The walk-ins on a closed statement. Their names stay on the list alone, where erasure reaches them. */
+export const frozenWalkInsSchema = v.pipe(
+  v.array(
+    v.object({
+      id: idSchema,
+      charge: v.picklist(charges),
+      deleted: v.boolean(),
+      arrivedAt: v.optional(instantSchema),
+      servedBy: v.optional(textSchema(limits.nameLength)),
+    }),
+  ),
+  v.maxLength(MOST_FROZEN_WALK_INS),
+);
+
 /** Only producers see it. */
 export const billingSchema = v.object({
   contract: v.optional(contractSchema),
   adjustments: v.array(adjustmentSchema),
   /** The statement as its closer saw it, on a list at `seenVersion`. */
-  closed: v.optional(v.object({ basis: billBasisSchema, at: v.number(), by: v.string(), seenVersion: v.number() })),
+  closed: v.optional(
+    v.object({
+      basis: billBasisSchema,
+      walkIns: v.optional(frozenWalkInsSchema),
+      at: v.number(),
+      by: v.string(),
+      seenVersion: v.number(),
+    }),
+  ),
   /** By a walk-in's id, the look-alikes that the producer ruled to be other people. */
   distinctFrom: v.record(v.string(), v.array(v.string())),
 });

@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { adjustmentSchema, billBasisSchema, contractSchema, MOST_ADJUSTMENTS, type Billing } from '../model/billing';
+import {
+  adjustmentSchema,
+  billBasisSchema,
+  contractSchema,
+  frozenWalkInsSchema,
+  MOST_ADJUSTMENTS,
+  type Billing,
+} from '../model/billing';
 import { producers } from '../model/roles';
 import { countSchema, idSchema } from '../model/values';
 import { defineRule } from './rule';
@@ -57,12 +64,12 @@ export const removeAdjustment = defineRule(
 /** It carries the figures that the producer saw, since those are what was agreed with the caterer, offline too. */
 export const closeStatement = defineRule(
   'statement.close',
-  { basis: billBasisSchema, seenVersion: countSchema },
+  { basis: billBasisSchema, walkIns: v.optional(frozenWalkInsSchema), seenVersion: countSchema },
   {
     roles: producers,
-    apply(work, { basis, seenVersion }) {
+    apply(work, { basis, walkIns, seenVersion }) {
       if (work.list.setup.billing?.closed) return { code: 'statement_closed' };
-      openBilling(work).closed = { basis, seenVersion, at: work.at, by: work.author.id };
+      openBilling(work).closed = { basis, walkIns, seenVersion, at: work.at, by: work.author.id };
       return undefined;
     },
   },

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { EventList } from '../list/event-list';
 import { everyoneIn } from '../model/party';
 import { visibilityFor } from '../model/visibility';
+import { tablesOf } from '../list/table-usage';
 import * as intents from '../operations/intents';
 import { generateGuests, ListBench, producer, receptionist } from '../testing';
 import {
@@ -160,6 +161,24 @@ describe('a small night, worked out separately', () => {
     expect(statementOf(list)).toEqual({ bill: amendment!.bill, walkIns: linesOf(list, 'walkIns') });
   });
 
+  test('keeps the walk-ins that it closed with, though one is undone, recharged or merged since', () => {
+    const { bench, list, now, ana } = smallNight();
+    bench.apply(intents.walkInIntents({ id: bench.newId(), name: 'Ivo', companions: [] }), beto);
+    bench.apply(closeStatementIntents(list, bench.version));
+    const printed = () =>
+      statementOf(list)!.walkIns.map(({ id, charge, arrivedAt, servedBy }) => [id, charge, arrivedAt, servedBy]);
+    const atClosing = printed();
+    const [undone, recharged, merged] = statementOf(list)!.walkIns.map(({ id }) => id);
+    bench.apply([
+      ...intents.undoIntents(now(undone!)),
+      ...intents.editIntents([recharged!], { charge: 'free' }, bench.version),
+      { kind: 'people.merge', keptId: ana.id, mergedId: merged! },
+    ]);
+    expect(linesOf(list, 'walkIns')).toMatchObject([{ id: recharged, charge: 'free' }]);
+    expect(printed()).toEqual(atClosing);
+    expect(statementOf(list)!.amendment!.differenceCents).toBeLessThan(0);
+  });
+
   test("does not amend for the closer's own check-ins that were still waiting to sync", () => {
     const { bench, list, now, ana } = smallNight();
     const confirmedVersion = bench.version;
@@ -214,7 +233,7 @@ describe('a small night, worked out separately', () => {
 });
 
 test('figures kept up change by change equal those counted afresh', () => {
-  const steps = fc.array(fc.tuple(fc.nat(7), fc.nat(), fc.nat(), fc.nat(300)), { minLength: 30, maxLength: 60 });
+  const steps = fc.array(fc.tuple(fc.nat(8), fc.nat(), fc.nat(), fc.nat(300)), { minLength: 30, maxLength: 60 });
   const property = fc.property(steps, (moves) => {
     const bench = new ListBench();
     const { list } = bench;
@@ -222,6 +241,7 @@ test('figures kept up change by change equal those counted afresh', () => {
     bench.now = at(26, 0);
     for (const [kind, a, b, minute] of moves) {
       reportOf(list);
+      tablesOf(list);
       const people = [...list.parties()].flatMap(everyoneIn);
       const [one, other] = [people[a % people.length]!, people[b % people.length]!];
       const options = [
@@ -233,12 +253,14 @@ test('figures kept up change by change equal those counted afresh', () => {
         intents.editIntents([one.id], { rsvp: 'confirmed', band: 'child' }, bench.version),
         intents.walkInCompanionIntents(one.id, { id: bench.newId() }),
         [{ kind: 'people.merge' as const, keptId: one.id, mergedId: other.id }],
+        intents.editIntents([one.id], { table: String(b % 5) }, bench.version),
       ];
       bench.apply(options[kind]!, producer, at(19, minute));
     }
     const fresh = new EventList(list.setup);
     fresh.put(new Map([...list.parties()].reverse().map((party) => [party.id, party])));
     expect(reportOf(list)).toEqual(reportOf(fresh));
+    expect(tablesOf(list)).toEqual(tablesOf(fresh));
   });
   fc.assert(property, { seed: 8, numRuns: 25 });
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { presenceOf } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
-import { billBasisSchema, type Adjustment, type BillBasis, type Billing } from '../model/billing';
+import { billBasisSchema, MOST_FROZEN_WALK_INS, type Adjustment, type BillBasis, type Billing } from '../model/billing';
 import { everyoneIn, type Entry } from '../model/party';
 import { staffName } from '../model/setup';
 import type { Intent } from '../operations/operation';
@@ -22,7 +22,7 @@ const billSchema = v.object({
 export type Bill = v.InferOutput<typeof billSchema>;
 
 export const statementSchema = v.object({
-  /** Frozen, once the statement is closed. */
+  /** Frozen once the statement is closed, like the next. */
   bill: billSchema,
   walkIns: v.array(personLineSchema),
   closed: v.optional(v.object({ at: v.number(), by: v.string() })),
@@ -72,24 +72,34 @@ function cameAfterClosing(list: EventList, closed: Closing): PersonLine[] {
   return lines.sort((a, b) => (a.arrivedAt ?? Number.MAX_VALUE) - (b.arrivedAt ?? Number.MAX_VALUE));
 }
 
+function walkInsAtClosing(list: EventList, { walkIns }: Closing, late: readonly PersonLine[]): PersonLine[] {
+  if (!walkIns) {
+    const lateIds = new Set(late.map(({ id }) => id));
+    return linesOf(list, 'walkIns').filter(({ id }) => !lateIds.has(id));
+  }
+  return walkIns.flatMap(({ id, charge, deleted, arrivedAt, servedBy }) => {
+    const [party, person] = [list.partyOf(id), list.person(id)];
+    const frozen = { id, charge, deleted, arrivedAt, servedBy, origin: 'walk_in' as const, attended: true };
+    return party && person ? [{ ...personLineOf(party, person, list.setup), ...frozen }] : [];
+  });
+}
+
 /** The caterer's statement. There is none until the contract is entered. */
 export function statementOf(list: EventList): Statement | undefined {
   const basis = basisOf(list);
   const closed = list.setup.billing?.closed;
   if (!basis) return undefined;
   const current = billOf(basis);
-  const walkIns = linesOf(list, 'walkIns');
-  if (!closed) return { bill: current, walkIns };
+  if (!closed) return { bill: current, walkIns: linesOf(list, 'walkIns') };
 
   const bill = billOf(closed.basis);
   const people = cameAfterClosing(list, closed);
-  const lateIds = new Set(people.map(({ id }) => id));
   const differenceCents = current.dueCents - bill.dueCents;
   const recounted = Object.entries(current.people).some(([charge, n]) => Reflect.get(bill.people, charge) !== n);
   const isAmended = people.length > 0 || differenceCents !== 0 || recounted;
   return {
     bill,
-    walkIns: walkIns.filter(({ id }) => !lateIds.has(id)),
+    walkIns: walkInsAtClosing(list, closed, people),
     closed: { at: closed.at, by: staffName(list.setup, closed.by) },
     amendment: isAmended ? { bill: current, differenceCents, people } : undefined,
   };
@@ -97,5 +107,13 @@ export function statementOf(list: EventList): Statement | undefined {
 
 export function closeStatementIntents(list: EventList, seenVersion: number): Intent[] {
   const basis = basisOf(list);
-  return basis ? [{ kind: 'statement.close', basis, seenVersion }] : [];
+  const seen = linesOf(list, 'walkIns').map(({ id, charge, deleted, arrivedAt, servedBy }) => ({
+    id,
+    charge,
+    deleted,
+    arrivedAt,
+    servedBy,
+  }));
+  const walkIns = seen.length <= MOST_FROZEN_WALK_INS ? seen : undefined;
+  return basis ? [{ kind: 'statement.close', basis, walkIns, seenVersion }] : [];
 }
