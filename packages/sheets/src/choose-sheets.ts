@@ -8,12 +8,23 @@ import { containing, shareOf, wordsOf } from './words/words';
 const SET_ASIDE = containing(`exemplo, example, ejemplo, sample, antig[ao], old, backup, rascunho, draft, removidos,
   excluidos, cortados, removed, espera, waitlist, config\\w*, dashboard, ajuda, help, readme, leia me`);
 
+const TRADE =
+  containing(`buffet, bufe, cater\\w+, dj, banda?, foto\\w*, photo\\w*, video\\w*, filmagem, florist\\w*, flowers,
+  floricultura, decor\\w+, cerimonial\\w*, planner, venue, salao, bolo, cake, baker\\w*, doces, maquiagem, makeup, bartender`);
+
 function namesIn({ parties }: SheetReading): string[] {
   return parties.flatMap((party) => [party, ...party.companions].flatMap(({ name }) => (name ? wordsOf(name) : [])));
 }
 
 function hasNameHeader({ columns }: SheetReading): boolean {
-  return withMeaning(columns, 'name', 'firstName').some(({ clue }) => clue.kind !== 'unknown');
+  return withMeaning(columns, 'name', 'firstName').some(({ clue }) => clue.kind !== 'unknown' && clue.kind !== 'group');
+}
+
+/** A planner's workbook lists its suppliers with names and phones too. */
+function listsTrades({ columns }: SheetReading): boolean {
+  return withMeaning(columns, 'name', 'field', 'group').some(
+    ({ values }) => shareOf(values, (value) => TRADE.test(wordsOf(value))) >= 0.5,
+  );
 }
 
 /** The sheets that hold guests: not hidden, not about other things, and not the same people arranged another way. */
@@ -22,7 +33,7 @@ export function chooseSheets(sheets: SheetReading[]): Set<SheetReading> {
   if (visible.length <= 1) return new Set(visible);
   const likely = visible.filter((sheet) => {
     const title = wordsOf(sheet.name);
-    if (NOT_GUESTS.test(title) || SET_ASIDE.test(title)) return false;
+    if (NOT_GUESTS.test(title) || SET_ASIDE.test(title) || listsTrades(sheet)) return false;
     return (
       hasNameHeader(sheet) ||
       shareOf(sheet.parties, ({ name }) => startsWithGivenName(name)) >= 0.25 ||

@@ -1,5 +1,6 @@
 import { limits, type ReadingChoices, type ReadParty } from '@guestlist/domain';
 import { assignMeanings } from './columns/assign-meanings';
+import { warnOfDoubtfulFields } from './columns/beside-names';
 import { withMeaning, type Column } from './columns/column';
 import { settleCounts } from './columns/count-question';
 import { splitBlocks, type Block } from './columns/side-by-side';
@@ -68,6 +69,7 @@ export function readSheet(grid: Grid, country: string, choices: ReadingChoices):
     if (column) Object.assign(column, { meaning, chosen: true });
   }
   settleCounts(columns, cellsOf(rows), log);
+  warnOfDoubtfulFields(columns, cellsOf(rows), log);
   fillMerged(rows, columns);
 
   const blocks = splitBlocks(columns);

@@ -41,6 +41,7 @@ export const readingWarningCodes = [
   'sheet_skipped',
   'sheet_hidden',
   'no_header',
+  'column_doubtful',
   'text_skipped',
   'heading_skipped',
   'maybe_heading',
@@ -77,6 +78,7 @@ export type ReadingWarning = v.InferOutput<typeof readingWarningSchema>;
 
 export const readingQuestionCodes = [
   'count_includes_guest',
+  'count_includes_children',
   'shared_value_is_party',
   'blank_continues_party',
   'blank_repeats_above',

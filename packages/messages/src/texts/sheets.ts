@@ -21,6 +21,8 @@ export const sheetTexts = defineTexts(
       sheet_skipped: 'The sheet "{{sheet}}" was left out: it does not look like more guests.',
       sheet_hidden: 'The sheet "{{sheet}}" was left out because it is hidden.',
       no_header: 'There is no header, so columns were recognised by what they hold.',
+      column_doubtful:
+        'The column {{column}} became a custom field, but may hold companions or a head count. Check its meaning.',
       text_skipped: '"{{value}}" was skipped: it reads as a title or a remark.',
       heading_skipped: '"{{value}}" was read as a section heading, not as a guest.',
       maybe_heading: '"{{value}}" was read as a guest, but may be a heading.',
@@ -44,6 +46,7 @@ export const sheetTexts = defineTexts(
     },
     question: {
       count_includes_guest: 'Does {{column}} include the guest?',
+      count_includes_children: 'Does {{column}} include the children?',
       shared_value_is_party: 'Are people with the same {{column}} one party?',
       blank_continues_party: 'Does an empty {{column}} mean "same party as above"?',
       blank_repeats_above: 'Does an empty {{column}} mean "same as above"?',
@@ -100,6 +103,8 @@ export const sheetTexts = defineTexts(
       sheet_skipped: 'A aba "{{sheet}}" ficou de fora: não parece trazer outros convidados.',
       sheet_hidden: 'A aba "{{sheet}}" ficou de fora porque está oculta.',
       no_header: 'Não há cabeçalho, então as colunas foram reconhecidas pelo conteúdo.',
+      column_doubtful:
+        'A coluna {{column}} virou campo personalizado, mas pode trazer acompanhantes ou o número de pessoas. Confira.',
       text_skipped: '"{{value}}" foi ignorado: parece um título ou um recado.',
       heading_skipped: '"{{value}}" foi lido como título de seção, e não como convidado.',
       maybe_heading: '"{{value}}" foi lido como convidado, mas pode ser um título.',
@@ -123,6 +128,7 @@ export const sheetTexts = defineTexts(
     },
     question: {
       count_includes_guest: '{{column}} já inclui o convidado?',
+      count_includes_children: '{{column}} já inclui as crianças?',
       shared_value_is_party: 'Quem tem o mesmo valor em {{column}} está no mesmo convite?',
       blank_continues_party: '{{column}} em branco quer dizer "mesmo convite da linha de cima"?',
       blank_repeats_above: '{{column}} em branco quer dizer "igual à linha de cima"?',

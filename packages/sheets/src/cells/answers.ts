@@ -44,7 +44,8 @@ const DECLINED =
 const CONFIRMED = containing(
   COMING,
   `sim, si, yes, confirm\\w+, conf, accept\\w*, aceit\\w+, acept\\w+, count me in, ^ja$, ^ok, booked, aprovad[ao], approved,
-  aprobad[ao], pag[ao], paid, completed?, checked in, registered, valid[ao]?, ativo, activo, active, emitido, issued, concluido,
+  aprobad[ao], pag[ao], paid, completed?, checked in, registered, valid[ao]?, ativo, activo, active, emitid[ao], issued, concluid[ao],
+  finalizad[ao],
   com certeza, claro`,
 );
 
@@ -81,6 +82,11 @@ export function readBand(text: string): Band | undefined {
   if (years === undefined) return undefined;
   const age = Number(years);
   return age < 3 ? 'infant' : age < 12 ? 'child' : age < 18 ? 'teen' : 'adult';
+}
+
+/** Only in a column of bands do A and C stand for adult and child. */
+export function readBandOrInitial(text: string): Band | undefined {
+  return /^a$/i.test(text) ? 'adult' : /^c$/i.test(text) ? 'child' : readBand(text);
 }
 
 const CHARGES: [Charge, RegExp][] = [

@@ -17,7 +17,9 @@ const LEADING_YES = /^(?:sim|s[ií]|yes)(?:[\s,.:;!(–-]+|$)/i;
 const REFUSAL = startingWith(
   `nao, no, not, none, nenhum, nenhuma, ninguem, ninguno, sem, sin, (?:vou|irei|voy) (?:sozinh[ao]|sol[ao])`,
 );
-const ALLOWED = exactly('allowed, permitido, liberado, invited, com acompanhante, con acompanante');
+const ALLOWED = exactly(
+  'allowed, permitido, liberado, invited, (?:com|con|with)(?: acompanhante| acompanante| guest)?',
+);
 const UNSURE = startingWith(`talvez, maybe, quizas?, tal vez, ainda nao, nao sei, not sure, no se, perguntar, ver com,
   verificar, ask, pendente, pending, depende, possibly`);
 const SENTENCE = /\b(?:vou|irei|levarei|levar|levo|voy|llevo|llevare|will|am|bringing|bring|plus one)\b/;
@@ -39,7 +41,9 @@ export function readCompanions(text: string): CompanionCell {
     return { people: [], yes: true, count: countIn(text), unclear: true };
   if (!/\p{L}/u.test(text) || text.includes('@')) return { people: [], unclear: true };
   const list = isOnePlainName(text) ? text : withoutNumbering(text);
-  return splitNames(list.replace(/[^\S\n]+/g, ' '), { list: true });
+  return splitNames(list.replace(/[^\S\n]+/g, ' ').replace(/^(?:and|e|y|com|con|with) (?=\p{L}{3})/u, ''), {
+    list: true,
+  });
 }
 
 function countIn(sentence: string): Count | undefined {

@@ -1,5 +1,5 @@
 import { CHILD, CHILD_WORDS } from '../words/people-words';
-import { LINKING_WORDS, madeOf, wordsOf } from '../words/words';
+import { exactly, LINKING_WORDS, madeOf, wordsOf } from '../words/words';
 
 const NUMBER_WORDS = [
   'zero cero',
@@ -32,6 +32,8 @@ const UNIT = madeOf(
 /** "Seat 12" and "P-12" name one thing, where "12 seats" and "12 p" count people. */
 const NUMBERED_THING = /^(?:p|seat|lugar|convite|senha|ingresso|boleto|pase|ticket|entrada|cupo) ?\d+$/;
 
+const ALONE = exactly('individual, (?:so|somente|apenas) eu, solo yo, (?:just|only) (?:me|myself)');
+
 export interface Count {
   people: number;
   /** How many of them are said to be children. */
@@ -47,6 +49,7 @@ export function readCount(text: string): Count | undefined {
   const words = wordsOf(text).replace(/(\d)(?=[a-z])|(x)(?=\d)/g, '$& ');
   if (NUMBERED_THING.test(words)) return undefined;
   if (/^(?:casal|couple|matrimonio)$/.test(words)) return { people: 2, children: 0, includesGuest: true };
+  if (ALONE.test(words)) return { people: 1, children: 0, includesGuest: true };
   const self = /^(?:eu|me|yo) /.test(words);
   const count: Count = { people: self ? 1 : 0, children: 0 };
   let last: number | undefined;

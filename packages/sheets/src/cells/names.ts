@@ -134,9 +134,12 @@ function seatsIn(text: string): Mention[] | undefined {
   if (ONE_SEAT.test(words.replace(/ \d$/, '')) || NAME_TO_COME.test(words) || /^\?+$/.test(text)) return [{ band }];
   if (FAMILY_SEATS.test(words)) return [{ vague: true }];
   if (MANY_SEATS.test(words)) return seats(2, { band, vague: true });
-  const [first = '', ...others] = words.split(' ');
+  const [first = '', ...others] = words.replace(/^(\d+) ?x /, '$1 ').split(' ');
   const unit = others.join(' ');
-  const number = ONE_SEAT.test(unit) || MANY_SEATS.test(unit) ? readNumber(first) : readCount(text)?.people;
+  const number =
+    ONE_SEAT.test(unit) || NAME_TO_COME.test(unit) || MANY_SEATS.test(unit)
+      ? readNumber(first)
+      : readCount(text)?.people;
   return number === undefined || number > MAX_SEATS ? undefined : seats(number, { band });
 }
 

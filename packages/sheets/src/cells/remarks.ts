@@ -1,4 +1,6 @@
 import type { Band, Rsvp } from '@guestlist/domain';
+import { startsWithGivenName } from '../words/known-names';
+import { isCircle, isListHeading, isNamedFamily } from '../words/people-words';
 import { exactly, wordsOf } from '../words/words';
 import { readBand, readRsvp } from './answers';
 import { readCount, type Count } from './counts';
@@ -7,6 +9,8 @@ import { readCount, type Count } from './counts';
 export interface Remarks {
   phone?: string;
   table?: string;
+  group?: string;
+  family?: string;
   rsvp?: Rsvp;
   count?: Count;
   notes: string[];
@@ -48,12 +52,25 @@ export function undecorated(text: string): string {
     .replace(/^[*_~=# ]+|(?<![*_~= ])[*_~= ]+$/g, '');
 }
 
+/** "Mesa 1: Lia, Rui", "Padrinhos: Lia e Rui", "Família Prado: Lia, Rui": a heading with its people on one line. */
+export function headsNames(text: string): boolean {
+  const [, heading = '', names = ''] = /^([^:]{1,60}): ?(\p{L}.*)$/su.exec(text) ?? [];
+  if (!names || !(isListHeading(heading) || isNamedFamily(heading)) || isCircle(names)) return false;
+  return startsWithGivenName(names) || /^\p{Lu}.*(?:,| e| y| and| &) \p{Lu}/u.test(names);
+}
+
 /** Parts the names in `text` from its phone, table, answer, head count and comments. */
 export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   const remarks: Remarks = { notes: [] };
   const mark = /[✓✔✅☑✗✘❌✖🚫]/u.exec(text)?.[0];
   if (mark) remarks.rsvp = readRsvp(mark);
   let rest = undecorated(text).replace(/[^\S\n]+/g, ' ');
+  if (headsNames(rest)) {
+    const [heading = ''] = rest.split(':', 1);
+    if (isNamedFamily(heading)) remarks.family = heading;
+    else if (isCircle(heading)) remarks.group = heading;
+    if (!TABLE.test(heading)) rest = rest.slice(heading.length + 1).trim();
+  }
   const take = (pattern: RegExp): string | undefined => {
     const found = pattern.exec(rest)?.[0];
     if (found) rest = rest.replace(found, /^\(\d+\)/.test(found) || !found.startsWith('(') ? ' - ' : ' - (');

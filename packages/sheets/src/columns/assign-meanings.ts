@@ -1,8 +1,9 @@
 import { isBlank, readYesNo } from '../cells/answers';
 import { isNamedFamily } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
+import { settleUnknownCounts } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
-import { NAME } from './header-words';
+import { NAME, NOT_GUESTS } from './header-words';
 import { judgeColumn } from './judge-column';
 import { readHeader } from './read-header';
 import { guessWithoutHeaders, settleNames } from './settle-names';
@@ -15,9 +16,11 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   const columns = collectColumns(headers, rows);
   for (const column of columns) column.meaning = judgeColumn(column, country);
   dropSideNotes(columns, rows.length);
-  settleNames(columns);
+  settleNames(columns, rows);
   settleFollowUps(columns);
-  if (headers.length === 0) guessWithoutHeaders(columns, rows);
+  settleCompanionDetails(columns);
+  if (headers.length === 0) guessWithoutHeaders(columns);
+  settleUnknownCounts(columns, rows);
   settleRowNumbers(columns, rows);
   settleGroups(columns, rows);
   settleRivals(columns);
@@ -46,8 +49,9 @@ function dropSideNotes(columns: Column[], rowCount: number): void {
   const gap = columns.findIndex((column, place) => place > 0 && column.index > (columns[place - 1]?.index ?? 0) + 1);
   const beside = gap < 0 ? [] : columns.slice(gap);
   const sums = /\b(?:total|totais|totals|resumo|resumen|summary|legenda|confirmados|pendentes)\b/;
-  const isSummary = beside.some(({ header, values }) =>
-    [header, ...values.slice(0, 5)].some((text) => sums.test(wordsOf(text))),
+  const isSummary = beside.some(
+    ({ header, clue, values }) =>
+      NOT_GUESTS.test(clue.words) || [header, ...values.slice(0, 5)].some((text) => sums.test(wordsOf(text))),
   );
   if (!isSummary || beside.some(({ meaning }) => meaning === 'phone')) return;
   if (
@@ -81,6 +85,27 @@ function settleFollowUps(columns: Column[]): void {
       if (aboutChildren && shareOf(before.values, (value) => readYesNo(value) !== undefined) > 0.9)
         before.meaning = 'field';
     }
+  }
+}
+
+/** An "Idade" after a child's name, or a second "Sobrenome" after a companion's, is about that person. */
+function settleCompanionDetails(columns: Column[]): void {
+  let person: Column | undefined;
+  for (const column of columns) {
+    const { clue, meaning } = column;
+    if (meaning === 'companions' || meaning === 'childNames') person = column;
+    if (!person?.clue.slot || clue.slot) continue;
+    const repeated = columns.some(
+      (other) =>
+        other.clue.words === clue.words && (other.index < column.index || (other !== column && meaning === 'band')),
+    );
+    const isDetail = ['band', 'rsvp', 'lastName', 'field'].includes(meaning) && clue.words !== '';
+    if (!isDetail || !(repeated || (meaning === 'band' && person.meaning === 'childNames'))) {
+      if (meaning !== 'phone') person = undefined;
+      continue;
+    }
+    column.clue = { ...clue, slot: person.clue.slot };
+    if (meaning === 'lastName') column.meaning = 'companionLastName';
   }
 }
 

@@ -28,6 +28,23 @@ export function settleCounts(columns: Column[], rows: string[][], log: SheetLog)
     const excludes = compared.length > 0 ? shareOf(compared, Boolean) > 0.6 : zeros;
     if (!log.ask('count_includes_guest', !excludes, column)) column.meaning = 'companionCount';
   }
+  settleChildren(columns, rows, log);
+}
+
+/** Beside a count of children, a count that is not called a total may be of the adults alone. */
+function settleChildren(columns: Column[], rows: string[][], log: SheetLog): void {
+  const [size] = withMeaning(columns, 'partySize');
+  const [children] = withMeaning(columns, 'children');
+  if (!size || size.chosen || !children?.values.length || withMeaning(columns, 'adults').length > 0) return;
+  if (/\btotal\b/.test(size.clue.words)) return;
+  const count = (row: string[], { index }: Column): number => readCount(row[index] ?? '')?.people ?? 0;
+  const noRoom = rows
+    .slice(0, 300)
+    .some(
+      (row) =>
+        count(row, size) > 0 && count(row, children) >= count(row, size) && count(row, children) + count(row, size) > 2,
+    );
+  if (!log.ask('count_includes_children', !noRoom, size)) size.meaning = 'adults';
 }
 
 /** One son may bear his father's name. When most rows repeat it, the column lists the guest too. */

@@ -16,8 +16,10 @@ export const ONLY_ABOUT_THE_GUEST = madeOf(
   `complet[ao]s?, full, principal, main, primary, lead, seu, teu, su, tu, your, qual, cual, es, what, is, lista, list,
   display, 1, sobrenome, apellidos?, apelido, first, last, surname, contato, contact, contacto, cliente, customer, client`,
 );
+/** Someone who brings others, and so may be written again for each of them. */
+export const HOST = containing('titular, colaborador, funcionario, employee, alun[ao], formand[ao], member, socio');
 export const TICKET_HOLDER = exactly(
-  'ticket ?holder(?: name)?, (?:titular|portador) (?:do|del) (?:ingresso|boleto|bilhete), nome no ingresso',
+  'ticket ?holder(?: name)?, (?:titular|portador) (?:do|del) (?:ingresso|boleto|bilhete), nome no ingresso, name on (?:the )?ticket',
 );
 export const FIRST_NAME = containing(
   'first ?names?, given ?name, forename, primeiro nome, primer nombre, nome proprio, prenome, nombre de pila, fname, first$',
@@ -32,7 +34,7 @@ export const WHOLE_NAME = containing(
   '(?:nome|nombres?|name|first) (?:e |y |and )?(?:sobrenome|apelido|apellidos?|surname|last), complet[ao]s?, full',
 );
 export const BUYER =
-  containing(`buyer, purchaser, booker, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
+  containing(`buyer, purchaser, booker, (?:bought|booked|purchased|ordered) by, comprado por, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
   cracha, badge, nickname, apelido, apodo, file as`);
 
 export const COMPANION = containing(
@@ -43,11 +45,12 @@ export const COMPANION = containing(
   (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), levar alguem,
   (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
-  (?:everyone|anyone|who) else, quem mais, quien mas, secondary guest, add?t?n? l guests?, addt?l guests?,
+  (?:everyone|anyone|who) else, quem mais, quien mas, com quem, con quien, with whom, mais quant[ao]s, quant[ao]s a mais,
+  how many (?:more|others), secondary guest, add?t?n? l guests?, addt?l guests?,
   nomes? del[ae]s?, their names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
-export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?');
-export const ADULTS = containing('adult[ao]s?, adults?');
+export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?, chd, crianc, cri');
+export const ADULTS = containing('adult[ao]s?, adults?, adul, adt');
 /** Other ways to count a party in parts. */
 export const PART_OF_COUNT = exactly('homens, mulheres, hombres, mujeres, men, women, (?:nao )?pagantes');
 export const COMPANION_OF =
@@ -55,6 +58,7 @@ export const COMPANION_OF =
   vinculado a, vem com$, linked to`);
 export const INCLUDING_YOU = containing(
   '(?<!not )(?:incluindo|including|incluyendo\\w*|incl|contando|counting), total de pessoas',
+  '(?:convidado|titular|invitado|voce|you|guest) (?:e |y |and |mais |plus )?(?:acomp\\w*|companions), total (?:com|con|with)',
 );
 export const HOW_MANY =
   containing(`qtd\\w*, qtde?, qt, qnt\\w*, qde, quant\\w*, qty, cant, cantidad, cuant[ao]s, how many, count,
@@ -94,7 +98,9 @@ export const ANSWERED = containing(
 );
 export const STATUS = containing('status, situacao, situacion, estado, estatus, retorno');
 
-export const ORDER = containing('order, pedido, orden, compra, booking, reserva, reservation, transaction, transacao');
+export const ORDER = containing(
+  'order, confirmation (?:code|number|n|no|id), pedido, orden, compra, booking, reserva, reservation, transaction, transacao',
+);
 export const FAMILY = containing('familias?, family, households?, party, nucleo, hogar, casal, couple');
 export const INVITATION = containing(
   'convite, invitation, invite, invitacion, envelope, sobre, addressee, mailing name',
@@ -131,7 +137,7 @@ export const EVENT = containing(
 export const NOT_GUESTS =
   containing(`produtos?, productos?, products?, ite[mn]s?, descricao, descripcion, description, concepto,
   fornecedor(?:es)?, proveedor(?:es)?, vendors?, suppliers?, servicos?, servicios?, services?, orcamento, orcado, presupuesto, budget,
-  despesas?, gastos?, expenses?, custos, costs, tarefas?, tareas?, tasks?, checklist, to do, cronograma, timeline, schedule,
+  despesas?, gastos?, expenses?, financ\\w+, finanzas, money, pagamentos, payments, contratos, contracts, custos, costs, tarefas?, tareas?, tasks?, checklist, to do, cronograma, timeline, schedule,
   resumo, resumen, summary, legenda, legend, instrucoes, instrucciones, instructions, presentes, gifts, regalos, musicas, playlist, capacidade, capacity`);
 export const MONEY = containing(
   'valor, preco, precio, price, cost, custo, costo, amount, monto, importe, deposit, saldo',

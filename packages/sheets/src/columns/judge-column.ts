@@ -1,16 +1,15 @@
 import { normalizePhone, type ColumnMeaning } from '@guestlist/domain';
-import { readBand, readCharge, readRole, readRsvp, readYesNo } from '../cells/answers';
+import { readBand, readBandOrInitial, readCharge, readRole, readRsvp, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
 import { guessOldMobile, isPhoneLike, isTaxId } from '../cells/phones';
 import { isNamedFamily, isNameLike, isSide } from '../words/people-words';
 import { containing, shareOf, wordsOf } from '../words/words';
 import type { Column } from './column';
-import { PERSON, SEATS } from './header-words';
+import { INVITATION, PERSON, SEATS } from './header-words';
 
 const DELIVERY =
   containing(`entregue, enviado, impresso, fisico, digital, virtual, online, papel, individual, printed, sent,
   entregado, cerimonia, festa, ceremony, reception, evening, email, whatsapp, correio`);
-const PAYMENT = containing('pagamento, payment, pago, ticket, ingresso, order, pedido, attendee');
 
 function mostly(values: string[], test: (value: string) => unknown, share = 0.6): boolean {
   return shareOf(values, test) >= share;
@@ -77,11 +76,11 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
     case 'rsvp':
       return emptyOr((value) => readRsvp(value) ?? isCount(value), 0.5) ? kind : 'field';
     case 'status':
-      return emptyOr(readRsvp, PAYMENT.test(words) ? 0.5 : 0.6) ? 'rsvp' : 'field';
+      return emptyOr(readRsvp) || mostly(values, isWordAnswer, 0.3) ? 'rsvp' : 'field';
     case 'answered':
       return mostly(values, isWordAnswer) ? 'rsvp' : 'field';
     case 'band':
-      return emptyOr(readBand) ? kind : 'field';
+      return emptyOr(readBandOrInitial) ? kind : 'field';
     case 'charge':
       if (emptyOr(readCharge)) return kind;
       return mostly(values, isWordAnswer) ? 'rsvp' : 'field';
@@ -98,6 +97,15 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
     case 'unknown':
       return header === '' && isSequence(values) && values.length > 2 ? 'ignore' : judgeValues(values, country);
     case 'field':
+      // A date who has a name is somebody's companion.
+      if (/^date(?: name|$)/.test(words) && mostly(values, (value) => !/\d/.test(value), 1)) return 'companions';
+      // "Tipo de convite": casal or individual.
+      if (
+        INVITATION.test(words) &&
+        mostly(values, (value) => readCount(value)?.includesGuest) &&
+        !mostly(values, isYesNo, 1)
+      )
+        return 'partySize';
       if (!/^(?:tipo|type|(?:guest|ticket) type|tipo de (?:convidado|invitado))$/.test(words)) return kind;
       return mostly(values, (value) => !/\d/.test(value) && readBand(value), 0.9) ? 'band' : kind;
     default:
@@ -137,7 +145,7 @@ function judgeValues(values: string[], country: string): ColumnMeaning {
   )
     return 'rsvp';
   if (mostly(values, (value) => !/\d/.test(value) && value.length < 14 && readBand(value), 0.9)) return 'band';
-  if (mostly(values, (value) => /\p{L}/u.test(value) && isCount(value), 0.8)) return 'partySize';
+  if (mostly(values, (value) => /\p{L}{3}/u.test(value) && isCount(value), 0.8)) return 'partySize';
   if (mostly(values, (value) => /^\+\d\d?$/.test(value) && value !== '+55', 0.8)) return 'companionCount';
   if (mostly(values, isSide, 0.7)) return 'group';
   return mostly(values, isNamedFamily, 0.7) ? 'household' : 'field';

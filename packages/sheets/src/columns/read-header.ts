@@ -33,7 +33,7 @@ export function headerWords(header: string): string {
 export function readHeader(header: string): HeaderClue {
   const words = headerWords(header);
   // A form's question often explains itself in brackets, with words that belong to other columns.
-  const main = headerWords(header.replace(/\(.{4,}\)/s, ''));
+  const main = headerWords(header.replace(/\((?!(?:first|last|middle)\)).{4,}\)/is, ''));
   const clue = classify(main, words);
   return { rank: 1, ...(clue.kind === 'unknown' ? classify(words, words) : clue), words };
 }
@@ -97,7 +97,11 @@ function aboutName(words: string): Clue | undefined {
   if (H.TICKET_HOLDER.test(words)) return { kind: 'name', rank: 4 };
   const part = H.WHOLE_NAME.test(words) && H.NAME.test(words) ? undefined : namePart(words);
   const named = part !== undefined || H.NAME.test(words);
-  if (H.BUYER.test(words) && !H.OTHER.test(words.replace(/\bcracha\b/, '')) && (named || !words.includes(' '))) {
+  if (
+    H.BUYER.test(words) &&
+    !H.OTHER.test(words.replace(/\bcracha\b/, '')) &&
+    (named || /^\S+(?: by| por)?$/.test(words))
+  ) {
     return { kind: part ?? 'name', standIn: true };
   }
   if (part) return { kind: H.OTHER.test(words) || /\bemergenc/.test(words) ? 'field' : part };

@@ -1,10 +1,11 @@
 import type { ColumnMeaning } from '@guestlist/domain';
 import { readRsvp } from '../cells/answers';
-import { splitNames } from '../cells/names';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { isListHeading, isNamedFamily, isNameLike, isSide } from '../words/people-words';
+import { isListHeading, isNameLike, isSide } from '../words/people-words';
 import { exactly, shareOf } from '../words/words';
+import { namesOthers, namesTheLead } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
+import { headerWords } from './read-header';
 
 const HALF_OF_A_COUPLE = exactly(
   '(?:nome d[ao] )?(?:ele|ela|him|her|homem|mulher|marido|espos[ao]|husband|wife|padrinho|madrinha|padrino|madrina)',
@@ -18,7 +19,7 @@ function peopleScore({ values }: Column): number {
 }
 
 /** Picks the column that names the guest, among several or from none. */
-export function settleNames(columns: Column[]): void {
+export function settleNames(columns: Column[], rows: string[][]): void {
   const all = withMeaning(columns, 'name', 'firstName', 'middleName', 'lastName');
   const own = all.filter(({ clue, values }) => !clue.standIn && values.length > 0);
   if (withMeaning(own, 'name', 'firstName').length > 0) {
@@ -37,7 +38,7 @@ export function settleNames(columns: Column[]): void {
     if (column.clue.words === 'family name' && besideFirstName) column.meaning = 'lastName';
   }
   const [best, ...others] = byRank(withMeaning(columns, 'name'));
-  for (const column of others) column.meaning = otherNameColumn(column, best ?? column);
+  for (const column of others) column.meaning = otherNameColumn(column, best ?? column, rows);
   if (withMeaning(columns, 'name', 'firstName').length === 0) findNamesByValues(columns);
 }
 
@@ -74,37 +75,30 @@ function findNamesByValues(columns: Column[]): void {
   if (column && column.meaning !== 'phone') column.meaning = 'name';
 }
 
-function otherNameColumn(column: Column, best: Column): ColumnMeaning {
+function otherNameColumn(column: Column, best: Column, rows: string[][]): ColumnMeaning {
   // The same header again starts a second list beside the first.
-  if (column.clue.words === best.clue.words || (isListHeading(column.header) && isListHeading(best.header)))
-    return 'name';
-  const plural = /\b(?:guests|convidados|invitados|nomes|names|nombres|integrantes|membros|members)\b/;
-  const sparse = column.values.length < best.values.length;
-  if (plural.test(column.clue.words) || (sparse && /\bguest\b/.test(column.clue.words))) return 'companions';
-  if (/\bguest\b/.test(best.clue.words) && best.values.length < column.values.length && column.index < best.index) {
-    // "Name, Guest name": the second is whom they bring.
-    best.meaning = 'companions';
-    return 'name';
+  const bare = ({ header }: Column): string => headerWords(header.replace(/\(.{4,}\)$/, ''));
+  if (bare(column) === bare(best) || (isListHeading(column.header) && isListHeading(best.header))) return 'name';
+  const plural = /\b(?:guests|convidados|invitados|nomes|names|nombres|integrantes|membros|members|todos|everyone)\b/;
+  if (plural.test(column.clue.words)) return 'companions';
+  const [left, right] = column.index < best.index ? [column, best] : [best, column];
+  const isBrought =
+    /\b(?:guest|convidad[ao]|invitad[ao])\b/.test(right.clue.words) &&
+    right.values.length <= left.values.length &&
+    namesOthers(right, left, rows);
+  // "Name, Guest name": the second is whom they bring.
+  const rightMeaning = namesTheLead(left, right, rows) ? 'name' : isBrought ? 'companions' : undefined;
+  if (rightMeaning) {
+    left.meaning = rightMeaning === 'name' ? 'household' : 'name';
+    right.meaning = rightMeaning;
+    return column.meaning;
   }
   if (plural.test(best.clue.words) && column.index < best.index) return 'label';
   return 'field';
 }
 
-/** Small numbers could be tables. They are head counts when they keep agreeing with the names beside them. */
-function countsThePeople({ index, values }: Column, name: Column, rows: string[][]): boolean {
-  if (!values.every((value) => /^\d\d?$/.test(value))) return false;
-  const pairs = rows.slice(0, 100).flatMap((row) => {
-    const text = row[name.index]?.slice(0, 200) ?? '';
-    const { people } = splitNames(text);
-    const open = isNamedFamily(text) || people.some(({ vague }) => vague);
-    return row[index] ? [{ count: Number(row[index]), named: people.length, open }] : [];
-  });
-  const agreeing = pairs.filter(({ count, named, open }) => (open ? count > 1 : count === named));
-  return agreeing.length >= pairs.length * 0.75 && agreeing.some(({ count }) => count > 1);
-}
-
 /** Surnames, companions and answers, told by their values and their place beside the name. */
-export function guessWithoutHeaders(columns: Column[], rows: string[][]): void {
+export function guessWithoutHeaders(columns: Column[]): void {
   const [name] = withMeaning(columns, 'name');
   if (!name) return;
   const oneWord = ({ values }: Column): number => shareOf(values, (value) => !value.includes(' '));
@@ -112,7 +106,6 @@ export function guessWithoutHeaders(columns: Column[], rows: string[][]): void {
     const { values } = column;
     if (shareOf(values, (value) => !/\d/.test(value) && value.length < 20 && readRsvp(value)) >= 0.9)
       column.meaning = 'rsvp';
-    else if (countsThePeople(column, name, rows)) column.meaning = 'partySize';
     else if (shareOf(values, isNameLike) < 0.9 || column.index < name.index) continue;
     else if (shareOf(values, startsWithGivenName) >= 0.4) column.meaning = 'companions';
     else if (column.index === name.index + 1 && oneWord(name) > 0.6) column.meaning = 'lastName';

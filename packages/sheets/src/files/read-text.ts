@@ -21,7 +21,12 @@ export function splitText(source: string): string[][] {
   const lines = text.split(/\r\n|[\r\n]/).map((line) => unquoted(line.trim()));
   const filled = lines.filter(Boolean);
   const names = filled.length === 1 ? (filled[0]?.split(/[,;]/) ?? []) : [];
-  return (names.length > 2 && names.every(isNameLike) ? names : lines).map((line) => rowText([line]));
+  return (names.length > 2 && names.every(isTypedName) ? names : lines).map((line) => rowText([line]));
+}
+
+/** A name, perhaps with the address that an e-mail program copies with it. */
+function isTypedName(text: string): boolean {
+  return isNameLike(text.replace(/<[^<>]*>$/, ''));
 }
 
 function checkLineCount(text: string): void {
@@ -72,6 +77,6 @@ function scoreDelimiter(sample: string, delimiter: string): number {
   if (delimiter === '\t') return split >= 0.3 ? 1 : 0;
   if (split < 0.6 || shareOf(raw, ([first = '']) => hasBullet(first)) > 0.5) return 0;
   // People put a space after a comma, and programs do not.
-  const typed = raw.every((cells) => cells.slice(1).every((cell) => cell.startsWith(' ') && isNameLike(cell)));
+  const typed = raw.every((cells) => cells.slice(1).every((cell) => cell.startsWith(' ') && isTypedName(cell)));
   return typed && delimiter !== '|' ? 0 : split;
 }

@@ -46,7 +46,7 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
     if (!exported && (people.some(({ vague }) => vague) || (people.length === 1 && isNamedFamily(name)))) {
       log.warn('size_unknown', lead.row, reader.text(first.source, 'name') ?? name);
     }
-  } else if (size < people.length && first.sizeColumn) {
+  } else if (size < people.length && first.sizeColumn && lead.rsvp !== 'declined') {
     log.warn('count_differs', lead.row, first.source.cells[first.sizeColumn.index], first.sizeColumn);
   }
   const band = entries.flatMap((entry) => entry.people).find(({ vague }) => vague)?.band;

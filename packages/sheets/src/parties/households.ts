@@ -1,5 +1,6 @@
 import { readRole } from '../cells/answers';
 import type { Column } from '../columns/column';
+import { HOST } from '../columns/header-words';
 import { rowSummary, type Section } from '../rows/guest-rows';
 import { hostIn, isSameName, isSide } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
@@ -28,6 +29,10 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     const host = entry.partyId ? undefined : reader.text(source, 'companionOf');
     const role = host === undefined ? undefined : readRole(host);
     if (isSeatOfSomeoneIn(previous, entry)) entry.dependent = true;
+    else if (repeatsHost(previous, entry, reader)) {
+      entry.people.shift();
+      entry.dependent = true;
+    }
     const own = entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keyOf(entry);
     const name = linked ? wordsOf(entry.people[0]?.name ?? '') : '';
     if (own === undefined && host && !role && wordsOf(host) !== name && !reader.marksRoles) {
@@ -72,6 +77,15 @@ function isSeatOfSomeoneIn(group: Entry[] | undefined, { people, partyId }: Entr
   return host !== undefined && group?.[0]?.people.some(({ name }) => isSameName(name, host)) === true;
 }
 
+/** An office's list writes the employee again beside each person whom they bring. */
+function repeatsHost(group: Entry[] | undefined, { people, phone, partyId }: Entry, reader: RowReader): boolean {
+  const [column] = reader.columns('name');
+  const first = group?.[0];
+  if (!column || !first || partyId || people.length !== 2 || first.people.length !== 2) return false;
+  const same = people[0]?.name === first.people[0]?.name && (!phone || phone === first.phone);
+  return same && HOST.test(column.clue.words) && reader.log.ask('shared_value_is_party', true, column);
+}
+
 // Keys are folded words, so these cannot be one.
 const ABOVE = '<above>';
 const NEW = '<new>';
@@ -106,7 +120,28 @@ function keyReader(entries: Entry[], reader: RowReader): (entry: Entry) => strin
   const filled = keys.filter(Boolean);
   const isId = column.clue.kind === 'household' || column.meaning === 'label';
   const repeats = new Set(filled).size < filled.length;
-  return !repeats || isId || reader.log.ask('shared_value_is_party', true, column) ? keyOf : () => undefined;
+  return !repeats || isId || reader.log.ask('shared_value_is_party', !haveOwnSeats(entries, keys), column)
+    ? keyOf
+    : () => undefined;
+}
+
+/** Rows that share a key, but each count seats of their own, are parties already: the key is a side of the family. */
+function haveOwnSeats(entries: Entry[], keys: (string | undefined)[]): boolean {
+  const byKey = new Map<string, Entry[]>();
+  entries.slice(0, 300).forEach((entry, index) => {
+    const key = keys[index];
+    if (key) byKey.set(key, [...(byKey.get(key) ?? []), entry]);
+  });
+  const ownSeats = (group: Entry[]): boolean =>
+    group.every(({ size }) => size) &&
+    group.some(({ size }) => size !== group[0]?.size) &&
+    group.some(({ size = 0, people }) => size > people.length);
+  return (
+    shareOf(
+      [...byKey.values()].filter((group) => group.length > 1),
+      ownSeats,
+    ) > 0.5
+  );
 }
 
 /** A list that writes the key on every member's row leaves it blank only for people who come alone. */

@@ -1,5 +1,5 @@
 import { tableLabel, type Rsvp } from '@guestlist/domain';
-import { readBand, readCharge, readRsvp, readYesNo } from '../cells/answers';
+import { readBandOrInitial, readCharge, readRsvp, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
 import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
 import type { Column } from '../columns/column';
@@ -23,8 +23,8 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   }
   entry.notes.push(...(remarks?.notes ?? []));
   readPhones(entry, reader, remarks?.phone);
-  entry.label = reader.text(row, 'label') ?? row.section?.family;
-  entry.group = reader.text(row, 'group') ?? row.section?.group;
+  entry.label = reader.text(row, 'label') ?? remarks?.family ?? row.section?.family;
+  entry.group = reader.text(row, 'group') ?? remarks?.group ?? row.section?.group;
   const vip = reader.text(row, 'vip');
   if (vip && readYesNo(vip) !== false) entry.vip = true;
 
@@ -92,7 +92,7 @@ function readPersonCells(entry: Entry, reader: RowReader): void {
     // A column headed "Criança?" is answered yes or no.
     if (clue.kind === 'childNames') return readYesNo(text) === false || set(people, 'band', 'child');
     if (/\d/.test(text)) keepInNotes(entry, undefined, [people[0]?.name ?? [], text].flat().join(': '));
-    return set(people, 'band', readBand(text));
+    return set(people, 'band', readBandOrInitial(text));
   });
   for (const { column, text } of reader.cells(row, 'field')) {
     const person = about(column, false)[0] ?? entry.people[0];

@@ -1,4 +1,4 @@
-import { readYesNo } from '../cells/answers';
+import { readRole, readYesNo } from '../cells/answers';
 import { readCompanions } from '../cells/companions';
 import { readCount, type Count } from '../cells/counts';
 import { isOnePlainName, splitNames, type Mention } from '../cells/names';
@@ -136,6 +136,8 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
     return undefined;
   }
   if (doubtful) reader.log.warn('name_split', row.number, text);
+  // "Bete Reis (esposa)" is the wife of the guest above.
+  entry.dependent = people.length === 1 && readRole(people[0].aside ?? '') === 'companion';
   const complete = (name: string): string =>
     given && (people.length === 1 || !name.includes(' ')) ? withSurname(name, family) : name;
   add(
@@ -151,7 +153,9 @@ function withSurname(name: string, surname: string): string {
 
 /** A ticket without an attendee goes by its buyer, and a contact without a name by its nickname. */
 function standInName(entry: Entry, reader: RowReader): string {
-  const cells = reader.cells(entry.source, 'field').filter(({ column }) => column.clue.standIn);
+  const cells = reader
+    .cells(entry.source, 'field')
+    .filter(({ column: { clue } }) => clue.standIn ?? /\b(?:display|exibicao)\b/.test(clue.words));
   const parts = cells.filter(({ column }) => column.clue.kind !== 'name');
   const name = (parts.length > 0 ? parts : cells.slice(0, 1)).map(({ text }) => text).join(' ');
   if (name) reader.log.warn('name_borrowed', entry.source.number, name);

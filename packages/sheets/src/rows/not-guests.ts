@@ -1,5 +1,5 @@
 import { readCount } from '../cells/counts';
-import { hasBullet, undecorated } from '../cells/remarks';
+import { hasBullet, headsNames, undecorated } from '../cells/remarks';
 import { NAME, NOT_GUESTS } from '../columns/header-words';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { isCircle, isNamedFamily, mentionsCircle, NAME_TO_COME, TITLE } from '../words/people-words';
@@ -93,6 +93,9 @@ function isTotal(row: RowSetting, words: string, onlyNumbers: boolean): boolean 
 
 function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
   if (!/\p{L}|^\+ ?\d\d?$/u.test(text) || text.startsWith('```') || EMPTY_SEAT.test(words)) return { kind: 'text' };
+  // A legend: "* = needs a hotel".
+  if (!personal && /^\S{1,12} = \p{L}/u.test(row.text)) return { kind: 'text' };
+  if (headsNames(text)) return { kind: 'guest' };
   const label = text.replace(/ ?\(\d+[^)]*\)|[ :=*_-]+$/g, '');
   if (/^(?:\w+ ){1,2}table$/.test(words) && !personal) return { kind: 'heading', table: label };
   const table = TABLE_HEADING.exec(label);

@@ -1,0 +1,75 @@
+import { splitNames } from '../cells/names';
+import type { SheetLog } from '../sheet-log';
+import { startsWithGivenName } from '../words/known-names';
+import { isNamedFamily, isNameLike, isSameName } from '../words/people-words';
+import { shareOf, wordsOf } from '../words/words';
+import { withMeaning, type Column } from './column';
+
+// What a column's values say when they are held against the name in the same row.
+
+const ROWS_COMPARED = 100;
+
+function pairsOf(name: Column, other: Column, rows: string[][]): [name: string, other: string][] {
+  return rows.slice(0, ROWS_COMPARED).flatMap((row): [string, string][] => {
+    const [own, value] = [row[name.index], row[other.index]];
+    return own && value ? [[own.slice(0, 200), value.slice(0, 200)]] : [];
+  });
+}
+
+/** Small numbers could be tables. They are head counts when they keep agreeing with the names beside them. */
+export function countsThePeople(column: Column, name: Column, rows: string[][]): boolean {
+  if (!column.values.every((value) => /^\d\d?$/.test(value))) return false;
+  const pairs = pairsOf(name, column, rows);
+  const agreeing = pairs.filter(([text, count]) => {
+    const { people } = splitNames(text);
+    return isNamedFamily(text) || people.some(({ vague }) => vague)
+      ? Number(count) > 1
+      : Number(count) === people.length;
+  });
+  return agreeing.length >= pairs.length * 0.75 && agreeing.some(([, count]) => Number(count) > 1);
+}
+
+/** Each row names somebody new, who is not the guest again. */
+export function namesOthers(column: Column, name: Column, rows: string[][]): boolean {
+  const pairs = pairsOf(name, column, rows);
+  const again = ([own, other]: [string, string]): boolean => isSameName(own, other) || isSameName(other, own);
+  return new Set(column.values).size >= column.values.length * 0.7 && shareOf(pairs, again) < 0.2;
+}
+
+/** The column repeats one person's name on the rows of everyone who comes with them, their own among them. */
+export function namesTheLead(column: Column, name: Column, rows: string[][]): boolean {
+  const pairs = pairsOf(name, column, rows);
+  const leads = new Set(pairs.map(([, lead]) => lead));
+  const listed = new Set(pairs.flatMap(([own, lead]) => (wordsOf(own) === wordsOf(lead) ? [lead] : [])));
+  return leads.size < pairs.length && listed.size > leads.size / 2;
+}
+
+/** A header in unknown words may still be over head counts. */
+export function settleUnknownCounts(columns: Column[], rows: string[][]): void {
+  const [name] = withMeaning(columns, 'name');
+  if (!name || withMeaning(columns, 'partySize', 'adults', 'companionCount').length > 0) return;
+  const count = unexplained(columns).find((column) => countsThePeople(column, name, rows));
+  if (count) count.meaning = 'partySize';
+}
+
+/** A custom field that looks like people or a count could change the head count, so the producer is told. */
+export function warnOfDoubtfulFields(columns: Column[], rows: string[][], log: SheetLog): void {
+  const [name] = withMeaning(columns, 'name', 'firstName');
+  if (!name || withMeaning(columns, 'personId').length > 0) return;
+  const counted = withMeaning(columns, 'partySize', 'adults', 'companionCount').length > 0;
+  for (const column of unexplained(columns)) {
+    const { values } = column;
+    const counts = !counted && shareOf(values, (value) => /^\d$/.test(value)) > 0.9;
+    const people =
+      shareOf(values, isNameLike) > 0.7 &&
+      shareOf(values, startsWithGivenName) >= 0.3 &&
+      namesOthers(column, name, rows);
+    if (counts || people) log.warn('column_doubtful', undefined, undefined, column);
+  }
+}
+
+function unexplained(columns: Column[]): Column[] {
+  return withMeaning(columns, 'field').filter(
+    ({ chosen, clue }) => !chosen && !clue.standIn && (clue.kind === 'unknown' || clue.kind === 'name'),
+  );
+}
