@@ -10,21 +10,35 @@ import { tableNames } from '../database/own-tables';
 import type { Db } from '../database/tables';
 import { BACKUP_FORMAT, type BackupHeader } from './backup-format';
 
-const ROWS_PER_FETCH = 1000;
+const PAGES_PER_READ = 20;
+
+/** A copy's rows as JSON, some of its pages at a time. */
+async function* rowsOf(db: Db, copy: string): AsyncGenerator<string[]> {
+  const size = sql<{
+    pages: number;
+  }>`select (pg_relation_size(${copy}::text) / current_setting('block_size')::int)::int as pages`;
+  const pages = (await size.execute(db)).rows[0]?.pages ?? 0;
+  for (let page = 0; page < pages; page += PAGES_PER_READ) {
+    const { rows } = await sql<{ line: string }>`
+      select row_to_json(stored)::text as line from ${sql.id(copy)} as stored
+      where ctid >= ${`(${page},0)`}::text::tid and ctid < ${`(${page + PAGES_PER_READ},0)`}::text::tid`.execute(db);
+    yield rows.map(({ line }) => line);
+    await nextTurn();
+  }
+}
 
 /**
- * Cursors declared `with hold` keep one snapshot after their transaction ends. So the embedded database's only
- * connection is free for the door while the rows are written out.
+ * One snapshot is copied to temporary tables, which is quick. So the embedded database's only connection is free for
+ * the door while the rows are written out.
  */
 async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
   const tag = randomBytes(4).toString('hex');
-  const cursorOf = (table: string): ReturnType<typeof sql.id> => sql.id(`backup_${tag}_${table}`);
+  const copyOf = (table: string): string => `backup_${tag}_${table}`;
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   const { tables, migrations } = await snapshot.execute(async (transaction) => {
     const names = (await tableNames(transaction)).filter((name) => name !== MIGRATIONS_TABLE);
     for (const name of names) {
-      const rows = sql`select row_to_json(stored)::text as line from ${sql.id(name)} as stored`;
-      await sql`declare ${cursorOf(name)} cursor with hold for ${rows}`.execute(transaction);
+      await sql`create temporary table ${sql.id(copyOf(name))} as table ${sql.id(name)}`.execute(transaction);
     }
     return { tables: names, migrations: await appliedMigrations(transaction) };
   });
@@ -32,24 +46,17 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
     const createdAt = new Date(now).toISOString();
     yield `${JSON.stringify({ product: 'guestlist', format: BACKUP_FORMAT, createdAt, migrations } satisfies BackupHeader)}\n`;
     for (const table of tables) {
-      for (;;) {
-        const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_FETCH)} from ${cursorOf(table)}`.execute(
-          db,
-        );
-        if (rows.length === 0) break;
-        yield rows.map(({ line }) => `${table}\t${line}\n`).join('');
-        await nextTurn();
-      }
+      for await (const rows of rowsOf(db, copyOf(table))) yield rows.map((row) => `${table}\t${row}\n`).join('');
     }
   } finally {
-    for (const table of tables) await sql`close ${cursorOf(table)}`.execute(db);
+    for (const table of tables) await sql`drop table ${sql.id(copyOf(table))}`.execute(db);
   }
 }
 
 export function writeBackup(database: Database, now: number, destination: Writable): Promise<void> {
   return database.onOneConnection(async (db) => {
     const lines = backupLines(db, now);
-    // Waiting for the generator to end keeps its cursors from outliving the connection.
+    // Waiting for the generator to end keeps its copies from outliving the connection.
     await pipeline(lines, createGzip(), destination).finally(() => lines.return(undefined));
   });
 }

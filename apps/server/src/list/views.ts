@@ -1,9 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { changedParties, EventList } from '@guestlist/domain';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../database/tables';
+import { letOthersIn } from '../long-work';
 import type { Place } from './cursor';
 import { changesFor, readChanges } from './read-changes';
+
+/** The door waits for one page at most. */
+const PAGE_PARTIES = 1000;
 
 export interface ListView {
   /** Shared with other requests, and changed in place by later reads: use it before awaiting anything. */
@@ -36,7 +39,7 @@ export class ListViews {
   }
 
   private async catchUp(eventId: string, role: 'producer' | 'receptionist', held: Held | undefined): Promise<Held> {
-    const stored = await readChanges(this.db, eventId, held?.place);
+    const stored = await readChanges(this.db, eventId, held?.place, PAGE_PARTIES);
     const changes = changesFor(role, stored, 0);
     const setup = changes.setup ?? held?.list.setup ?? stored.setup;
     const list = held && !changes.reset ? held.list : new EventList(setup);
@@ -44,7 +47,7 @@ export class ListViews {
     list.put(changedParties(changes));
     const next = { list, version: changes.version, place: stored.place };
     if (!changes.more) return next;
-    await nextTurn();
+    await letOthersIn();
     return this.catchUp(eventId, role, next);
   }
 }
