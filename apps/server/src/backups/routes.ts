@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { downloadBackup } from '@guestlist/domain';
 import type { Router } from '../http/router';
+import { repeatChore } from '../long-work';
 import { messageOf } from '../operator-error';
 import type { Services } from '../services';
 import { BackupShelf } from './backup-files';
@@ -22,12 +23,5 @@ export function backupRoutes(router: Router, { database, log, now }: Services): 
   // Whoever runs a Postgres has their own means of backing it up.
   if (database.dataDir === undefined) return;
   const shelf = new BackupShelf(database, database.dataDir);
-  let running = Promise.resolve();
-  const timer = setInterval(() => {
-    running = running.then(() => shelf.addDailyIfDue(now())).catch(report);
-  }, LOOK_EVERY_MS).unref();
-  router.app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await running;
-  });
+  repeatChore(router.app, 'the daily backup', LOOK_EVERY_MS, () => shelf.addDailyIfDue(now()));
 }

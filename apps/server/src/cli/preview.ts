@@ -3,8 +3,9 @@ import { eventDetailsSchema, limits } from '@guestlist/domain';
 import { describeFailure, describeWarning } from '@guestlist/messages/sheets';
 import * as v from 'valibot';
 import { HttpError } from '../http/http-error';
-import { SheetWorkers } from '../imports/sheet-workers';
+import { sheetCaps } from '../imports/caps';
 import { messageOf, OperatorError } from '../operator-error';
+import { WorkerPool } from '../workers/worker-pool';
 
 async function readBytes(file: string): Promise<Buffer> {
   try {
@@ -19,7 +20,7 @@ export async function preview(file: string, options: { country: string }): Promi
   const country = v.safeParse(eventDetailsSchema.entries.country, options.country);
   if (!country.success) throw new OperatorError('--country takes a two-letter code, such as BR or US.');
   const bytes = await readBytes(file);
-  const workers = new SheetWorkers();
+  const workers = new WorkerPool(sheetCaps);
   try {
     const reading = await workers.run('read', { bytes, country: country.output });
     const warnings = reading.warnings.map((warning) => ({ ...warning, message: describeWarning(warning, 'en') }));

@@ -1,7 +1,7 @@
 import { ERASED_NAME } from '@guestlist/domain';
 import { sql } from 'kysely';
-import { letOthersIn } from '../imports/finish-import';
 import type { ListTransaction } from '../list/list-transaction';
+import { slices } from '../long-work';
 import type { Services } from '../services';
 import { eraseIn, makeDevicesReload } from './erase-person';
 import {
@@ -27,10 +27,7 @@ export async function eraseWholeEvent({ db, writer }: Services, eventId: string)
     size: number,
     work: (step: ListTransaction, keys: Key[]) => Promise<void>,
   ): Promise<void> {
-    for (let start = 0; start < keys.length; start += size) {
-      await writer.transact(eventId, (step) => work(step, keys.slice(start, start + size)));
-      await letOthersIn();
-    }
+    for await (const slice of slices(keys, size)) await writer.transact(eventId, (step) => work(step, slice));
   }
 
   async function idsIn(table: 'parties' | 'operations'): Promise<string[]> {

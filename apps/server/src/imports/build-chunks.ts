@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   applyOperation,
   draftOver,
@@ -7,12 +6,12 @@ import {
   type Counts,
   type ImportPlan,
   type Intent,
-  type Operation,
   type Party,
   type PartyPlan,
   type Refusal,
   type Setup,
 } from '@guestlist/domain';
+import { operationOf } from '../list/apply-intents';
 
 /** The door waits for one chunk at most. An edit costs more to store than a new person. */
 const CHUNK_WEIGHT = 400;
@@ -24,10 +23,6 @@ export interface Chunk {
   records: string;
   /** Operations on parties that are on the list already. */
   pending: string | null;
-}
-
-export function operationOf(intent: Intent, at: number): Operation {
-  return { ...intent, deviceOpId: randomUUID(), at };
 }
 
 function inChunks(plans: PartyPlan[]): PartyPlan[][] {

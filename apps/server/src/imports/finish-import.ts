@@ -1,19 +1,10 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import { listedIn, undoImportIntents, type Author, type Intent, type Outcome } from '@guestlist/domain';
+import { listedIn, undoImportIntents, type Author, type Intent } from '@guestlist/domain';
 import { sql } from 'kysely';
+import { tryIntents } from '../list/apply-intents';
 import type { ListTransaction } from '../list/list-transaction';
+import { letOthersIn } from '../long-work';
 import type { Services } from '../services';
-import { operationOf } from './build-chunks';
 import { findImport, type ImportRow } from './past-imports';
-
-export function applyIntents(
-  transaction: ListTransaction,
-  author: Author,
-  intents: Intent[],
-  at: number,
-): Promise<Outcome[]> {
-  return transaction.apply(intents.map((intent) => ({ author, operation: operationOf(intent, at) })));
-}
 
 function authorOf(row: ImportRow): Author {
   return { id: row.undoneById ?? row.authorId, displayName: row.undoneByName ?? row.authorName, role: 'producer' };
@@ -39,7 +30,7 @@ export async function applyNextEdits(transaction: ListTransaction, row: ImportRo
   const chunk = await db.selectFrom('importRecords').select('pending').where(next).executeTakeFirst();
   if (!chunk?.pending) return false;
   // They are dated from when the import read the list, so an edit made since then stays.
-  await applyIntents(transaction, authorOf(row), chunk.pending, row.createdAt.getTime());
+  await tryIntents(transaction, authorOf(row), chunk.pending, row.createdAt.getTime());
   await db.updateTable('importRecords').set({ pending: null }).where(next).execute();
   return true;
 }
@@ -50,7 +41,7 @@ async function undoNextChunk(transaction: ListTransaction, row: ImportRow, undon
   if (!chunk) return false;
   await transaction.load(chunk.records.map(({ personId }) => personId));
   const { intents, spared } = undoImportIntents(draft, chunk.records, version);
-  await applyIntents(transaction, authorOf(row), intents, undoneAt.getTime());
+  await tryIntents(transaction, authorOf(row), intents, undoneAt.getTime());
   if (spared > 0) await updateImport(transaction, row, { spared: row.spared + spared });
   return true;
 }
@@ -91,13 +82,8 @@ export async function finishImport(
   }
   const intents = await emptiedFields(services, started);
   await step(async (transaction, row) => {
-    await applyIntents(transaction, authorOf(row), intents, transaction.now);
+    await tryIntents(transaction, authorOf(row), intents);
     await updateImport(transaction, row, { unfinished: false });
     return false;
   });
-}
-
-/** The embedded database never yields by itself, and a check-in takes several turns of the event loop. */
-export function letOthersIn(): Promise<void> {
-  return pause(5);
 }

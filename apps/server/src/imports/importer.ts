@@ -7,17 +7,20 @@ import {
   type PastImport,
 } from '@guestlist/domain';
 import { failure } from '../http/http-error';
+import { applyIntents } from '../list/apply-intents';
 import type { ListTransaction } from '../list/list-transaction';
 import { refusalFailure } from '../list/refusal-failure';
+import { letOthersIn } from '../long-work';
 import type { Services } from '../services';
-import { applyIntents, applyNextEdits, finishImport, letOthersIn } from './finish-import';
+import { packList } from '../workers/packed-list';
+import { unpack } from '../workers/packing';
+import type { WorkerPool } from '../workers/worker-pool';
+import { applyNextEdits, finishImport } from './finish-import';
 import { importFailure } from './import-failure';
-import { pack, unpack } from './packing';
 import { describeImport, findImport, importsOf, readHistory, revisionOf, type ImportRow } from './past-imports';
-import type { SheetWorkers } from './sheet-workers';
 import { StagedBatch } from './staged-batch';
+import type { PlanInput, PreparedImport } from './tasks';
 import { updateUpload, type Upload } from './uploads';
-import type { PackedList, PlanInput, PreparedImport } from './worker-tasks';
 
 export interface ImportRequest {
   eventId: string;
@@ -34,11 +37,6 @@ interface Attempt extends ImportRequest {
   prepared: PreparedImport;
 }
 
-export async function packList({ views }: Services, eventId: string): Promise<PackedList> {
-  const { list, version } = await views.read(eventId);
-  return { setup: list.setup, version, parties: await pack([...list.parties()]) };
-}
-
 function sum(a: Counts, b: Counts): Counts {
   const total = { ...a };
   for (const key of Object.keys(total) as (keyof Counts)[]) total[key] += b[key];
@@ -48,7 +46,7 @@ function sum(a: Counts, b: Counts): Counts {
 export class Importer {
   constructor(
     private readonly services: Services,
-    private readonly workers: SheetWorkers,
+    private readonly workers: WorkerPool,
   ) {}
 
   async preview(eventId: string, { bytes }: Upload, choices: ImportChoices): Promise<ImportPreview> {
@@ -101,7 +99,7 @@ export class Importer {
   private async readTarget(eventId: string, imports: ImportRow[]): Promise<Pick<PlanInput, 'list' | 'history'>> {
     for (const row of imports) if (row.unfinished) await finishImport(this.services, row);
     const history = await readHistory(this.services.db, eventId, imports);
-    return { history, list: await packList(this.services, eventId) };
+    return { history, list: await packList(this.services.views, eventId) };
   }
 
   /** Undefined if another import or an undo came first. */
@@ -140,9 +138,7 @@ async function publish(transaction: ListTransaction, attempt: Attempt): Promise<
   if (revisionOf(await importsOf(db, eventId)) !== attempt.revision) return undefined;
   const limit = limits.peoplePerEvent;
   if (draft.counts.total + tally.added > limit) throw refusalFailure({ code: 'too_many_people', limit });
-  for (const outcome of await applyIntents(transaction, author, fields.intents, startedAt)) {
-    if (outcome.status === 'refused') throw refusalFailure(outcome.refusal);
-  }
+  await applyIntents(transaction, author, fields.intents, startedAt);
   if (draft.setup.staffNames[author.id] !== author.displayName) {
     draft.setup = { ...draft.setup, staffNames: { ...draft.setup.staffNames, [author.id]: author.displayName } };
   }

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../testing';
-import { SheetWorkers } from './sheet-workers';
+import { WorkerPool } from '../workers/worker-pool';
+import { sheetCaps } from './caps';
 import { StagedBatch } from './staged-batch';
 import { sweepImports } from './sweep';
 
@@ -117,7 +118,7 @@ test.each([
   ['seconds', { memoryMb: 512, seconds: 0.01 }],
   ['memory', { memoryMb: 48, seconds: 100 }],
 ])('a worker is ended at its cap on %s', async (cause, caps) => {
-  const workers = new SheetWorkers(caps);
+  const workers = new WorkerPool({ ...sheetCaps, ...caps });
   onTestFinished(() => workers.close());
   await expect(workers.run('read', { bytes: longList(90_000), country: 'BR' })).rejects.toThrow(cause);
 });

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { PastImport } from '@guestlist/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Db, Tables } from '../database/tables';
-import type { PlanInput } from './worker-tasks';
+import type { PlanInput } from './tasks';
 
 const CHUNKS_PER_READ = 8;
 

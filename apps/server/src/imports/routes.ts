@@ -12,14 +12,15 @@ import {
   uploadFile,
 } from '@guestlist/domain';
 import { readSetup } from '../events/event-store';
+import { exportRoutes } from '../exports/routes';
 import type { Router } from '../http/router';
-import { messageOf } from '../operator-error';
+import { repeatChore } from '../long-work';
 import type { Services } from '../services';
-import { exportRoutes } from './export-routes';
+import { WorkerPool } from '../workers/worker-pool';
+import { sheetCaps } from './caps';
 import { importFailure } from './import-failure';
 import { Importer } from './importer';
 import { describeImport, findImport, importsOf } from './past-imports';
-import { SheetWorkers } from './sheet-workers';
 import { sweepImports } from './sweep';
 import { dropUpload, keepUpload, readProgress, readUpload } from './uploads';
 import { wordWarnings } from './word-warnings';
@@ -27,8 +28,9 @@ import { wordWarnings } from './word-warnings';
 const SWEEP_EVERY_MS = 60_000;
 
 export function importRoutes(router: Router, services: Services): void {
-  const { db, now, log } = services;
-  const workers = new SheetWorkers();
+  const { db, now } = services;
+  const workers = new WorkerPool(sheetCaps);
+  router.app.addHook('onClose', () => workers.close());
   const importer = new Importer(services, workers);
   exportRoutes(router, services, workers);
 
@@ -78,16 +80,6 @@ export function importRoutes(router: Router, services: Services): void {
     return { people, parties, fields, warnings: await wordWarnings(reading, language) };
   });
 
-  let sweeping = Promise.resolve();
-  function sweep(): void {
-    sweeping = sweeping
-      .then(() => sweepImports(services))
-      .catch((error: unknown) => log.error({ reason: messageOf(error) }, 'the sweep of imports failed'));
-  }
-  sweep();
-  const timer = setInterval(sweep, SWEEP_EVERY_MS).unref();
-  router.app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await Promise.all([sweeping, workers.close()]);
-  });
+  const sweepNow = repeatChore(router.app, 'the sweep of imports', SWEEP_EVERY_MS, () => sweepImports(services));
+  sweepNow();
 }

@@ -2,7 +2,7 @@ import type { Doubt, Language, ReadingWarning, WordedWarning } from '@guestlist/
 import { translator } from '@guestlist/messages';
 import { importErrors } from '@guestlist/messages/import-errors';
 import { describeWarning } from '@guestlist/messages/sheets';
-import { mapInTurns } from './packing';
+import { mapInTurns } from '../workers/packing';
 
 /** For callers who saw no preview. So a doubtful match, which a preview would have asked about, is a warning too. */
 export function wordWarnings(

@@ -1,49 +1,41 @@
-import { DOCUMENT_SECONDS, downloadDocument, readReport, type Doors } from '@guestlist/domain';
+import { DOCUMENT_SECONDS, downloadDocument, readReport } from '@guestlist/domain';
 import { reportTexts } from '@guestlist/messages/report';
 import { heldWork } from '../hand-ins/hand-in-store';
 import { HttpError } from '../http/http-error';
 import type { Router } from '../http/router';
-import { attach } from '../imports/export-routes';
-import { packList } from '../imports/importer';
-import { SheetWorkers } from '../imports/sheet-workers';
-import type { PackedList } from '../imports/worker-tasks';
 import type { Services } from '../services';
+import { packList } from '../workers/packed-list';
+import { WorkerPool, type Caps } from '../workers/worker-pool';
+import { answerWith } from '../workers/written-file';
+import type { Snapshot } from './tasks';
 
-const CAPS = { memoryMb: 2048, seconds: DOCUMENT_SECONDS };
+const CAPS: Caps = {
+  memoryMb: 2048,
+  seconds: DOCUMENT_SECONDS,
+  failure: (code, limit) =>
+    new HttpError(413, (language) => ({ code, limit, message: reportTexts[language].tooLarge })),
+};
 
-/** A worker that passed a cap advises on imports, which would not help here. */
-function rewordCap(error: unknown): never {
-  if (!(error instanceof HttpError)) throw error;
-  throw new HttpError(error.status, (language) => ({
-    ...error.describe(language),
-    message: reportTexts[language].tooLarge,
-  }));
-}
-
-export function reportRoutes(router: Router, services: Services): void {
-  const workers = new SheetWorkers(CAPS);
+export function reportRoutes(router: Router, { db, devices, views, now }: Services): void {
+  const workers = new WorkerPool(CAPS);
   router.app.addHook('onClose', () => workers.close());
 
   /** The doors are read first, so that work which a device says it has delivered is in the list. */
-  async function snapshot(eventId: string): Promise<{ doors: Doors; list: PackedList }> {
-    const doors = { devices: await services.devices.list(eventId), handIns: await heldWork(services.db, eventId) };
-    return { doors, list: await packList(services, eventId) };
+  async function snapshot(eventId: string): Promise<Snapshot> {
+    const doors = { devices: await devices.list(eventId), handIns: await heldWork(db, eventId) };
+    return { doors, list: await packList(views, eventId) };
   }
 
-  router.serve(readReport, async ({ eventId, reply }) => {
-    const { bytes, contentType } = await workers.run('report', await snapshot(eventId)).catch(rewordCap);
-    reply.type(contentType);
-    return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-  });
+  router.serve(readReport, async ({ eventId, reply }) =>
+    answerWith(reply, await workers.run('report', await snapshot(eventId))),
+  );
 
   router.serve(downloadDocument, async ({ eventId, query, language, reply }) => {
     const input = await snapshot(eventId);
     if (query.name === 'statement' && !input.list.setup.billing?.contract) {
       throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
     }
-    const file = await workers
-      .run('document', { ...input, order: { ...query, language, now: services.now() } })
-      .catch(rewordCap);
-    return attach(reply, `${query.name}.${query.format}`, file);
+    const file = await workers.run('document', { ...input, order: { ...query, language, now: now() } });
+    return answerWith(reply, file, `${query.name}.${query.format}`);
   });
 }

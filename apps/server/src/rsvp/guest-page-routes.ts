@@ -20,8 +20,9 @@ import { readSetup } from '../events/event-store';
 import { failure } from '../http/http-error';
 import type { Router } from '../http/router';
 import { originFor } from '../links/origin';
+import { applyIntents } from '../list/apply-intents';
 import { loadPartiesOf } from '../list/party-store';
-import { applyIntents, rsvpFailure, type RsvpContext } from './context';
+import { rsvpFailure, type RsvpContext } from './context';
 import { isSameSecret } from './keys';
 
 /** A guest names unnamed seats, and may correct only the names that they gave. */

@@ -1,6 +1,7 @@
 import { everyoneIn, rsvpIntents, senderAuthor, type Party, type Person } from '@guestlist/domain';
-import { applyIntents, PARTIES_PER_TRANSACTION, type RsvpContext } from './context';
-import { gently, slices } from './slices';
+import { applyIntents } from '../list/apply-intents';
+import { letOthersIn, slices } from '../long-work';
+import { PARTIES_PER_TRANSACTION, type RsvpContext } from './context';
 import { rehearsalScope } from './stops';
 
 const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(({ rehearsal }) => rehearsal);
@@ -9,7 +10,7 @@ const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(({ rehe
 export async function endRehearsal({ db, views, writer }: RsvpContext, eventId: string): Promise<void> {
   const some = db.selectFrom('rsvpMessages').select('id').where('eventId', '=', eventId);
   const dropSome = db.deleteFrom('rsvpMessages').where('id', 'in', some.where('channel', '=', 'rehearsal').limit(1000));
-  while ((await gently(() => dropSome.executeTakeFirstOrThrow())).numDeletedRows > 0);
+  while ((await dropSome.executeTakeFirstOrThrow()).numDeletedRows > 0) await letOthersIn();
   await db.deleteFrom('rsvpReplies').where('eventId', '=', eventId).where('rehearsal', '=', true).execute();
   await db.deleteFrom('rsvpStops').where('scope', '=', rehearsalScope(eventId)).execute();
 

@@ -26,7 +26,7 @@ async function failuresOf({ db, views, keys }: RsvpContext, eventId: string): Pr
     .selectFrom('rsvpMessages')
     .select(['id', 'partyId', 'kind', 'problem', 'errorCode', 'phoneHash'])
     .where('eventId', '=', eventId)
-    .where('status', 'in', ['failed', 'unknown'])
+    .where(sql<boolean>`status in ('failed', 'unknown')`)
     .orderBy('dueAt')
     .orderBy('id')
     .execute();

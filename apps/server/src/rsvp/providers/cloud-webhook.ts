@@ -1,6 +1,6 @@
 import { idSchema, instantSchema, limits, type ReplyForm } from '@guestlist/domain';
 import * as v from 'valibot';
-import { slices } from '../slices';
+import { slices } from '../../long-work';
 import { errorCodeSchema, problemOf } from './cloud-errors';
 import type { Reply, Report, RsvpListener } from './provider';
 

@@ -8,8 +8,9 @@ import {
   type Answer,
   type InboxReason,
 } from '@guestlist/domain';
+import { applyIntents } from '../../list/apply-intents';
 import type { ListTransaction } from '../../list/list-transaction';
-import { applyIntents, type RsvpContext } from '../context';
+import type { RsvpContext } from '../context';
 import type { Reply } from '../providers/provider';
 import { addStops, EVERYONE, rehearsalScope } from '../stops';
 import type { Channel, MessageRow } from '../tables';

@@ -1,8 +1,8 @@
 import { isDue, type MessageKind, type Party } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../database/tables';
+import { slices } from '../../long-work';
 import type { RsvpContext } from '../context';
-import { slices } from '../slices';
 import { stoppedPhones } from '../stops';
 import type { Channel } from '../tables';
 

@@ -7,7 +7,6 @@ import type { Addressee } from '../providers/provider';
 import { stoppedPhones } from '../stops';
 import type { MessageRow } from '../tables';
 import { allowance } from './pace';
-import { storeMessages } from './reports';
 
 /** Any number will do, as long as nothing else locks it. */
 const PACE_LOCK = 0x72737670;
@@ -15,12 +14,11 @@ const PACE_LOCK = 0x72737670;
 export interface Batch {
   language: Language;
   guests: Addressee[];
+  /** Marked `sending` or `cancelled`, for the caller to store. */
+  messages: MessageRow[];
 }
 
-/**
- * Takes an event's next messages off the queue. They are marked `sending` before they go, so one that a crash cuts
- * short is never sent again unasked. Those that the list has since made pointless are cancelled.
- */
+/** Takes an event's next messages off the queue. Those that the list has since made pointless are cancelled. */
 export async function claim(context: RsvpContext, transaction: ListTransaction): Promise<Batch> {
   const { db, eventId, draft, now } = transaction;
   const { keys, provider, settings } = context;
@@ -41,7 +39,7 @@ export async function claim(context: RsvpContext, transaction: ListTransaction):
   const write = invitationWriter(draft.setup, 'template');
 
   const guests = new Map<string, Addressee>();
-  const claimed = rows.map((row): MessageRow => {
+  const messages = rows.map((row): MessageRow => {
     const party = draft.party(row.partyId);
     const isWanted = party && isRsvpOpen(draft.setup, now) && isDue(party, row.kind, rehearsing);
     if (!isWanted || !party.phone || guests.has(party.id)) return { ...row, status: 'cancelled' };
@@ -51,6 +49,5 @@ export async function claim(context: RsvpContext, transaction: ListTransaction):
     guests.set(party.id, { messageId: row.id, phone: party.phone, parameters });
     return { ...row, status: 'sending', phoneHash, sentAt: new Date(context.now()), attempts: row.attempts + 1 };
   });
-  await storeMessages(db, claimed);
-  return { language: draft.setup.language, guests: [...guests.values()] };
+  return { language: draft.setup.language, guests: [...guests.values()], messages };
 }

@@ -1,6 +1,6 @@
+import { letOthersIn } from '../../long-work';
 import type { RsvpContext } from '../context';
 import type { Report } from '../providers/provider';
-import { gently } from '../slices';
 import { recordReports } from './reports';
 
 /**
@@ -15,9 +15,9 @@ export function groupedReports(context: RsvpContext): (reports: Report[]) => Pro
     const reports: Report[] = [];
     const recorded = previous.then(() => {
       gathering = undefined;
-      return gently(() => recordReports(context, reports));
+      return recordReports(context, reports);
     });
-    previous = recorded.catch(() => undefined);
+    previous = recorded.then(letOthersIn, letOthersIn);
     return { reports, recorded };
   }
 

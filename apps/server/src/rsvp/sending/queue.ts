@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import type { Db } from '../../database/tables';
 import { readSetup } from '../../events/event-store';
 import type { ListTransaction } from '../../list/list-transaction';
+import { letOthersIn, slices } from '../../long-work';
 import { DAY_MS, PARTIES_PER_TRANSACTION, rsvpFailure, type RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
-import { gently, slices } from '../slices';
 import type { MessageRow } from '../tables';
 import { audienceAmong, audienceOf } from './audience';
 
@@ -100,6 +100,6 @@ export async function cancelQueued({ db, writer }: RsvpContext, eventId: string)
   const some = db.selectFrom('rsvpMessages').select('id').where('eventId', '=', eventId).where('status', '=', 'queued');
   const dropSome = (transaction: ListTransaction): Promise<{ numDeletedRows: bigint }> =>
     transaction.db.deleteFrom('rsvpMessages').where('id', 'in', some.limit(1000)).executeTakeFirstOrThrow();
-  while ((await gently(() => writer.transact(eventId, dropSome))).numDeletedRows > 0);
+  while ((await writer.transact(eventId, dropSome)).numDeletedRows > 0) await letOthersIn();
   await resume(db, eventId);
 }

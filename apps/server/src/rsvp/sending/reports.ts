@@ -1,70 +1,26 @@
 import { invitedIn, rsvpIntents, rsvpOf, senderAuthor, type Person, type Rsvp } from '@guestlist/domain';
 import { sql } from 'kysely';
-import type { Db } from '../../database/tables';
+import { applyIntents } from '../../list/apply-intents';
 import type { ListTransaction } from '../../list/list-transaction';
-import { applyIntents, PARTIES_PER_TRANSACTION, type RsvpContext } from '../context';
+import { slices } from '../../long-work';
+import { PARTIES_PER_TRANSACTION, type RsvpContext } from '../context';
 import { haltsSending } from '../providers/cloud-errors';
 import type { Report } from '../providers/provider';
-import { byEvent, slices } from '../slices';
 import { addStops, EVERYONE } from '../stops';
 import type { MessageRow, MessageStatus } from '../tables';
+import { advanced } from './advance-message';
+import { loadMessages, storeMessages } from './message-store';
 
-const MOST_ATTEMPTS = 6;
 const GONE: MessageStatus[] = ['sent', 'delivered', 'read', 'replied'];
 
-/** The statuses that each report may replace. Reports repeat and come in any order, and none moves a message back. */
-const REPLACES: Record<Report['status'], MessageStatus[]> = {
-  queued: ['sending'],
-  unknown: ['sending'],
-  sent: ['sending', 'unknown', 'cancelled'],
-  failed: ['sending', 'unknown', 'sent'],
-  delivered: ['queued', 'sending', 'unknown', 'sent', 'failed', 'cancelled'],
-  read: ['queued', 'sending', 'unknown', 'sent', 'failed', 'cancelled', 'delivered'],
-};
-
-export async function storeMessages(db: Db, rows: readonly MessageRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  // An upsert always goes by the primary key, where a joined update may be planned as a scan of a table that just grew.
-  await sql`
-    insert into rsvp_messages
-    select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given (
-      id uuid, "eventId" uuid, "partyId" uuid, kind text, channel text, status text, problem text, "errorCode" int,
-      attempts int, "phoneHash" text, "waHash" text, "userHash" text, "providerMessageId" text,
-      "dueAt" timestamptz, "sentAt" timestamptz)
-    where exists (select from rsvp_messages where id = given.id offset 0)
-    on conflict (id) do update set
-      status = excluded.status, problem = excluded.problem, error_code = excluded.error_code,
-      attempts = excluded.attempts, phone_hash = excluded.phone_hash, wa_hash = excluded.wa_hash,
-      user_hash = excluded.user_hash, provider_message_id = excluded.provider_message_id,
-      due_at = excluded.due_at, sent_at = excluded.sent_at`.execute(db);
-}
-
-function advanced({ keys, now }: RsvpContext, before: MessageRow, report: Report): MessageRow {
-  const { status, problem = null, errorCode = null } = report;
-  const row = { ...before };
-  if (status !== 'failed') row.providerMessageId ??= report.providerMessageId ?? null;
-  if (report.waId) row.waHash ??= keys.phoneHash(report.waId);
-  if (report.userId) row.userHash ??= keys.userHash(report.userId);
-  // Meta may report an earlier try's failure again, and a repeated "sent" may trail the failure that led to a retry.
-  const isOfAnotherTry =
-    status === 'failed' && (row.providerMessageId ?? report.providerMessageId) !== report.providerMessageId;
-  const isOutdated = status === 'sent' && row.status === 'cancelled' && row.problem !== 'unknown_outcome';
-  if (isOfAnotherTry || isOutdated || !REPLACES[status].includes(row.status)) return row;
-
-  if (status === 'queued' && row.attempts < MOST_ATTEMPTS) {
-    return { ...row, status, sentAt: null, dueAt: new Date(now() + 1000 * 4 ** (row.attempts - 1)) };
-  }
-  if (status !== 'queued' && status !== 'failed') return { ...row, status, problem, errorCode };
-  // What Meta refused outright reached nobody, and does not count against the daily limit.
-  const sentAt = report.providerMessageId || problem === 'held_back' ? row.sentAt : null;
-  return { ...row, status: 'failed', problem: problem ?? 'refused', errorCode, sentAt };
-}
-
-async function applyReports(context: RsvpContext, transaction: ListTransaction, reports: Report[]): Promise<void> {
+/** Stores messages as their reports leave them, and marks their guests as sent, or as pending again. */
+export async function applyReports(
+  context: RsvpContext,
+  transaction: ListTransaction,
+  stored: MessageRow[],
+  reports: Report[],
+): Promise<void> {
   const { db, eventId, draft } = transaction;
-  const { rows: stored } = await sql<MessageRow>`
-    select message.* from unnest(${[...new Set(reports.map(({ messageId }) => messageId))]}::uuid[]) as asked,
-      lateral (select * from rsvp_messages where id = asked offset 0) as message`.execute(db);
   const rows = new Map(stored.map((row) => [row.id, row]));
   for (const report of reports) {
     const row = rows.get(report.messageId ?? '');
@@ -97,7 +53,7 @@ async function applyReports(context: RsvpContext, transaction: ListTransaction, 
   if (pausedFor) await db.updateTable('rsvpCampaigns').set({ pausedFor }).where('eventId', '=', eventId).execute();
 }
 
-/** Records what became of messages, and marks their guests as sent, or as pending again, in the same commit. */
+/** Records what became of messages, whichever events they belong to. */
 export async function recordReports(context: RsvpContext, reports: readonly Report[]): Promise<void> {
   for await (const slice of slices(reports, PARTIES_PER_TRANSACTION)) {
     const asked = slice.map(({ messageId, providerMessageId }, place) => ({ place, messageId, providerMessageId }));
@@ -110,9 +66,16 @@ export async function recordReports(context: RsvpContext, reports: readonly Repo
         select id, event_id from rsvp_messages where "messageId" is null and provider_message_id = "providerMessageId"
         limit 1
       ) as found order by place`.execute(context.db);
-    for (const [eventId, found] of byEvent(rows)) {
+    for (const eventId of new Set(rows.map((row) => row.eventId))) {
+      const found = rows.filter((row) => row.eventId === eventId);
       const known = found.map(({ place, id }) => ({ ...(slice[place] as Report), messageId: id }));
-      await context.writer.transact(eventId, (transaction) => applyReports(context, transaction, known));
+      await context.writer.transact(eventId, async (transaction) => {
+        const stored = await loadMessages(
+          transaction.db,
+          known.map(({ messageId }) => messageId),
+        );
+        await applyReports(context, transaction, stored, known);
+      });
     }
   }
 }

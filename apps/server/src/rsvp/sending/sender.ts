@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { letOthersIn } from '../../long-work';
 import type { RsvpContext } from '../context';
 import { SEND_TIMEOUT_MS } from '../providers/cloud-provider';
-import { gently } from '../slices';
-import { claim } from './claim';
+import type { Report } from '../providers/provider';
+import { rehearseBatch, sendBatch } from './batches';
 import { allowance } from './pace';
 import { recordReports } from './reports';
 
@@ -61,16 +62,8 @@ export class Sender {
     const { count, waitMs } = await allowance(context, context.db);
     if (count === 0) return waitMs;
 
-    const batch = await gently(() =>
-      context.writer.transact(next.eventId, (transaction) => claim(context, transaction)),
-    );
-    const reports = await Promise.all(
-      batch.guests.map(async (guest) => ({
-        ...(await context.provider.send(guest, batch)),
-        messageId: guest.messageId,
-      })),
-    );
-    await gently(() => recordReports(context, reports));
+    await (context.provider.channel === 'rehearsal' ? rehearseBatch : sendBatch)(context, next.eventId);
+    await letOthersIn();
     return 0;
   }
 
@@ -85,20 +78,14 @@ export class Sender {
     return rows[0];
   }
 
-  /** A process died while sending these. A rehearsed one reached nobody, so it can simply go again. */
+  /** A process died while sending these. */
   private async settleAbandoned(): Promise<void> {
-    const { rows } = await sql<{ id: string; channel: string }>`
-      select id, channel from rsvp_messages
-      where status = 'sending' and sent_at < ${new Date(this.context.now() - ABANDONED_AFTER_MS)}`.execute(
-      this.context.db,
+    const { db, now } = this.context;
+    const { rows } = await sql<{ id: string }>`
+      select id from rsvp_messages where status = 'sending' and sent_at < ${new Date(now() - ABANDONED_AFTER_MS)}`.execute(
+      db,
     );
-    await recordReports(
-      this.context,
-      rows.map(({ id: messageId, channel }) =>
-        channel === 'rehearsal'
-          ? { messageId, status: 'queued' }
-          : { messageId, status: 'unknown', problem: 'unknown_outcome' },
-      ),
-    );
+    const reports = rows.map(({ id }): Report => ({ messageId: id, status: 'unknown', problem: 'unknown_outcome' }));
+    await recordReports(this.context, reports);
   }
 }

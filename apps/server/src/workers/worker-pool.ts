@@ -1,11 +1,22 @@
+import type { ReadingFailure, Refusal } from '@guestlist/domain';
 import { describeFailure } from '@guestlist/messages/sheets';
 import { Piscina } from 'piscina';
 import { HttpError } from '../http/http-error';
 import { refusalFailure } from '../list/refusal-failure';
-import { importFailure } from './import-failure';
-import type { Failed, Tasks } from './worker-tasks';
+import type { Tasks } from './run-task';
 
-const DEFAULT_CAPS = { memoryMb: 1536, seconds: 90 };
+/** Tasks make short-lived objects by the million, and with less room they spend a third of their time collecting. */
+const YOUNG_MEMORY_MB = 96;
+
+export interface Caps {
+  memoryMb: number;
+  seconds: number;
+  /** What the request is told when its task passes one. */
+  failure(code: 'too_slow' | 'too_heavy', limit: number): HttpError;
+}
+
+/** What a task returns when it cannot be done. An error would lose its details on the way out of the worker. */
+export type Failed = { failure: ReadingFailure } | { refusal: Refusal };
 
 type Done<Name extends keyof Tasks> = Exclude<Awaited<ReturnType<Tasks[Name]>>, Failed>;
 
@@ -17,17 +28,17 @@ function failureOf(failed: Failed): HttpError {
 }
 
 /** Worker threads for files. One that passes a cap is ended, and only its own request fails. */
-export class SheetWorkers {
+export class WorkerPool {
   private readonly pool: Piscina;
 
-  constructor(private readonly caps = DEFAULT_CAPS) {
+  constructor(private readonly caps: Caps) {
     this.pool = new Piscina({
-      filename: new URL('./sheet-worker.js', import.meta.url).href,
+      filename: new URL('./worker.js', import.meta.url).href,
       minThreads: 0,
       maxThreads: 2,
       idleTimeout: 60_000,
       recordTiming: false,
-      resourceLimits: { maxOldGenerationSizeMb: caps.memoryMb },
+      resourceLimits: { maxOldGenerationSizeMb: caps.memoryMb, maxYoungGenerationSizeMb: YOUNG_MEMORY_MB },
     });
     // A worker's death also rejects its task, which is where it is reported.
     this.pool.on('error', () => undefined);
@@ -37,8 +48,8 @@ export class SheetWorkers {
   async run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]): Promise<Done<Name>> {
     const signal = AbortSignal.timeout(this.caps.seconds * 1000);
     const result = (await this.pool.run({ name, input }, { signal }).catch((error: NodeJS.ErrnoException) => {
-      if (signal.aborted) throw importFailure(413, 'too_slow', this.caps.seconds);
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? importFailure(413, 'too_heavy', this.caps.memoryMb) : error;
+      if (signal.aborted) throw this.caps.failure('too_slow', this.caps.seconds);
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? this.caps.failure('too_heavy', this.caps.memoryMb) : error;
     })) as object;
     if ('failure' in result || 'refusal' in result) throw failureOf(result as Failed);
     return result as Done<Name>;

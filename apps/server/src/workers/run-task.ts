@@ -1,0 +1,11 @@
+import { exportTasks } from '../exports/tasks';
+import { importTasks } from '../imports/tasks';
+import { reportTasks } from '../reports/tasks';
+
+/** Everything that opens or writes a file, or walks a whole list. It runs in a worker, so the door never waits for it. */
+const tasks = { ...importTasks, ...exportTasks, ...reportTasks };
+export type Tasks = typeof tasks;
+
+export default function runTask({ name, input }: { name: keyof Tasks; input: never }): Promise<unknown> {
+  return tasks[name](input);
+}
