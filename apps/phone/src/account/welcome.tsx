@@ -2,8 +2,7 @@ import { useLanguage, useTexts } from '@guestlist/client/react';
 import { languages } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Ornament, Screen, space, Text } from '../kit';
+import { Button, Ornament, Screen, space, Text, View } from '../kit';
 import { remember } from '../shell/connection';
 
 interface Props {

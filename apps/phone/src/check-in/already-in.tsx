@@ -16,7 +16,7 @@ import { useList, useSetup } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
 import { Button, Dialog, Fill, Row, Text, toast } from '../kit';
 import { TableNumeral } from './table-numeral';
-import { lastEntryOf } from './use-standing';
+import { lastEntryOf } from './standing';
 
 /** The refusal of a second check-in, with the three things that the tap may have meant. */
 export function AlreadyIn({ person, onClose }: { person: Person; onClose: () => void }): ReactNode {

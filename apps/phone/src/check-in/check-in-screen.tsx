@@ -13,18 +13,17 @@ import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { EventBanners } from '../event/event-banners';
 import { GuestGone } from '../event/guest-gone';
 import { useEventPath, useIsProducer, useRoutedParty, useSetup } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
 import { admit } from '../guest-list/door-state';
-import { Banner, Button, goBack, hideToast, Screen, space, Text } from '../kit';
+import { Banner, Button, goBack, hideToast, Screen, space, Text, View } from '../kit';
 import { buzz } from '../platform/feedback';
 import { AlreadyIn } from './already-in';
 import { CompanionDialog, SeatDialog } from './person-dialogs';
 import { PersonLine } from './person-line';
-import { isPresent } from './use-standing';
+import { isPresent } from './standing';
 
 const DOUBLE_TAP_MS = 500;
 

@@ -1,13 +1,12 @@
-import { useTexts } from '@guestlist/client/react';
+import { useLanguage, useTexts } from '@guestlist/client/react';
 import { staffName, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSetup } from '../event/use-open-event';
-import { Button, cornerRadius, Fill, Icon, space, Text, themedStyles, Touchable } from '../kit';
+import { Button, cornerRadius, Fill, Icon, space, Text, themedStyles, Touchable, View } from '../kit';
 import { TableNumeral } from './table-numeral';
-import { hasDeclined, isPresent, lastEntryOf, useStanding } from './use-standing';
+import { hasDeclined, isPresent, lastEntryOf, standingOf } from './standing';
 
 const BOX = 32;
 /** More would push the rest of the party off the screen. */
@@ -25,7 +24,7 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
   const words = useTexts(vocabulary);
   const styles = useStyles();
   const setup = useSetup();
-  const { text, tone, icon } = useStanding([person], setup.timeZone);
+  const { text, tone, icon } = standingOf([person], setup.timeZone, useLanguage());
   const last = lastEntryOf(person);
   const by = last && staffName(setup, last.by);
   const present = isPresent(person);

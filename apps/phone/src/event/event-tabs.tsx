@@ -2,14 +2,13 @@ import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsCrowded } from '../guest-list/use-is-crowded';
-import { column, Icon, space, Text, themedStyles, Touchable, type IconName } from '../kit';
+import { column, Icon, space, Text, themedStyles, Touchable, View, type IconName } from '../kit';
 import { useIsProducer } from './use-open-event';
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
-/** The producer's tabs, in order. Each `route` is a file in app/(signed-in)/events/[eventId]/(tabs). */
+/** The producer's tabs, in order. Each `route` is a file in app/events/[eventId]/(tabs). */
 const TABS: { route: string; label: 'guests' | 'live' | 'manage'; icon: IconName }[] = [
   { route: 'index', label: 'guests', icon: 'list' },
   { route: 'live', label: 'live', icon: 'live' },

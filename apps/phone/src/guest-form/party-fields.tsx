@@ -5,9 +5,8 @@ import { phoneGuest } from '@guestlist/messages/phone-guest';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 import { useSetup } from '../event/use-open-event';
-import { Button, Choice, Field, Fill, IconButton, Row, Section, space, typeScale } from '../kit';
+import { Button, Choice, Field, Fill, IconButton, Row, Section, space, typeScale, View } from '../kit';
 import { KindChoice } from './kind-choice';
 
 export interface FormProps {

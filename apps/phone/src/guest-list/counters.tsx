@@ -2,8 +2,8 @@ import { useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space, Text } from '../kit';
+import { StyleSheet } from 'react-native';
+import { space, Text, View } from '../kit';
 
 export function Counters(): ReactElement {
   const words = useTexts(vocabulary);

@@ -3,8 +3,8 @@ import { groupsInUse, lettersInUse, tableKey, tablesOf, type EventList } from '@
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { memo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Button, Chip, Choice, Dialog, Icon, Input, space, themedStyles, Touchable } from '../kit';
+import { ScrollView } from 'react-native';
+import { Button, Chip, Choice, Dialog, Icon, Input, space, themedStyles, Touchable, View } from '../kit';
 import { clearFilters, useSearch } from './door-state';
 
 const STATUSES = ['not_arrived', 'present', 'left'] as const;

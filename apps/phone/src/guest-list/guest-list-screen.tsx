@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EventBanners } from '../event/event-banners';
 import { useEventPath, useIsProducer, useSetup } from '../event/use-open-event';
-import { Button, Fill, IconButton, Row, Screen, Touchable } from '../kit';
+import { Button, Fill, IconButton, Row, Screen, Touchable, WhileInFront } from '../kit';
 import { useScreenAwake } from '../platform/feedback';
 import { Readiness } from '../shift/readiness';
 import { Counters } from './counters';
@@ -17,14 +17,22 @@ import { useIsCrowded, useIsShort } from './use-is-crowded';
 import { useWarmUp } from './use-warm-up';
 
 export function GuestListScreen(): ReactElement {
+  useScreenAwake();
+  useWarmUp();
+  return (
+    <WhileInFront>
+      <GuestList />
+    </WhileInFront>
+  );
+}
+
+function GuestList(): ReactElement {
   const t = useTexts(phoneDoor);
   const path = useEventPath();
   const isProducer = useIsProducer();
   const isCrowded = useIsCrowded();
   const isShort = useIsShort();
   const cardNeedsRoom = useAdmission(({ admission }) => isShort && admission !== undefined);
-  useScreenAwake();
-  useWarmUp();
 
   function registerWalkIn(): void {
     const name = useSearch.getState().query?.trim();

@@ -1,19 +1,21 @@
-import { useEvent, useEventState, useFromList, useTexts } from '@guestlist/client/react';
-import { findGuests, hasNamesake, SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
+import { useEvent, useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { findGuests, SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { router } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useEventPath, useIsProducer, useList } from '../event/use-open-event';
 import { usePullToRefresh } from '../events/use-pull-to-refresh';
-import { Banner, Button, Empty, space, Text, typeScale } from '../kit';
+import { Banner, Button, Empty, space, Text, typeScale, View } from '../kit';
 import { clearFilters, useSearch } from './door-state';
 import { GuestLine } from './guest-line';
 import type { Slot } from './row-layout';
+import { wordRow } from './row-wording';
 import { SlotList } from './slot-list';
 
 export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement {
   const t = useTexts(phoneDoor);
+  const language = useLanguage();
   const event = useEvent();
   const path = useEventPath();
   const list = useList();
@@ -39,17 +41,8 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
     }
     const row = found.rowAt(item);
     if (!row) return null;
-    return (
-      <GuestLine
-        key={item}
-        {...row}
-        setup={list.setup}
-        isPending={pendingParties.has(row.party.id)}
-        isNamesake={hasNamesake(list, row.party)}
-        height={rowHeight}
-        onOpen={open}
-      />
-    );
+    const wording = wordRow(row, list, pendingParties.has(row.party.id), language);
+    return <GuestLine key={item} row={wording} height={rowHeight} onOpen={open} />;
   }
 
   return (

@@ -4,10 +4,9 @@ import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { isNumeral } from '../check-in/table-numeral';
 import { useSubmit } from '../event/use-submit';
-import { Button, Fill, space, Text, themedStyles, toast } from '../kit';
+import { Button, Fill, space, Text, themedStyles, toast, View } from '../kit';
 import { useAdmission, type Admission } from './door-state';
 
 /** What the receptionist says aloud. It lies under the search box, where the keyboard cannot cover it. */

@@ -2,8 +2,8 @@ import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { useIsFocused } from 'expo-router';
 import { memo, useEffect, useRef, type RefObject, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { Icon, IconButton, Input, space, touchTarget } from '../kit';
+import { StyleSheet, type TextInput } from 'react-native';
+import { Icon, IconButton, Input, space, touchTarget, View } from '../kit';
 import { setQuery, useAdmission, useSearch } from './door-state';
 
 export function SearchBox(): ReactElement {
@@ -62,7 +62,7 @@ const Trimmings = memo(function Trimmings({
 });
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center', marginHorizontal: space.lg, marginTop: space.sm },
+  box: { position: 'relative', justifyContent: 'center', marginHorizontal: space.lg, marginTop: space.sm },
   input: { paddingHorizontal: touchTarget - space.xs },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

@@ -1,5 +1,4 @@
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type RefObject, type UIEvent } from 'react';
 
 /** Until the list is measured, it is taken to have this share of the window. */
 const LIKELY_SHARE = 0.66;
@@ -8,41 +7,43 @@ interface Viewport {
   /** The offsets between which rows are to be drawn. */
   from: number;
   to: number;
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  ref: RefObject<HTMLDivElement | null>;
+  onScroll: (event: UIEvent) => void;
 }
 
 /**
- * Follows a scroll view in steps of one row, and returns it to the top when `subject` changes. There it draws only what
- * shows, which keeps a keystroke cheap. Once scrolled, it draws a screen more each way, to stay ahead of the thumb.
+ * Follows a scrolling element in steps of one row, and returns it to the top when `subject` changes. There it draws only
+ * what shows, which keeps a keystroke cheap. Once scrolled, it draws a screen more each way, to stay ahead of the thumb.
  */
 export function useViewport(subject: unknown, step: number): Viewport {
-  const ref = useRef<ScrollView>(null);
-  const [steps, setSteps] = useState(Math.ceil((useWindowDimensions().height * LIKELY_SHARE) / step));
+  const ref = useRef<HTMLDivElement>(null);
+  const [steps, setSteps] = useState(() => Math.ceil((innerHeight * LIKELY_SHARE) / step));
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => {
+      if (entry?.contentRect.height) setSteps(Math.ceil(entry.contentRect.height / step));
+    });
+    if (ref.current) observer.observe(ref.current);
+    return () => observer.disconnect();
+  }, [step]);
+
   const [scrolled, setScrolled] = useState({ subject, offset: 0 });
-  const isScrolled = scrolled.offset > 0;
-  const isStale = isScrolled && scrolled.subject !== subject;
+  const exact = useRef({ subject, top: 0 });
+  // This also runs when the screen is uncovered, after which a browser may have forgotten the place.
   useLayoutEffect(() => {
-    if (isStale) ref.current?.scrollTo({ y: 0, animated: false });
-  }, [isStale]);
+    if (exact.current.top === 0) return;
+    if (exact.current.subject !== subject) exact.current = { subject, top: 0 };
+    ref.current?.scrollTo({ top: exact.current.top });
+  }, [subject]);
+
+  function onScroll({ currentTarget: { scrollTop: top, clientHeight } }: UIEvent): void {
+    // A covered list has no size, and reports that it is at its top.
+    if (clientHeight === 0) return;
+    exact.current = { subject, top };
+    const offset = Math.max(Math.ceil(top / step), 0) * step;
+    setScrolled((last) => (last.offset === offset && last.subject === subject ? last : { subject, offset }));
+  }
 
   const height = steps * step;
-  const [offset, margin] = isScrolled && !isStale ? [scrolled.offset, height] : [0, step];
-  return {
-    from: offset - margin,
-    to: offset + height + margin,
-    scrollProps: {
-      ref,
-      scrollEventThrottle: 16,
-      onScroll({ nativeEvent }) {
-        const next = Math.max(Math.ceil(nativeEvent.contentOffset.y / step), 0) * step;
-        setScrolled((last) => (last.offset === next && !isStale ? last : { subject, offset: next }));
-      },
-      onLayout({ nativeEvent: { layout } }) {
-        // In a browser, a screen that another covers has no size, and cannot be scrolled until it is back.
-        if (layout.height === 0) return;
-        setSteps(Math.ceil(layout.height / step));
-        if (isStale) ref.current?.scrollTo({ y: 0, animated: false });
-      },
-    },
-  };
+  const [offset, margin] = scrolled.subject === subject && scrolled.offset > 0 ? [scrolled.offset, height] : [0, 0];
+  return { from: offset - margin, to: offset + height + margin, ref, onScroll };
 }

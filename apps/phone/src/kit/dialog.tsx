@@ -1,10 +1,11 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Button, IconButton } from './button';
+import { View } from './elements';
 import { Text } from './text';
 import { column, cornerRadius, space, themedStyles, useColours } from './theme';
 
@@ -79,6 +80,7 @@ const useStyles = themedStyles((colours) => ({
   stage: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.sm },
   sheet: {
     ...column,
+    position: 'relative',
     flexShrink: 1,
     backgroundColor: colours.sheet,
     borderWidth: 2,

@@ -2,7 +2,8 @@ import { useTexts } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import type { ReactElement, Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { View } from './elements';
 import { Text } from './text';
 import { cornerRadius, space, themedStyles, touchTarget, typeScale, useColours } from './theme';
 

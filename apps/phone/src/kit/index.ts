@@ -1,6 +1,7 @@
 export * from './button';
 export * from './chip';
 export * from './dialog';
+export { PlainText, View } from './elements';
 export * from './field';
 export * from './icon';
 export * from './layout';
@@ -9,3 +10,4 @@ export * from './text';
 export * from './theme';
 export * from './toast';
 export * from './touchable';
+export * from './while-in-front';

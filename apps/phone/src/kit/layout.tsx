@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { View } from './elements';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { space, themedStyles, useColours } from './theme';

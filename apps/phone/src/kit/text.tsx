@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { serifFont } from '../platform/shell';
+import type { PlainTextProps } from './element-props';
+import { PlainText } from './elements';
 import { themedStyles, typeScale, type Tone } from './theme';
 
 type Variant = keyof typeof typeScale;
@@ -31,7 +33,7 @@ const useTones = themedStyles((colours) => {
 /** Type that is large already grows less with the system's text size. */
 const GROWTH: Partial<Record<Variant, number>> = { title: 1.5, display: 1.3, placeCard: 1.1 };
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   variant?: Variant;
   tone?: Tone;
   strong?: boolean;
@@ -40,5 +42,5 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'ink', strong, centred, style, ...props }: Props): ReactElement {
   const look = [styles[variant], strong && styles.strong, centred && styles.centred, useTones()[tone], style];
-  return <NativeText maxFontSizeMultiplier={GROWTH[variant]} style={look} {...props} />;
+  return <PlainText maxFontSizeMultiplier={GROWTH[variant]} style={look} {...props} />;
 }

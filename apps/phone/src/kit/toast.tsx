@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Button } from './button';
+import { View } from './elements';
 import { Icon } from './icon';
 import { Text } from './text';
 import { column, cornerRadius, space, themedStyles, touchTarget } from './theme';

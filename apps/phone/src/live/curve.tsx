@@ -1,8 +1,8 @@
 import { useLanguage } from '@guestlist/client/react';
 import { curveBars, type Section as WordedSection } from '@guestlist/messages/documents';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Section, space, Text, themedStyles, touchTarget } from '../kit';
+import { ScrollView } from 'react-native';
+import { Section, space, Text, themedStyles, touchTarget, View } from '../kit';
 
 const BAR_HEIGHT = 96;
 

@@ -4,10 +4,10 @@ import { curveSection, deviceWording, headsText, joined, marksText } from '@gues
 import { liveTexts } from '@guestlist/messages/live';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EventBanners } from '../event/event-banners';
 import { Counters } from '../guest-list/counters';
-import { Button, Screen, Section, space, Text } from '../kit';
+import { Button, Screen, Section, space, Text, View } from '../kit';
 import { Ledger } from '../report/ledger';
 import { Curve } from './curve';
 import { useShowMore } from './use-show-more';

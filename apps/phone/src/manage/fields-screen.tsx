@@ -3,10 +3,9 @@ import { deleteFieldIntents, type Field as CustomField } from '@guestlist/domain
 import { phoneManage } from '@guestlist/messages/phone-manage';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useEventPath, useList, useSetup } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
-import { Button, confirm, Empty, goBack, IconButton, Item, Screen } from '../kit';
+import { Button, confirm, Empty, goBack, IconButton, Item, Screen, View } from '../kit';
 import { FieldDialog } from './field-dialog';
 
 export function FieldsScreen(): ReactElement {

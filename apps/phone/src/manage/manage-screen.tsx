@@ -4,9 +4,9 @@ import { phoneManage } from '@guestlist/messages/phone-manage';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { useEventPath } from '../event/use-open-event';
-import { Item, Screen } from '../kit';
+import { Item, Screen, View } from '../kit';
 
 export function ManageScreen(): ReactElement {
   const t = useTexts(phoneManage);

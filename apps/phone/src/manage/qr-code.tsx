@@ -2,9 +2,9 @@ import { useTexts } from '@guestlist/client/react';
 import { phoneManage } from '@guestlist/messages/phone-manage';
 import { palettes } from '@guestlist/theme';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { toQR } from 'toqr';
+import { View } from '../kit';
 
 const QR_SIZE = 232;
 /** The blank border that scanners need, in modules. */

@@ -6,7 +6,6 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { useEventPath } from '../event/use-open-event';
 import {
   Banner,
@@ -22,6 +21,7 @@ import {
   Section,
   Text,
   toast,
+  View,
 } from '../kit';
 import { EventLink } from './event-link';
 import { ShownLink } from './shown-link';

@@ -1,8 +1,7 @@
 import { useWording } from '@guestlist/client/react';
 import { cellText, joined, type Row as WordedRow, type Section as WordedSection } from '@guestlist/messages/documents';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { DoubleRule, Fill, Row, Section, space, Text, themedStyles } from '../kit';
+import { DoubleRule, Fill, Row, Section, space, Text, themedStyles, View } from '../kit';
 import { useShowMore } from '../live/use-show-more';
 
 interface Props {

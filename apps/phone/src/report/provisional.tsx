@@ -11,9 +11,8 @@ import { whoText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSubmit } from '../event/use-submit';
-import { Banner, Button, confirm, Item, Section, Text, toast } from '../kit';
+import { Banner, Button, confirm, Item, Section, Text, toast, View } from '../kit';
 
 export function Provisional({ caveats }: { caveats: Caveat[] }): ReactNode {
   const t = useTexts(liveTexts);

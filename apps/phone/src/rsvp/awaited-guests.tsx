@@ -2,8 +2,7 @@ import { useAwaitedGuests, useRsvpWording, useTexts } from '@guestlist/client/re
 import { answers, type ContactNote } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Banner, Button, Fill, Input, Row, Section, space, Text, themedStyles } from '../kit';
+import { Banner, Button, Fill, Input, Row, Section, space, Text, themedStyles, View } from '../kit';
 
 export function AwaitedGuests({ notes }: { notes?: ContactNote[] }): ReactElement {
   const t = useTexts(rsvpTexts);

@@ -10,7 +10,8 @@ import { start, useConnection } from './connection';
 
 /** Screens draw their own mastheads. */
 export function BareStack(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColours().paper } }} />;
+  const contentStyle = { backgroundColor: useColours().paper };
+  return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
 }
 
 export function RootLayout(): ReactNode {
@@ -32,11 +33,6 @@ export function RootLayout(): ReactNode {
       </QueryClientProvider>
     </ClientContext>
   );
-}
-
-export function SignedInLayout(): ReactElement {
-  const { user } = useSession();
-  return user ? <BareStack key={user.id} /> : <Redirect href="/sign-in" />;
 }
 
 export function Home(): ReactElement {

@@ -1,3 +1,3 @@
 import { forProducers } from '../../../../event/for-producers';
 
-export default forProducers('FieldsScreen');
+export default forProducers('ManageScreen');

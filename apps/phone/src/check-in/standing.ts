@@ -1,5 +1,5 @@
-import { useTexts } from '@guestlist/client/react';
-import { clockTime, presenceOf, type Entry, type Person } from '@guestlist/domain';
+import { clockTime, presenceOf, type Entry, type Language, type Person } from '@guestlist/domain';
+import { translator } from '@guestlist/messages';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { IconName, Tone } from '../kit';
@@ -17,10 +17,16 @@ export function lastEntryOf(person: Person): Entry | undefined {
   return presenceOf(person).standing.at(-1);
 }
 
+export interface Standing {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+}
+
 /** Where one person, or a party taken together, stands: as a mark and in words. */
-export function useStanding(people: readonly Person[], timeZone: string): { icon: IconName; tone: Tone; text: string } {
-  const t = useTexts(phoneDoor);
-  const words = useTexts(vocabulary);
+export function standingOf(people: readonly Person[], timeZone: string, language: Language): Standing {
+  const t = translator(phoneDoor, language);
+  const words = translator(vocabulary, language);
   const present = people.filter(isPresent).length;
   if (present > 0 && present < people.length)
     return { icon: 'partly', tone: 'good', text: t('partly', { present, total: people.length }) };

@@ -1,1 +1,0 @@
-export { SignedInLayout as default } from '../../shell/root-layout';

@@ -1,1 +1,0 @@
-export { EventTabs as default } from '../../../../../event/event-tabs';

@@ -1,1 +1,0 @@
-export { GuestListScreen as default } from '../../../../../guest-list/guest-list-screen';

@@ -1,3 +1,0 @@
-import { forProducers } from '../../../../../event/for-producers';
-
-export default forProducers('LiveScreen');

@@ -1,1 +1,0 @@
-export { EventLayout as default } from '../../../../event/event-layout';

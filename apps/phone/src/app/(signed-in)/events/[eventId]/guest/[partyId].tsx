@@ -1,1 +1,0 @@
-export { EditGuestScreen as default } from '../../../../../guest-form/guest-screen';

@@ -1,1 +1,0 @@
-export { CheckInScreen as default } from '../../../../../check-in/check-in-screen';

@@ -1,1 +1,0 @@
-export { ShiftScreen as default } from '../../../../shift/shift-screen';

@@ -1,1 +1,0 @@
-export { WalkInScreen as default } from '../../../../guest-form/walk-in-screen';

@@ -1,0 +1,1 @@
+export { EventTabs as default } from '../../../../event/event-tabs';

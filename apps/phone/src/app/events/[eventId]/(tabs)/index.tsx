@@ -1,0 +1,1 @@
+export { GuestListScreen as default } from '../../../../guest-list/guest-list-screen';

@@ -1,0 +1,1 @@
+export { EditGuestScreen as default } from '../../../../guest-form/guest-screen';

@@ -1,0 +1,1 @@
+export { WalkInScreen as default } from '../../../guest-form/walk-in-screen';

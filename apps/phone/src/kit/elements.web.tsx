@@ -1,0 +1,47 @@
+/**
+ * React Native Web gives each element a dozen hooks and a paint layer, for gestures and measuring that these never
+ * need. A keystroke redraws a hundred of them, so here they are bare DOM elements, styled by the same style sheets.
+ */
+import type { CSSProperties, ReactElement } from 'react';
+import { StyleSheet, type StyleProp } from 'react-native';
+import type { PlainTextProps, PressableProps, ViewProps } from './element-props';
+import './elements.css';
+
+/** In React Native Web, `StyleSheet` is also the function that turns styles into classes. */
+const resolve = StyleSheet as unknown as (style: StyleProp<object>) => [classes: string, inline: CSSProperties | null];
+
+function dress(base: string, style: StyleProp<object>): { className: string; style: CSSProperties | undefined } {
+  const [classes, inline] = resolve([style]);
+  return { className: `${base} ${classes}`, style: inline ?? undefined };
+}
+
+export function View({ style, testID, accessible: _forPhones, ...props }: ViewProps): ReactElement {
+  return <div {...props} {...dress('view', style)} data-testid={testID} />;
+}
+
+export function PlainText({
+  style,
+  testID,
+  numberOfLines,
+  selectable,
+  maxFontSizeMultiplier: _forPhones,
+  ...props
+}: PlainTextProps): ReactElement {
+  const Tag = props['aria-level'] ? (`h${props['aria-level']}` as const) : 'span';
+  const base = selectable ? 'text selectable' : 'text';
+  return <Tag {...props} {...dress(base, style)} data-lines={numberOfLines} data-testid={testID} />;
+}
+
+export function Pressable({ style, testID, onPress, pressedColour, ...props }: PressableProps): ReactElement {
+  const { className, style: inline } = dress('view pressable', style);
+  return (
+    <button
+      {...props}
+      type="button"
+      className={className}
+      style={{ ...inline, '--pressed': pressedColour } as CSSProperties}
+      data-testid={testID}
+      onClick={onPress && (() => onPress())}
+    />
+  );
+}
