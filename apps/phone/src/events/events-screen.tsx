@@ -5,7 +5,7 @@ import { phoneCommon } from '@guestlist/messages/phone-common';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, Linking } from 'react-native';
+import { Linking, RefreshControl, ScrollView } from 'react-native';
 import { Banner, Button, Empty, IconButton, Item, Screen, space, Text } from '../kit';
 import { AppBanners } from '../shell/app-banners';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -59,14 +59,14 @@ export function EventsScreen(): ReactElement {
           {retry}
         </Banner>
       )}
-      <FlatList
-        data={current}
-        extraData={error}
-        renderItem={({ item }) => <EventLine event={item} isStale={error !== undefined} />}
-        ListEmptyComponent={empty}
+      <ScrollView
         contentContainerStyle={{ paddingHorizontal: space.lg }}
-        {...usePullToRefresh(refresh)}
-      />
+        refreshControl={<RefreshControl {...usePullToRefresh(refresh)} />}
+      >
+        {current?.length
+          ? current.map((event) => <EventLine key={event.id} event={event} isStale={error !== undefined} />)
+          : empty}
+      </ScrollView>
     </Screen>
   );
 }
@@ -75,7 +75,8 @@ export function EventsScreen(): ReactElement {
 function EventLine({ event, isStale }: { event: EventSummary; isStale: boolean }): ReactElement {
   const { id, name, startsAt, timeZone, venue, counts } = event;
   const words = useTexts(vocabulary);
-  const when = new Date(startsAt).toLocaleString(useLanguage(), {
+  const language = useLanguage();
+  const when = new Date(startsAt).toLocaleString(language, {
     dateStyle: 'medium',
     timeStyle: 'short',
     timeZone,
@@ -85,7 +86,7 @@ function EventLine({ event, isStale }: { event: EventSummary; isStale: boolean }
     <Item title={name} detail={[when, venue].filter(Boolean).join('\n')} onPress={() => router.push(`/events/${id}`)}>
       {!isStale && (
         <Text variant="label" tone="faded" style={{ textAlign: 'right' }}>
-          <Text variant="title">{`${counts.present}/${counts.total}`}</Text>
+          <Text variant="title">{`${counts.present.toLocaleString(language)}/${counts.total.toLocaleString(language)}`}</Text>
           {`\n${words('counts.present')}`}
         </Text>
       )}

@@ -1,7 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 
-/** A covered screen keeps its state but stops following the list, which leaves the processor to the one in front. */
+/**
+ * A covered screen is not redrawn, which leaves the processor to the one in front. Not React's `Activity`, under which
+ * a component misses what its store did meanwhile.
+ */
 export function WhileInFront({ children }: { children: ReactNode }): ReactNode {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
 }

@@ -1,4 +1,4 @@
-import { idSchema, roles, streamClose, type StreamMessage } from '@guestlist/domain';
+import { idSchema, roles, streamClose, type StreamMessage, type StreamStanding } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
 import * as v from 'valibot';
 import type { Signal } from '../database/signals';
@@ -64,11 +64,12 @@ export class StreamHub {
     stream.subscribers.add(subscriber);
     socket.once('close', () => this.leave(stream, subscriber));
     if (!stream.place) await stream.catchUp();
-    socket.on('message', () => {
-      const cursor = stream.place && cursorFor(subscriber.role, stream.place);
-      send(socket, { type: 'pong', now: now(), cursor });
+    const standing = (): StreamStanding => ({
+      now: now(),
+      cursor: stream.place && cursorFor(subscriber.role, stream.place),
     });
-    send(socket, { type: 'ready' });
+    socket.on('message', () => send(socket, { type: 'pong', ...standing() }));
+    send(socket, { type: 'ready', ...standing() });
   }
 
   private leave(stream: EventStream, subscriber: Subscriber): void {

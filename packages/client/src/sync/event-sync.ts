@@ -49,6 +49,7 @@ export class EventSync {
     this.puller = link.task(() => this.pull());
     this.live = new LiveUpdates(context, link, replica, {
       pull: () => this.puller.run(),
+      pulled: () => this.puller.rested(),
       sendUnsent: () => this.sendUnsent(),
     });
     this.reporter = new DeviceReporter(context, link, () => this.isDoorDevice());

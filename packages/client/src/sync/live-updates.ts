@@ -1,4 +1,4 @@
-import { streamClose, type StreamMessage } from '@guestlist/domain';
+import { streamClose, type StreamMessage, type StreamStanding } from '@guestlist/domain';
 import type { Replica } from '../replica/replica';
 import type { EventLink } from './event-link';
 import { LiveChannel } from './live-channel';
@@ -8,6 +8,8 @@ const POLL_EVERY_MS = 15_000;
 
 interface Errands {
   pull(): unknown;
+  /** Resolves when no pull is under way. */
+  pulled(): Promise<void>;
   sendUnsent(): void;
 }
 
@@ -43,21 +45,28 @@ export class LiveUpdates {
 
   private hear(message: StreamMessage, pingedAt: number): void {
     const { replica, errands } = this;
-    const { opened, version, pending, waiting } = replica.state.getState();
+    const { opened, version } = replica.state.getState();
     if (message.type === 'ready') {
       this.cancelPoll?.();
       replica.state.setState({ connection: 'live' });
-      errands.pull();
+      void errands.pulled().then(() => this.compare(message));
     } else if (message.type === 'pong') {
       this.context.doorClock.observe(message.now, pingedAt);
-      if (message.cursor !== replica.confirmed.position?.cursor || pending > waiting) errands.pull();
-      else replica.confirmCurrent(message.now);
+      this.compare(message);
     } else if (message.type === 'pull') errands.pull();
     else if (message.changes) {
       const { follows, ...changes } = message.changes;
       if (opened && replica.receive(changes, follows)) errands.sendUnsent();
       else if (changes.version > version) errands.pull();
     }
+  }
+
+  private compare({ cursor, now }: StreamStanding): void {
+    const { replica } = this;
+    const { pending, waiting } = replica.state.getState();
+    const isLevel = cursor !== undefined && cursor === replica.confirmed.position?.cursor;
+    if (isLevel && pending === waiting) replica.confirmCurrent(now);
+    else this.errands.pull();
   }
 
   private pause(code: number): void {

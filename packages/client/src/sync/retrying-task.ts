@@ -28,6 +28,10 @@ export class RetryingTask {
     return this.running;
   }
 
+  async rested(): Promise<void> {
+    await this.running;
+  }
+
   stop(): void {
     this.stopped = true;
     this.cancelRetry?.();

@@ -51,11 +51,17 @@ export interface ChangeMessage {
   changes?: LiveChanges;
 }
 
+/** Where a stream has got to. A device at the same cursor need not pull. */
+export interface StreamStanding {
+  now: number;
+  cursor?: string;
+}
+
 export type StreamMessage =
   | ChangeMessage
-  | { type: 'ready' }
+  | ({ type: 'ready' } & StreamStanding)
   /** The answer to `{type: 'ping'}`. */
-  | { type: 'pong'; now: number; cursor?: string };
+  | ({ type: 'pong' } & StreamStanding);
 
 /** WebSocket close codes: 4000 plus the HTTP status with the same meaning. */
 export const streamClose = { signedOut: 4401, noAccess: 4404 } as const;
