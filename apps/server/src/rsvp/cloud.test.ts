@@ -63,6 +63,7 @@ test('invitations go once, and replies in every form find their party', async ()
   expect(await desk.send()).toMatchObject({ queued: 0, rehearsal: false });
   expect([meta.sentTo(marina.phone).length, meta.sentTo(deleted.phone).length]).toEqual([1, 0]);
   expect(await desk.answers(marina)).toEqual(['sent', 'sent']);
+  expect(messageTo(argentina).waId).toBe('5491123456789');
 
   const nameless = { from: undefined, from_user_id: undefined };
   const batch = [
