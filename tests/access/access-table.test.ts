@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
 import { rules } from '@guestlist/domain';
 import { ApiUser, startTestServer } from '@guestlist/server/testing';
 import { afterAll, expect, test } from 'vitest';
@@ -47,6 +48,15 @@ const ADMITTED: Record<string, string[]> = {
 const LAST = [`DELETE ${E}/links/:kind`, `POST ${E}/erasure`, `DELETE ${E}`, 'DELETE /session'];
 const PRIVATE = 'Segredíssimo';
 
+/** These go around the router's checks. Files are public, and the stream has its own test below. */
+const UNDECLARED = ['GET /', 'GET /app/*', `GET ${E}/stream`, 'GET /manager/*'];
+
+const registered = new Set<string>();
+subscribe('fastify.initialization', ({ fastify }) =>
+  fastify.addHook('onRoute', ({ method, url }) => {
+    for (const each of [method].flat()) registered.add(`${each === 'HEAD' ? 'GET' : each} ${url}`);
+  }),
+);
 const server = await startTestServer();
 afterAll(() => server.stop());
 const served = server.router.endpoints.map(({ method, path }) => `${method} ${path}`);
@@ -96,6 +106,11 @@ test('every route has a line in the table', () => {
   expect(Object.values(ROUTES).flat().sort(), 'Add each new route to ROUTES, under who may call it').toEqual(
     [...served].sort(),
   );
+});
+
+test('no other route is registered with Fastify', () => {
+  const undeclared = [...registered].filter((route) => !served.includes(route));
+  expect(undeclared.sort(), 'Serve each new route with router.serve, which checks access').toEqual(UNDECLARED);
 });
 
 test('each route admits only those whom the table names, and shows private values only to a producer', async () => {
