@@ -44,7 +44,7 @@ test('a wrong password and an unknown login get the same answer', async () => {
 test('a refused password is not quoted back', async () => {
   const { body } = await nobody.send('POST', '/accounts', { login: 'x', password: 12_345_678, displayName: 'X' });
   expect(body).toMatchObject({ code: 'invalid', field: 'password' });
-  expect(body.message).not.toContain('12345678');
+  expect(JSON.stringify(body)).not.toContain('12345678');
 });
 
 test('a token lasts an hour; a lost refresh reply signs nobody out; a stale copy ends the session', async () => {

@@ -1,4 +1,3 @@
-import { timingSafeEqual } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { PassThrough, type Writable } from 'node:stream';
@@ -9,6 +8,7 @@ import { FolderInUse } from '../database/embedded';
 import { openDatabase } from '../database/open-database';
 import { newSecret } from '../database/secrets';
 import { OperatorError } from '../operator-error';
+import { isSameSecret } from '../same-secret';
 import type { Settings } from '../settings';
 
 /** Work for a command, which writes its result to `output`. */
@@ -30,12 +30,11 @@ export async function openOperatorChannel(
   tasks: Record<string, OperatorTask>,
   context: { database: Database; origin: string },
 ): Promise<() => Promise<void>> {
-  const secret = Buffer.from(newSecret());
+  const secret = newSecret();
   const app = Fastify();
   for (const [name, task] of Object.entries(tasks)) {
     app.post<{ Body: { argument: string } }>(`/${name}`, (request, reply) => {
-      const given = Buffer.from(request.headers.authorization ?? '');
-      if (given.length !== secret.length || !timingSafeEqual(given, secret)) return reply.status(401).send();
+      if (!isSameSecret(request.headers.authorization ?? '', secret)) return reply.status(401).send();
       const output = new PassThrough();
       task({ ...context, argument: request.body.argument, output }).catch((error: Error) => output.destroy(error));
       return reply.send(output);
@@ -43,7 +42,7 @@ export async function openOperatorChannel(
   }
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const file = path.join(dataDir, ADDRESS_FILE);
-  fs.writeFileSync(file, JSON.stringify({ url, secret: secret.toString() }), { mode: 0o600 });
+  fs.writeFileSync(file, JSON.stringify({ url, secret }), { mode: 0o600 });
   return async () => {
     fs.rmSync(file, { force: true });
     await app.close();

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { afterAll, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 import { PASSWORD, startTestServer } from '../testing';
 
 const server = await startTestServer({ REQUESTS_PER_MINUTE: '20' });
@@ -70,6 +72,41 @@ test('answers carry security headers, and are not cached', async () => {
     'referrer-policy': 'no-referrer',
     'cache-control': 'no-store',
   });
+});
+
+test('a page may open sockets only to the host that it came from', async () => {
+  async function connectSources(host) {
+    const { headers } = await server.app.inject({ url: '/manager/', headers: { host } });
+    return /connect-src ([^;]*)/.exec(String(headers['content-security-policy']))[1];
+  }
+  expect(await connectSources('laptop.test:3000')).toBe("'self' ws://laptop.test:3000 wss://laptop.test:3000");
+  expect(await connectSources('laptop.test *')).toBe("'self'");
+});
+
+test.each(['send', 'ping'])('a stream that is flooded by %s is closed', async (way) => {
+  const producer = await server.signUp('Paula');
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/events/${await producer.createEvent()}/stream`);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ token: producer.grant.token }));
+  await once(socket, 'message');
+  let answered = 0;
+  const ping = () => socket[way]('{"type":"ping"}');
+  socket.on(way === 'send' ? 'message' : 'pong', () => (++answered < 200 ? ping() : socket.close()));
+  ping();
+  expect((await once(socket, 'close'))[0]).toBe(1008);
+  expect(answered).toBeGreaterThan(100);
+});
+
+test.each([
+  ['{"password":"long enough","displayName":"Rita"}', 'Preencha "login".'],
+  ['{"login":"rita","password":"short","displayName":"Rita"}', 'O campo "password" está curto demais. O mínimo é 8.'],
+  ['{"login":"rita","password":"long enough","displayName":7}', 'O valor de "displayName" não é válido.'],
+  ['7', 'O pedido não é válido.'],
+  ['{"login', 'O pedido não é válido.'],
+])('the refusal of %s is worded in Portuguese alone', async (body, message) => {
+  const headers = { 'content-type': 'application/json', 'accept-language': 'pt-BR' };
+  const response = await fetch(`${server.url}/accounts`, { method: 'POST', headers, body });
+  expect(await response.json()).toMatchObject({ code: 'invalid', message, detail: expect.any(String) });
 });
 
 test('the OpenAPI document describes every route from its schemas', async () => {

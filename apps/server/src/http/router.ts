@@ -14,6 +14,7 @@ import type { Access, Caller } from '../accounts/access';
 import type { Bearer } from '../accounts/tokens';
 import { languageOfRequest } from './handle-errors';
 import { failure } from './http-error';
+import { parseInput } from './parse-input';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -45,16 +46,6 @@ type Result<E extends Endpoint> = E['response'] extends 'file'
   : E['response'] extends v.GenericSchema
     ? OutputOf<E['response']> | Buffer // Already serialised, as by a worker.
     : void;
-
-export function parseInput<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown): Output {
-  const parsed = v.safeParse(schema, input, { abortEarly: true });
-  if (parsed.success) return parsed.output;
-  const [issue] = parsed.issues;
-  const field = v.getDotPath(issue) ?? undefined;
-  // The library's message ends by quoting what it received, which may be a password.
-  const problem = issue.message.replace(/ but received .*|: Received .*/s, '');
-  throw failure(400, 'invalid', { field, detail: field ? `${field}: ${problem}` : problem });
-}
 
 function parseParams(request: FastifyRequest): Record<string, string> {
   const params = Object.entries(request.params as Record<string, string>).map(([name, value]) => {

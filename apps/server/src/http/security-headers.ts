@@ -1,11 +1,17 @@
+import type { IncomingMessage } from 'node:http';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
+
+/** Older Safaris do not count a WebSocket to the page's own host as 'self'. */
+function ownSockets({ headers: { host = '' } }: IncomingMessage): string {
+  return /^[a-z\d.-]+(:\d+)?$/i.test(host) ? `'self' ws://${host} wss://${host}` : "'self'";
+}
 
 // Made once: Fastify's wrapper makes it again for each request, which took a sixteenth of a check-in's time.
 const setPageHeaders = helmet({
   contentSecurityPolicy: {
-    // A laptop at a venue serves plain HTTP, and Safari does not count WebSockets as 'self'.
-    directives: { upgradeInsecureRequests: null, connectSrc: ["'self'", 'ws:', 'wss:'] },
+    // A laptop at a venue serves plain HTTP.
+    directives: { upgradeInsecureRequests: null, connectSrc: [ownSockets] },
   },
 });
 

@@ -95,7 +95,8 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, no
       const { endsAt, language } = await readSetup(transaction, link.eventId);
       if (kind === 'door' && now() >= endsAt) throw failure(404, 'link_invalid');
       const displayName = kind === 'client' ? vocabulary[language].role.client : body.displayName;
-      if (displayName === undefined) throw failure(400, 'invalid', { field: 'displayName', detail: 'displayName' });
+      if (displayName === undefined)
+        throw failure(400, 'invalid', { field: 'displayName', detail: 'A door link needs a name' });
       const joined = await insertUser(transaction, { kind, displayName, createdAt: new Date(now()) });
       if (!joined) throw new Error('A user without a login cannot clash with another');
       await admit(transaction, link.eventId, joined.id, link.role);

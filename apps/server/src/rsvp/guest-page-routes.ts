@@ -22,8 +22,8 @@ import type { Router } from '../http/router';
 import { originFor } from '../links/origin';
 import { applyIntents } from '../list/apply-intents';
 import { loadPartiesOf } from '../list/party-store';
+import { isSameSecret } from '../same-secret';
 import { rsvpFailure, type RsvpContext } from './context';
-import { isSameSecret } from './keys';
 
 /** A guest names unnamed seats, and may correct only the names that they gave. */
 function mayName(person: Person): boolean {

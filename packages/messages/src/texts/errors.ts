@@ -4,7 +4,7 @@ import { defineTexts } from '../define-texts';
 export const errors = defineTexts(
   {
     unreachable: 'The server cannot be reached. Check your connection and try again.',
-    invalid: 'The request is not valid: {{detail}}',
+    invalid: 'The request is not valid.',
     not_signed_in: 'Your sign-in has ended. Sign in again.',
     wrong_credentials: 'Wrong login or password.',
     wrong_password: 'This is not your current password.',
@@ -23,7 +23,7 @@ export const errors = defineTexts(
   },
   {
     unreachable: 'Sem resposta do servidor. Confira a conexão e tente de novo.',
-    invalid: 'O pedido não é válido: {{detail}}',
+    invalid: 'O pedido não é válido.',
     not_signed_in: 'Sua sessão terminou. Entre de novo.',
     wrong_credentials: 'Login ou senha incorretos.',
     wrong_password: 'Esta não é a sua senha atual.',
