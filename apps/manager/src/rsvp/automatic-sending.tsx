@@ -1,5 +1,6 @@
 import {
   canRetry,
+  mayHaveArrived,
   useRsvpControls,
   useRsvpParty,
   useRsvpSend,
@@ -66,7 +67,7 @@ function Failure({ message, onResend }: { message: FailedMessage; onResend: () =
         <span className="serif">{useRsvpParty(message.partyId)?.name}</span>
         <p className={styles.failed}>{useRsvpWording().failure(message)}</p>
       </div>
-      {message.problem === 'unknown_outcome' && (
+      {mayHaveArrived(message) && (
         <Button variant="default" onClick={onResend}>
           {t('resend')}
         </Button>

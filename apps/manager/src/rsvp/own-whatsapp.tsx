@@ -86,9 +86,7 @@ export function OwnWhatsApp({ isMain }: { isMain: boolean }): ReactElement {
   return (
     <Section title={t('own.title')}>
       <Stack gap="sm">
-        <p className={styles.faded}>
-          {!turn ? t('own.about') : turn.contact ? t('own.remaining', { count: turn.remaining }) : t('own.done')}
-        </p>
+        <p className={styles.faded}>{round.summary}</p>
         {turn?.contact && <GuestInHand round={round} contact={turn.contact} />}
         <Problem message={round.problem} />
         {turn ? (

@@ -1,5 +1,6 @@
 import {
   canRetry,
+  mayHaveArrived,
   useRsvpControls,
   useRsvpParty,
   useRsvpSend,
@@ -48,7 +49,7 @@ function Failure({ message, onResend }: { message: FailedMessage; onResend: () =
   return (
     <>
       <Item title={useRsvpParty(message.partyId)?.name ?? ''} detail={useRsvpWording().failure(message)} />
-      {message.problem === 'unknown_outcome' && <Button kind="plain" label={t('resend')} onPress={onResend} />}
+      {mayHaveArrived(message) && <Button kind="plain" label={t('resend')} onPress={onResend} />}
     </>
   );
 }

@@ -80,9 +80,7 @@ export function OwnWhatsApp(): ReactElement {
   const { turn } = round;
   return (
     <Section title={t('own.title')}>
-      <Text tone="faded">
-        {!turn ? t('own.about') : turn.contact ? t('own.remaining', { count: turn.remaining }) : t('own.done')}
-      </Text>
+      <Text tone="faded">{round.summary}</Text>
       {turn?.contact && <GuestInHand round={round} contact={turn.contact} />}
       {round.problem && <Banner tone="danger" text={round.problem} />}
       {turn && turn.skippedNoPhone > 0 && (

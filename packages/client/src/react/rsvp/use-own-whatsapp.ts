@@ -1,10 +1,12 @@
 import { recordRsvpContact, takeRsvpContact, type ContactOutcome, type MessageKind } from '@guestlist/domain';
+import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { failedWith } from '../../api/api-error';
 import type { Answer } from '../../api/http';
 import type { Client } from '../../client';
 import { useClient } from '../client-context';
+import { useTexts } from '../language';
 import { LONG_WORK_MS, useEventParams } from './use-rsvp-status';
 
 const HOLDER_KEY = 'rsvp-holder';
@@ -23,6 +25,8 @@ type Turn = Answer<typeof takeRsvpContact> & { kind: MessageKind };
 export interface OwnWhatsApp {
   /** Missing until `start`. With no `contact`, nobody is left. */
   turn?: Turn;
+  /** What a round is, or how far this one has got. */
+  summary: string;
   hasOpened: boolean;
   note: string;
   setNote: (note: string) => void;
@@ -35,6 +39,7 @@ export interface OwnWhatsApp {
 
 /** Steps through the guests who are due a message from the producer's own WhatsApp. */
 export function useOwnWhatsApp(): OwnWhatsApp {
+  const t = useTexts(rsvpTexts);
   const client = useClient();
   const params = useEventParams();
   const [turn, setTurn] = useState<Turn>();
@@ -65,6 +70,7 @@ export function useOwnWhatsApp(): OwnWhatsApp {
 
   return {
     turn,
+    summary: !turn ? t('own.about') : turn.contact ? t('own.remaining', { count: turn.remaining }) : t('own.done'),
     hasOpened,
     note,
     setNote,

@@ -4,6 +4,7 @@ import {
   readRsvpStatus,
   retryRsvp,
   rsvpTalliesOf,
+  type FailedMessage,
   type Party,
   type RsvpCounts,
   type RsvpStatus,
@@ -59,8 +60,13 @@ export function useRsvpControls(): RsvpControls {
   };
 }
 
+/** It may have been delivered, so it is sent again only by itself, with `retry(id)`. */
+export function mayHaveArrived({ problem }: FailedMessage): boolean {
+  return problem === 'unknown_outcome';
+}
+
 /** Whether `retry()` with no id has anything to do. */
 export function canRetry({ open, pausedFor, failures }: RsvpStatus): boolean {
-  const hasFailures = failures.some(({ problem }) => problem !== 'unknown_outcome' && problem !== 'stopped');
+  const hasFailures = failures.some((message) => !mayHaveArrived(message) && message.problem !== 'stopped');
   return open && (pausedFor !== undefined || hasFailures);
 }
