@@ -7,6 +7,7 @@ export default defineConfig({
   build: {
     outDir: '../../dist/manager',
     emptyOutDir: true,
-    rolldownOptions: { input: ['index.html'] },
+    // React, Mantine and the client come as one script, since every page needs all three.
+    chunkSizeWarningLimit: 800,
   },
 });

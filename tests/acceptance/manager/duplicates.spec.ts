@@ -18,7 +18,7 @@ test('a producer merges duplicates without losing RSVP or attendance', async ({ 
   await test.step('the merge is shown before it is made', async () => {
     await page.getByRole('button', { name: 'Keep this one: Heloísa Zanetti' }).click();
     await expect(dialog.getByRole('definition')).toHaveText(['—', '4', 'Confirmed', 'Present', 'List']);
-    await expect(dialog).toContainText('Not kept: Name: Heloisa Zanetti; Table: 9.');
+    await expect(dialog.getByRole('region', { name: 'Not kept' })).toContainText('Name: Heloisa Zanetti · Table: 9');
     await expectAccessible(page);
     await dialog.getByRole('button', { name: 'Merge' }).click();
     await expect.poll(async () => (await producer.guests(eventId)).length).toBe(4);

@@ -23,7 +23,7 @@ test("one guest is erased from the drawer, then the event's personal data, and t
   await button('Erase personal data').click();
   await page.getByLabel('Type "Gala" to confirm').fill('Gala');
   await expectAccessible(page);
-  await button('Erase for good').click();
+  await page.getByLabel('Type "Gala" to confirm').press('Enter');
   await expect.poll(stored).not.toContain('Otto');
   expect(await producer.must('GET', `/events/${eventId}/counts`)).toMatchObject({ total: 2 });
 });

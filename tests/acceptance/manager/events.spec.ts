@@ -29,7 +29,7 @@ test('a producer tries the sample, then edits, duplicates, archives and deletes 
     await page.getByLabel('Venue', { exact: true }).clear();
     await page.getByLabel('Starts').fill('2040-05-05T20:00');
     await page.getByLabel('Ends').fill('2040-05-05T19:00');
-    await page.getByLabel('Time zone').selectOption('Europe/Lisbon');
+    await page.getByLabel('Time zone').selectOption({ label: 'Lisbon · Western European Time' });
     await page.getByLabel('Country').selectOption('Portugal');
     await page.getByLabel('Language').selectOption('pt-BR');
     await button('Save').click();

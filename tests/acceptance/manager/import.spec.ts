@@ -83,4 +83,10 @@ test('pasted text is corrected in its preview, and merged into the list', async 
     'Rui Vale': ['4', {}],
     'Helena Braga': [undefined, {}],
   });
+
+  await page.getByLabel('Or paste names').fill('Helena Braga\nOtto Lima');
+  await page.getByRole('button', { name: 'Preview pasted text' }).click();
+  const parties = page.getByRole('region', { name: 'Parties' });
+  await expect(parties.getByRole('radio', { name: 'What changes · 1 person' })).toBeChecked(SLOW);
+  await expect(parties.getByRole('row')).toHaveText([/Name/, /Otto Lima/]);
 });

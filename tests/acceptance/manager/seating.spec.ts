@@ -54,4 +54,11 @@ test('tables are made, filled by drag and by keyboard, flagged, renamed and remo
   await page.getByRole('searchbox').fill('caio');
   await expect(table('Noivos')).toContainText('3 of 4');
   await expect.poll(stored).toEqual({ 'Ana Prado': 'Noivos', 'Caio Prado': 'Noivos', 'Paulo Reis': 'Noivos' });
+
+  await producer.addGuest(eventId, 'Otto Lima', { table: 'Varanda' });
+  await page.getByRole('searchbox').fill('otto');
+  await button('Set the seats').click();
+  await page.getByLabel('Seats at each').fill('8');
+  await button('Save').click();
+  await expect(table('Varanda')).toContainText('1 of 8');
 });

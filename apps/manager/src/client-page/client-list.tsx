@@ -1,11 +1,14 @@
 import { useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import { clientClosingTime, type EventList, type Party, type Setup } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { toast, Toaster } from './toast';
 import { answers, countAnswers, type Answer } from './answers';
-import styles from './client-page.module.css';
-import { PartyRows } from './party-rows';
+import buttonStyles from './buttons.module.css';
+import styles from './client-list.module.css';
+import noteStyles from './notes.module.css';
+import { loadPhoneReader } from './load-phone-reader';
+import { SearchedRows } from './party-rows';
 import { PasteSheet } from './paste-sheet';
 import { PartySheet } from './party-sheet';
 import { Sheet } from './sheet';
@@ -21,9 +24,10 @@ export function ClientList(): ReactElement {
   const total = useEventState((state) => state.counts.total);
   const closesAt = clientClosingTime(setup);
   const closed = useClosed(closesAt);
-  const [query, setQuery] = useState('');
   const [answer, setAnswer] = useState<Answer>();
   const [open, setOpen] = useState<Party | 'new' | 'paste'>();
+  // Behind the first rows, and in time for a connection that drops later.
+  useEffect(() => void requestAnimationFrame(() => void loadPhoneReader()), []);
 
   const { name, startsAt, venue, timeZone } = setup;
   const day = new Date(startsAt).toLocaleDateString(language, { timeZone, dateStyle: 'long' });
@@ -36,20 +40,12 @@ export function ClientList(): ReactElement {
   return (
     <Sheet eyebrow={t('eyebrow')} title={name} subtitle={venue ? `${day} · ${venue}` : day}>
       <HeadCount total={total} cap={setup.clientHeadCap} chosen={answer} onChoose={setAnswer} />
-      <output className={closed ? styles.note : styles.aside}>{closed ? t('closed') : t('openUntil', { when })}</output>
+      <output className={closed ? noteStyles.note : styles.aside}>
+        {closed ? t('closed') : t('openUntil', { when })}
+      </output>
       <SyncNotes />
       {total > 0 ? (
-        <>
-          <input
-            type="search"
-            className={styles.input}
-            aria-label={t('search')}
-            placeholder={t('search')}
-            value={query}
-            onChange={(event) => setQuery(event.target.value)}
-          />
-          <PartyRows query={query} answer={answer} onOpen={closed ? undefined : setOpen} />
-        </>
+        <SearchedRows answer={answer} onOpen={closed ? undefined : setOpen} />
       ) : (
         !closed && (
           <div className={styles.empty}>
@@ -59,11 +55,11 @@ export function ClientList(): ReactElement {
         )
       )}
       {!closed && (
-        <div className={styles.bar}>
-          <button type="button" className={styles.button} onClick={() => setOpen('paste')}>
+        <div className={`${buttonStyles.actions} ${styles.bar}`}>
+          <button type="button" className={buttonStyles.button} onClick={() => setOpen('paste')}>
             {t('paste')}
           </button>
-          <button type="button" className={styles.main} onClick={() => setOpen('new')}>
+          <button type="button" className={buttonStyles.main} onClick={() => setOpen('new')}>
             {t('add')}
           </button>
         </div>

@@ -1,56 +1,20 @@
-import type { ApiError, Client } from '@guestlist/client';
-import {
-  ClientContext,
-  EventContext,
-  useClient,
-  useEventState,
-  useSession,
-  useTexts,
-  useWatchedEvent,
-} from '@guestlist/client/react';
+import { EventContext, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { errors } from '@guestlist/messages/errors';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import styles from './client-page.module.css';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import styles from './buttons.module.css';
 import { ClientList } from './client-list';
-import { clientForLink, enterByLink } from './link-session';
+import type { LinkSession } from './link-session';
 import { Sheet } from './sheet';
 
 /** The couple's list, at /manager/client#secret. */
-export function ClientPage(): ReactElement {
-  const [secret] = useState(() => location.hash.slice(1));
-  const [client] = useState<Client>(() => clientForLink(secret));
-  useEffect(() => {
-    // A new link pasted over the old one changes only the fragment, which loads nothing by itself.
-    const reload = (): void => location.reload();
-    addEventListener('hashchange', reload);
-    return () => removeEventListener('hashchange', reload);
-  }, []);
-  return (
-    <ClientContext value={client}>
-      <Entrance secret={secret} />
-    </ClientContext>
-  );
-}
-
-function Entrance({ secret }: { secret: string }): ReactElement {
+export function ClientPage({ link }: { link: LinkSession }): ReactElement {
   const t = useTexts(clientPageTexts);
-  const client = useClient();
-  const { expired } = useSession();
-  const [entry, setEntry] = useState<{ eventId?: string; error?: ApiError }>({});
-  const mustEnter = !entry.error && (entry.eventId === undefined || expired);
-  useEffect(() => {
-    if (!mustEnter) return;
-    enterByLink(client, secret).then(
-      (eventId) => setEntry({ eventId }),
-      (error: ApiError) => setEntry({ error }),
-    );
-  }, [client, secret, mustEnter]);
-
-  if (entry.error?.status === 400 || entry.error?.status === 404) return <DeadLink />;
-  if (entry.error) return <Unreachable reason={entry.error.message} onRetry={() => setEntry({})} />;
-  if (entry.eventId === undefined || expired) return <Sheet title={t('opening')} />;
-  return <LinkedEvent eventId={entry.eventId} />;
+  const { eventId, error } = useStore(link.entry);
+  if (error?.status === 400 || error?.status === 404) return <DeadLink />;
+  if (error) return <Unreachable reason={error.message} onRetry={() => void link.enter()} />;
+  return eventId === undefined ? <Sheet title={t('opening')} /> : <LinkedEvent eventId={eventId} />;
 }
 
 function LinkedEvent({ eventId }: { eventId: string }): ReactElement {

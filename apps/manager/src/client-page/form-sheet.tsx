@@ -4,7 +4,9 @@ import { X } from 'lucide-react';
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { showModal } from './show-modal';
-import styles from './client-page.module.css';
+import buttonStyles from './buttons.module.css';
+import fieldStyles from './fields.module.css';
+import styles from './form-sheet.module.css';
 
 interface FormSheetProps {
   title: string;
@@ -54,14 +56,14 @@ export function FormSheet(props: FormSheetProps): ReactElement {
       >
         <header>
           <h2 id={titleId}>{title}</h2>
-          <button type="button" className={styles.plain} aria-label={t('close')} onClick={leave}>
+          <button type="button" className={buttonStyles.plain} aria-label={t('close')} onClick={leave}>
             <X />
           </button>
         </header>
         <div className={styles.body}>{children}</div>
-        <footer>
+        <footer className={buttonStyles.actions}>
           {problem && (
-            <p role="alert" className={styles.problem}>
+            <p role="alert" className={fieldStyles.problem}>
               {problem}
             </p>
           )}
@@ -94,10 +96,10 @@ export function Question({ text, yes, no, onYes, onNo }: QuestionProps): ReactEl
   return (
     <>
       <p role="alert">{text}</p>
-      <button type="button" className={styles.button} autoFocus onClick={onNo}>
+      <button type="button" className={buttonStyles.button} autoFocus onClick={onNo}>
         {no}
       </button>
-      <button type="button" className={styles.danger} onClick={onYes}>
+      <button type="button" className={buttonStyles.danger} onClick={onYes}>
         {yes}
       </button>
     </>

@@ -1,66 +1,98 @@
 import { useEventState, useFromList, useTexts } from '@guestlist/client/react';
-import { findGuests, listedIn, type EventList, type Party, type Person } from '@guestlist/domain';
+import { findGuests, listedIn, SHORTEST_QUERY, type EventList, type Party, type Person } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useWindowVirtualizer } from '@tanstack/react-virtual';
 import { Check, X } from 'lucide-react';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { answerOf, type Answer } from './answers';
-import styles from './client-page.module.css';
+import listStyles from './client-list.module.css';
+import fieldStyles from './fields.module.css';
+import styles from './party-rows.module.css';
 
 const USUAL_ROW_HEIGHT = 76;
 
 interface PartyRowsProps {
-  query: string;
   answer: Answer | undefined;
   /** Left out when the list is read-only. */
   onOpen: ((party: Party) => void) | undefined;
 }
 
-export function PartyRows({ query, answer, onOpen }: PartyRowsProps): ReactElement {
+type Parties = Pick<readonly Party[], 'length' | 'at'>;
+
+function partiesFor(list: EventList, query: string, answer: Answer | undefined): Parties {
+  const found = findGuests(list, { query });
+  if (answer) return found.parties().filter((party) => listedIn(party).some((person) => answerOf(person) === answer));
+  // Row by row, so that only those in view are put in order.
+  return { length: found.length, at: (index) => found.rowAt(index)?.party };
+}
+
+/** The search holds its own text, so that typing draws nothing but the rows. */
+export function SearchedRows(props: PartyRowsProps): ReactElement {
   const t = useTexts(clientPageTexts);
-  const parties = useFromList(
-    useCallback(
-      (list: EventList) => {
-        const found = findGuests(list, { query }).parties();
-        return answer ? found.filter((party) => listedIn(party).some((person) => answerOf(person) === answer)) : found;
-      },
-      [query, answer],
-    ),
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <input
+        type="search"
+        className={fieldStyles.input}
+        aria-label={t('search')}
+        placeholder={t('search')}
+        value={query}
+        onChange={(event) => setQuery(event.target.value)}
+      />
+      <PartyRows {...props} query={query.trim().length < SHORTEST_QUERY ? '' : query} />
+    </>
   );
+}
+
+function PartyRows({ query, answer, onOpen }: PartyRowsProps & { query: string }): ReactElement {
+  const t = useTexts(clientPageTexts);
+  const parties = useFromList(useCallback((list: EventList) => partiesFor(list, query, answer), [query, answer]));
   const [frame, setFrame] = useState<HTMLUListElement | null>(null);
-  const scrollMargin = frame?.offsetTop ?? 0;
   const rows = useWindowVirtualizer({
     count: parties.length,
     estimateSize: () => USUAL_ROW_HEIGHT,
-    overscan: 10,
-    scrollMargin,
+    overscan: 4,
+    scrollMargin: frame?.offsetTop ?? 0,
   });
+  const inView = rows.getVirtualItems();
+  const skipped = (inView[0]?.start ?? 0) - rows.options.scrollMargin;
 
-  if (parties.length === 0) return <p className={styles.empty}>{t('noMatch')}</p>;
   return (
-    <ul ref={setFrame} className={styles.rows} style={{ height: rows.getTotalSize() }}>
-      {rows.getVirtualItems().map(({ index, start }) => {
-        const party = parties[index];
-        return (
-          party && (
-            <li key={party.id} ref={rows.measureElement} data-index={index} style={{ top: start - scrollMargin }}>
-              {onOpen ? (
-                <button type="button" className={styles.row} onClick={() => onOpen(party)}>
-                  <PartyLines party={party} />
-                </button>
-              ) : (
-                <div className={styles.row}>
-                  <PartyLines party={party} />
-                </div>
-              )}
-            </li>
-          )
-        );
-      })}
-    </ul>
+    <div>
+      {parties.length === 0 && <p className={listStyles.empty}>{t('noMatch')}</p>}
+      <ul
+        ref={setFrame}
+        className={styles.rows}
+        style={{ height: rows.getTotalSize(), paddingTop: Math.max(skipped, 0) }}
+      >
+        {inView.map(({ index }) => {
+          const party = parties.at(index);
+          return (
+            party && (
+              <li key={party.id} ref={rows.measureElement} data-index={index}>
+                <PartyRow party={party} onOpen={onOpen} />
+              </li>
+            )
+          );
+        })}
+      </ul>
+    </div>
   );
 }
+
+const PartyRow = memo(function PartyRow({ party, onOpen }: { party: Party } & Pick<PartyRowsProps, 'onOpen'>) {
+  return onOpen ? (
+    <button type="button" className={styles.row} onClick={() => onOpen(party)}>
+      <PartyLines party={party} />
+    </button>
+  ) : (
+    <div className={styles.row}>
+      <PartyLines party={party} />
+    </div>
+  );
+});
 
 function PartyLines({ party }: { party: Party }): ReactElement {
   const t = useTexts(clientPageTexts);
@@ -88,7 +120,7 @@ function PersonLine({ person, party }: { person: Person; party: Party }): ReactE
   return (
     <span className={styles.line}>
       <span>
-        <span className={isGuest ? styles.guest : undefined}>{person.name ?? word('unnamedSeat')}</span>{' '}
+        <bdi className={isGuest ? styles.guest : undefined}>{person.name ?? word('unnamedSeat')}</bdi>{' '}
         {asides.length > 0 && <small>{asides.join(' · ')}</small>}
       </span>{' '}
       {answer !== 'waiting' && (

@@ -1,17 +1,27 @@
 import { submissionProblem } from '@guestlist/client';
 import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/react';
-import type { Intent, Party, Setup } from '@guestlist/domain';
+import {
+  newPartyFrom,
+  partyEditIntents,
+  partyFormOf,
+  partyFormSchema,
+  personFormOf,
+  type Intent,
+  type Party,
+  type PersonForm,
+  type Setup,
+} from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { refusalText } from '@guestlist/messages/refusals';
 import { Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import styles from './client-page.module.css';
+import * as v from 'valibot';
+import styles from './buttons.module.css';
 import { FormSheet, Question } from './form-sheet';
-import { addingIntents, blankPerson, draftOf, editingIntents, type PartyDraft, type PersonDraft } from './party-draft';
+import { loadPhoneReader } from './load-phone-reader';
 import { PersonFields, TextField } from './person-fields';
 
-/** The world's numbering plans are a fifth of the page. They load behind it, in time for a connection that drops later. */
-const phoneReader = import('./phone-reader').catch(() => undefined);
+type Problems = Partial<Record<'name' | 'phone' | 'form', string>>;
 
 interface PartySheetProps {
   setup: Setup;
@@ -20,21 +30,20 @@ interface PartySheetProps {
   onDone: (message?: string) => void;
 }
 
-export function PartySheet({ setup: { country, fields }, party, onDone }: PartySheetProps): ReactElement {
+export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElement {
   const t = useTexts(clientPageTexts);
   const language = useLanguage();
   const event = useEvent();
   const { platform } = useClient();
   const [seenVersion] = useState(event.state.getState().version);
-  const [initial] = useState<PartyDraft>(() =>
-    party ? draftOf(party, country) : { guest: blankPerson(platform.newId()), phone: '', companions: [] },
-  );
+  const [initial] = useState(() => partyFormOf(party ?? { id: platform.newId() }, setup));
   const [draft, setDraft] = useState(initial);
-  const [problems, setProblems] = useState<{ name?: string; phone?: string; form?: string }>({});
+  const [problems, setProblems] = useState<Problems>({});
   const [isRemoving, setRemoving] = useState(false);
-  const { guest, companions } = draft;
-  const setCompanions = (next: PersonDraft[]): void => setDraft({ ...draft, companions: next });
-  const who = companions.length > 0 ? `${guest.name.trim()} +${companions.length}` : guest.name.trim();
+  const { country, fields } = setup;
+  const { companions } = draft;
+  const setCompanions = (next: PersonForm[]): void => setDraft({ ...draft, companions: next });
+  const who = companions.length > 0 ? `${draft.name.trim()} +${companions.length}` : draft.name.trim();
 
   async function send(intents: Intent[], message: string): Promise<void> {
     const isGone = party && !event.state.getState().list?.party(party.id);
@@ -43,15 +52,29 @@ export function PartySheet({ setup: { country, fields }, party, onDone }: PartyS
     else onDone(message);
   }
 
+  /** The inputs stop at their greatest lengths, so only the name or a number field can be at fault. */
+  function problemsWith([issue]: [v.BaseIssue<unknown>, ...unknown[]]): Problems {
+    const path = v.getDotPath(issue);
+    if (path === 'name') return { name: refusalText({ code: 'name_required' }, language) };
+    const field = fields.find(({ id }) => path === `values.${id}`)?.label;
+    return { form: refusalText(field ? { code: 'not_a_number', field } : { code: 'invalid' }, language) };
+  }
+
   async function save(): Promise<void> {
-    const hasNewPhone = draft.phone !== initial.phone && draft.phone.trim() !== '';
-    const reader = hasNewPhone ? await phoneReader : undefined;
-    if (hasNewPhone && !reader) return setProblems({ phone: t('phoneUnchecked') });
-    const phone = reader?.normalizePhone(draft.phone, country);
-    const isPhoneBad = hasNewPhone && phone === undefined;
-    const name = guest.name.trim() ? undefined : refusalText({ code: 'name_required' }, language);
-    if (name || isPhoneBad) return setProblems({ name, phone: isPhoneBad ? t('badPhone') : undefined });
-    const intents = party ? editingIntents(initial, draft, phone, seenVersion) : addingIntents(draft, phone);
+    const parsed = v.safeParse(partyFormSchema(fields), draft);
+    if (!parsed.success) return setProblems(problemsWith(parsed.issues));
+    const saved = parsed.output;
+    if (saved.phone !== initial.phone && saved.phone !== '') {
+      const read = await loadPhoneReader();
+      const phone = read?.(saved.phone, country);
+      if (phone === undefined) return setProblems({ phone: t(read ? 'badPhone' : 'phoneUnchecked') });
+      saved.phone = phone;
+    }
+    const { list } = event.state.getState();
+    const intents: Intent[] =
+      party && list
+        ? partyEditIntents(list, initial, saved, seenVersion, 'client')
+        : [{ kind: 'party.add', party: newPartyFrom(saved), origin: 'client' }];
     await send(intents, t('saved', { who }));
   }
 
@@ -85,10 +108,10 @@ export function PartySheet({ setup: { country, fields }, party, onDone }: PartyS
       onClose={() => onDone()}
     >
       <PersonFields
-        person={guest}
+        person={draft}
         fields={fields}
         name={{ error: problems.name, 'data-first': party ? undefined : true }}
-        onChange={(changed) => setDraft({ ...draft, guest: changed })}
+        onChange={(changed) => setDraft({ ...draft, ...changed })}
       >
         <TextField
           type="tel"
@@ -112,6 +135,7 @@ export function PartySheet({ setup: { country, fields }, party, onDone }: PartyS
           </button>
           <PersonFields
             person={companion}
+            guestsTable={draft.table}
             fields={fields}
             name={{
               help: companion.name ? undefined : t('companionHelp'),
@@ -124,7 +148,7 @@ export function PartySheet({ setup: { country, fields }, party, onDone }: PartyS
       <button
         type="button"
         className={styles.button}
-        onClick={() => setCompanions([...companions, blankPerson(platform.newId())])}
+        onClick={() => setCompanions([...companions, personFormOf({ id: platform.newId() })])}
       >
         <Plus /> {t('addCompanion')}
       </button>

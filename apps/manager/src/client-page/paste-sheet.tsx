@@ -3,7 +3,10 @@ import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/re
 import { formatPhone, readPastedText, type Setup, type WordedWarning } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { useId, useState, type ReactElement } from 'react';
-import styles from './client-page.module.css';
+import buttonStyles from './buttons.module.css';
+import fieldStyles from './fields.module.css';
+import noteStyles from './notes.module.css';
+import rowStyles from './party-rows.module.css';
 import { FormSheet } from './form-sheet';
 import { pastedParties, type PastedParty } from './pasted-parties';
 
@@ -50,11 +53,11 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?:
   const actions = (
     <>
       {preview && (
-        <button type="button" className={styles.button} onClick={() => show(undefined)}>
+        <button type="button" className={buttonStyles.button} onClick={() => show(undefined)}>
           {t('back')}
         </button>
       )}
-      <button className={styles.main} disabled={preview ? count === 0 : text.trim() === ''}>
+      <button className={buttonStyles.main} disabled={preview ? count === 0 : text.trim() === ''}>
         {preview ? t('addAll', { count }) : t('read')}
       </button>
     </>
@@ -72,13 +75,13 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?:
       {preview ? (
         <Choices preview={preview} country={setup.country} onChange={show} />
       ) : (
-        <div className={styles.field}>
+        <div className={fieldStyles.field}>
           <label htmlFor={id}>{t('pasteLabel')}</label>
           <textarea
             id={id}
             data-first
             rows={10}
-            className={styles.input}
+            className={fieldStyles.input}
             placeholder={t('pasteExample')}
             value={text}
             onChange={({ target }) => setText(target.value)}
@@ -107,7 +110,7 @@ function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProp
     <>
       <p>{t('check')}</p>
       {warnings.length > 0 && (
-        <ul className={styles.warnings}>
+        <ul className={noteStyles.note}>
           {warnings.map(({ row, message }, index) => (
             <li key={index}>{row === undefined ? message : t('line', { row, reason: message })}</li>
           ))}
@@ -118,15 +121,15 @@ function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProp
           const companions = party.companions.flatMap(({ name }) => name ?? []);
           const details = [companions.join(', '), party.phone && formatPhone(party.phone, country)];
           return (
-            <label key={party.id} className={styles.choice}>
+            <label key={party.id} className={fieldStyles.choice}>
               <input type="checkbox" checked={isChosen} onChange={() => toggle(party.id)} />
               <span>
-                <span className={styles.guest}>
+                <span className={rowStyles.guest}>
                   {party.name}
                   {party.companions.length > 0 && ` +${party.companions.length}`}
                 </span>{' '}
                 <small>{details.filter(Boolean).join(' · ')}</small>{' '}
-                {isListed && <small className={styles.unsent}>{t('listedAlready')}</small>}
+                {isListed && <small className={rowStyles.unsent}>{t('listedAlready')}</small>}
               </span>
             </label>
           );

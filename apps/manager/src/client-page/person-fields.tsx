@@ -1,10 +1,9 @@
 import { useTexts } from '@guestlist/client/react';
-import { bands, limits, type Field } from '@guestlist/domain';
+import { bands, limits, type Field, type PersonForm } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useId, useState, type InputHTMLAttributes, type ReactElement, type ReactNode } from 'react';
-import styles from './client-page.module.css';
-import type { PersonDraft } from './party-draft';
+import styles from './fields.module.css';
 
 interface TextFieldProps extends Omit<InputHTMLAttributes<HTMLInputElement>, 'onChange'> {
   label: string;
@@ -65,15 +64,24 @@ function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>): Reac
 }
 
 interface PersonFieldsProps {
-  person: PersonDraft;
+  person: PersonForm;
   fields: Field[];
+  /** Shown for a companion with no table of their own. */
+  guestsTable?: string;
   name: Pick<TextFieldProps, 'help' | 'error' | 'autoFocus'> & { 'data-first'?: boolean };
-  onChange: (person: PersonDraft) => void;
+  onChange: (person: PersonForm) => void;
   /** Goes under the name. */
   children?: ReactNode;
 }
 
-export function PersonFields({ person, fields, name, onChange, children }: PersonFieldsProps): ReactElement {
+export function PersonFields({
+  person,
+  fields,
+  guestsTable,
+  name,
+  onChange,
+  children,
+}: PersonFieldsProps): ReactElement {
   const t = useTexts(clientPageTexts);
   const word = useTexts(vocabulary);
   const [showsFields, setShowsFields] = useState(false);
@@ -111,6 +119,7 @@ export function PersonFields({ person, fields, name, onChange, children }: Perso
         <TextField
           label={word('property.table')}
           maxLength={limits.tableLength}
+          placeholder={guestsTable}
           value={person.table}
           onChange={(table) => onChange({ ...person, table })}
         />

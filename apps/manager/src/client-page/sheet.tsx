@@ -2,7 +2,7 @@ import { useLanguage } from '@guestlist/client/react';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
 import { chooseLanguage } from '../shell/language-choice';
-import styles from './client-page.module.css';
+import styles from './sheet.module.css';
 
 interface SheetProps {
   eyebrow?: string;

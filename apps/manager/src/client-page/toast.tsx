@@ -1,5 +1,5 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import styles from './client-page.module.css';
+import styles from './notes.module.css';
 
 const SHOWN_MS = 4000;
 const listeners = new Set<() => void>();

@@ -14,12 +14,13 @@ import { RefreshCw } from 'lucide-react';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { PageHeader } from '../kit/page';
 import { Empty, Loading } from '../kit/states';
+import { useShowMore } from '../kit/use-show-more';
 import { useSubmit } from '../kit/use-submit';
 import styles from './duplicates.module.css';
 import { MergeDialog } from './merge-dialog';
 import { PeopleTable } from './people-table';
 
-const GROUPS_AT_A_TIME = 20;
+const GROUPS_AT_FIRST = 20;
 
 export function DuplicatesPage(): ReactElement {
   const t = useTexts(duplicateTexts);
@@ -48,7 +49,6 @@ function Groups({ found }: { found: LikelyDuplicate[] }): ReactElement {
   const t = useTexts(duplicateTexts);
   const submit = useSubmit();
   const [tab, setTab] = useState<string | null>('open');
-  const [most, setMost] = useState(GROUPS_AT_A_TIME);
   const [merging, setMerging] = useState<{ group: LikelyDuplicate; keptId: string }>();
   const groups = useFromList(
     useCallback(
@@ -63,6 +63,7 @@ function Groups({ found }: { found: LikelyDuplicate[] }): ReactElement {
   const open = groups.filter(({ isDistinct }) => !isDistinct);
   const distinct = groups.filter(({ isDistinct }) => isDistinct);
   const shown = tab === 'open' ? open : distinct;
+  const { shown: most, more } = useShowMore(shown.length, GROUPS_AT_FIRST);
 
   return (
     <Tabs value={tab} onChange={setTab}>
@@ -90,11 +91,7 @@ function Groups({ found }: { found: LikelyDuplicate[] }): ReactElement {
             <PeopleTable people={group.people} onKeep={(keptId) => setMerging({ group, keptId })} />
           </article>
         ))}
-        {shown.length > most && (
-          <Button variant="default" mt="lg" onClick={() => setMost(most + GROUPS_AT_A_TIME)}>
-            {t('showMore')}
-          </Button>
-        )}
+        {more}
       </Tabs.Panel>
       {merging && (
         <MergeDialog people={merging.group.people} keptId={merging.keptId} onClose={() => setMerging(undefined)} />

@@ -12,9 +12,9 @@ import type { Translate } from '@guestlist/messages';
 import { duplicateTexts } from '@guestlist/messages/manager-duplicates';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Checkbox, Stack, Text } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import { Fragment, useCallback, useState, type ReactElement } from 'react';
 import { Confirm } from '../kit/confirm';
+import { toast } from '../kit/toast';
 import { useSubmitOrThrow } from '../kit/use-submit-or-throw';
 import styles from './duplicates.module.css';
 import { columns, useParticulars } from './use-particulars';
@@ -66,7 +66,7 @@ export function MergeDialog({ people, keptId, onClose }: Props): ReactElement {
 
   async function merge(): Promise<void> {
     await submit(() => mergeIntents(keptId, mergedIds));
-    notifications.show({ message: t('merged', { name }), color: 'green' });
+    toast(t('merged', { name }));
   }
 
   return (
@@ -104,7 +104,12 @@ export function MergeDialog({ people, keptId, onClose }: Props): ReactElement {
           </dl>
         </section>
       )}
-      {dropped.length > 0 && <Text size="sm">{t('dropped', { details: dropped.join('; ') })}</Text>}
+      {dropped.length > 0 && (
+        <section aria-label={t('dropped')}>
+          <div className="caps">{t('dropped')}</div>
+          <Text size="sm">{dropped.join(' · ')}</Text>
+        </section>
+      )}
       <Text size="sm">{t('permanent')}</Text>
     </Confirm>
   );

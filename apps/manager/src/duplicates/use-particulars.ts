@@ -17,7 +17,9 @@ export function useParticulars(): { labelOf: (column: Column) => string; describ
     labelOf: (column) => (column === 'presence' ? t('presence') : words(`property.${column}`)),
     describe({ party, person }) {
       const isGuest = person.id === party.id;
-      const names = party.companions.filter(isListed).map(({ name }) => name ?? words('unnamedSeat'));
+      const companions = party.companions.filter(isListed);
+      const names = companions.flatMap(({ name }) => name ?? []);
+      if (names.length < companions.length) names.push(t('unnamed', { count: companions.length - names.length }));
       const ownCompany = names.length > 0 ? t('with', { names: names.join(', ') }) : undefined;
       return {
         name: person.name ?? words('unnamedSeat'),

@@ -25,6 +25,7 @@ export function SignInForm({ login = '' }: { login?: string }): ReactElement {
           label={t('login')}
           required
           withAsterisk={false}
+          autoFocus={login === ''}
           autoComplete="username"
           autoCapitalize="none"
           {...form.getInputProps('login')}

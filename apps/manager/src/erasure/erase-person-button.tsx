@@ -2,10 +2,11 @@ import { useClient, useEvent, useTexts } from '@guestlist/client/react';
 import { erasePerson, type Person } from '@guestlist/domain';
 import { erasureTexts } from '@guestlist/messages/erasure';
 import { Button } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Confirm } from '../kit/confirm';
+import { Help } from '../kit/lines';
+import { toast } from '../kit/toast';
 
 export function ErasePersonButton({ person }: { person: Person }): ReactElement | null {
   const t = useTexts(erasureTexts);
@@ -13,12 +14,13 @@ export function ErasePersonButton({ person }: { person: Person }): ReactElement 
   const queries = useQueryClient();
   const { eventId } = useEvent();
   const [isAsking, setAsking] = useState(false);
-  if (person.erased || person.name === undefined) return null;
+  if (person.erased) return <Help>{t('done')}</Help>;
+  if (person.name === undefined) return null;
 
   async function erase(): Promise<void> {
     await client.call(erasePerson, { params: { eventId, personId: person.id } });
     void queries.resetQueries();
-    notifications.show({ message: t('done'), color: 'green' });
+    toast(t('done'));
   }
 
   return (

@@ -6,8 +6,9 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import { getCountries } from 'libphonenumber-js/max';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Problem } from '../kit/states';
+import { timeZoneOptions } from './time-zones';
 
 export type FormDetails = Pick<EventDetails, 'name' | 'startsAt' | 'venue' | 'timeZone' | 'country' | 'language'> & {
   endsAt?: number;
@@ -49,10 +50,12 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
     const options = getCountries().map((value) => ({ value, label: names.of(value) ?? value }));
     return options.sort((a, b) => a.label.localeCompare(b.label, language));
   }, [language]);
-  const timeZones = useMemo(() => {
-    const known = new Set([...Intl.supportedValuesOf('timeZone'), initial.timeZone]);
-    return [...known].map((value) => ({ value, label: value.replaceAll('_', ' ') }));
-  }, [initial.timeZone]);
+  // Naming four hundred zones takes a moment, so the form shows first.
+  const isShown = useDeferredValue(true, false);
+  const timeZones = useMemo(
+    () => timeZoneOptions([initial.timeZone, ...(isShown ? Intl.supportedValuesOf('timeZone') : [])], language),
+    [initial.timeZone, isShown, language],
+  );
 
   function save({
     name,
@@ -73,7 +76,12 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
   return (
     <form onSubmit={form.onSubmit(save)}>
       <Stack maw={640}>
-        <TextInput label={t('name')} maxLength={limits.nameLength} {...form.getInputProps('name')} />
+        <TextInput
+          label={t('name')}
+          autoFocus={initial.startsAt === undefined}
+          maxLength={limits.nameLength}
+          {...form.getInputProps('name')}
+        />
         <TextInput label={t('venue')} maxLength={200} {...form.getInputProps('venue')} />
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <TextInput

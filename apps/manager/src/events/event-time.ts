@@ -1,13 +1,5 @@
-import type { EventDetails, Language } from '@guestlist/domain';
+import type { Language } from '@guestlist/domain';
 
-export function eventDate(
-  { startsAt, timeZone }: Pick<EventDetails, 'startsAt' | 'timeZone'>,
-  language: Language,
-): string {
-  return new Intl.DateTimeFormat(language, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-    hourCycle: 'h23',
-    timeZone,
-  }).format(startsAt);
+export function dateAndTime(at: number, timeZone: string, language: Language): string {
+  return new Date(at).toLocaleString(language, { dateStyle: 'medium', timeStyle: 'short', hourCycle: 'h23', timeZone });
 }

@@ -10,7 +10,7 @@ import { Link, useLocation } from 'wouter';
 import { PageHeader, Section } from '../kit/page';
 import { Empty, Loading, Problem } from '../kit/states';
 import { HomeFrame } from '../shell/home-frame';
-import { eventDate } from './event-time';
+import { dateAndTime } from './event-time';
 import styles from './events.module.css';
 
 function EventRows({ events }: { events: EventSummary[] }): ReactElement {
@@ -24,7 +24,9 @@ function EventRows({ events }: { events: EventSummary[] }): ReactElement {
           <Link href={`/events/${event.id}/guests`}>
             <span>
               <h2>{event.name}</h2>
-              <small>{[eventDate(event, language), event.venue].filter(Boolean).join(' · ')}</small>
+              <small>
+                {[dateAndTime(event.startsAt, event.timeZone, language), event.venue].filter(Boolean).join(' · ')}
+              </small>
             </span>
             <span>
               <b className="serif">{word('people', { count: event.counts.total })}</b>

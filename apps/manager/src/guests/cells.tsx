@@ -1,5 +1,5 @@
 import { useEventState, useTexts } from '@guestlist/client/react';
-import { presenceOf, type NamedPerson } from '@guestlist/domain';
+import { everyoneIn, presenceOf, type NamedPerson, type Rsvp } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Check, Clock, PanelRight } from 'lucide-react';
@@ -13,9 +13,9 @@ export type GridRow = NamedPerson & { typed?: string };
 
 /** A cell follows its own party, so a live change repaints that party's cells and nothing else. */
 function useFreshRow(row: NamedPerson): NamedPerson {
-  const party = useEventState(({ list }) => list?.partyOf(row.person.id)) ?? row.party;
-  const person = useEventState(({ list }) => list?.person(row.person.id)) ?? row.person;
-  return { party, person };
+  const { id } = row.person;
+  const party = useEventState(({ list }) => list?.partyOf(id)) ?? row.party;
+  return party === row.party ? row : { party, person: everyoneIn(party).find((each) => each.id === id) ?? row.person };
 }
 
 interface NameProps {
@@ -59,14 +59,17 @@ export function NameCell({ row, continuesParty, onOpen }: NameProps): ReactEleme
   );
 }
 
-export function TextCell({ row, column }: { row: NamedPerson; column: GuestColumn }): ReactNode {
+function RehearsedRsvp({ rsvp }: { rsvp: Rsvp }): ReactElement {
   const t = useTexts(guestTexts);
   const word = useTexts(vocabulary);
+  return <i data-tone="none">{t('rehearsal', { rsvp: word(`rsvp.${rsvp}`) })}</i>;
+}
+
+export function TextCell({ row, column }: { row: NamedPerson; column: GuestColumn }): ReactNode {
   const fresh = useFreshRow(row);
   const { party, person } = fresh;
   if (column.ofParty && person.id !== party.id) return null;
-  if (column.key === 'rsvp' && person.rehearsal)
-    return <i data-tone="none">{t('rehearsal', { rsvp: word(`rsvp.${person.rsvp}`) })}</i>;
+  if (column.key === 'rsvp' && person.rehearsal) return <RehearsedRsvp rsvp={person.rsvp} />;
   const tone = column.key === 'presence' ? presenceOf(person).status : column.key === 'rsvp' ? person.rsvp : undefined;
   return (
     <span data-tone={tone}>

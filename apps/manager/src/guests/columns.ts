@@ -38,6 +38,9 @@ export interface GuestColumn {
   read?: (typed: string) => PersonChanges | string;
 }
 
+/** Roughly, in the small capitals of a column's title. */
+const TITLE_LETTER_WIDTH = 9;
+
 type Typing = Pick<GuestColumn, 'options' | 'read'>;
 
 export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
@@ -72,7 +75,8 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
 
   function custom({ id, label, kind, options }: Field): GuestColumn {
     const set = (value: string | null): PersonChanges => ({ values: { [id]: value } });
-    const column = { key: id, label, width: 130, text: ({ person }: NamedPerson) => person.values[id] ?? '' };
+    const width = Math.min(Math.max(label.length * TITLE_LETTER_WIDTH + 32, 130), 280);
+    const column = { key: id, label, width, text: ({ person }: NamedPerson) => person.values[id] ?? '' };
     if (kind === 'choice')
       return {
         ...column,

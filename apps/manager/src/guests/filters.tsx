@@ -4,7 +4,7 @@ import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Group, NativeSelect, Popover, Select, Stack } from '@mantine/core';
 import { ListFilter, X } from 'lucide-react';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import type { GuestColumn } from './columns';
 import type { View } from './shown-people';
 
@@ -14,7 +14,7 @@ const OPTIONS_SHOWN = 200;
 interface Props {
   columns: GuestColumn[];
   filters: View['filters'];
-  onChange: (filters: View['filters']) => void;
+  onChange: (changes: Pick<View, 'filters'>) => void;
 }
 
 function valuesIn(list: EventList, column: GuestColumn): string[] {
@@ -70,7 +70,7 @@ function FilterForm({
   );
 }
 
-export function Filters({ columns, filters, onChange }: Props): ReactElement {
+export const Filters = memo(function Filters({ columns, filters, onChange }: Props): ReactElement {
   const t = useTexts(guestTexts);
   const labelOf = useValueLabel();
   const [isOpen, setOpen] = useState(false);
@@ -88,7 +88,7 @@ export function Filters({ columns, filters, onChange }: Props): ReactElement {
           <FilterForm
             columns={columns}
             onPick={(key, value) => {
-              onChange({ ...filters, [key]: value });
+              onChange({ filters: { ...filters, [key]: value } });
               setOpen(false);
             }}
           />
@@ -104,7 +104,7 @@ export function Filters({ columns, filters, onChange }: Props): ReactElement {
             maw={280}
             title={t('removeFilter')}
             rightSection={<X size={14} />}
-            onClick={() => onChange(without(column.key))}
+            onClick={() => onChange({ filters: without(column.key) })}
           >
             {column.label}: {labelOf(column, value)}
           </Button>
@@ -112,4 +112,4 @@ export function Filters({ columns, filters, onChange }: Props): ReactElement {
       })}
     </Group>
   );
-}
+});

@@ -7,14 +7,16 @@ import { createContext, memo, useContext, useMemo, useRef, type ReactElement } f
 import {
   DataGrid,
   renderCheckbox,
+  Row,
   SelectColumn,
   type CellKeyboardEvent,
   type CellKeyDownArgs,
   type Column,
   type DataGridHandle,
   type RenderCheckboxProps,
+  type Renderers,
 } from 'react-data-grid';
-import { complain } from '../kit/use-submit';
+import { complain } from '../kit/toast';
 import { CellEditor, NameCell, TextCell, type GridRow } from './cells';
 import { isEditable, type GuestColumn } from './columns';
 import styles from './guests.module.css';
@@ -31,7 +33,7 @@ interface Props {
   columns: GuestColumn[];
   sort: View['sort'];
   selected: ReadonlySet<string>;
-  onSort: (sort: View['sort']) => void;
+  onSort: (changes: Pick<View, 'sort'>) => void;
   onSelect: (personIds: ReadonlySet<string>) => void;
   onOpen: (partyId: string) => void;
 }
@@ -60,7 +62,11 @@ function SelectBox(props: RenderCheckboxProps): ReactElement {
   return renderCheckbox({ ...props, 'aria-label': t(props.indeterminate === undefined ? 'select' : 'selectAll') });
 }
 
-const renderers = { renderCheckbox: (props: RenderCheckboxProps) => <SelectBox {...props} /> };
+const renderers: Renderers<GridRow, unknown> = {
+  renderCheckbox: (props) => <SelectBox {...props} />,
+  // Keyed by place and not by person, so that a new search rewrites the rows on screen rather than building others.
+  renderRow: (_, props) => <Row key={props.rowIdx} {...props} />,
+};
 
 function gridColumn(column: GuestColumn, onOpen: Props['onOpen'], onEditing: (is: boolean) => void): Column<GridRow> {
   const { key, label, width } = column;
@@ -171,7 +177,7 @@ export const GuestGrid = memo(function GuestGrid({
         sortColumns={sort ? [{ columnKey: sort.key, direction: sort.descending ? 'DESC' : 'ASC' }] : []}
         onSortColumnsChange={(sorts) => {
           const last = sorts.at(-1);
-          onSort(last && { key: last.columnKey, descending: last.direction === 'DESC' });
+          onSort({ sort: last && { key: last.columnKey, descending: last.direction === 'DESC' } });
         }}
         onActivePositionChange={onMove}
         onCellKeyDown={onKeyDown}

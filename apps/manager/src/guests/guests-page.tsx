@@ -1,14 +1,15 @@
 import { useEvent, useEventState, useTexts } from '@guestlist/client/react';
-import type { Setup } from '@guestlist/domain';
+import { SHORTEST_QUERY, type Setup } from '@guestlist/domain';
+import { erasureTexts } from '@guestlist/messages/erasure';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button, Checkbox, TextInput } from '@mantine/core';
 import { Search } from 'lucide-react';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Link } from 'wouter';
 import { ExportButtons } from '../import/downloads';
 import { PageHeader } from '../kit/page';
-import { Empty, Loading } from '../kit/states';
+import { Banner, Empty, Loading } from '../kit/states';
 import { BulkBar } from './bulk-bar';
 import { Filters } from './filters';
 import { GuestGrid } from './guest-grid';
@@ -49,20 +50,19 @@ function NoRows({ isNarrowed, onShowAll }: { isNarrowed: boolean; onShowAll: () 
 function Guests({ setup }: { setup: Setup }): ReactElement {
   const t = useTexts(guestTexts);
   const title = useTexts(shellTexts)('page.guests');
+  const erased = useTexts(erasureTexts)('done');
   const [view, setView] = useState(plainView);
   const [selected, setSelected] = useState(NOBODY);
   const [openId, setOpenId] = useState<string>();
   const columns = useColumns(setup);
-  const shownView = useDeferredValue(view);
-  const { rows, totals } = useShownPeople(columns, shownView);
-  const change = (changes: Partial<View>): void => setView({ ...view, ...changes });
-  const sortBy = useCallback((sort: View['sort']) => setView((before) => ({ ...before, sort })), []);
+  const { rows, totals } = useShownPeople(columns, view);
+  const change = useCallback((changes: Partial<View>) => setView((before) => ({ ...before, ...changes })), []);
   // Only what is on show counts as picked, so that a bulk change never reaches someone hidden by a filter.
   const picked = useMemo(
     () => (selected.size === 0 ? [] : rows.filter(({ person }) => selected.has(person.id))),
     [rows, selected],
   );
-  const isNarrowed = shownView.query.trim() !== '' || shownView.deleted || Object.keys(shownView.filters).length > 0;
+  const isNarrowed = view.query.trim().length >= SHORTEST_QUERY || view.deleted || Object.keys(view.filters).length > 0;
   const personIds = useMemo(() => (isNarrowed ? rows.map(({ person }) => person.id) : undefined), [isNarrowed, rows]);
 
   return (
@@ -70,7 +70,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
       <PageHeader title={title}>
         <Counters />
       </PageHeader>
-      <QuickAdd />
+      {setup.erasure ? <Banner tone="caution">{erased}</Banner> : <QuickAdd />}
       <div className={styles.tools}>
         <TextInput
           type="search"
@@ -80,7 +80,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
           value={view.query}
           onChange={({ target }) => change({ query: target.value })}
         />
-        <Filters columns={columns} filters={view.filters} onChange={(filters) => change({ filters })} />
+        <Filters columns={columns} filters={view.filters} onChange={change} />
         <Checkbox
           ml="auto"
           label={t('showDeleted')}
@@ -101,17 +101,17 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
             columns={columns}
             sort={view.sort}
             selected={selected}
-            onSort={sortBy}
+            onSort={change}
             onSelect={setSelected}
             onOpen={setOpenId}
           />
         )}
       </div>
       {picked.length > 0 && (
-        <BulkBar rows={picked} columns={columns} areDeleted={shownView.deleted} onClear={() => setSelected(NOBODY)} />
+        <BulkBar rows={picked} columns={columns} areDeleted={view.deleted} onClear={() => setSelected(NOBODY)} />
       )}
       <ShownTotals totals={totals}>
-        {rows.length > 0 && !shownView.deleted && <ExportButtons personIds={personIds} />}
+        {rows.length > 0 && !view.deleted && <ExportButtons personIds={personIds} />}
       </ShownTotals>
       {openId !== undefined && <PartyDrawer partyId={openId} columns={columns} onClose={() => setOpenId(undefined)} />}
     </div>

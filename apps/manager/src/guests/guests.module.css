@@ -21,6 +21,11 @@
   }
 }
 
+/* Toasts rise above the totals and the bar for a selection. */
+body:has(.totals) :global(.mantine-Notifications-root) {
+  translate: 0 -8rem;
+}
+
 .counters {
   display: flex;
   flex-wrap: wrap;
@@ -77,6 +82,14 @@
   --rdg-font-size: var(--text-small);
   block-size: 100%;
   accent-color: var(--accent);
+
+  & :global(.rdg-cell-dragged-over) {
+    background: var(--wash);
+  }
+
+  & :global(.rdg-header-sort-name) {
+    text-overflow: ellipsis;
+  }
 
   & input[type='checkbox'] {
     inline-size: 1rem;

@@ -3,12 +3,12 @@ import { formatPhone } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, TextInput } from '@mantine/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import styles from './guests.module.css';
 import { readPartyLine } from './party-line';
 import { useListActions } from './use-list-actions';
 
-export function QuickAdd(): ReactElement {
+export const QuickAdd = memo(function QuickAdd(): ReactElement {
   const t = useTexts(guestTexts);
   const word = useTexts(vocabulary);
   const { platform } = useClient();
@@ -56,4 +56,4 @@ export function QuickAdd(): ReactElement {
       <Button type="submit">{t('add')}</Button>
     </form>
   );
-}
+});

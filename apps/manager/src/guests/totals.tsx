@@ -2,11 +2,11 @@ import { useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { bands } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import styles from './guests.module.css';
 import type { Totals } from './shown-people';
 
-export function Counters(): ReactElement {
+export const Counters = memo(function Counters(): ReactElement {
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const counts = useEventState((state) => state.counts);
@@ -20,7 +20,7 @@ export function Counters(): ReactElement {
       ))}
     </dl>
   );
-}
+});
 
 /** The foot of the ledger: what the rows on show add up to. */
 export function ShownTotals({ totals, children }: { totals: Totals; children: ReactNode }): ReactElement {

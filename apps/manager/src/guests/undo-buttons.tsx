@@ -3,12 +3,12 @@ import { guestTexts } from '@guestlist/messages/manager-guests';
 import { ActionIcon } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { Redo2, Undo2 } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { announce } from '../kit/use-submit';
 import { undoStackOf } from './undo-stack';
 
-export function UndoButtons(): ReactElement {
+export const UndoButtons = memo(function UndoButtons(): ReactElement {
   const t = useTexts(guestTexts);
   const stack = undoStackOf(useEvent());
   const steps = useStore(stack.state);
@@ -38,4 +38,4 @@ export function UndoButtons(): ReactElement {
       ))}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useEventState, useFromList } from '@guestlist/client/react';
-import { warmSearch, type EventList, type NamedPerson } from '@guestlist/domain';
+import { SHORTEST_QUERY, warmSearch, type EventList, type NamedPerson } from '@guestlist/domain';
 import { useEffect, useMemo } from 'react';
 import type { GuestColumn } from './columns';
 import { revisionsIndex, type Revisions } from './revisions';
@@ -34,6 +34,18 @@ export function useShownPeople(columns: readonly GuestColumn[], view: View): { r
   );
   useWarmSearch(arranged);
   const edited = useListAt(({ details }) => details);
-  const rows = useMemo(() => shownPeople(arranged.list, columns, view), [arranged, columns, view]);
-  return { rows, totals: useMemo(() => totalsOf(edited.list, rows), [edited, rows]) };
+  const { filters, sort, deleted } = view;
+  const query = view.query.trim().length < SHORTEST_QUERY ? '' : view.query;
+  // The whole list is the dearest answer, and every search starts and ends with it, so it is kept throughout.
+  const everyone = useMemo(
+    () => shownPeople(arranged.list, columns, { query: '', filters, sort, deleted }),
+    [arranged, columns, filters, sort, deleted],
+  );
+  const found = useMemo(
+    () => (query ? shownPeople(arranged.list, columns, { query, filters, sort, deleted }) : []),
+    [arranged, columns, query, filters, sort, deleted],
+  );
+  const totalsOfEveryone = useMemo(() => totalsOf(edited.list, everyone), [edited, everyone]);
+  const totalsOfFound = useMemo(() => totalsOf(edited.list, found), [edited, found]);
+  return query ? { rows: found, totals: totalsOfFound } : { rows: everyone, totals: totalsOfEveryone };
 }

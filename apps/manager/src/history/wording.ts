@@ -13,6 +13,8 @@ import { translator, type Translate } from '@guestlist/messages';
 import { historyTexts } from '@guestlist/messages/history';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { dateAndTime } from '../events/event-time';
+import { timeZoneName } from '../events/time-zones';
 
 export interface Detail {
   label: string;
@@ -171,10 +173,11 @@ export class Wording {
     if (Array.isArray(value)) return value.join(', ') || t('blank');
     if (typeof value === 'number') {
       if (!field.endsWith('At')) return value.toLocaleString(language);
-      return new Date(value).toLocaleString(language, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
+      return dateAndTime(value, timeZone, language);
     }
     if (typeof value !== 'string') return t('blank');
     if (field === 'phone') return formatPhone(value, country);
+    if (field === 'timeZone') return timeZoneName(value, language);
     const isCoded = field === 'rsvp' || field === 'band' || field === 'charge' || field === 'language';
     return isCoded ? Reflect.get(words[field], value) : value;
   }

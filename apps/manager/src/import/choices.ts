@@ -10,3 +10,7 @@ export interface Editing {
 export function withReading(choices: ImportChoices, changes: ImportChoices): ImportChoices {
   return { ...choices, ...changes, matches: undefined };
 }
+
+export function hasSeveralSheets({ sheets }: ImportPreview): boolean {
+  return sheets.filter(({ used }) => used).length > 1;
+}

@@ -1,5 +1,5 @@
 import { useEventState, useLanguage, useTexts } from '@guestlist/client/react';
-import { formatPhone, type ReadingWarning, type Sketch } from '@guestlist/domain';
+import { formatPhone, type ImportPreview, type Sketch } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeWarning } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -24,7 +24,8 @@ export function PersonSketch({ name, phone, table, companionOf }: Sketch): React
   );
 }
 
-export function Warnings({ warnings }: { warnings: ReadingWarning[] }): ReactElement | null {
+export function Warnings({ preview }: { preview: ImportPreview }): ReactElement | null {
+  const { warnings } = preview;
   const t = useTexts(importPageTexts);
   const language = useLanguage();
   if (warnings.length === 0) return null;
@@ -35,7 +36,7 @@ export function Warnings({ warnings }: { warnings: ReadingWarning[] }): ReactEle
         items={warnings}
         rows={(warning, index) => (
           <tr key={index}>
-            <RowNumber sheet={warning.sheet} row={warning.row} />
+            <RowNumber preview={preview} sheet={warning.sheet} row={warning.row} />
             <td>{describeWarning(warning, language)}</td>
           </tr>
         )}

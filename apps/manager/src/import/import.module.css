@@ -10,17 +10,13 @@
     color: var(--faded);
     font-size: var(--text-small);
   }
-  [aria-pressed='true'] {
-    border-color: var(--ink);
-    background: var(--ink);
-    color: var(--paper);
-  }
 }
 
 .faded {
   color: var(--faded);
 }
 .line {
+  font-size: var(--text-small);
   display: flex;
   flex-wrap: wrap;
   align-items: center;

@@ -4,40 +4,46 @@ import {
   formatPhone,
   type Cell,
   type CellChange,
-  type Fate,
   type ImportPreview,
   type PlannedPerson,
 } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button } from '@mantine/core';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Chips } from '../kit/chips';
 import styles from './import.module.css';
 import { LongTable, RowNumber, Section } from './section';
 
 const OWN_COLUMNS = ['phone', 'table', 'rsvp'] as const;
 const UNREMARKABLE: Record<string, Cell> = { band: 'adult', rsvp: 'none' };
 
-type Shown = Fate | 'conflicts' | undefined;
+const FILTERS = ['changes', 'conflicts', ...fates, 'everyone'] as const;
+type Shown = (typeof FILTERS)[number];
+
+function fits(shown: Shown, { fate, conflicts }: PlannedPerson): boolean {
+  if (shown === 'conflicts') return conflicts !== undefined;
+  if (shown === 'changes') return fate === 'added' || fate === 'updated' || conflicts !== undefined;
+  return shown === 'everyone' || fate === shown;
+}
 
 interface RowProps {
   person: PlannedPerson;
   /** Given for a guest, not for a companion. */
   sheet?: string;
-  fields: ImportPreview['fields'];
+  preview: ImportPreview;
 }
 
 function PersonRow({
   person: { row, fate, cells, changes = [], conflicts = [] },
   sheet,
-  fields,
+  preview,
 }: RowProps): ReactElement {
   const t = useTexts(importPageTexts);
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const country = useEventState((state) => state.setup?.country ?? '');
-  const labelOf = (field: string): string => fieldLabel(field, { fields }, language);
+  const labelOf = (field: string): string => fieldLabel(field, preview, language);
 
   function textOf(field: string, cell: Cell | null | undefined): string | undefined {
     if (typeof cell !== 'string') return cell ? t('yes') : undefined;
@@ -53,7 +59,7 @@ function PersonRow({
 
   return (
     <tr data-companion={sheet === undefined || undefined}>
-      <RowNumber sheet={sheet ?? ''} row={row} />
+      <RowNumber preview={preview} sheet={sheet} row={row} />
       <td className={sheet === undefined ? styles.companion : styles.name}>
         {cells.name ?? <i>{word('unnamedSeat')}</i>}
       </td>
@@ -82,37 +88,34 @@ function PersonRow({
   );
 }
 
-export function Parties({
-  preview: { parties, tally, people, fields, sheets },
-}: {
-  preview: ImportPreview;
-}): ReactElement | null {
+export function Parties({ preview }: { preview: ImportPreview }): ReactElement | null {
   const t = useTexts(importPageTexts);
   const word = useTexts(vocabulary);
-  const language = useLanguage();
-  const [wanted, setWanted] = useState<Shown>();
-  const inConflict = useMemo(
-    () => parties.flatMap((party) => party.people.filter(({ conflicts }) => conflicts)).length,
-    [parties],
-  );
-  const filters = [
-    { key: undefined, label: t('everyone'), count: people },
-    ...fates.map((fate) => ({ key: fate, label: t(`tally.${fate}`), count: tally[fate] })),
-    { key: 'conflicts' as const, label: t('conflicts'), count: inConflict },
-  ].filter(({ count }) => count > 0);
-  const shown = filters.find(({ key }) => key === wanted)?.key;
-  const fits = ({ fate, conflicts }: PlannedPerson): boolean => (shown === 'conflicts' ? !!conflicts : fate === shown);
-  const hasSheets = sheets.filter(({ used }) => used).length > 1;
+  const { parties, people } = preview;
+  const [wanted, setWanted] = useState<Shown>('changes');
+  const counts = useMemo(() => {
+    const everyone = parties.flatMap((party) => party.people);
+    const countOf = (shown: Shown): [Shown, number] => [shown, everyone.filter((person) => fits(shown, person)).length];
+    return new Map(
+      FILTERS.map(countOf).filter(([shown, count]) => count > 0 && (shown === 'everyone' || count < people)),
+    );
+  }, [parties, people]);
+  // A revised file opens on what it changes. A first one changes everything.
+  const shown = counts.has(wanted) ? wanted : 'everyone';
+  const labelOf = (key: Shown): string =>
+    key === 'everyone' || key === 'changes' || key === 'conflicts' ? t(key) : t(`tally.${key}`);
   if (parties.length === 0) return null;
   return (
     <Section title={t('parties')} count={parties.length}>
-      <div className={styles.line}>
-        {filters.map(({ key, label, count }) => (
-          <Button key={label} variant="default" size="xs" aria-pressed={key === shown} onClick={() => setWanted(key)}>
-            {label} {count.toLocaleString(language)}
-          </Button>
-        ))}
-      </div>
+      {counts.size > 1 && (
+        <Chips
+          label={t('outcome')}
+          value={shown}
+          options={[...counts.keys()]}
+          describe={(key) => `${labelOf(key)} · ${word('people', { count: counts.get(key) })}`}
+          onChange={setWanted}
+        />
+      )}
       <LongTable
         first={50}
         headers={[
@@ -122,14 +125,14 @@ export function Parties({
           t('details'),
           t('outcome'),
         ]}
-        items={shown ? parties.filter((party) => party.people.some(fits)) : parties}
+        items={parties.filter((party) => party.people.some((person) => fits(shown, person)))}
         rows={(party, index) =>
           party.people.map((person, at) => (
             <PersonRow
               key={`${index} ${at}`}
               person={person}
-              fields={fields}
-              sheet={at > 0 ? undefined : hasSheets ? party.sheet : ''}
+              preview={preview}
+              sheet={at > 0 ? undefined : party.sheet}
             />
           ))
         }

@@ -10,6 +10,7 @@ import { listImports, undoImport, type PastImport } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import { dateAndTime } from '../events/event-time';
 import { Confirm } from '../kit/confirm';
 import { Problem } from '../kit/states';
 import styles from './import.module.css';
@@ -48,14 +49,8 @@ function Undo({ past, onUndone }: { past: PastImport; onUndone: () => void }): R
 export function PastImports({ onUndone }: { onUndone: () => void }): ReactElement | null {
   const t = useTexts(importPageTexts);
   const language = useLanguage();
-  const timeZone = useEventState((state) => state.setup?.timeZone);
+  const timeZone = useEventState((state) => state.setup?.timeZone ?? 'UTC');
   const { data, error, refetch } = useEndpoint(listImports, { params: { eventId: useEvent().eventId } });
-  const times = new Intl.DateTimeFormat(language, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-    hourCycle: 'h23',
-    timeZone,
-  });
   if (!data?.imports.length) return <Problem message={error?.message} onRetry={refetch} />;
   return (
     <Section title={t('past.title')}>
@@ -70,7 +65,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactElemen
         items={data.imports}
         rows={(past) => (
           <tr key={past.id}>
-            <td className={styles.short}>{times.format(past.at)}</td>
+            <td className={styles.short}>{dateAndTime(past.at, timeZone, language)}</td>
             <td>{past.fileName || t('pastedText')}</td>
             <td>{past.by}</td>
             {COUNTED.map((fate) => (

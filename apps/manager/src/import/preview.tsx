@@ -13,6 +13,7 @@ import { Button } from '@mantine/core';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Problem } from '../kit/states';
+import type { Editing } from './choices';
 import { Columns } from './columns';
 import { Missing, Warnings } from './findings';
 import styles from './import.module.css';
@@ -33,6 +34,23 @@ function Progress({ params }: { params: Params }): ReactElement {
       {t('importing')}
       <progress value={data?.progress || undefined} />
     </label>
+  );
+}
+
+function Findings(editing: Editing): ReactElement {
+  const { preview } = editing;
+  // A revised file is checked by what it changes, a first one by how it was read. The order then holds still.
+  const [isRevision] = useState(preview.tally.unchanged + preview.tally.updated > 0);
+  return (
+    <>
+      <Questions {...editing} />
+      <Doubts {...editing} />
+      {isRevision && <Parties preview={preview} />}
+      <Columns {...editing} />
+      <Warnings preview={preview} />
+      {!isRevision && <Parties preview={preview} />}
+      <Missing people={preview.missing} />
+    </>
   );
 }
 
@@ -108,12 +126,7 @@ export function Preview({ upload, onCancel, onImported }: Props): ReactElement {
       />
       {editing && (
         <fieldset className={styles.body} disabled={importing.isPending}>
-          <Questions {...editing} />
-          <Doubts {...editing} />
-          <Columns {...editing} />
-          <Warnings warnings={preview.warnings} />
-          <Parties preview={preview} />
-          <Missing people={preview.missing} />
+          <Findings {...editing} />
         </fieldset>
       )}
     </>

@@ -3,7 +3,7 @@ import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeQuestion } from '@guestlist/messages/sheets';
 import { Radio } from '@mantine/core';
 import { useId, type ReactElement } from 'react';
-import { withReading, type Editing } from './choices';
+import { hasSeveralSheets, withReading, type Editing } from './choices';
 import { PersonSketch } from './findings';
 import styles from './import.module.css';
 import { LongTable, RowNumber, Section } from './section';
@@ -34,9 +34,8 @@ function Either({ question, answer, onAnswer, labels }: Asked & { labels: [yes: 
 export function Questions({ preview, choices, onChange }: Editing): ReactElement | null {
   const t = useTexts(importPageTexts);
   const language = useLanguage();
-  const hasSheets = preview.sheets.filter(({ used }) => used).length > 1;
   const asked: Asked[] = preview.questions.map((question) => ({
-    question: (hasSheets ? `${question.sheet}: ` : '') + describeQuestion(question, language),
+    question: (hasSeveralSheets(preview) ? `${question.sheet}: ` : '') + describeQuestion(question, language),
     answer: choices.answers?.[question.id] ?? question.answer,
     onAnswer: (answer) => onChange(withReading(choices, { answers: { ...choices.answers, [question.id]: answer } })),
   }));
@@ -65,7 +64,8 @@ export function Questions({ preview, choices, onChange }: Editing): ReactElement
   );
 }
 
-export function Doubts({ preview: { doubts }, choices, onChange }: Editing): ReactElement | null {
+export function Doubts({ preview, choices, onChange }: Editing): ReactElement | null {
+  const { doubts } = preview;
   const t = useTexts(importPageTexts);
   if (doubts.length === 0) return null;
   return (
@@ -75,7 +75,7 @@ export function Doubts({ preview: { doubts }, choices, onChange }: Editing): Rea
         items={doubts}
         rows={({ id, sheet, row, inFile, onList, reason, same }) => (
           <tr key={id}>
-            <RowNumber sheet={sheet} row={row} />
+            <RowNumber preview={preview} sheet={sheet} row={row} />
             <td>
               <PersonSketch {...inFile} />
             </td>

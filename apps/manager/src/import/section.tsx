@@ -1,7 +1,9 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
+import type { ImportPreview } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
-import { Button } from '@mantine/core';
-import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { useShowMore } from '../kit/use-show-more';
+import { hasSeveralSheets } from './choices';
 import styles from './import.module.css';
 
 export function Section({
@@ -34,8 +36,7 @@ interface TableProps<Item> {
 }
 
 export function LongTable<Item>({ headers, items, rows, first = 10 }: TableProps<Item>): ReactElement {
-  const t = useTexts(importPageTexts);
-  const [shown, setShown] = useState(first);
+  const { shown, more } = useShowMore(items.length, first);
   return (
     <>
       <table className={styles.table}>
@@ -50,19 +51,26 @@ export function LongTable<Item>({ headers, items, rows, first = 10 }: TableProps
         </thead>
         <tbody>{items.slice(0, shown).map(rows)}</tbody>
       </table>
-      {items.length > shown && (
-        <Button variant="default" onClick={() => setShown(shown + Math.min(shown * 4, 1000))}>
-          {t('showMore', { count: items.length - shown })}
-        </Button>
-      )}
+      {more}
     </>
   );
 }
 
-export function RowNumber({ sheet, row }: { sheet: string; row?: number }): ReactElement {
+/** The sheet is named only where several were read. */
+export function RowNumber({
+  preview,
+  sheet,
+  row,
+}: {
+  preview: ImportPreview;
+  sheet?: string;
+  row?: number;
+}): ReactElement {
+  const t = useTexts(importPageTexts);
+  const namesSheet = row !== undefined && sheet !== undefined && hasSeveralSheets(preview);
   return (
     <td className={styles.place}>
-      {row} <small>{sheet}</small>
+      {row} {namesSheet && <small>{t('ofSheet', { sheet })}</small>}
     </td>
   );
 }

@@ -28,14 +28,22 @@ export function Confirm({ title, action, disabled, onConfirm, onClose, children 
   });
   return (
     <Modal opened onClose={onClose} title={title}>
-      <Stack>
+      <Stack
+        component="form"
+        onSubmit={(submitting) => {
+          submitting.preventDefault();
+          // React would carry it on to a form around the dialog.
+          submitting.stopPropagation();
+          mutate();
+        }}
+      >
         {children}
         <Problem message={error?.message} />
         <Group justify="end" gap="xs">
           <Button variant="default" onClick={onClose}>
             {t('cancel')}
           </Button>
-          <Button color="red" disabled={disabled} loading={isPending} onClick={() => mutate()}>
+          <Button type="submit" color="red" disabled={disabled} loading={isPending}>
             {action}
           </Button>
         </Group>

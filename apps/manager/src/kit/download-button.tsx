@@ -1,8 +1,8 @@
 import { Button, type ButtonProps } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { complain } from './toast';
 
 /** Long enough for the browser to have begun saving. */
 const KEPT_MS = 60_000;
@@ -22,7 +22,7 @@ export function DownloadButton({ fileName, fetchFile, ...button }: Props): React
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       setTimeout(() => URL.revokeObjectURL(href), KEPT_MS);
     },
-    onError: ({ message }) => notifications.show({ color: 'red', message }),
+    onError: ({ message }) => complain(message),
   });
   return (
     <Button

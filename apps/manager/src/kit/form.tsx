@@ -1,7 +1,8 @@
 import { useTexts } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button, Group, Modal, Stack, TextInput, type TextInputProps } from '@mantine/core';
-import { useLayoutEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useReturnFocus } from './use-return-focus';
 
 const FIELD_WIDTH = '26rem';
 
@@ -51,8 +52,7 @@ interface FormDialogProps extends FormProps {
 /** Render it only while it is open. When it goes, the focus returns to what opened it. */
 export function FormDialog({ title, action, otherAction, onSubmit, onClose, children }: FormDialogProps): ReactElement {
   const t = useTexts(shellTexts);
-  const [opener] = useState(document.activeElement as HTMLElement | null);
-  useLayoutEffect(() => () => opener?.focus(), [opener]);
+  useReturnFocus();
   return (
     <Modal opened onClose={onClose} title={title} returnFocus={false}>
       <Form onSubmit={onSubmit}>

@@ -1,18 +1,14 @@
 import { submissionProblem, type Submission } from '@guestlist/client';
 import { currentLanguage, useEvent } from '@guestlist/client/react';
 import type { Intent } from '@guestlist/domain';
-import { notifications } from '@mantine/notifications';
 import { useCallback } from 'react';
-
-export function complain(message: string): void {
-  notifications.show({ message, color: 'red', autoClose: false });
-}
+import { complain, toast } from './toast';
 
 /** Says why a change was not made, or else `done`. True if it was made. */
 export function announce(submission: Submission, done?: string): boolean {
   const problem = submissionProblem(submission, currentLanguage());
   if (problem !== undefined) complain(problem);
-  else if (done !== undefined) notifications.show({ message: done, color: 'green' });
+  else if (done !== undefined) toast(done);
   return problem === undefined;
 }
 

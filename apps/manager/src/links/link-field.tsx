@@ -1,11 +1,13 @@
 import { useTexts } from '@guestlist/client/react';
 import type { Link } from '@guestlist/domain';
 import { linkTexts } from '@guestlist/messages/links';
-import { Button, Group } from '@mantine/core';
+import { Button, Code, Group } from '@mantine/core';
 import { useRef, type ReactElement } from 'react';
 import { Field } from '../kit/form';
 import { Banner } from '../kit/states';
 import { toast } from '../kit/toast';
+
+const LAN_COMMAND = 'npm start -- --lan';
 
 /** False where the browser refuses, or has no clipboard, as on plain HTTP. */
 export async function copyLink({ url }: Link): Promise<boolean> {
@@ -21,6 +23,7 @@ export async function copyLink({ url }: Link): Promise<boolean> {
 export function LinkField({ label, link, isMain }: { label: string; link: Link; isMain?: boolean }): ReactElement {
   const t = useTexts(linkTexts);
   const input = useRef<HTMLInputElement>(null);
+  const [before, after] = t('unreachableFix', { command: LAN_COMMAND }).split(LAN_COMMAND);
   async function copy(): Promise<void> {
     input.current?.select();
     toast(t((await copyLink(link)) ? 'copied' : 'copyByHand'));
@@ -36,7 +39,11 @@ export function LinkField({ label, link, isMain }: { label: string; link: Link; 
       {!link.reachable && (
         <Banner tone="caution">
           <span>
-            <b>{t('unreachable')}.</b> {t('unreachableFix')}
+            <b>{t('unreachable')}.</b> {before}
+            <Code bg="var(--wash)" style={{ whiteSpace: 'nowrap' }}>
+              {LAN_COMMAND}
+            </Code>
+            {after}
           </span>
         </Banner>
       )}

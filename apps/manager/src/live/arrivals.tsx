@@ -4,7 +4,7 @@ import { joined, marksText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { useCallback, type ReactElement } from 'react';
 import { Section } from '../kit/page';
-import { useShowMore } from '../report/use-show-more';
+import { useShowMore } from '../kit/use-show-more';
 import styles from './live.module.css';
 
 function People({ lines }: { lines: PersonLine[] }): ReactElement {

@@ -35,3 +35,16 @@
 .mantine-Notification-description {
   color: var(--ink);
 }
+
+.mantine-Fieldset-legend {
+  padding: 0;
+  font-weight: 600;
+}
+
+.mantine-Notifications-root {
+  pointer-events: none;
+}
+
+.mantine-Notification-root {
+  pointer-events: auto;
+}

@@ -1,32 +1,23 @@
-import { useLanguage, useTexts } from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
 import { curveBars, type Section as WordedSection } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
-import { typeScale } from '@guestlist/theme';
 import type { ReactElement } from 'react';
-import { Bar, BarChart, XAxis } from 'recharts';
+import { lazyPart } from '../kit/lazy-part';
 import { Section } from '../kit/page';
 
-const SMALL = { fill: 'var(--faded)', fontSize: typeScale.label.size };
+const HEIGHT = 200;
+/** The chart library is larger than the rest of the page, which need not wait for it. */
+const CurveBars = lazyPart(async () => (await import('./curve-bars')).CurveBars);
 
 export function CurveChart({ section }: { section: WordedSection }): ReactElement {
   const t = useTexts(liveTexts);
-  const language = useLanguage();
   const bars = curveBars(section);
   const spoken = bars.map(({ time, arrivals }) => `${time}: ${arrivals}`).join('; ');
   return (
     <Section title={section.title} hint={section.note ?? (bars.length === 0 && t('nobodyYet'))}>
       {bars.length > 0 && (
-        <div role="img" aria-label={spoken}>
-          <BarChart responsive width="100%" height={200} data={bars} margin={{ top: 20 }} accessibilityLayer={false}>
-            <XAxis dataKey="time" tick={SMALL} tickLine={false} stroke="var(--edge)" minTickGap={12} />
-            <Bar
-              dataKey="arrivals"
-              fill="var(--accent)"
-              maxBarSize={56}
-              isAnimationActive={false}
-              label={{ ...SMALL, position: 'top', formatter: (arrivals) => Number(arrivals).toLocaleString(language) }}
-            />
-          </BarChart>
+        <div role="img" aria-label={spoken} style={{ height: HEIGHT }}>
+          <CurveBars bars={bars} height={HEIGHT} />
         </div>
       )}
     </Section>

@@ -17,7 +17,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Section } from '../kit/page';
 import { useSubmit } from '../kit/use-submit';
 import styles from './report.module.css';
-import { useShowMore } from './use-show-more';
+import { useShowMore } from '../kit/use-show-more';
 
 const notArrived = (list: EventList): PersonLine[] => linesOf(list, 'listed').filter(({ attended }) => !attended);
 

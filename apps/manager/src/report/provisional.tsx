@@ -17,7 +17,7 @@ import { Confirm } from '../kit/confirm';
 import { Section } from '../kit/page';
 import { Banner } from '../kit/states';
 import { useSubmit } from '../kit/use-submit';
-import { useShowMore } from './use-show-more';
+import { useShowMore } from '../kit/use-show-more';
 
 export function Provisional({ caveats }: { caveats: Caveat[] }): ReactElement {
   const t = useTexts(liveTexts);

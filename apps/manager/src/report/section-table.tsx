@@ -4,7 +4,7 @@ import { cellText, type Section } from '@guestlist/messages/documents';
 import { Table, Text } from '@mantine/core';
 import { useMemo, type ReactElement } from 'react';
 import styles from './report.module.css';
-import { useShowMore } from './use-show-more';
+import { useShowMore } from '../kit/use-show-more';
 
 export function SectionTable({ section, filter = '' }: { section: Section; filter?: string }): ReactElement {
   const { t, language } = useWording();

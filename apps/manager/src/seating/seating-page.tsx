@@ -23,7 +23,7 @@ import { neighbourOf, SeatingContext, type Moving } from './moving';
 import { freeSeats } from './seating-plan';
 import styles from './seating.module.css';
 import { TableBoard } from './table-board';
-import { AddTablesDialog, EditTableDialog } from './table-dialogs';
+import { AddTablesDialog, EditTableDialog, SizeTablesDialog } from './table-dialogs';
 import { Unseated } from './unseated';
 
 const FILTERS = {
@@ -53,11 +53,12 @@ export function SeatingPage(): ReactElement {
   const submit = useSubmit();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
-  const [editing, setEditing] = useState<TableUsage | 'new'>();
+  const [editing, setEditing] = useState<TableUsage | 'new' | 'unsized'>();
   const [asking, setAsking] = useState<{ moving: Moving; next: HTMLElement | undefined }>();
   const all = useFromList(tablesOf);
   const settled = useDeferredValue(query);
   const { tables, found } = useFromList(useCallback((list: EventList) => search(list, all, settled), [all, settled]));
+  const unsized = all.filter(({ capacity }) => capacity === undefined);
   const overCount = all.filter(FILTERS.over).length;
 
   async function move({ who, personIds, table: from }: Moving, to: string | undefined): Promise<void> {
@@ -77,11 +78,15 @@ export function SeatingPage(): ReactElement {
   const ask = (moving: Moving, handle: HTMLElement): void => setAsking({ moving, next: neighbourOf(handle) });
   const describe = (each: Filter): string =>
     t(`filter.${each}`) + (each === 'over' && overCount > 0 ? ` (${overCount})` : '');
-  const add = <Button onClick={() => setEditing('new')}>{t('add')}</Button>;
   return (
     <>
       <PageHeader title={t('title')} hint={t('hint')}>
-        {add}
+        {unsized.length > 0 && (
+          <Button variant="default" onClick={() => setEditing('unsized')}>
+            {t('size')}
+          </Button>
+        )}
+        <Button onClick={() => setEditing('new')}>{t('add')}</Button>
       </PageHeader>
       <div className={styles.tools}>
         <Group align="end" gap="xs" w="100%">
@@ -105,7 +110,8 @@ export function SeatingPage(): ReactElement {
         <MoveDialog moving={asking.moving} tables={all} onMove={answer} onClose={() => setAsking(undefined)} />
       )}
       {editing === 'new' && <AddTablesDialog onClose={() => setEditing(undefined)} />}
-      {editing && editing !== 'new' && (
+      {editing === 'unsized' && <SizeTablesDialog tables={unsized} onClose={() => setEditing(undefined)} />}
+      {typeof editing === 'object' && (
         <EditTableDialog table={editing} tables={all} onClose={() => setEditing(undefined)} />
       )}
     </>

@@ -72,6 +72,36 @@ export function AddTablesDialog({ onClose }: { onClose: () => void }): ReactElem
   );
 }
 
+/** Tables that came with an import or from the client have no seats, and are usually all alike. */
+export function SizeTablesDialog({ tables, onClose }: { tables: TableUsage[]; onClose: () => void }): ReactElement {
+  const t = useTexts(seatingTexts);
+  const submit = useSubmit();
+  const [seats, setSeats] = useState('10');
+  const [wasTried, setTried] = useState(false);
+  const capacity = wholeNumber(seats);
+
+  function size(): void {
+    if (capacity === undefined) return setTried(true);
+    void submit([{ kind: 'tables.edit', set: tables.map(({ label }) => ({ label, capacity })) }]);
+    onClose();
+  }
+
+  return (
+    <FormDialog title={t('size')} action={t('save')} onSubmit={size} onClose={onClose}>
+      <Field
+        data-autofocus
+        inputMode="numeric"
+        label={t('seats')}
+        description={t('unsized', { count: tables.length })}
+        error={wasTried && capacity === undefined && t('wholeNumber', { field: t('seats'), most: MOST })}
+        value={seats}
+        onFocus={({ target }) => target.select()}
+        onChange={setSeats}
+      />
+    </FormDialog>
+  );
+}
+
 interface EditTableDialogProps {
   table: TableUsage;
   tables: TableUsage[];

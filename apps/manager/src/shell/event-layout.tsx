@@ -3,9 +3,9 @@ import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { ChevronLeft } from 'lucide-react';
-import { Suspense, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Link, Redirect } from 'wouter';
-import { eventDate } from '../events/event-time';
+import { dateAndTime } from '../events/event-time';
 import { Empty, Loading } from '../kit/states';
 import { AccountMenu, ExpiredBanner } from './account-menu';
 import { Attention } from './attention';
@@ -28,17 +28,20 @@ function Navigation({ eventId, current }: { eventId: string; current: PageName }
       </Link>
       <header className={styles.masthead}>
         <p className="serif">{setup?.name}</p>
-        <small>{setup && eventDate(setup, language)}</small>
+        <small>{setup && dateAndTime(setup.startsAt, setup.timeZone, language)}</small>
       </header>
       <div className={styles.links}>
         {pageNames.map((name) => {
-          const Icon = eventPages[name]?.icon;
+          const { icon: Icon, Page } = eventPages[name];
           return (
-            Icon && (
-              <Link key={name} href={`/events/${eventId}/${name}`} aria-current={name === current ? 'page' : undefined}>
-                <Icon size={17} /> {t(`page.${name}`)}
-              </Link>
-            )
+            <Link
+              key={name}
+              href={`/events/${eventId}/${name}`}
+              aria-current={name === current ? 'page' : undefined}
+              onPointerEnter={Page.preload}
+            >
+              <Icon size={17} /> {t(`page.${name}`)}
+            </Link>
           );
         })}
       </div>
@@ -55,10 +58,12 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
   const role = useEventState((state) => state.role);
   const accessEnded = useEventState((state) => state.accessEnded);
   const isPaused = useEventState((state) => state.connection === 'paused');
-  const Page = eventPages[page]?.Page;
+  const { Page } = eventPages[page];
+  // While the list is on its way.
+  useEffect(() => Page.preload(), [Page]);
   if (accessEnded) return <Empty title={t('noAccess')}>{t('noAccessHint')}</Empty>;
   if (!role) return isPaused ? <Empty title={t('notHereYet')}>{t('notHereYetHint')}</Empty> : <Loading />;
-  if (role === 'producer' && Page) return <Page />;
+  if (role === 'producer') return <Page />;
   return (
     <Empty title={t('producersOnly')}>
       <Button component="a" href={`/app/events/${eventId}`}>
@@ -82,9 +87,7 @@ export function EventLayout({ eventId, page }: { eventId: string; page: string |
           <Notices />
           <Attention />
           <PageBoundary key={current}>
-            <Suspense fallback={<Loading />}>
-              <Content eventId={eventId} page={current} />
-            </Suspense>
+            <Content eventId={eventId} page={current} />
           </PageBoundary>
         </main>
       </div>

@@ -5,7 +5,7 @@ import { shellTexts } from '@guestlist/messages/manager-shell';
 import { MantineProvider, MantineThemeProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Redirect, Route, Router, Switch } from 'wouter';
 import { JoinPage } from '../entry/join-page';
 import { SignInPage } from '../entry/sign-in-page';
@@ -13,14 +13,14 @@ import { EventsPage } from '../events/events-page';
 import { Loading } from '../kit/states';
 import { mantineColours, mantineTheme } from '../look/mantine-theme';
 import { EventLayout } from './event-layout';
-import { lazyPage } from './lazy-page';
+import { lazyPart } from '../kit/lazy-part';
 import { PageBoundary } from './page-boundary';
 
 const client = new Client({ platform: browserPlatform(), serverUrl: location.origin, language: currentLanguage });
 const queries = new QueryClient();
-const NewEventPage = lazyPage(() => import('../events/new-event-page'), 'NewEventPage');
-const AccountPage = lazyPage(() => import('../account/account-page'), 'AccountPage');
-const ResetPage = lazyPage(() => import('../account/reset-page'), 'ResetPage');
+const NewEventPage = lazyPart(async () => (await import('../events/new-event-page')).NewEventPage);
+const AccountPage = lazyPart(async () => (await import('../account/account-page')).AccountPage);
+const ResetPage = lazyPart(async () => (await import('../account/reset-page')).ResetPage);
 
 function SignedInRoutes(): ReactElement {
   const { user } = useSession();
@@ -65,12 +65,10 @@ export function Manager(): ReactElement {
           <QueryClientProvider client={queries}>
             <Router base="/manager">
               <PageBoundary>
-                <Suspense fallback={<Loading />}>
-                  <Routes />
-                </Suspense>
+                <Routes />
               </PageBoundary>
             </Router>
-            <Notifications position="bottom-left" />
+            <Notifications position="bottom-right" containerWidth="24rem" />
           </QueryClientProvider>
         </ClientContext>
       </MantineThemeProvider>

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import type { EventList } from '../list/event-list';
 import { limits } from '../model/limits';
-import { bands, charges, isListed, type Party, type Person } from '../model/party';
+import { bands, charges, isListed, type Origin, type Party, type Person } from '../model/party';
 import type { Field, Setup } from '../model/setup';
 import { tableLabel } from '../model/tables';
 import { nameSchema, textSchema } from '../model/values';
 import { deleteIntents, editIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
-import { isNumberText, type NewParty, type NewPerson, type PersonChanges } from '../operations/person-input';
+import { isNumberText, type NewParty, type NewPerson } from '../operations/person-input';
 import { formatPhone } from '../phones/format-phone';
 
 /** A person as a form holds them: what is not given is empty text. */
@@ -18,6 +18,7 @@ export const personFormSchema = v.object({
   band: v.picklist(bands),
   charge: v.optional(v.picklist(charges)),
   authorisedBy: textSchema(limits.nameLength),
+  values: v.record(v.string(), textSchema(limits.valueLength)),
 });
 export type PersonForm = v.InferOutput<typeof personFormSchema>;
 
@@ -27,7 +28,6 @@ export interface PartyForm extends PersonForm {
   label: string;
   group: string;
   vip: boolean;
-  values: Record<string, string>;
   companions: PersonForm[];
 }
 
@@ -52,8 +52,8 @@ export function partyFormSchema(fields: readonly Field[]): v.GenericSchema<Party
 }
 
 export function personFormOf(person: Partial<Person> & { id: string }): PersonForm {
-  const { id, name = '', table = '', band = 'adult', charge, authorisedBy = '' } = person;
-  return { id, name, table, band, charge, authorisedBy };
+  const { id, name = '', table = '', band = 'adult', charge, authorisedBy = '', values = {} } = person;
+  return { id, name, table, band, charge, authorisedBy, values };
 }
 
 export function partyFormOf(party: Partial<Party> & { id: string }, setup: Setup): PartyForm {
@@ -78,58 +78,53 @@ function given<Values extends object>(values: Values): Partial<Values> {
 }
 
 export function newPersonFrom(form: PersonForm): NewPerson {
-  return { ...given(form), id: form.id };
+  return { ...given(form), id: form.id, values: given(form.values) as Record<string, string> };
 }
 
-export function newPartyFrom({ vip, values, companions, ...form }: PartyForm): NewParty {
-  return {
-    ...given(form),
-    id: form.id,
-    name: form.name,
-    vip: vip || undefined,
-    values: given(values) as Record<string, string>,
-    companions: companions.map(newPersonFrom),
-  };
+export function newPartyFrom({ companions, ...form }: PartyForm): NewParty {
+  return { ...newPersonFrom(form), name: form.name, companions: companions.map(newPersonFrom) };
 }
 
 /** What differs, with null for what was emptied. */
-function differences(before: object, after: object): Record<string, unknown> {
-  const keys = new Set([...Object.keys(before), ...Object.keys(after)]);
-  const changed = [...keys].filter((key) => Reflect.get(before, key) !== Reflect.get(after, key));
-  return Object.fromEntries(changed.map((key) => [key, Reflect.get(after, key) || null]));
-}
-
-function editIfChanged(id: string, changes: PersonChanges, seenVersion: number): Intent[] {
-  return Object.keys(changes).length > 0 ? editIntents([id], changes, seenVersion) : [];
+function differences(before: object, after: object, keys: string[]): Record<string, unknown> {
+  const read = (form: object, key: string): unknown => Reflect.get(form, key) || null;
+  const changed = keys.filter((key) => read(before, key) !== read(after, key));
+  return Object.fromEntries(changed.map((key) => [key, read(after, key)]));
 }
 
 export function personEditIntents(opened: PersonForm, saved: PersonForm, seenVersion: number): Intent[] {
-  return editIfChanged(saved.id, differences(opened, saved), seenVersion);
+  const ownKeys = Object.keys({ ...opened, ...saved }).filter((key) => key !== 'values' && key !== 'companions');
+  const changes = differences(opened, saved, ownKeys);
+  // A field deleted while the form was open is in `opened` alone, and is not to be written.
+  const values = differences(opened.values, saved.values, Object.keys(saved.values));
+  if (Object.keys(values).length > 0) changes.values = values;
+  return Object.keys(changes).length > 0 ? editIntents([saved.id], changes, seenVersion) : [];
 }
 
 /** Carries only what the user changed since the form was `opened`, so that others' edits in that time survive. */
-export function partyEditIntents(list: EventList, opened: PartyForm, saved: PartyForm, seenVersion: number): Intent[] {
-  const own = (form: PartyForm): object => ({ ...form, values: undefined, companions: undefined });
+export function partyEditIntents(
+  list: EventList,
+  opened: PartyForm,
+  saved: PartyForm,
+  seenVersion: number,
+  origin: Origin = 'list',
+): Intent[] {
   const seated = (companion: PersonForm, guest: PartyForm): PersonForm => ({
     ...companion,
     table: tableLabel(companion.table || guest.table),
   });
-
-  // A field deleted while the form was open is in `opened` alone, and is not to be written.
-  const values = Object.entries(differences(opened.values, saved.values)).filter(([id]) => id in saved.values);
-  const guestChanges = differences(own(opened), own(saved));
-  if (values.length > 0) guestChanges.values = Object.fromEntries(values);
   const removed = opened.companions.filter(({ id }) => !saved.companions.some((kept) => kept.id === id));
   return [
-    ...editIfChanged(saved.id, guestChanges, seenVersion),
-    ...saved.companions.flatMap((companion): Intent[] => {
-      const before = opened.companions.find(({ id }) => id === companion.id);
-      if (before) return personEditIntents(seated(before, opened), seated(companion, saved), seenVersion);
-      return [{ kind: 'companion.add', guestId: saved.id, companion: newPersonFrom(companion), origin: 'list' }];
-    }),
+    ...personEditIntents(opened, saved, seenVersion),
+    // Before the additions, so that a swap fits under a head cap.
     ...deleteIntents(
       list,
       removed.map(({ id }) => id),
     ),
+    ...saved.companions.flatMap((companion): Intent[] => {
+      const before = opened.companions.find(({ id }) => id === companion.id);
+      if (before) return personEditIntents(seated(before, opened), seated(companion, saved), seenVersion);
+      return [{ kind: 'companion.add', guestId: saved.id, companion: newPersonFrom(companion), origin }];
+    }),
   ];
 }

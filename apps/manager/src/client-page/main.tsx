@@ -1,0 +1,21 @@
+import { ClientContext } from '@guestlist/client/react';
+import { createRoot } from 'react-dom/client';
+import '../look/install-look';
+import { restoreLanguage } from '../shell/language-choice';
+import { ClientPage } from './client-page';
+import { LinkSession } from './link-session';
+
+restoreLanguage();
+// A new link pasted over the old one changes only the fragment, which loads nothing by itself.
+addEventListener('hashchange', () => location.reload());
+
+// Entering starts before anything is drawn, so that the list is on its way meanwhile.
+const link = new LinkSession(location.hash.slice(1));
+const root = document.getElementById('root');
+if (root) {
+  createRoot(root).render(
+    <ClientContext value={link.client}>
+      <ClientPage link={link} />
+    </ClientContext>,
+  );
+}

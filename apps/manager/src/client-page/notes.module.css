@@ -1,0 +1,40 @@
+.notes {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+
+  &:empty {
+    margin-top: calc(-1 * var(--space-md));
+  }
+}
+
+.note,
+.notice {
+  padding: var(--space-sm) var(--space-md);
+  border-left: 2px solid var(--caution);
+  background: var(--wash);
+  font-size: var(--text-small);
+  list-style: none;
+}
+
+.notice {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  border-color: var(--danger);
+}
+
+.toast {
+  position: fixed;
+  inset: auto var(--space-lg) calc(var(--target) + var(--space-xxl));
+  max-width: 34rem;
+  margin: 0 auto;
+  text-align: center;
+  pointer-events: none;
+
+  &:not(:empty) {
+    padding: var(--space-md);
+    border: 1px solid var(--ink);
+    background: var(--sheet);
+  }
+}
