@@ -118,3 +118,11 @@ test('whatever the cells hold, the reading can be stored and every row is a gues
   });
   await fc.assert(property, { seed: 5, numRuns: 400 });
 });
+
+test.each(['Vera Dias +2 (51) 98888-7777', 'Vera Dias +2 51 98888-7777'])(
+  '%s has two seats and a phone',
+  async (line) => {
+    const { parties } = await read(`Hugo Reis\n${line}`);
+    expect(parties[1]).toMatchObject({ name: 'Vera Dias', phone: '+5551988887777', companions: { length: 2 } });
+  },
+);

@@ -78,8 +78,8 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   };
   const email = take(EMAIL);
   if (email) remarks.notes.push(email);
-  // "+2 51 99999-0000" is two companions and a phone.
-  rest = rest.replace(/\+([2-68]|1(?= \(?\d\d\)? )) (?=[(\d])/, '+$1 - ');
+  // "+2 51 99999-0000" is two companions and a phone. A long dash parts them, since a phone may hold a hyphen.
+  rest = rest.replace(/\+([2-68]|1(?= \(?\d\d\)? )) (?=[(\d])/, '+$1 – ');
   remarks.phone = take(PHONE)?.replace(/^[^+(\d]+|^\((?!\d+\))/, '');
   remarks.table = take(TABLE)?.replace(/\D+/, '');
   rest = rest.replace(/\([ -]*(?:\([ -]*)?\)/g, ' ');
