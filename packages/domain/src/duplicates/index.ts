@@ -1,3 +1,3 @@
-export { likelyDuplicates, type DuplicateReason, type LikelyDuplicate } from './likely-duplicates';
+export { likelyDuplicates, type LikelyDuplicate } from './likely-duplicates';
 export * from './look-alike-walk-ins';
 export * from './review';

@@ -172,7 +172,7 @@ export const readingChoicesSchema = v.object({
 });
 export type ReadingChoices = v.InferOutput<typeof readingChoicesSchema>;
 
-export const readingFailureCodes = [
+const readingFailureCodes = [
   'empty_file',
   'pdf_file',
   'password_protected',

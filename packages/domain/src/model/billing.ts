@@ -26,7 +26,6 @@ export const contractSchema = v.object({
   extraCents: centsSchema,
   staffCents: centsSchema,
 });
-export type Contract = v.InferOutput<typeof contractSchema>;
 
 export const adjustmentSchema = v.object({
   id: idSchema,

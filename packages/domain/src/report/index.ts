@@ -1,5 +1,5 @@
 export * from '../model/billing';
-export type { Breakdowns, Share } from './breakdowns';
+export type { Share } from './breakdowns';
 export * from './caveats';
 export * from './event-clock';
 export * from './figures';

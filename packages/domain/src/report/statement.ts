@@ -37,7 +37,7 @@ export function signedCents({ kind, cents }: Adjustment): number {
   return kind === 'surcharge' ? cents : 0 - cents;
 }
 
-export function billOf(basis: BillBasis): Bill {
+function billOf(basis: BillBasis): Bill {
   const { people, contract, adjustments } = basis;
   const heads = equivalentHeads(people);
   const extraHeads = Math.max(0, heads - contract.heads);

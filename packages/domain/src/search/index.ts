@@ -1,5 +1,5 @@
 export * from './find-guests';
 export * from './found-guests';
-export { highlightParts, type TextPart } from './highlight';
+export { highlightParts } from './highlight';
 export * from './similar-names';
 export { warmSearch } from './word-index';

@@ -119,7 +119,7 @@ function matchOneWord({ words, fits }: Term, doubt: number, scores: Scores): voi
 }
 
 /** The parties in which every term fits some word. */
-export function slotsWithAll(terms: readonly Term[], size: number): number[] {
+function slotsWithAll(terms: readonly Term[], size: number): number[] {
   const slots: number[] = [];
   if (terms.some(({ words }) => words.length === 0)) return slots;
   const met = new Uint8Array(size);

@@ -17,7 +17,7 @@ export interface Reading {
 /** Words past these are not looked up. That can only find more, and it bounds the work. */
 const MOST_WORDS = 10;
 
-export function typedWords(query: string): string[] {
+function typedWords(query: string): string[] {
   return wordsOf(query).slice(0, MOST_WORDS);
 }
 
