@@ -2,7 +2,7 @@ import { generatedSecret } from '../database/secrets';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import { contactRoutes } from './contact-routes';
+import { contactRoutes } from './contacts/routes';
 import { guestPageRoutes } from './guest-page-routes';
 import { RsvpKeys } from './keys';
 import { cloudProvider } from './providers/cloud-provider';

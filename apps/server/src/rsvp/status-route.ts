@@ -2,7 +2,7 @@ import { isDue, isListed, isRsvpOpen, readRsvpStatus, type FailedMessage, type R
 import { sql } from 'kysely';
 import { readSetup } from '../events/event-store';
 import type { Router } from '../http/router';
-import { noteOf } from './contact-routes';
+import { noteOf } from './contacts/contact-store';
 import type { RsvpContext } from './context';
 import { delayOf } from './sending/pace';
 

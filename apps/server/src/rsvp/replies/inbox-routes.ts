@@ -6,8 +6,8 @@ import { applyIntents } from '../../list/apply-intents';
 import { rsvpFailure, type RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
 import { addStops, ownerScope, rehearsalScope } from '../stops';
+import { fileReply } from './file-reply';
 import { openInvitations } from './match-reply';
-import { fileReply } from './receive-reply';
 
 export function inboxRoutes(router: Router, context: RsvpContext): void {
   router.serve(settleRsvpReply, ({ eventId, author, params, body }) =>
