@@ -1,5 +1,5 @@
 import { noticeText } from '@guestlist/client';
-import { checkInIntents, everyoneIn, letInAnywayIntents } from '@guestlist/domain';
+import { checkInIntents, editIntents, everyoneIn, letInAnywayIntents } from '@guestlist/domain';
 import { generateGuests } from '@guestlist/domain/testing';
 import { startTestServer } from '@guestlist/server/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -46,6 +46,25 @@ test('a list of several pages arrives whole, and opens again from the device', a
   onTestFinished(() => restarted.close());
   const state = await until(restarted.event(eventId), ({ opened }) => opened);
   expect(state).toMatchObject({ complete: true, counts: { total: 5000 } });
+});
+
+test('a bulk edit of several pages lands whole, with what others did meanwhile', async () => {
+  const eventId = await producer.createEvent();
+  await producer.addGuests(eventId, generateGuests(5000, 1));
+  const merged = await producer.addGuest(eventId, 'Hugo Reis');
+  const kept = await producer.addGuest(eventId, 'Hugo dos Reis');
+  const desk = await openLive(producer, eventId);
+  const { list, version } = desk.state.getState();
+  const ids = [...list.parties()].map(({ id }) => id).filter((id) => id !== merged.id);
+
+  await Promise.all([
+    desk.submit(editIntents(ids, { table: 'Garden' }, version)),
+    producer.apply(eventId, [{ kind: 'people.merge', keptId: kept.id, mergedId: merged.id }]),
+    producer.checkIn(eventId, ids[0]),
+  ]);
+  await until(desk, ({ pending, counts }) => pending === 0 && counts.present === 1 && counts.total === 5001);
+  expect(list.party(merged.id)).toBeUndefined();
+  expect(new Set([...list.parties()].map(({ table }) => table))).toEqual(new Set(['Garden']));
 });
 
 test('a device that checked someone in second is told who was first', async () => {

@@ -88,7 +88,7 @@ export class Router {
         const authorised = request.bearer && (await this.access.authorise(request.bearer, endpoint.access, eventId));
         const query = endpoint.query && parseInput(endpoint.query, request.query);
         const body = bodyOf(endpoint, request.body);
-        const context = { ...authorised, params, query, body, language: languageOfRequest(request), request, reply };
+        const context = { params, query, body, language: languageOfRequest(request), request, reply, ...authorised };
         reply.header('cache-control', 'no-store');
         const result = await handle(context as RouteContext<E>);
         return endpoint.response ? reply.send(result) : reply.status(204).send();

@@ -19,7 +19,8 @@ import { sql } from 'kysely';
 import type { Db } from '../database/tables';
 import { failure } from '../http/http-error';
 import { newMark } from './cursor';
-import { loadPartiesOf, storingParties } from './party-store';
+import { loadPartiesOf, selectingPartiesOf, storingParties } from './party-store';
+import { partyIn, type PartyRow } from './read-changes';
 
 export interface AuthoredOperation {
   author: Author;
@@ -68,23 +69,18 @@ export class ListTransaction {
 
   /** Brings these people's parties into `draft`. */
   async load(personIds: readonly string[]): Promise<void> {
-    const missing = [...new Set(personIds)].filter((id) => !this.loaded.has(id));
-    for (const party of await loadPartiesOf(this.db, this.eventId, missing)) {
-      for (const id of personIdsIn(party)) this.loaded.set(id, party);
-    }
+    for (const party of await loadPartiesOf(this.db, this.eventId, this.missing(personIds))) this.hold(party);
   }
 
   /** Applies operations in order. One that was applied or refused before gets its first outcome again. */
   async apply(operations: readonly AuthoredOperation[]): Promise<Outcome[]> {
-    await this.recall(operations.map(({ operation }) => operation.deviceOpId));
-    await this.load(operations.flatMap(({ operation }) => peopleNamedBy(operation)));
+    await this.prepare(operations);
     return operations.map((each) => this.outcomes.get(each.operation.deviceOpId) ?? this.decide(each));
   }
 
   /** Refuses operations for good, unless they have an outcome already. */
   async refuse(operations: readonly AuthoredOperation[], refusal: Refusal): Promise<Outcome[]> {
-    await this.recall(operations.map(({ operation }) => operation.deviceOpId));
-    await this.load(operations.flatMap(({ operation }) => peopleNamedBy(operation)));
+    await this.prepare(operations);
     const outcome: Outcome = { status: 'refused', refusal };
     return operations.map((each) => this.outcomes.get(each.operation.deviceOpId) ?? this.record(each, outcome, []));
   }
@@ -120,12 +116,30 @@ export class ListTransaction {
     return true;
   }
 
-  private async recall(ids: string[]): Promise<void> {
-    const { rows } = await sql<{ id: string; outcome: Outcome }>`
-      select known.* from unnest(${ids}::uuid[]) as asked, lateral (
-        select id, outcome from operations where event_id = ${this.eventId} and id = asked offset 0
+  private missing(personIds: readonly string[]): string[] {
+    return [...new Set(personIds)].filter((id) => !this.loaded.has(id));
+  }
+
+  private hold(party: Party | undefined): void {
+    if (party) for (const id of personIdsIn(party)) this.loaded.set(id, party);
+  }
+
+  /** Reads these operations' parties and earlier outcomes. One query, since the door waits for each. */
+  private async prepare(authored: readonly AuthoredOperation[]): Promise<void> {
+    const { eventId } = this;
+    const operations = authored.map(({ operation }) => operation);
+    const { rows } = await sql<PartyRow & { outcome: Outcome | null }>`
+      select *, null::json as outcome
+      from (${selectingPartiesOf(eventId, this.missing(operations.flatMap(peopleNamedBy)))}) as party
+      union all
+      select known.id, null, null, known.outcome
+      from unnest(${operations.map(({ deviceOpId }) => deviceOpId)}::uuid[]) as asked, lateral (
+        select id, outcome from operations where event_id = ${eventId} and id = asked offset 0
       ) as known`.execute(this.db);
-    for (const { id, outcome } of rows) this.outcomes.set(id, outcome);
+    for (const row of rows) {
+      if (row.outcome) this.outcomes.set(row.id, row.outcome);
+      else this.hold(partyIn(row));
+    }
   }
 
   private decide({ author, operation }: AuthoredOperation): Outcome {

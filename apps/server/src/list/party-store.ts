@@ -3,11 +3,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database/tables';
 import { partyIn, type PartyRow } from './read-changes';
 
-/** The parties that hold any of these people. Staged parties stay hidden until their batch is published. */
-export async function loadPartiesOf(db: Db, eventId: string, personIds: readonly string[]): Promise<Party[]> {
-  if (personIds.length === 0) return [];
+/** A query for the parties that hold any of these people. Staged parties stay hidden until their batch is published. */
+export function selectingPartiesOf(eventId: string, personIds: readonly string[]): RawBuilder<PartyRow> {
   // `offset 0` keeps these as index look-ups, which the planner drops when an event is newer than its statistics.
-  const { rows } = await sql<PartyRow>`
+  return sql`
     select party.id, party.doc, coalesce(batch.version, party.version) as version
     from (
       select distinct coalesce((select party_id from people where event_id = ${eventId} and id = asked), asked) as id
@@ -15,7 +14,12 @@ export async function loadPartiesOf(db: Db, eventId: string, personIds: readonly
     ) as wanted
     cross join lateral (select * from parties where event_id = ${eventId} and id = wanted.id offset 0) as party
     left join staged_batches as batch on batch.event_id = party.event_id and batch.placeholder = party.version
-    where party.version > 0 or batch.version is not null`.execute(db);
+    where party.version > 0 or batch.version is not null`;
+}
+
+export async function loadPartiesOf(db: Db, eventId: string, personIds: readonly string[]): Promise<Party[]> {
+  if (personIds.length === 0) return [];
+  const { rows } = await selectingPartiesOf(eventId, personIds).execute(db);
   return rows.flatMap((row) => partyIn(row) ?? []);
 }
 

@@ -4,6 +4,7 @@ import type { StorageWrite } from '../platform';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const KEEP_DELIVERED_MS = 7 * DAY_MS;
 const KEEP_HANDED_IN_MS = 30 * DAY_MS;
+const LONG_QUEUE_PEOPLE = 500;
 
 /** What is stored of an operation. */
 export interface QueueRecord {
@@ -62,6 +63,16 @@ export class Queue {
   private lastNumber = 0;
 
   constructor(readonly prefix: string) {}
+
+  /** As after a bulk edit. Laying such a queue over the list again at every change would stall the screen. */
+  get isLong(): boolean {
+    let people = 0;
+    for (const { operation } of this.open.values()) {
+      people += peopleNamedBy(operation).length;
+      if (people > LONG_QUEUE_PEOPLE) return true;
+    }
+    return false;
+  }
 
   /** Takes in stored records that it does not hold yet, and drops those past keeping. The list is at `version`. */
   load(records: [key: string, value: string][], version: number, now: number): StorageWrite {

@@ -157,6 +157,7 @@ export class EventSync {
   private async pull(): Promise<void> {
     const { platform, doorClock } = this.context;
     await this.opened;
+    if (this.replica.queue.isLong) await this.pusher.rested();
     const fetchPage = async (since?: string): Promise<Changes> => {
       const sentAt = platform.clock.monotonic();
       const changes = await this.link.call(pullChanges, { params: { eventId: this.eventId }, query: { since } });

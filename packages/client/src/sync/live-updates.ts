@@ -56,7 +56,7 @@ export class LiveUpdates {
     } else if (message.type === 'pull') errands.pull();
     else if (message.changes) {
       const { follows, ...changes } = message.changes;
-      if (opened && replica.receive(changes, follows)) errands.sendUnsent();
+      if (opened && !replica.queue.isLong && replica.receive(changes, follows)) errands.sendUnsent();
       else if (changes.version > version) errands.pull();
     }
   }

@@ -4,7 +4,8 @@ import type { Replica } from '../replica/replica';
 function joinPages(first: Changes, next: Changes): Changes {
   const replaced = new Set([...next.removed, ...next.guests.map(({ id }) => id)]);
   const guests = [...first.guests.filter(({ id }) => !replaced.has(id)), ...next.guests];
-  return { ...next, reset: first.reset, setup: next.setup ?? first.setup, guests };
+  const removed = [...first.removed.filter((id) => !replaced.has(id)), ...next.removed];
+  return { ...next, reset: first.reset, setup: next.setup ?? first.setup, guests, removed };
 }
 
 /** Pulls from the replica's cursor until it has caught up, or `isWanted` turns false. */
@@ -17,9 +18,9 @@ export async function pullList(
   while (isWanted()) {
     const { position } = confirmed;
     let changes = await fetchPage(position?.cursor);
-    // On a reload the door keeps the list that it has until the new one is whole.
-    const replacesList = changes.reset && position !== undefined && position.version > 0;
-    while (replacesList && changes.more) {
+    // On a reload the door keeps the list that it has until the new one is whole. A long queue is laid on top only once.
+    const isTakenWhole = (changes.reset || replica.queue.isLong) && position !== undefined && position.version > 0;
+    while (isTakenWhole && changes.more) {
       const next = await fetchPage(changes.cursor);
       changes = next.reset ? next : joinPages(changes, next);
     }

@@ -1,17 +1,20 @@
-import { limits, type Operation, type Outcome } from '@guestlist/domain';
+import { limits, peopleNamedBy, type Operation, type Outcome } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
 import type { QueueItem } from '../replica/queue';
 import type { Replica } from '../replica/replica';
 
 /** A character takes at most three bytes, so this much always fits in a request. */
 const BATCH_CHARACTERS = limits.requestBytes / 4;
+/** The doors' check-ins wait while the server writes a batch. */
+const BATCH_PEOPLE = 1000;
 
 export function nextBatch(items: readonly QueueItem[]): QueueItem[] {
   const batch: QueueItem[] = [];
-  let characters = 0;
+  let [characters, people] = [0, 0];
   for (const item of items.slice(0, limits.operationsPerRequest)) {
     characters += JSON.stringify(item.operation).length;
-    if (characters > BATCH_CHARACTERS && batch.length > 0) break;
+    people += peopleNamedBy(item.operation).length;
+    if ((characters > BATCH_CHARACTERS || people > BATCH_PEOPLE) && batch.length > 0) break;
     batch.push(item);
   }
   return batch;

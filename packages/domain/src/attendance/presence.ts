@@ -41,7 +41,7 @@ export function hasAttended(person: Person): boolean {
 }
 
 /** The standing check-in that made `repeat` count for nothing. */
-export function checkInBefore(person: Person, repeat: Entry): Entry | undefined {
+export function checkInBefore(person: Pick<Person, 'entries'>, repeat: Entry): Entry | undefined {
   const checkIns = presenceOf(person).standing.filter((entry) => entry.action === 'in');
   return checkIns.filter((entry) => compareEntries(entry, repeat) < 0).pop() ?? checkIns[0];
 }

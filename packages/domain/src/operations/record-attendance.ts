@@ -1,29 +1,27 @@
 import * as v from 'valibot';
 import { checkInBefore, compareEntries, presenceOf } from '../attendance/presence';
-import { everyoneIn, isListed, type Entry, type Party, type Person } from '../model/party';
+import { everyoneIn, findPerson, isListed, type Entry, type Party, type Person } from '../model/party';
 import { doorStaff } from '../model/roles';
 import { idSchema } from '../model/values';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
 /** An entry follows what its device had seen, whatever the two clocks said. */
-function append(person: Person, entry: Entry): Entry {
+function timedAfterSeen(person: Person, entry: Entry): Entry {
   const seen = person.entries.find(({ id }) => id === entry.seen);
-  const timed = seen && !seen.paper ? { ...entry, at: Math.max(entry.at, seen.at + 1) } : entry;
-  person.entries = [...person.entries, timed].sort(compareEntries);
-  return timed;
+  return seen && !seen.paper ? { ...entry, at: Math.max(entry.at, seen.at + 1) } : entry;
 }
 
 function holderOf(party: Party, entryId: string): Person | undefined {
   return everyoneIn(party).find(({ entries }) => entries.some(({ id }) => id === entryId));
 }
 
-function checkInIds(person: Person): string[] {
+function checkInIds(person: Pick<Person, 'entries'>): string[] {
   return presenceOf(person).standing.flatMap(({ id, action }) => (action === 'in' ? [id] : []));
 }
 
-function revive(work: Workspace, party: Party, person: Person): void {
-  for (const each of [party, person]) {
+function revive(work: Workspace, people: Person[]): void {
+  for (const each of people) {
     if (isListed(each)) continue;
     delete each.deletedAt;
     each.revivedAt = work.now;
@@ -47,14 +45,15 @@ export const recordAttendance = defineRule(
     roles: doorStaff,
     people: ({ personId }) => [personId],
     apply(work, { deviceOpId: id, personId, action, seen, undoes, paper }) {
-      const found = work.open(personId);
-      if (!found) return { code: 'unknown_person' };
-      const { party } = found;
+      // Reading through an opened party is several times slower, so it is opened only to be written.
+      const party = work.list.partyOf(personId);
+      const named = party && findPerson(party, personId);
+      if (!named) return { code: 'unknown_person' };
       // A device replays its queue over rows that may already hold this entry.
       if (holderOf(party, id)) return undefined;
       if (paper && (action !== 'in' || work.author.role !== 'producer')) return { code: 'forbidden' };
       // Splitting a disputed seat moves entries, and a late operation follows them.
-      const person = holderOf(party, (action === 'undo' && undoes) || '') ?? found.person;
+      const person = holderOf(party, (action === 'undo' && undoes) || '') ?? named;
       const entry: Entry = { id, action, at: work.at, by: work.author.id, paper };
       entry.seen = seen === 'latest' ? person.entries[person.entries.length - 1]?.id : seen;
       if (action === 'in') entry.version = work.version;
@@ -62,11 +61,14 @@ export const recordAttendance = defineRule(
         entry.undoes = undoes ?? [...presenceOf(person).standing].pop()?.id;
         if (entry.undoes === undefined) return { code: 'nothing_to_undo' };
       }
-      const checkInsBefore = checkInIds(person);
-      const written = append(person, entry);
-      const checkIns = checkInIds(person);
-      if (checkIns.some((checkIn) => !checkInsBefore.includes(checkIn))) revive(work, party, person);
-      const first = action === 'in' && !checkIns.includes(id) ? checkInBefore(person, written) : undefined;
+      const written = timedAfterSeen(person, entry);
+      const log = { entries: [...person.entries, written].sort(compareEntries) };
+      const opened = work.open(person.id);
+      if (!opened) return { code: 'unknown_person' };
+      opened.person.entries = log.entries;
+      const [checkInsBefore, checkIns] = [checkInIds(person), checkInIds(log)];
+      if (checkIns.some((checkIn) => !checkInsBefore.includes(checkIn))) revive(work, [opened.party, opened.person]);
+      const first = action === 'in' && !checkIns.includes(id) ? checkInBefore(log, written) : undefined;
       if (first) work.remark({ code: 'already_checked_in', personId: person.id, at: first.at, by: first.by });
       return undefined;
     },
