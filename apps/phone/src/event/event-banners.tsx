@@ -9,6 +9,12 @@ import { AppBanners } from '../shell/app-banners';
 import { Attention } from './attention';
 import { useSetup } from './use-open-event';
 
+function LivePaused(): ReactElement {
+  const t = useTexts(phoneDoor);
+  const count = useEventState((state) => state.pending);
+  return <Banner icon="offline" text={count > 0 ? `${t('livePaused')} ${t('unsent', { count })}.` : t('livePaused')} />;
+}
+
 /** Whatever the user must know before trusting the list. Notices come one at a time, until each is dismissed. */
 export const EventBanners = memo(function EventBanners(): ReactElement {
   const t = useTexts(phoneDoor);
@@ -23,7 +29,7 @@ export const EventBanners = memo(function EventBanners(): ReactElement {
       <AppBanners />
       {useEventState((state) => state.storageFailed) && <Banner tone="danger" text={t('storageFailed')} />}
       {useEventState((state) => !state.complete) && <Banner text={t('incomplete')} />}
-      {useEventState((state) => state.connection === 'paused') && <Banner icon="offline" text={t('livePaused')} />}
+      {useEventState((state) => state.connection === 'paused') && <LivePaused />}
       <HeadsWarning />
       <Attention />
       {notice && (
