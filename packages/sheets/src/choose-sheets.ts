@@ -16,6 +16,10 @@ function namesIn({ parties }: SheetReading): string[] {
   return parties.flatMap((party) => [party, ...party.companions].flatMap(({ name }) => (name ? wordsOf(name) : [])));
 }
 
+function namesPeople({ parties }: SheetReading): boolean {
+  return shareOf(parties, ({ name }) => startsWithGivenName(name)) >= 0.25;
+}
+
 function hasNameHeader({ columns }: SheetReading): boolean {
   return withMeaning(columns, 'name', 'firstName').some(({ clue }) => clue.kind !== 'unknown' && clue.kind !== 'group');
 }
@@ -29,16 +33,16 @@ function listsTrades({ columns }: SheetReading): boolean {
 
 /** The sheets that hold guests: not hidden, not about other things, and not the same people arranged another way. */
 export function chooseSheets(sheets: SheetReading[]): Set<SheetReading> {
-  const visible = sheets.filter(({ hidden, parties, listsThings }) => !hidden && !listsThings && parties.length > 0);
-  if (visible.length <= 1) return new Set(visible);
+  const filled = sheets.filter(({ hidden, parties }) => !hidden && parties.length > 0);
+  const visible = filled.filter(({ listsThings }) => !listsThings);
+  // A column of gifts or a summary makes a guest list look like a list of things.
+  if (visible.length === 0)
+    return new Set(filled.filter((sheet) => namesPeople(sheet) && !listsTrades(sheet)).slice(0, 1));
+  if (visible.length === 1) return new Set(visible);
   const likely = visible.filter((sheet) => {
     const title = wordsOf(sheet.name);
     if (NOT_GUESTS.test(title) || SET_ASIDE.test(title) || listsTrades(sheet)) return false;
-    return (
-      hasNameHeader(sheet) ||
-      shareOf(sheet.parties, ({ name }) => startsWithGivenName(name)) >= 0.25 ||
-      isListHeading(sheet.name)
-    );
+    return hasNameHeader(sheet) || namesPeople(sheet) || isListHeading(sheet.name);
   });
   const used = new Set<SheetReading>();
   const seen = new Set<string>();

@@ -40,13 +40,13 @@ const ABOUT_COMING = containing(
 const DECLINED =
   containing(`regrets?, regretfully, declin\\w+, recus\\w+, rechaz\\w+, cancel\\w+, ausente, ausencia, absent,
   desist\\w+, negad[ao], negativo, infelizmente, unfortunately, sadly, sorry, apolog\\w+, lamento, lamentablemente, reembolsad[ao],
-  estornad[ao], refunded, rejected, rejeitad[ao], miss, no show, from afar`);
+  estornad[ao], expirad[ao], expired, refunded, rejected, rejeitad[ao], miss, no show, from afar`);
 const CONFIRMED = containing(
   COMING,
   `sim, si, yes, confirm\\w+, conf, accept\\w*, aceit\\w+, acept\\w+, count me in, ^ja$, ^ok, booked, aprovad[ao], approved,
   aprobad[ao], pag[ao], paid, completed?, checked in, registered, valid[ao]?, ativo, activo, active, emitid[ao], issued, concluid[ao],
   finalizad[ao],
-  com certeza, claro`,
+  com certeza, claro, absolutely, definitely, of course`,
 );
 
 /** 'none' for an answer that is still open, and undefined for text that is not an answer. */
@@ -113,4 +113,10 @@ const COMPANION_ROLE = exactly(
 export function readRole(text: string): 'guest' | 'companion' | undefined {
   const words = wordsOf(text);
   return COMPANION_ROLE.test(words) || text === '+1' ? 'companion' : LEAD_ROLE.test(words) ? 'guest' : undefined;
+}
+
+/** The same, where the column may also ask "Is a companion?". */
+export function readRoleOrTick(text: string): 'guest' | 'companion' | undefined {
+  const tick = readYesNo(text);
+  return tick === undefined ? readRole(text) : tick ? 'companion' : 'guest';
 }

@@ -39,7 +39,7 @@ const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
 const SUFFIX =
   exactly(`jr, sr, jnr, snr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds, cpa, rn, mba, ret,
   (?:(?:[cdkmo]be|[kq]c|dl|jp|mp|fr[cs]\\w?) ?)+`);
-const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates');
+const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates, llp, plc, co$');
 const MAY_HOLD_MORE =
   /[^\p{L}\p{M} .'’-]| (?:e|y|and|com|con|with|mais|más|plus|ok|confirm\S+|vai|x) | - | (?:ok|confirm\S+|vai)$|^-/iu;
 
@@ -79,6 +79,10 @@ export function isFiledBySurname(names: string[]): boolean {
     shareOf(names, startsWithGivenName) < 0.2 &&
     names.length > 1
   );
+}
+
+export function lacksSurname(name: string): boolean {
+  return ownWords(name).slice(1).every(startsWithGivenName);
 }
 
 function ownWords(name: string): string[] {

@@ -1,5 +1,5 @@
 import { isBlank, readYesNo } from '../cells/answers';
-import { isNamedFamily } from '../words/people-words';
+import { isNamedFamily, isNameLike } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { settleUnknownCounts } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
@@ -71,7 +71,11 @@ function settleFollowUps(columns: Column[]): void {
     if (!before || withMeaning([before], 'companions', 'companionCount', 'children').length === 0) continue;
     const { words, standIn, kind } = column.clue;
     const aboutChildren = before.meaning === 'children';
-    if (
+    // One header may span several columns of companions.
+    const spanned = column.header === '' && column.meaning === 'field' && column.index === before.index + 1;
+    if (spanned && before.meaning === 'companions' && shareOf(column.values, isNameLike) >= 0.5) {
+      column.meaning = 'companions';
+    } else if (
       column.meaning === 'field' &&
       kind === 'name' &&
       !standIn &&

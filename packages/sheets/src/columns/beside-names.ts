@@ -4,6 +4,7 @@ import { startsWithGivenName } from '../words/known-names';
 import { isNamedFamily, isNameLike, isSameName } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { withMeaning, type Column } from './column';
+import { IDENTIFIER } from './header-words';
 
 // What a column's values say when they are held against the name in the same row.
 
@@ -59,7 +60,8 @@ export function warnOfDoubtfulFields(columns: Column[], rows: string[][], log: S
   const counted = withMeaning(columns, 'partySize', 'adults', 'companionCount').length > 0;
   for (const column of unexplained(columns)) {
     const { values } = column;
-    const counts = !counted && shareOf(values, (value) => /^\d$/.test(value)) > 0.9;
+    const counts =
+      !counted && !IDENTIFIER.test(column.clue.words) && shareOf(values, (value) => /^\d$/.test(value)) > 0.9;
     const people =
       shareOf(values, isNameLike) > 0.7 &&
       shareOf(values, startsWithGivenName) >= 0.3 &&

@@ -3,7 +3,7 @@ import { containing, exactly, LINKING_WORDS, madeOf } from '../words/words';
 
 const NAME_WORDS = 'nomes?, names?, nombres?, fullname';
 const PERSON_WORDS = `convidad[ao]s?, invitad[ao]s?, guests?, participantes?, participants?, attendees?, asistentes?,
-  invitees?, pessoas?, personas?, person, people, inscrit[ao]s?, titular, integrantes, membros?, members?, miembros,
+  invitees?, registrants?, pessoas?, personas?, person, people, inscrit[ao]s?, titular, integrantes, membros?, members?, miembros,
   alun[ao], formand[ao], colaborador, funcionario, employee, hospede, holder, portador, beneficiario, quem, who, quien`;
 
 export const NAME = containing(NAME_WORDS, 'se chama, te llamas');
@@ -31,7 +31,7 @@ export const LAST_NAME = containing(
   'last ?names?, surnames?, sobrenomes?, apellidos?, ultimo nome, lname, last$, ^apelidos$',
 );
 export const WHOLE_NAME = containing(
-  '(?:nome|nombres?|name|first) (?:e |y |and )?(?:sobrenome|apelido|apellidos?|surname|last), complet[ao]s?, full',
+  '(?:nome|nombres?|name|first) (?:e |y |and )?(?:sobrenome|apelido|apellidos?|surname), (?:first|and) last, complet[ao]s?, full',
 );
 export const BUYER =
   containing(`buyer, purchaser, booker, (?:bought|booked|purchased|ordered) by, comprado por, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
@@ -39,7 +39,7 @@ export const BUYER =
 
 export const COMPANION = containing(
   PARTNER_WORDS,
-  `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus 1s?, mais 1, dependentes?, agregados?,
+  `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus \\ds?, ^addt?l$, mais 1, dependentes?, agregados?,
   accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|someone|anyone|guests),
   (?:additional|extra|other) (?:guests?|people|persons?|names|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
   (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), levar alguem,
@@ -55,14 +55,14 @@ export const ADULTS = containing('adult[ao]s?, adults?, adul, adt');
 export const PART_OF_COUNT = exactly('homens, mulheres, hombres, mujeres, men, women, (?:nao )?pagantes');
 export const COMPANION_OF =
   containing(`(?:acompanhante|acompanante|dependente) de(?: quem)?$, (?:companion|guest|plus one) of$,
-  vinculado a, vem com$, linked to`);
+  ^(?:e|es|is) (?:an? )?(?:acompanhante|acompanante|dependente|plus one|companion)$, vinculado a, vem com$, linked to`);
 export const INCLUDING_YOU = containing(
   '(?<!not )(?:incluindo|including|incluyendo\\w*|incl|contando|counting), total de pessoas',
   '(?:convidado|titular|invitado|voce|you|guest) (?:e |y |and |mais |plus )?(?:acomp\\w*|companions), total (?:com|con|with)',
 );
 export const HOW_MANY =
   containing(`qtd\\w*, qtde?, qt, qnt\\w*, qde, quant\\w*, qty, cant, cantidad, cuant[ao]s, how many, count,
-  headcount, total, size, tamanho, tamano, (?:number|no|n|num|nro|numero|nr) (?:of|de|in|attending|coming|confirm\\w+)`);
+  headcount, party of$, total, size, tamanho, tamano, (?:number|no|n|num|nro|numero|nr) (?:of|de|in|attending|coming|confirm\\w+)`);
 export const SEATS =
   containing(`pax, people, pessoas, personas, persons, guests, convidados, invitados, attendees, asistentes,
   lugares, assentos, seats, asientos, cupos?, pases, passes, boletos, ingressos, entradas, tickets, convites, invitaciones,
@@ -85,12 +85,17 @@ export const COUNTRY_CODE = containing(
 );
 export const AREA_CODE = containing('ddd, area code, (?:codigo|cod) (?:de )?area, lada');
 export const TABLE = containing('mesas?, tables?, tbl, seating');
+export const NOT_THE_TABLE = containing('request\\w*, prefer\\w+, host, captain, sponsor, anfitri\\w+, responsavel');
+/** The door is the reception's, so an answer about these counts only where there is no other. */
+export const SIDE_EVENT = containing(
+  'ceremony, cerimonia, ceremonia, igreja, rehearsal, ensaio, brunch, welcome, shower, cha',
+);
 export const RSVP =
   containing(`rsvp, r s v p, confirm\\w*, conf, presenca, asistencia, asist(?:e|ira|iras|iran|ir), attending, attend, attendance,
   comparec\\w+, vai, vem, ira, going, coming, resposta, respuesta, response, reply, accept\\w*, join us, joining, make it, be there,
   estara presente, acompanas, acompanaras, contar com voce`);
 export const REGRETS = exactly(
-  'no, nao, nao (?:vai|vem|ira|comparecera), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+',
+  'no, nao, nao (?:vai|vao|vem|irao?|comparecerao?), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+, refunded, reembolsado',
 );
 /** Says whether an answer came, not what it was. */
 export const ANSWERED = containing(

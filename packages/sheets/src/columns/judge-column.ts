@@ -60,7 +60,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       }
       return mostly(values, (value) => isCount(value) || isYesNo(value)) ? 'children' : 'childNames';
     case 'partySize':
-      if (emptyOr((value) => isCount(value) || /^x$/i.test(value), 0.5)) return kind;
+      if (emptyOr((value) => isCount(value) || /^(?:x$|\d\d? \D)/i.test(value), 0.5)) return kind;
       return PERSON.test(words) && mostly(values, isNameLike) ? 'name' : judgeValues(values, country);
     case 'adults':
       if (emptyOr((value) => isCount(value) || isYesNo(value))) return kind;
@@ -107,10 +107,16 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       )
         return 'partySize';
       if (!/^(?:tipo|type|(?:guest|ticket) type|tipo de (?:convidado|invitado))$/.test(words)) return kind;
-      return mostly(values, (value) => !/\d/.test(value) && readBand(value), 0.9) ? 'band' : kind;
+      return holdsBands(values) ? 'band' : kind;
+    case 'group':
+      return holdsBands(values) ? 'band' : kind;
     default:
       return kind;
   }
+}
+
+function holdsBands(values: string[]): boolean {
+  return mostly(values, (value) => !/\d/.test(value) && value.length < 14 && readBand(value), 0.9);
 }
 
 function holdsRoles(values: string[]): boolean {
@@ -128,7 +134,7 @@ function judgeFamily(values: string[], invitation: boolean, header: string): Col
     return rising || Math.max(...numbers) > 10 || !(invitation || /party/i.test(header)) ? 'household' : 'partySize';
   }
   if (mostly(values, (value) => isYesNo(value) || DELIVERY.test(wordsOf(value)) || isWordAnswer(value))) return 'field';
-  if (mostly(values, isSide, 0.5)) return 'group';
+  if (mostly(values, isSide, 0.5) && !mostly(values, isNamedFamily, 0.25)) return 'group';
   return invitation && mostly(values, isNameLike) ? 'label' : 'household';
 }
 
@@ -144,7 +150,7 @@ function judgeValues(values: string[], country: string): ColumnMeaning {
     mostly(values, (value) => /confirm|attend|declin|regret|recus/i.test(value), 0.3)
   )
     return 'rsvp';
-  if (mostly(values, (value) => !/\d/.test(value) && value.length < 14 && readBand(value), 0.9)) return 'band';
+  if (holdsBands(values)) return 'band';
   if (mostly(values, (value) => /\p{L}{3}/u.test(value) && isCount(value), 0.8)) return 'partySize';
   if (mostly(values, (value) => /^\+\d\d?$/.test(value) && value !== '+55', 0.8)) return 'companionCount';
   if (mostly(values, isSide, 0.7)) return 'group';

@@ -25,7 +25,10 @@ export function headerWords(header: string): string {
     .replace(/\+ ?1/, ' plus one ')
     .replace(/#|\bn[º°]/gi, ' n ');
   return wordsOf(spaced)
-    .replace(/\b(?:optional|opcional|required|obrigatorio|obligatorio|requerido)\b/g, '')
+    .replace(
+      /\b(?:optional|opcional|required|obrigatorio|obligatorio|requerido|[sy] n|(?:sim|yes|si) (?:ou |or |o )?na?o)\b/g,
+      '',
+    )
     .replace(/ +/g, ' ')
     .trim();
 }
@@ -104,7 +107,11 @@ function aboutName(words: string): Clue | undefined {
   ) {
     return { kind: part ?? 'name', standIn: true };
   }
-  if (part) return { kind: H.OTHER.test(words) || /\bemergenc/.test(words) ? 'field' : part };
+  if (part)
+    return {
+      kind: H.OTHER.test(words) || /\bemergenc/.test(words) ? 'field' : part,
+      rank: H.PERSON.test(words) ? 2 : 1,
+    };
   if (H.ONLY_ABOUT_THE_GUEST.test(words) && (named || H.PERSON.test(words)) && !H.GROUP.test(words)) {
     if (!named && /\b\d/.test(words) && !words.endsWith(' 1')) return undefined;
     return {
@@ -136,7 +143,8 @@ function aboutParty(words: string): Clue {
   if (H.BAND.test(words)) return { kind: 'band' };
   if (H.OTHER_YEARS.test(words)) return { kind: 'field' };
   if (/^relationship to\b/.test(words)) return { kind: 'group' };
-  if (/\brsvp\b/.test(words) && !H.OTHER.test(words) && !H.NOTES.test(words)) return { kind: 'rsvp', rank: 3 };
+  if (/\brsvp\b/.test(words) && !H.OTHER.test(words) && !H.NOTES.test(words))
+    return { kind: 'rsvp', rank: H.SIDE_EVENT.test(words) ? 1 : 3 };
   const question = words.split(' ').length > 3;
   if (H.OTHER.test(words) && !(question && /\b(?:presente|presenca|comparecer\w*|attend\w*)\b/.test(words))) {
     return { kind: 'field' };
@@ -145,7 +153,7 @@ function aboutParty(words: string): Clue {
   if (/^(?:e |is )?vip$/.test(words)) return { kind: 'vip' };
   if (H.ADULTS.test(words)) return { kind: 'adults' };
   if (H.PART_OF_COUNT.test(words)) return { kind: 'adults', rank: 0 };
-  if (H.TABLE.test(words) && !H.SEATS.test(words)) return { kind: 'table' };
+  if (H.TABLE.test(words) && !H.SEATS.test(words)) return { kind: H.NOT_THE_TABLE.test(words) ? 'field' : 'table' };
   const counted = H.HOW_MANY.test(words) || H.SEATS.test(words);
   const identifies = /\b(?:n|no|num|numero|nro) de (?:convite|pedido|familia|grupo|orden|invitacion|reserva)$/.test(
     words,
@@ -156,12 +164,20 @@ function aboutParty(words: string): Clue {
     return { kind: 'partySize', rank: doubtful ? 0 : H.SURELY_WITH_GUEST.test(words) ? 2 : 1 };
   }
   if (H.STATUS.test(words)) return { kind: 'status', rank: H.RSVP.test(words) ? 2 : 0.5 };
-  if (H.RSVP.test(words) && !H.IDENTIFIER.test(words.replace(/\bno\b/g, ''))) return { kind: 'rsvp', rank: 2 };
+  if (H.RSVP.test(words) && !H.IDENTIFIER.test(words.replace(/\bno\b/g, '')))
+    return { kind: 'rsvp', rank: H.SIDE_EVENT.test(words) ? 1 : 2 };
   if (H.CHARGE.test(words)) return { kind: 'charge' };
   const key = H.IDENTIFIER.test(words);
   if (H.ORDER.test(words)) return { kind: key || !words.includes(' ') ? 'household' : 'field' };
   if (H.GROUP.test(words))
-    return { kind: key ? 'household' : /\bfamiliar\b/.test(words) ? 'family' : 'group', rank: 2 };
+    return {
+      kind: key
+        ? 'household'
+        : /\b(?:familiar?|family)\b/.test(words) && !/\b(?:lado|side)\b/.test(words)
+          ? 'family'
+          : 'group',
+      rank: 2,
+    };
   if (H.FAMILY.test(words)) return { kind: key ? 'household' : 'family', rank: key ? 3 : 2 };
   if (H.INVITATION.test(words)) return { kind: key ? 'household' : 'invitation', rank: 3 };
   return { kind: H.ROW_NUMBER.test(words) ? 'rowNumber' : 'unknown' };

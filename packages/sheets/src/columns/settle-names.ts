@@ -37,9 +37,38 @@ export function settleNames(columns: Column[], rows: string[][]): void {
       withMeaning(columns, 'firstName').length > 0 && withMeaning(columns, 'lastName').length === 0;
     if (column.clue.words === 'family name' && besideFirstName) column.meaning = 'lastName';
   }
+  settleSecondFirstNames(columns, rows);
   const [best, ...others] = byRank(withMeaning(columns, 'name'));
-  for (const column of others) column.meaning = otherNameColumn(column, best ?? column, rows);
+  for (const column of others)
+    column.meaning = followsCompanions(column, columns) ? 'companions' : otherNameColumn(column, best ?? column, rows);
   if (withMeaning(columns, 'name', 'firstName').length === 0) findNamesByValues(columns);
+}
+
+/** "Guest first name" after "First name" is whom they bring. Either way, a second person's surname is not the guest's. */
+function settleSecondFirstNames(columns: Column[], rows: string[][]): void {
+  const [first, ...later] = withMeaning(columns, 'firstName').filter(({ clue }) => !clue.standIn);
+  const whose = ({ clue }: Column): string => clue.words.replace(/\b(?:first|last|given|names?|surname)\b| /g, '');
+  for (const column of later) {
+    if (!first || whose(column) === whose(first)) continue;
+    const brought = isBroughtBy(first, column, rows);
+    const [other = column] = brought ? [] : byRank([first, column]).slice(1);
+    const slot = brought ? `companion ${whose(column)}` : undefined;
+    for (const part of withMeaning(columns, 'firstName', 'middleName', 'lastName')) {
+      if (whose(part) !== whose(other)) continue;
+      part.clue = { ...part.clue, slot };
+      part.meaning =
+        !brought || part.meaning === 'middleName' ? 'field' : part === column ? 'companions' : 'companionLastName';
+    }
+  }
+}
+
+/** "Name, Guest name": the second is whom they bring. */
+function isBroughtBy(left: Column, right: Column, rows: string[][]): boolean {
+  return (
+    /\b(?:guest|convidad[ao]|invitad[ao])\b/.test(right.clue.words) &&
+    right.values.length <= left.values.length &&
+    namesOthers(right, left, rows)
+  );
 }
 
 function findNamesByValues(columns: Column[]): void {
@@ -75,6 +104,17 @@ function findNamesByValues(columns: Column[]): void {
   if (column && column.meaning !== 'phone') column.meaning = 'name';
 }
 
+/** A bare "Nome" after "Leva acompanhante?" is the companion's, unless it opens a second list with the same columns. */
+function followsCompanions({ index, clue }: Column, columns: Column[]): boolean {
+  const last = withMeaning(columns, 'companions', 'companionCount').at(-1)?.index ?? Infinity;
+  return (
+    last < index &&
+    index - last <= 2 &&
+    /^(?:nome|name|nombre)(?: completo)?$/.test(clue.words) &&
+    columns.some((other) => other.index === index - 1)
+  );
+}
+
 function otherNameColumn(column: Column, best: Column, rows: string[][]): ColumnMeaning {
   // The same header again starts a second list beside the first.
   const bare = ({ header }: Column): string => headerWords(header.replace(/\(.{4,}\)$/, ''));
@@ -82,12 +122,11 @@ function otherNameColumn(column: Column, best: Column, rows: string[][]): Column
   const plural = /\b(?:guests|convidados|invitados|nomes|names|nombres|integrantes|membros|members|todos|everyone)\b/;
   if (plural.test(column.clue.words)) return 'companions';
   const [left, right] = column.index < best.index ? [column, best] : [best, column];
-  const isBrought =
-    /\b(?:guest|convidad[ao]|invitad[ao])\b/.test(right.clue.words) &&
-    right.values.length <= left.values.length &&
-    namesOthers(right, left, rows);
-  // "Name, Guest name": the second is whom they bring.
-  const rightMeaning = namesTheLead(left, right, rows) ? 'name' : isBrought ? 'companions' : undefined;
+  const rightMeaning = namesTheLead(left, right, rows)
+    ? 'name'
+    : isBroughtBy(left, right, rows)
+      ? 'companions'
+      : undefined;
   if (rightMeaning) {
     left.meaning = rightMeaning === 'name' ? 'household' : 'name';
     right.meaning = rightMeaning;

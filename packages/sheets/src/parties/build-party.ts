@@ -17,7 +17,7 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
   const people = entries.flatMap((entry) => {
     // A nameless row that repeats its party's key is a seat in it.
     const isSeat = entry !== first && entry.people.length === 0 && reader.text(entry.source, 'household');
-    if (isSeat) return [{ row: entry.source.number }];
+    if (isSeat) return [entry.seat ?? { row: entry.source.number }];
     if (entry !== first && entry.people.length === 0)
       log.warn('no_name', entry.source.number, rowSummary(entry.source.cells));
     return entry.people.filter(({ vague }) => !vague || size === undefined);
@@ -36,7 +36,7 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
     for (const { source } of name ? [first] : entries)
       log.warn(name ? 'name_borrowed' : 'no_name', source.number, name ?? rowSummary(source.cells));
     if (!name) return undefined;
-    lead = people[0] ?? { row: first.source.number, table: reader.text(first.source, 'table') };
+    lead = people[0] ?? first.seat ?? { row: first.source.number };
     lead.name = name;
     if (people.length === 0) people.push(lead);
   }

@@ -1,5 +1,5 @@
 import type { ColumnMeaning, ReadPerson } from '@guestlist/domain';
-import { isBlank, readRole } from '../cells/answers';
+import { isBlank, readRoleOrTick } from '../cells/answers';
 import { isFiledBySurname, type NameHints } from '../cells/names';
 import { byRank, titleOf, type Column } from '../columns/column';
 import type { SourceRow } from '../rows/guest-rows';
@@ -16,6 +16,8 @@ export interface EntryPerson extends ReadPerson {
 export interface Entry {
   source: SourceRow;
   people: EntryPerson[];
+  /** What a row without people says of a person, should it turn out to be a seat. */
+  seat?: EntryPerson;
   /** The row names no guest of its own: its people, if any, go with someone else. */
   dependent: boolean;
   /** The head count with the guest, where the row states one, and how many of them are children. */
@@ -48,7 +50,7 @@ export class RowReader {
       surnameFirst: isFiledBySurname(this.columns('name')[0]?.values ?? []),
       companionsApart: this.columns('companions').length + this.columns('companionCount').length > 0,
     };
-    this.marksRoles = shareOf(this.columns('companionOf')[0]?.values ?? [], readRole) > 0.5;
+    this.marksRoles = shareOf(this.columns('companionOf')[0]?.values ?? [], readRoleOrTick) > 0.5;
   }
 
   columns(meaning: ColumnMeaning): Column[] {

@@ -1,4 +1,4 @@
-import { readRole } from '../cells/answers';
+import { readRoleOrTick } from '../cells/answers';
 import type { Column } from '../columns/column';
 import { HOST } from '../columns/header-words';
 import { rowSummary, type Section } from '../rows/guest-rows';
@@ -27,7 +27,7 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   for (const entry of entries) {
     const { source } = entry;
     const host = entry.partyId ? undefined : reader.text(source, 'companionOf');
-    const role = host === undefined ? undefined : readRole(host);
+    const role = host === undefined ? undefined : readRoleOrTick(host);
     if (isSeatOfSomeoneIn(previous, entry)) entry.dependent = true;
     else if (repeatsHost(previous, entry, reader)) {
       entry.people.shift();

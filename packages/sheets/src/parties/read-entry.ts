@@ -29,11 +29,14 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   if (vip && readYesNo(vip) !== false) entry.vip = true;
 
   const table = remarks?.table ?? row.section?.table;
-  for (const person of entry.people) {
+  const rsvp = remarks?.rsvp ?? row.section?.rsvp;
+  if (entry.people.length === 0) entry.seat = { row: row.number };
+  const people = entry.seat ? [entry.seat] : entry.people;
+  for (const person of people) {
     person.table = table && tableLabel(table);
-    person.rsvp = remarks?.rsvp === 'none' ? undefined : remarks?.rsvp;
+    person.rsvp = rsvp === 'none' ? undefined : rsvp;
   }
-  readPersonCells(entry, reader);
+  readPersonCells({ ...entry, people }, reader);
   return entry;
 }
 
@@ -107,7 +110,11 @@ function answerIn(text: string, column: Column): Rsvp | undefined {
   return readRsvp(text) ?? (readCount(text) ? 'confirmed' : undefined);
 }
 
-/** Programs that take a table for a number write "12.0". */
+/** Programs that take a table for a number write "12.0" or "1.2E+01". */
 function tableIn(text: string): string {
-  return tableLabel(text.replace(/^(\d+)[.,]0+$/, '$1').replace(/[０-９]/g, (digit) => digit.normalize('NFKC')));
+  return tableLabel(
+    text
+      .replace(/^\d+[.,]0+$|^\d(?:[.,]\d+)?e\+0\d$/i, (number) => String(Number(number.replace(',', '.'))))
+      .replace(/[０-９]/g, (digit) => digit.normalize('NFKC')),
+  );
 }

@@ -1,7 +1,7 @@
 import { readRole, readYesNo } from '../cells/answers';
 import { readCompanions } from '../cells/companions';
 import { readCount, type Count } from '../cells/counts';
-import { isOnePlainName, splitNames, type Mention } from '../cells/names';
+import { isOnePlainName, lacksSurname, splitNames, type Mention } from '../cells/names';
 import { takeRemarks, type Remarks } from '../cells/remarks';
 import type { Column } from '../columns/column';
 import { isSameName, NAME_TO_COME, SEAT_ROW } from '../words/people-words';
@@ -70,7 +70,10 @@ function sumOf(entry: Entry, reader: RowReader, meaning: 'partySize' | 'adults' 
   let sum: Count | undefined;
   for (const { column, text } of reader.cells(entry.source, meaning)) {
     const answer = readYesNo(text);
-    const count = readCount(text) ?? (answer === undefined ? undefined : { people: Number(answer), children: 0 });
+    const explained = /^\d+(?= ?\([^\d+]*\)$)/.exec(text)?.[0];
+    if (explained) keepInNotes(entry, column, text);
+    const count =
+      readCount(explained ?? text) ?? (answer === undefined ? undefined : { people: Number(answer), children: 0 });
     if (!count || count.people > MAX_HEAD_COUNT) {
       refuseCount(entry, reader, column, text);
       continue;
@@ -139,7 +142,7 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
   // "Bete Reis (esposa)" is the wife of the guest above.
   entry.dependent = people.length === 1 && readRole(people[0].aside ?? '') === 'companion';
   const complete = (name: string): string =>
-    given && (people.length === 1 || !name.includes(' ')) ? withSurname(name, family) : name;
+    given && (people.length === 1 || lacksSurname(name)) ? withSurname(name, family) : name;
   add(
     entry,
     people.map((person) => ({ ...person, name: person.name && complete(person.name) })),
@@ -168,6 +171,7 @@ function readCompanionCells(entry: Entry, reader: RowReader): { count?: Count; y
   const inNameCell = entry.people.slice();
   let count: Count | undefined;
   let yes = false;
+  const ticked = new Set<string>();
   for (const meaning of ['companions', 'childNames', 'companionCount'] as const) {
     for (const { column, text } of reader.cells(row, meaning)) {
       const cell = text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(tidy(text));
@@ -204,7 +208,10 @@ function readCompanionCells(entry: Entry, reader: RowReader): { count?: Count; y
         if (seat > 0 && meaning !== 'childNames') entry.people.splice(seat, 1);
       }
       add(entry, people, slot);
+      if (cell.yes && slot && /\d/.test(slot)) ticked.add(slot);
     }
   }
+  // A yes under "Companion 2" is a seat of its own.
+  for (const slot of ticked) if (!entry.people.some((person) => person.slot === slot)) add(entry, [{}], slot);
   return { count, yes };
 }

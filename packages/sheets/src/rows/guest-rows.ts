@@ -1,3 +1,4 @@
+import type { Rsvp } from '@guestlist/domain';
 import { isBlank } from '../cells/answers';
 import { isPhoneLike } from '../cells/phones';
 import { hasBullet } from '../cells/remarks';
@@ -16,6 +17,7 @@ export interface Section {
   table?: string;
   group?: string;
   family?: string;
+  rsvp?: Rsvp;
 }
 
 export interface SourceRow {
@@ -163,6 +165,7 @@ export function keepGuestRows(
     const verdict = judgeRow(setting);
     const summary = (): string => rowSummary(row.cells);
     if (row.afterBlank && section.family) section = { ...section, family: undefined };
+    if (row.afterBlank && section.rsvp && !afterBreak) section = { ...section, rsvp: undefined };
     skipping = verdict.kind === 'otherTable' || (skipping && !(verdict.kind === 'heading' && row.afterBlank));
     const startsParty =
       !setting.inNameColumn &&
@@ -181,6 +184,7 @@ export function keepGuestRows(
         table: verdict.table ?? (verdict.family ? section.table : undefined),
         group: verdict.group ?? (verdict.family ? section.group : undefined),
         family: verdict.family,
+        rsvp: verdict.rsvp ?? (verdict.family ? section.rsvp : undefined),
       };
     } else if (verdict.kind === 'text') log.warn('text_skipped', row.number, summary());
     else {

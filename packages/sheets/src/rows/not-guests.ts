@@ -1,3 +1,5 @@
+import type { Rsvp } from '@guestlist/domain';
+import { readRsvp } from '../cells/answers';
 import { readCount } from '../cells/counts';
 import { hasBullet, headsNames, undecorated } from '../cells/remarks';
 import { NAME, NOT_GUESTS } from '../columns/header-words';
@@ -18,7 +20,7 @@ const REMARK =
   startingWith(`obs, observac\\w+, nota, note, notes, ps, atencao, atencion, importante, important, lembrar, lembrete,
   preencha, preencher, insira, digite, informe, coloque, escreva, use, favor, por favor, please, fill, enter, type, do not,
   nao (?:altere|apague|remova|esquecer|esqueca), escribe, escriba, ingrese, ingresa, llena, llenar, completar, obrigatorio, opcional,
-  required, optional, obligatorio, campo, campos, ex, exemplo, example, e g, ejemplo, ej, lista, listado, guest list, casamento, boda, wedding,
+  required, optional, obligatorio, campo, campos, exemplo, example, e g, ejemplo, ej, lista, listado, guest list, casamento, boda, wedding,
   aniversario, festa, fiesta, atualizad[ao], actualizad[ao], updated, last updated, ultima atualizacao, gerado, generated, generado,
   source, evento, event, venue, autor, author, exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
   buenos dias, buenas, good morning, segue, seguem, aqui, here, obrigad[ao], gracias, thanks, thank you, valeu, beijos?, bjs?, abracos?,
@@ -29,12 +31,16 @@ const SENTENCE =
 const EMPTY_SEAT = exactly(
   '(?:spare|empty|open|free|vacant) (?:seat|place), spare, vacant, (?:lugar )?(?:vago|livre|libre)',
 );
+const ANSWER_HEADING =
+  exactly(`(?:ja |nao |no )?confirma(?:d[ao]s|ram), cancelad[ao]s, recusad[ao]s, pendentes, pendientes, talvez,
+  (?:nao |no )?(?:vao|irao|van|vienen), (?:a|por|faltam?) confirmar, confirmed, declined, regrets, pending, maybes?,
+  (?:not )?(?:attending|coming|going)`);
 const TABLE_HEADING = /^(?:mesa|table)\b[ :#]*(?:n[º°o.]* ?)?(\d+\b)?/i;
 
 export type RowVerdict =
   | { kind: 'guest' | 'maybeHeading' | 'text' | 'otherTable' }
   | { kind: 'total'; total?: number }
-  | { kind: 'heading'; table?: string; group?: string; family?: string };
+  | { kind: 'heading'; table?: string; group?: string; family?: string; rsvp?: Rsvp };
 
 /** How a row sits among its neighbours. */
 export interface RowSetting {
@@ -68,11 +74,13 @@ export function judgeRow(row: RowSetting): RowVerdict {
   }
   // A formula copied down the sheet puts a 0 beside each heading.
   const alone = row.others.length === 0 || (row.others.every((cell) => cell === '0') && isCircle(text));
+  if (alone && ANSWER_HEADING.test(words))
+    return { kind: 'heading', rsvp: readRsvp(words.replace(/(?<=d[ao])s\b/, '')) };
   const personal = startsWithGivenName(text) || TITLE.test(words.split(' ', 1)[0] ?? '');
-  if (!personal && REMARK.test(words) && (alone || row.inNameColumn) && !isCircle(text)) {
+  if (!personal && (REMARK.test(words) || /^ex ?[.:]/i.test(text)) && (alone || row.inNameColumn) && !isCircle(text)) {
     // Some of these words are also names, so a short one needs more evidence.
     const short =
-      /^(?:hi|ex|ps|ola|use|fill|nota|boda|festa|campos?|note|segue) \S+$/.test(words) && /^\S+ \p{Lu}/u.test(text);
+      /^(?:hi|ps|ola|use|fill|nota|boda|festa|campos?|note|segue) \S+$/.test(words) && /^\S+ \p{Lu}/u.test(text);
     if (!short) return { kind: 'text' };
   }
   // A template explains its columns in the row under the header.

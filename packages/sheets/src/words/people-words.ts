@@ -8,7 +8,7 @@ export const PARTNER_WORDS = `espos[ao], marido, mulher, mujer, conjuge, conyuge
 export const CHILD_WORDS = `criancas?, bebes?, nin[ao]s?, menor, menores, child, children, kids?, baby, babies,
   infants?, infantil, infantis, toddlers?`;
 const ONE_SEAT_WORDS = `acompanhante, acomp, acompanante, convidad[ao], invitad[ao], guest, plus one, plus 1, companion,
-  date, par, noiv[ao], novi[ao], gf, bf, sra, senhora, senora, mrs, filh[ao], hij[ao], son, daughter, mae, pai, madre,
+  date, consort, par, noiv[ao], novi[ao], gf, bf, sra, senhora, senora, mrs, filh[ao], hij[ao], son, daughter, mae, pai, madre,
   padre, mama, papa, mom, mum, dad, mother, father, irma, irmao, herman[ao], sister, brother, amig[ao], friend, baba,
   nanny, ninera, net[ao], sogr[ao], sobrinh[ao], prim[ao], cuidadora?, motorista, crianca, bebe, nin[ao], child, kid, baby`;
 const MANY_SEAT_WORDS = `acompanhantes, acompanantes, convidad[ao]s, invitad[ao]s, guests, companions, filh[ao]s,
@@ -24,7 +24,7 @@ export const CHILD = containing(CHILD_WORDS);
 
 /** A seat whose person is not known yet. */
 export const NAME_TO_COME = exactly(`tbd, tba, tbc, unknown, unnamed, name unknown, guest name unknown, a definir,
-  a confirmar, por confirmar, por definir, sem nome, sin nombre, nao sei o nome, lugar sem nome, unnamed seat`);
+  a confirmar, por confirmar, por definir, sem nome, sin nombre, nao sei o nome, lugar sem nome, info requested, unnamed seat`);
 /** What lists write in the name column on a companion's own row. */
 export const SEAT_ROW = exactly(
   '(?:and |e |y )?(?:acompanhante|acomp|acompanante|guest|plus one|companion|convidad[ao]|invitad[ao])(?: \\d+)?',
@@ -33,7 +33,7 @@ export const SEAT_ROW = exactly(
 );
 
 export const TITLE = exactly(`sr, sra, srta, srs, sres, senhor, senhora, senor, senora, dr, dra, drs, prof, profa, mr,
-  mrs, ms, miss, mx, rev, pr, pra, pastor, pastora, don, dona, seu, lic, ing, ti[ao], vov?[ao], vo, uncle, aunt, grandma,
+  mrs, ms, miss, mx, sir, dame, lord, lady, cllr, rev, pr, pra, pastor, pastora, don, dona, seu, lic, ing, ti[ao], vov?[ao], vo, uncle, aunt, grandma,
   grandpa, abuel[ao], prim[ao], dind[ao], padrinho, madrinha`);
 
 const SIDE_WORDS = `noiv[ao]s?, novi[ao]s?, brides?, grooms?, casal, couple, ambos, both, mutual, comum, dele, dela, his,
