@@ -59,7 +59,7 @@ export function Companions({ form }: FormProps): ReactElement {
       {fields.map(({ key }, at) => (
         <View key={key} style={{ gap: space.sm, paddingBottom: space.sm }}>
           <Row top>
-            <Fill share={5}>
+            <Fill share={2}>
               <Field
                 control={control}
                 name={`companions.${at}.name`}
@@ -68,7 +68,7 @@ export function Companions({ form }: FormProps): ReactElement {
                 autoCapitalize="words"
               />
             </Fill>
-            <Fill share={2}>
+            <Fill>
               <Field
                 control={control}
                 name={`companions.${at}.table`}

@@ -91,5 +91,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.ink,
   },
   undo: { alignSelf: 'flex-start', marginLeft: -space.sm },
-  table: { alignItems: 'center', maxWidth: '55%' },
+  table: { alignItems: 'center', maxWidth: '55%', paddingBottom: space.xs },
 }));

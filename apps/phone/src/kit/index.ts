@@ -5,6 +5,7 @@ export { PlainText, View } from './elements';
 export * from './field';
 export * from './icon';
 export * from './layout';
+export * from './refresh-control';
 export * from './screen';
 export * from './text';
 export * from './theme';

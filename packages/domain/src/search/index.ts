@@ -1,5 +1,5 @@
 export * from './find-guests';
 export * from './found-guests';
-export { highlightParts } from './highlight';
+export { highlightParts, type TextPart } from './highlight';
 export * from './similar-names';
 export { warmSearch } from './word-index';
