@@ -47,7 +47,7 @@ export function readCount(text: string): Count | undefined {
   if (/^\d{1,6}(?:[.,]00?)?$/.test(text)) return { people: parseInt(text, 10), children: 0 };
   if (/\d\s?[-.,/:]\s?\d+(?!\d| \p{L})|^-\d|\d[eE][+-]?\d|\d (?:a|to) \d/u.test(text)) return undefined;
   const words = wordsOf(text).replace(/(\d)(?=[a-z])|(x)(?=\d)/g, '$& ');
-  if (NUMBERED_THING.test(words)) return undefined;
+  if (NUMBERED_THING.test(words) || words.startsWith('no ')) return undefined;
   if (/^(?:casal|couple|matrimonio)$/.test(words)) return { people: 2, children: 0, includesGuest: true };
   if (ALONE.test(words)) return { people: 1, children: 0, includesGuest: true };
   const self = /^(?:eu|me|yo) /.test(words);

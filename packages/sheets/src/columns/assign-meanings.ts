@@ -124,7 +124,7 @@ function settleRowNumbers(columns: Column[], rows: string[][]): void {
   const countsUp = numbers.every((number, place) => [0, 1].includes(number - (numbers[place - 1] ?? 0)));
   // Rows that were added at the end without a number say nothing.
   const numbered = cells.findLastIndex(Boolean) + 1;
-  if (countsUp && last > 1 && numbered - last >= numbered * 0.15) column.meaning = 'household';
+  if (countsUp && last > 1 && numbered - last >= Math.max(2, numbered * 0.15)) column.meaning = 'household';
 }
 
 /** "Group" may hold households, and "Family" may hold whole sides: the sizes and the values tell. */

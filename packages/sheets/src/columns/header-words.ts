@@ -34,7 +34,7 @@ export const WHOLE_NAME = containing(
   '(?:nome|nombres?|name|first) (?:e |y |and )?(?:sobrenome|apelido|apellidos?|surname), (?:first|and) last, complet[ao]s?, full',
 );
 export const BUYER =
-  containing(`buyer, purchaser, booker, (?:bought|booked|purchased|ordered) by, comprado por, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
+  containing(`buyer, purchaser, booker, host, anfitriao, (?:bought|booked|purchased|ordered) by, comprado por, billing, compradora?, pagador, customer, cliente, responsavel, responsable,
   cracha, badge, nickname, apelido, apodo, file as`);
 
 export const COMPANION = containing(
@@ -46,7 +46,7 @@ export const COMPANION = containing(
   (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
   (?:everyone|anyone|who) else, quem mais, quien mas, com quem, con quien, with whom, mais quant[ao]s, quant[ao]s a mais,
-  how many (?:more|others), secondary guest, add?t?n? l guests?, addt?l guests?,
+  how many (?:more|others), secondary (?:guest|first|last|name), add?t?n? l guests?, addt?l guests?,
   nomes? del[ae]s?, their names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
 export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?, chd, crianc, cri');

@@ -130,7 +130,7 @@ function judgeFamily(values: string[], invitation: boolean, header: string): Col
   if (mostly(values, (value) => /^\d+$/.test(value), 0.9)) {
     // Keys count up or are many; sizes wander among a few small numbers.
     const numbers = values.map(Number);
-    const rising = numbers.every((number, index) => number >= (numbers[index - 1] ?? 0));
+    const rising = numbers.every((number, index) => [0, 1].includes(number - (numbers[index - 1] ?? number)));
     return rising || Math.max(...numbers) > 10 || !(invitation || /party/i.test(header)) ? 'household' : 'partySize';
   }
   if (mostly(values, (value) => isYesNo(value) || DELIVERY.test(wordsOf(value)) || isWordAnswer(value))) return 'field';

@@ -91,7 +91,7 @@ function findNamesByValues(columns: Column[]): void {
     return;
   }
   const [chosen] = withMeaning(columns, 'field')
-    .filter((column) => ['unknown', 'maybePhone'].includes(column.clue.kind) && peopleScore(column) > 0)
+    .filter((column) => ['unknown', 'maybePhone', 'rsvp'].includes(column.clue.kind) && peopleScore(column) > 0)
     .sort((a, b) => peopleScore(b) - b.index / 4 - (peopleScore(a) - a.index / 4))
     .filter(
       (column) =>

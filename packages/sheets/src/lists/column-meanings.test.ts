@@ -3,6 +3,53 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    '"Party" over sizes',
+    'US',
+    `Name,Party,Phone
+    Ned Ames,2,2015551001
+    Ola Best,2,
+    Quin Cho,4,`,
+    ['Ned Ames +12015551001 / ?', 'Ola Best / ?', 'Quin Cho / ? / ? / ?'],
+  ],
+  [
+    'primary and secondary names, one of which is also a greeting',
+    'US',
+    `Primary First Name,Primary Last Name,Secondary First Name,Secondary Last Name,Phone
+    Ned,Ames,Pia,Ames,2015551001
+    Ola,Best,,,`,
+    ['Ned Ames +12015551001 / Pia Ames', 'Ola Best'],
+  ],
+  [
+    "a host's name parts before the guest's",
+    'US',
+    `Host First Name,Host Last Name,Guest First Name,Guest Last Name,Table
+    Ann,Frey,Ned,Ames,1
+    Ann,Frey,Ola,Best,1
+    Bob,Hay,Quin,Cho,2
+    Bob,Hay,Rae,Dow,2`,
+    ['Ned Ames #1', 'Ola Best #1', 'Quin Cho #2', 'Rae Dow #2'],
+  ],
+  [
+    '"Who is going?" over names',
+    'BR',
+    `Quem vai?;Quantas pessoas além de você?;Seu celular;Vai de van?;Você vai?
+    Sérgio Uchôa;1;85988771001;Não;Vou!
+    Telma Viegas;Nenhuma;;Sim;Não vou conseguir`,
+    ['Sérgio Uchôa +5585988771001 confirmed / ?', 'Telma Viegas declined'],
+  ],
+  [
+    '"No plus one"',
+    'US',
+    `Name,Plus One,Phone
+    Ned Ames,Yes - Pia Ames,2015551001
+    Ola Best,No plus one,
+    Quin Cho,Yes (TBD),
+    Rae Dow,maybe,
+    Sy Eck,1,
+    Ty Fox,Guest,`,
+    ['Ned Ames +12015551001 / Pia Ames', 'Ola Best', 'Quin Cho / ?', 'Rae Dow', 'Sy Eck / ?', 'Ty Fox / ?'],
+  ],
+  [
     'seating requests, which are no table',
     'GB',
     `Surname,First name,Title,Partner's name,No. tickets,Amount paid,Telephone,Seating requests

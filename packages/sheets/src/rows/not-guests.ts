@@ -25,6 +25,7 @@ const REMARK =
   source, evento, event, venue, autor, author, exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
   buenos dias, buenas, good morning, segue, seguem, aqui, here, obrigad[ao], gracias, thanks, thank you, valeu, beijos?, bjs?, abracos?,
   saludos, falta, faltam, faltan, depois, acho que, por enquanto, e isso, that all, that it, let me, midia oculta, media omitted, mensagem apagada, fim, end of`);
+const EXAMPLE = startingWith('exemplo, example, ejemplo, obrigatorio, required, obligatorio');
 const SENTENCE =
   containing(`que, nao, voce, vou, vamos, sao, esta, estao, tem, ainda, quando, mando, depois, deve, devem, ser, you, we, i,
   is, are, be, this, these, if, should, must, still, estan, son los, hay, aviso, lista, list`);
@@ -77,7 +78,9 @@ export function judgeRow(row: RowSetting): RowVerdict {
   if (alone && ANSWER_HEADING.test(words))
     return { kind: 'heading', rsvp: readRsvp(words.replace(/(?<=d[ao])s\b/, '')) };
   const personal = startsWithGivenName(text) || TITLE.test(words.split(' ', 1)[0] ?? '');
-  if (!personal && (REMARK.test(words) || /^ex ?[.:]/i.test(text)) && (alone || row.inNameColumn) && !isCircle(text)) {
+  // Among filled rows, only a template's example or a labelled note is a remark.
+  const mayBeRemark = alone || (row.inNameColumn && (row.opensTable || /[:.]/.test(text) || EXAMPLE.test(words)));
+  if (!personal && (REMARK.test(words) || /^ex ?[.:]/i.test(text)) && mayBeRemark && !isCircle(text)) {
     // Some of these words are also names, so a short one needs more evidence.
     const short =
       /^(?:hi|ps|ola|use|fill|nota|boda|festa|campos?|note|segue) \S+$/.test(words) && /^\S+ \p{Lu}/u.test(text);
