@@ -15,7 +15,7 @@ const YES = exactly('s, y, x, 1, ok, true, verdadeiro, verdadero, sim, si, yes, 
 const NO =
   exactly(`n, 0, false, falso, nao, no, nope, na, none, nenhum, nenhuma, ninguem, ninguno, ninguna, nadie, nobody,
   no one, nao tem, nao possui, sem, sem acompanhantes?, sin acompanantes?, (?:vou |irei |voy )?(?:sozinh[ao]|sol[ao]), alone,
-  so eu, somente eu, apenas eu, solo yo, just me, only me, individual, not allowed`);
+  so eu, somente eu, apenas eu, solo yo, just me, only me, individual, not allowed, solteir[ao], solter[ao], single, viuv[ao], viud[ao], widow(?:ed|er)?`);
 
 export function readYesNo(text: string): boolean | undefined {
   const words = wordsOf(text);

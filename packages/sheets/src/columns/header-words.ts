@@ -40,9 +40,9 @@ export const BUYER =
 export const COMPANION = containing(
   PARTNER_WORDS,
   `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus \\ds?, ^addt?l$, mais 1, dependentes?, agregados?,
-  accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|someone|anyone|guests),
+  accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|a date|someone|somebody|anyone|anybody|guests),
   (?:additional|extra|other) (?:guests?|people|persons?|names|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
-  (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), levar alguem,
+  (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), alguem, alguien, others (?:in|attending|coming),
   (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
   (?:everyone|anyone|who) else, quem mais, quien mas, com quem, con quien, with whom, mais quant[ao]s, quant[ao]s a mais,
@@ -104,7 +104,7 @@ export const ANSWERED = containing(
 export const STATUS = containing('status, situacao, situacion, estado, estatus, retorno');
 
 export const ORDER = containing(
-  'order, confirmation (?:code|number|n|no|id), pedido, orden, compra, booking, reserva, reservation, transaction, transacao',
+  'order, confirmation (?:code|number|n|no|id), purchase, pedido, orden, compra, booking, reserva, reservation, transaction, transacao',
 );
 export const FAMILY = containing('familias?, family, households?, party, nucleo, hogar, casal, couple');
 export const INVITATION = containing(

@@ -3,6 +3,41 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    '"Vai trazer alguém?"',
+    'BR',
+    `Carimbo de data/hora;Como você se chama?;Podemos contar com a sua presença?;Vai trazer alguém?;Nome de quem vem com você;WhatsApp para avisos
+    1/1;Anselmo Braga;Com certeza!;Sim;Dinah Braga;34991221001
+    1/1;Brígida Couto;Dessa vez não;Não;;
+    1/1;Cassiano Leme;Sim;Sim;;`,
+    ['Anselmo Braga +5534991221001 confirmed / Dinah Braga', 'Brígida Couto declined', 'Cassiano Leme confirmed / ?'],
+  ],
+  [
+    'a purchase id',
+    'US',
+    `Purchase ID,Event,Purchaser First,Purchaser Last,Ticket Holder First,Ticket Holder Last,Phone,Status
+    55,Gala,Alma,Birk,Alma,Birk,2015551001,Paid
+    55,Gala,Alma,Birk,Bert,Birk,,Paid
+    56,Gala,Gus,Hart,Cora,Dent,,Canceled`,
+    ['Alma Birk +12015551001 confirmed / Bert Birk', 'Cora Dent declined'],
+  ],
+  [
+    '"Others in party"',
+    'GB',
+    `Name,Party size,Others in party,Contact number
+    Alun Pryce,3,Siân Pryce; Huw Pryce,+44 7400 121001
+    Beth Rao,1,,`,
+    ['Alun Pryce +447400121001 / Siân Pryce / Huw Pryce', 'Beth Rao'],
+  ],
+  [
+    'single and widowed, which name no spouse',
+    'BR',
+    `Nome;Esposa/Marido;Nº filhos;Vem?
+    Anselmo Braga;Dinah;1;vem
+    Cassiano Leme;solteiro;0;não vem
+    Brígida Couto;viúva;;`,
+    ['Anselmo Braga confirmed / Dinah / ? child', 'Cassiano Leme declined', 'Brígida Couto'],
+  ],
+  [
     '"Party" over sizes',
     'US',
     `Name,Party,Phone

@@ -153,7 +153,9 @@ function blankMeansAbove(entries: Entry[], keys: (string | undefined)[], column:
     shareOf([...uses.values()], (count) => count > 1) > 0.1
   )
     return false;
-  if (shareOf([...uses.values()], (count) => count > 1) > 0.5) return false;
+  // Two families may share a surname, but not an id.
+  const mayRepeat = column.clue.kind === 'household' ? 0 : 0.5;
+  if (shareOf([...uses.values()], (count) => count > 1) > mayRepeat) return false;
   const blanks = entries.filter(({ source }) => !source.cells[column.index]);
   const ownCounts =
     shareOf(blanks, (entry) => entry.size !== undefined) > 0.5 && entries.some(({ size = 0 }) => size > 1);

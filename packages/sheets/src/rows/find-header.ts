@@ -46,7 +46,7 @@ export function scoreHeader(row: string[]): HeaderScore {
       (isName && PERSON.test(words)) || ['firstName', 'lastName', 'companions', 'rsvp', 'table'].includes(kind);
     const isValue =
       !isName && (/^(?:mesa|table) \d+$/.test(words) || isNamedFamily(cell) || (isCircle(cell) && words.includes(' ')));
-    if ((kind !== 'unknown' || thing) && !isValue) score += 1;
+    if ((kind !== 'unknown' || thing || MONEY.test(words)) && !isValue) score += 1;
   }
   return { score, namesGuests, listsThings: things && !(namesPeople && namesGuests) && score > 1 };
 }

@@ -152,6 +152,7 @@ export function keepGuestRows(
       inNameColumn: nameAt(row) !== undefined,
       others: filled.filter((index) => index !== at).map((index) => row.cells[index] ?? ''),
       afterBlank: row.afterBlank || afterBreak || place === 0,
+      amongHeadings: hasHeadings,
       opensTable: guests.length === 0,
       spans: row.spans === true,
       next: rows[place + 1]?.afterBlank ? '' : nameOf(rows[place + 1]),

@@ -53,6 +53,8 @@ export interface RowSetting {
   afterBlank: boolean;
   /** No guest comes before it. */
   opensTable: boolean;
+  /** A heading comes before it. */
+  amongHeadings: boolean;
   /** A cell merged across columns. */
   spans: boolean;
   /** What most rows are like. A wide row has more than one cell. */
@@ -138,7 +140,11 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
     marked ||
     (!personal &&
       (leadsBullets ||
-        (shouts && row.afterBlank && row.next !== '' && !/\d/.test(text) && (standsOut || !text.includes(' ')))))
+        (shouts &&
+          (row.afterBlank || (row.amongHeadings && standsOut)) &&
+          row.next !== '' &&
+          !/\d/.test(text) &&
+          (standsOut || !text.includes(' ')))))
   ) {
     return long ? { kind: 'text' } : { kind: 'heading', group: label };
   }
