@@ -21,5 +21,5 @@ module.exports = {
   globalTeardown: './tests/stop-server.mjs',
   // The app leaves long timers running, such as the query cache's. They also stall workers, hence `--runInBand`.
   forceExit: true,
-  testTimeout: 180_000,
+  testTimeout: 300_000,
 };

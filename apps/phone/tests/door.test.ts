@@ -1,13 +1,15 @@
 import './native-modules';
 import { linkPaths, listedIn, presenceOf } from '@guestlist/domain';
+import NetInfo from '@react-native-community/netinfo';
 import { notificationAsync } from 'expo-haptics';
-import { act, cleanup, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanupAsync, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { ApiUser, PASSWORD } from '../../server/src/testing/api-user';
 import { storage } from '../src/platform/device';
 import { useConnection } from '../src/shell/connection';
 
 const SERVER = process.env.TEST_SERVER_URL!;
-configure({ asyncUtilTimeout: 20_000 });
+// The first wait includes compiling each screen as it is reached.
+configure({ asyncUtilTimeout: 120_000 });
 
 const tap = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -25,8 +27,8 @@ function launch() {
   jest.useRealTimers();
 }
 
-function quit() {
-  cleanup();
+async function quit() {
+  await cleanupAsync();
   useConnection.getState().client?.close();
   useConnection.setState({ client: undefined });
 }
@@ -55,8 +57,9 @@ async function signIn(login: string, password = PASSWORD) {
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 afterEach(async () => {
+  jest.restoreAllMocks();
   await act(async () => useConnection.getState().client?.signOut());
-  quit();
+  await quit();
   await storage.write({ clear: [''] });
 });
 
@@ -98,4 +101,28 @@ test('joins by a pasted door link, and registers a name that is not found as a w
   await tap('Register and check in');
   await counter('Walk-ins: 1');
   await waitFor(async () => expect(await presentOnServer()).toEqual(['Otávio de Lemos']));
+});
+
+test("keeps a producer's offline check-in through a restart, and sends it when the network is back", async () => {
+  const { producer, presentOnServer } = await wedding();
+  launch();
+  await signIn(producer.login);
+  await tap(/Lia e Rui/);
+  await expectList('Not arrived: 3');
+
+  const outage = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await tap(/Beatriz Nunes/);
+  await tap('Check in all');
+  await counter('Present: 1');
+  await quit();
+  launch();
+  await tap(/Lia e Rui/);
+  await counter('Present: 1');
+  outage.mockRestore();
+  expect(await presentOnServer()).toEqual([]);
+
+  await act(async () =>
+    jest.mocked(NetInfo.addEventListener).mock.calls.forEach(([tell]) => tell({ isConnected: true })),
+  );
+  await waitFor(async () => expect(await presentOnServer()).toEqual(['Beatriz Nunes']));
 });
