@@ -52,11 +52,16 @@ test('two people fill in the list at once from their phones', async ({ server, o
   await bride.getByLabel('Table').first().fill('Mesa 4');
   await save(bride);
   await groom.getByLabel('Name', { exact: true }).first().fill('Marina Prado');
+  await groom.getByRole('group', { name: 'Companion 1' }).getByText('More details').click();
+  await groom.getByLabel('Menu').selectOption('Beef');
   await button(groom, 'Remove companion 2').click();
   await save(groom);
   await expect(button(bride, /^Marina Prado Table 4 Theo Costa Child$/)).toBeVisible();
   const [marina] = await producer.guests(eventId);
   expect(marina).toMatchObject({ origin: 'client', phone: '+5551999990000', table: '4', values: { [menu]: 'Fish' } });
+  await expect
+    .poll(async () => (await producer.guests(eventId))[0].companions[0])
+    .toMatchObject({ origin: 'client', table: '4', values: { [menu]: 'Beef' } });
 
   await button(groom, 'Paste a list').click();
   await groom.getByLabel('Your list').fill('Marina Prado\nOtto Lima +2\nVera Dias (51) 98888-7777');

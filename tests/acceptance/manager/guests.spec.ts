@@ -80,6 +80,16 @@ test('the list is edited from the keyboard, like a spreadsheet', async ({ server
     await expectTables({ Bruno: '11', Téo: '12', Luíza: '2', Rui: '2' });
   });
 
+  await test.step('a cell is copied, and dragged down', async () => {
+    await sheet.goTo('Bruno Lima', 'Table');
+    await keyboard.press('ControlOrMeta+C');
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('11');
+    await page.locator('.rdg-cell-drag-handle').dragTo(await sheet.cell('Luíza Souza', 'Table'));
+    await expectTables({ Bruno: '11', Téo: '11', Luíza: '11', Rui: '2' });
+    await keyboard.press('ControlOrMeta+Z');
+    await expectTables({ Bruno: '11', Téo: '12', Luíza: '2', Rui: '2' });
+  });
+
   await test.step("typing stays with its person while someone else's guests arrive above", async () => {
     await sheet.goTo('Luíza Souza', 'Table');
     await producer.addGuest(eventId, 'Ana Reis');

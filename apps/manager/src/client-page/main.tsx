@@ -1,4 +1,4 @@
-import { ClientContext } from '@guestlist/client/react';
+import { ClientContext, currentLanguage } from '@guestlist/client/react';
 import { createRoot } from 'react-dom/client';
 import '../look/install-look';
 import { restoreLanguage } from '../shell/language-choice';
@@ -11,6 +11,9 @@ addEventListener('hashchange', () => location.reload());
 
 // Entering starts before anything is drawn, so that the list is on its way meanwhile.
 const link = new LinkSession(location.hash.slice(1));
+// A browser's first date takes it long to write, and here that passes while the server is awaited.
+new Date().toLocaleString(currentLanguage(), { timeZone: 'UTC', dateStyle: 'long', timeStyle: 'short' });
+
 const root = document.getElementById('root');
 if (root) {
   createRoot(root).render(

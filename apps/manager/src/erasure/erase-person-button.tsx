@@ -6,7 +6,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Confirm } from '../kit/confirm';
 import { Help } from '../kit/lines';
-import { toast } from '../kit/toast';
 
 export function ErasePersonButton({ person }: { person: Person }): ReactElement | null {
   const t = useTexts(erasureTexts);
@@ -14,13 +13,17 @@ export function ErasePersonButton({ person }: { person: Person }): ReactElement 
   const queries = useQueryClient();
   const { eventId } = useEvent();
   const [isAsking, setAsking] = useState(false);
-  if (person.erased) return <Help>{t('done')}</Help>;
+  if (person.erased)
+    return (
+      <div role="status">
+        <Help>{t('done')}</Help>
+      </div>
+    );
   if (person.name === undefined) return null;
 
   async function erase(): Promise<void> {
     await client.call(erasePerson, { params: { eventId, personId: person.id } });
     void queries.resetQueries();
-    toast(t('done'));
   }
 
   return (

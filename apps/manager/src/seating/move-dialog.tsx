@@ -1,6 +1,7 @@
 import { useTexts } from '@guestlist/client/react';
 import { limits, tableKey, type TableUsage } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
+import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { Field, FormDialog } from '../kit/form';
@@ -19,6 +20,7 @@ interface MoveDialogProps {
 
 export function MoveDialog({ moving, tables, onMove, onClose }: MoveDialogProps): ReactElement {
   const t = useTexts(seatingTexts);
+  const word = useTexts(vocabulary);
   const [typed, setTyped] = useState('');
   const [isBlank, setBlank] = useState(false);
   const [key, from] = [tableKey(typed), tableKey(moving.table ?? '')];
@@ -62,7 +64,7 @@ export function MoveDialog({ moving, tables, onMove, onClose }: MoveDialogProps)
           <Group align="end" gap="xs" w="100%">
             {roomy.map((table) => (
               <Button variant="default" key={table.key} onClick={() => onMove(table.label)}>
-                {table.label} · {t('free', { count: freeSeats(table) })}
+                {word('tableNumber', { table: table.label })} · {t('free', { count: freeSeats(table) })}
               </Button>
             ))}
           </Group>
