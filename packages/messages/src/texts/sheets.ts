@@ -22,7 +22,7 @@ export const sheetTexts = defineTexts(
       sheet_hidden: 'The sheet "{{sheet}}" was left out because it is hidden.',
       no_header: 'There is no header, so columns were recognised by what they hold.',
       column_doubtful:
-        'The column {{column}} became a custom field, but may hold companions or a head count. Check its meaning.',
+        'The column {{column}} became a custom field, but may hold companions, a head count, a party or an RSVP. Check its meaning.',
       text_skipped: '"{{value}}" was skipped: it reads as a title or a remark.',
       heading_skipped: '"{{value}}" was read as a section heading, not as a guest.',
       maybe_heading: '"{{value}}" was read as a guest, but may be a heading.',
@@ -104,7 +104,7 @@ export const sheetTexts = defineTexts(
       sheet_hidden: 'A aba "{{sheet}}" ficou de fora porque está oculta.',
       no_header: 'Não há cabeçalho, então as colunas foram reconhecidas pelo conteúdo.',
       column_doubtful:
-        'A coluna {{column}} virou campo personalizado, mas pode trazer acompanhantes ou o número de pessoas. Confira.',
+        'A coluna {{column}} virou campo personalizado, mas pode trazer acompanhantes, o número de pessoas, o convite ou o RSVP. Confira.',
       text_skipped: '"{{value}}" foi ignorado: parece um título ou um recado.',
       heading_skipped: '"{{value}}" foi lido como título de seção, e não como convidado.',
       maybe_heading: '"{{value}}" foi lido como convidado, mas pode ser um título.',

@@ -78,7 +78,7 @@ export function readBand(text: string): Band | undefined {
   const words = wordsOf(text);
   const named = BANDS.find(([, pattern]) => pattern.test(words));
   if (named) return named[0];
-  const years = /^(?:\d+ (?:a |to )?)?(\d{1,3}) ?(?:anos?|years?(?: old)?|yrs?|yo)?$/.exec(words)?.[1];
+  const years = /^(?:aged? |\d+ (?:a |to )?)?(\d{1,3}) ?(?:anos?|years?(?: old)?|yrs?|yo)?$/.exec(words)?.[1];
   if (years === undefined) return undefined;
   const age = Number(years);
   return age < 3 ? 'infant' : age < 12 ? 'child' : age < 18 ? 'teen' : 'adult';

@@ -1,3 +1,5 @@
+import type { ColumnMeaning } from '@guestlist/domain';
+import { readRsvp } from '../cells/answers';
 import { splitNames } from '../cells/names';
 import type { SheetLog } from '../sheet-log';
 import { startsWithGivenName } from '../words/known-names';
@@ -53,11 +55,12 @@ export function settleUnknownCounts(columns: Column[], rows: string[][]): void {
   if (count) count.meaning = 'partySize';
 }
 
-/** A custom field that looks like people or a count could change the head count, so the producer is told. */
+/** A custom field that looks like people, a count, answers or keys could change the reading, so the producer is told. */
 export function warnOfDoubtfulFields(columns: Column[], rows: string[][], log: SheetLog): void {
   const [name] = withMeaning(columns, 'name', 'firstName');
   if (!name || withMeaning(columns, 'personId').length > 0) return;
-  const counted = withMeaning(columns, 'partySize', 'adults', 'companionCount').length > 0;
+  const has = (...meanings: ColumnMeaning[]): boolean => withMeaning(columns, ...meanings).length > 0;
+  const counted = has('partySize', 'adults', 'companionCount');
   for (const column of unexplained(columns)) {
     const { values } = column;
     const counts =
@@ -66,8 +69,17 @@ export function warnOfDoubtfulFields(columns: Column[], rows: string[][], log: S
       shareOf(values, isNameLike) > 0.7 &&
       shareOf(values, startsWithGivenName) >= 0.3 &&
       namesOthers(column, name, rows);
-    if (counts || people) log.warn('column_doubtful', undefined, undefined, column);
+    const answers = !has('rsvp') && shareOf(values, (value) => !/\d/.test(value) && readRsvp(value)) > 0.7;
+    const parties = !has('household', 'label') && looksLikeKeys(values);
+    if (counts || people || answers || parties) log.warn('column_doubtful', undefined, undefined, column);
   }
+}
+
+/** Codes that come in short runs, and never come back. */
+function looksLikeKeys(values: string[]): boolean {
+  const runs = values.filter((value, place) => value !== values[place - 1]);
+  const short = runs.length < values.length && runs.length * 4 > values.length;
+  return short && runs.length > 1 && new Set(runs).size === runs.length && runs.every((value) => /\d/.test(value));
 }
 
 function unexplained(columns: Column[]): Column[] {

@@ -69,7 +69,11 @@ function aboutCompanion(words: string, whole: string): Clue | undefined {
   const slot = `${child ? 'child' : 'companion'} ${number}`;
   if (counted && !H.OTHER.test(words)) return { kind: child ? 'children' : 'companionCount' };
   const named = H.NAME.test(words);
-  if (H.PHONE.test(words) || H.MAYBE_PHONE.test(words.split(' ', 1)[0] ?? '') || (H.OTHER.test(words) && !named)) {
+  if (
+    H.PHONE.test(words) ||
+    H.MAYBE_PHONE.test(words.split(' ', 1)[0] ?? '') ||
+    (H.OTHER.test(words.replace('a date', '')) && !named)
+  ) {
     return { kind: 'field', slot };
   }
   if (H.LAST_NAME.test(words) && !H.WHOLE_NAME.test(words)) return { kind: 'companionLastName', slot };
@@ -145,7 +149,8 @@ function aboutParty(words: string): Clue {
   if (/^relationship to\b/.test(words)) return { kind: 'group' };
   if (/\brsvp\b/.test(words) && !H.OTHER.test(words) && !H.NOTES.test(words))
     return { kind: 'rsvp', rank: H.SIDE_EVENT.test(words) ? 1 : 3 };
-  const question = words.split(' ').length > 3;
+  // "Presente" is also a gift.
+  const question = words.split(' ').length > 3 || /\bestar\w* presente\b/.test(words);
   if (H.OTHER.test(words) && !(question && /\b(?:presente|presenca|comparecer\w*|attend\w*)\b/.test(words))) {
     return { kind: 'field' };
   }
@@ -155,9 +160,8 @@ function aboutParty(words: string): Clue {
   if (H.PART_OF_COUNT.test(words)) return { kind: 'adults', rank: 0 };
   if (H.TABLE.test(words) && !H.SEATS.test(words)) return { kind: H.NOT_THE_TABLE.test(words) ? 'field' : 'table' };
   const counted = H.HOW_MANY.test(words) || H.SEATS.test(words);
-  const identifies = /\b(?:n|no|num|numero|nro) de (?:convite|pedido|familia|grupo|orden|invitacion|reserva)$/.test(
-    words,
-  );
+  const identifies =
+    /\b(?:n|no|num|numero|nro) de (?:convite|pedido|venda|familia|grupo|orden|invitacion|reserva)$/.test(words);
   if (counted && !identifies && !(H.GROUP.test(words) && !H.HOW_MANY.test(words))) {
     if (H.ORDER.test(words) && !H.SEATS.test(words)) return { kind: 'field' };
     const doubtful = /\b(?:confirm\w+|attending|maybe|declined|coming)\b/.test(words);

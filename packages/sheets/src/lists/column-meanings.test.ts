@@ -3,6 +3,41 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    '"Bringing a date?"',
+    'US',
+    `Name,Bringing a date?,Date's name,Zip code
+    Alma Birk,Yes,Bert Birk,07102
+    Cora Dent,Yes,,
+    Drew Epps,No,,`,
+    ['Alma Birk / Bert Birk', 'Cora Dent / ?', 'Drew Epps'],
+  ],
+  [
+    '"Você estará presente?", which is no gift',
+    'BR',
+    `Data/hora,Seu nome completo:,Você estará presente?,Quantos acompanhantes?,Informe o nome dos acompanhantes,Número de celular (com DDD),Alguma alergia?
+    1/1,Genaro Pisani,Estarei presente,2,Lúcia Pisani,19992331001,não
+    1/1,Hilda Quadros,Não estarei presente,0,-,19992331002,`,
+    ['Genaro Pisani +5519992331001 confirmed / Lúcia Pisani / ?', 'Hilda Quadros +5519992331002 declined'],
+  ],
+  [
+    '"Guest allowed?"',
+    'US',
+    `Invitee,Guest Allowed?,Guest Name,Postal Code
+    Hank Gale,Y,Iris Gale,07102
+    Kara Jett,Y,,
+    Mo Lund,N,,`,
+    ['Hank Gale / Iris Gale', 'Kara Jett / ?', 'Mo Lund'],
+  ],
+  [
+    'over and under twelve',
+    'BR',
+    `Nome;Maiores de 12;Menores de 12;Contato
+    Genaro e Lúcia;2;1;19992331001
+    Hilda Quadros;1;0;
+    Família Ranieri;3;2;`,
+    ['Genaro +5519992331001 / Lúcia / ? child', 'Hilda Quadros', 'Família Ranieri / ? / ? / ? child / ? child'],
+  ],
+  [
     '"Vai trazer alguém?"',
     'BR',
     `Carimbo de data/hora;Como você se chama?;Podemos contar com a sua presença?;Vai trazer alguém?;Nome de quem vem com você;WhatsApp para avisos

@@ -117,10 +117,12 @@ export function keepGuestRows(
       .filter(({ index, meaning }) => meaning !== 'ignore' && !isBlank(row.cells[index] ?? ''))
       .map(({ index }) => index);
   const sample = rows.slice(0, 300);
+  const wideRows = sample.filter((row) => filledIn(row).length > 1);
+  const wide = wideRows.length > 0 && wideRows.length >= sample.length / 2;
   const usual = {
     bulleted: shareOf(sample, (row) => hasBullet(nameOf(row))) >= 0.4,
-    wide: shareOf(sample, (row) => filledIn(row).length > 1) >= 0.5,
-    upperCase: shareOf(sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
+    wide,
+    upperCase: shareOf(wide ? wideRows : sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
   };
   // Where every other row has its count, one with nothing but a name stands out.
   const alwaysFilled = withMeaning(columns, 'partySize', 'adults').some(({ index }) =>
