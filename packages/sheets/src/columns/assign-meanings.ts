@@ -156,9 +156,18 @@ function settleGroups(columns: Column[], rows: string[][]): void {
 /** Where only one column can hold a meaning, the others become custom fields, so that nothing is lost. */
 function settleRivals(columns: Column[]): void {
   const slots = new Set(withMeaning(columns, 'companions', 'childNames').map(({ clue }) => clue.slot));
+  const answers = withMeaning(columns, 'rsvp').some(({ clue }) => !clue.slot);
   for (const column of withMeaning(columns, 'rsvp', 'band', 'table')) {
     const { slot, kind } = column.clue;
-    if (slot && kind !== 'childNames' && !slots.has(slot)) column.meaning = 'field';
+    // Where guests give no answer of their own, "Partner attending" says whether there is a partner.
+    if (
+      slot &&
+      column.meaning === 'rsvp' &&
+      !answers &&
+      shareOf(column.values, (value) => readYesNo(value) !== undefined) === 1
+    )
+      column.meaning = 'companions';
+    else if (slot && kind !== 'childNames' && !slots.has(slot)) column.meaning = 'field';
   }
   const counts = withMeaning(columns, 'adults', 'partySize', 'companionCount');
   const parts = counts.filter(({ meaning, clue }) => meaning === 'adults' && clue.rank === 0);

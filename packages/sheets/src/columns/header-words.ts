@@ -42,12 +42,12 @@ export const COMPANION = containing(
   `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus \\ds?, ^addt?l$, mais 1, dependentes?, agregados?,
   accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|a date|someone|somebody|anyone|anybody|guests),
   (?:additional|extra|other) (?:guests?|people|persons?|names|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
-  (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), alguem, alguien, ^guest (?:allowed|permitted), (?:with|and) guest$, com direito a, others (?:in|attending|coming),
+  (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), alguem, alguien, (?:anyone|someone) (?:be )?(?:joining|coming), ^guest (?:allowed|permitted), (?:with|and) guest$, com direito a, others (?:in|attending|coming),
   (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
   (?:everyone|anyone|who) else, quem mais, quien mas, com quem, con quien, with whom, mais quant[ao]s, quant[ao]s a mais,
   how many (?:more|others), secondary (?:guest|first|last|name), add?t?n? l guests?, addt?l guests?,
-  nomes? del[ae]s?, their names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
+  nomes? del[ae]s?, their (?:full )?names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
 export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?, chd, crianc, cri');
 export const ADULTS = containing('adult[ao]s?, adults?, adul, adt, maiores, mayores');
@@ -92,7 +92,7 @@ export const SIDE_EVENT = containing(
 );
 export const RSVP =
   containing(`rsvp, r s v p, confirm\\w*, conf, presenca, asistencia, asist(?:e|ira|iras|iran|ir), attending, attend, attendance,
-  comparec\\w+, vai, vem, ira, going, coming, resposta, respuesta, response, reply, accept\\w*, join us, joining, make it, be there,
+  comparec\\w+, vai, vem, ira, going, coming, come, resposta, respuesta, response, reply, accept\\w*, join us, joining, make it, be there,
   estara presente, vendras, vienes, vira, acompanas, acompanaras, contar com voce`);
 export const REGRETS = exactly(
   'no, nao, nao (?:vai|vao|vem|irao?|comparecerao?), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+, refunded, reembolsado',

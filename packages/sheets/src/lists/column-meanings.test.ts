@@ -3,6 +3,24 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    '"Partner attending" without an answer of the guest\'s own',
+    'GB',
+    `Table,Title,Forename,Surname,Post-nominals,Partner attending,Partner name,Mobile
+    1,Sir,Nigel,Orme,KBE,Yes,Lady Orme,07400121001
+    2,Ms,Polly,Rudd,,No,,
+    2,Mr,Sam,Toll,,Yes,,`,
+    ['Nigel Orme +447400121001 #1 / Lady Orme', 'Polly Rudd #2', 'Sam Toll #2 / ?'],
+  ],
+  [
+    '"Will anyone be joining you?"',
+    'US',
+    `Submission Date,Your full name (required),Are you planning to come?,Will anyone be joining you?,Their full name,Cell number
+    1/1,Nell Moss,Yes,Yes,Owen Moss,2015551001
+    1/1,Otis Pike,No,No,,
+    1/1,Ruth Sims,Yes,Yes,,`,
+    ['Nell Moss +12015551001 confirmed / Owen Moss', 'Otis Pike declined', 'Ruth Sims confirmed / ?'],
+  ],
+  [
     '"Bringing a date?"',
     'US',
     `Name,Bringing a date?,Date's name,Zip code

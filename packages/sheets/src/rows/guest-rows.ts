@@ -64,7 +64,7 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
     if (
       isHeader &&
       !skipping &&
-      (header.listsThings || header.score === filled.length) &&
+      (header.listsThings || header.score === filled.length || readHeader(filled[0] ?? '').kind === 'table') &&
       !/\d/.test(filled.join(''))
     ) {
       skipping = true;

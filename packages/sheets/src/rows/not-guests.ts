@@ -18,7 +18,7 @@ const TALLY = madeOf(
   vendid[ao]s, restantes, disponiveis, livres, ocupad[ao]s, capacidade, limite, saldo, count, number, numero, \\d+`,
 );
 const REMARK =
-  startingWith(`obs, observac\\w+, nota, note, notes, ps, atencao, atencion, importante, important, lembrar, lembrete,
+  startingWith(`obs, observac\\w+, nota, note, notes, ps, atencao, atencion, importante, important, instruc\\w+, lembrar, lembrete,
   preencha, preencher, insira, digite, informe, coloque, escreva, use, favor, por favor, please, fill, enter, type, do not,
   nao (?:altere|apague|remova|esquecer|esqueca), escribe, escriba, ingrese, ingresa, llena, llenar, completar, obrigatorio, opcional,
   required, optional, obligatorio, campo, campos, exemplo, example, e g, ejemplo, ej, lista, listado, guest list, casamento, boda, wedding,
