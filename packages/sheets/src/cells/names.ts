@@ -1,6 +1,14 @@
 import type { Band } from '@guestlist/domain';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { CHILD, FAMILY_SEATS, MANY_SEATS, NAME_TO_COME, ONE_SEAT, TITLE } from '../words/people-words';
+import {
+  CHILD,
+  FAMILY_SEATS,
+  LEADING_POSSESSIVE,
+  MANY_SEATS,
+  NAME_TO_COME,
+  ONE_SEAT,
+  TITLE,
+} from '../words/people-words';
 import { containing, exactly, shareOf, wordsOf } from '../words/words';
 import { readCount, readNumber } from './counts';
 import { takeAside } from './remarks';
@@ -34,6 +42,7 @@ const MAX_SEATS = 500;
 // "com" and "with" must be in lower case, and a capital E between lower-case words is an initial.
 const JOINT =
   /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]{0,200}\))/;
+const AND = /^ ?(?:e|y|and|&) ?$/i;
 /** Without their accents, or with a capital, these words for relatives are names. */
 const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
 const SUFFIX =
@@ -53,6 +62,8 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
   if (COMPANY.test(wordsOf(text))) return { people: [{ name: text }], doubtful: false };
   const [first = '', ...rest] = text.split(JOINT);
   if (rest.length > 2 * MAX_SEATS) return { people: [{ name: text }], doubtful: true };
+  const filed = filedCouple(first.trim(), rest, hints);
+  if (filed) return { people: filed, doubtful: false };
   const parts = [first.trim()];
   const jointHints = rest.length > 2 && !hints.list ? { ...hints, list: true } : hints;
   let doubtful = false;
@@ -64,13 +75,26 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
     if (right === '') continue;
     const verdict = judgeJoint(left, joint.trim(), right, jointHints);
     doubtful ||= !verdict.sure;
-    if (verdict.split && parts.length === 1) couple = /^(?:e|y|and|&)$/i.test(joint.trim());
+    if (verdict.split && parts.length === 1) couple = AND.test(joint);
     if (verdict.split) parts.push(right);
     else parts[parts.length - 1] = left + joint.replace(/ ?\n ?/, ' ') + right;
   }
   const people = parts.flatMap((part, index) => mentionsIn(part, index > 0 || hints.list === true));
   if (couple && !people[2]?.name) shareSurname(people);
   return { people, doubtful };
+}
+
+/** "Alden, Vic & Joy" is two Aldens, given a sign that it is not three people. */
+function filedCouple(surname: string, rest: string[], { list, size, surnameFirst }: NameHints): Mention[] | undefined {
+  const [comma = '', one = '', joint = '', other = ''] = rest;
+  if (list || rest.length !== 4 || comma.trim() !== ',' || !AND.test(joint) || seatsIn(other)) return undefined;
+  const counted = size === 2 && ownWords(surname).length === 1 && !SUFFIX.test(wordsOf(one));
+  const known = startsWithSurname(surname) && size !== 3;
+  if (!surnameFirst && !counted && !known) return undefined;
+  return [one, other].map((part, place) => {
+    const person = takeAside(part.trim());
+    return place === 0 || lacksSurname(person.name) ? { ...person, name: `${person.name} ${surname}` } : person;
+  });
 }
 
 export function isFiledBySurname(names: string[]): boolean {
@@ -138,7 +162,10 @@ function seatsIn(text: string): Mention[] | undefined {
   if (ONE_SEAT.test(words.replace(/ \d$/, '')) || NAME_TO_COME.test(words) || /^\?+$/.test(text)) return [{ band }];
   if (FAMILY_SEATS.test(words)) return [{ vague: true }];
   if (MANY_SEATS.test(words)) return seats(2, { band, vague: true });
-  const [first = '', ...others] = words.replace(/^(\d+) ?x /, '$1 ').split(' ');
+  const [first = '', ...others] = words
+    .replace(LEADING_POSSESSIVE, '')
+    .replace(/^(\d+) ?x /, '$1 ')
+    .split(' ');
   const unit = others.join(' ');
   const number =
     ONE_SEAT.test(unit) || NAME_TO_COME.test(unit) || MANY_SEATS.test(unit)

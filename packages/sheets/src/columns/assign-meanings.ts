@@ -1,7 +1,7 @@
 import { isBlank, readYesNo } from '../cells/answers';
 import { isNamedFamily, isNameLike } from '../words/people-words';
-import { shareOf, wordsOf } from '../words/words';
-import { settleUnknownCounts } from './beside-names';
+import { exactly, shareOf, wordsOf } from '../words/words';
+import { settleUnknownCompanions, settleUnknownCounts } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
 import { NAME, NOT_GUESTS } from './header-words';
 import { judgeColumn } from './judge-column';
@@ -9,7 +9,9 @@ import { readHeader } from './read-header';
 import { guessWithoutHeaders, settleNames } from './settle-names';
 
 const SAMPLE_SIZE = 300;
-const HOW_MANY_OF_THEM = /^(?:(?:se sim|if (?:yes|so)|si si) )?(?:[cq]uant[ao]s|how many)$/;
+const IF_SO = '(?:(?:se sim|caso sim|if (?:yes|so)|si si) )?';
+const HOW_MANY_OF_THEM = exactly(`${IF_SO}(?:[cq]uant[ao]s|how many)`);
+const WHO_THEY_ARE = exactly(`${IF_SO}(?:quem|quien(?:es)?|whom?)(?: (?:e|sao|sera|is it|are they|will it be))?`);
 
 /** One column for each that has a header or a value, with the meaning that fits it beside the others. */
 export function assignMeanings(headers: string[], rows: string[][], country: string): Column[] {
@@ -20,7 +22,9 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   settleFollowUps(columns);
   settleCompanionDetails(columns);
   if (headers.length === 0) guessWithoutHeaders(columns);
+  settleUnknownCompanions(columns, rows);
   settleUnknownCounts(columns, rows);
+  settleLeadIds(columns);
   settleRowNumbers(columns, rows);
   settleGroups(columns, rows);
   settleRivals(columns);
@@ -77,10 +81,8 @@ function settleFollowUps(columns: Column[]): void {
       column.meaning = 'companions';
     } else if (
       column.meaning === 'field' &&
-      kind === 'name' &&
-      !standIn &&
-      NAME.test(words) &&
-      /\?|^(?:se|if|si) /i.test(column.header)
+      (WHO_THEY_ARE.test(words) ||
+        (kind === 'name' && !standIn && NAME.test(words) && /\?|^(?:se|if|si) /i.test(column.header)))
     ) {
       column.meaning = aboutChildren ? 'childNames' : 'companions';
     } else if (column.meaning === 'partySize' && HOW_MANY_OF_THEM.test(words)) {
@@ -111,6 +113,25 @@ function settleCompanionDetails(columns: Column[]): void {
     column.clue = { ...clue, slot: person.clue.slot };
     if (meaning === 'lastName') column.meaning = 'companionLastName';
   }
+}
+
+/** "ID do titular" points to a row's own id, or else is a key that the party shares. */
+function settleLeadIds(columns: Column[]): void {
+  const link = columns.find(({ clue, values }) => clue.kind === 'leadId' && values.length > 0);
+  if (!link || withMeaning(columns, 'household').length > 0) return;
+  const ids = withMeaning(columns, 'field', 'ignore').find((column) => {
+    const own = new Set(column.values);
+    return (
+      column !== link &&
+      own.size === column.values.length &&
+      shareOf(link.values.slice(0, 50), (id) => own.has(id)) > 0.7
+    );
+  });
+  if (ids) {
+    for (const roles of withMeaning(columns, 'companionOf')) roles.meaning = 'field';
+    link.meaning = 'companionOf';
+    link.idsAt = ids.index;
+  } else if (new Set(link.values).size < link.values.length) link.meaning = 'household';
 }
 
 /** A "Nº" that counts up, but repeats or skips some rows on its way, numbers the invitations. */

@@ -6,7 +6,7 @@ import { startsWithGivenName } from '../words/known-names';
 import { isNamedFamily, isNameLike, isSameName } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { withMeaning, type Column } from './column';
-import { IDENTIFIER } from './header-words';
+import { IDENTIFIER, MAYBE_COMPANION } from './header-words';
 
 // What a column's values say when they are held against the name in the same row.
 
@@ -47,6 +47,33 @@ export function namesTheLead(column: Column, name: Column, rows: string[][]): bo
   return leads.size < pairs.length && listed.size > leads.size / 2;
 }
 
+/** Names other people: some by a common first name, or by the guest's surname. */
+function holdsOtherPeople(column: Column, name: Column, rows: string[][]): boolean {
+  const isPerson = ([own, other]: [string, string]): boolean => {
+    const surname = wordsOf(own).split(' ').slice(1).at(-1) ?? '';
+    return other.split(/[,;/|] ?/).some((part) => startsWithGivenName(part) || wordsOf(part).endsWith(` ${surname}`));
+  };
+  return (
+    shareOf(column.values, isNameLike) > 0.7 &&
+    shareOf(pairsOf(name, column, rows), isPerson) >= 0.3 &&
+    namesOthers(column, name, rows)
+  );
+}
+
+/** "Vai com" or "Bringing" over people: companions, or hosts if they have rows of their own. */
+export function settleUnknownCompanions(columns: Column[], rows: string[][]): void {
+  const [name] = withMeaning(columns, 'name', 'firstName');
+  if (!name) return;
+  const members = withMeaning(columns, 'household').filter(({ clue }) => clue.kind === 'family');
+  for (const column of [...unexplained(columns), ...members]) {
+    if (!MAYBE_COMPANION.test(column.clue.words)) continue;
+    const listed = new Set(name.values.map(wordsOf));
+    if (shareOf(column.values.slice(0, ROWS_COMPARED), (value) => listed.has(wordsOf(value))) > 0.5)
+      column.meaning = 'companionOf';
+    else if (holdsOtherPeople(column, name, rows)) column.meaning = 'companions';
+  }
+}
+
 /** A header in unknown words may still be over head counts. */
 export function settleUnknownCounts(columns: Column[], rows: string[][]): void {
   const [name] = withMeaning(columns, 'name');
@@ -65,25 +92,25 @@ export function warnOfDoubtfulFields(columns: Column[], rows: string[][], log: S
     const { values } = column;
     const counts =
       !counted && !IDENTIFIER.test(column.clue.words) && shareOf(values, (value) => /^\d$/.test(value)) > 0.9;
-    const people =
-      shareOf(values, isNameLike) > 0.7 &&
-      shareOf(values, startsWithGivenName) >= 0.3 &&
-      namesOthers(column, name, rows);
+    const people = holdsOtherPeople(column, name, rows);
     const answers = !has('rsvp') && shareOf(values, (value) => !/\d/.test(value) && readRsvp(value)) > 0.7;
     const parties = !has('household', 'label') && looksLikeKeys(values);
     if (counts || people || answers || parties) log.warn('column_doubtful', undefined, undefined, column);
   }
 }
 
-/** Codes that come in short runs, and never come back. */
+/** Codes that a few rows share. */
 function looksLikeKeys(values: string[]): boolean {
+  const keys = [...new Set(values)];
   const runs = values.filter((value, place) => value !== values[place - 1]);
-  const short = runs.length < values.length && runs.length * 4 > values.length;
-  return short && runs.length > 1 && new Set(runs).size === runs.length && runs.every((value) => /\d/.test(value));
+  const few = keys.length < values.length && keys.length * 4 > values.length;
+  // Plain numbers that come back further down are more likely amounts.
+  const together = keys.length > 1 && runs.length === keys.length;
+  return few && keys.every((key) => /\d/.test(key) && (together || /^(?=.*[a-z])[\w-]{4,}$/i.test(key)));
 }
 
-function unexplained(columns: Column[]): Column[] {
+export function unexplained(columns: Column[]): Column[] {
   return withMeaning(columns, 'field').filter(
-    ({ chosen, clue }) => !chosen && !clue.standIn && (clue.kind === 'unknown' || clue.kind === 'name'),
+    ({ chosen, clue }) => !chosen && !clue.standIn && ['unknown', 'name', 'rsvp'].includes(clue.kind),
   );
 }

@@ -13,6 +13,8 @@ export interface Column {
   chosen?: boolean;
   /** A companions column that lists the whole party, guest included. */
   repeatsGuest?: boolean;
+  /** A "companion of" column that holds ids, not names: the index of the column with each person's own. */
+  idsAt?: number;
 }
 
 export function columnLetter(index: number): string {

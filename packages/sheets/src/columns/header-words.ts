@@ -49,13 +49,21 @@ export const COMPANION = containing(
   how many (?:more|others), secondary (?:guest|first|last|name), add?t?n? l guests?, addt?l guests?,
   nomes? del[ae]s?, their (?:full )?names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
+/** Over people these are companions, but "Bringing" may as well be over dishes. */
+export const MAYBE_COMPANION = containing(
+  'acompanham?, accompanies, juntos?, leva\\w*, traz\\w*, lleva\\w*, bring\\w*, along, together, familiares, parentes, relatives, members, (?<!falar |ver )com$, con$, with$',
+);
+/** Beside a word for an id, the person whom the row belongs to. */
+export const LEAD = containing(
+  'titular, responsavel, responsable, principal, anfitriao, host, primary, main, lead, parent',
+);
 export const CHILDREN = containing(CHILD_WORDS, 'filh[ao]s?, hij[ao]s?, chd, crianc, cri');
 export const ADULTS = containing('adult[ao]s?, adults?, adul, adt, maiores, mayores');
 /** Other ways to count a party in parts. */
 export const PART_OF_COUNT = exactly('homens, mulheres, hombres, mujeres, men, women, (?:nao )?pagantes');
 export const COMPANION_OF =
   containing(`(?:acompanhante|acompanante|dependente) de(?: quem)?$, (?:companion|guest|plus one) of$,
-  ^(?:e|es|is) (?:an? )?(?:acompanhante|acompanante|dependente|plus one|companion)$, vinculado a, vem com$, linked to`);
+  ^(?:e|es|is) (?:an? )?(?:acompanhante|acompanante|dependente|plus one|companion)$, vinculado a, linked to`);
 export const INCLUDING_YOU = containing(
   '(?<!not )(?:incluindo|including|incluyendo\\w*|incl|contando|counting), total de pessoas',
   '(?:convidado|titular|invitado|voce|you|guest) (?:e |y |and |mais |plus )?(?:acomp\\w*|companions), total (?:com|con|with)',
@@ -84,7 +92,7 @@ export const COUNTRY_CODE = containing(
   'ddi, country code, (?:codigo|cod) (?:d[eo]l? )?pais, dial(?:ing)? code, calling code, indicativo, prefijo',
 );
 export const AREA_CODE = containing('ddd, area code, (?:codigo|cod) (?:de )?area, lada');
-export const TABLE = containing('mesas?, tables?, tbl, seating');
+export const TABLE = containing('mesas?, tables?, tbl, seating, seated, sentad[ao]s?');
 export const NOT_THE_TABLE = containing('request\\w*, prefer\\w+, host, captain, sponsor, anfitri\\w+, responsavel');
 /** The door is the reception's, so an answer about these counts only where there is no other. */
 export const SIDE_EVENT = containing(
@@ -106,7 +114,9 @@ export const STATUS = containing('status, situacao, situacion, estado, estatus, 
 export const ORDER = containing(
   'order, confirmation (?:code|number|n|no|id), purchase, sale, venda, venta, pedido, orden, compra, booking, reserva, reservation, transaction, transacao',
 );
-export const FAMILY = containing('familias?, family, households?, party, nucleo, hogar, casal, couple');
+export const FAMILY = containing(
+  'familias?, family, households?, party, nucleo, hogar, casal, couple, ^fam$, ^casa$, ^house$, ^chave$, ^key$',
+);
 export const INVITATION = containing(
   'convite, invitation, invite, invitacion, envelope, sobre, addressee, mailing name',
 );

@@ -27,16 +27,9 @@ function isWordAnswer(text: string): boolean {
   return !isYesNo(text) && text.length < 60 && readRsvp(text) !== undefined;
 }
 
-export function isSequence(values: string[]): boolean {
-  return (
-    values.length > 1 &&
-    Number(values[0]) <= 1 &&
-    mostly(
-      values.map((value, index) => (Number(value) === Number(values[index - 1]) + 1 || index === 0 ? 'next' : '')),
-      Boolean,
-      0.9,
-    )
-  );
+function isSequence(values: string[]): boolean {
+  const follows = (place: number): boolean => place === 0 || Number(values[place]) === Number(values[place - 1]) + 1;
+  return values.length > 1 && Number(values[0]) <= 1 && shareOf([...values.keys()], follows) >= 0.9;
 }
 
 /** A column's meaning from its header and its values, without regard to the other columns. */
@@ -48,7 +41,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
   switch (kind) {
     case 'name':
       if (mostly(values, isCount)) return SEATS.test(words) ? 'partySize' : 'field';
-      if (words === 'guest' && mostly(values, isYesNo)) return 'companions';
+      if (/^guest\b/.test(words) && mostly(values, isYesNo, 0.3)) return 'companions';
       return mostly(values, isYesNo) || (mostly(values, isSide) && !clue.words.includes('nome'))
         ? judgeValues(values, country)
         : 'name';
@@ -94,6 +87,8 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       // "No" over ticks is the column for refusals.
       if (words === 'no' && mostly(values, readYesNo, 1)) return 'rsvp';
       return mostly(values, isPhoneLike) && words !== 'id' ? judgeValues(values, country) : 'field';
+    case 'leadId':
+      return 'field';
     case 'unknown':
       return header === '' && isSequence(values) && values.length > 2 ? 'ignore' : judgeValues(values, country);
     case 'field':
@@ -134,7 +129,8 @@ function judgeFamily(values: string[], invitation: boolean, header: string): Col
     return rising || Math.max(...numbers) > 10 || !(invitation || /party/i.test(header)) ? 'household' : 'partySize';
   }
   if (mostly(values, (value) => isYesNo(value) || DELIVERY.test(wordsOf(value)) || isWordAnswer(value))) return 'field';
-  if (mostly(values, isSide, 0.5) && !mostly(values, isNamedFamily, 0.25)) return 'group';
+  // One invitation may well be addressed to "Tios de Bauru".
+  if (mostly(values, isSide, invitation ? 0.9 : 0.5) && !mostly(values, isNamedFamily, 0.25)) return 'group';
   return invitation && mostly(values, isNameLike) ? 'label' : 'household';
 }
 

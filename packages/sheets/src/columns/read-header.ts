@@ -4,7 +4,7 @@ import * as H from './header-words';
 
 /** What a header alone suggests. The kinds that are not meanings are settled by the column's values. */
 export type HeaderKind =
-  ColumnMeaning | 'family' | 'invitation' | 'status' | 'answered' | 'maybePhone' | 'rowNumber' | 'unknown';
+  ColumnMeaning | 'family' | 'invitation' | 'status' | 'answered' | 'maybePhone' | 'rowNumber' | 'leadId' | 'unknown';
 
 export interface HeaderClue {
   kind: HeaderKind;
@@ -36,9 +36,14 @@ export function headerWords(header: string): string {
 export function readHeader(header: string): HeaderClue {
   const words = headerWords(header);
   // A form's question often explains itself in brackets, with words that belong to other columns.
-  const main = headerWords(header.replace(/\((?!(?:first|last|middle)\)).{4,}\)/is, ''));
+  const main = headerWords(header.replace(/\((?!(?:first|last|middle|\w{1,3})\)).{4,}\)/is, ''));
   const clue = classify(main, words);
   return { rank: 1, ...(clue.kind === 'unknown' ? classify(words, words) : clue), words };
+}
+
+/** "Sobrenome da família" is a household's key even where it completes first names. "Family name" is only a surname. */
+export function isFamilySurname({ kind, words }: HeaderClue): boolean {
+  return kind === 'family' && H.LAST_NAME.test(words);
 }
 
 type Clue = Pick<HeaderClue, 'kind'> & Partial<HeaderClue>;
@@ -111,6 +116,7 @@ function aboutName(words: string): Clue | undefined {
   ) {
     return { kind: part ?? 'name', standIn: true };
   }
+  if (part === 'lastName' && H.FAMILY.test(words)) return { kind: 'family', rank: 2 };
   if (part)
     return {
       kind: H.OTHER.test(words) || /\bemergenc/.test(words) ? 'field' : part,
@@ -123,6 +129,8 @@ function aboutName(words: string): Clue | undefined {
       rank: 2 + Number(named) + Number(named && (H.PERSON.test(words) || H.WHOLE_NAME.test(words))),
     };
   }
+  if (/\b(?:seu nome|your name|tu nombre|su nombre)\b/.test(words)) return { kind: 'name', rank: 2 };
+  if (H.INVITATION.test(words) && /\b(?:titulo|title)\b/.test(words)) return { kind: 'label' };
   if (!named || H.TABLE.test(words)) return undefined;
   if (H.INVITATION.test(words) && !H.PERSON.test(words) && !/\b(?:seu|your|tu|su|complet[ao]|full)\b/.test(words))
     return { kind: 'label' };
@@ -184,5 +192,6 @@ function aboutParty(words: string): Clue {
     };
   if (H.FAMILY.test(words)) return { kind: key ? 'household' : 'family', rank: key ? 3 : 2 };
   if (H.INVITATION.test(words)) return { kind: key ? 'household' : 'invitation', rank: 3 };
+  if (key && H.LEAD.test(words)) return { kind: 'leadId' };
   return { kind: H.ROW_NUMBER.test(words) ? 'rowNumber' : 'unknown' };
 }

@@ -5,7 +5,7 @@ import { isListHeading, isNameLike, isSide } from '../words/people-words';
 import { exactly, shareOf } from '../words/words';
 import { namesOthers, namesTheLead } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
-import { headerWords } from './read-header';
+import { headerWords, isFamilySurname } from './read-header';
 
 const HALF_OF_A_COUPLE = exactly(
   '(?:nome d[ao] )?(?:ele|ela|him|her|homem|mulher|marido|espos[ao]|husband|wife|padrinho|madrinha|padrino|madrina)',
@@ -32,10 +32,9 @@ export function settleNames(columns: Column[], rows: string[][]): void {
         column.meaning = 'field';
     }
   }
-  for (const column of columns) {
-    const besideFirstName =
-      withMeaning(columns, 'firstName').length > 0 && withMeaning(columns, 'lastName').length === 0;
-    if (column.clue.words === 'family name' && besideFirstName) column.meaning = 'lastName';
+  if (withMeaning(columns, 'firstName').length > 0 && withMeaning(columns, 'lastName').length === 0) {
+    const surname = columns.find(({ clue }) => clue.words === 'family name' || isFamilySurname(clue));
+    if (surname) surname.meaning = 'lastName';
   }
   settleSecondFirstNames(columns, rows);
   const [best, ...others] = byRank(withMeaning(columns, 'name'));

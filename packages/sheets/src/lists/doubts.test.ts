@@ -4,10 +4,11 @@ import { outline, read } from './outline';
 const PHONES = 'Nome,Fone\nIara Melo,5199990000\nCiro Vaz,51 88880001\nOtto Weiss,5133334444\nUna Dale,9176550123';
 
 test.each([
-  ['people', 'Name,Brings along\nIara Melo,Paul Ames\nCiro Vaz,Mary Best'],
+  ['people', 'Name,Entourage\nIara Melo,Paul Ames\nCiro Vaz,Mary Best'],
   ['a count', 'Nome,Bocas\nIara Melo,3\nCiro Vaz,2'],
   ['answers', 'Nome,Topa?\nIara Melo,sim\nCiro Vaz,não'],
   ['party keys', 'Nome,Protocolo\nIara Melo,K-70\nRui Melo,K-70\nCiro Vaz,K-71'],
+  ['scattered party keys', 'Nome,Protocolo\nIara Melo,a7f3\nCiro Vaz,\nRui Melo,a7f3'],
 ])('warns of an unknown column that looks like %s', async (_, list) => {
   expect((await read(list)).warnings.map(({ code }) => code)).toEqual(['column_doubtful']);
 });

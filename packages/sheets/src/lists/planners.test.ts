@@ -115,7 +115,7 @@ test.each([
     "Quill, Nora",1
     "Van Dyke, Mary Ann",2
     "Hart, Wes & Flo",2`,
-    ['Quill, Nora #1', 'Van Dyke, Mary Ann #2', 'Hart, Wes #2 / Flo'],
+    ['Quill, Nora #1', 'Van Dyke, Mary Ann #2', 'Wes Hart #2 / Flo Hart'],
   ],
   [
     'numbered guests',

@@ -50,7 +50,8 @@ export class RowReader {
       surnameFirst: isFiledBySurname(this.columns('name')[0]?.values ?? []),
       companionsApart: this.columns('companions').length + this.columns('companionCount').length > 0,
     };
-    this.marksRoles = shareOf(this.columns('companionOf')[0]?.values ?? [], readRoleOrTick) > 0.5;
+    const [link] = this.columns('companionOf');
+    this.marksRoles = link !== undefined && link.idsAt === undefined && shareOf(link.values, readRoleOrTick) > 0.5;
   }
 
   columns(meaning: ColumnMeaning): Column[] {

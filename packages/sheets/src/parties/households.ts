@@ -1,6 +1,7 @@
 import { readRoleOrTick } from '../cells/answers';
 import type { Column } from '../columns/column';
 import { HOST } from '../columns/header-words';
+import { isFamilySurname } from '../columns/read-header';
 import { rowSummary, type Section } from '../rows/guest-rows';
 import { hostIn, isSameName, isSide } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
@@ -21,20 +22,20 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   const byKey = new Map<string | Section, Entry[]>();
   const byName = new Map<string, Entry[]>();
   const waiting: [Entry, string][] = [];
-  const linked = reader.columns('companionOf').length > 0;
+  const [link] = reader.columns('companionOf');
   let previous: Entry[] | undefined;
 
   for (const entry of entries) {
     const { source } = entry;
     const host = entry.partyId ? undefined : reader.text(source, 'companionOf');
-    const role = host === undefined ? undefined : readRoleOrTick(host);
+    const role = host === undefined || link?.idsAt !== undefined ? undefined : readRoleOrTick(host);
     if (isSeatOfSomeoneIn(previous, entry)) entry.dependent = true;
     else if (repeatsHost(previous, entry, reader)) {
       entry.people.shift();
       entry.dependent = true;
     }
     const own = entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keyOf(entry);
-    const name = linked ? wordsOf(entry.people[0]?.name ?? '') : '';
+    const name = link ? wordsOf(knownAs(entry, link)) : '';
     if (own === undefined && host && !role && wordsOf(host) !== name && !reader.marksRoles) {
       waiting.push([entry, wordsOf(host)]);
       continue;
@@ -64,11 +65,16 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     const group = byName.get(host);
     if (group) group.push(entry);
     else {
-      entry.notes.push(`${reader.columns('companionOf')[0]?.header}: ${reader.text(entry.source, 'companionOf')}`);
+      entry.notes.push(`${link?.header}: ${reader.text(entry.source, 'companionOf')}`);
       groups.push([entry]);
     }
   }
   return groups;
+}
+
+/** What a "companion of" column calls this row's person. */
+function knownAs({ source, people }: Entry, { idsAt }: Column): string {
+  return (idsAt === undefined ? people[0]?.name : source.cells[idsAt]) ?? '';
 }
 
 /** "Guest of Tess Alder" under Tess's own row is a seat of hers. The wording stands as its name until there is one. */
@@ -92,7 +98,10 @@ const NEW = '<new>';
 
 /** Decides how the household column works, asking where it could work either way. */
 function keyReader(entries: Entry[], reader: RowReader): (entry: Entry) => string | undefined {
-  const column = [...reader.columns('household'), ...reader.columns('label')].find(({ values }) => values.length > 0);
+  const surnames = reader.columns('lastName').filter(({ clue }) => isFamilySurname(clue));
+  const column = [...reader.columns('household'), ...reader.columns('label'), ...surnames].find(
+    ({ values }) => values.length > 0,
+  );
   if (!column || reader.columns('personId').length > 0) return () => undefined;
   const textOf = (entry: Entry): string => entry.source.cells[column.index] ?? '';
   const keyOf = (entry: Entry): string | undefined => {

@@ -6,9 +6,13 @@ import { withMeaning, type Column } from '../columns/column';
 import { headerWords, readHeader } from '../columns/read-header';
 import type { SheetLog } from '../sheet-log';
 import { shareOf } from '../words/words';
+import { MONEY, PERSON } from '../columns/header-words';
+import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { scoreHeader } from './find-header';
 import { judgeRow, type RowSetting } from './not-guests';
 
+const BARE_NAME = /^(?:nome|name|nombre)$/i;
+const ABOUT_GOODS = /^(?:size|tamanho|talla)$/;
 /** What formulas and checkboxes show in a template's spare rows. */
 const UNUSED_CELL = /^(?:0|false|falso)$/i;
 
@@ -45,7 +49,7 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
   const [firstCell] = headers.filter(Boolean);
   let places: number[] | undefined;
   let skipping = false;
-  for (const row of rows) {
+  for (const [place, row] of rows.entries()) {
     const previous = kept.at(-1);
     const underTitle =
       previous?.number === row.number - 1 && previous.afterBlank && previous.cells.filter(Boolean).length === 1;
@@ -54,8 +58,13 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
       filled[0]?.toLowerCase() === firstCell?.toLowerCase() && row.cells.map(headerWords).join() === first;
     const header =
       !repeated && filled.length > 1 && (row.afterBlank || underTitle || skipping) ? scoreHeader(row.cells) : undefined;
-    const isHeader = header !== undefined && header.score >= Math.max(2, filled.length * 0.6);
-    if (repeated || (isHeader && header.namesGuests && !header.listsThings)) {
+    const isHeader =
+      header !== undefined &&
+      (header.score >= Math.max(2, filled.length * 0.6) ||
+        (header.score > 0 && filled.some((cell) => BARE_NAME.test(cell))));
+    const listsThings =
+      isHeader && (header.listsThings || (header.namesGuests && namesThings(rows.slice(place, place + 20), headers)));
+    if (repeated || (isHeader && header.namesGuests && !listsThings)) {
       places = repeated || headers.length === 0 ? undefined : placeUnder(headers, row.cells);
       skipping = false;
       log.warn('text_skipped', row.number, rowSummary(row.cells));
@@ -64,7 +73,7 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
     if (
       isHeader &&
       !skipping &&
-      (header.listsThings || header.score === filled.length || readHeader(filled[0] ?? '').kind === 'table') &&
+      (listsThings || header.score === filled.length || readHeader(filled[0] ?? '').kind === 'table') &&
       !/\d/.test(filled.join(''))
     ) {
       skipping = true;
@@ -74,6 +83,26 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
     else kept.push(places ? { ...row, cells: moved(row.cells, places, headers.length), merged: undefined } : row);
   }
   return kept;
+}
+
+/** "Coupon, Name, Uses": a bare name beside a column that is new to the sheet, over rows that name nobody. */
+function namesThings([header, ...below]: SourceRow[], headers: string[]): boolean {
+  const clues = (header?.cells ?? []).filter(Boolean).map(readHeader);
+  const known = new Set(headers.map(headerWords));
+  const end = below.findIndex(({ afterBlank }) => afterBlank);
+  const cells = (end > 0 ? below.slice(0, end) : below).flatMap((row) => row.cells);
+  return (
+    clues.every(({ kind, words }) => ['unknown', 'field', 'name', 'partySize'].includes(kind) && !PERSON.test(words)) &&
+    clues.some(
+      ({ kind, words }) => !known.has(words) && (kind === 'unknown' || ABOUT_GOODS.test(words) || MONEY.test(words)),
+    ) &&
+    !cells.some(
+      (cell) =>
+        isPhoneLike(cell) ||
+        cell.includes('@') ||
+        cell.split(' ', 4).some((word) => startsWithGivenName(word) || startsWithSurname(word)),
+    )
+  );
 }
 
 function placeUnder(headers: string[], others: string[]): number[] {

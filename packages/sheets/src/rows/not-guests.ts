@@ -14,7 +14,7 @@ const TALLY = madeOf(
   LINKING_WORDS,
   `confirmados, pendentes, recusados, ausentes, presentes, adultos, criancas, pessoas, convidados, convites, pagantes,
   confirmed, pending, declined, attending, invited, adults, children, kids, guests, people, invitados, personas, ninos,
-  pendientes, total, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
+  pendientes, total, todos, everyone, everybody, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
   vendid[ao]s, restantes, disponiveis, livres, ocupad[ao]s, capacidade, limite, saldo, count, number, numero, \\d+`,
 );
 const REMARK =

@@ -20,6 +20,7 @@ const FAMILY_WORDS = 'familia, familiares, family, fam, flia, cia';
 export const ONE_SEAT = new RegExp(`^${POSSESSIVE}${exactly(PARTNER_WORDS, ONE_SEAT_WORDS).source.slice(1)}`);
 export const MANY_SEATS = new RegExp(`^${POSSESSIVE}${exactly(MANY_SEAT_WORDS).source.slice(1)}`);
 export const FAMILY_SEATS = new RegExp(`^${POSSESSIVE}${exactly(FAMILY_WORDS).source.slice(1)}`);
+export const LEADING_POSSESSIVE = new RegExp(`^${POSSESSIVE}`);
 export const CHILD = containing(CHILD_WORDS);
 
 /** A seat whose person is not known yet. */

@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+import { outline, read } from './outline';
+
+test.each([
+  [
+    'a loose word over people',
+    'Nome,Vai com\nOtto Weiss,Uli Weiss\nIara Melo,',
+    ['Otto Weiss / Uli Weiss', 'Iara Melo'],
+  ],
+  ['the same word over dishes', 'Name,Bringing\nOtto Weiss,Potato salad\nIara Melo,Wine', ['Otto Weiss', 'Iara Melo']],
+  ['a bare "who?" after a yes', 'Nome;Leva alguém?;Se sim, quem?\nOtto;Sim;Uli\nIara;Sim;', ['Otto / Uli', 'Iara / ?']],
+  [
+    'an id that points to the guest',
+    'ID,Nome,ID do titular\n1,Otto,\n2,Ciro,3\n3,Iara,3\n4,Uli,1',
+    ['Otto / Uli', 'Iara / Ciro'],
+  ],
+  ["the guest's id as a shared key", 'Name,Primary guest ID\nOtto,A7\nIara,B2\nUli,A7', ['Otto / Uli', 'Iara']],
+  [
+    "a family's surname beside whole names",
+    'Sobrenome da família,Nome\nMelo,Iara Melo\nMelo,Ciro Vaz\nWeiss,Otto Weiss',
+    ['Iara Melo / Ciro Vaz', 'Otto Weiss'],
+  ],
+  [
+    "a family's surname beside first names",
+    'Family surname,First name\nMelo,Iara\nMelo,Ciro\nWeiss,Otto',
+    ['Iara Melo / Ciro Melo', 'Otto Weiss'],
+  ],
+  ['an invitation to a circle', 'Convite,Nome\nTios de Bauru,Nei\n,Ema\nDra. Paula,Paula', ['Nei / Ema', 'Paula']],
+  [
+    'couples filed by surname',
+    'Name\n"Alden, Vic & Joy"\n"Boyd, Wren and Xan Cole"',
+    ['Vic Alden / Joy Alden', 'Wren Boyd / Xan Cole'],
+  ],
+  [
+    'a filed couple by its count',
+    'Name,People\n"Alden, Vic & Joy",2\n"Uli, Bo & Cy",3\nOtto,1',
+    ['Vic Alden / Joy Alden', 'Uli / Bo / Cy', 'Otto'],
+  ],
+  [
+    'no guest from a table of extras',
+    'Name,Seated at\nOtto Weiss,3\n\nAdd-on,Name,Qty\nParking,Day pass,2',
+    ['Otto Weiss #3'],
+  ],
+  [
+    'no guest from a table of coupons',
+    'Nome,Mesa\nOtto Weiss,3\n\nCupom,Nome,Usos\nPROMO,Desconto,2',
+    ['Otto Weiss #3'],
+  ],
+  [
+    'a second table with a new column',
+    'Nome,Mesa\nOtto Weiss,3\n\nSetor,Nome\nRH,Ana Weiss',
+    ['Otto Weiss #3', 'Ana Weiss'],
+  ],
+  ['a loose word over listed guests', 'Nome,Vem com\nOtto,\nIara,\nUli,Otto', ['Otto / Uli', 'Iara']],
+  [
+    'members beside a guest',
+    'Guest,Other party members\nOtto Weiss,Uli Weiss\nIara Melo,',
+    ['Otto Weiss / Uli Weiss', 'Iara Melo'],
+  ],
+  ["an invitation's title", 'Título do convite,Nome\nNei e Ema,Nei\n,Ema\nPaula,Paula', ['Nei / Ema', 'Paula']],
+  [
+    'a name asked for at length',
+    'Digite seu nome como no documento,Acompanhante\nOtto,Uli\nIara,',
+    ['Otto / Uli', 'Iara'],
+  ],
+  ['two gender marks in a header', 'Nome,Nome do(a) parceiro(a)\nOtto,Uli', ['Otto / Uli']],
+  [
+    'a guest who is a name or a yes',
+    'Invitee,Guest (name or yes/no)\nOtto,Uli\nIara,Yes\nCiro,No',
+    ['Otto / Uli', 'Iara / ?', 'Ciro'],
+  ],
+  ['a total in other words', 'Name,People\nOtto,2\nEveryone,2', ['Otto / ?']],
+  ['a number after a possessive', 'Ida Jo and her two kids', ['Ida Jo / ? child / ? child']],
+])('reads %s', async (_, list, parties) => {
+  expect(outline(await read(list))).toEqual(parties);
+});
