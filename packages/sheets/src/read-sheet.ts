@@ -1,8 +1,8 @@
 import { limits, type ReadingChoices, type ReadParty } from '@guestlist/domain';
 import { assignMeanings } from './columns/assign-meanings';
-import { warnOfDoubtfulFields } from './columns/beside-names';
 import { withMeaning, type Column } from './columns/column';
 import { settleCounts } from './columns/count-question';
+import { warnOfDoubtfulFields } from './columns/doubtful-fields';
 import { splitBlocks, type Block } from './columns/side-by-side';
 import { Unreadable, type Grid } from './files/grid';
 import { buildParty } from './parties/build-party';
@@ -13,8 +13,9 @@ import { fitLimits } from './parties/fit-limits';
 import { groupEntries } from './parties/households';
 import { readEntry } from './parties/read-entry';
 import { findFirstDataRow, findHeaderRow, headersAt, scoreHeader, standsAboveData } from './rows/find-header';
-import { keepGuestRows, keepGuestTables, rowSummary, type SourceRow } from './rows/guest-rows';
-import { fillMerged, sourceRows } from './rows/source-rows';
+import { keepGuestRows } from './rows/guest-rows';
+import { keepGuestTables } from './rows/guest-tables';
+import { fillMerged, rowSummary, sourceRows, type SourceRow } from './rows/source-rows';
 import { fillWrittenOnce } from './rows/written-once';
 import { SheetLog } from './sheet-log';
 

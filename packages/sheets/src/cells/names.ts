@@ -1,17 +1,9 @@
 import type { Band } from '@guestlist/domain';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import {
-  CHILD,
-  FAMILY_SEATS,
-  LEADING_POSSESSIVE,
-  MANY_SEATS,
-  NAME_TO_COME,
-  ONE_SEAT,
-  TITLE,
-} from '../words/people-words';
+import { TITLE } from '../words/people-words';
 import { containing, exactly, shareOf, wordsOf } from '../words/words';
-import { readCount, readNumber } from './counts';
 import { takeAside } from './remarks';
+import { MAX_SEATS, seatsIn, withoutRelation } from './seats';
 
 /** Someone in a cell: named, or a seat. */
 export interface Mention {
@@ -38,13 +30,10 @@ export interface SplitNames {
   doubtful: boolean;
 }
 
-const MAX_SEATS = 500;
 // "com" and "with" must be in lower case, and a capital E between lower-case words is an initial.
 const JOINT =
   /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]{0,200}\))/;
 const AND = /^ ?(?:e|y|and|&) ?$/i;
-/** Without their accents, or with a capital, these words for relatives are names. */
-const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
 const SUFFIX =
   exactly(`jr, sr, jnr, snr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds, cpa, rn, mba, ret,
   (?:(?:[cdkmo]be|[kq]c|dl|jp|mp|fr[cs]\\w?) ?)+`);
@@ -153,27 +142,6 @@ function isFamilyName(text: string): boolean {
   return /^(?:familia|fam|flia) /.test(wordsOf(text));
 }
 
-/** The seats that "2", "esposa", "dois filhos" or "família" stand for. */
-function seatsIn(text: string): Mention[] | undefined {
-  if (ALSO_A_NAME.test(text)) return undefined;
-  const words = wordsOf(text);
-  const band = CHILD.test(words) ? (/\b(?:bebes?|baby)\b/.test(words) ? 'infant' : 'child') : undefined;
-  const seats = (length: number, seat: Mention): Mention[] => Array.from({ length }, () => ({ ...seat }));
-  if (ONE_SEAT.test(words.replace(/ \d$/, '')) || NAME_TO_COME.test(words) || /^\?+$/.test(text)) return [{ band }];
-  if (FAMILY_SEATS.test(words)) return [{ vague: true }];
-  if (MANY_SEATS.test(words)) return seats(2, { band, vague: true });
-  const [first = '', ...others] = words
-    .replace(LEADING_POSSESSIVE, '')
-    .replace(/^(\d+) ?x /, '$1 ')
-    .split(' ');
-  const unit = others.join(' ');
-  const number =
-    ONE_SEAT.test(unit) || NAME_TO_COME.test(unit) || MANY_SEATS.test(unit)
-      ? readNumber(first)
-      : readCount(text)?.people;
-  return number === undefined || number > MAX_SEATS ? undefined : seats(number, { band });
-}
-
 function mentionsIn(text: string, isCompanion: boolean): Mention[] {
   if (text === '') return [];
   const { name, aside, band } = takeAside(text);
@@ -182,15 +150,6 @@ function mentionsIn(text: string, isCompanion: boolean): Mention[] {
   // "esposa (Maria)"
   if (aside && seats.length === 1 && !band && /^\p{Lu}/u.test(aside)) return [{ name: aside }];
   return seats.map((seat) => ({ ...seat, band: band ?? seat.band }));
-}
-
-/** "esposa Maria" is Maria, but "Marido da Ada" and "Sra. Prado" are all the name there is. */
-function withoutRelation(text: string): string {
-  const [, relation = '', name] = /^((?:\p{Ll}+ )?\p{L}+):? (\p{Lu}.*)$/u.exec(text) ?? [];
-  const words = wordsOf(relation);
-  return name && ONE_SEAT.test(words) && !TITLE.test(words) && words !== 'padre' && !ALSO_A_NAME.test(relation)
-    ? name
-    : text;
 }
 
 /** "Tess and Owen Alder" are both Alders, and "Mr. and Mrs. Owen Alder" are Mr. Owen Alder and Mrs. Alder. */

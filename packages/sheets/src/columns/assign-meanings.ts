@@ -1,17 +1,12 @@
-import { isBlank, readYesNo } from '../cells/answers';
-import { isNamedFamily, isNameLike } from '../words/people-words';
-import { exactly, shareOf, wordsOf } from '../words/words';
+import { readYesNo } from '../cells/answers';
+import { shareOf, wordsOf } from '../words/words';
 import { settleUnknownCompanions, settleUnknownCounts } from './beside-names';
-import { byRank, withMeaning, type Column } from './column';
-import { NAME, NOT_GUESTS } from './header-words';
+import { byRank, collectColumns, SAMPLE_SIZE, withMeaning, type Column } from './column';
+import { settleCompanionDetails, settleFollowUps } from './follow-ups';
+import { NOT_GUESTS } from './header-words';
 import { judgeColumn } from './judge-column';
-import { readHeader } from './read-header';
+import { settleGroups, settleLeadIds, settleRowNumbers } from './party-keys';
 import { guessWithoutHeaders, settleNames } from './settle-names';
-
-const SAMPLE_SIZE = 300;
-const IF_SO = '(?:(?:se sim|caso sim|if (?:yes|so)|si si) )?';
-const HOW_MANY_OF_THEM = exactly(`${IF_SO}(?:[cq]uant[ao]s|how many)`);
-const WHO_THEY_ARE = exactly(`${IF_SO}(?:quem|quien(?:es)?|whom?)(?: (?:e|sao|sera|is it|are they|will it be))?`);
 
 /** One column for each that has a header or a value, with the meaning that fits it beside the others. */
 export function assignMeanings(headers: string[], rows: string[][], country: string): Column[] {
@@ -32,22 +27,6 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   return columns;
 }
 
-export function collectColumns(headers: string[], rows: string[][]): Column[] {
-  const values = headers.map((): string[] => []);
-  for (const row of rows) {
-    row.forEach((cell, index) => {
-      const sample = (values[index] ??= []);
-      if (sample.length < SAMPLE_SIZE && !isBlank(cell)) sample.push(cell);
-    });
-  }
-  return values
-    .map((sample, index): Column => {
-      const header = headers[index]?.replace(/\s+/g, ' ') ?? '';
-      return { index, header, clue: readHeader(header), values: sample, meaning: 'field' };
-    })
-    .filter(({ header, values: sample }) => header !== '' || sample.length > 0);
-}
-
 /** A few cells past an empty column are a summary beside the list: their "Total" is nobody's head count. */
 function dropSideNotes(columns: Column[], rowCount: number): void {
   const gap = columns.findIndex((column, place) => place > 0 && column.index > (columns[place - 1]?.index ?? 0) + 1);
@@ -66,112 +45,6 @@ function dropSideNotes(columns: Column[], rowCount: number): void {
     return;
   if (beside.length === 1 && (beside[0]?.values.length ?? 0) >= Math.min(rowCount, SAMPLE_SIZE) * 0.8) return;
   for (const column of beside) column.meaning = 'ignore';
-}
-
-/** After "Bringing anyone?", a bare "How many?" or "If so, what is the name?" is about them. */
-function settleFollowUps(columns: Column[]): void {
-  for (const [place, column] of columns.entries()) {
-    const before = columns[place - 1];
-    if (!before || withMeaning([before], 'companions', 'companionCount', 'children').length === 0) continue;
-    const { words, standIn, kind } = column.clue;
-    const aboutChildren = before.meaning === 'children';
-    // One header may span several columns of companions.
-    const spanned = column.header === '' && column.meaning === 'field' && column.index === before.index + 1;
-    if (spanned && before.meaning === 'companions' && shareOf(column.values, isNameLike) >= 0.5) {
-      column.meaning = 'companions';
-    } else if (
-      column.meaning === 'field' &&
-      (WHO_THEY_ARE.test(words) ||
-        (kind === 'name' && !standIn && NAME.test(words) && /\?|^(?:se|if|si) /i.test(column.header)))
-    ) {
-      column.meaning = aboutChildren ? 'childNames' : 'companions';
-    } else if (column.meaning === 'partySize' && HOW_MANY_OF_THEM.test(words)) {
-      column.meaning = aboutChildren ? 'children' : 'companionCount';
-      // The yes is one of those counted, not one more.
-      if (aboutChildren && shareOf(before.values, (value) => readYesNo(value) !== undefined) > 0.9)
-        before.meaning = 'field';
-    }
-  }
-}
-
-/** An "Idade" after a child's name, or a second "Sobrenome" after a companion's, is about that person. */
-function settleCompanionDetails(columns: Column[]): void {
-  let person: Column | undefined;
-  for (const column of columns) {
-    const { clue, meaning } = column;
-    if (meaning === 'companions' || meaning === 'childNames') person = column;
-    if (!person?.clue.slot || clue.slot) continue;
-    const repeated = columns.some(
-      (other) =>
-        other.clue.words === clue.words && (other.index < column.index || (other !== column && meaning === 'band')),
-    );
-    const isDetail = ['band', 'rsvp', 'lastName', 'field'].includes(meaning) && clue.words !== '';
-    if (!isDetail || !(repeated || (meaning === 'band' && person.meaning === 'childNames'))) {
-      if (meaning !== 'phone') person = undefined;
-      continue;
-    }
-    column.clue = { ...clue, slot: person.clue.slot };
-    if (meaning === 'lastName') column.meaning = 'companionLastName';
-  }
-}
-
-/** "ID do titular" points to a row's own id, or else is a key that the party shares. */
-function settleLeadIds(columns: Column[]): void {
-  const link = columns.find(({ clue, values }) => clue.kind === 'leadId' && values.length > 0);
-  if (!link || withMeaning(columns, 'household').length > 0) return;
-  const ids = withMeaning(columns, 'field', 'ignore').find((column) => {
-    const own = new Set(column.values);
-    return (
-      column !== link &&
-      own.size === column.values.length &&
-      shareOf(link.values.slice(0, 50), (id) => own.has(id)) > 0.7
-    );
-  });
-  if (ids) {
-    for (const roles of withMeaning(columns, 'companionOf')) roles.meaning = 'field';
-    link.meaning = 'companionOf';
-    link.idsAt = ids.index;
-  } else if (new Set(link.values).size < link.values.length) link.meaning = 'household';
-}
-
-/** A "Nº" that counts up, but repeats or skips some rows on its way, numbers the invitations. */
-function settleRowNumbers(columns: Column[], rows: string[][]): void {
-  const [name] = withMeaning(columns, 'name', 'firstName');
-  const column = columns.find(({ clue }) => clue.kind === 'rowNumber');
-  if (!name || !column || withMeaning(columns, 'household', 'label').length > 0) return;
-  const cells = rows.slice(0, SAMPLE_SIZE).flatMap((row) => (row[name.index] ? [row[column.index] ?? ''] : []));
-  const numbers = cells.filter(Boolean).map(Number);
-  const last = numbers.at(-1) ?? 0;
-  const countsUp = numbers.every((number, place) => [0, 1].includes(number - (numbers[place - 1] ?? 0)));
-  // Rows that were added at the end without a number say nothing.
-  const numbered = cells.findLastIndex(Boolean) + 1;
-  if (countsUp && last > 1 && numbered - last >= Math.max(2, numbered * 0.15)) column.meaning = 'household';
-}
-
-/** "Group" may hold households, and "Family" may hold whole sides: the sizes and the values tell. */
-function settleGroups(columns: Column[], rows: string[][]): void {
-  const names = withMeaning(columns, 'name', 'lastName');
-  for (const column of withMeaning(columns, 'group', 'household')) {
-    const { values, index, clue } = column;
-    const meanSize = values.length / new Set(values.map(wordsOf)).size;
-    if (column.meaning === 'household') {
-      if (meanSize > 8 && clue.kind !== 'household') column.meaning = 'group';
-    } else if (
-      /^(?:grupo|group)(?: name)?$|^nome do grupo$/.test(clue.words) &&
-      meanSize <= 6 &&
-      withMeaning(columns, 'label', 'household', 'companions', 'companionCount').length === 0
-    ) {
-      const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => row[index]);
-      const namesItsPeople = (row: string[]): boolean => {
-        const own = new Set(names.flatMap((name) => wordsOf(row[name.index] ?? '').split(' ')));
-        return wordsOf(row[index] ?? '')
-          .split(' ')
-          .some((word) => word.length > 2 && own.has(word));
-      };
-      const isKey = (value = ''): boolean => /^\p{L}{0,3}[- ]?\d+$/u.test(value) || isNamedFamily(value);
-      if (shareOf(filled, (row) => isKey(row[index]) || namesItsPeople(row)) >= 0.5) column.meaning = 'household';
-    }
-  }
 }
 
 /** Where only one column can hold a meaning, the others become custom fields, so that nothing is lost. */

@@ -1,12 +1,9 @@
-import type { ColumnMeaning } from '@guestlist/domain';
-import { readRsvp } from '../cells/answers';
 import { splitNames } from '../cells/names';
-import type { SheetLog } from '../sheet-log';
 import { startsWithGivenName } from '../words/known-names';
-import { isNamedFamily, isNameLike, isSameName } from '../words/people-words';
+import { isNamedFamily, isNameLike, isSameName, surnameOf } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { withMeaning, type Column } from './column';
-import { IDENTIFIER, MAYBE_COMPANION } from './header-words';
+import { MAYBE_COMPANION } from './header-words';
 
 // What a column's values say when they are held against the name in the same row.
 
@@ -20,7 +17,7 @@ function pairsOf(name: Column, other: Column, rows: string[][]): [name: string, 
 }
 
 /** Small numbers could be tables. They are head counts when they keep agreeing with the names beside them. */
-export function countsThePeople(column: Column, name: Column, rows: string[][]): boolean {
+function countsThePeople(column: Column, name: Column, rows: string[][]): boolean {
   if (!column.values.every((value) => /^\d\d?$/.test(value))) return false;
   const pairs = pairsOf(name, column, rows);
   const agreeing = pairs.filter(([text, count]) => {
@@ -48,9 +45,9 @@ export function namesTheLead(column: Column, name: Column, rows: string[][]): bo
 }
 
 /** Names other people: some by a common first name, or by the guest's surname. */
-function holdsOtherPeople(column: Column, name: Column, rows: string[][]): boolean {
+export function holdsOtherPeople(column: Column, name: Column, rows: string[][]): boolean {
   const isPerson = ([own, other]: [string, string]): boolean => {
-    const surname = wordsOf(own).split(' ').slice(1).at(-1) ?? '';
+    const surname = surnameOf(own) ?? '';
     return other.split(/[,;/|] ?/).some((part) => startsWithGivenName(part) || wordsOf(part).endsWith(` ${surname}`));
   };
   return (
@@ -80,33 +77,6 @@ export function settleUnknownCounts(columns: Column[], rows: string[][]): void {
   if (!name || withMeaning(columns, 'partySize', 'adults', 'companionCount').length > 0) return;
   const count = unexplained(columns).find((column) => countsThePeople(column, name, rows));
   if (count) count.meaning = 'partySize';
-}
-
-/** A custom field that looks like people, a count, answers or keys could change the reading, so the producer is told. */
-export function warnOfDoubtfulFields(columns: Column[], rows: string[][], log: SheetLog): void {
-  const [name] = withMeaning(columns, 'name', 'firstName');
-  if (!name || withMeaning(columns, 'personId').length > 0) return;
-  const has = (...meanings: ColumnMeaning[]): boolean => withMeaning(columns, ...meanings).length > 0;
-  const counted = has('partySize', 'adults', 'companionCount');
-  for (const column of unexplained(columns)) {
-    const { values } = column;
-    const counts =
-      !counted && !IDENTIFIER.test(column.clue.words) && shareOf(values, (value) => /^\d$/.test(value)) > 0.9;
-    const people = holdsOtherPeople(column, name, rows);
-    const answers = !has('rsvp') && shareOf(values, (value) => !/\d/.test(value) && readRsvp(value)) > 0.7;
-    const parties = !has('household', 'label') && looksLikeKeys(values);
-    if (counts || people || answers || parties) log.warn('column_doubtful', undefined, undefined, column);
-  }
-}
-
-/** Codes that a few rows share. */
-function looksLikeKeys(values: string[]): boolean {
-  const keys = [...new Set(values)];
-  const runs = values.filter((value, place) => value !== values[place - 1]);
-  const few = keys.length < values.length && keys.length * 4 > values.length;
-  // Plain numbers that come back further down are more likely amounts.
-  const together = keys.length > 1 && runs.length === keys.length;
-  return few && keys.every((key) => /\d/.test(key) && (together || /^(?=.*[a-z])[\w-]{4,}$/i.test(key)));
 }
 
 export function unexplained(columns: Column[]): Column[] {

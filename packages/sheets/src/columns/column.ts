@@ -1,5 +1,9 @@
 import type { ColumnMeaning } from '@guestlist/domain';
-import type { HeaderClue } from './read-header';
+import { isBlank } from '../cells/answers';
+import { readHeader, type HeaderClue } from './read-header';
+
+/** How many rows or values a guess is made from. */
+export const SAMPLE_SIZE = 300;
 
 export interface Column {
   index: number;
@@ -34,4 +38,20 @@ export function withMeaning(columns: readonly Column[], ...meanings: ColumnMeani
 export function byRank(columns: readonly Column[]): Column[] {
   const rank = (column: Column): number => (column.chosen ? 9 : column.values.length === 0 ? -1 : column.clue.rank);
   return columns.toSorted((a, b) => rank(b) - rank(a));
+}
+
+export function collectColumns(headers: string[], rows: string[][]): Column[] {
+  const values = headers.map((): string[] => []);
+  for (const row of rows) {
+    row.forEach((cell, index) => {
+      const sample = (values[index] ??= []);
+      if (sample.length < SAMPLE_SIZE && !isBlank(cell)) sample.push(cell);
+    });
+  }
+  return values
+    .map((sample, index): Column => {
+      const header = headers[index]?.replace(/\s+/g, ' ') ?? '';
+      return { index, header, clue: readHeader(header), values: sample, meaning: 'field' };
+    })
+    .filter(({ header, values: sample }) => header !== '' || sample.length > 0);
 }

@@ -3,7 +3,7 @@ import { readCount } from '../cells/counts';
 import type { SheetLog } from '../sheet-log';
 import { isSameName } from '../words/people-words';
 import { shareOf } from '../words/words';
-import { withMeaning, type Column } from './column';
+import { SAMPLE_SIZE, withMeaning, type Column } from './column';
 import { INCLUDING_YOU, SURELY_WITH_GUEST } from './header-words';
 
 /** Asks whether a count such as "Qtd" includes the guest, assuming what its values suggest. */
@@ -14,7 +14,7 @@ export function settleCounts(columns: Column[], rows: string[][], log: SheetLog)
     const { words } = column.clue;
     if (column.chosen || column.values.length === 0 || INCLUDING_YOU.test(words) || SURELY_WITH_GUEST.test(words))
       continue;
-    const compared = rows.slice(0, 300).flatMap((row) => {
+    const compared = rows.slice(0, SAMPLE_SIZE).flatMap((row) => {
       const count = readCount(row[column.index] ?? '')?.people;
       const cell = row[names?.index ?? -1];
       const named = cell ? readCompanions(cell.slice(0, 2000)).people.length : 0;
@@ -39,7 +39,7 @@ function settleChildren(columns: Column[], rows: string[][], log: SheetLog): voi
   if (/\btotal\b/.test(size.clue.words)) return;
   const count = (row: string[], { index }: Column): number => readCount(row[index] ?? '')?.people ?? 0;
   const noRoom = rows
-    .slice(0, 300)
+    .slice(0, SAMPLE_SIZE)
     .some(
       (row) =>
         count(row, size) > 0 && count(row, children) >= count(row, size) && count(row, children) + count(row, size) > 2,
@@ -50,7 +50,7 @@ function settleChildren(columns: Column[], rows: string[][], log: SheetLog): voi
 /** One son may bear his father's name. When most rows repeat it, the column lists the guest too. */
 function repeatsGuest(names: Column, columns: Column[], rows: string[][]): boolean {
   const [guest] = withMeaning(columns, 'name', 'firstName');
-  const filled = rows.slice(0, 300).filter((row) => row[names.index]);
+  const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => row[names.index]);
   const repeats = (row: string[]): boolean =>
     readCompanions(row[names.index]?.slice(0, 2000) ?? '').people.some(({ name }) =>
       isSameName(row[guest?.index ?? -1], name),

@@ -1,7 +1,6 @@
 import { tableLabel } from '@guestlist/domain';
-import type { Section } from '../rows/guest-rows';
+import type { Section } from '../rows/source-rows';
 import { isCircle, isListHeading } from '../words/people-words';
-
 import { withMeaning, type Column } from './column';
 
 export interface Block {

@@ -1,5 +1,5 @@
 import { formatPhone, type ReadParty, type ReadPerson } from '@guestlist/domain';
-import { rowSummary } from '../rows/guest-rows';
+import { rowSummary } from '../rows/source-rows';
 import { isNamedFamily, isNameLike } from '../words/people-words';
 import type { Entry, EntryPerson, RowReader } from './entry';
 

@@ -2,7 +2,7 @@ import type { ColumnMeaning, ReadPerson } from '@guestlist/domain';
 import { isBlank, readRoleOrTick } from '../cells/answers';
 import { isFiledBySurname, type NameHints } from '../cells/names';
 import { byRank, titleOf, type Column } from '../columns/column';
-import type { SourceRow } from '../rows/guest-rows';
+import type { SourceRow } from '../rows/source-rows';
 import type { SheetLog } from '../sheet-log';
 import { shareOf } from '../words/words';
 

@@ -1,14 +1,13 @@
 import { idSchema, languages, type ColumnMeaning, type Rsvp } from '@guestlist/domain';
-import * as v from 'valibot';
 import { readBand, readCharge, readRsvp, readYesNo } from '../cells/answers';
-import { collectColumns } from '../columns/assign-meanings';
-import type { Column } from '../columns/column';
+import { collectColumns, type Column } from '../columns/column';
 import { exportHeader, ID_COLUMNS, LEADING_COLUMNS, unguardText, type ExportColumn } from '../export/layout';
-import type { SourceRow } from '../rows/guest-rows';
+import type { SourceRow } from '../rows/source-rows';
 import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
 import { fieldKey } from './fields';
 import { readPhones } from './read-entry';
 
+import * as v from 'valibot';
 let knownHeaders: Map<string, ExportColumn> | undefined;
 
 function exportColumnOf(header: string): ExportColumn | undefined {

@@ -1,6 +1,6 @@
-import { rowSummary } from '../rows/guest-rows';
+import { rowSummary } from '../rows/source-rows';
 import type { SheetLog } from '../sheet-log';
-import { isNamedFamily } from '../words/people-words';
+import { isNamedFamily, surnameOf } from '../words/people-words';
 import { wordsOf } from '../words/words';
 import type { Entry } from './entry';
 
@@ -45,10 +45,7 @@ function isMember(entry: Entry | undefined, family: Entry): boolean {
 }
 
 function bearsSurname({ people }: Entry, family: string): boolean {
-  const surname = wordsOf(people[0]?.name ?? '')
-    .split(' ')
-    .slice(1)
-    .at(-1);
+  const surname = surnameOf(people[0]?.name);
   return wordsOf(family)
     .split(' ')
     .some((word) => word === surname || word === `${surname}s`);

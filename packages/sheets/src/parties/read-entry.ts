@@ -4,7 +4,7 @@ import { readCount } from '../cells/counts';
 import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
 import type { Column } from '../columns/column';
 import { REGRETS } from '../columns/header-words';
-import type { SourceRow } from '../rows/guest-rows';
+import type { SourceRow } from '../rows/source-rows';
 import { exactly, wordsOf } from '../words/words';
 import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
 import { fieldKey } from './fields';

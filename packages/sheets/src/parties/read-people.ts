@@ -1,60 +1,27 @@
-import { readRole, readYesNo } from '../cells/answers';
+import { readRole } from '../cells/answers';
 import { readCompanions } from '../cells/companions';
-import { readCount, type Count } from '../cells/counts';
+import type { Count } from '../cells/counts';
 import { isOnePlainName, lacksSurname, splitNames, type Mention } from '../cells/names';
 import { takeRemarks, type Remarks } from '../cells/remarks';
-import type { Column } from '../columns/column';
 import { isSameName, NAME_TO_COME, SEAT_ROW } from '../words/people-words';
 import { wordsOf } from '../words/words';
-import { keepInNotes, type Entry, type RowReader } from './entry';
+import type { Entry, RowReader } from './entry';
+import { countInAnswer, MAX_HEAD_COUNT, readCountCells, refuseCount, settleSize, type ExtraSeats } from './head-count';
 
-const MAX_HEAD_COUNT = 501;
 /** Longer text is no list of names, and is kept as one name to be shortened. */
 const MAX_LIST_LENGTH = 20_000;
 
 /** Fills in who the row names, and how many it counts. Returns what was written around the names. */
 export function readPeople(entry: Entry, reader: RowReader): Remarks | undefined {
-  const size = sumOf(entry, reader, 'partySize');
-  const adults = sumOf(entry, reader, 'adults');
-  const children = sumOf(entry, reader, 'children');
+  const counts = readCountCells(entry, reader);
+  const { size, adults, children } = counts;
   const remarks = readGuestCell(entry, reader, size?.people ?? (adults && adults.people + (children?.people ?? 0)));
   const inNameCell = entry.people.filter(({ vague }) => !vague).length;
   const extra = readCompanionCells(entry, reader);
   lendLoneSurname(entry, reader);
-  const stated = size ?? remarks?.count;
-
-  entry.children = children?.people ?? stated?.children ?? 0;
-  if (adults && !(stated && stated.people >= adults.people + entry.children)) {
-    entry.size = adults.people + entry.children + (extra.count?.people ?? 0);
-    entry.children += adults.children;
-  } else if (stated) {
-    const guest = stated.includesGuest === false ? 1 : 0;
-    // Children are part of a total, unless that would leave no room for the guest.
-    const apart = children && children.people >= stated.people + guest && stated.people + children.people > 2;
-    entry.size = stated.people + guest + (apart ? entry.children : 0);
-  } else if (extra.count || extra.yes || children) {
-    const named = entry.people.filter(({ vague }) => !vague);
-    const namedChildren = named.filter(({ slot }) => slot?.startsWith('child')).length;
-    const guest = extra.count?.includesGuest ? 0 : 1;
-    const grown = Math.max(
-      guest + (extra.count?.people ?? Number(extra.yes)),
-      extra.count ? inNameCell : named.length - namedChildren,
-    );
-    entry.size = extra.count ? grown + entry.children : Math.max(grown + Math.max(entry.children, namedChildren), 1);
-    entry.children ||= extra.count?.children ?? 0;
-    // With only a count of children, the names in the row may be theirs.
-    if (!extra.count && children && named.length > 2) entry.size = Math.max(named.length, 1 + entry.children);
-  }
+  settleSize(entry, { ...counts, size: size ?? remarks?.count }, extra, inNameCell);
   entry.size ??= countInAnswer(entry, reader);
   return remarks;
-}
-
-/** "Yes - 3 people", or a 3 under "Confirmados", where the row has no other count. */
-function countInAnswer(entry: Entry, reader: RowReader): number | undefined {
-  const answer = reader.text(entry.source, 'rsvp');
-  const count = answer && readCount(answer.replace(/^(?:sim|s[ií]|yes|ok|confirm\p{L}+)[\s,:(–-]+|\)$/giu, ''));
-  const size = count ? count.people + Number(count.includesGuest === false) : 0;
-  return size > entry.people.length && size <= 20 && !entry.dependent ? size : undefined;
 }
 
 /** With no first name of its own, the row's surname is that of the person named beside it. */
@@ -64,29 +31,6 @@ function lendLoneSurname({ source, people }: Entry, reader: RowReader): void {
   if (surname.name !== reader.text(source, 'lastName') || next.name.includes(' ')) return;
   next.name = withSurname(next.name, surname.name);
   people.shift();
-}
-
-function sumOf(entry: Entry, reader: RowReader, meaning: 'partySize' | 'adults' | 'children'): Count | undefined {
-  let sum: Count | undefined;
-  for (const { column, text } of reader.cells(entry.source, meaning)) {
-    const answer = readYesNo(text);
-    const explained = /^\d+(?= ?\([^\d+]*\)$)/.exec(text)?.[0];
-    if (explained) keepInNotes(entry, column, text);
-    const count =
-      readCount(explained ?? text) ?? (answer === undefined ? undefined : { people: Number(answer), children: 0 });
-    if (!count || count.people > MAX_HEAD_COUNT) {
-      refuseCount(entry, reader, column, text);
-      continue;
-    }
-    entry.sizeColumn ??= column;
-    sum = sum ? { people: sum.people + count.people, children: sum.children + count.children } : count;
-  }
-  return sum;
-}
-
-function refuseCount(entry: Entry, reader: RowReader, column: Column, text: string): void {
-  reader.log.warn('bad_count', entry.source.number, text, column);
-  keepInNotes(entry, column, text);
 }
 
 function add(entry: Entry, people: Mention[], slot?: string): void {
@@ -165,7 +109,7 @@ function standInName(entry: Entry, reader: RowReader): string {
   return name;
 }
 
-function readCompanionCells(entry: Entry, reader: RowReader): { count?: Count; yes: boolean } {
+function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats {
   const row = entry.source;
   const surnames = reader.cells(row, 'companionLastName');
   const inNameCell = entry.people.slice();

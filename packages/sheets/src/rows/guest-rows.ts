@@ -1,131 +1,14 @@
-import type { Rsvp } from '@guestlist/domain';
 import { isBlank } from '../cells/answers';
 import { isPhoneLike } from '../cells/phones';
 import { hasBullet } from '../cells/remarks';
-import { withMeaning, type Column } from '../columns/column';
-import { headerWords, readHeader } from '../columns/read-header';
+import { SAMPLE_SIZE, withMeaning, type Column } from '../columns/column';
 import type { SheetLog } from '../sheet-log';
 import { shareOf } from '../words/words';
-import { MONEY, PERSON } from '../columns/header-words';
-import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { scoreHeader } from './find-header';
 import { judgeRow, type RowSetting } from './not-guests';
+import { rowSummary, type Section, type SourceRow } from './source-rows';
 
-const BARE_NAME = /^(?:nome|name|nombre)$/i;
-const ABOUT_GOODS = /^(?:size|tamanho|talla)$/;
 /** What formulas and checkboxes show in a template's spare rows. */
 const UNUSED_CELL = /^(?:0|false|falso)$/i;
-
-/** What the heading above a row says of it. */
-export interface Section {
-  table?: string;
-  group?: string;
-  family?: string;
-  rsvp?: Rsvp;
-}
-
-export interface SourceRow {
-  /** As the spreadsheet shows it. */
-  number: number;
-  cells: string[];
-  afterBlank: boolean;
-  /** Columns in which the cell is merged with the one above. */
-  merged?: Set<number>;
-  spans?: boolean;
-  section?: Section;
-}
-
-export function rowSummary(cells: string[]): string {
-  return cells.filter(Boolean).join(' · ');
-}
-
-/**
- * Drops repeated headers and tables of other things. A second table of guests is kept, with its cells moved under the
- * first one's headers; `headers` gains any that are new.
- */
-export function keepGuestTables(rows: SourceRow[], headers: string[], log: SheetLog): SourceRow[] {
-  const kept: SourceRow[] = [];
-  const first = headers.map(headerWords).join();
-  const [firstCell] = headers.filter(Boolean);
-  let places: number[] | undefined;
-  let skipping = false;
-  for (const [place, row] of rows.entries()) {
-    const previous = kept.at(-1);
-    const underTitle =
-      previous?.number === row.number - 1 && previous.afterBlank && previous.cells.filter(Boolean).length === 1;
-    const filled = row.cells.filter(Boolean);
-    const repeated =
-      filled[0]?.toLowerCase() === firstCell?.toLowerCase() && row.cells.map(headerWords).join() === first;
-    const header =
-      !repeated && filled.length > 1 && (row.afterBlank || underTitle || skipping) ? scoreHeader(row.cells) : undefined;
-    const isHeader =
-      header !== undefined &&
-      (header.score >= Math.max(2, filled.length * 0.6) ||
-        (header.score > 0 && filled.some((cell) => BARE_NAME.test(cell))));
-    const listsThings =
-      isHeader && (header.listsThings || (header.namesGuests && namesThings(rows.slice(place, place + 20), headers)));
-    if (repeated || (isHeader && header.namesGuests && !listsThings)) {
-      places = repeated || headers.length === 0 ? undefined : placeUnder(headers, row.cells);
-      skipping = false;
-      log.warn('text_skipped', row.number, rowSummary(row.cells));
-      continue;
-    }
-    if (
-      isHeader &&
-      !skipping &&
-      (listsThings || header.score === filled.length || readHeader(filled[0] ?? '').kind === 'table') &&
-      !/\d/.test(filled.join(''))
-    ) {
-      skipping = true;
-      if (underTitle) log.warn('other_table_skipped', previous.number, rowSummary(kept.pop()?.cells ?? []));
-    }
-    if (skipping) log.warn('other_table_skipped', row.number, rowSummary(row.cells));
-    else kept.push(places ? { ...row, cells: moved(row.cells, places, headers.length), merged: undefined } : row);
-  }
-  return kept;
-}
-
-/** "Coupon, Name, Uses": a bare name beside a column that is new to the sheet, over rows that name nobody. */
-function namesThings([header, ...below]: SourceRow[], headers: string[]): boolean {
-  const clues = (header?.cells ?? []).filter(Boolean).map(readHeader);
-  const known = new Set(headers.map(headerWords));
-  const end = below.findIndex(({ afterBlank }) => afterBlank);
-  const cells = (end > 0 ? below.slice(0, end) : below).flatMap((row) => row.cells);
-  return (
-    clues.every(({ kind, words }) => ['unknown', 'field', 'name', 'partySize'].includes(kind) && !PERSON.test(words)) &&
-    clues.some(
-      ({ kind, words }) => !known.has(words) && (kind === 'unknown' || ABOUT_GOODS.test(words) || MONEY.test(words)),
-    ) &&
-    !cells.some(
-      (cell) =>
-        isPhoneLike(cell) ||
-        cell.includes('@') ||
-        cell.split(' ', 4).some((word) => startsWithGivenName(word) || startsWithSurname(word)),
-    )
-  );
-}
-
-function placeUnder(headers: string[], others: string[]): number[] {
-  const taken = new Set<number>();
-  const clues = headers.map(readHeader);
-  return others.map((header) => {
-    const { kind, words, slot } = readHeader(header);
-    const free = (test: (clue: (typeof clues)[number]) => boolean): number =>
-      clues.findIndex((clue, index) => !taken.has(index) && test(clue));
-    let place = free((clue) => clue.words === words);
-    if (place < 0 && kind !== 'field' && kind !== 'unknown')
-      place = free((clue) => clue.kind === kind && clue.slot === slot);
-    if (place < 0) place = headers.push(header) - 1;
-    taken.add(place);
-    return place;
-  });
-}
-
-function moved(cells: string[], places: number[], width: number): string[] {
-  const row = Array.from({ length: width }, () => '');
-  cells.forEach((cell, index) => (row[places[index] ?? row.length] = cell));
-  return row;
-}
 
 /** The rows that hold guests, each with its section, and the last grand total that the file states. */
 export function keepGuestRows(
@@ -145,7 +28,7 @@ export function keepGuestRows(
     columns
       .filter(({ index, meaning }) => meaning !== 'ignore' && !isBlank(row.cells[index] ?? ''))
       .map(({ index }) => index);
-  const sample = rows.slice(0, 300);
+  const sample = rows.slice(0, SAMPLE_SIZE);
   const wideRows = sample.filter((row) => filledIn(row).length > 1);
   const wide = wideRows.length > 0 && wideRows.length >= sample.length / 2;
   const usual = {

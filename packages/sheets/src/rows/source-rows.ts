@@ -1,6 +1,29 @@
+import type { Rsvp } from '@guestlist/domain';
 import { withMeaning, type Column } from '../columns/column';
 import type { Grid } from '../files/grid';
-import type { SourceRow } from './guest-rows';
+
+/** What the heading above a row says of it. */
+export interface Section {
+  table?: string;
+  group?: string;
+  family?: string;
+  rsvp?: Rsvp;
+}
+
+export interface SourceRow {
+  /** As the spreadsheet shows it. */
+  number: number;
+  cells: string[];
+  afterBlank: boolean;
+  /** Columns in which the cell is merged with the one above. */
+  merged?: Set<number>;
+  spans?: boolean;
+  section?: Section;
+}
+
+export function rowSummary(cells: string[]): string {
+  return cells.filter(Boolean).join(' · ');
+}
 
 /** The filled rows from index `start` on, with what the sheet's merges say of each. */
 export function sourceRows({ rows, merges }: Grid, start: number): SourceRow[] {

@@ -2,8 +2,7 @@ import { withMeaning, type Column } from '../columns/column';
 import { FAMILY } from '../columns/header-words';
 import type { SheetLog } from '../sheet-log';
 import { shareOf } from '../words/words';
-import type { SourceRow } from './guest-rows';
-import { fillMerged } from './source-rows';
+import { fillMerged, type SourceRow } from './source-rows';
 
 /** A table, group or surname that is written once, left of the names it heads, reads like a merged cell. */
 export function fillWrittenOnce(guests: SourceRow[], columns: Column[], log: SheetLog): void {

@@ -118,3 +118,8 @@ export function isSameName(name: string | undefined, other: string | undefined):
 export function isListHeading(header: string): boolean {
   return isCircle(header) || /^(?:mesa|table) \d+$/i.test(header);
 }
+
+/** The last word, folded. A first name alone has none. */
+export function surnameOf(name = ''): string | undefined {
+  return wordsOf(name).split(' ').slice(1).at(-1);
+}

@@ -1,0 +1,64 @@
+import { isNamedFamily } from '../words/people-words';
+import { shareOf, wordsOf } from '../words/words';
+import { SAMPLE_SIZE, withMeaning, type Column } from './column';
+
+// Columns that turn out to say which rows make one party.
+
+/** "ID do titular" points to a row's own id, or else is a key that the party shares. */
+export function settleLeadIds(columns: Column[]): void {
+  const link = columns.find(({ clue, values }) => clue.kind === 'leadId' && values.length > 0);
+  if (!link || withMeaning(columns, 'household').length > 0) return;
+  const ids = withMeaning(columns, 'field', 'ignore').find((column) => {
+    const own = new Set(column.values);
+    return (
+      column !== link &&
+      own.size === column.values.length &&
+      shareOf(link.values.slice(0, 50), (id) => own.has(id)) > 0.7
+    );
+  });
+  if (ids) {
+    for (const roles of withMeaning(columns, 'companionOf')) roles.meaning = 'field';
+    link.meaning = 'companionOf';
+    link.idsAt = ids.index;
+  } else if (new Set(link.values).size < link.values.length) link.meaning = 'household';
+}
+
+/** A "Nº" that counts up, but repeats or skips some rows on its way, numbers the invitations. */
+export function settleRowNumbers(columns: Column[], rows: string[][]): void {
+  const [name] = withMeaning(columns, 'name', 'firstName');
+  const column = columns.find(({ clue }) => clue.kind === 'rowNumber');
+  if (!name || !column || withMeaning(columns, 'household', 'label').length > 0) return;
+  const cells = rows.slice(0, SAMPLE_SIZE).flatMap((row) => (row[name.index] ? [row[column.index] ?? ''] : []));
+  const numbers = cells.filter(Boolean).map(Number);
+  const last = numbers.at(-1) ?? 0;
+  const countsUp = numbers.every((number, place) => [0, 1].includes(number - (numbers[place - 1] ?? 0)));
+  // Rows that were added at the end without a number say nothing.
+  const numbered = cells.findLastIndex(Boolean) + 1;
+  if (countsUp && last > 1 && numbered - last >= Math.max(2, numbered * 0.15)) column.meaning = 'household';
+}
+
+/** "Group" may hold households, and "Family" may hold whole sides: the sizes and the values tell. */
+export function settleGroups(columns: Column[], rows: string[][]): void {
+  const names = withMeaning(columns, 'name', 'lastName');
+  for (const column of withMeaning(columns, 'group', 'household')) {
+    const { values, index, clue } = column;
+    const meanSize = values.length / new Set(values.map(wordsOf)).size;
+    if (column.meaning === 'household') {
+      if (meanSize > 8 && clue.kind !== 'household') column.meaning = 'group';
+    } else if (
+      /^(?:grupo|group)(?: name)?$|^nome do grupo$/.test(clue.words) &&
+      meanSize <= 6 &&
+      withMeaning(columns, 'label', 'household', 'companions', 'companionCount').length === 0
+    ) {
+      const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => row[index]);
+      const namesItsPeople = (row: string[]): boolean => {
+        const own = new Set(names.flatMap((name) => wordsOf(row[name.index] ?? '').split(' ')));
+        return wordsOf(row[index] ?? '')
+          .split(' ')
+          .some((word) => word.length > 2 && own.has(word));
+      };
+      const isKey = (value = ''): boolean => /^\p{L}{0,3}[- ]?\d+$/u.test(value) || isNamedFamily(value);
+      if (shareOf(filled, (row) => isKey(row[index]) || namesItsPeople(row)) >= 0.5) column.meaning = 'household';
+    }
+  }
+}
