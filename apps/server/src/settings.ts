@@ -47,7 +47,10 @@ const settingsSchema = v.object({
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'), 'warn'),
 });
 
-export type Settings = v.InferOutput<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema> & {
+  /** Set by `--lan`. Staff at the venue can reach it and guests at home cannot, so no invitation links to it. */
+  lanUrl?: string;
+};
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));

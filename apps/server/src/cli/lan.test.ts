@@ -1,5 +1,6 @@
 import { stripVTControlCharacters } from 'node:util';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../testing';
 import { lanAddress, lanLines } from './lan';
 
 const at = (address, internal = false) => [{ address, internal, family: 'IPv4' }];
@@ -17,4 +18,18 @@ test('warns only of plain HTTP, in lines that a terminal does not break', async 
   expect(plain).toContain('reopening it offline needs HTTPS');
   expect(plain.split('\n').filter(({ length }) => length >= 80)).toEqual([]);
   expect(await printed('https://guests.example.com')).not.toContain('HTTP');
+});
+
+test("the venue's address goes into the door link, and into no invitation", async () => {
+  const server = await startTestServer();
+  onTestFinished(() => server.stop());
+  server.services.settings.lanUrl = 'http://192.168.0.7:3000';
+  const producer = await server.signUp('Paula');
+  const eventId = await producer.createEvent();
+  await producer.addGuest(eventId, 'Marina Costa', { phone: '+5551999990000' });
+
+  expect((await producer.must('PUT', `/events/${eventId}/links/door`)).url).toContain('http://192.168.0.7:3000/');
+  const { message } = await producer.must('GET', `/events/${eventId}/rsvp/preview?kind=invitation`);
+  expect(message).toContain('Marina');
+  expect(message).not.toContain('http');
 });

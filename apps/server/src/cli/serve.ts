@@ -16,7 +16,7 @@ export async function serve({ lan }: { lan?: boolean }): Promise<void> {
   const lanHost = lan ? lanAddress(networkInterfaces()) : undefined;
   const settings = readSettings(lan ? { ...process.env, HOST: '0.0.0.0' } : process.env);
   const server = await startServer({ settings, frontEnds: FRONT_ENDS });
-  if (lanHost) settings.PUBLIC_URL ??= `http://${lanHost}:${server.port}`;
+  if (lanHost) settings.lanUrl = `http://${lanHost}:${server.port}`;
   const origin = originOf(settings, server.port);
   const { db, database } = server.services;
   const closeChannel =
