@@ -40,7 +40,7 @@ const ABOUT_COMING = containing(
 const DECLINED =
   containing(`regrets?, regretfully, declin\\w+, recus\\w+, rechaz\\w+, cancel\\w+, ausente, ausencia, absent,
   desist\\w+, negad[ao], negativo, infelizmente, unfortunately, sadly, sorry, apolog\\w+, lamento, lamentablemente, reembolsad[ao],
-  estornad[ao], expirad[ao], expired, refunded, rejected, rejeitad[ao], miss, no show, from afar`);
+  estornad[ao], expirad[ao], expired, refunded, void(?:ed)?, anulad[ao], rejected, rejeitad[ao], miss, no show, from afar`);
 const CONFIRMED = containing(
   COMING,
   `sim, si, yes, confirm\\w+, conf, accept\\w*, aceit\\w+, acept\\w+, count me in, ^ja$, ^ok, booked, aprovad[ao], approved,

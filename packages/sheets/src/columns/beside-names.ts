@@ -4,10 +4,13 @@ import { isNamedFamily, isNameLike, isSameName, surnameOf } from '../words/peopl
 import { shareOf, wordsOf } from '../words/words';
 import { withMeaning, type Column } from './column';
 import { MAYBE_COMPANION } from './header-words';
+import type { HeaderKind } from './read-header';
 
 // What a column's values say when they are held against the name in the same row.
 
 const ROWS_COMPARED = 100;
+/** A custom field with such a header is one for want of a better reading. */
+const UNSETTLED = new Set<HeaderKind>(['unknown', 'name', 'firstName', 'rsvp', 'partySize', 'rowNumber']);
 
 function pairsOf(name: Column, other: Column, rows: string[][]): [name: string, other: string][] {
   return rows.slice(0, ROWS_COMPARED).flatMap((row): [string, string][] => {
@@ -81,6 +84,6 @@ export function settleUnknownCounts(columns: Column[], rows: string[][]): void {
 
 export function unexplained(columns: Column[]): Column[] {
   return withMeaning(columns, 'field').filter(
-    ({ chosen, clue }) => !chosen && !clue.standIn && ['unknown', 'name', 'rsvp'].includes(clue.kind),
+    ({ chosen, clue }) => !chosen && !clue.standIn && UNSETTLED.has(clue.kind),
   );
 }

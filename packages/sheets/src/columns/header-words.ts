@@ -39,11 +39,11 @@ export const BUYER =
 
 export const COMPANION = containing(
   PARTNER_WORDS,
-  `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus \\ds?, ^addt?l$, mais 1, dependentes?, agregados?,
+  `acompanhantes?, acomp, acompanhad[ao], acompanantes?, acompanad[ao], companions?, plus ?ones?, plus \\ds?, ^addt?l$, mais 1, dependente?s?, agregados?,
   accompanying, accompanied, ^extras?$, ^additional$, ^adicionais$, ^adicional(?:es)?$, bring(?:ing)? (?:a guest|a date|someone|somebody|anyone|anybody|guests),
   (?:additional|extra|other) (?:guests?|people|persons?|names|attendees?|seats?|tickets?), your guests?, quem (?:vai|vem|ira) com,
   (?:convidados?|invitados?|pessoas?|personas?|convites?|pases?|boletos?) (?:extras?|adicion\\w+|a mais), alguem, alguien, (?:anyone|someone) (?:be )?(?:joining|coming), ^guest (?:allowed|permitted), (?:with|and) guest$, com direito a, others (?:in|attending|coming),
-  (?:outros|demais) (?:nomes|convidados|membros), com voce, contigo, with you, alem de voce, besides you,
+  (?:outr[ao]s|demais) (?:nomes|convidados|membros|pessoas|integrantes), ^dep \\d, ^so (?:first|last|name), com voce, contigo, with you, alem de voce, besides you,
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
   (?:everyone|anyone|who) else, quem mais, quien mas, com quem, con quien, with whom, mais quant[ao]s, quant[ao]s a mais,
   how many (?:more|others), secondary (?:guest|first|last|name), add?t?n? l guests?, addt?l guests?,
@@ -89,7 +89,7 @@ export const MAYBE_PHONE = exactly(
   '(?:numero (?:de |para )?)?(?:contatos?|contactos?|contact(?: info)?), numero, number',
 );
 export const COUNTRY_CODE = containing(
-  'ddi, country code, (?:codigo|cod) (?:d[eo]l? )?pais, dial(?:ing)? code, calling code, indicativo, prefijo',
+  'ddi, country code, (?:codigo|cod) (?:d[eo]l? )?pais, dial(?:ing)? code, calling code, (?:intl|international) (?:code|prefix), indicativo, prefijo',
 );
 export const AREA_CODE = containing('ddd, area code, (?:codigo|cod) (?:de )?area, lada');
 export const TABLE = containing('mesas?, tables?, tbl, seating, seated, sentad[ao]s?');
@@ -129,7 +129,7 @@ export const GROUP =
 export const BAND = containing(
   'faixa etaria, ^faixa$, idades?, edad(?:es)?, ages?, adulto? (?:ou |o |or )?(?:crianca|nino|child|kid), crianca (?:ou )?adulto',
 );
-export const CHARGE = containing('custo, cobranca, charge, pagante, pagamento, tarifa');
+export const CHARGE = containing('custo, cobranca, charge, pagante, pagamento, payment, tarifa');
 export const NOTES = containing('obs, observac\\w+, notes?, notas?, comments?, comentarios?, remarks?, anotac\\w+');
 export const AUTHORISED = containing('autorizado por, authori[sz]ed by');
 export const ROW_NUMBER = exactly('n, no, nr, nro, num, numero, number, ordem, seq, item, id, index, linha, row');

@@ -57,7 +57,8 @@ export function settleGroups(columns: Column[], rows: string[][]): void {
           .split(' ')
           .some((word) => word.length > 2 && own.has(word));
       };
-      const isKey = (value = ''): boolean => /^\p{L}{0,3}[- ]?\d+$/u.test(value) || isNamedFamily(value);
+      const isKey = (value = ''): boolean =>
+        /^\p{L}{0,3}[- ]?\d+$|^(?=.*\d)[\w-]{8,}$/u.test(value) || isNamedFamily(value);
       if (shareOf(filled, (row) => isKey(row[index]) || namesItsPeople(row)) >= 0.5) column.meaning = 'household';
     }
   }

@@ -5,6 +5,7 @@ import { isListHeading, isNameLike, isSide } from '../words/people-words';
 import { exactly, shareOf } from '../words/words';
 import { namesOthers, namesTheLead } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
+import { NAME } from './header-words';
 import { headerWords, isFamilySurname } from './read-header';
 
 const HALF_OF_A_COUPLE = exactly(
@@ -16,6 +17,11 @@ function peopleScore({ values }: Column): number {
   const distinct = new Set(values).size / (values.length || 1);
   const names = shareOf(values, (value) => isNameLike(value) && !isSide(value) && !readRsvp(value));
   return names < 0.5 ? 0 : names * distinct + shareOf(values, startsWithGivenName) + Math.min(values.length, 20) / 20;
+}
+
+function mayNameGuests({ clue, values }: Column): boolean {
+  if (['unknown', 'maybePhone', 'rsvp'].includes(clue.kind)) return true;
+  return NAME.test(clue.words) && shareOf(values, startsWithGivenName) > 0.2;
 }
 
 /** Picks the column that names the guest, among several or from none. */
@@ -90,7 +96,7 @@ function findNamesByValues(columns: Column[]): void {
     return;
   }
   const [chosen] = withMeaning(columns, 'field')
-    .filter((column) => ['unknown', 'maybePhone', 'rsvp'].includes(column.clue.kind) && peopleScore(column) > 0)
+    .filter((column) => mayNameGuests(column) && peopleScore(column) > 0)
     .sort((a, b) => peopleScore(b) - b.index / 4 - (peopleScore(a) - a.index / 4))
     .filter(
       (column) =>

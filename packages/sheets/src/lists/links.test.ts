@@ -71,6 +71,24 @@ test.each([
   ],
   ['a total in other words', 'Name,People\nOtto,2\nEveryone,2', ['Otto / ?']],
   ['a number after a possessive', 'Ida Jo and her two kids', ['Ida Jo / ? child / ? child']],
+  ['the rest of an invitation', 'Nome,Demais pessoas do convite\nOtto,Uli; Bo', ['Otto / Uli / Bo']],
+  ['names under the only header that mentions them', 'Relação de nomes,Mesa\nAna Weiss,1', ['Ana Weiss #1']],
+  [
+    'short words for companions',
+    'First,Last,SO First,SO Last,dep1_name\nOtto,Weiss,Uli,Ray,Bo',
+    ['Otto Weiss / Uli Ray / Bo'],
+  ],
+  [
+    'a voided payment from abroad',
+    'Name,Intl code,Phone,Payment\nOtto,44,7400123456,Voided',
+    ['Otto +447400123456 declined'],
+  ],
+  ['a group that holds codes', 'Nome,Grupo\nOtto,id-bb-Q9z1\nIara,\nUli,id-bb-Q9z1', ['Otto / Uli', 'Iara']],
+  [
+    'a bare number that counts the names',
+    'Nome,Nº\nOtto e Uli,2\nCiro + fam,3\nIara,1',
+    ['Otto / Uli', 'Ciro / ? / ?', 'Iara'],
+  ],
 ])('reads %s', async (_, list, parties) => {
   expect(outline(await read(list))).toEqual(parties);
 });

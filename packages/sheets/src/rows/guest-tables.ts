@@ -7,7 +7,7 @@ import { scoreHeader } from './find-header';
 import { rowSummary, type SourceRow } from './source-rows';
 
 const BARE_NAME = /^(?:nome|name|nombre)$/i;
-const ABOUT_GOODS = /^(?:size|tamanho|talla)$/;
+const ABOUT_GOODS = /^(?:size|tamanho|talla|extras?)$/;
 
 /**
  * Drops repeated headers and tables of other things. A second table of guests is kept, with its cells moved under the
@@ -62,7 +62,10 @@ function namesThings([header, ...below]: SourceRow[], headers: string[]): boolea
   const end = below.findIndex(({ afterBlank }) => afterBlank);
   const cells = (end > 0 ? below.slice(0, end) : below).flatMap((row) => row.cells);
   return (
-    clues.every(({ kind, words }) => ['unknown', 'field', 'name', 'partySize'].includes(kind) && !PERSON.test(words)) &&
+    clues.every(
+      ({ kind, words }) =>
+        ABOUT_GOODS.test(words) || (['unknown', 'field', 'name', 'partySize'].includes(kind) && !PERSON.test(words)),
+    ) &&
     clues.some(
       ({ kind, words }) => !known.has(words) && (kind === 'unknown' || ABOUT_GOODS.test(words) || MONEY.test(words)),
     ) &&
