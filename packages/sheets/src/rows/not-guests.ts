@@ -68,8 +68,7 @@ export interface RowSetting {
 export function judgeRow(row: RowSetting): RowVerdict {
   const text = undecorated(row.text.slice(0, 400));
   const words = wordsOf(text);
-  const onlyNumbers = row.others.every((cell) => readCount(cell) !== undefined);
-  if (isTotal(row, words, onlyNumbers)) {
+  if (isTotal(row, words)) {
     const numbers = [...row.others, /\d+/.exec(text)?.[0] ?? ''].flatMap((cell) => readCount(cell)?.people ?? []);
     const whole = /^(?:grand )?total(?: geral| general| de (?:pessoas|convidados|invitados)| guests)?(?: \d+.*)?$/.test(
       words,
@@ -92,17 +91,22 @@ export function judgeRow(row: RowSetting): RowVerdict {
   // A template explains its columns in the row under the header.
   if (row.opensTable && !personal && NAME.test(words) && !NAME_TO_COME.test(words) && !/[+(]/.test(text))
     return { kind: 'text' };
-  if (!alone && !(onlyNumbers && row.inNameColumn && TABLE_HEADING.exec(text)?.[1])) return { kind: 'guest' };
+  if (!alone && !(row.inNameColumn && TABLE_HEADING.exec(text)?.[1] && besideNumbers(row))) return { kind: 'guest' };
   return judgeLoneCell(row, text, words, personal);
 }
 
-function isTotal(row: RowSetting, words: string, onlyNumbers: boolean): boolean {
+/** Slow, so it is asked only of a row whose words suggest a total or a table. */
+function besideNumbers({ others }: RowSetting): boolean {
+  return others.every((cell) => readCount(cell) !== undefined);
+}
+
+function isTotal(row: RowSetting, words: string): boolean {
   if (TOTAL.test(words))
-    return /^(?:sub ?|grand )?total/.test(words) || (onlyNumbers && !/^sum[a ]+\p{L}+$/u.test(words));
+    return /^(?:sub ?|grand )?total/.test(words) || (besideNumbers(row) && !/^sum[a ]+\p{L}+$/u.test(words));
   const named = row.inNameColumn && /\p{L}/u.test(words);
   if (!named && row.others.some((cell) => TOTAL.test(wordsOf(cell)))) return true;
   const counts = /\d/.test(words) || row.others.length > 0;
-  return counts && onlyNumbers && TALLY.test(words) && /\p{L}/u.test(words) && !row.text.startsWith('+');
+  return counts && TALLY.test(words) && besideNumbers(row) && /\p{L}/u.test(words) && !row.text.startsWith('+');
 }
 
 function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
