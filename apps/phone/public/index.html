@@ -10,7 +10,11 @@
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#171213" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/app/app.webmanifest" />
-    <link rel="icon" href="/app/icon-192.png" />
+    <!-- Inline, since a browser asks for an icon again at every change of screen. -->
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='20 20 50 50'%3E%3Cpath fill='%237A1626' d='M0 0h99v99H0z'/%3E%3Cpath fill='none' stroke='%23FBF7EE' stroke-width='5' d='M30 46l10 10 21-23'/%3E%3C/svg%3E"
+    />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <link rel="preload" href="/app/serif-latin.woff2" as="font" type="font/woff2" crossorigin />
     <style id="expo-reset">

@@ -31,7 +31,7 @@ function opposite(list: EventList, { operation, replaced, seenCheckIns }: Step[n
 }
 
 /** Undo and redo of this tab's own changes, online or not. A value that someone changed since is left alone. */
-export class UndoStack {
+class UndoStack {
   readonly state = createStore<Record<Direction, Step[]>>(() => ({ undo: [], redo: [] }));
 
   constructor(private readonly event: EventSync) {}

@@ -1,6 +1,7 @@
 import type { Access as Requirement, Author, Role, User } from '@guestlist/domain';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { membershipStands } from '../events/memberships';
 import { failure } from '../http/http-error';
@@ -59,7 +60,7 @@ export class Access {
   private async lookUp(questions: readonly Question[]): Promise<(Caller | undefined)[]> {
     const sessionIds = questions.map(({ sessionId }) => sessionId);
     const eventIds = questions.map(({ eventId }) => eventId ?? null);
-    const { rows } = await sql<Caller & { place: number }>`
+    const { rows } = await sql<Caller & { place: number }>`${prepared}
       select asked.place::int, asked.session_id, users.id, users.display_name, users.kind, users.administrator,
         (select memberships.role from memberships join events on events.id = memberships.event_id
          where memberships.event_id = asked.event_id and memberships.user_id = users.id

@@ -3,6 +3,7 @@ import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { messageOf, OperatorError } from '../operator-error';
 import { connect, type Database } from './database';
+import { preparingPool } from './prepared';
 import { Signals, type Signal } from './signals';
 
 const CHANNEL = 'guestlist';
@@ -79,7 +80,7 @@ export async function openPostgres(url: string): Promise<Database> {
     throw new OperatorError(`Cannot use the Postgres in DATABASE_URL: ${messageOf(error)}`);
   }
   const relay = relaySignals(pool, config);
-  const db = connect(new PostgresDialect({ pool }));
+  const db = connect(new PostgresDialect({ pool: preparingPool(pool) }));
   return {
     db,
     signals: relay.signals,

@@ -16,6 +16,7 @@ import {
   type Setup,
 } from '@guestlist/domain';
 import { sql } from 'kysely';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
 import { failure } from '../http/http-error';
 import { newMark } from './cursor';
@@ -107,7 +108,7 @@ export class ListTransaction {
       draft.setup === head.setup
         ? sql``
         : sql`, setup = ${JSON.stringify(draft.setup)}::text::json, setup_version = ${version}, ends_at = ${new Date(draft.setup.endsAt)}`;
-    await sql`
+    await sql`${prepared}
       with ${storingParties(eventId, version, draft.changed, (id) => this.loaded.get(id)?.id)},
       logged as (${logging}),
       marked as (insert into event_versions values (${eventId}, ${version}, ${newMark()}))
