@@ -11,7 +11,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const KEPT = { daily: 7, 'before-upgrade': 3, 'before-restore': 3 };
 
 /** The file gets its name only once it is whole and on disk. */
-async function saveWhole(file: string, write: (destination: Writable) => Promise<void>): Promise<void> {
+export async function saveWhole(file: string, write: (destination: Writable) => Promise<void>): Promise<void> {
   const unfinished = `${file}.unfinished`;
   try {
     fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
