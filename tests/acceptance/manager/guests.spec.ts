@@ -228,3 +228,24 @@ test('a party is added in one line and worked on in its drawer', async ({ server
     companions: [{}, {}, { name: 'Bia Dias' }],
   });
 });
+
+test('columns are as wide as what they hold, and as a check-in still to come', async ({ server, open }) => {
+  const producer = await server.signUp('Paula');
+  const eventId = await producer.createEvent();
+  const { id } = await producer.addGuest(eventId, 'Rui Prado', {
+    table: 'Mesa dos padrinhos',
+    group: 'Amigos da faculdade',
+  });
+  const page = await open(`/manager/events/${eventId}/guests`, { as: producer, locale: 'pt-BR' });
+  await expect(page.getByText('Amigos da faculdade')).toBeVisible();
+  await producer.checkIn(eventId, id);
+  await expect(page.getByText(/Presente \d/)).toBeVisible();
+  const clipped = await page.locator('[role=gridcell] > span').evaluateAll((texts) =>
+    texts.flatMap((text) => {
+      const cell = text.parentElement!;
+      const edge = cell.getBoundingClientRect().right - parseFloat(getComputedStyle(cell).paddingRight);
+      return text.getBoundingClientRect().right > edge ? [text.textContent] : [];
+    }),
+  );
+  expect(clipped).toEqual([]);
+});

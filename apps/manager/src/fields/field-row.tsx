@@ -43,7 +43,7 @@ export const FieldRow = memo(function FieldRow({ field, place, isLast, onMove, o
       <Table.Th scope="row" className="serif" fz="md">
         {label}
       </Table.Th>
-      <Table.Td>
+      <Table.Td title={field.options.join('\n')}>
         {words(`fieldKind.${field.kind}`)} <small>{field.options.join(', ')}</small>
       </Table.Td>
       <Table.Td>

@@ -64,7 +64,9 @@ export function FieldsPage(): ReactElement {
                 </Table.Th>
                 <Table.Th className="caps">{t('name')}</Table.Th>
                 <Table.Th className="caps">{t('kind')}</Table.Th>
-                <Table.Th className="caps">{t('seenBy')}</Table.Th>
+                <Table.Th className="caps" w="10rem">
+                  {t('seenBy')}
+                </Table.Th>
                 <Table.Th w="10rem" pos="relative">
                   <VisuallyHidden>{t('actions')}</VisuallyHidden>
                 </Table.Th>

@@ -26,7 +26,10 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 export interface GuestColumn {
   key: string;
   label: string;
+  /** The least: see `fitColumns`. */
   width: number;
+  /** Texts to leave room for, though nobody may have them yet. */
+  foreseen?: string[];
   /** Held by the guest for the whole party. */
   ofParty?: boolean;
   /** The texts that it can take. */
@@ -37,9 +40,6 @@ export interface GuestColumn {
   /** The change that typed text stands for, or why it cannot be taken. Missing on a column that is only read. */
   read?: (typed: string) => PersonChanges | string;
 }
-
-/** Roughly, in the small capitals of a column's title. */
-const TITLE_LETTER_WIDTH = 9;
 
 type Typing = Pick<GuestColumn, 'options' | 'read'>;
 
@@ -75,8 +75,13 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
 
   function custom({ id, label, kind, options }: Field): GuestColumn {
     const set = (value: string | null): PersonChanges => ({ values: { [id]: value } });
-    const width = Math.min(Math.max(label.length * TITLE_LETTER_WIDTH + 32, 130), 280);
-    const column = { key: id, label, width, text: ({ person }: NamedPerson) => person.values[id] ?? '' };
+    const column = {
+      key: id,
+      label,
+      width: 130,
+      foreseen: options,
+      text: ({ person }: NamedPerson) => person.values[id] ?? '',
+    };
     if (kind === 'choice')
       return {
         ...column,
@@ -138,6 +143,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       key: 'presence',
       label: t('presence'),
       width: 140,
+      foreseen: [`${words.status.present} 00:00`],
       text({ person }) {
         const { status, standing } = presenceOf(person);
         const last = standing.at(-1);
@@ -151,7 +157,8 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
     {
       key: 'band',
       label: property.band,
-      width: 116,
+      width: 90,
+      foreseen: Object.values(words.band),
       text: ({ person }) => words.band[person.band],
       ...choice(
         property.band,
@@ -161,7 +168,8 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
     {
       key: 'charge',
       label: property.charge,
-      width: 110,
+      width: 90,
+      foreseen: Object.values(words.charge),
       text: ({ person }) => words.charge[chargeOf(person, setup)],
       ...choice(property.charge, [
         ...charges.map((charge): [string, PersonChanges] => [words.charge[charge], { charge }]),

@@ -60,7 +60,7 @@ body:has(.totals) :global(.mantine-Notifications-root) {
   margin: var(--space-md) 0;
 
   & > :first-child {
-    flex: 0 1 20rem;
+    flex: 0 1 22rem;
   }
 }
 

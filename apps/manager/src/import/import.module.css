@@ -141,7 +141,7 @@
 
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(12.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(16.5rem, 1fr));
   gap: var(--space-lg) var(--space-md);
   margin: 0;
   padding: 0;
