@@ -80,3 +80,19 @@ test('a producer tries the sample, then edits, duplicates, archives and deletes 
     await expect(page.getByRole('listitem').getByRole('heading')).toHaveText(['Gala']);
   });
 });
+
+test("a new event is in the country of the browser's time zone, and takes the example party", async ({
+  server,
+  open,
+}) => {
+  const page = await open('/manager/', { as: await server.signUp('Paula'), timezoneId: 'America/New_York' });
+  await page.getByRole('link', { name: 'Create event' }).click();
+  await expect(page.getByLabel('Country')).toHaveValue('US');
+  await page.getByLabel('Event name').fill('Gala');
+  await page.getByLabel('Starts').fill('2040-05-05T20:00');
+  await page.getByRole('button', { name: 'Create event' }).click();
+  const line = page.getByRole('textbox', { name: 'Add a party' });
+  await line.fill((await line.getAttribute('placeholder'))!.replace('Add a party: ', ''));
+  await line.press('Enter');
+  await expect(page.getByRole('gridcell', { name: '(212) 555-0123' })).toBeVisible();
+});

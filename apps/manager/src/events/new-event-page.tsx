@@ -7,6 +7,7 @@ import { useHistoryState } from 'wouter/use-browser-location';
 import { PageHeader } from '../kit/page';
 import { HomeFrame } from '../shell/home-frame';
 import { EventForm, type FormDetails } from './event-form';
+import { countryOf } from './time-zones';
 
 /** Passed as history state to start from another event. */
 export interface Duplication {
@@ -37,7 +38,7 @@ export function NewEventPage(): ReactElement {
     <HomeFrame>
       <PageHeader title={t('newEvent')} hint={duplication && t('duplicateHint')} />
       <EventForm
-        initial={duplication?.details ?? { name: '', timeZone, country: 'BR', language }}
+        initial={duplication?.details ?? { name: '', timeZone, country: countryOf(timeZone) ?? 'BR', language }}
         action={t('create')}
         problem={error?.message}
         onSave={create}

@@ -8,6 +8,10 @@ import styles from './guests.module.css';
 import { readPartyLine } from './party-line';
 import { useListActions } from './use-list-actions';
 
+/** One that is accepted if typed as shown. */
+const examplePhone = (country: string): string =>
+  formatPhone(country === 'BR' ? '+5551999990000' : '+12125550123', country);
+
 export const QuickAdd = memo(function QuickAdd(): ReactElement {
   const t = useTexts(guestTexts);
   const word = useTexts(vocabulary);
@@ -43,7 +47,7 @@ export const QuickAdd = memo(function QuickAdd(): ReactElement {
     >
       <TextInput
         aria-label={t('addParty')}
-        placeholder={t('addExample')}
+        placeholder={t('addExample', { phone: examplePhone(country) })}
         description={problem ? undefined : name ? reading.filter(Boolean).join(' · ') : t('addHint')}
         inputWrapperOrder={['input', 'description', 'error']}
         error={problem}

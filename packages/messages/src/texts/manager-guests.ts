@@ -16,7 +16,7 @@ export const guestTexts = defineTexts(
     pastedTooMany:
       'The pasted cells go past the end of the list, so nothing was changed. To add guests, paste them on the Import page.',
     addParty: 'Add a party',
-    addExample: 'Add a party: Carla Dias, Bia Dias +1 table 4 (51) 99999-0000',
+    addExample: 'Add a party: Carla Dias, Bia Dias +1 table 4 {{phone}}',
     addHint:
       'Commas part the names, and +2 adds two unnamed seats. In the list, type to edit a cell; Ctrl+Enter opens the party.',
     add: 'Add',
@@ -92,7 +92,7 @@ export const guestTexts = defineTexts(
     pastedTooMany:
       'As células coladas passam do fim da lista, e nada foi alterado. Para adicionar convidados, cole-os na página Importar.',
     addParty: 'Adicionar convite',
-    addExample: 'Adicione um convite: Carla Dias, Bia Dias +1 mesa 4 (51) 99999-0000',
+    addExample: 'Adicione um convite: Carla Dias, Bia Dias +1 mesa 4 {{phone}}',
     addHint:
       'Vírgulas separam os nomes, e +2 cria dois lugares sem nome. Na lista, digite para editar; Ctrl+Enter abre o convite.',
     add: 'Adicionar',
