@@ -52,10 +52,12 @@ export function SittersEntry({ sitters: { party, people } }: { sitters: Sitters 
   const { found } = useSeating();
   const nameOf = ({ name }: Person | Party): string => name ?? word('unnamedSeat');
   const givenName = ({ name }: Person): string | undefined => name?.split(' ')[0];
-  const shortName = (person: Person): string =>
-    people.some((other) => other !== person && givenName(other) === givenName(person))
-      ? nameOf(person)
-      : (givenName(person) ?? nameOf(person));
+  const unnamed = people.filter(({ name }) => name === undefined);
+  function shortName(person: Person): string {
+    const given = givenName(person);
+    if (given === undefined) return `+${unnamed.indexOf(person) + 1}`;
+    return people.some((other) => other !== person && givenName(other) === given) ? nameOf(person) : given;
+  }
   const [first = party, ...others] = people;
   const lead = first.name ?? `${word('unnamedSeat')} (${party.name})`;
   const who = others.length > 0 ? `${lead} +${others.length}` : lead;
