@@ -4,6 +4,7 @@ import { shareTexts } from '@guestlist/messages/share-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import { dateAndTime } from '../events/event-time';
 import { Field, Form } from '../kit/form';
 import { useSubmit } from '../kit/use-submit';
 
@@ -19,7 +20,7 @@ export function ClientLimits(): ReactElement {
   // Only what was typed in: the other field keeps following the event.
   const [typed, setTyped] = useState<{ closes?: string; cap?: string }>({});
   const [problems, setProblems] = useState<typeof typed>({});
-  const start = new Date(startsAt).toLocaleString(language, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
+  const start = dateAndTime(startsAt, timeZone, language);
 
   async function save(form: HTMLFormElement): Promise<void> {
     const changes: EventChanges = {};

@@ -4,6 +4,7 @@ import { shareTexts } from '@guestlist/messages/share-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button } from '@mantine/core';
 import { useCallback, type ReactElement } from 'react';
+import { dateAndTime } from '../events/event-time';
 import { Awaiting, Help, Line, Lines } from '../kit/lines';
 import { useSubmit } from '../kit/use-submit';
 
@@ -28,12 +29,7 @@ export function ClientRemovals(): ReactElement {
           if (!party || !person || isListed(person)) return [];
           const others =
             person === party ? everyoneIn(party).filter(({ deletedAt }) => deletedAt === at).length - 1 : 0;
-          const when = new Date(at).toLocaleString(language, {
-            timeZone: list.setup.timeZone,
-            dateStyle: 'medium',
-            timeStyle: 'short',
-          });
-          return [{ party, person, others, when }];
+          return [{ party, person, others, when: dateAndTime(at, list.setup.timeZone, language) }];
         }),
       [removals, language],
     ),
