@@ -32,8 +32,10 @@ export function Provisional({ caveats }: { caveats: Caveat[] }): ReactElement {
           <Stack gap={0} flex={1}>
             <strong>{say.t('provisional')}</strong>
             {caveats.map((caveat, index) => (
-              <Group key={index} justify="space-between" wrap="nowrap">
-                {say.caveat(caveat)}
+              <Group key={index} justify="end" gap={0}>
+                <Text span inherit flex="1 1 16rem">
+                  {say.caveat(caveat)}
+                </Text>
                 {caveat.kind === 'device' && (
                   <Button size="compact-sm" variant="subtle" flex="none" onClick={() => setLost(caveat)}>
                     {t('writeOff')}

@@ -16,6 +16,11 @@ import { Notices, SyncStatus } from './sync-status';
 
 const pageNames = Object.keys(shellTexts.en.page) as PageName[];
 
+/** On a phone the pages are a strip that scrolls. */
+function reveal(link: HTMLElement | null): void {
+  link?.scrollIntoView({ block: 'nearest', inline: 'center' });
+}
+
 function Navigation({ eventId, current }: { eventId: string; current: PageName }): ReactElement {
   const t = useTexts(shellTexts);
   const language = useLanguage();
@@ -36,6 +41,7 @@ function Navigation({ eventId, current }: { eventId: string; current: PageName }
           return (
             <Link
               key={name}
+              ref={name === current ? reveal : undefined}
               href={`/events/${eventId}/${name}`}
               aria-current={name === current ? 'page' : undefined}
               onPointerEnter={Page.preload}
