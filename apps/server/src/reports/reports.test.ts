@@ -100,6 +100,13 @@ test('a device with unsent work makes both provisional, by name, until it is wri
   expect(await pdfText('statement')).not.toContain('PROVISIONAL');
 });
 
+test("the caterer's totals add up to everyone, and a table's heading leaves out who declined", async () => {
+  await paula.addGuest(eventId, 'Hugo', { table: '1' });
+  await paula.addGuest(eventId, 'Iara', { table: '1', rsvp: 'declined' });
+  expect(await pdfText('caterer-sheet')).toMatch(/People 0 8 8 .* Vegan 0 7 Not stated 0 1/);
+  expect(await pdfText('table-list')).toContain('Table 1 · 8 people · 1 declined');
+});
+
 test('prices never reach a receptionist or the client', async () => {
   const client = await paula.admitByLink(eventId, 'client');
   for (const user of [rita, client]) {

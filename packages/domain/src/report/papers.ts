@@ -27,8 +27,12 @@ export function doorListOf(list: EventList): { letter: string; entries: DoorList
   }));
 }
 
-export function tableListOf(list: EventList): { label?: string; items: PersonLine[] }[] {
-  return groupedBy(linesOf(list, 'listed'), ({ table }) => table, tableKey);
+/** Those who declined and have not come are listed, but as on the seating plan they take no seat. */
+export function tableListOf(list: EventList): { label?: string; items: PersonLine[]; declined: number }[] {
+  return groupedBy(linesOf(list, 'listed'), ({ table }) => table, tableKey).map((table) => ({
+    ...table,
+    declined: table.items.filter(({ rsvp, attended }) => rsvp === 'declined' && !attended).length,
+  }));
 }
 
 export interface CatererSheet {
@@ -43,7 +47,8 @@ export interface CatererSheet {
 }
 
 export interface FieldShare {
-  value: string;
+  /** Missing for those with none, who are in the totals so that these add up to everyone. */
+  value?: string;
   confirmed: PersonLine[];
   pending: PersonLine[];
 }
@@ -57,7 +62,7 @@ export function catererSheetOf(list: EventList, fieldIds: readonly string[]): Ca
   const fields = chosen.map(({ id: fieldId, label }) => {
     const valueOf = ({ id }: PersonLine): string | undefined => list.person(id)?.values[fieldId];
     const sharesOf = (lines: PersonLine[]): FieldShare[] =>
-      groupedBy(lines, valueOf).map(({ label: value = '', items }) => ({
+      groupedBy(lines, valueOf).map(({ label: value, items }) => ({
         value,
         confirmed: items.filter(({ rsvp }) => rsvp === 'confirmed'),
         pending: items.filter(({ rsvp }) => rsvp !== 'confirmed'),
@@ -66,7 +71,7 @@ export function catererSheetOf(list: EventList, fieldIds: readonly string[]): Ca
     const tables = groupedBy(answered, ({ table }) => table, tableKey);
     return {
       label,
-      totals: sharesOf(answered),
+      totals: sharesOf(expected),
       tables: tables.map(({ label: table, items }) => ({ table, shares: sharesOf(items) })),
     };
   });

@@ -49,10 +49,11 @@ export function doorListSection(list: EventList, say: Wording): Section {
 
 export function tableListSection(list: EventList, say: Wording): Section {
   return tickSection('table-list', say, () =>
-    tableListOf(list).flatMap(({ label, items }): Row[] => [
-      { cells: [joined(say.table(label), say.term('people', { count: items.length }))], style: 'heading' },
-      ...items.map((line) => tickRow(line, say)),
-    ]),
+    tableListOf(list).flatMap(({ label, items, declined }): Row[] => {
+      const people = say.term('people', { count: items.length - declined });
+      const heading = joined(say.table(label), people, declined > 0 && say.t('declined', { count: declined }));
+      return [{ cells: [heading], style: 'heading' }, ...items.map((line) => tickRow(line, say))];
+    }),
   );
 }
 
@@ -64,6 +65,7 @@ export function catererSections(list: EventList, fieldIds: readonly string[], sa
     cells: [label, count(confirmed), count(pending), count(confirmed) + count(pending)],
     style,
   });
+  const valueOf = ({ value }: FieldShare): string => value ?? t('unstated');
   const who = (share: FieldShare): string =>
     [
       ...share.confirmed.map((line) => say.name(line)),
@@ -85,7 +87,7 @@ export function catererSections(list: EventList, fieldIds: readonly string[], sa
       key: `totals ${label}`,
       title: label,
       columns: [words(label, 4.3), ...counts],
-      rows: () => totals.map((share) => ({ cells: [share.value, share.confirmed.length, share.pending.length] })),
+      rows: () => totals.map((share) => ({ cells: [valueOf(share), share.confirmed.length, share.pending.length] })),
     },
     {
       key: `tables ${label}`,
@@ -94,7 +96,7 @@ export function catererSections(list: EventList, fieldIds: readonly string[], sa
       rows: () =>
         tables.flatMap(({ table = term('noTable'), shares }) =>
           shares.map((share) => ({
-            cells: [table, share.value, who(share), share.confirmed.length, share.pending.length],
+            cells: [table, valueOf(share), who(share), share.confirmed.length, share.pending.length],
           })),
         ),
     },

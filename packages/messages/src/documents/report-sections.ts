@@ -47,12 +47,12 @@ function attendeeSection(key: 'people' | 'declined', lines: PersonLine[], say: W
     key,
     title: t(`section.${key}`),
     columns: [
-      words(term('property.name'), 3.3),
-      words(term('property.table'), 1),
+      words(term('property.name'), 3.6),
+      words(term('property.table'), 0.9),
       words(t('column.arrived'), 1.3),
       words(t('column.servedBy')),
-      words(t('column.registeredBy')),
-      words(t('column.notes'), 3.2),
+      words(t('column.registeredBy'), 2.4),
+      words(t('column.notes'), 3),
     ],
     rows: () =>
       lines.map((line) => ({

@@ -89,6 +89,8 @@ export const reportTexts = defineTexts(
     paperLeftOut_other: '{{count, number}} people marked on paper have no time, and are not in the curve.',
     pendingMeans: 'Pending people have not answered yet. Those who declined are left out.',
     pendingName: '{{name}} (pending)',
+    declined_one: '1 declined',
+    declined_other: '{{count, number}} declined',
     bill: {
       equivalent: 'Equivalent heads',
       contracted: 'Heads contracted',
@@ -192,6 +194,8 @@ export const reportTexts = defineTexts(
     paperLeftOut_other: '{{count, number}} pessoas marcadas no papel não têm horário e ficam fora do gráfico.',
     pendingMeans: 'Pendentes são os que ainda não responderam. Quem recusou fica de fora.',
     pendingName: '{{name}} (pendente)',
+    declined_one: '1 recusou',
+    declined_other: '{{count, number}} recusaram',
     bill: {
       equivalent: 'Equivalente em inteiras',
       contracted: 'Pagantes contratados',
