@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { walkInIntents } from '@guestlist/domain';
+import { checkInIntents, walkInIntents } from '@guestlist/domain';
 import { expect, expectAccessible, test } from '../../support/browser';
 import { startNight } from './night';
 
@@ -65,7 +65,8 @@ test('the producer follows the night in the manager, and settles the bill', asyn
     await expectAccessible(page);
     await button('Mark 1 person as attended').click();
     await page.getByRole('tab', { name: "Caterer's statement" }).click();
-    await expect(row('Amount', 'Amount due')).toContainText('R$385.25');
+    await expect(page.getByRole('definition')).toHaveText('R$635.75');
+    await expect(row('Amount', 'Due at closing')).toContainText('R$385.25');
     await expect(row('Amendment', 'Amount due')).toContainText('R$635.75');
     await expect(row('Checked in after closing', ze.name)).toContainText('On paper');
     const download = page.waitForEvent('download');
@@ -77,4 +78,41 @@ test('the producer follows the night in the manager, and settles the bill', asyn
       statement: { bill: { dueCents: 38_525 }, amendment: { bill: { dueCents: 63_575 } } },
     });
   });
+});
+
+test("a gala's doors, unnamed seats and fields do not bury what matters", async ({ server, open }) => {
+  const { paula, rita, eventId } = await startNight(server.url);
+  const [meal, tier] = [randomUUID(), randomUUID()];
+  await paula.apply(eventId, [
+    { kind: 'field.add', field: { id: meal, label: 'Meal', kind: 'choice', options: ['Fish'] } },
+    { kind: 'field.add', field: { id: tier, label: 'Tier', kind: 'choice', options: ['Gold'] } },
+  ]);
+  const values = { [meal]: 'Fish', [tier]: 'Gold' };
+  const host = await paula.addGuest(eventId, 'Ethan Smith', { vip: true, values }, Array(10).fill(undefined));
+  const page = await open(`/manager/events/${eventId}/live`, { as: paula });
+  const lines = (name: string) => page.getByRole('region', { name }).getByRole('listitem');
+  await expect(lines('Confirmed and still missing')).toHaveCount(2);
+  for (let door = 1; door <= 8; door++) {
+    const deviceId = `00000000-0000-4000-8000-00000000000${door}`;
+    const waiting = door === 7 ? 3 : 0;
+    await rita.must('POST', `/events/${eventId}/devices`, { deviceId, readyOffline: true, waiting, state: 'on_shift' });
+  }
+  await expect(lines('Door devices').first()).toContainText(/Rita \(7\).*3 changes waiting/);
+  await expect(lines('Door devices')).toHaveCount(6);
+
+  const at = Date.now();
+  const checkIns = checkInIntents([host, ...host.companions].map(({ id }) => ({ id, entries: [] })));
+  await rita.apply(
+    eventId,
+    checkIns.map((intent) => ({ ...intent, at })),
+  );
+  await expect(page.getByText('VIP arrived: Ethan Smith and 10 more')).toBeVisible();
+  await expect(lines('Latest arrivals')).toHaveText([/^Companion of Ethan Smith × 10/, /^Ethan Smith/]);
+
+  await page.getByRole('link', { name: 'Report' }).click();
+  await expect(page.getByText("Rita (7)'s device had 3 unsent changes")).toBeVisible();
+  await page.getByRole('tab', { name: 'By custom field' }).click();
+  await page.getByRole('combobox', { name: 'Field' }).selectOption('By Tier');
+  await expect(page.getByRole('table', { name: 'By Tier' })).toContainText('Gold');
+  await expectAccessible(page);
 });

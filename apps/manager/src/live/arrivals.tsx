@@ -7,7 +7,21 @@ import { Section } from '../kit/page';
 import { useShowMore } from '../kit/use-show-more';
 import styles from './live.module.css';
 
-function People({ lines }: { lines: PersonLine[] }): ReactElement {
+type Line = PersonLine & { seats?: number };
+
+/** A company's unnamed seats, let in together, would fill the screen with one line ten times. */
+function foldSeats(lines: PersonLine[]): Line[] {
+  const same = ['partyId', 'name', 'table', 'origin', 'deleted', 'servedBy', 'arrivedAt'] as const;
+  const folded: Line[] = [];
+  for (const line of lines) {
+    const last = folded.at(-1);
+    if (last && same.every((key) => last[key] === line[key])) last.seats = (last.seats ?? 1) + 1;
+    else folded.push({ ...line });
+  }
+  return folded;
+}
+
+function People({ lines }: { lines: Line[] }): ReactElement {
   const t = useTexts(liveTexts);
   const say = useWording();
   return (
@@ -15,7 +29,10 @@ function People({ lines }: { lines: PersonLine[] }): ReactElement {
       {lines.map((line) => (
         <li key={line.id}>
           <div>
-            <span className="serif">{say.name(line)}</span>
+            <span className="serif">
+              {say.name(line)}
+              {line.seats && ` × ${line.seats}`}
+            </span>
             <span className={`caps ${styles.mark}`}>{marksText(line, say)}</span>
             <small>
               {joined(
@@ -36,7 +53,7 @@ export function LatestArrivals({ lines }: { lines: PersonLine[] }): ReactElement
   const t = useTexts(liveTexts);
   return (
     <Section title={t('latest')} hint={lines.length === 0 && t('nobodyYet')}>
-      <People lines={lines} />
+      <People lines={foldSeats(lines)} />
     </Section>
   );
 }

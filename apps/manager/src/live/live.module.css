@@ -11,6 +11,10 @@
   display: grid;
   grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
   gap: 0 var(--space-xxl);
+
+  & section {
+    padding-bottom: var(--space-sm);
+  }
 }
 
 .lines {
@@ -23,8 +27,11 @@
     align-items: center;
     gap: var(--space-md);
     padding: var(--space-xs) 0;
-    border-bottom: 1px solid var(--rule);
     overflow-wrap: anywhere;
+  }
+
+  & li + li {
+    border-top: 1px solid var(--rule);
   }
 
   & li > div {

@@ -9,7 +9,7 @@ import {
   totalsSection,
 } from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';
-import { Tabs, TextInput } from '@mantine/core';
+import { Group, NativeSelect, Tabs, TextInput } from '@mantine/core';
 import { useThrottledValue } from '@mantine/hooks';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { BigFigures } from './big-figures';
@@ -45,6 +45,10 @@ export function ReportTab(): ReactElement {
     [report, say],
   );
   const current = sections.find(({ key }) => key === chosen) ?? sections[0];
+  // Fields share one tab, since there may be hundreds.
+  const fields = sections.filter(({ key }) => report.byField.some(({ id }) => id === key));
+  const field = fields.find((each) => each === current) ?? fields[0];
+  const tabs = sections.filter((section) => section === field || !fields.includes(section));
   const totals = totalsSection(report, say)
     .rows()
     .map(({ cells }) => cells.map((cell) => cellText(cell, say.language)));
@@ -55,22 +59,31 @@ export function ReportTab(): ReactElement {
       {current && (
         <Tabs value={current.key} onChange={choose}>
           <Tabs.List>
-            {sections.map(({ key, title }) => (
+            {tabs.map(({ key, title }) => (
               <Tabs.Tab key={key} value={key}>
-                {title}
+                {key === field?.key && fields.length > 1 ? t('byField') : title}
               </Tabs.Tab>
             ))}
           </Tabs.List>
           <Tabs.Panel value={current.key}>
-            <TextInput
-              type="search"
-              my="sm"
-              maw="20rem"
-              aria-label={t('filter')}
-              placeholder={t('filter')}
-              value={filter}
-              onChange={({ target }) => setFilter(target.value)}
-            />
+            <Group my="sm">
+              {current === field && fields.length > 1 && (
+                <NativeSelect
+                  aria-label={t('field')}
+                  data={fields.map(({ key, title }) => ({ value: key, label: title }))}
+                  value={field.key}
+                  onChange={({ target }) => choose(target.value)}
+                />
+              )}
+              <TextInput
+                type="search"
+                flex="0 1 20rem"
+                aria-label={t('filter')}
+                placeholder={t('filter')}
+                value={filter}
+                onChange={({ target }) => setFilter(target.value)}
+              />
+            </Group>
             <SectionTable key={current.key} section={current} filter={settledFilter} />
           </Tabs.Panel>
         </Tabs>

@@ -3,6 +3,7 @@ import type { DoorDevice, HeldWork } from '../api/sync';
 import { lookAlikeWalkIns, type LookAlikeWalkIn } from '../duplicates';
 import type { EventList } from '../list/event-list';
 import type { Intent } from '../operations/operation';
+import { namedApart } from './device-names';
 
 /** A reason why the figures may yet change. While there is one, report and statement are provisional. */
 export const caveatSchema = v.variant('kind', [
@@ -47,7 +48,7 @@ export function differentPeopleIntents({ walkIn, resembles }: LookAlikeWalkIn): 
 
 export function caveatsOf(doors: Doors | undefined, lookAlikes: readonly LookAlikeWalkIn[]): Caveat[] {
   const caveats: Caveat[] = doors ? [] : [{ kind: 'doors_unknown' }];
-  for (const { mayHoldWork, deviceId, userId, displayName, heardAt, waiting } of doors?.devices ?? []) {
+  for (const { mayHoldWork, deviceId, userId, displayName, heardAt, waiting } of namedApart(doors?.devices ?? [])) {
     if (mayHoldWork) caveats.push({ kind: 'device', deviceId, userId, displayName, heardAt, waiting });
   }
   for (const { displayName, operations } of doors?.handIns ?? [])

@@ -1,6 +1,7 @@
 export * from '../model/billing';
 export type { Share } from './breakdowns';
 export * from './caveats';
+export * from './device-names';
 export * from './event-clock';
 export * from './figures';
 export * from './forms';

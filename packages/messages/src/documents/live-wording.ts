@@ -47,11 +47,12 @@ export function arrivalNotice(arrivals: readonly PersonLine[], say: Wording): st
   const t = translator(liveTexts, say.language);
   function part(kind: 'vip' | 'walkIn', lines: PersonLine[]): string | undefined {
     if (lines.length === 0) return undefined;
-    const names = lines
-      .slice(0, NAMES_IN_A_NOTICE)
-      .map((line) => say.name(line))
-      .join(', ');
-    const count = lines.length - NAMES_IN_A_NOTICE;
+    // An unnamed seat that follows someone of its party is only counted.
+    const told = lines
+      .filter(({ name, partyId }, at) => name !== undefined || partyId !== lines[at - 1]?.partyId)
+      .slice(0, NAMES_IN_A_NOTICE);
+    const names = told.map((line) => say.name(line)).join(', ');
+    const count = lines.length - told.length;
     return t(`notice.${kind}`, { names: count > 0 ? t('notice.more', { names, count }) : names });
   }
   const vips = arrivals.filter(({ origin }) => origin !== 'walk_in');

@@ -30,13 +30,16 @@ function headsSection({ people, equivalentHeads }: Bill, { t, term }: Wording): 
   };
 }
 
-function billSection(bill: Bill, say: Wording): Section {
+function billSection({ bill, amendment }: Statement, say: Wording): Section {
   const { t } = say;
   const { contract } = bill;
   const line = (item: string, quantity: number, price: number, cents: number): Row => ({
     cells: [item, quantity, moneyOf(bill, price), moneyOf(bill, cents)],
   });
-  const { label, amount } = balanceOf(bill, say);
+  // An amended statement must not show two amounts due.
+  const { label, amount } = amendment
+    ? { label: t('bill.atClosing'), amount: moneyOf(bill, bill.dueCents) }
+    : balanceOf(bill, say);
   return {
     key: 'bill',
     title: t('section.bill'),
@@ -78,7 +81,7 @@ function admissionsSection(key: 'walkIns' | 'late', lines: PersonLine[], say: Wo
           say.arrival(line),
           term(`charge.${line.charge}`),
           line.servedBy ?? '',
-          line.authorisedBy ?? t('unstated'),
+          line.authorisedBy ?? (line.origin === 'walk_in' ? t('unstated') : ''),
         ],
       })),
   };
@@ -106,7 +109,7 @@ function amendmentSections({ bill, amendment }: Statement, say: Wording): Sectio
 export function statementSections(statement: Statement, say: Wording): Section[] {
   return [
     headsSection(statement.bill, say),
-    billSection(statement.bill, say),
+    billSection(statement, say),
     ...amendmentSections(statement, say),
     admissionsSection('walkIns', statement.walkIns, say),
   ];

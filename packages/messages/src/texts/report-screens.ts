@@ -10,6 +10,8 @@ export const reportScreens = defineTexts(
     download: { pdf: 'PDF', xlsx: 'Excel' },
     downloadAs: '{{document}}: download {{format}}',
     filter: 'Filter',
+    byField: 'By custom field',
+    field: 'Field',
     save: 'Save',
     contract: {
       title: 'Contract',
@@ -77,6 +79,8 @@ export const reportScreens = defineTexts(
     download: { pdf: 'PDF', xlsx: 'Excel' },
     downloadAs: '{{document}}: baixar {{format}}',
     filter: 'Filtrar',
+    byField: 'Por campo',
+    field: 'Campo',
     save: 'Salvar',
     contract: {
       title: 'Contrato',
