@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
@@ -12,10 +11,18 @@ import { BACKUP_FORMAT, headerSchema, type BackupHeader } from './backup-format'
 
 const CHARACTERS_PER_INSERT = 1_000_000;
 
-function linesOf(file: string): AsyncIterableIterator<string> {
+/** Not by `readline`, which on Node 24 also ends a line at U+2028, as found in pasted notes. */
+async function* linesOf(file: string): AsyncGenerator<string> {
   // A failure of either stream reaches the reader through the last one.
   const input = pipeline(createReadStream(file), createGunzip(), () => undefined);
-  return createInterface({ input })[Symbol.asyncIterator]();
+  let unfinished = '';
+  for await (const chunk of input.setEncoding('utf8') as AsyncIterable<string>) {
+    const [first = '', ...others] = chunk.split('\n');
+    const lines = [unfinished + first, ...others];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (unfinished !== '') yield unfinished;
 }
 
 function readHeader(line: unknown): BackupHeader {
