@@ -6,6 +6,7 @@ import { generateGuests } from '@guestlist/domain/testing';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { appliedMigrations, migrate, migrationNames, runMigrations } from '../database/migrate';
+import { ownTables, tableNames } from '../database/own-tables';
 import { setupLink } from '../links/links';
 import { ApiUser, openTestDatabase, startTestServer } from '../testing';
 import { BackupShelf } from './backup-files';
@@ -40,6 +41,15 @@ test('a restore brings back the list as it was, and a cursor from after the back
 
   for (const name of ['Another', 'And another']) await administrator.addGuest(eventId, name);
   expect((await administrator.must('GET', `/events/${eventId}/guests?since=${cursor}`)).reset).toBe(true);
+});
+
+test('a backup has all of our tables, in whatever order they were made, and leaves any others alone', async () => {
+  expect([...(await ownTables(db)), 'migrations'].sort()).toEqual((await tableNames(db)).sort());
+  // As after a `pg_dump`, `users` is now newer than the tables that refer to it.
+  await sql`alter table users rename to theirs`.execute(db);
+  await sql`create table users as table theirs`.execute(db);
+  await restoreBackup(db, fileOf(Buffer.from(await (await administrator.fetch('GET', '/backup')).arrayBuffer())));
+  expect(await tableNames(db)).toContain('theirs');
 });
 
 test.each([

@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import * as v from 'valibot';
-import { migrationNames, refuseIfNewer, runMigrations } from '../database/migrate';
-import { tableNames } from '../database/own-tables';
+import { migrationNames, MIGRATIONS_TABLE, refuseIfNewer, runMigrations } from '../database/migrate';
+import { ownTables } from '../database/own-tables';
 import type { Db } from '../database/tables';
 import { messageOf, OperatorError } from '../operator-error';
 import { BACKUP_FORMAT, headerSchema, type BackupHeader } from './backup-format';
@@ -69,8 +69,8 @@ export async function restoreBackup(db: Db, file: string): Promise<BackupHeader>
     const lines = linesOf(file);
     const header = readHeader((await lines.next()).value);
     await db.transaction().execute(async (transaction) => {
-      for (const table of await tableNames(transaction))
-        await sql`drop table ${sql.id(table)} cascade`.execute(transaction);
+      for (const table of [...(await ownTables(transaction)), MIGRATIONS_TABLE])
+        await sql`drop table if exists ${sql.id(table)} cascade`.execute(transaction);
       await runMigrations(transaction, header.migrations);
       await insertRows(transaction, lines);
       await advanceSequences(transaction);

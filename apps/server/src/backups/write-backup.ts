@@ -5,8 +5,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { appliedMigrations, MIGRATIONS_TABLE } from '../database/migrate';
-import { tableNames } from '../database/own-tables';
+import { appliedMigrations } from '../database/migrate';
+import { ownTables } from '../database/own-tables';
 import type { Db } from '../database/tables';
 import { BACKUP_FORMAT, type BackupHeader } from './backup-format';
 
@@ -36,7 +36,7 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
   const copyOf = (table: string): string => `backup_${tag}_${table}`;
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   const { tables, migrations } = await snapshot.execute(async (transaction) => {
-    const names = (await tableNames(transaction)).filter((name) => name !== MIGRATIONS_TABLE);
+    const names = await ownTables(transaction);
     for (const name of names) {
       await sql`create temporary table ${sql.id(copyOf(name))} as table ${sql.id(name)}`.execute(transaction);
     }

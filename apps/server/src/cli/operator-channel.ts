@@ -6,6 +6,7 @@ import Fastify from 'fastify';
 import type { Database } from '../database/database';
 import { FolderInUse } from '../database/embedded';
 import { openDatabase } from '../database/open-database';
+import { isOurs } from '../database/own-tables';
 import { newSecret } from '../database/secrets';
 import { OperatorError } from '../operator-error';
 import { isSameSecret } from '../same-secret';
@@ -81,5 +82,10 @@ export async function runOperatorTask(
     if (!(error instanceof FolderInUse)) throw error;
     return askRunningServer(settings.DATA_DIR, name, given.argument, given.output);
   }
-  await task({ ...given, database }).finally(() => database.close());
+  try {
+    if (!(await isOurs(database.db))) throw new OperatorError('No guestlist server has used this database.');
+    await task({ ...given, database });
+  } finally {
+    await database.close();
+  }
 }

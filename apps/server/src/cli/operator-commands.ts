@@ -5,9 +5,8 @@ import { BackupShelf, saveWhole } from '../backups/backup-files';
 import { backupFileName } from '../backups/backup-format';
 import { restoreBackup } from '../backups/restore-backup';
 import { writeBackup } from '../backups/write-backup';
-import { appliedMigrations } from '../database/migrate';
 import { openDatabase } from '../database/open-database';
-import { tableNames } from '../database/own-tables';
+import { isOurs, tableNames } from '../database/own-tables';
 import { OperatorError } from '../operator-error';
 import { createResetLink } from '../profile/reset-links';
 import { readSettings } from '../settings';
@@ -45,11 +44,11 @@ export async function restore(file: string): Promise<void> {
   const database = await openDatabase(settings);
   try {
     if (await database.isShared()) throw new OperatorError('A guestlist server is using this database. Stop it first.');
-    const isOurs = (await appliedMigrations(database.db)).length > 0;
-    if (!isOurs && (await tableNames(database.db)).length > 0) {
+    const holdsData = await isOurs(database.db);
+    if (!holdsData && (await tableNames(database.db)).length > 0) {
       throw new OperatorError("This database holds another program's tables. Restore into an empty one.");
     }
-    const kept = isOurs && (await new BackupShelf(database, settings.DATA_DIR).add('before-restore', Date.now()));
+    const kept = holdsData && (await new BackupShelf(database, settings.DATA_DIR).add('before-restore', Date.now()));
     const { createdAt } = await restoreBackup(database.db, file);
     console.log(`Restored the backup of ${createdAt}.${kept ? ` What it replaced is in ${kept}` : ''}`);
   } finally {

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { messageOf, OperatorError } from '../operator-error';
 import { migrations } from './migrations';
-import { tableNames } from './own-tables';
 import type { Db } from './tables';
 
 /** Any fixed number does. Processes that start together take turns on it. */
@@ -11,7 +10,8 @@ export const MIGRATIONS_TABLE = 'migrations';
 export const migrationNames = Object.keys(migrations).sort();
 
 export async function appliedMigrations(db: Db): Promise<string[]> {
-  if (!(await tableNames(db)).includes(MIGRATIONS_TABLE)) return [];
+  const table = sql`select from pg_tables where schemaname = current_schema() and tablename = ${MIGRATIONS_TABLE}`;
+  if ((await table.execute(db)).rows.length === 0) return [];
   const { rows } = await sql<{ name: string }>`select name from migrations order by name`.execute(db);
   return rows.map(({ name }) => name);
 }
