@@ -31,9 +31,14 @@ export class BackupShelf {
     private readonly dataDir: string,
   ) {}
 
-  async add(reason: keyof typeof KEPT, now: number): Promise<string> {
+  /** Older backups go only once `change` has worked: it may read one, and failed tries must not push them out. */
+  async add(reason: keyof typeof KEPT, now: number, change?: () => Promise<void>): Promise<string> {
     const file = path.join(this.folder(reason), backupFileName(now));
     await saveWhole(file, (destination) => writeBackup(this.database, now, destination));
+    await change?.().catch((error: unknown) => {
+      fs.rmSync(file);
+      throw error;
+    });
     for (const old of this.newestFirst(reason).slice(KEPT[reason])) fs.rmSync(path.join(this.folder(reason), old));
     return file;
   }

@@ -26,6 +26,8 @@ const odd = await administrator.addGuest(eventId, 'Zoë "Łuk" \\ 🎉', { notes
 await administrator.checkIn(eventId, odd.id);
 const backup = Buffer.from(await (await administrator.fetch('GET', '/backup')).arrayBuffer());
 
+const daysOn = (shelf) => fs.readdirSync(path.join(folder, 'backups', shelf)).map((name) => name.slice(18, 20));
+
 function fileOf(bytes) {
   const file = path.join(folder, 'given.gz');
   fs.writeFileSync(file, bytes);
@@ -66,8 +68,17 @@ test.each([
 test('one daily backup is made a day, and seven are kept', async () => {
   const shelf = new BackupShelf(database, folder);
   for (let halfDay = 0; halfDay < 18; halfDay++) await shelf.addDailyIfDue(Date.UTC(2030, 0, 1, 12 * halfDay));
-  const days = fs.readdirSync(path.join(folder, 'backups', 'daily')).map((name) => name.slice(18, 20));
-  expect(days).toEqual(['03', '04', '05', '06', '07', '08', '09']);
+  expect(daysOn('daily')).toEqual(['03', '04', '05', '06', '07', '08', '09']);
+});
+
+test('failed restores push no backup off the shelf, and the oldest on it can be restored', async () => {
+  const shelf = new BackupShelf(database, folder);
+  const add = (day, change?) => shelf.add('before-restore', Date.UTC(2030, 0, day), change);
+  const oldest = await add(1);
+  for (const day of [2, 3]) await add(day);
+  await expect(add(4, () => restoreBackup(db, `${oldest}.mistyped`))).rejects.toThrow('ENOENT');
+  await add(5, () => restoreBackup(db, oldest));
+  expect(daysOn('before-restore')).toEqual(['02', '03', '05']);
 });
 
 test('an older database is backed up before its upgrade, and a newer one is refused', async () => {

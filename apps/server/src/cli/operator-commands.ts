@@ -42,15 +42,16 @@ export async function resetPassword(login: string): Promise<void> {
 export async function restore(file: string): Promise<void> {
   const settings = readSettings(process.env);
   const database = await openDatabase(settings);
+  async function replace(): Promise<void> {
+    console.log(`Restored the backup of ${(await restoreBackup(database.db, file)).createdAt}.`);
+  }
   try {
     if (await database.isShared()) throw new OperatorError('A guestlist server is using this database. Stop it first.');
-    const holdsData = await isOurs(database.db);
-    if (!holdsData && (await tableNames(database.db)).length > 0) {
-      throw new OperatorError("This database holds another program's tables. Restore into an empty one.");
-    }
-    const kept = holdsData && (await new BackupShelf(database, settings.DATA_DIR).add('before-restore', Date.now()));
-    const { createdAt } = await restoreBackup(database.db, file);
-    console.log(`Restored the backup of ${createdAt}.${kept ? ` What it replaced is in ${kept}` : ''}`);
+    if (await isOurs(database.db)) {
+      const kept = await new BackupShelf(database, settings.DATA_DIR).add('before-restore', Date.now(), replace);
+      console.log(`What it replaced is in ${kept}`);
+    } else if ((await tableNames(database.db)).length === 0) await replace();
+    else throw new OperatorError("This database holds another program's tables. Restore into an empty one.");
   } finally {
     await database.close();
   }
