@@ -7,6 +7,7 @@ import { migrationNames, MIGRATIONS_TABLE, refuseIfNewer, runMigrations } from '
 import { ownTables } from '../database/own-tables';
 import type { Db } from '../database/tables';
 import { messageOf, OperatorError } from '../operator-error';
+import { sparingGuests } from '../rsvp/across-restore';
 import { BACKUP_FORMAT, headerSchema, type BackupHeader } from './backup-format';
 
 const CHARACTERS_PER_INSERT = 1_000_000;
@@ -63,19 +64,23 @@ async function advanceSequences(db: Db): Promise<void> {
   }
 }
 
+async function replaceTables(db: Db, header: BackupHeader, lines: AsyncIterable<string>): Promise<void> {
+  const tables = [...(await ownTables(db)), MIGRATIONS_TABLE].map((name) => sql.id(name));
+  await sql`drop table if exists ${sql.join(tables)} cascade`.execute(db);
+  await runMigrations(db, header.migrations);
+  await insertRows(db, lines);
+  await advanceSequences(db);
+  await runMigrations(db, migrationNames);
+}
+
 /** Replaces everything in the database with a backup, and upgrades it, in one transaction. */
 export async function restoreBackup(db: Db, file: string): Promise<BackupHeader> {
   try {
     const lines = linesOf(file);
     const header = readHeader((await lines.next()).value);
-    await db.transaction().execute(async (transaction) => {
-      for (const table of [...(await ownTables(transaction)), MIGRATIONS_TABLE])
-        await sql`drop table if exists ${sql.id(table)} cascade`.execute(transaction);
-      await runMigrations(transaction, header.migrations);
-      await insertRows(transaction, lines);
-      await advanceSequences(transaction);
-      await runMigrations(transaction, migrationNames);
-    });
+    await db
+      .transaction()
+      .execute((transaction) => sparingGuests(transaction, () => replaceTables(transaction, header, lines)));
     await sql`analyze`.execute(db);
     return header;
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { Db } from '../database/tables';
+import type { Db, Tables } from '../database/tables';
 
 /**
  * A stop that the guest sent binds the whole server. One that a producer recorded binds the events of that event's
@@ -12,11 +12,16 @@ export async function ownerScope(db: Db, eventId: string): Promise<string> {
   return `owner ${event?.ownerId}`;
 }
 
-export async function addStops(db: Db, scope: string, phoneHashes: readonly string[]): Promise<void> {
-  if (phoneHashes.length === 0) return;
+export function addStops(db: Db, scope: string, phoneHashes: readonly string[]): Promise<void> {
+  const stops = phoneHashes.map((phoneHash) => ({ phoneHash, scope }));
+  return storeStops(db, stops);
+}
+
+export async function storeStops(db: Db, stops: Tables['rsvpStops'][]): Promise<void> {
+  if (stops.length === 0) return;
   await db
     .insertInto('rsvpStops')
-    .values(phoneHashes.map((phoneHash) => ({ phoneHash, scope })))
+    .values(stops)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

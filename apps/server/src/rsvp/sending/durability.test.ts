@@ -1,5 +1,10 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { sql } from 'kysely';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { BackupShelf } from '../../backups/backup-files';
+import { restoreBackup } from '../../backups/restore-backup';
 import { ApiUser, PASSWORD, startTestServer } from '../../testing';
 import { openTestDatabase } from '../../testing/test-database';
 import { RsvpKeys } from '../keys';
@@ -25,12 +30,24 @@ afterAll(async () => {
 const producer = await servers[0].signUp('Paula');
 
 /** Stops both servers, lets time pass, starts two more, and signs in again. */
-async function restartAfter(ms) {
+async function restartAfter(ms, meanwhile?) {
   await stopAll();
+  await meanwhile?.();
   skew += ms;
   servers = [await start(), await start()];
   const grant = await servers[0].nobody.must('POST', '/session', { login: producer.login, password: PASSWORD });
   Object.assign(producer, new ApiUser(servers[0].url, grant as never));
+}
+
+/** On a fresh day, invites two more guests than the daily limit lets through. */
+async function sendPastLimit() {
+  meta.serverUrl = undefined;
+  await restartAfter(DAY_MS);
+  const desk = await RsvpDesk.open(producer, { startsAt: new Date(now() + 9 * DAY_MS).toISOString() });
+  for (let place = 0; place < 12; place++) await desk.invite(`Guest ${place}`);
+  await desk.send();
+  await expect.poll(async () => (await desk.status()).messages, PATIENT).toMatchObject({ sent: 10, waiting: 2 });
+  return desk;
 }
 
 test('two servers keep to the rate and the daily limit, across restarts, and write to nobody twice', async () => {
@@ -82,6 +99,22 @@ test('a message that a crash cut short is not sent again, and its status settles
   await meta.post([{ statuses: [meta.status(meta.sentTo(guest.phone)[0], 'delivered')] }]);
   expect(await desk.answers(guest)).toEqual(['sent']);
   expect(meta.sentTo(guest.phone)).toHaveLength(1);
+});
+
+test('a restore pauses a queue that has gone out since, and keeps a request to stop', async () => {
+  const desk = await sendPastLimit();
+  const folder = fs.mkdtempSync(path.join(tmpdir(), 'guestlist-'));
+  onTestFinished(() => fs.rmSync(folder, { recursive: true }));
+  const backup = await new BackupShelf(database, folder).add('daily', now());
+  await restartAfter(DAY_MS);
+  await expect.poll(async () => (await desk.status()).messages.sent, PATIENT).toBe(12);
+  meta.serverUrl = servers[0].url;
+  await meta.post([{ messages: [meta.message(meta.accepted.at(-1), 'SAIR')] }]);
+
+  await restartAfter(0, () => restoreBackup(database.db, backup));
+  expect(await desk.status()).toMatchObject({ pausedFor: 'unknown_outcome', messages: { waiting: 2 } });
+  await desk.call('DELETE', '/queue');
+  expect(await desk.call('GET', '/preview')).toMatchObject({ recipients: 1, skippedStopped: 1 });
 });
 
 test('with nothing to send, the job opens no transaction', async () => {
