@@ -32,7 +32,7 @@ async function busyAmong(context: RsvpContext, db: Db, round: Round, parties: Re
       select party_id, case when status in ('failed', 'unknown') then phone_hash end as only_for
       from rsvp_messages
       where event_id = ${eventId} and party_id = asked and (channel = 'rehearsal') = ${channel === 'rehearsal'}
-        and (status in ('queued', 'sending')
+        and (status = 'sending' or (status = 'queued' and channel = ${context.provider.channel})
           or (kind = ${kind} and (status = 'unknown' or (status = 'failed' and channel = ${channel})))
           or (${kind === 'reminder'} and status not in ('failed', 'cancelled') and sent_at > ${rested}
             and (kind = 'reminder' or channel <> 'rehearsal')))

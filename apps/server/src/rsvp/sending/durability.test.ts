@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -19,7 +20,8 @@ const now = () => Date.now() + skew;
 const meta = await MockWhatsApp.start(now);
 const database = await openTestDatabase();
 const settings = { ...meta.settings, WHATSAPP_DAILY_LIMIT: '10', WHATSAPP_MESSAGES_PER_SECOND: '6' };
-const start = () => startTestServer(settings, { now, open: async () => ({ ...database, close: async () => {} }) });
+const start = (env: Record<string, string> = settings) =>
+  startTestServer(env, { now, open: async () => ({ ...database, close: async () => {} }) });
 let servers = [await start(), await start()];
 const stopAll = () => Promise.all(servers.map((server) => server.stop()));
 afterAll(async () => {
@@ -115,6 +117,16 @@ test('a restore pauses a queue that has gone out since, and keeps a request to s
   expect(await desk.status()).toMatchObject({ pausedFor: 'unknown_outcome', messages: { waiting: 2 } });
   await desk.call('DELETE', '/queue');
   expect(await desk.call('GET', '/preview')).toMatchObject({ recipients: 1, skippedStopped: 1 });
+});
+
+test("with the Cloud API turned off, the guests left in its queue are offered to one's own WhatsApp", async () => {
+  const desk = await sendPastLimit();
+  const plain = await start({});
+  onTestFinished(() => plain.stop());
+  const own = new ApiUser(plain.url, producer.grant);
+  const taken = await own.must('POST', `/events/${desk.eventId}/rsvp/contacts`, { holderId: randomUUID() });
+  await desk.call('DELETE', '/queue');
+  expect(taken.remaining).toBe(2);
 });
 
 test('with nothing to send, the job opens no transaction', async () => {
