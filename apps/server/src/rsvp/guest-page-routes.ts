@@ -60,7 +60,11 @@ function intentOf(setup: Setup, party: Party, { id, rsvp, name, values = {} }: P
     throw rsvpFailure(409, 'invitation_changed');
   }
   const changed = Object.entries(values).filter(([fieldId, value]) => (value ?? undefined) !== person.values[fieldId]);
-  const changes = { rsvp, name: renames ? name : undefined, values: Object.fromEntries(changed) };
+  const changes = {
+    rsvp,
+    name: renames ? name : undefined,
+    values: changed.length > 0 ? Object.fromEntries(changed) : undefined,
+  };
   return { kind: 'people.edit', personIds: [id], changes, seenVersion: party.version };
 }
 

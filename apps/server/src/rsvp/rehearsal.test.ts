@@ -127,6 +127,8 @@ test("a guest's page shows and changes only their own party, until the closing d
   const changed = await answer({ id: seat.id, rsvp: 'confirmed', name: 'Ruy', values: { [diet]: 'Vegan' } });
   expect(changed.body.people[2]).toMatchObject({ name: 'Ruy', values: { [diet]: 'Vegan' } });
   expect(await desk.answers(marina)).toEqual(['confirmed', 'declined', 'confirmed']);
+  await producer.must('POST', `/events/${eventId}/people/${lia.id}/erasure`);
+  expect((await answer(yes, { id: lia.id, rsvp: 'confirmed' })).status).toBe(200);
 
   await producer.apply(eventId, [{ kind: 'event.edit', changes: { rsvpClosesAt: Date.now() - 1 } }]);
   expect(await answer(yes)).toMatchObject({ status: 409, body: { code: 'answers_closed' } });
