@@ -36,8 +36,9 @@ test('backup and reset-password ask the running server, restore waits for it to 
     stderr: 'No account has the login "stranger".\n',
   });
 
-  await producer.must('DELETE', `/events/${eventId}`);
-  expect(await server.stop()).toMatchObject({ status: 0, stderr: '' });
+  await producer.must('POST', `/events/${eventId}/erasure`);
+  // The log is how an operator knows what to erase again after a restore.
+  expect(await server.stop()).toMatchObject({ status: 0, stderr: '', stdout: expect.stringContaining(eventId) });
   expect(await run('restore', file)).toMatchObject({ status: 0, stdout: expect.stringContaining('before-restore') });
   server = await Command.serve(settings);
   const grant = await new ApiUser(server.url).must('POST', '/session', { login: producer.login, password: PASSWORD });

@@ -4,15 +4,15 @@ import type { Services } from '../services';
 import { eraseWholeEvent } from './erase-event';
 import { eraseOnePerson } from './erase-person';
 
-/** The log keeps each erasure's ids, so that it can be repeated if an older backup is restored. */
+/** Each erasure's ids are logged at the default level, so that it can be repeated if an older backup is restored. */
 export function erasureRoutes(router: Router, services: Services): void {
   router.serve(erasePerson, async ({ eventId, author, params: { personId } }) => {
     await services.writer.transact(eventId, (transaction) => eraseOnePerson(transaction, personId));
-    services.log.info({ eventId, personId, userId: author.id }, 'person erased');
+    services.log.warn({ eventId, personId, userId: author.id }, 'person erased');
   });
 
   router.serve(eraseEvent, async ({ eventId, author }) => {
     await eraseWholeEvent(services, eventId);
-    services.log.info({ eventId, userId: author.id }, 'event erased');
+    services.log.warn({ eventId, userId: author.id }, 'event erased');
   });
 }
