@@ -35,6 +35,16 @@ test('an invitation outlives a refused attempt, and gives the event’s role', a
   expect((await rita.must('GET', '/events')).events).toMatchObject([{ id: eventId, role: 'receptionist' }]);
 });
 
+test('a removed producer’s invitations end with their access, and the others’ stay', async () => {
+  const eventId = await administrator.createEvent();
+  const leaver = await administrator.hire(eventId, 'Otto', 'producer');
+  const invite = (by) => by.must('POST', `/events/${eventId}/invitations`, { role: 'producer' });
+  const [own, other] = [await invite(leaver), await invite(administrator)];
+  await administrator.must('DELETE', `/events/${eventId}/staff/${leaver.id}`);
+  expect((await leaver.send('POST', '/links/accept', own)).body.code).toBe('link_invalid');
+  expect((await leaver.send('POST', '/links/accept', other)).status).toBe(200);
+});
+
 test('a wrong password and an unknown login get the same answer', async () => {
   const wrong = await nobody.send('POST', '/session', { login: administrator.login, password: 'not this one' });
   expect(wrong).toEqual({ status: 401, body: { code: 'wrong_credentials', message: 'Wrong login or password.' } });

@@ -22,6 +22,7 @@ export interface Tables {
     kind: LinkKind;
     eventId: string | null;
     role: Role | null;
+    /** Whose password it resets, or who made the invitation to an event. */
     userId: string | null;
     expiresAt: Date | null;
   };

@@ -48,6 +48,8 @@ export function staffRoutes(router: Router, { db, signals, now }: Services): voi
         .where('eventId', '=', eventId)
         .where('userId', '=', userId)
         .execute();
+      // Or a producer could come back by an invitation of their own.
+      await transaction.deleteFrom('links').where('eventId', '=', eventId).where('userId', '=', userId).execute();
     });
     signals.send('access');
   });

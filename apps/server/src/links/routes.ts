@@ -45,7 +45,9 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, no
   }
 
   router.serve(inviteToServer, ({ request }) => invite(request, {}));
-  router.serve(inviteToEvent, ({ request, eventId, body }) => invite(request, { eventId, role: body.role }));
+  router.serve(inviteToEvent, ({ request, eventId, caller, body }) =>
+    invite(request, { eventId, role: body.role, userId: caller.id }),
+  );
 
   router.serve(readEventLink, async ({ request, eventId, params }) => {
     const link = await standingLink(eventId, params.kind);
