@@ -118,6 +118,25 @@ test('erasing a companion leaves their guest as they were', async () => {
   ]);
 });
 
+test("erasing a companion takes the party's notes, where imports and merges put their details", async () => {
+  const eventId = await producer.createEvent();
+  const csv = 'Convite;Nome;Telefone;Obs\nOs Reis;Paulo Reis;51991113333;\nOs Reis;Yara Sumiu;51991114444;celíaca\n';
+  await producer.must('POST', `/events/${eventId}/imports?name=a.csv`, Buffer.from(csv));
+  const [host] = await producer.guests(eventId);
+  const personId = host!.companions[0]!.id;
+  const twin = await producer.addGuest(eventId, 'Paulo R.', { notes: 'Pai de Yara Sumiu' });
+  const note = (notes: string): Intent => ({
+    kind: 'people.edit',
+    personIds: [twin.id],
+    changes: { notes },
+    seenVersion: 99,
+  });
+  await producer.apply(eventId, [{ kind: 'people.merge', keptId: host!.id, mergedId: twin.id }, note('Sumiu ligou')]);
+  await producer.must('POST', `/events/${eventId}/people/${personId}/erasure`);
+  expect(foundIn(await everythingStored(), ['Sumiu', '99111-4444', 'celíaca'])).toEqual([]);
+  expect(await producer.apply(eventId, [note('Chega tarde')])).toMatchObject([{ status: 'applied' }]);
+});
+
 test('erasing an event keeps its totals, counts a late walk-in without a name, and takes no import', async () => {
   const { eventId, at, walkIn, traces, onDevice, totals } = await eventWithTraces('Xerem', '51 998765678');
   const before = await totals();

@@ -33,7 +33,9 @@ export async function eraseOnePerson(transaction: ListTransaction, personId: str
   eraseIn(transaction, party, (each) => each === person);
 
   const ids = personIdsIn(party);
-  const erasing = { db, eventId, list: draft };
+  // An import or a merge writes a companion's name, phone and remarks into the party's notes.
+  const list = { setup: draft.setup, partyOf: (id: string) => draft.partyOf(id), losingNotes: ids };
+  const erasing = { db, eventId, list };
   const mentions = ids.map((id) => `%${id}%`);
   await eraseFromHistory(erasing, sql`person_ids && ${ids}::uuid[]`);
   await eraseFromHandIns(erasing);

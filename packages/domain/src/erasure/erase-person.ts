@@ -7,7 +7,10 @@ export const ERASED_NAME = '•••';
 /** What the totals rest on. Every other property and every custom field counts as personal. */
 const IMPERSONAL = new Set(['id', 'table', 'rsvp', 'rehearsal', 'band', 'charge', 'group', 'vip', 'deletedAt']);
 
-export type ErasureSource = Pick<ListSource, 'setup' | 'partyOf'>;
+export interface ErasureSource extends Pick<ListSource, 'setup' | 'partyOf'> {
+  /** The ids in a party whose notes so far go as well. Later notes are free to be written. */
+  losingNotes?: readonly string[];
+}
 
 export function isPersonal(field: string): boolean {
   return !IMPERSONAL.has(field);
@@ -35,9 +38,9 @@ function erasedPerson<P extends Person>(person: P): P {
   };
 }
 
-/** The party without the personal data of those chosen. Its phone, notes and label are its guest's. */
+/** The party without the personal data of those chosen. Its phone and label are its guest's; its notes are everyone's. */
 export function erasedParty(party: Party, isChosen: (person: Person) => boolean): Party {
   const companions = party.companions.map((each) => (isChosen(each) ? erasedPerson(each) : each));
-  if (!isChosen(party)) return { ...party, companions };
+  if (!isChosen(party)) return { ...party, notes: undefined, companions };
   return { ...erasedPerson(party), phone: undefined, notes: undefined, label: undefined, companions };
 }

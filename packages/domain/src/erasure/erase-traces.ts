@@ -4,8 +4,16 @@ import type { Intent } from '../operations/operation';
 import type { NewPerson, PersonChanges } from '../operations/person-input';
 import { ERASED_NAME, isErased, isPersonal, withoutPersonal, type ErasureSource } from './erase-person';
 
-function newPersonWithout(list: ErasureSource, person: NewPerson): NewPerson {
-  if (!isErased(list, person.id)) return person;
+function losesNotes({ losingNotes = [] }: ErasureSource, personId: string): boolean {
+  return losingNotes.includes(personId);
+}
+
+function stays(list: ErasureSource, personId: string, field: string): boolean {
+  return isErased(list, personId) ? !isPersonal(field) : field !== 'notes' || !losesNotes(list, personId);
+}
+
+function newPersonWithout(list: ErasureSource, person: NewPerson): NewPerson & { notes?: string } {
+  if (!isErased(list, person.id)) return losesNotes(list, person.id) ? { ...person, notes: undefined } : person;
   return { ...withoutPersonal(person), id: person.id, name: person.name && ERASED_NAME };
 }
 
@@ -20,7 +28,7 @@ export function withoutErased<Op extends Intent>(list: ErasureSource, operation:
   const intent: Intent = operation;
   if (intent.kind === 'party.add') {
     const { party } = intent;
-    if (![party, ...party.companions].some(({ id }) => isErased(list, id))) return operation;
+    if (![party, ...party.companions].some(({ id }) => isErased(list, id) || losesNotes(list, id))) return operation;
     const companions = party.companions.map((each) => newPersonWithout(list, each));
     return { ...operation, party: { ...newPersonWithout(list, party), companions } };
   }
@@ -36,16 +44,20 @@ export function withoutErased<Op extends Intent>(list: ErasureSource, operation:
       Object.entries(changes).some(([field, value]) => value !== undefined && isPersonal(field)) &&
       personIds.some((id) => isAboutErased(list, id, changes));
     if (isRevealing) return { ...operation, changes: withoutPersonal(changes) };
+    if (changes.notes && personIds.some((id) => losesNotes(list, id))) {
+      return { ...operation, changes: { ...changes, notes: undefined } };
+    }
   }
   return operation;
 }
 
 export function replacedWithoutErased(list: ErasureSource, replaced: ReplacedValue[]): ReplacedValue[] {
-  return replaced.filter(({ personId, field }) => !isPersonal(field) || !isErased(list, personId));
+  return replaced.filter(({ personId, field }) => stays(list, personId, field));
 }
 
 export function recordWithoutErased(list: ErasureSource, record: ImportRecord): ImportRecord {
-  if (!isErased(list, record.personId)) return record;
-  const said = { ...withoutPersonal(record.said), ...(record.said.name && { name: ERASED_NAME }) };
-  return { ...record, said, changes: record.changes?.filter(({ field }) => !isPersonal(field)) };
+  const { personId } = record;
+  const said = Object.fromEntries(Object.entries(record.said).filter(([field]) => stays(list, personId, field)));
+  if (record.said.name) said.name ??= ERASED_NAME;
+  return { ...record, said, changes: record.changes?.filter(({ field }) => stays(list, personId, field)) };
 }
