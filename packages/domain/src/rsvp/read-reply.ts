@@ -1,9 +1,9 @@
 import { fold } from '../text/fold';
 import type { Answer } from './stages';
 
-/** ASCII punctuation, but for "+": "+1" asks for another seat. Then other punctuation, symbols and emoji. */
+/** ASCII punctuation, but for signs: "+1" and "-1" change the seats. Then other punctuation, symbols and emoji. */
 const DECORATION =
-  /[\s!-*,-/:-@[-`{-~\u00a1-\u00bf\u2000-\u2bff\u3000-\u303f]|\ufe0e|\ufe0f|[\ud83c-\ud83e\udb40][\udc00-\udfff]/g;
+  /-(?!\d)|[\s!-*,./:-@[-`{-~\u00a1-\u00bf\u2000-\u2bff\u3000-\u303f]|\ufe0e|\ufe0f|[\ud83c-\ud83e\udb40][\udc00-\udfff]/g;
 
 const MEANINGS: [RegExp, Answer | 'stop'][] = [
   [/^(yes|sim|1)$/, 'confirmed'],

@@ -8,7 +8,7 @@ test.each([
   ['stop', ['STOP', 'Sair', 'parar!', 'pare por favor', 'Não quero mais receber mensagens', 'parem de me mandar isso']],
   [
     undefined,
-    ['sim, mas só eu', 'não sei', '', '👍', '12', '1,2', '+1', 'sim não', 'simone', 'sim 不', 'não posso sair'],
+    ['sim, mas só eu', 'não sei', '', '👍', '12', '1,2', '+1', '-1', 'sim não', 'simone', 'sim 不', 'não posso sair'],
   ],
 ])('replies that mean %s', (meaning, replies) => {
   expect(replies.filter((reply) => readReply(reply) !== meaning)).toEqual([]);
