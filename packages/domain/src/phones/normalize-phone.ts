@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { brazilianNumber } from './brazil';
 
 const MAX_LENGTH = 100;
@@ -27,6 +27,11 @@ export function normalizePhone(text: string, country: string): string | undefine
   return strayPlus && international(`55${digits}`, groups) ? undefined : international(digits, groups);
 }
 
+/** Of an E.164 number. False where a country's mobiles look like its landlines, as in North America. */
+export function isMobile(phone: string): boolean {
+  return parsePhoneNumberFromString(phone)?.getType() === 'MOBILE';
+}
+
 function withoutPlus(digits: string, groups: string[], country: string): string | undefined {
   if (country === 'BR' && digits.startsWith('0055')) return international(digits.slice(2), groups);
   if (digits.startsWith('00')) {
@@ -46,7 +51,12 @@ function withoutPlus(digits: string, groups: string[], country: string): string 
     const number = /^(?:52)?(?:04[45]|01|1)?(\d{10})$/.exec(digits)?.[1];
     if (number) return valid(`+52${number}`);
   }
-  return valid(digits, country) ?? foreignMobile(digits);
+  const local = valid(digits, country);
+  const hasOwnCode = isSupportedCountry(country) && digits.startsWith(getCountryCallingCode(country));
+  const whole = hasOwnCode && local !== `+${digits}` ? valid(`+${digits}`) : undefined;
+  // Where lengths vary, as in Germany, the country's own code can pass for an area code. Only a mobile settles it.
+  if (local && whole) return [whole, local].find(isMobile);
+  return local ?? foreignMobile(digits);
 }
 
 function international(digits: string, groups: string[]): string | undefined {
@@ -60,8 +70,8 @@ function international(digits: string, groups: string[]): string | undefined {
 
 /** A spreadsheet drops the plus of a number. Only a long, valid mobile is safe to give it back to. */
 function foreignMobile(digits: string): string | undefined {
-  const phone = digits.length >= 12 ? parsePhoneNumberFromString(`+${digits}`) : undefined;
-  return phone?.getType() === 'MOBILE' && phone.number === `+${digits}` ? phone.number : undefined;
+  const phone = `+${digits}`;
+  return digits.length >= 12 && valid(phone) === phone && isMobile(phone) ? phone : undefined;
 }
 
 function valid(text: string, country = ''): string | undefined {

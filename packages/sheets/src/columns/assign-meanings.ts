@@ -5,7 +5,7 @@ import { byRank, collectColumns, SAMPLE_SIZE, withMeaning, type Column } from '.
 import { settleCompanionDetails, settleFollowUps } from './follow-ups';
 import { NOT_GUESTS } from './header-words';
 import { judgeColumn } from './judge-column';
-import { settleGroups, settleLeadIds, settleRowNumbers } from './party-keys';
+import { settleGroups, settleLeadIds, settleLeadNames, settleRowNumbers } from './party-keys';
 import { guessWithoutHeaders, settleNames } from './settle-names';
 
 /** One column for each that has a header or a value, with the meaning that fits it beside the others. */
@@ -20,6 +20,7 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   settleUnknownCompanions(columns, rows);
   settleUnknownCounts(columns, rows);
   settleLeadIds(columns);
+  settleLeadNames(columns, rows);
   settleRowNumbers(columns, rows);
   settleGroups(columns, rows);
   settleRivals(columns);
@@ -63,6 +64,10 @@ function settleRivals(columns: Column[]): void {
       column.meaning = 'companions';
     else if (slot && kind !== 'childNames' && !slots.has(slot)) column.meaning = 'field';
   }
+  const phones = withMeaning(columns, 'phone');
+  const guessed = phones.filter(({ header, clue }) => header !== '' && !['phone', 'maybePhone'].includes(clue.kind));
+  if (phones.some(({ clue, values }) => clue.kind === 'phone' && values.length > 0))
+    for (const column of guessed) column.meaning = 'field';
   const counts = withMeaning(columns, 'adults', 'partySize', 'companionCount');
   const parts = counts.filter(({ meaning, clue }) => meaning === 'adults' && clue.rank === 0);
   if (parts.length < counts.length) for (const column of parts) column.meaning = 'field';

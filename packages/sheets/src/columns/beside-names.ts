@@ -42,9 +42,16 @@ export function namesOthers(column: Column, name: Column, rows: string[][]): boo
 /** The column repeats one person's name on the rows of everyone who comes with them, their own among them. */
 export function namesTheLead(column: Column, name: Column, rows: string[][]): boolean {
   const pairs = pairsOf(name, column, rows);
-  const leads = new Set(pairs.map(([, lead]) => lead));
-  const listed = new Set(pairs.flatMap(([own, lead]) => (wordsOf(own) === wordsOf(lead) ? [lead] : [])));
-  return leads.size < pairs.length && listed.size > leads.size / 2;
+  const leads = new Set(pairs.flatMap(([own, lead]) => (isSameName(lead, own) ? wordsOf(lead) : [])));
+  const followers = pairs.filter(([own, lead]) => !isSameName(lead, own));
+  // The few hosts who invite everyone are no households, and neither is a copy of the name with a slip in it.
+  const smallParties = leads.size >= pairs.length * 0.15 && followers.length >= pairs.length * 0.1;
+  return smallParties && followers.some(([, lead]) => leads.has(wordsOf(lead)));
+}
+
+export function namesListedGuests(column: Column, name: Column): boolean {
+  const listed = new Set(name.values.map(wordsOf));
+  return shareOf(column.values.slice(0, ROWS_COMPARED), (value) => listed.has(wordsOf(value))) > 0.5;
 }
 
 /** Names other people: some by a common first name, or by the guest's surname. */
@@ -67,9 +74,7 @@ export function settleUnknownCompanions(columns: Column[], rows: string[][]): vo
   const members = withMeaning(columns, 'household').filter(({ clue }) => clue.kind === 'family');
   for (const column of [...unexplained(columns), ...members]) {
     if (!MAYBE_COMPANION.test(column.clue.words)) continue;
-    const listed = new Set(name.values.map(wordsOf));
-    if (shareOf(column.values.slice(0, ROWS_COMPARED), (value) => listed.has(wordsOf(value))) > 0.5)
-      column.meaning = 'companionOf';
+    if (namesListedGuests(column, name)) column.meaning = 'companionOf';
     else if (holdsOtherPeople(column, name, rows)) column.meaning = 'companions';
   }
 }

@@ -49,6 +49,10 @@ export const COMPANION = containing(
   how many (?:more|others), secondary (?:guest|first|last|name), add?t?n? l guests?, addt?l guests?,
   nomes? del[ae]s?, their (?:full )?names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
 );
+export const HALF_OF_A_COUPLE = exactly(
+  '(?:nome d[ao] )?(?:ele|ela|him|her|homem|mulher|marido|espos[ao]|husband|wife|padrinho|madrinha|padrino|madrina)',
+  '(?:partner|spouse|conjuge) [12]',
+);
 /** Over people these are companions, but "Bringing" may as well be over dishes. */
 export const MAYBE_COMPANION = containing(
   'acompanham?, accompanies, juntos?, leva\\w*, traz\\w*, lleva\\w*, bring\\w*, along, together, familiares, parentes, relatives, members, (?<!falar |ver )com$, con$, with$',
@@ -89,7 +93,7 @@ export const MAYBE_PHONE = exactly(
   '(?:numero (?:de |para )?)?(?:contatos?|contactos?|contact(?: info)?), numero, number',
 );
 export const COUNTRY_CODE = containing(
-  'ddi, country code, (?:codigo|cod) (?:d[eo]l? )?pais, dial(?:ing)? code, calling code, (?:intl|international) (?:code|prefix), indicativo, prefijo',
+  'ddi, country code, (?:codigo|cod) (?:d[eo]l? )?pais, dial(?:ing)? code, calling code, (?:intl|international) (?:code|prefix), indicativo, prefijo, (?:lada|codigo) internacional',
 );
 export const AREA_CODE = containing('ddd, area code, (?:codigo|cod) (?:de )?area, lada');
 export const TABLE = containing('mesas?, tables?, tbl, seating, seated, sentad[ao]s?');
@@ -123,6 +127,8 @@ export const INVITATION = containing(
 export const IDENTIFIER = containing(
   'id, cod, codigo, code, key, chave, clave, n, no, nr, nro, num, numero, number, ref, reference, referencia',
 );
+/** Numbers under these are no phones, however well they would dial. */
+export const SERIAL = containing('id, cod, codigo, code, barcode, ref, matricula, protocolo, folio, ticket, ingresso');
 export const GROUP =
   containing(`grupos?, groups?, lado, side, categoria, category, circulo, circle, turma, relationship to,
   convidad[ao]s? (?:de|d[ao]|por), invitad[ao]s? (?:de|por), invited by, quem convidou, de parte, ^lista$, ^list$, origem`);

@@ -5,7 +5,7 @@ import { guessOldMobile, isPhoneLike, isTaxId } from '../cells/phones';
 import { isNamedFamily, isNameLike, isSide } from '../words/people-words';
 import { containing, shareOf, wordsOf } from '../words/words';
 import type { Column } from './column';
-import { INVITATION, PERSON, SEATS } from './header-words';
+import { INVITATION, PERSON, SEATS, SERIAL } from './header-words';
 
 const DELIVERY =
   containing(`entregue, enviado, impresso, fisico, digital, virtual, online, papel, individual, printed, sent,
@@ -37,14 +37,14 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
   const { kind, words } = clue;
   const emptyOr = (test: (value: string) => unknown, share?: number): boolean =>
     values.length === 0 || mostly(values, test, share);
+  const byValues = (): ColumnMeaning =>
+    !SERIAL.test(words) && holdsPhones(values, country) ? 'phone' : judgeValues(values);
   if (!clue.slot && holdsRoles(values) && kind !== 'name') return 'companionOf';
   switch (kind) {
     case 'name':
       if (mostly(values, isCount)) return SEATS.test(words) ? 'partySize' : 'field';
       if (/^guest\b/.test(words) && mostly(values, isYesNo, 0.3)) return 'companions';
-      return mostly(values, isYesNo) || (mostly(values, isSide) && !clue.words.includes('nome'))
-        ? judgeValues(values, country)
-        : 'name';
+      return mostly(values, isYesNo) || (mostly(values, isSide) && !clue.words.includes('nome')) ? byValues() : 'name';
     case 'companions':
       return mostly(values, (value) => /^\+?\d+$/.test(value), 0.8) ? 'companionCount' : 'companions';
     case 'childNames':
@@ -54,7 +54,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       return mostly(values, (value) => isCount(value) || isYesNo(value)) ? 'children' : 'childNames';
     case 'partySize':
       if (emptyOr((value) => isCount(value) || /^(?:x$|\d\d? \D)/i.test(value), 0.5)) return kind;
-      return PERSON.test(words) && mostly(values, isNameLike) ? 'name' : judgeValues(values, country);
+      return PERSON.test(words) && mostly(values, isNameLike) ? 'name' : byValues();
     case 'adults':
       if (emptyOr((value) => isCount(value) || isYesNo(value))) return kind;
       return mostly(values, isNameLike) ? 'name' : 'field';
@@ -86,11 +86,11 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       if (isSequence(values)) return 'ignore';
       // "No" over ticks is the column for refusals.
       if (words === 'no' && mostly(values, readYesNo, 1)) return 'rsvp';
-      return mostly(values, isPhoneLike) && words !== 'id' ? judgeValues(values, country) : 'field';
+      return mostly(values, isPhoneLike) ? byValues() : 'field';
     case 'leadId':
       return 'field';
     case 'unknown':
-      return header === '' && isSequence(values) && values.length > 2 ? 'ignore' : judgeValues(values, country);
+      return header === '' && isSequence(values) && values.length > 2 ? 'ignore' : byValues();
     case 'field':
       // A date who has a name is somebody's companion.
       if (/^date(?: name|$)/.test(words) && mostly(values, (value) => !/\d/.test(value), 1)) return 'companions';
@@ -134,12 +134,15 @@ function judgeFamily(values: string[], invitation: boolean, header: string): Col
   return invitation && mostly(values, isNameLike) ? 'label' : 'household';
 }
 
-/** For a column whose header says nothing. Only values that can hardly be anything else count. */
-function judgeValues(values: string[], country: string): ColumnMeaning {
+function holdsPhones(values: string[], country: string): boolean {
   const some = values.slice(0, 40);
   const isPhone = (value: string): unknown =>
     isPhoneLike(value) && (normalizePhone(value, country) ?? guessOldMobile(value, { country }));
-  if (mostly(some, isPhone, 0.5) && !mostly(some, isTaxId)) return 'phone';
+  return mostly(some, isPhone, 0.5) && !mostly(some, isTaxId);
+}
+
+/** For a column whose header says nothing. Only values that can hardly be anything else count. */
+function judgeValues(values: string[]): ColumnMeaning {
   if (mostly(values, (value) => /^(?:mesa|table) \S+$/i.test(value), 0.7)) return 'table';
   if (
     mostly(values, (value) => readRsvp(value) && value.length < 60, 0.9) &&

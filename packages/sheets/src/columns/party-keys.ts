@@ -1,6 +1,8 @@
 import { isNamedFamily } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
+import { namesListedGuests, namesTheLead } from './beside-names';
 import { SAMPLE_SIZE, withMeaning, type Column } from './column';
+import { LEAD, TABLE } from './header-words';
 
 // Columns that turn out to say which rows make one party.
 
@@ -21,6 +23,30 @@ export function settleLeadIds(columns: Column[]): void {
     link.meaning = 'companionOf';
     link.idsAt = ids.index;
   } else if (new Set(link.values).size < link.values.length) link.meaning = 'household';
+}
+
+/** Whatever its header, a column may name each row's lead guest: on every row, or only on their companions'. */
+export function settleLeadNames(columns: Column[], rows: string[][]): void {
+  const [name] = withMeaning(columns, 'name', 'firstName');
+  if (!name || withMeaning(columns, 'label', 'companionOf').length > 0) return;
+  const keys = withMeaning(columns, 'household');
+  // A confirmation number that each person has for themselves joins nobody.
+  if (keys.some(({ values }) => new Set(values).size < name.values.length)) return;
+  const fields = withMeaning(columns, 'field').filter(
+    ({ clue }) => !clue.slot && clue.kind !== 'firstName' && !TABLE.test(clue.words),
+  );
+  const onEveryRow = fields.find((column) => namesTheLead(column, name, rows));
+  const link =
+    onEveryRow ??
+    fields.find(
+      (column) =>
+        LEAD.test(column.clue.words) &&
+        namesListedGuests(column, name) &&
+        rows.some((row) => row[name.index] && !row[column.index]),
+    );
+  if (!link) return;
+  for (const key of keys) key.meaning = 'field';
+  link.meaning = onEveryRow ? 'household' : 'companionOf';
 }
 
 /** A "Nº" that counts up, but repeats or skips some rows on its way, numbers the invitations. */

@@ -2,16 +2,11 @@ import type { ColumnMeaning } from '@guestlist/domain';
 import { readRsvp } from '../cells/answers';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { isListHeading, isNameLike, isSide } from '../words/people-words';
-import { exactly, shareOf } from '../words/words';
+import { shareOf } from '../words/words';
 import { namesOthers, namesTheLead } from './beside-names';
 import { byRank, withMeaning, type Column } from './column';
-import { NAME } from './header-words';
+import { HALF_OF_A_COUPLE, NAME } from './header-words';
 import { headerWords, isFamilySurname } from './read-header';
-
-const HALF_OF_A_COUPLE = exactly(
-  '(?:nome d[ao] )?(?:ele|ela|him|her|homem|mulher|marido|espos[ao]|husband|wife|padrinho|madrinha|padrino|madrina)',
-  '(?:partner|spouse|conjuge) [12]',
-);
 
 function peopleScore({ values }: Column): number {
   const distinct = new Set(values).size / (values.length || 1);

@@ -366,7 +366,7 @@ test.each([
     001,Vic Alden,Vic Alden,1,1,07400121001
     002,Joy Lee,Vic Alden,1,2,
     003,Wren Boyd,Wren Boyd,2,1,`,
-    ['Vic Alden +447400121001 #1', 'Joy Lee #1', 'Wren Boyd #2'],
+    ['Vic Alden +447400121001 #1 / Joy Lee', 'Wren Boyd #2'],
   ],
   [
     'an age after each child',

@@ -89,6 +89,33 @@ test.each([
     'Nome,Nº\nOtto e Uli,2\nCiro + fam,3\nIara,1',
     ['Otto / Uli', 'Ciro / ? / ?', 'Iara'],
   ],
+  [
+    "the lead guest's name on every row",
+    'Responsável;Convidado\nOtto Weiss;Otto Weiss\nOtto Weiss;Uli Weiss\nIara Melo;Iara Melo',
+    ['Otto Weiss / Uli Weiss', 'Iara Melo'],
+  ],
+  [
+    'a lead guest who comes second, beside a code for each person',
+    'Confirmation number,First name,Last name,Signed up by\nK1,Uli,Weiss,Otto Weiss\nK2,Otto,Weiss,Otto Weiss\nK3,Iara,Melo,Iara Melo',
+    ['Otto Weiss / Uli Weiss', 'Iara Melo'],
+  ],
+  [
+    "the lead guest's name beside companions only",
+    'Nome;Responsável\nOtto Weiss;\nIara Melo;\nUli Weiss;Otto Weiss',
+    ['Otto Weiss / Uli Weiss', 'Iara Melo'],
+  ],
+  ['the same header over staff', 'Nome;Responsável\nOtto Weiss;Carla\nIara Melo;Carla', ['Otto Weiss', 'Iara Melo']],
+  ['half of a couple', 'Padrinho;Madrinha;Mesa\nOtto;Uli;1\n;Iara;2', ['Otto #1 / Uli', 'Iara #2']],
+  [
+    'a partner alone on a row, with a phone',
+    'Nome;Cônjuge;Fone\nOtto;Uli;51999990000\n;Iara;51999990001',
+    ['Otto +5551999990000 / Uli', 'Iara +5551999990001'],
+  ],
+  [
+    'a companion alone on a row, with a phone',
+    'Nome;Acompanhante;Fone\nOtto;Uli;51999990000\n;Iara;51999990001',
+    ['Otto +5551999990000 / Uli / Iara'],
+  ],
 ])('reads %s', async (_, list, parties) => {
   expect(outline(await read(list))).toEqual(parties);
 });

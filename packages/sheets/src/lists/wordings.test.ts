@@ -236,6 +236,30 @@ test.each([
     'Nome,Mesa,Fone\n"Iara\nda Silva",12.0,8.5988880001E+10',
     ['Iara da Silva +5585988880001 #12'],
   ],
+  [
+    'codes that would dial',
+    'US',
+    'Name,Barcode\nPriya Rao,2025550101\nOmar Aziz,2025550102',
+    ['Priya Rao', 'Omar Aziz'],
+  ],
+  [
+    'unknown numbers beside a column of phones',
+    'ES',
+    'Abono,Nombre,Teléfono\n900112233,Nuria,612345678\n900112234,Oriol,',
+    ['Nuria +34612345678', 'Oriol'],
+  ],
+  [
+    'a landline before a mobile',
+    'BR',
+    'Name,Phone 1,Phone 2\nIara,(51) 3333-4444,(51) 99999-0000',
+    ['Iara +5551999990000'],
+  ],
+  [
+    "Mexico's word for a country code",
+    'MX',
+    'Nombre,Lada internacional,WhatsApp\nBrenda,1,2015550123',
+    ['Brenda +12015550123'],
+  ],
 ])('reads %s', async (_, country, list, parties) => {
   expect(outline(await read(list, country))).toEqual(parties);
 });

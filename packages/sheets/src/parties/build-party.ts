@@ -25,6 +25,7 @@ export function buildParty(entries: Entry[], reader: RowReader): ReadParty | und
 
   let lead =
     people.find(({ personId, name }) => name && personId && personId === first.partyId) ??
+    people.find(({ name }) => name && name === family) ??
     people.find(({ name }) => name);
   if (!lead) {
     const host = first.source.cells[reader.columns('companionOf')[0]?.index ?? -1];

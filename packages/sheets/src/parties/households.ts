@@ -1,12 +1,14 @@
 import { readRoleOrTick } from '../cells/answers';
 import type { Column } from '../columns/column';
-import { HOST } from '../columns/header-words';
+import { HALF_OF_A_COUPLE, HOST } from '../columns/header-words';
 import { rowSummary, type Section } from '../rows/source-rows';
 import { hostIn, isSameName } from '../words/people-words';
-import { wordsOf } from '../words/words';
+import { containing, wordsOf } from '../words/words';
 import type { Entry, RowReader } from './entry';
 import { readId } from './exported-rows';
 import { ABOVE, keyReader, NEW } from './household-keys';
+
+const NEVER_ALONE = containing('acomp\\w*, dependent\\w*, companions?, plus ?ones?');
 
 /** Gathers the entries of each party, in the order in which the parties first appear. */
 export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
@@ -29,7 +31,7 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     else if (repeatsHost(previous, entry, reader)) {
       entry.people.shift();
       entry.dependent = true;
-    }
+    } else if (comesAlone(previous, entry, reader)) entry.dependent = false;
     const own = entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keyOf(entry);
     const name = link ? wordsOf(knownAs(entry, link)) : '';
     if (own === undefined && host && !role && wordsOf(host) !== name && !reader.marksRoles) {
@@ -86,4 +88,13 @@ function repeatsHost(group: Entry[] | undefined, { people, phone, partyId }: Ent
   if (!column || !first || partyId || people.length !== 2 || first.people.length !== 2) return false;
   const same = people[0]?.name === first.people[0]?.name && (!phone || phone === first.phone);
   return same && HOST.test(column.clue.words) && reader.log.ask('shared_value_is_party', true, column);
+}
+
+/** Beside an empty name, one half of a couple or someone with their own phone is a guest, unless called a companion. */
+function comesAlone(group: Entry[] | undefined, { source, people, phone }: Entry, reader: RowReader): boolean {
+  const name = reader.columns('name')[0] ?? reader.columns('firstName')[0];
+  if (!name || reader.text(source, name.meaning) || !people[0]?.name) return false;
+  const [cell] = reader.cells(source, 'companions');
+  if (!cell || NEVER_ALONE.test(cell.column.clue.words)) return false;
+  return HALF_OF_A_COUPLE.test(name.clue.words) || (phone !== undefined && phone !== group?.[0]?.phone);
 }

@@ -1,4 +1,4 @@
-import { tableLabel, type Rsvp } from '@guestlist/domain';
+import { isMobile, tableLabel, type Rsvp } from '@guestlist/domain';
 import { readBandOrInitial, readCharge, readRsvp, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
 import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
@@ -45,18 +45,20 @@ export function readPhones(entry: Entry, reader: RowReader, besideName?: string)
   const cells: { column?: Column; text: string }[] = reader.cells(row, 'phone');
   if (besideName) cells.push({ text: besideName });
   const codes = { countryCode: reader.text(row, 'countryCode'), areaCode: reader.text(row, 'areaCode') };
-  for (const { column, text } of cells) {
-    const context = { country: reader.country, ...codes };
-    const sure = readPhone(text, context);
-    let { phone } = sure;
-    const guess = phone ? undefined : guessOldMobile(text, context);
-    if (guess && reader.log.ask('phones_lack_ninth_digit', true)) {
-      reader.log.warn('ninth_digit_added', row.number, text, column);
-      phone = guess;
-    }
-    entry.phone ??= phone;
+  const context = { country: reader.country, ...codes };
+  const readings = cells.map(({ column, text }) => {
+    const { phone: sure, leftOver } = readPhone(text, context);
+    const guess = sure ? undefined : guessOldMobile(text, context);
+    const phone = guess && reader.log.ask('phones_lack_ninth_digit', true) ? guess : sure;
     if (!phone) reader.log.warn(isRoundedNumber(text) ? 'phone_ruined' : 'bad_phone', row.number, text, column);
-    if (sure.leftOver || phone !== entry.phone) keepInNotes(entry, column, text);
+    else if (!sure) reader.log.warn('ninth_digit_added', row.number, text, column);
+    return { column, text, phone, leftOver };
+  });
+  const phones = readings.flatMap(({ phone }) => phone ?? []);
+  // Invitations go by WhatsApp, so a mobile is worth more than a landline.
+  entry.phone = (phones.length > 1 ? phones.find(isMobile) : undefined) ?? phones[0];
+  for (const { column, text, phone, leftOver } of readings) {
+    if (leftOver || phone !== entry.phone) keepInNotes(entry, column, text);
   }
 }
 
