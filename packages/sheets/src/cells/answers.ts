@@ -1,6 +1,6 @@
 import type { Band, Charge, Rsvp } from '@guestlist/domain';
 import { PARTNER_WORDS } from '../words/people-words';
-import { containing, exactly, remembering, startingWith, wordsOf } from '../words/words';
+import { containing, exactly, remembering, splitCamelCase, startingWith, wordsOf } from '../words/words';
 
 const NOTHING = /^(?:[-–—_.?/\s]*|n\/a|n\/d|null|undefined|nan|#n\/[ad]|#[a-z/0]+[!?])$/i;
 
@@ -44,14 +44,14 @@ const DECLINED =
 const CONFIRMED = containing(
   COMING,
   `sim, si, yes, confirm\\w+, conf, accept\\w*, aceit\\w+, acept\\w+, count me in, ^ja$, ^ok, booked, aprovad[ao], approved,
-  aprobad[ao], pag[ao], paid, completed?, checked in, registered, valid[ao]?, ativo, activo, active, emitid[ao], issued, concluid[ao],
+  aprobad[ao], pag(?:ad)?[ao], paid, completed?, checked in, registered, valid[ao]?, ativo, activo, active, emitid[ao], issued, concluid[ao],
   finalizad[ao],
   com certeza, claro, absolutely, definitely, of course`,
 );
 
 /** 'none' for an answer that is still open, and undefined for text that is not an answer. */
 export const readRsvp = remembering((text): Rsvp | undefined => {
-  const words = wordsOf(text);
+  const words = wordsOf(splitCamelCase(text));
   if (words === 'none' || words === 'na' || words === 'p') return 'none';
   const plain = readYesNo(text);
   if (plain !== undefined) return plain ? 'confirmed' : 'declined';

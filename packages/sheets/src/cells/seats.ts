@@ -13,7 +13,7 @@ import type { Mention } from './names';
 
 export const MAX_SEATS = 500;
 /** Without their accents, or with a capital, these words for relatives are names. */
-const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Net[oa]|Mae|Son|Primo)$/;
+const ALSO_A_NAME = /^(?:[Nn]in[oa]|NIN[OA]|Irma|IRMA|Hermano|Net[oa]|Mae|Son|Primo)$/;
 
 /** The seats that "2", "esposa", "dois filhos" or "família" stand for. */
 export function seatsIn(text: string): Mention[] | undefined {

@@ -3,7 +3,7 @@ import { startsWithGivenName } from '../words/known-names';
 import { isNamedFamily, isNameLike, isSameName, surnameOf } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { withMeaning, type Column } from './column';
-import { MAYBE_COMPANION } from './header-words';
+import { COMES_WITH, MAYBE_COMPANION } from './header-words';
 import type { HeaderKind } from './read-header';
 
 // What a column's values say when they are held against the name in the same row.
@@ -35,7 +35,8 @@ function countsThePeople(column: Column, name: Column, rows: string[][]): boolea
 /** Each row names somebody new, who is not the guest again. */
 export function namesOthers(column: Column, name: Column, rows: string[][]): boolean {
   const pairs = pairsOf(name, column, rows);
-  const again = ([own, other]: [string, string]): boolean => isSameName(own, other) || isSameName(other, own);
+  const again = ([own, other]: [string, string]): boolean =>
+    isSameName(own, other) || ` ${wordsOf(other)} `.includes(` ${wordsOf(own)} `);
   return new Set(column.values).size >= column.values.length * 0.7 && shareOf(pairs, again) < 0.2;
 }
 
@@ -67,6 +68,11 @@ export function holdsOtherPeople(column: Column, name: Column, rows: string[][])
   );
 }
 
+/** Under "Viene con", capitalised words are people even where no name is a common one. */
+function comesWithNames({ clue, values }: Column): boolean {
+  return COMES_WITH.test(clue.words) && shareOf(values, (value) => /^\p{Lu}/u.test(value) && isNameLike(value)) > 0.7;
+}
+
 /** "Vai com" or "Bringing" over people: companions, or hosts if they have rows of their own. */
 export function settleUnknownCompanions(columns: Column[], rows: string[][]): void {
   const [name] = withMeaning(columns, 'name', 'firstName');
@@ -75,7 +81,7 @@ export function settleUnknownCompanions(columns: Column[], rows: string[][]): vo
   for (const column of [...unexplained(columns), ...members]) {
     if (!MAYBE_COMPANION.test(column.clue.words)) continue;
     if (namesListedGuests(column, name)) column.meaning = 'companionOf';
-    else if (holdsOtherPeople(column, name, rows)) column.meaning = 'companions';
+    else if (holdsOtherPeople(column, name, rows) || comesWithNames(column)) column.meaning = 'companions';
   }
 }
 

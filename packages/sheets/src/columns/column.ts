@@ -17,6 +17,8 @@ export interface Column {
   chosen?: boolean;
   /** A companions column that lists the whole party, guest included. */
   repeatsGuest?: boolean;
+  /** A count of companions that the other counts break down. */
+  sumsOthers?: boolean;
   /** A "companion of" column that holds ids, not names: the index of the column with each person's own. */
   idsAt?: number;
 }

@@ -29,6 +29,22 @@ export function settleCounts(columns: Column[], rows: string[][], log: SheetLog)
     if (!log.ask('count_includes_guest', !excludes, column)) column.meaning = 'companionCount';
   }
   settleChildren(columns, rows, log);
+  const total = withMeaning(columns, 'companionCount').find((column) => sumsOthers(column, columns, rows));
+  if (total) total.sumsOthers = true;
+}
+
+function countAt(row: string[], { index }: Column): number {
+  return readCount(row[index] ?? '')?.people ?? 0;
+}
+
+/** "Acompanhantes" beside "Adultos" and "Crianças" may count the same people again, with or without the guest. */
+function sumsOthers(total: Column, columns: Column[], rows: string[][]): boolean {
+  const parts = withMeaning(columns, 'adults', 'children', 'companionCount').filter((column) => column !== total);
+  if (parts.length < 2) return false;
+  const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => countAt(row, total) > 0);
+  const excess = (row: string[]): number => parts.reduce((sum, part) => sum + countAt(row, part), -countAt(row, total));
+  const agreeing = withMeaning(parts, 'adults').length > 0 ? [0, 1] : [0];
+  return agreeing.some((guest) => shareOf(filled, (row) => excess(row) === guest) >= 0.8);
 }
 
 /** Beside a count of children, a count that is not called a total may be of the adults alone. */
@@ -37,12 +53,13 @@ function settleChildren(columns: Column[], rows: string[][], log: SheetLog): voi
   const [children] = withMeaning(columns, 'children');
   if (!size || size.chosen || !children?.values.length || withMeaning(columns, 'adults').length > 0) return;
   if (/\btotal\b/.test(size.clue.words)) return;
-  const count = (row: string[], { index }: Column): number => readCount(row[index] ?? '')?.people ?? 0;
   const noRoom = rows
     .slice(0, SAMPLE_SIZE)
     .some(
       (row) =>
-        count(row, size) > 0 && count(row, children) >= count(row, size) && count(row, children) + count(row, size) > 2,
+        countAt(row, size) > 0 &&
+        countAt(row, children) >= countAt(row, size) &&
+        countAt(row, children) + countAt(row, size) > 2,
     );
   if (!log.ask('count_includes_children', !noRoom, size)) size.meaning = 'adults';
 }

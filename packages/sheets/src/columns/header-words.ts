@@ -3,7 +3,7 @@ import { containing, exactly, LINKING_WORDS, madeOf } from '../words/words';
 
 const NAME_WORDS = 'nomes?, names?, nombres?, fullname';
 const PERSON_WORDS = `convidad[ao]s?, invitad[ao]s?, guests?, participantes?, participants?, attendees?, asistentes?,
-  invitees?, registrants?, pessoas?, personas?, person, people, inscrit[ao]s?, titular, integrantes, membros?, members?, miembros,
+  invitees?, registrants?, pessoas?, personas?, person, people, inscrit[ao]s?, titular, integrantes?, membros?, members?, miembros?,
   alun[ao], formand[ao], colaborador, funcionario, employee, hospede, holder, portador, beneficiario, quem, who, quien`;
 
 export const NAME = containing(NAME_WORDS, 'se chama, te llamas');
@@ -78,7 +78,7 @@ export const HOW_MANY =
 export const SEATS =
   containing(`pax, people, pessoas, personas, persons, guests, convidados, invitados, attendees, asistentes,
   lugares, assentos, seats, asientos, cupos?, pases, passes, boletos, ingressos, entradas, tickets, convites, invitaciones,
-  invites, senhas, pulseiras, vagas, admits?, invited, plazas, individuais, cubiertos, heads, places, spots, covers, integrantes, membros`);
+  invites, senhas, pulseiras, vagas, admits?, invited, plazas, individuais, cubiertos, accesos, tarjetas, heads, places, spots, covers, integrantes, membros`);
 export const SURELY_WITH_GUEST = containing(
   'total, size, tamanho, pessoas, personas, people, pax, headcount, party, boletos, pases, lugares, seats',
 );
@@ -102,10 +102,16 @@ export const NOT_THE_TABLE = containing('request\\w*, prefer\\w+, host, captain,
 export const SIDE_EVENT = containing(
   'ceremony, cerimonia, ceremonia, igreja, rehearsal, ensaio, brunch, welcome, shower, cha',
 );
-export const RSVP =
-  containing(`rsvp, r s v p, confirm\\w*, conf, presenca, asistencia, asist(?:e|ira|iras|iran|ir), attending, attend, attendance,
-  comparec\\w+, vai, vem, ira, going, coming, come, resposta, respuesta, response, reply, accept\\w*, join us, joining, make it, be there,
-  estara presente, vendras, vienes, vira, acompanas, acompanaras, contar com voce`);
+/** These verbs ask about the event only at the header's end or before a place: "Vai beber?" is another question. */
+const COMES = '(?:vai|vao|vem|va|ir|ira|vira|vienes?|vienen|vendra[ns]?|going|coming|come|accept\\w*|participara?)';
+const TO_THE_EVENT = '(?:to|on|or|ou|o|a|a[lo]|n[ao]|d[ao]|para|pr[ao]|\\d+|(?:the )?invit\\w+|declin\\w+|regrets?)';
+export const RSVP = containing(
+  `rsvp, r s v p, confirm\\w*, conf, presenca, asistencia, asist(?:e|ira|iras|iran|ir), attending, attend, attendance,
+  comparec\\w+, resposta, respuesta, response, reply, join us, joining, make it, be there, estara? presente, acompanas,
+  acompanaras, contar com voce, conosco, com a gente, con nosotros, celebrat\\w+ with us`,
+  `${COMES}$, ${COMES} ${TO_THE_EVENT}`,
+);
+export const COMES_WITH = containing(`${COMES}s? (?:com|con|with)$`);
 export const REGRETS = exactly(
   'no, nao, nao (?:vai|vao|vem|irao?|comparecerao?), recus\\w+, declin\\w+, regrets?, not (?:attending|coming), no asiste, cancel\\w+, refunded, reembolsado',
 );
@@ -116,7 +122,7 @@ export const ANSWERED = containing(
 export const STATUS = containing('status, situacao, situacion, estado, estatus, retorno');
 
 export const ORDER = containing(
-  'order, confirmation (?:code|number|n|no|id), purchase, sale, venda, venta, pedido, orden, compra, booking, reserva, reservation, transaction, transacao',
+  'order, confirmation (?:code|number|n|no|id), purchase, sale, venda, venta, pedido, orden, compra, booking, localizador, reserva, reservation, transaction, transacao',
 );
 export const FAMILY = containing(
   'familias?, family, households?, party, nucleo, hogar, casal, couple, ^fam$, ^casa$, ^house$, ^chave$, ^key$',
@@ -143,12 +149,12 @@ export const ROW_NUMBER = exactly('n, no, nr, nro, num, numero, number, ordem, s
 /** Common headers that hold none of the above, whatever other words they have. */
 export const OTHER =
   containing(`e ?mail, mail, correo, cpf, cnpj, rg, dni, nif, ssn, cedula, documento, document, passaporte, passport,
-  endereco, address, direccion, street, rua, bairro, cep, zip, postal, postcode, cidade, city, ciudad, uf, state, country, pais,
-  restric\\w+, diet\\w*, alerg\\w+, allerg\\w+, meal, menu, prato, entree, cardapio, food, bebida, drink, genero, gender, sexo, sex,
+  endereco, address, direccion, street, rua, bairro, cep, zip, postal, postcode, cidade, city, ciudad, uf, country, pais,
+  restric\\w+, diet\\w*, alerg\\w+, allerg\\w+, meals?, menus?, prato, entree, cardapio, food, bebida, drink, genero, gender, sexo, sex,
   parentesco, relacao, relacion, relationship, relation, vinculo, timestamp, carimbo, marca temporal, data, date, fecha, hora, time,
   nascimento, birthday, empresa, company, organi[sz]ation, organizacao, cargo, job, title, titulo, tratamento, prefix, suffix,
   phonetic, gift, presente, regalo, thank you, song, musica, cancion, mensagem, message, mensaje, recado, hotel, hospedagem,
-  transporte, shuttle, onibus, van, camiseta, shirt, shoe, chinelo, sandalia, calcado, placa, check ?in, checked in, tags?, labels?, tipo, type,
+  transporte, shuttle, onibus, autobus, bus, van, parking, estacionamento, camiseta, shirt, shoe, chinelo, sandalia, calcado, placa, check ?in, checked in, tags?, labels?, tipo, type,
   enviad[ao]s?, entregues?, sent, delivered, valor, preco, precio, price, paid, pago, amount, fees?, tax, usuario, username, photo, fax,
   estado civil, quarto, room, noites, nights`);
 export const EVENT = containing(
@@ -159,7 +165,7 @@ export const NOT_GUESTS =
   containing(`produtos?, productos?, products?, ite[mn]s?, descricao, descripcion, description, concepto,
   fornecedor(?:es)?, proveedor(?:es)?, vendors?, suppliers?, servicos?, servicios?, services?, orcamento, orcado, presupuesto, budget,
   despesas?, gastos?, expenses?, financ\\w+, finanzas, money, pagamentos, payments, contratos, contracts, custos, costs, tarefas?, tareas?, tasks?, checklist, to do, cronograma, timeline, schedule,
-  resumo, resumen, summary, legenda, legend, instrucoes, instrucciones, instructions, presentes, gifts, regalos, musicas, playlist, capacidade, capacity`);
+  resumo, resumen, summary, legenda, legend, instrucoes, instrucciones, instructions, presentes, gifts, regalos, musicas, canciones, songs, playlist, capacidade, capacity`);
 export const MONEY = containing(
   'valor, preco, precio, price, cost, custo, costo, amount, monto, importe, deposit, saldo',
 );

@@ -5,7 +5,7 @@ import { guessOldMobile, isPhoneLike, isTaxId } from '../cells/phones';
 import { isNamedFamily, isNameLike, isSide } from '../words/people-words';
 import { containing, shareOf, wordsOf } from '../words/words';
 import type { Column } from './column';
-import { INVITATION, PERSON, SEATS, SERIAL } from './header-words';
+import { INVITATION, PERSON, RSVP, SEATS, SERIAL } from './header-words';
 
 const DELIVERY =
   containing(`entregue, enviado, impresso, fisico, digital, virtual, online, papel, individual, printed, sent,
@@ -43,6 +43,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
   switch (kind) {
     case 'name':
       if (mostly(values, isCount)) return SEATS.test(words) ? 'partySize' : 'field';
+      if (mostly(values, (value) => /^\d+$/.test(value))) return 'field';
       if (/^guest\b/.test(words) && mostly(values, isYesNo, 0.3)) return 'companions';
       return mostly(values, isYesNo) || (mostly(values, isSide) && !clue.words.includes('nome')) ? byValues() : 'name';
     case 'companions':
@@ -59,6 +60,7 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       if (emptyOr((value) => isCount(value) || isYesNo(value))) return kind;
       return mostly(values, isNameLike) ? 'name' : 'field';
     case 'phone':
+      if (RSVP.test(words) && mostly(values, readRsvp, 0.8)) return 'rsvp';
       return mostly(values, isYesNo, 0.8) ? 'field' : kind;
     case 'maybePhone':
       if (mostly(values, isPhoneLike, 0.2)) return 'phone';
@@ -146,7 +148,7 @@ function judgeValues(values: string[]): ColumnMeaning {
   if (mostly(values, (value) => /^(?:mesa|table) \S+$/i.test(value), 0.7)) return 'table';
   if (
     mostly(values, (value) => readRsvp(value) && value.length < 60, 0.9) &&
-    mostly(values, (value) => /confirm|attend|declin|regret|recus/i.test(value), 0.3)
+    mostly(values, (value) => /confirm|attend|going|declin|regret|recus/i.test(value), 0.3)
   )
     return 'rsvp';
   if (holdsBands(values)) return 'band';

@@ -1,5 +1,5 @@
 import type { ColumnMeaning } from '@guestlist/domain';
-import { wordsOf } from '../words/words';
+import { splitCamelCase, wordsOf } from '../words/words';
 import * as H from './header-words';
 
 /** What a header alone suggests. The kinds that are not meanings are settled by the column's values. */
@@ -18,12 +18,10 @@ export interface HeaderClue {
 }
 
 export function headerWords(header: string): string {
-  const spaced = header
-    .slice(0, 240)
-    .replace(/(\p{Ll}{2})(\p{Lu}\p{Ll}|ID)/gu, '$1 $2')
+  const spaced = splitCamelCase(header)
     .replace(/(\p{L})(\d)/gu, '$1 $2')
     .replace(/\+ ?1/, ' plus one ')
-    .replace(/#|\bn[º°]/gi, ' n ');
+    .replace(/(?:#|\bn[º°]) ?(\d)?/gi, (_, digit?: string) => ` ${digit ?? 'n '}`);
   return wordsOf(spaced)
     .replace(
       /\b(?:optional|opcional|required|obrigatorio|obligatorio|requerido|[sy] n|(?:sim|yes|si) (?:ou |or |o )?na?o)\b/g,

@@ -38,6 +38,10 @@ export function settleNames(columns: Column[], rows: string[][]): void {
     if (surname) surname.meaning = 'lastName';
   }
   settleSecondFirstNames(columns, rows);
+  const [first] = withMeaning(columns, 'firstName');
+  for (const column of withMeaning(columns, 'name')) {
+    if (first && first.index < column.index && isBroughtBy(first, column, rows)) column.meaning = 'companions';
+  }
   const [best, ...others] = byRank(withMeaning(columns, 'name'));
   for (const column of others)
     column.meaning = followsCompanions(column, columns) ? 'companions' : otherNameColumn(column, best ?? column, rows);

@@ -260,6 +260,88 @@ test.each([
     'Nombre,Lada internacional,WhatsApp\nBrenda,1,2015550123',
     ['Brenda +12015550123'],
   ],
+  [
+    'answers under a state',
+    'US',
+    'guest_name,rsvp_state\nPriya,going\nOmar,not_going\nUna,maybe',
+    ['Priya confirmed', 'Omar declined', 'Una'],
+  ],
+  ['a state that is a place', 'US', 'Name,State\nPriya,OK\nOmar,OK', ['Priya', 'Omar']],
+  [
+    'answers in camel case',
+    'US',
+    'name,rsvpStatus\nPriya,Attending\nOmar,NotAttending',
+    ['Priya confirmed', 'Omar declined'],
+  ],
+  [
+    'answers given by WhatsApp',
+    'BR',
+    'Nome;Confirmou pelo WhatsApp?\nIara;Sim\nOtto;Não vai',
+    ['Iara confirmed', 'Otto declined'],
+  ],
+  ['a bare verb of coming', 'AR', 'Invitado,¿Viene?\nNuria,Sí\nOriol,No', ['Nuria confirmed', 'Oriol declined']],
+  [
+    'the same verbs in other questions',
+    'BR',
+    'Nome;Vai beber?;Accepts marketing;¿Vienes en autobús?\nIara;Não;no;No\nOtto;Sim;yes;Sí',
+    ['Iara', 'Otto'],
+  ],
+  [
+    'uncommon names after "comes with"',
+    'CO',
+    'Nombre,Viene con\nYesenia,Brayan y Salomé\nWilmer,',
+    ['Yesenia / Brayan / Salomé', 'Wilmer'],
+  ],
+  [
+    'meals and parking, which count nobody',
+    'US',
+    'Name,Kids meals,Parking passes\nPriya,0,2\nOmar,1,1',
+    ['Priya', 'Omar'],
+  ],
+  ["a guest's number", 'US', 'Guest No,Guest\n7001,Priya Rao\n7002,Omar Aziz', ['Priya Rao', 'Omar Aziz']],
+  [
+    "guests' whole names after a name in parts",
+    'US',
+    'First,Last,Guest #1 Name,Guest #2 Name\nPriya,Rao,Dev Rao,Tia Rao\nOmar,Aziz,,',
+    ['Priya Rao / Dev Rao / Tia Rao', 'Omar Aziz'],
+  ],
+  [
+    'the same person after a name in parts',
+    'US',
+    'First,Last,Guest name\nPriya,Rao,Dr. Priya Rao\nOmar,Aziz,Mr. Omar Aziz',
+    ['Dr. Priya Rao', 'Mr. Omar Aziz'],
+  ],
+  [
+    'companions counted again as adults and children',
+    'BR',
+    'Nome;Acompanhantes;Adultos;Crianças\nIara;2;2;1\nOtto;1;2;0',
+    ['Iara / ? / ? child', 'Otto / ?'],
+  ],
+  [
+    'companions counted again by age',
+    'BR',
+    'Nome;Acompanhantes;Acompanhantes adultos;Acompanhantes crianças\nIara;2;1;1',
+    ['Iara / ? / ? child'],
+  ],
+  [
+    'a plus one who is among the adults',
+    'ES',
+    'Nombre,Pareja,Adultos\nNuria,Oriol,2\nSonia,+1,2',
+    ['Nuria / Oriol', 'Sonia / ?'],
+  ],
+  ['a name that spells a relative', 'MX', 'Nombre\nAbel e Irma Cano', ['Abel Cano / Irma Cano']],
+  [
+    'a row of hints under the header',
+    'MX',
+    'Nombre,Lada,Mesa\nUn invitado por fila,Ej. 55,Opcional\nBrenda,,4',
+    ['Brenda #4'],
+  ],
+  [
+    "a report's footer",
+    'US',
+    'Order ID,Name\nK4,Priya Rao\nK5,Omar Aziz\n\n2 records\nConfidential - do not distribute',
+    ['Priya Rao', 'Omar Aziz'],
+  ],
 ])('reads %s', async (_, country, list, parties) => {
   expect(outline(await read(list, country))).toEqual(parties);
 });

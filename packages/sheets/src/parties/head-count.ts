@@ -15,6 +15,8 @@ interface RowCounts {
 /** What the companion columns say besides names. */
 export interface ExtraSeats {
   count?: Count;
+  /** Companions whom the row's other counts include. */
+  atLeast: number;
   yes: boolean;
 }
 
@@ -55,6 +57,7 @@ export function settleSize(
     // With only a count of children, the names in the row may be theirs.
     if (!extra.count && children && named.length > 2) entry.size = Math.max(named.length, 1 + entry.children);
   }
+  if (extra.atLeast > 0) entry.size = Math.max(entry.size ?? 0, 1 + extra.atLeast);
 }
 
 /** "Yes - 3 people", or a 3 under "Confirmados", where the row has no other count. */

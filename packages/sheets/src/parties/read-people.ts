@@ -115,6 +115,7 @@ function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats {
   const inNameCell = entry.people.slice();
   let count: Count | undefined;
   let yes = false;
+  let atLeast = 0;
   const ticked = new Set<string>();
   for (const meaning of ['companions', 'childNames', 'companionCount'] as const) {
     for (const { column, text } of reader.cells(row, meaning)) {
@@ -126,6 +127,8 @@ function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats {
           Array.from({ length: cell.count.people }, () => ({ band: 'child' })),
           'child',
         );
+      else if (cell.count && (column.sumsOthers ?? (meaning === 'companions' && reader.text(row, 'adults'))))
+        atLeast = cell.count.people - Number(cell.count.includesGuest === true);
       else if (cell.count) {
         entry.sizeColumn ??= column;
         // Several counts of companions are of different kinds; a count beside a yes or a name repeats it.
@@ -157,5 +160,5 @@ function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats {
   }
   // A yes under "Companion 2" is a seat of its own.
   for (const slot of ticked) if (!entry.people.some((person) => person.slot === slot)) add(entry, [{}], slot);
-  return { count, yes };
+  return { count, atLeast, yes };
 }

@@ -15,7 +15,7 @@ const TALLY = madeOf(
   `confirmados, pendentes, recusados, ausentes, presentes, adultos, criancas, pessoas, convidados, convites, pagantes,
   confirmed, pending, declined, attending, invited, adults, children, kids, guests, people, invitados, personas, ninos,
   pendientes, total, todos, everyone, everybody, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
-  vendid[ao]s, restantes, disponiveis, livres, ocupad[ao]s, capacidade, limite, saldo, count, number, numero, \\d+`,
+  vendid[ao]s, restantes, disponiveis, livres, ocupad[ao]s, capacidade, limite, saldo, records?, registros?, rows, linhas, count, number, numero, \\d+`,
 );
 const REMARK =
   startingWith(`obs, observac\\w+, nota, note, notes, ps, atencao, atencion, importante, important, instruc\\w+, lembrar, lembrete,
@@ -23,7 +23,7 @@ const REMARK =
   nao (?:altere|apague|remova|esquecer|esqueca), escribe, escriba, ingrese, ingresa, llena, llenar, completar, obrigatorio, opcional,
   required, optional, obligatorio, campo, campos, exemplo, example, e g, ejemplo, ej, lista, listado, guest list, casamento, boda, wedding,
   aniversario, festa, fiesta, atualizad[ao], actualizad[ao], updated, last updated, ultima atualizacao, gerado, generated, generado,
-  source, evento, event, venue, autor, author, exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
+  confiden[ct]ial, source, evento, event, venue, autor, author, exportado, exported, impresso, printed, pagina, page \\d, relatorio, report, oi+, ola, hola, hi, hey, hello, bom dia, boa tarde, boa noite,
   buenos dias, buenas, good morning, segue, seguem, aqui, here, obrigad[ao], gracias, thanks, thank you, valeu, beijos?, bjs?, abracos?,
   saludos, falta, faltam, faltan, depois, acho que, por enquanto, e isso, that all, that it, let me, midia oculta, media omitted, mensagem apagada, fim, end of`);
 const EXAMPLE = startingWith('exemplo, example, ejemplo, obrigatorio, required, obligatorio');
@@ -88,11 +88,16 @@ export function judgeRow(row: RowSetting): RowVerdict {
       /^(?:hi|ps|ola|use|fill|nota|boda|festa|campos?|note|segue) \S+$/.test(words) && /^\S+ \p{Lu}/u.test(text);
     if (!short) return { kind: 'text' };
   }
-  // A template explains its columns in the row under the header.
-  if (row.opensTable && !personal && NAME.test(words) && !NAME_TO_COME.test(words) && !/[+(]/.test(text))
-    return { kind: 'text' };
+  if (row.opensTable && !personal && explainsColumns(row, words)) return { kind: 'text' };
   if (!alone && !(row.inNameColumn && TABLE_HEADING.exec(text)?.[1] && besideNumbers(row))) return { kind: 'guest' };
   return judgeLoneCell(row, text, words, personal);
+}
+
+/** A template explains its columns in the row under the header. */
+function explainsColumns({ text, others }: RowSetting, words: string): boolean {
+  if (NAME.test(words) && !NAME_TO_COME.test(words) && !/[+(]/.test(text)) return true;
+  const isProse = /^\S+(?: \p{Ll}+){2}/u.test(text);
+  return isProse && others.filter((cell) => REMARK.test(wordsOf(cell))).length > 1;
 }
 
 /** Slow, so it is asked only of a row whose words suggest a total or a table. */
