@@ -42,7 +42,9 @@ export function chooseSheets(sheets: SheetReading[]): Set<SheetReading> {
   const likely = visible.filter((sheet) => {
     const title = wordsOf(sheet.name);
     if (NOT_GUESTS.test(title) || SET_ASIDE.test(title) || listsTrades(sheet)) return false;
-    return hasNameHeader(sheet) || namesPeople(sheet) || isListHeading(sheet.name);
+    // "Nome" and "Qtd" also head a shopping list, whose counts are too large for parties.
+    const countsParties = shareOf(sheet.parties, ({ companions }) => companions.length < 12) > 0.5;
+    return (hasNameHeader(sheet) && countsParties) || namesPeople(sheet) || isListHeading(sheet.name);
   });
   const used = new Set<SheetReading>();
   const seen = new Set<string>();

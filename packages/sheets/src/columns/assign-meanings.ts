@@ -13,7 +13,7 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   const columns = collectColumns(headers, rows);
   for (const column of columns) column.meaning = judgeColumn(column, country);
   dropSideNotes(columns, rows.length);
-  settleNames(columns, rows);
+  settleNames(columns, rows, country);
   settleFollowUps(columns);
   settleCompanionDetails(columns);
   if (headers.length === 0) guessWithoutHeaders(columns);

@@ -20,13 +20,14 @@ function mayNameGuests({ clue, values }: Column): boolean {
 }
 
 /** Picks the column that names the guest, among several or from none. */
-export function settleNames(columns: Column[], rows: string[][]): void {
+export function settleNames(columns: Column[], rows: string[][], country: string): void {
   const all = withMeaning(columns, 'name', 'firstName', 'middleName', 'lastName');
   const own = all.filter(({ clue, values }) => !clue.standIn && values.length > 0);
   if (withMeaning(own, 'name', 'firstName').length > 0) {
     for (const column of all) {
       // In Portugal, "apelido" is the surname.
-      const surname = column.clue.words === 'apelido' && shareOf(column.values, startsWithSurname) >= 0.4;
+      const surname =
+        column.clue.words === 'apelido' && (country === 'PT' || shareOf(column.values, startsWithSurname) >= 0.4);
       if (column.clue.standIn) column.meaning = surname ? 'lastName' : 'field';
       // "Assistant's name" beside a first name.
       else if (column.meaning === 'name' && column.clue.rank < 2 && withMeaning(own, 'firstName').length > 0)
@@ -42,7 +43,10 @@ export function settleNames(columns: Column[], rows: string[][]): void {
   for (const column of withMeaning(columns, 'name')) {
     if (first && first.index < column.index && isBroughtBy(first, column, rows)) column.meaning = 'companions';
   }
-  const [best, ...others] = byRank(withMeaning(columns, 'name'));
+  const names = byRank(withMeaning(columns, 'name'));
+  // Whatever its header, a column that is half empty beside a full one names somebody else.
+  const best = names.find(({ values }) => names.every((other) => values.length * 2 > other.values.length)) ?? names[0];
+  const others = names.filter((column) => column !== best);
   for (const column of others)
     column.meaning = followsCompanions(column, columns) ? 'companions' : otherNameColumn(column, best ?? column, rows);
   if (withMeaning(columns, 'name', 'firstName').length === 0) findNamesByValues(columns);

@@ -342,6 +342,25 @@ test.each([
     'Order ID,Name\nK4,Priya Rao\nK5,Omar Aziz\n\n2 records\nConfidential - do not distribute',
     ['Priya Rao', 'Omar Aziz'],
   ],
+  ["Portugal's word for a surname", 'PT', 'Nome próprio;Apelido\nConceição;Brás', ['Conceição Brás']],
+  [
+    "an address book's column of assistants",
+    'ES',
+    'Nombre,Apellidos,Nombre del asistente\nBlas,Cid,Eva Paz\nFina,Roig,',
+    ['Blas Cid', 'Fina Roig'],
+  ],
+  [
+    'totals in other words',
+    'GB',
+    'Who,How many\nGail Hume,2\nDay total,2\nLen Moss,1\nEvening total,1\nOverall,3',
+    ['Gail Hume / ?', 'Len Moss'],
+  ],
+  [
+    'a sum of money under the names',
+    'BR',
+    'Inscrição;Participante\nA1;Nádia Orsi\nTotal arrecadado;R$ 900,00',
+    ['Nádia Orsi'],
+  ],
 ])('reads %s', async (_, country, list, parties) => {
   expect(outline(await read(list, country))).toEqual(parties);
 });

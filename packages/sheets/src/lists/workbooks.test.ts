@@ -90,3 +90,9 @@ test('reads a web page saved as a workbook', async () => {
     '<html><table><tr><th>Nome</th><th>Fone</th></tr><tr><td>Inês Sá</td><td>085988880001</td></tr></table></html>';
   expect(outline(await read(page))).toEqual(['Inês Sá +5585988880001']);
 });
+
+test('leaves out a shopping list that has the same headers as the guests', async () => {
+  const header = ['Nome', 'Qtd'];
+  const book = workbook({ Festa: { rows: [header, ['Tainá Urso', 2]] }, Bar: { rows: [header, ['Cerveja', 120]] } });
+  expect(outline(await read(book))).toEqual(['Tainá Urso / ?']);
+});

@@ -35,11 +35,8 @@ export function keepGuestRows(
     bulleted: shareOf(sample, (row) => hasBullet(nameOf(row))) >= 0.4,
     wide,
     upperCase: shareOf(wide ? wideRows : sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
+    counted: withMeaning(columns, 'partySize', 'adults').some(({ index }) => wideRows.every((row) => row.cells[index])),
   };
-  // Where every other row has its count, one with nothing but a name stands out.
-  const alwaysFilled = withMeaning(columns, 'partySize', 'adults').some(({ index }) =>
-    sample.every((row) => filledIn(row).length <= 1 || row.cells[index]),
-  );
   const holdsPeople = new Set(
     withMeaning(columns, 'companions', 'childNames', 'label', 'household').map(({ index }) => index),
   );
@@ -103,7 +100,8 @@ export function keepGuestRows(
       };
     } else if (verdict.kind === 'text') log.warn('text_skipped', row.number, summary());
     else {
-      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank || alwaysFilled))
+      // Where every other row has its count, one with nothing but a name stands out.
+      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank || usual.counted))
         log.warn('maybe_heading', row.number, summary());
       const { number, cells, merged } = row;
       guests.push({ number, cells, merged, section, afterBlank: setting.afterBlank });

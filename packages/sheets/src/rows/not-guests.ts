@@ -14,7 +14,7 @@ const TALLY = madeOf(
   LINKING_WORDS,
   `confirmados, pendentes, recusados, ausentes, presentes, adultos, criancas, pessoas, convidados, convites, pagantes,
   confirmed, pending, declined, attending, invited, adults, children, kids, guests, people, invitados, personas, ninos,
-  pendientes, total, todos, everyone, everybody, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
+  pendientes, total, todos, everyone, everybody, overall, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
   vendid[ao]s, restantes, disponiveis, livres, ocupad[ao]s, capacidade, limite, saldo, records?, registros?, rows, linhas, count, number, numero, \\d+`,
 );
 const REMARK =
@@ -59,7 +59,7 @@ export interface RowSetting {
   /** A cell merged across columns. */
   spans: boolean;
   /** What most rows are like. A wide row has more than one cell. */
-  usual: { bulleted: boolean; wide: boolean; upperCase: boolean };
+  usual: { bulleted: boolean; wide: boolean; upperCase: boolean; counted: boolean };
   /** The next row's name cell. */
   next: string;
 }
@@ -108,10 +108,11 @@ function besideNumbers({ others }: RowSetting): boolean {
 function isTotal(row: RowSetting, words: string): boolean {
   if (TOTAL.test(words))
     return /^(?:sub ?|grand )?total/.test(words) || (besideNumbers(row) && !/^sum[a ]+\p{L}+$/u.test(words));
-  const named = row.inNameColumn && /\p{L}/u.test(words);
+  const named = row.inNameColumn && /\p{L}{2}/u.test(words);
   if (!named && row.others.some((cell) => TOTAL.test(wordsOf(cell)))) return true;
   const counts = /\d/.test(words) || row.others.length > 0;
-  return counts && TALLY.test(words) && besideNumbers(row) && /\p{L}/u.test(words) && !row.text.startsWith('+');
+  const tallies = TALLY.test(words) || (row.usual.counted && / (?:sub)?totals?$/.test(words));
+  return counts && tallies && besideNumbers(row) && /\p{L}/u.test(words) && !row.text.startsWith('+');
 }
 
 function judgeLoneCell(row: RowSetting, text: string, words: string, personal: boolean): RowVerdict {
