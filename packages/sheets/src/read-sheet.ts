@@ -1,6 +1,6 @@
 import { limits, type ReadingChoices, type ReadParty } from '@guestlist/domain';
 import { assignMeanings } from './columns/assign-meanings';
-import { withMeaning, type Column } from './columns/column';
+import { nameColumn, type Column } from './columns/column';
 import { settleCounts } from './columns/count-question';
 import { warnOfDoubtfulFields } from './columns/doubtful-fields';
 import { splitBlocks, type Block } from './columns/side-by-side';
@@ -63,7 +63,7 @@ export function readSheet(grid: Grid, country: string, choices: ReadingChoices):
     const start = rows.slice(0, 1000);
     const clean = splitBlocks(draft).length > 1 ? start : keepGuestRows(start, draft, new SheetLog('')).guests;
     columns = assignMeanings(headers, cellsOf([...clean, ...rows.slice(1000)]), country);
-    if (withMeaning(columns, 'name', 'firstName').length === 0) columns = draft;
+    if (!nameColumn(columns)) columns = draft;
   }
   for (const { sheet, index, meaning } of choices.columns ?? []) {
     const column = sheet === grid.name ? columns.find((other) => other.index === index) : undefined;

@@ -17,10 +17,19 @@ const NO =
   no one, nao tem, nao possui, sem, sem acompanhantes?, sin acompanantes?, (?:vou |irei |voy )?(?:sozinh[ao]|sol[ao]), alone,
   so eu, somente eu, apenas eu, solo yo, just me, only me, individual, not allowed, solteir[ao], solter[ao], single, viuv[ao], viud[ao], widow(?:ed|er)?`);
 
+/** The answer that a tick or a cross anywhere in the text gives. */
+export function readMark(text: string): boolean | undefined {
+  return TICK.test(text) ? true : CROSS.test(text) ? false : undefined;
+}
+
 export function readYesNo(text: string): boolean | undefined {
   const words = wordsOf(text);
-  if (words === '') return TICK.test(text) ? true : CROSS.test(text) ? false : undefined;
+  if (words === '') return readMark(text);
   return YES.test(words) ? true : NO.test(words) ? false : undefined;
+}
+
+export function isYesNo(text: string): boolean {
+  return readYesNo(text) !== undefined;
 }
 
 const UNDECIDED = containing(`pendente, pendiente, pending, aguardando, aguarda, esperando, espera, awaiting, waiting,

@@ -2,7 +2,7 @@ import type { Band, Rsvp } from '@guestlist/domain';
 import { startsWithGivenName } from '../words/known-names';
 import { isCircle, isListHeading, isNamedFamily } from '../words/people-words';
 import { exactly, wordsOf } from '../words/words';
-import { readBand, readRsvp } from './answers';
+import { readBand, readMark, readRsvp } from './answers';
 import { readCount, type Count } from './counts';
 
 /** What is written around the names in a cell or on a line of a chat. */
@@ -62,8 +62,8 @@ export function headsNames(text: string): boolean {
 /** Parts the names in `text` from its phone, table, answer, head count and comments. */
 export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   const remarks: Remarks = { notes: [] };
-  const mark = /[✓✔✅☑✗✘❌✖🚫]/u.exec(text)?.[0];
-  if (mark) remarks.rsvp = readRsvp(mark);
+  const mark = readMark(text);
+  if (mark !== undefined) remarks.rsvp = mark ? 'confirmed' : 'declined';
   let rest = undecorated(text).replace(/[^\S\n]+/g, ' ');
   if (headsNames(rest)) {
     const [heading = ''] = rest.split(':', 1);

@@ -1,12 +1,26 @@
-import { readYesNo } from '../cells/answers';
+import type { ColumnMeaning } from '@guestlist/domain';
+import { isYesNo } from '../cells/answers';
 import { shareOf, wordsOf } from '../words/words';
 import { settleUnknownCompanions, settleUnknownCounts } from './beside-names';
 import { byRank, collectColumns, SAMPLE_SIZE, withMeaning, type Column } from './column';
 import { settleCompanionDetails, settleFollowUps } from './follow-ups';
 import { NOT_GUESTS } from './header-words';
 import { judgeColumn } from './judge-column';
+import { guessWithoutHeaders } from './names-by-values';
 import { settleGroups, settleLeadIds, settleLeadNames, settleRowNumbers } from './party-keys';
-import { guessWithoutHeaders, settleNames } from './settle-names';
+import { settleNames } from './settle-names';
+
+const ONE_COLUMN_EACH: ColumnMeaning[] = [
+  'rsvp',
+  'table',
+  'partySize',
+  'household',
+  'label',
+  'group',
+  'band',
+  'charge',
+  'firstName',
+];
 
 /** One column for each that has a header or a value, with the meaning that fits it beside the others. */
 export function assignMeanings(headers: string[], rows: string[][], country: string): Column[] {
@@ -23,7 +37,8 @@ export function assignMeanings(headers: string[], rows: string[][], country: str
   settleLeadNames(columns, rows);
   settleRowNumbers(columns, rows);
   settleGroups(columns, rows);
-  settleRivals(columns);
+  settleStrayDetails(columns);
+  for (const column of outranked(columns)) column.meaning = 'field';
   for (const column of withMeaning(columns, 'field')) if (column.values.length === 0) column.meaning = 'ignore';
   return columns;
 }
@@ -48,44 +63,30 @@ function dropSideNotes(columns: Column[], rowCount: number): void {
   for (const column of beside) column.meaning = 'ignore';
 }
 
-/** Where only one column can hold a meaning, the others become custom fields, so that nothing is lost. */
-function settleRivals(columns: Column[]): void {
+/** An answer, age or table for a companion whom no column names. */
+function settleStrayDetails(columns: Column[]): void {
   const slots = new Set(withMeaning(columns, 'companions', 'childNames').map(({ clue }) => clue.slot));
   const answers = withMeaning(columns, 'rsvp').some(({ clue }) => !clue.slot);
   for (const column of withMeaning(columns, 'rsvp', 'band', 'table')) {
     const { slot, kind } = column.clue;
+    if (!slot) continue;
     // Where guests give no answer of their own, "Partner attending" says whether there is a partner.
-    if (
-      slot &&
-      column.meaning === 'rsvp' &&
-      !answers &&
-      shareOf(column.values, (value) => readYesNo(value) !== undefined) === 1
-    )
-      column.meaning = 'companions';
-    else if (slot && kind !== 'childNames' && !slots.has(slot)) column.meaning = 'field';
+    if (column.meaning === 'rsvp' && !answers && shareOf(column.values, isYesNo) === 1) column.meaning = 'companions';
+    else if (kind !== 'childNames' && !slots.has(slot)) column.meaning = 'field';
   }
+}
+
+/** The columns whose meaning another holds better. They become custom fields, so that nothing is lost. */
+function outranked(columns: Column[]): Column[] {
   const phones = withMeaning(columns, 'phone');
-  const guessed = phones.filter(({ header, clue }) => header !== '' && !['phone', 'maybePhone'].includes(clue.kind));
-  if (phones.some(({ clue, values }) => clue.kind === 'phone' && values.length > 0))
-    for (const column of guessed) column.meaning = 'field';
+  const losers = phones.some(({ clue, values }) => clue.kind === 'phone' && values.length > 0)
+    ? phones.filter(({ header, clue }) => header !== '' && !['phone', 'maybePhone'].includes(clue.kind))
+    : [];
   const counts = withMeaning(columns, 'adults', 'partySize', 'companionCount');
   const parts = counts.filter(({ meaning, clue }) => meaning === 'adults' && clue.rank === 0);
-  if (parts.length < counts.length) for (const column of parts) column.meaning = 'field';
-  if (withMeaning(columns, 'name').length > 1) return;
-  for (const meaning of [
-    'rsvp',
-    'table',
-    'partySize',
-    'household',
-    'label',
-    'group',
-    'band',
-    'charge',
-    'firstName',
-  ] as const) {
-    const rivals = withMeaning(columns, meaning).filter(
-      ({ clue }) => !clue.slot && !(meaning === 'rsvp' && clue.rank === 0),
-    );
-    for (const column of byRank(rivals).slice(1)) column.meaning = 'field';
-  }
+  if (parts.length < counts.length) losers.push(...parts);
+  // Lists side by side each have their own columns.
+  if (withMeaning(columns, 'name').length > 1) return losers;
+  const rivals = columns.filter(({ meaning, clue }) => !clue.slot && !(meaning === 'rsvp' && clue.rank === 0));
+  return [...losers, ...ONE_COLUMN_EACH.flatMap((meaning) => byRank(withMeaning(rivals, meaning)).slice(1))];
 }

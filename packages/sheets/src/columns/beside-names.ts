@@ -2,7 +2,7 @@ import { splitNames } from '../cells/names';
 import { startsWithGivenName } from '../words/known-names';
 import { isNamedFamily, isNameLike, isSameName, surnameOf } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
-import { withMeaning, type Column } from './column';
+import { hasMeaning, nameColumn, withMeaning, type Column } from './column';
 import { COMES_WITH, MAYBE_COMPANION } from './header-words';
 import type { HeaderKind } from './read-header';
 
@@ -75,7 +75,7 @@ function comesWithNames({ clue, values }: Column): boolean {
 
 /** "Vai com" or "Bringing" over people: companions, or hosts if they have rows of their own. */
 export function settleUnknownCompanions(columns: Column[], rows: string[][]): void {
-  const [name] = withMeaning(columns, 'name', 'firstName');
+  const name = nameColumn(columns);
   if (!name) return;
   const members = withMeaning(columns, 'household').filter(({ clue }) => clue.kind === 'family');
   for (const column of [...unexplained(columns), ...members]) {
@@ -88,7 +88,7 @@ export function settleUnknownCompanions(columns: Column[], rows: string[][]): vo
 /** A header in unknown words may still be over head counts. */
 export function settleUnknownCounts(columns: Column[], rows: string[][]): void {
   const [name] = withMeaning(columns, 'name');
-  if (!name || withMeaning(columns, 'partySize', 'adults', 'companionCount').length > 0) return;
+  if (!name || hasMeaning(columns, 'partySize', 'adults', 'companionCount')) return;
   const count = unexplained(columns).find((column) => countsThePeople(column, name, rows));
   if (count) count.meaning = 'partySize';
 }

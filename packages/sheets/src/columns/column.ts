@@ -36,6 +36,15 @@ export function withMeaning(columns: readonly Column[], ...meanings: ColumnMeani
   return columns.filter(({ meaning }) => meanings.includes(meaning));
 }
 
+/** The leftmost column that names the guest, whole or by first name. */
+export function nameColumn(columns: readonly Column[]): Column | undefined {
+  return withMeaning(columns, 'name', 'firstName')[0];
+}
+
+export function hasMeaning(columns: readonly Column[], ...meanings: ColumnMeaning[]): boolean {
+  return withMeaning(columns, ...meanings).length > 0;
+}
+
 /** Best first; the leftmost among equals. */
 export function byRank(columns: readonly Column[]): Column[] {
   const rank = (column: Column): number => (column.chosen ? 9 : column.values.length === 0 ? -1 : column.clue.rank);

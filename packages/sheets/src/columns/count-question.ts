@@ -3,7 +3,7 @@ import { readCount } from '../cells/counts';
 import type { SheetLog } from '../sheet-log';
 import { isSameName } from '../words/people-words';
 import { shareOf } from '../words/words';
-import { SAMPLE_SIZE, withMeaning, type Column } from './column';
+import { hasMeaning, nameColumn, SAMPLE_SIZE, withMeaning, type Column } from './column';
 import { INCLUDING_YOU, SURELY_WITH_GUEST } from './header-words';
 
 /** Asks whether a count such as "Qtd" includes the guest, assuming what its values suggest. */
@@ -22,9 +22,7 @@ export function settleCounts(columns: Column[], rows: string[][], log: SheetLog)
     });
     // Nobody is invited as a party of none, though someone who declined may be counted so.
     const zeros =
-      shareOf(column.values, (value) => value === '0') >= 0.2 &&
-      withMeaning(columns, 'rsvp').length === 0 &&
-      column.clue.rank > 0;
+      shareOf(column.values, (value) => value === '0') >= 0.2 && !hasMeaning(columns, 'rsvp') && column.clue.rank > 0;
     const excludes = compared.length > 0 ? shareOf(compared, Boolean) > 0.6 : zeros;
     if (!log.ask('count_includes_guest', !excludes, column)) column.meaning = 'companionCount';
   }
@@ -43,7 +41,7 @@ function sumsOthers(total: Column, columns: Column[], rows: string[][]): boolean
   if (parts.length < 2) return false;
   const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => countAt(row, total) > 0);
   const excess = (row: string[]): number => parts.reduce((sum, part) => sum + countAt(row, part), -countAt(row, total));
-  const agreeing = withMeaning(parts, 'adults').length > 0 ? [0, 1] : [0];
+  const agreeing = hasMeaning(parts, 'adults') ? [0, 1] : [0];
   return agreeing.some((guest) => shareOf(filled, (row) => excess(row) === guest) >= 0.8);
 }
 
@@ -51,7 +49,7 @@ function sumsOthers(total: Column, columns: Column[], rows: string[][]): boolean
 function settleChildren(columns: Column[], rows: string[][], log: SheetLog): void {
   const [size] = withMeaning(columns, 'partySize');
   const [children] = withMeaning(columns, 'children');
-  if (!size || size.chosen || !children?.values.length || withMeaning(columns, 'adults').length > 0) return;
+  if (!size || size.chosen || !children?.values.length || hasMeaning(columns, 'adults')) return;
   if (/\btotal\b/.test(size.clue.words)) return;
   const noRoom = rows
     .slice(0, SAMPLE_SIZE)
@@ -66,7 +64,7 @@ function settleChildren(columns: Column[], rows: string[][], log: SheetLog): voi
 
 /** One son may bear his father's name. When most rows repeat it, the column lists the guest too. */
 function repeatsGuest(names: Column, columns: Column[], rows: string[][]): boolean {
-  const [guest] = withMeaning(columns, 'name', 'firstName');
+  const guest = nameColumn(columns);
   const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => row[names.index]);
   const repeats = (row: string[]): boolean =>
     readCompanions(row[names.index]?.slice(0, 2000) ?? '').people.some(({ name }) =>

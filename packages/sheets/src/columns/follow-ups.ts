@@ -1,7 +1,7 @@
-import { readYesNo } from '../cells/answers';
+import { isYesNo } from '../cells/answers';
 import { isNameLike } from '../words/people-words';
 import { exactly, shareOf } from '../words/words';
-import { withMeaning, type Column } from './column';
+import { hasMeaning, type Column } from './column';
 import { NAME } from './header-words';
 
 // Columns that are about the companion whom the column before them brings up.
@@ -14,7 +14,7 @@ const WHO_THEY_ARE = exactly(`${IF_SO}(?:quem|quien(?:es)?|whom?)(?: (?:e|sao|se
 export function settleFollowUps(columns: Column[]): void {
   for (const [place, column] of columns.entries()) {
     const before = columns[place - 1];
-    if (!before || withMeaning([before], 'companions', 'companionCount', 'children').length === 0) continue;
+    if (!before || !hasMeaning([before], 'companions', 'companionCount', 'children')) continue;
     const { words, standIn, kind } = column.clue;
     const aboutChildren = before.meaning === 'children';
     // One header may span several columns of companions.
@@ -30,8 +30,7 @@ export function settleFollowUps(columns: Column[]): void {
     } else if (column.meaning === 'partySize' && HOW_MANY_OF_THEM.test(words)) {
       column.meaning = aboutChildren ? 'children' : 'companionCount';
       // The yes is one of those counted, not one more.
-      if (aboutChildren && shareOf(before.values, (value) => readYesNo(value) !== undefined) > 0.9)
-        before.meaning = 'field';
+      if (aboutChildren && shareOf(before.values, isYesNo) > 0.9) before.meaning = 'field';
     }
   }
 }

@@ -7,6 +7,10 @@ const PERSON_WORDS = `convidad[ao]s?, invitad[ao]s?, guests?, participantes?, pa
   alun[ao], formand[ao], colaborador, funcionario, employee, hospede, holder, portador, beneficiario, quem, who, quien`;
 
 export const NAME = containing(NAME_WORDS, 'se chama, te llamas');
+export const BARE_NAME = exactly('(?:nome|name|nombre)(?: completo)?');
+export const SEVERAL_PEOPLE = containing(
+  'guests, convidados, invitados, nomes, names, nombres, integrantes, membros, members, todos, everyone',
+);
 export const PERSON = containing(PERSON_WORDS);
 /** A header with no word that would make it the name of something else. */
 export const ONLY_ABOUT_THE_GUEST = madeOf(

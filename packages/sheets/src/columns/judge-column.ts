@@ -1,5 +1,5 @@
 import { normalizePhone, type ColumnMeaning } from '@guestlist/domain';
-import { readBand, readBandOrInitial, readCharge, readRole, readRsvp, readYesNo } from '../cells/answers';
+import { isYesNo, readBand, readBandOrInitial, readCharge, readRole, readRsvp, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
 import { guessOldMobile, isPhoneLike, isTaxId } from '../cells/phones';
 import { isNamedFamily, isNameLike, isSide } from '../words/people-words';
@@ -17,10 +17,6 @@ function mostly(values: string[], test: (value: string) => unknown, share = 0.6)
 
 function isCount(text: string): boolean {
   return (readCount(text)?.people ?? Infinity) <= 500;
-}
-
-function isYesNo(text: string): boolean {
-  return readYesNo(text) !== undefined;
 }
 
 function isWordAnswer(text: string): boolean {

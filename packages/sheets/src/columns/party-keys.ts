@@ -1,7 +1,7 @@
 import { isNamedFamily } from '../words/people-words';
 import { shareOf, wordsOf } from '../words/words';
 import { namesListedGuests, namesTheLead } from './beside-names';
-import { SAMPLE_SIZE, withMeaning, type Column } from './column';
+import { hasMeaning, nameColumn, SAMPLE_SIZE, withMeaning, type Column } from './column';
 import { LEAD, TABLE } from './header-words';
 
 // Columns that turn out to say which rows make one party.
@@ -9,7 +9,7 @@ import { LEAD, TABLE } from './header-words';
 /** "ID do titular" points to a row's own id, or else is a key that the party shares. */
 export function settleLeadIds(columns: Column[]): void {
   const link = columns.find(({ clue, values }) => clue.kind === 'leadId' && values.length > 0);
-  if (!link || withMeaning(columns, 'household').length > 0) return;
+  if (!link || hasMeaning(columns, 'household')) return;
   const ids = withMeaning(columns, 'field', 'ignore').find((column) => {
     const own = new Set(column.values);
     return (
@@ -27,8 +27,8 @@ export function settleLeadIds(columns: Column[]): void {
 
 /** Whatever its header, a column may name each row's lead guest: on every row, or only on their companions'. */
 export function settleLeadNames(columns: Column[], rows: string[][]): void {
-  const [name] = withMeaning(columns, 'name', 'firstName');
-  if (!name || withMeaning(columns, 'label', 'companionOf').length > 0) return;
+  const name = nameColumn(columns);
+  if (!name || hasMeaning(columns, 'label', 'companionOf')) return;
   const keys = withMeaning(columns, 'household');
   // A confirmation number that each person has for themselves joins nobody.
   if (keys.some(({ values }) => new Set(values).size < name.values.length)) return;
@@ -51,9 +51,9 @@ export function settleLeadNames(columns: Column[], rows: string[][]): void {
 
 /** A "Nº" that counts up, but repeats or skips some rows on its way, numbers the invitations. */
 export function settleRowNumbers(columns: Column[], rows: string[][]): void {
-  const [name] = withMeaning(columns, 'name', 'firstName');
+  const name = nameColumn(columns);
   const column = columns.find(({ clue }) => clue.kind === 'rowNumber');
-  if (!name || !column || withMeaning(columns, 'household', 'label').length > 0) return;
+  if (!name || !column || hasMeaning(columns, 'household', 'label')) return;
   const cells = rows.slice(0, SAMPLE_SIZE).flatMap((row) => (row[name.index] ? [row[column.index] ?? ''] : []));
   const numbers = cells.filter(Boolean).map(Number);
   const last = numbers.at(-1) ?? 0;
@@ -74,7 +74,7 @@ export function settleGroups(columns: Column[], rows: string[][]): void {
     } else if (
       /^(?:grupo|group)(?: name)?$|^nome do grupo$/.test(clue.words) &&
       meanSize <= 6 &&
-      withMeaning(columns, 'label', 'household', 'companions', 'companionCount').length === 0
+      !hasMeaning(columns, 'label', 'household', 'companions', 'companionCount')
     ) {
       const filled = rows.slice(0, SAMPLE_SIZE).filter((row) => row[index]);
       const namesItsPeople = (row: string[]): boolean => {

@@ -73,14 +73,11 @@ function haveOwnSeats(entries: Entry[], keys: (string | undefined)[]): boolean {
 function blankMeansAbove(entries: Entry[], keys: (string | undefined)[], column: Column): boolean {
   const uses = new Map<string, number>();
   for (const key of keys) if (key) uses.set(key, (uses.get(key) ?? 0) + 1);
-  if (
-    keys.some((key, index) => key !== undefined && key === keys[index - 1]) &&
-    shareOf([...uses.values()], (count) => count > 1) > 0.1
-  )
-    return false;
+  const repeated = shareOf([...uses.values()], (count) => count > 1);
+  if (repeated > 0.1 && keys.some((key, index) => key !== undefined && key === keys[index - 1])) return false;
   // Two families may share a surname, but not an id.
   const mayRepeat = column.clue.kind === 'household' ? 0 : 0.5;
-  if (shareOf([...uses.values()], (count) => count > 1) > mayRepeat) return false;
+  if (repeated > mayRepeat) return false;
   const blanks = entries.filter(({ source }) => !source.cells[column.index]);
   const ownCounts =
     shareOf(blanks, (entry) => entry.size !== undefined) > 0.5 && entries.some(({ size = 0 }) => size > 1);

@@ -1,6 +1,5 @@
 import { isPhoneLike } from '../cells/phones';
-
-import { CHILDREN, COMPANION, MONEY, NOT_GUESTS, PERSON } from '../columns/header-words';
+import { CHILDREN, COMPANION, MONEY, NAME, NOT_GUESTS, PERSON } from '../columns/header-words';
 import { headerWords, readHeader } from '../columns/read-header';
 import { startsWithGivenName } from '../words/known-names';
 import { isCircle, isListHeading, isNamedFamily } from '../words/people-words';
@@ -32,14 +31,7 @@ export function scoreHeader(row: string[]): HeaderScore {
     }
     const { kind, words, rank } = readHeader(cell);
     const thing = NOT_GUESTS.test(words) && words.split(' ').length <= 3;
-    things ||=
-      thing &&
-      !(
-        words === 'item' &&
-        cell === cells[0] &&
-        cells.some((other) => /^(?:nome|name|nombre)/i.test(other)) &&
-        !cells.some((other) => MONEY.test(headerWords(other)))
-      );
+    things ||= thing && !(cell === cells[0] && numbersTheRows(cells));
     const isName = kind === 'firstName' || kind === 'label' || (kind === 'name' && (rank > 1 || cells.length > 1));
     namesGuests ||= isName;
     namesPeople ||=
@@ -49,6 +41,16 @@ export function scoreHeader(row: string[]): HeaderScore {
     if ((kind !== 'unknown' || thing || MONEY.test(words)) && !isValue) score += 1;
   }
   return { score, namesGuests, listsThings: things && !(namesPeople && namesGuests) && score > 1 };
+}
+
+/** A first column called "Item", beside names and no prices, only numbers the rows. */
+function numbersTheRows(cells: string[]): boolean {
+  const [first, ...others] = cells.map(headerWords);
+  return (
+    first === 'item' &&
+    others.some((words) => NAME.test(words.split(' ', 1)[0] ?? '')) &&
+    !others.some((words) => MONEY.test(words))
+  );
 }
 
 /** The index of the row that names the columns, if any does. */

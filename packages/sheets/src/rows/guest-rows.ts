@@ -92,12 +92,8 @@ export function keepGuestRows(
       if (verdict.total !== undefined) totals.push({ row: row.number, people: verdict.total });
     } else if (verdict.kind === 'heading' && !startsParty) {
       log.warn('heading_skipped', row.number, summary());
-      section = {
-        table: verdict.table ?? (verdict.family ? section.table : undefined),
-        group: verdict.group ?? (verdict.family ? section.group : undefined),
-        family: verdict.family,
-        rsvp: verdict.rsvp ?? (verdict.family ? section.rsvp : undefined),
-      };
+      // A family sits within the table, group or answer above it. Any other heading starts afresh.
+      section = verdict.family ? { ...section, family: verdict.family } : verdict;
     } else if (verdict.kind === 'text') log.warn('text_skipped', row.number, summary());
     else {
       // Where every other row has its count, one with nothing but a name stands out.

@@ -1,12 +1,11 @@
 import { isPhoneLike } from '../cells/phones';
-import { MONEY, PERSON } from '../columns/header-words';
+import { BARE_NAME, MONEY, PERSON } from '../columns/header-words';
 import { headerWords, readHeader } from '../columns/read-header';
 import type { SheetLog } from '../sheet-log';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { scoreHeader } from './find-header';
 import { rowSummary, type SourceRow } from './source-rows';
 
-const BARE_NAME = /^(?:nome|name|nombre)$/i;
 const ABOUT_GOODS = /^(?:size|tamanho|talla|extras?)$/;
 
 /**
@@ -31,7 +30,7 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
     const isHeader =
       header !== undefined &&
       (header.score >= Math.max(2, filled.length * 0.6) ||
-        (header.score > 0 && filled.some((cell) => BARE_NAME.test(cell))));
+        (header.score > 0 && filled.some((cell) => BARE_NAME.test(cell.toLowerCase()))));
     const listsThings =
       isHeader && (header.listsThings || (header.namesGuests && namesThings(rows.slice(place, place + 20), headers)));
     if (repeated || (isHeader && header.namesGuests && !listsThings)) {

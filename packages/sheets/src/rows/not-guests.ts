@@ -1,4 +1,3 @@
-import type { Rsvp } from '@guestlist/domain';
 import { readRsvp } from '../cells/answers';
 import { readCount } from '../cells/counts';
 import { hasBullet, headsNames, undecorated } from '../cells/remarks';
@@ -6,6 +5,7 @@ import { NAME, NOT_GUESTS } from '../columns/header-words';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { isCircle, isNamedFamily, mentionsCircle, NAME_TO_COME, TITLE } from '../words/people-words';
 import { containing, exactly, LINKING_WORDS, madeOf, startingWith, wordsOf } from '../words/words';
+import type { Section } from './source-rows';
 
 const TOTAL = startingWith(
   '(?:sub ?|grand )?tota(?:l|is|ls|les), soma, suma, sum, somatorio, contagem, head ?count, quantidade, qtd',
@@ -42,7 +42,7 @@ const TABLE_HEADING = /^(?:mesa|table)\b[ :#]*(?:n[º°o.]* ?)?(\d+\b)?/i;
 export type RowVerdict =
   | { kind: 'guest' | 'maybeHeading' | 'text' | 'otherTable' }
   | { kind: 'total'; total?: number }
-  | { kind: 'heading'; table?: string; group?: string; family?: string; rsvp?: Rsvp };
+  | ({ kind: 'heading' } & Section);
 
 /** How a row sits among its neighbours. */
 export interface RowSetting {
@@ -145,19 +145,15 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
     const owner = /^familia d[ao] (.+)/.exec(words)?.[1] ?? /^(.+)['’]s family$/i.exec(label)?.[1];
     return owner && !startsWithSurname(owner) ? { kind: 'heading', group: label } : { kind: 'heading', family: label };
   }
-  const shouts = text === text.toUpperCase() && /\p{Lu}{3}/u.test(text) && !row.usual.upperCase;
-  const leadsBullets = row.usual.bulleted && !bulleted && hasBullet(row.next) && row.afterBlank;
-  if (
-    marked ||
-    (!personal &&
-      (leadsBullets ||
-        (shouts &&
-          (row.afterBlank || (row.amongHeadings && standsOut)) &&
-          row.next !== '' &&
-          !/\d/.test(text) &&
-          (standsOut || !text.includes(' ')))))
-  ) {
+  if (marked || (!personal && isSetLikeHeading(row, text, standsOut)))
     return long ? { kind: 'text' } : { kind: 'heading', group: label };
-  }
   return { kind: standsOut && row.inNameColumn && !personal ? 'maybeHeading' : 'guest' };
+}
+
+/** The only line without a bullet, or in capitals, above a run of guests. */
+function isSetLikeHeading(row: RowSetting, text: string, standsOut: boolean): boolean {
+  if (row.usual.bulleted && standsOut && hasBullet(row.next) && row.afterBlank) return true;
+  const shouts = text === text.toUpperCase() && /\p{Lu}{3}/u.test(text) && !/\d/.test(text) && !row.usual.upperCase;
+  const opensRun = row.next !== '' && (row.afterBlank || (row.amongHeadings && standsOut));
+  return shouts && opensRun && (standsOut || !text.includes(' '));
 }

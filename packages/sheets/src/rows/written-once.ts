@@ -1,4 +1,4 @@
-import { withMeaning, type Column } from '../columns/column';
+import { nameColumn, withMeaning, type Column } from '../columns/column';
 import { FAMILY } from '../columns/header-words';
 import type { SheetLog } from '../sheet-log';
 import { shareOf } from '../words/words';
@@ -6,7 +6,7 @@ import { fillMerged, type SourceRow } from './source-rows';
 
 /** A table, group or surname that is written once, left of the names it heads, reads like a merged cell. */
 export function fillWrittenOnce(guests: SourceRow[], columns: Column[], log: SheetLog): void {
-  const [name] = withMeaning(columns, 'name', 'firstName');
+  const name = nameColumn(columns);
   for (const column of withMeaning(columns, 'table', 'group', 'lastName')) {
     const { index, meaning } = column;
     if (!name || index > name.index || !guests[0]?.cells[index]) continue;
