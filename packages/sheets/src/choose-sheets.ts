@@ -6,7 +6,8 @@ import { isListHeading } from './words/people-words';
 import { containing, shareOf, wordsOf } from './words/words';
 
 const SET_ASIDE = containing(`exemplo, example, ejemplo, sample, antig[ao], old, backup, rascunho, draft, removidos,
-  excluidos, cortados, removed, espera, waitlist, config\\w*, dashboard, ajuda, help, readme, leia me`);
+  excluidos, cortados, removed, espera, waitlist, config\\w*, dashboard, ajuda, help, readme, leia me,
+  hotels?, hoteis, hoteles, hospedagem, cardapio, menu`);
 
 const TRADE =
   containing(`buffet, bufe, cater\\w+, dj, banda?, foto\\w*, photo\\w*, video\\w*, filmagem, florist\\w*, flowers,

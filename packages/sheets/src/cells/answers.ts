@@ -32,7 +32,8 @@ export function isYesNo(text: string): boolean {
   return readYesNo(text) !== undefined;
 }
 
-const UNDECIDED = containing(`pendente, pendiente, pending, aguardando, aguarda, esperando, espera, awaiting, waiting,
+const UNDECIDED =
+  containing(`pend, pendente, pendiente, pending, aguardando, aguarda, esperando, espera, awaiting, waiting,
   waitlist(?:ed)?, talvez, tal vez, quizas?, maybe, tentative, duvida, duda, indecis[ao], undecided, unsure, not sure, unknown,
   tbd, tbc, nao sei, nao sabe, no se, no sabe, ainda nao, aun no, todavia no, not yet, confirmar[ae]?, to (?:be )?confirm\\w*,
   will confirm, vai ver, (?:sem|sin) (?:resposta|respuesta|retorno|confirmacao|responder|contato), no (?:response|reply|answer|rsvp),

@@ -66,3 +66,8 @@ export function collectColumns(headers: string[], rows: string[][]): Column[] {
     })
     .filter(({ header, values: sample }) => header !== '' || sample.length > 0);
 }
+
+/** Those that could name every row's guest: a column that is half empty beside a full one names somebody else. */
+export function wellFilled(columns: readonly Column[]): Column[] {
+  return columns.filter(({ values }) => columns.every((other) => values.length * 2 > other.values.length));
+}

@@ -91,7 +91,8 @@ export function judgeColumn({ clue, values, header }: Column, country: string): 
       return header === '' && isSequence(values) && values.length > 2 ? 'ignore' : byValues();
     case 'field':
       // A date who has a name is somebody's companion.
-      if (/^date(?: name|$)/.test(words) && mostly(values, (value) => !/\d/.test(value), 1)) return 'companions';
+      if (/^date(?: name| plus one|$)/.test(words) && mostly(values, (value) => !/(?<!\+)\d/.test(value), 1))
+        return 'companions';
       // "Tipo de convite": casal or individual.
       if (
         INVITATION.test(words) &&

@@ -2,15 +2,20 @@ import { readRsvp } from '../cells/answers';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { isListHeading, isNameLike, isSide } from '../words/people-words';
 import { shareOf } from '../words/words';
-import { hasMeaning, withMeaning, type Column } from './column';
+import { hasMeaning, wellFilled, withMeaning, type Column } from './column';
 import { HALF_OF_A_COUPLE, NAME } from './header-words';
 
 // Where no header names the guest, the values must.
 
+function hasShapeOfFullName(text: string): boolean {
+  return /^\p{Lu}.* \p{Lu}\S+$/u.test(text.slice(0, 200)) && !startsWithSurname(text);
+}
+
 function peopleScore({ values }: Column): number {
   const distinct = new Set(values).size / (values.length || 1);
   const names = shareOf(values, (value) => isNameLike(value) && !isSide(value) && !readRsvp(value));
-  return names < 0.5 ? 0 : names * distinct + shareOf(values, startsWithGivenName) + Math.min(values.length, 20) / 20;
+  const personal = Math.max(shareOf(values, startsWithGivenName), shareOf(values, hasShapeOfFullName) * distinct * 0.6);
+  return names < 0.5 ? 0 : names * distinct + personal + Math.min(values.length, 20) / 20;
 }
 
 function mayNameGuests({ clue, values }: Column): boolean {
@@ -37,8 +42,8 @@ export function findNamesByValues(columns: Column[]): void {
     couple.forEach((column, place) => (column.meaning = place === 0 ? 'name' : 'companions'));
     return;
   }
-  const [chosen] = withMeaning(columns, 'field')
-    .filter((column) => mayNameGuests(column) && peopleScore(column) > 0)
+  const candidates = withMeaning(columns, 'field').filter((column) => mayNameGuests(column) && peopleScore(column) > 0);
+  const [chosen] = wellFilled(candidates)
     .sort((a, b) => peopleScore(b) - b.index / 4 - (peopleScore(a) - a.index / 4))
     .filter(
       (column) => !hasMeaning(columns, 'label', 'household') || shareOf(column.values, startsWithGivenName) > 0.2,

@@ -2,7 +2,7 @@ import { startsWithSurname } from '../words/known-names';
 import { isListHeading } from '../words/people-words';
 import { shareOf } from '../words/words';
 import { namesOthers, namesTheLead } from './beside-names';
-import { byRank, hasMeaning, nameColumn, withMeaning, type Column } from './column';
+import { byRank, hasMeaning, nameColumn, wellFilled, withMeaning, type Column } from './column';
 import { BARE_NAME, SEVERAL_PEOPLE } from './header-words';
 import { findNamesByValues } from './names-by-values';
 import { headerWords, isFamilySurname } from './read-header';
@@ -39,8 +39,7 @@ function settleWholeNames(columns: Column[], rows: string[][]): void {
     if (first && first.index < column.index && isBroughtBy(first, column, rows)) column.meaning = 'companions';
   }
   const names = byRank(withMeaning(columns, 'name'));
-  // Whatever its header, a column that is half empty beside a full one names somebody else.
-  const best = names.find(({ values }) => names.every((other) => values.length * 2 > other.values.length)) ?? names[0];
+  const best = wellFilled(names)[0] ?? names[0];
   for (const column of names) {
     if (!best || column === best) continue;
     if (followsCompanions(column, columns)) column.meaning = 'companions';

@@ -361,6 +361,42 @@ test.each([
     'Inscrição;Participante\nA1;Nádia Orsi\nTotal arrecadado;R$ 900,00',
     ['Nádia Orsi'],
   ],
+  [
+    'whole names under an unknown header',
+    'BR',
+    'Instituição;Autoridade;Fone;Mesa\nPrefeitura;Jandira Keller;;8\nCâmara;Mirtes Nóbrega;;9',
+    ['Jandira Keller #8', 'Mirtes Nóbrega #9'],
+  ],
+  [
+    'no header, and a common name only among the companions',
+    'BR',
+    'Abner Bispo;Célia Bispo\nDjalma Esteves;',
+    ['Abner Bispo / Célia Bispo', 'Djalma Esteves'],
+  ],
+  [
+    'lines above a numbered list',
+    'BR',
+    'Churras do Dudu\nSábado 13h\n\n1- Pri\n2- Tuca\n3- Wal',
+    ['Pri', 'Tuca', 'Wal'],
+  ],
+  [
+    'a date or plus one',
+    'US',
+    'Name,Date/+1\nEve Frost,Gil Hart\nKat Lowe,No +1',
+    ['Eve Frost / Gil Hart', 'Kat Lowe'],
+  ],
+  [
+    'a table of prices below',
+    'GB',
+    'Name,Ticket,Price\nUma Vance,Standard,50\n\nAdd-on,Qty,Price\nWine package,1,30',
+    ['Uma Vance'],
+  ],
+  [
+    'a side and a sum in Spanish',
+    'ES',
+    'Invitados,Personas\nPor parte de la novia,\nQuim Roca,1\nSole Tena,2\nSuman,3',
+    ['Quim Roca', 'Sole Tena / ?'],
+  ],
 ])('reads %s', async (_, country, list, parties) => {
   expect(outline(await read(list, country))).toEqual(parties);
 });

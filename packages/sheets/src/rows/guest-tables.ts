@@ -39,12 +39,7 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
       log.warn('text_skipped', row.number, rowSummary(row.cells));
       continue;
     }
-    if (
-      isHeader &&
-      !skipping &&
-      (listsThings || header.score === filled.length || readHeader(filled[0] ?? '').kind === 'table') &&
-      !/\d/.test(filled.join(''))
-    ) {
+    if (isHeader && !skipping && (listsThings || isNoGuest(filled, header.score)) && !/\d/.test(filled.join(''))) {
       skipping = true;
       if (underTitle) log.warn('other_table_skipped', previous.number, rowSummary(kept.pop()?.cells ?? []));
     }
@@ -52,6 +47,13 @@ export function keepGuestTables(rows: SourceRow[], headers: string[], log: Sheet
     else kept.push(places ? { ...row, cells: moved(row.cells, places, headers.length), merged: undefined } : row);
   }
   return kept;
+}
+
+/** A guest's row can pass for a header in part, but not in whole, nor by a word for a table or a price. */
+function isNoGuest(cells: string[], score: number): boolean {
+  return (
+    score === cells.length || readHeader(cells[0] ?? '').kind === 'table' || MONEY.test(headerWords(cells.at(-1) ?? ''))
+  );
 }
 
 /** "Coupon, Name, Uses": a bare name beside a column that is new to the sheet, over rows that name nobody. */

@@ -14,7 +14,7 @@ const TALLY = madeOf(
   LINKING_WORDS,
   `confirmados, pendentes, recusados, ausentes, presentes, adultos, criancas, pessoas, convidados, convites, pagantes,
   confirmed, pending, declined, attending, invited, adults, children, kids, guests, people, invitados, personas, ninos,
-  pendientes, total, todos, everyone, everybody, overall, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
+  pendientes, total, todos, everyone, everybody, overall, suman, geral, general, nao, not, faltam, seats, tickets, places, tables, lugares, ingressos, vagas, mesas, sold, remaining, left, available, capacity,
   vendid[ao]s, restantes, disponiveis, livres, ocupad[ao]s, capacidade, limite, saldo, records?, registros?, rows, linhas, count, number, numero, \\d+`,
 );
 const REMARK =
@@ -147,6 +147,8 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
   }
   if (marked || (!personal && isSetLikeHeading(row, text, standsOut)))
     return long ? { kind: 'text' } : { kind: 'heading', group: label };
+  // The lines above a numbered list say what, when and where.
+  if (row.opensTable && row.usual.bulleted && standsOut && !personal) return { kind: 'text' };
   return { kind: standsOut && row.inNameColumn && !personal ? 'maybeHeading' : 'guest' };
 }
 

@@ -45,7 +45,7 @@ const CIRCLE_WORDS = `familias?, familiares, family, families, parentes, parient
   empresa, faculdade, facul, universidade, universidad, university, uni, college, escola, escuela, colegio, school, igreja,
   iglesia, church, academia, gym, futebol, clube, club, vizinhos, vecinos, neighbou?rs, padrinhos, madrinhas, padrinos,
   madrinas, bridesmaids, groomsmen, damas, daminhas, pajens, cortejo, prim[ao]s, cousins, ti[ao]s, aunts, uncles, avos,
-  abuelos, grandparents, irmaos, hermanos, siblings, sobrinhos, pais, padres, parents, lado, side, convidad[ao]s,
+  abuelos, grandparents, irmaos, hermanos, siblings, sobrinhos, pais, padres, parents, lado, parte, side, convidad[ao]s,
   invitad[ao]s, guests, vips?, staff, equipe, team, fornecedores, vendors, proveedores, imprensa, prensa, press,
   patrocinadores, sponsors, autoridades, diretoria, clientes, clients, palestrantes, speakers, board, directors, trustees,
   committee, honou?rees, donors, patrons, volunteers, homenageados, outros, otros, others?,
@@ -56,7 +56,7 @@ const ONLY_GROUP_WORDS = madeOf(
   SIDE_WORDS,
   CIRCLE_WORDS,
   LINKING_WORDS,
-  `lista, list, parte, por, co, high, close, wedding, bridal, extended, immediate, infancia, childhood, proximos,
+  `lista, list, por, co, high, close, wedding, bridal, extended, immediate, infancia, childhood, proximos,
   distantes, honra, honor, amig[ao], friend, parente, colega, meus?, minhas?, nossos, our, my, mis?, \\d+`,
 );
 const CIRCLE_OF_SOMEONE =
