@@ -14,7 +14,7 @@ export async function sparingGuests(db: Db, restore: () => Promise<void>): Promi
   const queued = db.selectFrom('rsvpMessages').where('channel', '=', 'cloud').where('status', '=', 'queued');
   await db
     .updateTable('rsvpCampaigns')
-    .set({ pausedFor: 'unknown_outcome' })
+    .set({ pausedFor: 'restored' })
     .where('eventId', 'in', queued.select('eventId'))
     .execute();
 }

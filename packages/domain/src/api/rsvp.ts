@@ -16,7 +16,7 @@ const personAnswer = v.object({ id: idSchema, rsvp: v.picklist(answers) });
 // prettier-ignore
 export const sendProblems = [
   'unknown_outcome', 'undeliverable', 'held_back', 'stopped', 'busy', 'refused',
-  'credentials', 'template', 'account',
+  'credentials', 'template', 'account', 'restored',
 ] as const;
 export type SendProblem = (typeof sendProblems)[number];
 

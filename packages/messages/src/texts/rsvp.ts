@@ -75,6 +75,7 @@ export const rsvpTexts = defineTexts(
     retryAll: 'Retry the failures',
     resend: 'Send again anyway',
     problem: {
+      restored: 'A backup was restored. Anyone who was written to since it was made would get the message again.',
       unknown_outcome: 'WhatsApp did not say whether this went. Sending again may invite them twice.',
       undeliverable: 'WhatsApp cannot reach this number. Check the phone.',
       held_back: 'WhatsApp withheld it from this person. A retry waits a day; your own WhatsApp works now.',
@@ -199,6 +200,7 @@ export const rsvpTexts = defineTexts(
     retryAll: 'Reenviar as que falharam',
     resend: 'Reenviar mesmo assim',
     problem: {
+      restored: 'Um backup foi restaurado. Quem recebeu a mensagem depois dele a receberia de novo.',
       unknown_outcome: 'O WhatsApp não disse se a mensagem saiu. Reenviar pode convidar duas vezes.',
       undeliverable: 'O WhatsApp não alcança este número. Confira o telefone.',
       held_back: 'O WhatsApp reteve a mensagem para esta pessoa. O reenvio espera um dia; pelo seu WhatsApp vai agora.',

@@ -114,7 +114,7 @@ test('a restore pauses a queue that has gone out since, and keeps a request to s
   await meta.post([{ messages: [meta.message(meta.accepted.at(-1), 'SAIR')] }]);
 
   await restartAfter(0, () => restoreBackup(database.db, backup));
-  expect(await desk.status()).toMatchObject({ pausedFor: 'unknown_outcome', messages: { waiting: 2 } });
+  expect(await desk.status()).toMatchObject({ pausedFor: 'restored', messages: { waiting: 2 } });
   await desk.call('DELETE', '/queue');
   expect(await desk.call('GET', '/preview')).toMatchObject({ recipients: 1, skippedStopped: 1 });
 });
