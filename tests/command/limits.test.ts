@@ -42,6 +42,13 @@ test.each([
   ]);
 });
 
+test('a client that goes on sending a body that is too large still gets to read the refusal', async () => {
+  const file = new Uint8Array(21 * MB);
+  for (let attempt = 0; attempt < 20; attempt++) {
+    expect((await producer.send('POST', `${event}/imports?name=list.csv`, file)).status).toBe(413);
+  }
+});
+
 test('500 operations and 500 companions are taken, and one more of either is refused', async () => {
   const push = (count) => producer.send('POST', `${event}/operations`, { operations: Array(count).fill({}) });
   expect([(await push(500)).status, (await push(501)).status]).toEqual([200, 413]);

@@ -28,13 +28,13 @@ export function accountRoutes(router: Router, { db, sessions, settings, tokens, 
   }));
 
   router.serve(createAccount, async ({ request, reply, body: { login, password, displayName, invite } }) => {
-    if (invite === undefined && !settings.OPEN_SIGNUP) throw failure(403, 'invitation_required');
+    if (!invite && !settings.OPEN_SIGNUP) throw failure(403, 'invitation_required');
     // Checked before the costly hash, so that a stranger cannot keep the server busy.
-    if (invite === undefined) await openSignups.spend(request.ip, reply);
-    else await readLink(db, invite, ['setup', 'invite'], now());
+    if (invite) await readLink(db, invite, ['setup', 'invite'], now());
+    else await openSignups.spend(request.ip, reply);
     const passwordHash = await hashPassword(password);
     const { user, eventId } = await db.transaction().execute(async (transaction) => {
-      const link = invite === undefined ? undefined : await useUpLink(transaction, invite, ['setup', 'invite'], now());
+      const link = invite ? await useUpLink(transaction, invite, ['setup', 'invite'], now()) : undefined;
       const created = await insertUser(transaction, {
         kind: 'account',
         login,

@@ -1,4 +1,5 @@
 import { createEvent, deleteEvent, doorStaff, listEvents, newSetup, producers } from '@guestlist/domain';
+import { isSupportedCountry } from '@guestlist/domain/phones';
 import type { Router } from '../http/router';
 import { refusalFailure } from '../list/refusal-failure';
 import type { Services } from '../services';
@@ -22,8 +23,14 @@ export function eventRoutes(router: Router, { db, access, signals, now }: Servic
     return { events: events.sort((a, b) => a.startsAt - b.startsAt) };
   });
 
-  router.serve(createEvent, async ({ caller, request, body: { copyOf, venue, ...details } }) => {
-    let setup = newSetup({ ...details, venue: venue || undefined });
+  router.serve(createEvent, async ({ caller, request, body: { copyOf, venue, timeZone, country, ...details } }) => {
+    let setup = newSetup({
+      ...details,
+      venue: venue || undefined,
+      timeZone: timeZone ?? undefined,
+      country: country ?? undefined,
+    });
+    if (!isSupportedCountry(setup.country)) throw refusalFailure({ code: 'invalid', field: 'country' });
     if (setup.endsAt <= setup.startsAt) throw refusalFailure({ code: 'ends_before_start', field: 'endsAt' });
     if (copyOf !== undefined && request.bearer) {
       await access.authorise(request.bearer, producers, copyOf);

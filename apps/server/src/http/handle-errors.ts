@@ -23,5 +23,7 @@ function asHttpError(error: FastifyError, request: FastifyRequest): HttpError {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { status, describe } = asHttpError(error, request);
+  // Hanging up on a client that is still sending would show it a broken connection in place of the limit.
+  if (status === 413) reply.removeHeader('connection');
   return reply.status(status).send(describe(languageOfRequest(request)));
 }

@@ -79,6 +79,8 @@ export class Router {
       url: endpoint.path,
       config: { ...options.config, endpoint },
       onRequest: async (request) => {
+        // Many clients call every request JSON, and Fastify refuses JSON that is empty.
+        if (!hasBody(request)) delete request.headers['content-type'];
         if (endpoint.access === 'anyone') return;
         request.bearer = await this.access.bearerOf(request.headers.authorization?.replace(/^Bearer /i, ''));
       },
@@ -95,6 +97,10 @@ export class Router {
       },
     });
   }
+}
+
+function hasBody({ headers }: FastifyRequest): boolean {
+  return headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
 }
 
 function eventIdIn(body: unknown): string {

@@ -35,7 +35,7 @@ export const createAccount = endpoint({
     login: loginSchema,
     password: newPasswordSchema,
     displayName: nameSchema,
-    invite: v.optional(secretSchema),
+    invite: v.nullish(secretSchema),
   }),
   response: sessionSchema,
 });

@@ -34,8 +34,8 @@ export const createEvent = endpoint({
     startsAt: isoInstantSchema,
     endsAt: v.optional(isoInstantSchema),
     venue: v.nullish(textSchema(200)),
-    timeZone: v.optional(timeZone),
-    country: v.optional(country),
+    timeZone: v.nullish(timeZone),
+    country: v.nullish(country),
     language: v.optional(language),
     /** An event of the caller's whose fields, tables and charge rule the new one starts with. */
     copyOf: v.optional(idSchema),

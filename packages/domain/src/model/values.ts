@@ -21,6 +21,8 @@ export const instantSchema = v.pipe(countSchema, v.maxValue(LAST_INSTANT));
 export const isoInstantSchema = v.pipe(
   v.string(),
   v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/, 'Expected an ISO time with an offset'),
+  // Date.parse would take 30 February for a day in March.
+  v.check((iso) => new Date(iso.slice(0, 10)).getUTCDate() === Number(iso.slice(8, 10)), 'No such day'),
   v.transform((iso) => Date.parse(iso)),
   instantSchema,
 );

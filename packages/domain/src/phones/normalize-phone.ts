@@ -1,6 +1,8 @@
 import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { brazilianNumber } from './brazil';
 
+export { isSupportedCountry };
+
 const MAX_LENGTH = 100;
 const EXTENSION = /\b(?:ramal|ext|extension|anexo)\b\.?:? ?\d+|x ?\d{1,5}$/i;
 /** One number, with any words before or after it. Letters among digits, as in 5.552E+12, do not match. */
