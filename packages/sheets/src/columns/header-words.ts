@@ -51,7 +51,7 @@ export const COMPANION = containing(
   (?:excluding|not including|not counting) (?:you|yourself), sem contar voce, second guest,
   (?:everyone|anyone|who) else, quem mais, quien mas, com quem, con quien, with whom, mais quant[ao]s, quant[ao]s a mais,
   how many (?:more|others), secondary (?:guest|first|last|name), add?t?n? l guests?, addt?l guests?,
-  nomes? del[ae]s?, their (?:full )?names?, sus nombres, nombres de ellos, ^familiares$, ^par$`,
+  nomes? del[ae]s?, their (?:full )?names?, sus nombres, nombres de ellos, ^familiares$, ^par$, (?:do|seu) par$`,
 );
 export const HALF_OF_A_COUPLE = exactly(
   '(?:nome d[ao] )?(?:ele|ela|him|her|homem|mulher|marido|espos[ao]|husband|wife|padrinho|madrinha|padrino|madrina)',

@@ -16,7 +16,24 @@ export function settleNames(columns: Column[], rows: string[][], country: string
   }
   settleSecondFirstNames(columns, rows);
   settleWholeNames(columns, rows);
+  setOthersSurnamesAside(columns);
   if (!nameColumn(columns)) findNamesByValues(columns);
+}
+
+/** What a header says besides which part of a name it holds. */
+function whose({ clue }: Column): string {
+  return clue.words.replace(/\b(?:first|last|given|names?|surname|(?:sobre)?nome|nombre|apellidos?)\b| /g, '');
+}
+
+/** Where "Nome do motorista" is a custom field, "Sobrenome do motorista" is one too. */
+function setOthersSurnamesAside(columns: Column[]): void {
+  const others = withMeaning(columns, 'field').flatMap(
+    (column) => (column.clue.kind === 'name' && whose(column)) || [],
+  );
+  const [first] = withMeaning(columns, 'firstName');
+  for (const column of withMeaning(columns, 'lastName')) {
+    if (others.includes(whose(column)) && (!first || whose(first) !== whose(column))) column.meaning = 'field';
+  }
 }
 
 /** Beside the guest's own name, a buyer's, a nickname or an "Assistant's name" is a custom field. */
@@ -50,7 +67,6 @@ function settleWholeNames(columns: Column[], rows: string[][]): void {
 /** "Guest first name" after "First name" is whom they bring. Either way, a second person's surname is not the guest's. */
 function settleSecondFirstNames(columns: Column[], rows: string[][]): void {
   const [first, ...later] = withMeaning(columns, 'firstName').filter(({ clue }) => !clue.standIn);
-  const whose = ({ clue }: Column): string => clue.words.replace(/\b(?:first|last|given|names?|surname)\b| /g, '');
   for (const column of later) {
     if (!first || whose(column) === whose(first)) continue;
     const brought = isBroughtBy(first, column, rows);

@@ -3,6 +3,12 @@ import { outline, read } from './outline';
 
 test.each([
   [
+    "other people's surnames, which are not the guest's",
+    'BR',
+    'Nome,Sobrenome,Nome do par,Sobrenome do par,Nome do motorista,Sobrenome do motorista\nOdete,Lobo,Ciro,Paiva,Gil,Matos\nIvone,Sarmento,,,,',
+    ['Odete Lobo / Ciro Paiva', 'Ivone Sarmento'],
+  ],
+  [
     'numbered passes and seats, which count nobody',
     'US',
     'Name,Additional guests,Parking,Placement\nPriya Rao,1,P-12,Seat 7\nOmar Aziz,,P30,Seat 4',
