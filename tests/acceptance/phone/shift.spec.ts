@@ -1,8 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { mock } from 'node:test';
 import { PASSWORD, startTestServer } from '@guestlist/server/testing';
 import type { Page } from '@playwright/test';
 import { writeServiceWorker } from '../../../apps/phone/scripts/service-worker.mjs';
+import { failure } from '../../../apps/server/src/http/http-error';
 import { expect, test } from '../../support/browser';
 import { button, checkInParty, expectCounter, row, rows, searchBox, staffedEvent, textbox } from '../../support/phone';
 
@@ -68,7 +70,8 @@ test('a new release reaches an installed app, which keeps its unsent work', asyn
     await producer.addGuest(eventId, 'Paulo Reis');
     const page = await open(list, { as: receptionist });
     await untilInstalled(page);
-    await page.context().route('**/operations', (route) => route.abort());
+    // On the server, since Playwright's routing can miss the requests of a page that has a service worker.
+    const outage = mock.method(server.services.writer, 'submit', () => Promise.reject(failure(500, 'unavailable')));
     await checkInParty(page, 'Paulo Reis');
     await expect(row(page, 'Paulo Reis')).toContainText('pending sync');
 
@@ -81,7 +84,7 @@ test('a new release reaches an installed app, which keeps its unsent work', asyn
     await expect(row(page, 'Paulo Reis')).toContainText('pending sync');
     expect((await producer.guests(eventId))[0]?.entries).toHaveLength(0);
 
-    await page.context().unrouteAll();
+    outage.mock.restore();
     await page.reload();
     await expect.poll(async () => (await producer.guests(eventId))[0]?.entries).toHaveLength(1);
   } finally {
