@@ -23,7 +23,7 @@ export class Census {
   readonly names: Name[];
   people = 0;
   private readonly uses = new Map<string, number>();
-  private readonly likeness = new Likeness((word) => (this.uses.get(word) ?? 0) >= ESTABLISHED_USES);
+  readonly likeness = new Likeness((word) => (this.uses.get(word) ?? 0) >= ESTABLISHED_USES);
 
   constructor(list: EventList) {
     const byText = new Map<string, NamedPerson[]>();

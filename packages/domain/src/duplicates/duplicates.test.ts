@@ -35,6 +35,15 @@ test.each([
   expect(duplicatesIn(benchOf(first, second))).toHaveLength(count);
 });
 
+test('in one party, a name and its nickname are two relatives', () => {
+  expect(duplicatesIn(benchOf('Elizabeth Wright', 'Lisa Wright'))).toHaveLength(1);
+  const bench = new ListBench();
+  bench.add('Elizabeth Wright', {}, [{ name: 'Lisa Wright' }]);
+  bench.add('Marta Luz', { table: '2' }, [{ name: 'Zé Prado' }, { name: 'José Prado' }]);
+  bench.add('Thiago Souza', {}, [{ name: 'Tiago Sousa' }]);
+  expect(duplicatesIn(bench)).toEqual([expect.arrayContaining(['Thiago Souza', 'Tiago Sousa'])]);
+});
+
 test('a deleted guest duplicates nobody', () => {
   const bench = benchOf('Marina Costa');
   bench.apply([{ kind: 'people.delete', personIds: [bench.add('Marina Costa').id] }]);

@@ -82,7 +82,10 @@ export function likelyDuplicates(list: EventList): LikelyDuplicate[] {
     const rival =
       longer.words.length > shorter.words.length ? Infinity : census.chanceBearers(longer.words, shorter.words);
     const chance = Math.min(census.chanceBearers(shorter.words, longer.words), rival);
+    const isByNickname = census.likeness.areNameAndNickname(shorter.words[0] ?? '', longer.words[0] ?? '');
     for (const group of unlikelyGroups([...shorter.bearers, ...longer.bearers], chance, MOST_BY_CHANCE.similar_name)) {
+      // Whoever lists Elizabeth and Lisa Wright together means two relatives.
+      if (isByNickname && group.every(({ party }) => party === group[0]?.party)) continue;
       const ofShorter = group.filter((each) => shorter.bearers.includes(each));
       if (ofShorter.length > 0 && ofShorter.length < group.length) report('similar_name', group, chance);
     }

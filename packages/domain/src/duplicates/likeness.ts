@@ -40,11 +40,13 @@ export class Likeness {
   words(a: string, b: string): boolean {
     if (a === b) return true;
     if (/\d/.test(a + b)) return false;
-    const first = this.traitsOf(a);
-    const second = this.traitsOf(b);
-    if (first.sounds.some((sound) => second.sounds.includes(sound) || second.givenNames.includes(sound))) return true;
-    if (second.sounds.some((sound) => first.givenNames.includes(sound))) return true;
+    if (this.soundsLike(a, b, 'sounds') || this.areNameAndNickname(a, b)) return true;
     return isOneSlip(a, b) && !differInGender(a, b) && !(this.isEstablished(a) && this.isEstablished(b));
+  }
+
+  areNameAndNickname(a: string, b: string): boolean {
+    if (this.soundsLike(a, b, 'sounds')) return false;
+    return this.soundsLike(a, b, 'givenNames') || this.soundsLike(b, a, 'givenNames');
   }
 
   /** The first words are alike, and the shorter name's other words are in the longer one, in order. */
@@ -58,6 +60,11 @@ export class Likeness {
       else if (GENERATIONS.has(word)) return false;
     }
     return found === shorter.length;
+  }
+
+  private soundsLike(word: string, other: string, trait: keyof Traits): boolean {
+    const sounds = this.traitsOf(other)[trait];
+    return this.traitsOf(word).sounds.some((sound) => sounds.includes(sound));
   }
 
   private traitsOf(word: string): Traits {
