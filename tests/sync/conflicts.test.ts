@@ -95,6 +95,27 @@ test.each([
   expect(doorQuestions(paula.app.state.list!)).toEqual([]);
 });
 
+test('an answer that another producer gave first takes no other work down with it', async () => {
+  const { staff, submit, checkIn, pass, ids, world } = await openVenue();
+  const [paula, pedro] = [await staff('Paula', 'producer'), await staff('Pedro', 'producer')];
+  const spare = world.dice.id();
+  await submit(paula.app, [{ kind: 'companion.add', guestId: ids[0], companion: { id: spare }, origin: 'list' }]);
+  await checkIn(paula.app, SEAT);
+  await submit(pedro.app, letInAnywayIntents(paula.app.state.list!.person(SEAT)!));
+  await pass();
+  const [{ second }] = doorQuestions(paula.app.state.list!);
+  const answer = { kind: 'seat.settle', personId: SEAT, entryId: second.id } as const;
+  paula.wire.state = 'offline';
+  await submit(pedro.app, [answer]);
+  await submit(paula.app, [{ ...answer, secondPersonId: spare }]);
+  await submit(paula.app, editIntents([ids[0], spare], { table: '9' }, paula.app.state.version));
+  await pass();
+  paula.wire.reconnect();
+  await pass();
+  expect(paula.app.state.notices.flatMap(({ refusal }) => refusal?.code ?? [])).toEqual(['already_settled']);
+  expect(pedro.app.state.list!.person(spare)!.table).toBe('9');
+});
+
 test('a wrong tap is undone after the real guest was let in elsewhere', async () => {
   const { staff, submit, checkIn, pass, ids, counts, entries } = await openVenue();
   const [rita, bruno] = [await staff('Rita'), await staff('Bruno')];

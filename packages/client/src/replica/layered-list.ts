@@ -3,6 +3,7 @@ import {
   changedParties,
   draftOver,
   EventList,
+  findPerson,
   type Changes,
   type Circumstances,
   type Draft,
@@ -30,6 +31,12 @@ export class LayeredList {
   confirmedParties(): Party[] {
     const untouched = [...this.list.parties()].filter(({ id }) => !this.beneath.has(id));
     return [...untouched, ...[...this.beneath.values()].filter((party) => party !== undefined)];
+  }
+
+  isConfirmed(personId: string): boolean {
+    const shown = this.list.partyOf(personId);
+    const party = shown && this.beneath.has(shown.id) ? this.beneath.get(shown.id) : shown;
+    return party !== undefined && findPerson(party, personId) !== undefined;
   }
 
   /** Lifts the pending layer off, and takes in confirmed changes if there are any. */

@@ -162,12 +162,14 @@ export class Queue {
   }
 
   /** The open operations that name someone whom only this refused one would have added. */
-  dependingOn(refused: Operation): QueueItem[] {
-    const neverAdded = new Set(peopleAddedBy(refused));
+  dependingOn(refused: Operation, exists: (personId: string) => boolean): QueueItem[] {
+    // Settling a seat may name a free seat, which is there whatever comes of it.
+    const newIn = (operation: Operation): string[] => peopleAddedBy(operation).filter((id) => !exists(id));
+    const neverAdded = new Set(newIn(refused));
     if (neverAdded.size === 0) return [];
     return [...this.open.values()].filter(({ operation }) => {
       if (operation === refused || !peopleNamedBy(operation).some((id) => neverAdded.has(id))) return false;
-      for (const id of peopleAddedBy(operation)) neverAdded.add(id);
+      for (const id of newIn(operation)) neverAdded.add(id);
       return true;
     });
   }

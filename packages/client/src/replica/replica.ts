@@ -117,7 +117,9 @@ export class Replica {
   /** Takes in the server's answers to operations from the queue. */
   settle(answers: [QueueItem, Outcome][]): void {
     const writes: StorageWrite[] = [];
-    const list = this.confirmed.layers?.list;
+    const { layers } = this.confirmed;
+    const list = layers?.list;
+    const exists = (personId: string): boolean => layers?.isConfirmed(personId) ?? false;
     for (const [item, outcome] of answers) {
       const { operation } = item;
       if (outcome.status === 'applied') {
@@ -129,7 +131,7 @@ export class Replica {
         }
       } else if (mayYetApply(outcome)) item.progress = 'waiting';
       else {
-        const dependants = outcome.refusal.code === 'id_taken' ? [] : this.queue.dependingOn(operation);
+        const dependants = outcome.refusal.code === 'id_taken' ? [] : this.queue.dependingOn(operation, exists);
         writes.push(this.queue.drop([item, ...dependants]));
         writes.push(this.board.pin(refusalNotice(list, operation, outcome.refusal)));
         for (const each of dependants) {
