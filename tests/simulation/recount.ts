@@ -39,6 +39,13 @@ function standing({ marks }: Head): string[] {
 
 const checkIns = (head: Head): string[] => standing(head).filter((_, index) => index % 2 === 0);
 
+/** An undo goes with what it undoes, and an exit or a return with what its own door did last. */
+function belongsWith(marks: Mark[], { action, by, seen, undoes }: Omit<Mark, 'at'>): boolean {
+  if (action === 'undo') return marks.some(({ id }) => id === undoes);
+  const last = marks.find(({ id }) => id === seen);
+  return last?.by === by && last.action !== action;
+}
+
 /** The counters, from nothing but the log of applied operations. */
 export function recount(log: readonly Logged[]) {
   const byId = new Map<string, Head>();
@@ -60,11 +67,12 @@ export function recount(log: readonly Logged[]) {
       }
     } else if (op.kind === 'attendance') {
       const named = byId.get(op.personId)!;
-      const head = partyOf(named).find(({ marks }) => marks.some(({ id }) => id === op.undoes)) ?? named;
+      const mark = { id: op.deviceOpId, action: op.action, by, seen: op.seen, undoes: op.undoes };
+      const head = partyOf(named).find(({ marks }) => belongsWith(marks, mark)) ?? named;
       const earliest = (head.marks.find(({ id }) => id === op.seen)?.at ?? 0) + 1;
       const at = Math.max(Math.min(op.at, receivedAt.getTime()), earliest);
       const before = checkIns(head);
-      head.marks.push({ id: op.deviceOpId, action: op.action, at, by, seen: op.seen, undoes: op.undoes });
+      head.marks.push({ ...mark, at });
       if (checkIns(head).some((id) => !before.includes(id))) head.deleted = (head.guest ?? head).deleted = false;
     } else if (op.kind === 'people.merge') {
       const pair = [byId.get(op.keptId)!, byId.get(op.mergedId)!];
@@ -76,12 +84,10 @@ export function recount(log: readonly Logged[]) {
     } else if (op.kind === 'seat.settle' && op.secondPersonId) {
       const seat = byId.get(op.personId)!;
       const moved = seat.marks.filter(({ id }) => id === op.entryId);
-      for (const mark of inOrder(seat.marks)) {
-        const isTheirExit = mark.action === 'out' && mark.by === moved[0]!.by;
-        if (moved.some(({ id }) => id === mark.undoes || (isTheirExit && id === mark.seen))) moved.push(mark);
-      }
+      for (const mark of inOrder(seat.marks)) if (belongsWith(moved, mark)) moved.push(mark);
       seat.marks = seat.marks.filter((mark) => !moved.includes(mark));
-      add(op.secondPersonId, 'walk_in', seat.guest ?? seat).marks = moved;
+      const guest = seat.guest ?? seat;
+      Object.assign(add(op.secondPersonId, 'walk_in', guest), { marks: moved, deleted: guest.deleted });
     }
   }
 

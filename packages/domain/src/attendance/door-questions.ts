@@ -1,5 +1,5 @@
 import type { EventList, ListIndex } from '../list/event-list';
-import { listedIn, type Entry, type Party, type Person } from '../model/party';
+import { everyoneIn, listedIn, type Entry, type Party, type Person } from '../model/party';
 import { checkInBefore, disputedEntries } from './presence';
 
 /** Something that happened at the door and that only the producer can rule on. */
@@ -9,9 +9,12 @@ export type DoorQuestion = { key: string; party: Party; person: Person } & (
   | { kind: 'revived' }
 );
 
+export type SeatQuestion = Extract<DoorQuestion, { kind: 'disputed_seat' }>;
+
 function questionsIn(party: Party): DoorQuestion[] {
   const questions: DoorQuestion[] = [];
-  for (const person of listedIn(party)) {
+  // The deleted too, since everyone who came is billed.
+  for (const person of everyoneIn(party)) {
     if (person.revivedAt !== undefined) questions.push({ kind: 'revived', key: person.id, party, person });
     for (const second of person.entries.length > 1 ? disputedEntries(person) : []) {
       const first = checkInBefore(person, second);

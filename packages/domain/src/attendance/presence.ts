@@ -46,8 +46,17 @@ export function checkInBefore(person: Pick<Person, 'entries'>, repeat: Entry): E
   return checkIns.filter((entry) => compareEntries(entry, repeat) < 0).pop() ?? checkIns[0];
 }
 
+/** On a seat that held two people, whether `entry` is about the same one as `earlier`: its undo, or its door's next step. */
+export function followsOn(entry: Entry, earlier: Entry): boolean {
+  if (entry.action === 'undo') return entry.undoes === earlier.id;
+  return entry.seen === earlier.id && entry.by === earlier.by && entry.action !== earlier.action;
+}
+
 /** Repeated check-ins of an unnamed seat, about each of which the producer is asked "same person or two?". */
 export function disputedEntries(person: Person): Entry[] {
   if (person.name !== undefined && !person.doorNames) return [];
-  return presenceOf(person).repeated.filter((entry) => !entry.paper && !person.settledEntries?.includes(entry.id));
+  const { standing, repeated } = presenceOf(person);
+  // What stands as a return may be a newcomer, if its door took the seat for unused.
+  const unaware = standing.slice(1).filter(({ action, seen }) => action === 'in' && seen === undefined);
+  return [...repeated, ...unaware].filter((entry) => !entry.paper && !person.settledEntries?.includes(entry.id));
 }

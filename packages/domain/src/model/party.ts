@@ -56,7 +56,7 @@ export const personSchema = v.object({
   erased: flag,
   /** Ids of people merged into this one. */
   aliases: v.optional(v.array(v.string())),
-  /** The names that doors gave this seat while it was unnamed, first one first. */
+  /** The names that doors gave this seat while it was unnamed, first one first. Empty if an edit named it once used. */
   doorNames: v.optional(v.array(v.object({ name: v.string(), by: v.string() }))),
   /** Repeated check-ins of an unnamed seat that the producer ruled to be one person. */
   settledEntries: v.optional(v.array(v.string())),

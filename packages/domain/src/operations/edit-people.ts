@@ -47,6 +47,8 @@ function write({ work, seenVersion }: Edit, person: Person, holder: object, fiel
 
 function applyChanges(edit: Edit, party: Party, person: Person, changes: PersonChanges): void {
   const tidy = { ...changes, table: changes.table && tableLabel(changes.table) };
+  // A name does not tell whether two doors used the seat.
+  if (changes.name && person.name === undefined && person.entries.length > 0) person.doorNames ??= [];
   for (const field of personProperties) {
     if (write(edit, person, person, field, tidy[field]) && field === 'rsvp') delete person.rehearsal;
   }

@@ -1,5 +1,5 @@
 import { current } from 'immer';
-import { compareEntries } from '../attendance/presence';
+import { compareEntries, disputedEntries } from '../attendance/presence';
 import { isListed, type Party, type Person } from '../model/party';
 import { producers } from '../model/roles';
 import { idSchema } from '../model/values';
@@ -14,7 +14,12 @@ function hasBetterRsvp(a: Person, b: Person): boolean {
   return (rsvpWeight(a) - rsvpWeight(b) || (a.edits?.rsvp?.at ?? 0) - (b.edits?.rsvp?.at ?? 0)) > 0;
 }
 
+function disputedIds(person: Person): string[] {
+  return disputedEntries(person).map(({ id }) => id);
+}
+
 function absorbPerson(kept: Person, merged: Person): void {
+  const asked = [kept, merged].flatMap(disputedIds);
   kept.aliases = [...(kept.aliases ?? []), merged.id, ...(merged.aliases ?? [])];
   kept.entries = [...kept.entries, ...merged.entries].sort(compareEntries);
   kept.values = { ...merged.values, ...kept.values };
@@ -27,6 +32,10 @@ function absorbPerson(kept: Person, merged: Person): void {
   }
   // A walk-in who turns out to have been invited is not a walk-in.
   if (kept.origin === 'walk_in') kept.origin = merged.origin;
+  // A merge answers "same person or two?" of these two, and of no other check-in on their seats.
+  if (asked.length > 0) kept.doorNames = [...(kept.doorNames ?? []), ...(merged.doorNames ?? [])];
+  const answered = disputedIds(kept).filter((id) => !asked.includes(id));
+  if (answered.length > 0) kept.settledEntries = [...(kept.settledEntries ?? []), ...answered];
 }
 
 function absorbParty(kept: Party, merged: Party): void {

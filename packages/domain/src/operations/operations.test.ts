@@ -7,8 +7,10 @@ import {
   deleteFieldIntents,
   deleteIntents,
   disputedEntries,
+  doorQuestions,
   editIntents,
   everyoneIn,
+  headsOf,
   letInAnywayIntents,
   paperMarkIntents,
   parseOperation,
@@ -105,6 +107,75 @@ describe('attendance', () => {
     expect([settle(used), settle(free)]).toEqual([['id_taken'], ['applied']]);
     expect(bench.list.partyOf(seat.id).companions.map(({ name }) => name)).toEqual([undefined, undefined, 'Pedro']);
     expect(countsOf(bench.list)).toMatchObject({ total: 4, present: 3, walkIns: 0 });
+  });
+});
+
+describe('a seat used at two doors', () => {
+  function disputedSeat(details = {}) {
+    const bench = new ListBench();
+    const [seat] = bench.add('Carla', {}, [details]).companions;
+    for (const door of [receptionist, otherDoor]) bench.apply(checkInIntents([seat]), door);
+    const disputed = () => disputedEntries(bench.list.person(seat.id));
+    const [{ id: entryId }] = disputed();
+    const secondPersonId = bench.newId();
+    const split = () => bench.apply([{ kind: 'seat.settle', personId: seat.id, entryId, secondPersonId }]);
+    /** As an offline door has it: with its own entries alone. */
+    const seatAt = (door) => {
+      const entries = everyoneIn(bench.list.partyOf(seat.id)).flatMap((person) => person.entries);
+      return { ...seat, entries: entries.filter(({ by }) => by === door.id) };
+    };
+    return { bench, seat, disputed, split, seatAt, second: () => bench.list.person(secondPersonId) };
+  }
+
+  test('charges its second person as it does the first', () => {
+    const { split, second } = disputedSeat({ charge: 'staff' });
+    split();
+    expect(second().charge).toBe('staff');
+  });
+
+  test.each(['before', 'after'])('keeps exits and returns with their person when split %s they sync', (when) => {
+    const { bench, disputed, split, seatAt, second } = disputedSeat();
+    if (when === 'before') split();
+    for (const step of [checkOutIntents, checkInIntents, checkOutIntents])
+      bench.apply(step([seatAt(otherDoor)]), otherDoor);
+    bench.apply(checkOutIntents([seatAt(receptionist)]), receptionist);
+    if (when === 'after') split();
+    expect(countsOf(bench.list)).toMatchObject({ present: 0, left: 2 });
+    expect(disputed()).toEqual([]);
+    expect(presenceOf(second()).standing).toHaveLength(4);
+  });
+
+  test('is in question though its first person had left, unless the second door knew of them', () => {
+    const bench = new ListBench();
+    const seats = bench.add('Carla', {}, [{}, {}]).companions;
+    const current = () => seats.map(({ id }) => bench.list.person(id));
+    for (const step of [checkInIntents, checkOutIntents]) bench.apply(step(current()), receptionist);
+    bench.apply(checkInIntents([seats[0], current()[1]]), otherDoor);
+    expect(current().map((seat) => disputedEntries(seat).length)).toEqual([1, 0]);
+  });
+
+  test('stays in question when an edit names it', () => {
+    const { bench, seat, disputed } = disputedSeat();
+    bench.apply(editIntents([seat.id], { name: 'João' }, bench.version));
+    expect(disputed()).toHaveLength(1);
+  });
+
+  test('is still asked about and billed once its party is deleted', () => {
+    const { bench, seat, split } = disputedSeat();
+    bench.apply(deleteIntents(bench.list, [bench.list.partyOf(seat.id).id]));
+    expect(doorQuestions(bench.list)).toHaveLength(1);
+    split();
+    expect([headsOf(bench.list).used, countsOf(bench.list).total]).toEqual([2, 0]);
+  });
+
+  test.each(['seat', 'walk-in'])('keeps its one question in a merge that keeps the %s', (kept) => {
+    const { bench, seat, disputed } = disputedSeat();
+    const [asked, walkInId] = [disputed(), bench.newId()];
+    bench.apply([{ kind: 'seat.name', personId: seat.id, name: 'João Luz' }], receptionist);
+    bench.apply(walkInIntents({ id: walkInId, name: 'João Luz', companions: [] }), otherDoor);
+    const [keptId, mergedId] = kept === 'seat' ? [seat.id, walkInId] : [walkInId, seat.id];
+    bench.apply([{ kind: 'people.merge', keptId, mergedId }]);
+    expect(disputed()).toEqual(asked);
   });
 });
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { checkInBefore, compareEntries, presenceOf } from '../attendance/presence';
+import { checkInBefore, compareEntries, followsOn, presenceOf } from '../attendance/presence';
 import { everyoneIn, findPerson, isListed, type Entry, type Party, type Person } from '../model/party';
 import { doorStaff } from '../model/roles';
 import { idSchema } from '../model/values';
@@ -12,8 +12,8 @@ function timedAfterSeen(person: Person, entry: Entry): Entry {
   return seen && !seen.paper ? { ...entry, at: Math.max(entry.at, seen.at + 1) } : entry;
 }
 
-function holderOf(party: Party, entryId: string): Person | undefined {
-  return everyoneIn(party).find(({ entries }) => entries.some(({ id }) => id === entryId));
+function holderOf(party: Party, isSought: (entry: Entry) => boolean): Person | undefined {
+  return everyoneIn(party).find(({ entries }) => entries.some(isSought));
 }
 
 function checkInIds(person: Pick<Person, 'entries'>): string[] {
@@ -50,15 +50,16 @@ export const recordAttendance = defineRule(
       const named = party && findPerson(party, personId);
       if (!named) return { code: 'unknown_person' };
       // A device replays its queue over rows that may already hold this entry.
-      if (holderOf(party, id)) return undefined;
+      if (holderOf(party, (held) => held.id === id)) return undefined;
       if (paper && (action !== 'in' || work.author.role !== 'producer')) return { code: 'forbidden' };
+      const entry: Entry = { id, action, at: work.at, by: work.author.id, paper, seen };
+      if (action === 'undo') entry.undoes = undoes;
       // Splitting a disputed seat moves entries, and a late operation follows them.
-      const person = holderOf(party, (action === 'undo' && undoes) || '') ?? named;
-      const entry: Entry = { id, action, at: work.at, by: work.author.id, paper };
-      entry.seen = seen === 'latest' ? person.entries[person.entries.length - 1]?.id : seen;
+      const person = holderOf(party, (earlier) => followsOn(entry, earlier)) ?? named;
+      if (seen === 'latest') entry.seen = person.entries[person.entries.length - 1]?.id;
       if (action === 'in') entry.version = work.version;
       if (action === 'undo') {
-        entry.undoes = undoes ?? [...presenceOf(person).standing].pop()?.id;
+        entry.undoes ??= [...presenceOf(person).standing].pop()?.id;
         if (entry.undoes === undefined) return { code: 'nothing_to_undo' };
       }
       const written = timedAfterSeen(person, entry);

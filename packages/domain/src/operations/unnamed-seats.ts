@@ -1,7 +1,7 @@
 import { current } from 'immer';
 import * as v from 'valibot';
 import { freeSeatsLike } from '../attendance/door-questions';
-import { presenceOf } from '../attendance/presence';
+import { followsOn, presenceOf } from '../attendance/presence';
 import { everyoneIn, type Entry } from '../model/party';
 import { doorStaff, producers } from '../model/roles';
 import { idSchema, nameSchema } from '../model/values';
@@ -61,27 +61,26 @@ export const settleSeat = defineRule(
       const freeSeat = freeSeatsLike(person, party).find(({ id }) => id === secondPersonId);
       if (!freeSeat && work.list.partyOf(secondPersonId)) return { code: 'id_taken' };
 
-      const moving = new Set([entryId]);
-      for (const entry of seat.entries) {
-        if (entry.by === disputed.by && entry.action === 'out' && moving.has(entry.seen ?? '')) moving.add(entry.id);
-        if (moving.has(entry.undoes ?? '')) moving.add(entry.id);
-      }
+      const moving = [disputed];
+      for (const entry of seat.entries) if (moving.some((earlier) => followsOn(entry, earlier))) moving.push(entry);
       const nameGivenBy = (by: string | undefined): string | undefined =>
         seat.doorNames?.find((given) => given.by === by)?.name;
       const firstBy = presenceOf(seat).standing[0]?.by;
       const name = firstBy === disputed.by ? undefined : nameGivenBy(disputed.by);
       if (name !== undefined && name === seat.name) person.name = nameGivenBy(firstBy);
-      person.entries = seat.entries.filter(({ id }) => !moving.has(id));
-      const entries = seat.entries.filter(({ id }) => moving.has(id));
+      person.entries = seat.entries.filter((entry) => !moving.includes(entry));
+      const entries = seat.entries.filter((entry) => moving.includes(entry));
       if (freeSeat) {
         freeSeat.entries = entries;
         if (name !== undefined) Object.assign(freeSeat, { name, doorNames: [{ name, by: disputed.by }] });
         return undefined;
       }
+      const { table, band, charge } = seat;
       party.companions.push({
-        ...createPerson(work, { id: secondPersonId, name, table: seat.table, band: seat.band }, 'walk_in'),
+        ...createPerson(work, { id: secondPersonId, name, table, band, charge }, 'walk_in'),
         createdBy: disputed.by,
         createdAt: disputed.at,
+        deletedAt: party.deletedAt,
         entries,
       });
       return undefined;
