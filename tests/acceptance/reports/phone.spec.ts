@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, test } from '../../support/browser';
 import { button, checkInParty, expectCounter, textbox } from '../../support/phone';
 import { startNight } from './night';
@@ -19,6 +20,16 @@ test("check 8: a walk-in shows on the producer's dashboard at once", async ({ se
   await expectCounter(dashboard, 'Walk-ins', 1);
   await expect(dashboard.getByRole('img', { name: /^\d\d:\d\d.*: 1$/ })).toBeVisible();
   await expectAccessible(dashboard);
+});
+
+test('two devices of one user are told apart', async ({ server, open }) => {
+  const { paula, rita, eventId } = await startNight(server.url);
+  const standing = { readyOffline: true, waiting: 0, state: 'on_shift' };
+  for (const deviceId of [randomUUID(), randomUUID()])
+    await rita.must('POST', `/events/${eventId}/devices`, { deviceId, ...standing });
+  const dashboard = await open(`/app/events/${eventId}`, { as: paula });
+  await dashboard.getByRole('tab', { name: 'Live' }).click();
+  for (const name of ['Rita (1)', 'Rita (2)']) await expect(dashboard.getByRole('group', { name })).toBeVisible();
 });
 
 test('offline, the door is warned that the heads ran out, and the producer settles the bill', async ({

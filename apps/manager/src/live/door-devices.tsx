@@ -1,5 +1,4 @@
 import { useDoorDevices, useTexts, useWording } from '@guestlist/client/react';
-import { namedApart } from '@guestlist/domain';
 import { deviceWording } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { Text } from '@mantine/core';
@@ -15,7 +14,7 @@ export function DoorDevices(): ReactElement {
   const say = useWording();
   const { devices, status } = useDoorDevices();
   const isEmpty = status === 'current' && devices.length === 0;
-  const lines = namedApart(devices).map((device) => ({ device, ...deviceWording(device, say) }));
+  const lines = devices.map((device) => ({ device, ...deviceWording(device, say) }));
   // Among many doors, the one in trouble must not be below the fold.
   const troubled = lines.filter(({ device, tone }) => device.mayHoldWork || tone === 'caution');
   const sound = lines.filter((line) => !troubled.includes(line));

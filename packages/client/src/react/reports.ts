@@ -1,12 +1,13 @@
 import {
   billingForms,
   caveatsOf,
-  type BillingForms,
+  doubtsIn,
   linesOf,
   listDevices,
   listHandIns,
+  namedApart,
   presenceOf,
-  unreviewedLookAlikes,
+  type BillingForms,
   type Caveat,
   type DoorDevice,
   type EventList,
@@ -38,10 +39,10 @@ function byNaturalName(a: DoorDevice, b: DoorDevice): number {
   return a.displayName.localeCompare(b.displayName, undefined, { numeric: true });
 }
 
-/** The door devices as last known. While the server is out of reach they are `stale`. */
+/** The door devices as last known, no two under one name. While the server is out of reach they are `stale`. */
 export function useDoorDevices(): { devices: DoorDevice[]; status: 'loading' | 'current' | 'stale' } {
   const { data, isError } = useEndpoint(listDevices, { params: { eventId: useEvent().eventId } }, POLLING);
-  const devices = useMemo(() => (data ? [...data.devices].sort(byNaturalName) : NO_DEVICES), [data]);
+  const devices = useMemo(() => (data ? namedApart(data.devices).sort(byNaturalName) : NO_DEVICES), [data]);
   return { devices, status: isError ? 'stale' : data ? 'current' : 'loading' };
 }
 
@@ -50,10 +51,10 @@ export function useCaveats(): { caveats: Caveat[]; lookAlikes: LookAlikeWalkIn[]
   const { devices, status } = useDoorDevices();
   const held = useEndpoint(listHandIns, { params: { eventId: useEvent().eventId } }, POLLING);
   const isBehind = useEventState((state) => !state.complete || state.connection === 'paused');
-  const lookAlikes = useFromList(unreviewedLookAlikes);
-  const known = caveatsOf({ devices, handIns: held.data?.handIns ?? [] }, lookAlikes);
+  const doubts = useFromList(doubtsIn);
+  const known = caveatsOf({ devices, handIns: held.data?.handIns ?? [] }, doubts);
   const isBlind = isBehind || status === 'stale' || held.isError;
-  return { caveats: isBlind ? [{ kind: 'doors_unknown' }, ...known] : known, lookAlikes };
+  return { caveats: isBlind ? [{ kind: 'doors_unknown' }, ...known] : known, lookAlikes: doubts.lookAlikes };
 }
 
 export function useBillingForms(): BillingForms {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { DoorDevice, HeldWork } from '../api/sync';
+import { doorQuestions } from '../attendance/door-questions';
 import { lookAlikeWalkIns, type LookAlikeWalkIn } from '../duplicates';
 import type { EventList } from '../list/event-list';
 import type { Intent } from '../operations/operation';
@@ -17,6 +18,7 @@ export const caveatSchema = v.variant('kind', [
   }),
   v.object({ kind: v.literal('hand_in'), displayName: v.string(), operations: v.number() }),
   v.object({ kind: v.literal('look_alikes'), count: v.number() }),
+  v.object({ kind: v.literal('disputed_seats'), count: v.number() }),
   /** The reader is offline, and cannot know where the doors stand. */
   v.object({ kind: v.literal('doors_unknown') }),
 ]);
@@ -27,7 +29,12 @@ export interface Doors {
   handIns: readonly HeldWork[];
 }
 
-export function unreviewedLookAlikes(list: EventList): LookAlikeWalkIn[] {
+interface Doubts {
+  lookAlikes: LookAlikeWalkIn[];
+  disputedSeats: number;
+}
+
+function unreviewedLookAlikes(list: EventList): LookAlikeWalkIn[] {
   const distinctFrom = list.setup.billing?.distinctFrom ?? {};
   return lookAlikeWalkIns(list).flatMap((found) => {
     const ruledOut = distinctFrom[found.walkIn.person.id] ?? [];
@@ -46,13 +53,19 @@ export function differentPeopleIntents({ walkIn, resembles }: LookAlikeWalkIn): 
   return [{ kind: 'look-alike.dismiss', walkInId: walkIn.person.id, otherIds }];
 }
 
-export function caveatsOf(doors: Doors | undefined, lookAlikes: readonly LookAlikeWalkIn[]): Caveat[] {
-  const caveats: Caveat[] = doors ? [] : [{ kind: 'doors_unknown' }];
-  for (const { mayHoldWork, deviceId, userId, displayName, heardAt, waiting } of namedApart(doors?.devices ?? [])) {
+/** The producer's open questions whose answers change the bill. Someone revived is billed whether kept or not. */
+export function doubtsIn(list: EventList): Doubts {
+  const disputedSeats = doorQuestions(list).filter(({ kind }) => kind === 'disputed_seat').length;
+  return { lookAlikes: unreviewedLookAlikes(list), disputedSeats };
+}
+
+export function caveatsOf(doors: Doors, { lookAlikes, disputedSeats }: Doubts): Caveat[] {
+  const caveats: Caveat[] = [];
+  for (const { mayHoldWork, deviceId, userId, displayName, heardAt, waiting } of namedApart(doors.devices)) {
     if (mayHoldWork) caveats.push({ kind: 'device', deviceId, userId, displayName, heardAt, waiting });
   }
-  for (const { displayName, operations } of doors?.handIns ?? [])
-    caveats.push({ kind: 'hand_in', displayName, operations });
+  for (const { displayName, operations } of doors.handIns) caveats.push({ kind: 'hand_in', displayName, operations });
   if (lookAlikes.length > 0) caveats.push({ kind: 'look_alikes', count: lookAlikes.length });
+  if (disputedSeats > 0) caveats.push({ kind: 'disputed_seats', count: disputedSeats });
   return caveats;
 }

@@ -12,6 +12,7 @@ import {
   closeStatementIntents,
   doorListOf,
   caveatsOf,
+  doubtsIn,
   eventClock,
   figuresOf,
   headsOf,
@@ -20,7 +21,6 @@ import {
   reportOf,
   statementOf,
   tableListOf,
-  unreviewedLookAlikes,
 } from '.';
 
 const beto = { id: 'beto', displayName: 'Beto', role: 'receptionist' } as const;
@@ -203,7 +203,7 @@ describe('a small night, worked out separately', () => {
     const invited = bench.add('Marina Costa');
     const walkInId = bench.newId();
     bench.apply(intents.walkInIntents({ id: walkInId, name: 'Marina Costa', companions: [] }), beto);
-    const caveats = () => caveatsOf({ devices: [], handIns: [] }, unreviewedLookAlikes(list));
+    const caveats = () => caveatsOf({ devices: [], handIns: [] }, doubtsIn(list));
     expect(caveats()).toEqual([{ kind: 'look_alikes', count: 1 }]);
     bench.apply([{ kind: 'look-alike.dismiss', walkInId, otherIds: [invited.id] }]);
     expect(caveats()).toEqual([]);

@@ -47,7 +47,7 @@ export class Wording {
 
   caveat(caveat: Caveat): string {
     if (caveat.kind === 'doors_unknown') return this.t('caveat.doors_unknown');
-    if (caveat.kind === 'look_alikes') return this.t('caveat.look_alikes', { count: caveat.count });
+    if ('count' in caveat) return this.t(`caveat.${caveat.kind}`, { count: caveat.count });
     if (caveat.kind === 'hand_in') return this.t('caveat.hand_in', { name: caveat.displayName });
     const values = { name: caveat.displayName, time: this.time(caveat.heardAt) };
     return caveat.waiting > 0

@@ -24,6 +24,10 @@ export const reportTexts = defineTexts(
       hand_in: "Work handed in by {{name}} awaits the producer's decision.",
       look_alikes_one: '1 walk-in looks like someone else on the list, and has not been reviewed.',
       look_alikes_other: '{{count, number}} walk-ins look like others on the list, and have not been reviewed.',
+      disputed_seats_one:
+        "1 repeated check-in of an unnamed seat may be another person, and awaits the producer's decision.",
+      disputed_seats_other:
+        "{{count, number}} repeated check-ins of unnamed seats may be other people, and await the producer's decision.",
       doors_unknown: 'This device is offline or catching up, so others may hold check-ins that it has not seen.',
     },
     section: {
@@ -128,6 +132,10 @@ export const reportTexts = defineTexts(
       look_alikes_one: '1 extra se parece com outra pessoa da lista e ainda não foi conferido.',
       look_alikes_other:
         '{{count, number}} extras se parecem com outras pessoas da lista e ainda não foram conferidos.',
+      disputed_seats_one:
+        '1 check-in repetido em um lugar sem nome pode ser de outra pessoa e aguarda a decisão da produção.',
+      disputed_seats_other:
+        '{{count, number}} check-ins repetidos em lugares sem nome podem ser de outras pessoas e aguardam a decisão da produção.',
       doors_unknown:
         'Este aparelho está sem conexão ou se atualizando, e os outros podem ter check-ins que ele não viu.',
     },
