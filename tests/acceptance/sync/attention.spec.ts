@@ -39,4 +39,32 @@ for (const [frontEnd, pathOf] of Object.entries({
     const counts = () => producer.must('GET', `/events/${eventId}/counts`);
     await expect.poll(counts).toMatchObject({ total: 4, present: 4, walkIns: 0 });
   });
+
+  test(`the producer settles a party's seats at once, or one by one, in the ${frontEnd}`, async ({ open, server }) => {
+    const producer = await server.signUp('Paula');
+    const eventId = await producer.createEvent();
+    const doors = [await producer.hire(eventId, 'Rita'), await producer.hire(eventId, 'Bruno')];
+    async function admitTwice(name: string, seats: number, used: number) {
+      const { companions } = await producer.addGuest(eventId, name, {}, Array.from({ length: seats }));
+      for (const door of doors) for (const { id } of companions.slice(0, used)) await door.checkIn(eventId, id);
+    }
+    const report = () => producer.must('GET', `/events/${eventId}/report`);
+    await admitTwice('Acme', 13, 10);
+    expect(await report()).toMatchObject({ provisional: true, caveats: [{ kind: 'disputed_seats', count: 10 }] });
+
+    const page = await open(pathOf(eventId), { as: producer });
+    const button = (name: string) => page.getByRole('button', { name, exact: true });
+    await button('Review').click();
+    await button('10 more people').click();
+    await expect(page.getByText('Nothing to decide.')).toBeVisible();
+
+    await admitTwice('Bravo', 2, 2);
+    await expect(button('2 more people')).toBeVisible();
+    await button('One by one').click();
+    await button('Two people').first().click();
+    await expect(button('Same person')).toHaveCount(1);
+    await button('Same person').click();
+    await expect.poll(async () => (await report()).caveats.map(({ kind }) => kind)).not.toContain('disputed_seats');
+    expect(await producer.must('GET', `/events/${eventId}/counts`)).toMatchObject({ present: 23, walkIns: 8 });
+  });
 }

@@ -20,6 +20,11 @@ function Decision({ item, busy }: { item: AttentionItem; busy: boolean }): React
             {label}
           </Button>
         ))}
+        {item.singly && (
+          <Button variant="subtle" onClick={item.singly.choose}>
+            {item.singly.label}
+          </Button>
+        )}
       </Group>
     </Section>
   );

@@ -15,6 +15,7 @@ function Decision({ item, busy }: { item: AttentionItem; busy: boolean }): React
           </Fill>
         ))}
       </Row>
+      {item.singly && <Button kind="plain" label={item.singly.label} onPress={item.singly.choose} />}
     </Section>
   );
 }

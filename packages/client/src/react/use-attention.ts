@@ -1,17 +1,21 @@
 import {
   clockTime,
+  compareEntries,
   decideHandIn,
   deleteIntents,
   doorQuestions,
-  freeSeatsLike,
   listHandIns,
+  onePersonIntents,
   restoreIntents,
   staffName,
+  twoPeopleIntents,
   type DoorQuestion,
   type Entry,
   type EventList,
   type HeldWork,
   type Intent,
+  type Party,
+  type SeatQuestion,
 } from '@guestlist/domain';
 import { attentionTexts } from '@guestlist/messages/attention';
 import { useState } from 'react';
@@ -37,6 +41,8 @@ export interface AttentionItem {
   /** Set while a choice awaits confirmation. `choices` are then that one and Cancel. */
   warning?: string;
   choices: AttentionChoice[];
+  /** On an item that stands for several questions: asks each by itself. */
+  singly?: AttentionChoice;
 }
 
 export interface Attention {
@@ -47,8 +53,14 @@ export interface Attention {
   busy: boolean;
 }
 
-function questionsOn(list: EventList): { list: EventList; questions: DoorQuestion[] } {
-  return { list, questions: doorQuestions(list) };
+function questionsOn(list: EventList): { list: EventList; seats: Map<Party, SeatQuestion[]>; revived: DoorQuestion[] } {
+  const seats = new Map<Party, SeatQuestion[]>();
+  const revived: DoorQuestion[] = [];
+  for (const question of doorQuestions(list)) {
+    if (question.kind === 'revived') revived.push(question);
+    else seats.set(question.party, [...(seats.get(question.party) ?? []), question]);
+  }
+  return { list, seats, revived };
 }
 
 /** All that awaits the producer's decision, worded and ready to act on. Empty for any other role. */
@@ -56,11 +68,12 @@ export function useAttention(): Attention {
   const [t, language, event, { platform }] = [useTexts(attentionTexts), useLanguage(), useEvent(), useClient()];
   const params = { eventId: event.eventId };
   const enabled = useEventState((state) => state.role === 'producer');
-  const { list, questions } = useFromList(questionsOn);
+  const { list, seats, revived } = useFromList(questionsOn);
   const held = useEndpoint(listHandIns, { params }, { enabled, refetchInterval: CHECK_HAND_INS_EVERY_MS });
   const deciding = useEndpointAction(decideHandIn);
   const [result, setResult] = useState<Attention['result']>();
   const [doubtedKey, setDoubtedKey] = useState<string>();
+  const [singlyAsked, setSinglyAsked] = useState<string[]>([]);
   const time = (at: number): string => clockTime(at, list.setup.timeZone);
 
   async function submit(intents: Intent[]): Promise<void> {
@@ -68,34 +81,45 @@ export function useAttention(): Attention {
     setResult(text === undefined ? undefined : { text, failed: true });
   }
 
-  function questionItem(question: DoorQuestion): AttentionItem {
-    const { key, party, person } = question;
-    if (question.kind === 'revived') {
-      const name = person.name ?? t('revived.unnamed', { guest: party.name });
-      const remove = (): void => void submit(deleteIntents(list, [person.id]));
-      const choices = [
-        { label: t('revived.keep'), choose: () => void submit(restoreIntents([person.id])) },
-        { label: t('revived.remove'), warning: t('deleteWarning'), choose: remove },
-      ];
-      return { key, title: t('revived.title', { name }), lines: [t('revived.text')], choices };
-    }
-    const lineOf = ({ at, by }: Entry): string => {
-      const name = person.doorNames?.find((given) => given.by === by)?.name;
-      return t(name ? 'seat.namedLine' : 'seat.line', { time: time(at), by: staffName(list.setup, by), name });
-    };
-    // The last, because doors that are still offline are using the first.
-    const spareSeat = freeSeatsLike(person, party).pop();
-    const settle = (secondPersonId?: string): void =>
-      void submit([{ kind: 'seat.settle', personId: person.id, entryId: question.second.id, secondPersonId }]);
-    return {
-      key,
-      title: t('seat.title'),
-      lines: [t('seat.text', { guest: party.name }), lineOf(question.first), lineOf(question.second)],
-      choices: [
-        { label: t('seat.one'), choose: () => settle() },
-        { label: t('seat.two'), choose: () => settle(spareSeat?.id ?? platform.newId()) },
-      ],
-    };
+  function revivedItem({ key, party, person }: DoorQuestion): AttentionItem {
+    const name = person.name ?? t('revived.unnamed', { guest: party.name });
+    const remove = (): void => void submit(deleteIntents(list, [person.id]));
+    const choices = [
+      { label: t('revived.keep'), choose: () => void submit(restoreIntents([person.id])) },
+      { label: t('revived.remove'), warning: t('deleteWarning'), choose: remove },
+    ];
+    return { key, title: t('revived.title', { name }), lines: [t('revived.text')], choices };
+  }
+
+  function seatChoices(asked: SeatQuestion[]): AttentionChoice[] {
+    const count = asked.length;
+    return [
+      { label: t('seat.same', { count }), choose: () => void submit(onePersonIntents(asked)) },
+      { label: t('seat.more', { count }), choose: () => void submit(twoPeopleIntents(asked, () => platform.newId())) },
+    ];
+  }
+
+  function checkInLine({ at, by }: Entry, name?: string): string {
+    return t(name ? 'seat.namedLine' : 'seat.line', { time: time(at), by: staffName(list.setup, by), name });
+  }
+
+  function seatItem(question: SeatQuestion): AttentionItem {
+    const { key, party, person, first, second } = question;
+    const lineOf = (entry: Entry): string =>
+      checkInLine(entry, person.doorNames?.find(({ by }) => by === entry.by)?.name);
+    const lines = [t('seat.text', { guest: party.name, count: 1 }), lineOf(first), lineOf(second)];
+    return { key, title: t('seat.title', { count: 1 }), lines, choices: seatChoices([question]) };
+  }
+
+  function partyItems([party, asked]: [Party, SeatQuestion[]]): AttentionItem[] {
+    const count = asked.length;
+    if (count === 1 || singlyAsked.includes(party.id)) return asked.map(seatItem);
+    const checkIns = asked.flatMap(({ first, second }) => [first, second]).sort(compareEntries);
+    const lines = [t('seat.text', { guest: party.name, count }), ...new Set(checkIns.map((each) => checkInLine(each)))];
+    const singly = { label: t('seat.singly'), choose: () => setSinglyAsked([...singlyAsked, party.id]) };
+    return [
+      { key: `seats-${party.id}`, title: t('seat.title', { count }), lines, choices: seatChoices(asked), singly },
+    ];
   }
 
   function decide({ userId, upTo }: HeldWork, decision: 'accept' | 'reject'): void {
@@ -151,6 +175,9 @@ export function useAttention(): Attention {
     };
   }
 
-  const items = enabled ? [...(held.data?.handIns ?? []).map(handInItem), ...questions.map(questionItem)] : [];
+  const handIns = held.data?.handIns ?? [];
+  const items = enabled
+    ? [...handIns.map(handInItem), ...[...seats].flatMap(partyItems), ...revived.map(revivedItem)]
+    : [];
   return { items: items.map(confirming), result, handInsUnknown: held.isError, busy: deciding.isPending };
 }

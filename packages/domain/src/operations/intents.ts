@@ -1,3 +1,4 @@
+import { freeSeatsLike, type SeatQuestion } from '../attendance/door-questions';
 import { presenceOf } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
 import { limits } from '../model/limits';
@@ -47,6 +48,26 @@ export function walkInIntents(party: NewParty): Intent[] {
 export function walkInCompanionIntents(guestId: string, companion: NewPerson): Intent[] {
   const checkIn = checkInIntents([{ id: companion.id, entries: [] }]);
   return [{ kind: 'companion.add', guestId, companion, origin: 'walk_in' }, ...checkIn];
+}
+
+function settling({ person, second }: SeatQuestion, secondPersonId?: string): Intent {
+  return { kind: 'seat.settle', personId: person.id, entryId: second.id, secondPersonId };
+}
+
+export function onePersonIntents(questions: readonly SeatQuestion[]): Intent[] {
+  return questions.map((question) => settling(question));
+}
+
+/** Each second person takes a free seat of their party while there is one, and is then a walk-in. */
+export function twoPeopleIntents(questions: readonly SeatQuestion[], newId: () => string): Intent[] {
+  const taken = new Set<string>();
+  return questions.map((question) => {
+    const free = freeSeatsLike(question.person, question.party).filter(({ id }) => !taken.has(id));
+    // The last, because doors that are still offline are using the first.
+    const secondPersonId = free.pop()?.id ?? newId();
+    taken.add(secondPersonId);
+    return settling(question, secondPersonId);
+  });
 }
 
 function leavingWith(party: Party, person: Person): Person[] {
