@@ -11,7 +11,12 @@ const SERVER = process.env.TEST_SERVER_URL!;
 // The first wait includes compiling each screen as it is reached.
 configure({ asyncUtilTimeout: 120_000 });
 
-const tap = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+let timestamp = 0;
+/** Every tap is on one spot, so only the time between them tells a double tap. */
+const tap = async (name: string | RegExp, afterMs = 1000) =>
+  fireEvent.press(await screen.findByRole('button', { name }), {
+    nativeEvent: { pageX: 0, pageY: 0, timestamp: (timestamp += afterMs) },
+  });
 const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const counter = (label: string) => screen.findByLabelText(label);
 
@@ -98,6 +103,8 @@ test('joins by a pasted door link, and registers a name that is not found as a w
   await type('Search', 'otávio de lemos');
   await tap('Register as walk-in');
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Otávio de Lemos');
+  await tap('Add companion', 200);
+  expect(screen.queryByLabelText('Companion 1')).toBeNull();
   await tap('Register and check in');
   await counter('Walk-ins: 1');
   await waitFor(async () => expect(await presentOnServer()).toEqual(['Otávio de Lemos']));

@@ -12,20 +12,18 @@ import {
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { EventBanners } from '../event/event-banners';
 import { GuestGone } from '../event/guest-gone';
 import { useEventPath, useIsProducer, useRoutedParty, useSetup } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
 import { admit } from '../guest-list/door-state';
-import { Banner, Button, goBack, hideToast, Screen, space, Text, View } from '../kit';
+import { Banner, Button, DOUBLE_TAP_MS, goBack, hideToast, Screen, space, Text, View } from '../kit';
 import { buzz } from '../platform/feedback';
 import { AlreadyIn } from './already-in';
 import { CompanionDialog, SeatDialog } from './person-dialogs';
 import { PersonLine } from './person-line';
 import { isPresent } from './standing';
-
-const DOUBLE_TAP_MS = 500;
 
 type Opened = { dialog: 'already-in' | 'seat'; personId: string } | { dialog: 'companion'; personId?: string };
 
@@ -44,6 +42,7 @@ function PartyCheckIn({ party }: { party: Party }): ReactElement {
   const [opened, setOpened] = useState<Opened>();
   const [madeHere, setMadeHere] = useState<Operation[]>([]);
   const lastTap = useRef({ target: '', at: 0 });
+  const hasLeft = useRef(false);
 
   const people = listedIn(party);
   const chosen = people.find(({ id }) => id === opened?.personId);
@@ -84,8 +83,18 @@ function PartyCheckIn({ party }: { party: Party }): ReactElement {
     else void letIn(checkInIntents([person]));
   }
 
+  function readyList(operations: Operation[]): void {
+    const additions = madeHere.filter(({ kind }) => kind === 'companion.add');
+    if (operations.length > 0) admit({ partyId: party.id, operations: [...additions, ...operations] });
+  }
+
+  // The system's back button and a swipe close the screen without passing through `leave`.
+  const onClosed = useEffectEvent(() => hasLeft.current || readyList(admitted));
+  useEffect(() => () => void onClosed(), []);
+
   function leave(operations: Operation[]): void {
-    if (operations.length > 0) admit({ partyId: party.id, operations });
+    hasLeft.current = true;
+    readyList(operations);
     hideToast();
     goBack(path);
   }

@@ -7,8 +7,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useSetup } from '../event/use-open-event';
-import { confirm, toast } from '../kit';
+import { useEventPath, useSetup } from '../event/use-open-event';
+import { confirm, goBack, toast, useBrowserBack } from '../kit';
 import { loadPhoneReader } from './load-phone-reader';
 
 interface PartyFormState {
@@ -26,6 +26,7 @@ export function usePartyForm(party: () => Partial<Party> & { id: string }): Part
   const common = useTexts(phoneCommon);
   const event = useEvent();
   const setup = useSetup();
+  const path = useEventPath();
   const navigation = useNavigation();
   const [opened] = useState(() => partyFormOf(party(), setup));
   const [seenVersion] = useState(() => event.state.getState().version);
@@ -36,6 +37,7 @@ export function usePartyForm(party: () => Partial<Party> & { id: string }): Part
     const question = { title: common('discardTitle'), detail: common('discardDetail'), action: common('discard') };
     if (isFinished.current || (await confirm(question))) navigation.dispatch(data.action);
   });
+  useBrowserBack(form.formState.isDirty ? () => goBack(path) : undefined);
 
   async function readPhone(typed: string): Promise<string | undefined> {
     if (typed === '' || typed === opened.phone) return typed;

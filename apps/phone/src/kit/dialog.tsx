@@ -1,13 +1,14 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Button, IconButton } from './button';
-import { View } from './elements';
+import { Pressable, View } from './elements';
 import { Text } from './text';
 import { column, cornerRadius, space, themedStyles, useColours } from './theme';
+import { useBrowserBack } from './use-browser-back';
 
 interface Props {
   title: string;
@@ -22,11 +23,20 @@ export function Dialog({ title, onClose, holdsInput, children }: Props): ReactEl
   const t = useTexts(phoneCommon);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useBrowserBack(onClose);
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
       <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: useColours().paper }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        {!holdsInput && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
+        {!holdsInput && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            pressedColour="transparent"
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <View style={[styles.sheet, { marginTop: top + space.sm, marginBottom: bottom + space.sm }]}>
           <View style={styles.header}>
             <Text role="heading" aria-level={2} variant="title" style={styles.title}>

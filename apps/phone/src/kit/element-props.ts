@@ -35,6 +35,7 @@ export interface PlainTextProps
 export interface PressableProps extends ElementProps<ViewStyle> {
   onPress?: () => void;
   disabled?: boolean;
+  tabIndex?: -1;
   /** Shows behind it while it is pressed, unless it has a ground of its own. */
   pressedColour: string;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable as NativePressable, Text, View as NativeView } from 'react-native';
+import { Pressable as NativePressable, Text, View as NativeView, type GestureResponderEvent } from 'react-native';
+import { noteTap, repeatsTap } from './double-tap';
 import type { PlainTextProps, PressableProps, ViewProps } from './element-props';
 
 export function View(props: ViewProps): ReactElement {
@@ -10,10 +11,16 @@ export function PlainText(props: PlainTextProps): ReactElement {
   return <Text {...props} />;
 }
 
-export function Pressable({ pressedColour, style, ...props }: PressableProps): ReactElement {
+export function Pressable({ pressedColour, style, onPress, ...props }: PressableProps): ReactElement {
+  function press({ nativeEvent }: GestureResponderEvent): void {
+    if (repeatsTap(nativeEvent, nativeEvent.timestamp)) return;
+    noteTap(nativeEvent, nativeEvent.timestamp);
+    onPress?.();
+  }
   return (
     <NativePressable
       style={({ pressed }) => [pressed && { backgroundColor: pressedColour, opacity: 0.8 }, style]}
+      onPress={press}
       {...props}
     />
   );

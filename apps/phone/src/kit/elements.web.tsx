@@ -2,8 +2,9 @@
  * React Native Web gives each element a dozen hooks and a paint layer, for gestures and measuring that these never
  * need. A keystroke redraws a hundred of them, so here they are bare DOM elements, styled by the same style sheets.
  */
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, MouseEvent, ReactElement, TouchEvent } from 'react';
 import { StyleSheet, type StyleProp } from 'react-native';
+import { noteTap, repeatsTap } from './double-tap';
 import type { PlainTextProps, PressableProps, ViewProps } from './element-props';
 import './elements.css';
 
@@ -32,6 +33,19 @@ export function PlainText({
   return <Tag {...props} {...dress(base, style)} data-lines={numberOfLines} data-testid={testID} />;
 }
 
+/** A touch whose end is cancelled makes no click. */
+function dropSecondTap(event: TouchEvent): void {
+  const touch = event.changedTouches[0];
+  if (touch && event.cancelable && repeatsTap(touch, event.timeStamp)) event.preventDefault();
+}
+
+function click(event: MouseEvent, onPress: () => void): void {
+  // Only a mouse's count is trusted: a browser may count taps on neighbouring rows together.
+  if (event.detail > 1 && (event.nativeEvent as PointerEvent).pointerType === 'mouse') return;
+  noteTap(event, event.timeStamp);
+  onPress();
+}
+
 export function Pressable({ style, testID, onPress, pressedColour, ...props }: PressableProps): ReactElement {
   const { className, style: inline } = dress('view pressable', style);
   return (
@@ -41,7 +55,8 @@ export function Pressable({ style, testID, onPress, pressedColour, ...props }: P
       className={className}
       style={{ ...inline, '--pressed': pressedColour } as CSSProperties}
       data-testid={testID}
-      onClick={onPress && (() => onPress())}
+      onTouchEnd={dropSecondTap}
+      onClick={onPress && ((event) => click(event, onPress))}
     />
   );
 }

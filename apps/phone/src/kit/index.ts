@@ -1,6 +1,7 @@
 export * from './button';
 export * from './chip';
 export * from './dialog';
+export { DOUBLE_TAP_MS } from './double-tap';
 export { PlainText, View } from './elements';
 export * from './field';
 export * from './icon';
@@ -11,4 +12,6 @@ export * from './text';
 export * from './theme';
 export * from './toast';
 export * from './touchable';
+export * from './use-browser-back';
+export * from './use-keyboard-height';
 export * from './while-in-front';

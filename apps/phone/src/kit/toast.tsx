@@ -7,6 +7,7 @@ import { View } from './elements';
 import { Icon } from './icon';
 import { Text } from './text';
 import { column, cornerRadius, space, themedStyles, touchTarget } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 interface Message {
   text: string;
@@ -15,8 +16,8 @@ interface Message {
 }
 
 const SHOWN_MS = 5000;
-/** Clears a footer and a tab bar. */
-const RAISED_BY = touchTarget * 3;
+/** Clears a footer, or a tab bar. */
+const BAR = touchTarget * 1.5;
 
 export function toast(message: Message): void {
   Toast.show({ type: 'note', props: message, visibilityTime: SHOWN_MS });
@@ -49,7 +50,9 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactElement {
-  return <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + RAISED_BY} />;
+  // The library avoids the keyboard only on iOS, and there covers the footer's button.
+  const raisedBy = BAR + Math.max(BAR, useKeyboardHeight());
+  return <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + raisedBy} />;
 }
 
 const useStyles = themedStyles((colours) => ({
