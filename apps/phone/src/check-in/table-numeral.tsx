@@ -11,7 +11,13 @@ export function isNumeral(table: string): boolean {
   return table.length <= LONGEST_NUMERAL;
 }
 
-export const TableNumeral = memo(function TableNumeral({ table }: { table: string | undefined }): ReactElement {
+interface Props {
+  table: string | undefined;
+  /** For a row of fixed height. Elsewhere a long label is shown whole. */
+  numberOfLines?: 2;
+}
+
+export const TableNumeral = memo(function TableNumeral({ table, numberOfLines }: Props): ReactElement {
   const words = useTexts(vocabulary);
   return (
     <Text
@@ -19,7 +25,7 @@ export const TableNumeral = memo(function TableNumeral({ table }: { table: strin
       aria-label={table ? words('tableNumber', { table }) : words('noTable')}
       variant={table && isNumeral(table) ? 'title' : 'small'}
       tone={table ? 'ink' : 'faded'}
-      numberOfLines={2}
+      numberOfLines={numberOfLines}
       style={styles.numeral}
     >
       {table ?? '–'}

@@ -46,7 +46,7 @@ function Line({ row, height, onOpen }: Props): ReactElement {
           {row.details.map(draw)}
         </Text>
       </View>
-      <TableNumeral table={row.table} />
+      <TableNumeral table={row.table} numberOfLines={2} />
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { isPresent } from '../check-in/standing';
 import { isNumeral } from '../check-in/table-numeral';
 import { useSubmit } from '../event/use-submit';
 import { Button, Fill, space, Text, themedStyles, toast, View } from '../kit';
@@ -25,15 +26,20 @@ function Card({ partyId, operations }: Admission): ReactElement | null {
   const party = useFromList(useCallback((list: EventList) => list.partyOf(partyId), [partyId]));
   const admitted = operations.flatMap((operation) => {
     const person = party && operation.kind === 'attendance' && findPerson(party, operation.personId);
-    return person ? [{ person, entryId: operation.deviceOpId }] : [];
+    return person && isPresent(person) ? [{ person, entryId: operation.deviceOpId }] : [];
   });
   const first = admitted.find(({ person }) => person.id === partyId) ?? admitted[0];
   if (!party || !first) return null;
   const { table } = first.person;
   const apart = admitted.filter(({ person }) => person.table !== table);
-  const intents = operations.some(({ kind }) => kind === 'party.add')
+  const addedIds = operations.flatMap((made) =>
+    made.kind === 'party.add' ? made.party.id : made.kind === 'companion.add' ? made.companion.id : [],
+  );
+  const intents = addedIds.includes(party.id)
     ? withdrawWalkInIntents(party, party, user.id)
-    : admitted.flatMap(({ person, entryId }) => undoIntents(person, entryId));
+    : admitted.flatMap(({ person, entryId }) =>
+        addedIds.includes(person.id) ? withdrawWalkInIntents(party, person, user.id) : undoIntents(person, entryId),
+      );
 
   async function undo(): Promise<void> {
     if (!(await submit(intents))) return;
@@ -69,7 +75,7 @@ function Card({ partyId, operations }: Admission): ReactElement | null {
           {words(table ? 'property.table' : 'noTable')}
         </Text>
         {table && (
-          <Text variant={isNumeral(table) ? 'placeCard' : 'display'} tone="accent" centred numberOfLines={2}>
+          <Text variant={isNumeral(table) ? 'placeCard' : 'title'} tone="accent" centred>
             {table}
           </Text>
         )}
