@@ -10,6 +10,8 @@ import { button, checkInParty, expectCounter, row, rows, searchBox, staffedEvent
 
 const TWO_HOURS = 2 * 3_600_000;
 
+test.use({ serviceWorkers: 'allow' });
+
 const untilInstalled = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
 test('a receptionist signs in, reopens the app offline two hours later, and ends the shift', async ({

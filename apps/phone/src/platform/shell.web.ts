@@ -13,7 +13,8 @@ async function keepAppOffline(workers: ServiceWorkerContainer): Promise<void> {
     useIsOutdated.setState(isInstalled);
     isInstalled = true;
   });
-  const registration = await workers.register('/app/service-worker.js');
+  await workers.register('/app/service-worker.js');
+  const registration = await workers.ready;
   // An installed app is resumed for days without a navigation, which is when browsers look for a release.
   document.addEventListener('visibilitychange', () => void registration.update().catch(() => undefined));
 }
