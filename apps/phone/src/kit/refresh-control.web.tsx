@@ -19,8 +19,13 @@ export function RefreshControl({ refreshing, onRefresh, children }: RefreshContr
     startedAt.current = (isAtTop ? touches[0]?.clientY : undefined) ?? Infinity;
   }
 
-  function end(): void {
-    if (isPulled) onRefresh?.();
+  function isFarEnough({ changedTouches }: TouchEvent): boolean {
+    return (changedTouches[0]?.clientY ?? 0) - startedAt.current > PULL_DISTANCE;
+  }
+
+  function end(event: TouchEvent): void {
+    // Not `isPulled`: a quick pull ends before React has drawn its last move.
+    if (isFarEnough(event)) onRefresh?.();
     setPulled(false);
   }
 
@@ -28,7 +33,7 @@ export function RefreshControl({ refreshing, onRefresh, children }: RefreshContr
     <div
       style={FILL}
       onTouchStart={start}
-      onTouchMove={({ touches }) => setPulled((touches[0]?.clientY ?? 0) - startedAt.current > PULL_DISTANCE)}
+      onTouchMove={(event) => setPulled(isFarEnough(event))}
       onTouchEnd={end}
       onTouchCancel={() => setPulled(false)}
     >
