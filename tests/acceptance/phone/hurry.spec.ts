@@ -114,3 +114,30 @@ test('the place card counts only those still in, and its Undo takes back a compa
   await expectCounter(page, 'Walk-ins', 0);
   await expectCounter(page, 'Not arrived', 2);
 });
+
+test('saving a guest who was deleted meanwhile says so, and Undo brings them back as edited', async ({
+  server,
+  open,
+}) => {
+  const { producer, eventId, path } = await staffedEvent(server);
+  const { id } = await producer.addGuest(eventId, 'Paulo Reis');
+  const page = await open(`${path}/party/${id}`, { as: producer });
+  await button(page, 'Edit').click();
+  await textbox(page, 'Name').fill('Paulo Reis Neto');
+  await producer.apply(eventId, [{ kind: 'people.delete', personIds: [id] }]);
+  await expect(page.getByText('no longer on the list')).toBeAttached();
+  await button(page, 'Save').click();
+  await button(page, 'Undo').click();
+  await expect(person(page, 'Paulo Reis Neto')).toBeVisible();
+});
+
+test('a reload before the list has ever arrived keeps its address', async ({ server, open }) => {
+  const { producer, path } = await staffedEvent(server);
+  const page = await open('/app/events', { as: producer });
+  await page.route('**/guests*', (route) => route.abort());
+  await page.goto(path);
+  await button(page, 'Back to events').click({ trial: true });
+  await page.unrouteAll();
+  await page.reload();
+  await expect(searchBox(page)).toBeVisible();
+});

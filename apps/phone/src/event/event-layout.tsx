@@ -2,7 +2,7 @@ import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { resetDoor } from '../guest-list/door-state';
 import { Button, Empty, Screen, Text } from '../kit';
 import { LiveNotices } from '../live/warnings';
@@ -20,19 +20,20 @@ export function EventLayout(): ReactElement {
   }, [eventId]);
   return (
     <EventContext key={eventId} value={useWatchedEvent(eventId)}>
-      <Gate />
+      <BareStack layout={({ children }) => <Gate>{children}</Gate>} />
     </EventContext>
   );
 }
 
-function Gate(): ReactElement {
+/** Inside the navigator, without which the router forgets the address while the list loads. */
+function Gate({ children }: { children: ReactNode }): ReactElement {
   const isOpen = useEventState(({ list, accessEnded }) => list !== undefined && !accessEnded);
   const isProducer = useIsProducer();
   useProducerScreens();
   if (!isOpen) return <WithoutList />;
   return (
     <>
-      <BareStack />
+      {children}
       {isProducer && <LiveNotices />}
     </>
   );

@@ -66,6 +66,11 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
     });
   }
 
+  function sayDeleted({ id, name }: Pick<Party, 'id' | 'name'>): void {
+    const undo = { label: common('undo'), run: () => submit(restoreIntents([id])) };
+    toast(isProducer ? { text: t('deleted', { name }), action: undo } : { text: door('withdrawn', { name }) });
+  }
+
   const save = onValid(async (values) => {
     const removed = opened.companions.filter(({ id }) => !values.companions.some((kept) => kept.id === id));
     const came = removed.flatMap(({ id }) => list.person(id) ?? []).filter(hasAttended);
@@ -75,19 +80,15 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
       : [{ kind: 'party.add', party: newPartyFrom(values), origin: 'list' } as const];
     if (came.length > 0 && !(await confirmDeletion(namesOf(came), came))) return;
     if (!(await submit(intents))) return;
-    toast({ text: t('saved', { name: values.name }) });
+    if (party && list.person(party.id)?.deletedAt) sayDeleted({ id: party.id, name: values.name });
+    else toast({ text: t('saved', { name: values.name }) });
     leave(() => goBack(path));
   });
 
   async function remove(guest: Party): Promise<void> {
     const intents = isProducer ? deleteIntents(list, [guest.id]) : withdrawWalkInIntents(guest, guest, user.id);
     if (!(await confirmDeletion(guest.name, isProducer ? listedIn(guest) : [])) || !(await submit(intents))) return;
-    const undo = { label: common('undo'), run: () => submit(restoreIntents([guest.id])) };
-    toast(
-      isProducer
-        ? { text: t('deleted', { name: guest.name }), action: undo }
-        : { text: door('withdrawn', { name: guest.name }) },
-    );
+    sayDeleted(guest);
     leave(() => router.dismissTo(path));
   }
 

@@ -2,16 +2,16 @@ import { ClientContext, useSession } from '@guestlist/client/react';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { Confirmations, SchemeContext, Toasts, useColours } from '../kit';
 import { useShell } from '../platform/shell';
 import { start, useConnection } from './connection';
 
 /** Screens draw their own mastheads. */
-export function BareStack(): ReactElement {
+export function BareStack({ layout }: Pick<ComponentProps<typeof Stack>, 'layout'>): ReactElement {
   const contentStyle = { backgroundColor: useColours().paper };
-  return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
+  return <Stack layout={layout} screenOptions={{ headerShown: false, contentStyle }} />;
 }
 
 export function RootLayout(): ReactNode {
