@@ -8,7 +8,7 @@ const comparable = (parties: Iterable<Party>): unknown =>
   JSON.parse(JSON.stringify([...parties].sort((a, b) => (a.id < b.id ? -1 : 1))));
 
 /** A restore takes back edits to the list, but nothing that says who exists or who came. */
-const mustSurviveRestore = ({ kind }: Operation): boolean => !kind.startsWith('people.');
+const mustSurviveRestore = ({ kind }: Operation): boolean => kind === 'people.merge' || !kind.startsWith('people.');
 
 /** Throws unless everything holds that must hold once the faults have stopped. Returns what the event came to. */
 export async function verdict(world: World, apps: App[], devices: Device[], madeBeforeRestore: Set<Operation>) {

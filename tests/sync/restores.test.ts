@@ -32,6 +32,19 @@ test('after a restore the devices bring every check-in back, and one on a lost w
   }
 });
 
+test('a merge made on the night outlives a restore, so the person still counts once', async () => {
+  const { staff, submit, checkIn, pass, ids, world, counts } = await openVenue();
+  const [paula, rita] = [await staff('Paula', 'producer'), await staff('Rita')];
+  await world.server.backUp();
+  await checkIn(rita.app, ids[1], ids[2]);
+  await submit(paula.app, [{ kind: 'people.merge', keptId: ids[1], mergedId: ids[2] }]);
+  await pass();
+  await world.server.restore();
+  await world.server.start();
+  await pass(30_000);
+  expect(await counts()).toMatchObject({ parties: ids.length - 1, present: 1 });
+});
+
 test('stream messages do not hide a restore from a device whose version has come round again', async () => {
   const { staff, checkIn, pass, ids, world } = await openVenue();
   const [rita, bruno] = [await staff('Rita'), await staff('Bruno')];
