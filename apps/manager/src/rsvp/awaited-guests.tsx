@@ -1,4 +1,5 @@
-import { useAwaitedGuests, useEndpoint, useEventParams, useRsvpWording, useTexts } from '@guestlist/client/react';
+import { useEndpoint, useTexts } from '@guestlist/client/react';
+import { useAwaitedGuests, useEventParams, useRsvpWording } from '@guestlist/client/react/rsvp';
 import { answers, readGuestPageLink, type ContactNote } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Stack, TextInput } from '@mantine/core';

@@ -1,4 +1,5 @@
-import { useReplySettling, useRsvpWording, useTexts } from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
+import { useReplySettling, useRsvpWording } from '@guestlist/client/react/rsvp';
 import { answers, type InboxItem } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Checkbox, Group, Stack } from '@mantine/core';

@@ -1,10 +1,5 @@
-import {
-  useOwnWhatsApp,
-  useRsvpParty,
-  useRsvpWording,
-  useTexts,
-  type OwnWhatsApp as Round,
-} from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
+import { useOwnWhatsApp, useRsvpParty, useRsvpWording, type OwnWhatsApp as Round } from '@guestlist/client/react/rsvp';
 import type { Contact, ContactOutcome } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Group, Stack, TextInput } from '@mantine/core';

@@ -1,12 +1,5 @@
-import {
-  firstGuests,
-  useEndpoint,
-  useEndpointAction,
-  useEventParams,
-  useFromList,
-  useSession,
-  useTexts,
-} from '@guestlist/client/react';
+import { useEndpoint, useEndpointAction, useFromList, useSession, useTexts } from '@guestlist/client/react';
+import { firstGuests, useEventParams } from '@guestlist/client/react/rsvp';
 import { playRsvpReply, readRsvpInboundSecret, type EventList, type Party } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, NativeSelect, TextInput } from '@mantine/core';

@@ -1,3 +1,4 @@
+import { useTexts } from '@guestlist/client/react';
 import {
   canRetry,
   mayHaveArrived,
@@ -5,8 +6,7 @@ import {
   useRsvpParty,
   useRsvpSend,
   useRsvpWording,
-  useTexts,
-} from '@guestlist/client/react';
+} from '@guestlist/client/react/rsvp';
 import { messageKinds, type FailedMessage, type MessageKind, type RsvpStatus } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useState, type ReactElement } from 'react';

@@ -1,4 +1,5 @@
-import { useAwaitedGuests, useRsvpWording, useTexts } from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
+import { useAwaitedGuests, useRsvpWording } from '@guestlist/client/react/rsvp';
 import { answers, type ContactNote } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import type { ReactElement } from 'react';

@@ -1,4 +1,5 @@
-import { useReplySettling, useRsvpParty, useRsvpWording, useTexts } from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
+import { useReplySettling, useRsvpParty, useRsvpWording } from '@guestlist/client/react/rsvp';
 import { answers, type InboxItem } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useState, type ReactElement } from 'react';

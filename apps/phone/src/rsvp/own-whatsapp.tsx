@@ -1,10 +1,5 @@
-import {
-  useOwnWhatsApp,
-  useRsvpParty,
-  useRsvpWording,
-  useTexts,
-  type OwnWhatsApp as Round,
-} from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
+import { useOwnWhatsApp, useRsvpParty, useRsvpWording, type OwnWhatsApp as Round } from '@guestlist/client/react/rsvp';
 import { messageKinds, type Contact, type ContactOutcome } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import type { ReactElement } from 'react';

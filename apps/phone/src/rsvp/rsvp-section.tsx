@@ -1,4 +1,5 @@
-import { useRsvpControls, useRsvpCounts, useRsvpStatus, useTexts } from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
+import { useRsvpControls, useRsvpCounts, useRsvpStatus } from '@guestlist/client/react/rsvp';
 import { rsvps } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { vocabulary } from '@guestlist/messages/vocabulary';

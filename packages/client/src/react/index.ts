@@ -2,6 +2,5 @@ export * from './client-context';
 export * from './event-context';
 export * from './language';
 export * from './reports';
-export * from './rsvp';
 export * from './use-attention';
 export * from './use-endpoint';
