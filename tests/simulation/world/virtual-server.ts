@@ -79,7 +79,7 @@ export class VirtualServer {
     }
     await app.ready();
     this.app = app;
-    this.hub = new StreamHub(this.services);
+    this.hub = new StreamHub(this.services, () => Promise.resolve());
     this.sweepLater();
   }
 

@@ -19,39 +19,34 @@ export interface Subscriber {
 export class EventStream {
   readonly subscribers = new Set<Subscriber>();
   place: Place | undefined;
-  private reading: Promise<void> | undefined;
-  private isBehind = false;
+  private free: Promise<unknown> = Promise.resolve();
+  private nextRead: Promise<unknown> | undefined;
 
   constructor(
     readonly eventId: string,
     private readonly services: Pick<Services, 'db' | 'now'>,
+    private readonly restAfterFrame: () => Promise<void>,
   ) {}
 
-  /** Reads once more after the read under way, however many commits ask meanwhile. */
-  catchUp(): Promise<void> {
-    this.isBehind = true;
-    this.reading ??= this.readUntilCurrent();
-    return this.reading;
+  /** Reads once more after the read under way and its rest, however many commits ask meanwhile. */
+  async catchUp(): Promise<void> {
+    this.nextRead ??= this.free.then(() => {
+      this.nextRead = undefined;
+      const reading = this.read();
+      this.free = reading.then((wasSent) => (wasSent ? this.restAfterFrame() : undefined)).catch(() => undefined);
+      return reading;
+    });
+    await this.nextRead;
   }
 
-  private async readUntilCurrent(): Promise<void> {
-    try {
-      while (this.isBehind) {
-        this.isBehind = false;
-        await this.read();
-      }
-    } finally {
-      this.reading = undefined;
-    }
-  }
-
-  private async read(): Promise<void> {
+  /** True if there was a frame to send. */
+  private async read(): Promise<boolean> {
     const { eventId, place: from } = this;
     const { db, now } = this.services;
     const news = from && (await readNews(db, eventId, from));
     const { place } = news?.stored ?? (await readChanges(db, eventId, undefined, 0));
     this.place = { ...place, after: undefined };
-    if (!news || place.mark === from?.mark) return;
+    if (!news || place.mark === from?.mark) return false;
     const frames = new Map<Role, string>();
     for (const { socket, role } of this.subscribers) {
       const frame = frames.get(role) ?? JSON.stringify(frameFor(role, eventId, news, now()));
@@ -59,5 +54,6 @@ export class EventStream {
       if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
       else socket.send(frame);
     }
+    return true;
   }
 }

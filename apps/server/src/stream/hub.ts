@@ -29,7 +29,10 @@ export class StreamHub {
   private readonly stopListening: () => void;
   private accessChecked: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly services: Services) {
+  constructor(
+    private readonly services: Services,
+    private readonly restAfterFrame: () => Promise<void>,
+  ) {
     this.stopListening = services.signals.listen((signal) => this.hear(signal));
   }
 
@@ -58,7 +61,7 @@ export class StreamHub {
     const bearer = await access.bearerOf(token);
     const { role } = await access.authorise(bearer, roles, eventId);
     if (!role || socket.readyState !== socket.OPEN) return;
-    const stream = this.streams.get(eventId) ?? new EventStream(eventId, this.services);
+    const stream = this.streams.get(eventId) ?? new EventStream(eventId, this.services, this.restAfterFrame);
     const subscriber = { socket, bearer, role };
     this.streams.set(eventId, stream);
     stream.subscribers.add(subscriber);

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { streamClose } from '@guestlist/domain';
 import type { Router } from '../http/router';
 import type { Services } from '../services';
@@ -5,11 +6,13 @@ import { StreamHub } from './hub';
 import { closeWhenFlooded, dropWhenSilent } from './socket-guards';
 
 const GREETING_WITHIN_MS = 10_000;
+/** A device stores and redraws for each frame, so a rush comes in few. A lone change goes at once. */
+const BETWEEN_FRAMES_MS = 125;
 /** Signals can be lost, and tokens and door links run out, so every stream is looked over this often. */
 export const SWEEP_EVERY_MS = 5000;
 
 export function streamRoute({ app }: Router, services: Services): void {
-  const hub = new StreamHub(services);
+  const hub = new StreamHub(services, () => sleep(BETWEEN_FRAMES_MS, undefined, { ref: false }));
   const sweeper = setInterval(() => void hub.sweep(), SWEEP_EVERY_MS).unref();
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
