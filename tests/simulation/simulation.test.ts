@@ -9,7 +9,7 @@ const database = await openWorldDatabase();
 afterAll(() => database.close());
 afterEach(() => vi.restoreAllMocks());
 
-test.each([2, 3, 152, 299])('seed %i loses nothing and doubles nothing', async (seed) => {
+test.each([2, 3, 152, 254, 299, 445])('seed %i loses nothing and doubles nothing', async (seed) => {
   expect((await simulate(database, seed)).log.length).toBeGreaterThan(50);
 });
 

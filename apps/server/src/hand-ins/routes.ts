@@ -18,6 +18,7 @@ import { heldOperations, heldWork, hold, releaseDecided } from './hand-in-store'
 import { openReceipt, type Receipt } from './receipts';
 
 const HAND_IN_FOR_MS = 30 * 24 * 60 * 60 * 1000;
+const PRODUCERS_DOOR_WORK = new Set<Operation['kind']>(['seat.settle', 'people.merge']);
 
 export function handInRoutes(router: Router, { db, tokens, writer, devices, now }: Services): void {
   /** Counted from the author's removal, or else from the event's end. */
@@ -59,8 +60,8 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
       .where('role', '=', 'producer')
       .where('endedAt', 'is', null)
       .executeTakeFirst();
-    // Settling a seat is the one piece of door work that only a producer does.
-    const roleFor = ({ kind }: Operation): Role => (producer && kind === 'seat.settle' ? 'producer' : 'receptionist');
+    const roleFor = ({ kind }: Operation): Role =>
+      producer && PRODUCERS_DOOR_WORK.has(kind) ? 'producer' : 'receptionist';
     const undecided = (await heldOperations(db, eventId))
       .filter(({ userId, position }) => userId === params.userId && position <= upTo)
       .map(({ userId: id, displayName, operation }) => ({

@@ -52,6 +52,7 @@ function peopleAddedBy(operation: Operation): readonly string[] {
 
 function isMissingFrom(list: EventList, operation: Operation): boolean {
   if (operation.kind === 'attendance') return entryTimeIn(list, operation, operation.personId) === undefined;
+  if (operation.kind === 'people.merge') return list.person(operation.keptId) !== list.person(operation.mergedId);
   return peopleAddedBy(operation).some((id) => !list.partyOf(id));
 }
 
