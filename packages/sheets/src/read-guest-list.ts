@@ -1,5 +1,7 @@
 import {
   fold,
+  type MarkedSheet,
+  type Remembered,
   type Reading,
   type ReadingChoices,
   type ReadingFailure,
@@ -22,14 +24,17 @@ export interface ReadOptions {
   /** Phones without a country code are read as this country's. */
   country: string;
   choices?: ReadingChoices;
+  /** What the account kept from earlier files. */
+  remembered?: Remembered[];
 }
 
-export type ReadResult = { ok: true; reading: Reading } | { ok: false; failure: ReadingFailure };
+export type ReadResult =
+  { ok: true; reading: Reading; marked: () => MarkedSheet[] } | { ok: false; failure: ReadingFailure };
 
 /** Reads a workbook, a delimited file or pasted text. The same bytes and choices always give the same reading. */
 export async function readGuestList(bytes: Uint8Array, options: ReadOptions): Promise<ReadResult> {
   try {
-    return { ok: true, reading: readSheets(await readGrids(bytes), options) };
+    return { ok: true, reading: readSheets(await readGrids(bytes), options), marked: () => [] };
   } catch (error) {
     if (error instanceof Unreadable) return { ok: false, failure: error.failure };
     throw error;
@@ -59,6 +64,11 @@ function readSheets(grids: Grid[], { country, choices = {} }: ReadOptions): Read
       ...sheets.flatMap((sheet) => (used.includes(sheet) ? sheet.log.warnings : leftOut(sheet))),
       ...findRepeats(parties),
     ],
+    sure: true,
+    account: [],
+    wordings: [],
+    recalled: [],
+    remember: [],
     questions: used.flatMap(({ log }) => log.questions),
   };
 }
@@ -97,6 +107,8 @@ function describeSheet({ name, hidden, headerRow, columns, parties }: SheetReadi
     used,
     hidden,
     headerRow,
+    parties: { by: 'row' },
+    seats: 'row',
     people: used ? headCount(parties) : 0,
     columns: columns.map((column) => ({
       index: column.index,

@@ -38,6 +38,8 @@ export class SheetLog {
       sheet: this.sheet,
       column: column && shorten(titleOf(column), SHOWN_LENGTH),
       answer,
+      rows: [],
+      options: [],
     });
     return answer;
   }

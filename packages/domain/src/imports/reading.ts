@@ -2,40 +2,9 @@ import * as v from 'valibot';
 import { fieldSchema } from '../model/setup';
 import { countSchema, idSchema } from '../model/values';
 import { newPartySchema, newPersonSchema } from '../operations/person-input';
-
-/** What a column can hold. `field` makes a custom field of it, and `ignore` drops it. */
-export const columnMeanings = [
-  'name',
-  'firstName',
-  'middleName',
-  'lastName',
-  'phone',
-  'countryCode',
-  'areaCode',
-  'table',
-  'rsvp',
-  'companions',
-  'companionLastName',
-  'childNames',
-  'companionCount',
-  'partySize',
-  'adults',
-  'children',
-  'household',
-  'label',
-  'companionOf',
-  'group',
-  'band',
-  'charge',
-  'vip',
-  'notes',
-  'authorisedBy',
-  'partyId',
-  'personId',
-  'field',
-  'ignore',
-] as const;
-export type ColumnMeaning = (typeof columnMeanings)[number];
+import { correctionsSchema, rememberedSchema } from './corrections';
+import { accountLineSchema, questionOptionSchema, wordingSchema } from './explanation';
+import { columnLayoutSchema, columnMeanings, partyRuleSchema, seatRules, separators } from './layout';
 
 export const readingWarningCodes = [
   'sheet_skipped',
@@ -95,17 +64,16 @@ export const readingQuestionSchema = v.object({
   /** The column's header. */
   column: v.optional(v.string()),
   answer: v.boolean(),
+  /** An example from the file. */
+  value: v.optional(v.string()),
+  /** The rows that it is about, if it is about rows. */
+  rows: v.array(v.number()),
+  /** The first is what this reading did. Once the corrections of any option are sent, the question is gone. */
+  options: v.array(questionOptionSchema),
 });
 export type ReadingQuestion = v.InferOutput<typeof readingQuestionSchema>;
 
-export const readColumnSchema = v.object({
-  /** From 0. */
-  index: v.number(),
-  /** The column's letter where it has no header. */
-  header: v.string(),
-  samples: v.array(v.string()),
-  meaning: v.picklist(columnMeanings),
-});
+export const readColumnSchema = v.object({ ...columnLayoutSchema.entries, samples: v.array(v.string()) });
 export type ReadColumn = v.InferOutput<typeof readColumnSchema>;
 
 export const readSheetSchema = v.object({
@@ -116,7 +84,10 @@ export const readSheetSchema = v.object({
   headerRow: v.optional(v.number()),
   /** How many people it gave: 0 unless used. */
   people: v.number(),
+  lastRow: v.optional(v.number()),
   columns: v.array(readColumnSchema),
+  parties: partyRuleSchema,
+  seats: v.picklist(seatRules),
 });
 export type ReadSheet = v.InferOutput<typeof readSheetSchema>;
 
@@ -156,12 +127,25 @@ export const readingSchema = v.object({
   sheets: v.array(readSheetSchema),
   fields: v.array(readFieldSchema),
   warnings: v.array(readingWarningSchema),
+  /** False when the producer should look before the list is trusted. There may be no question to ask even so. */
+  sure: v.boolean(),
+  /** At most three, the weightiest first. Empty when `sure`. */
   questions: v.array(readingQuestionSchema),
+  /** Its lines add up to `people`. */
+  account: v.array(accountLineSchema),
+  wordings: v.array(wordingSchema),
+  /** Only for a text file. */
+  separator: v.optional(v.picklist(separators)),
+  /** The corrections of an earlier file with the same headers that this reading used. */
+  recalled: correctionsSchema,
+  /** What to keep for the next file, once this one is imported. */
+  remember: v.array(rememberedSchema),
 });
 export type Reading = v.InferOutput<typeof readingSchema>;
 
 /** The producer's corrections to a reading. Whatever is left out stays as the reader proposed. */
 export const readingChoicesSchema = v.object({
+  corrections: v.optional(correctionsSchema),
   /** Names of all the sheets to use. */
   sheets: v.optional(v.array(v.string())),
   columns: v.optional(

@@ -1,4 +1,11 @@
-import type { Language, ReadingFailure, ReadingQuestion, ReadingWarning } from '@guestlist/domain';
+import type {
+  AccountLine,
+  Language,
+  QuestionOption,
+  ReadingFailure,
+  ReadingQuestion,
+  ReadingWarning,
+} from '@guestlist/domain';
 import { defineTexts } from '../define-texts';
 import { translator } from '../translator';
 
@@ -58,6 +65,9 @@ export const sheetTexts = defineTexts(
       firstName: 'First name',
       middleName: 'Middle name',
       lastName: 'Last name',
+      standInName: 'Name to use where the guest has none',
+      regrets: 'A mark means not coming',
+      confirmedCount: 'Number confirmed',
       phone: 'Phone',
       countryCode: 'Country code',
       areaCode: 'Area code',
@@ -83,6 +93,87 @@ export const sheetTexts = defineTexts(
       personId: 'Person ID',
       field: 'Custom field',
       ignore: 'Do not import',
+    },
+    account: {
+      rows_one: '{{count, number}} row',
+      rows_other: '{{count, number}} rows',
+      namesInCell_one: '{{count, number}} more name in the cells of {{column}}',
+      namesInCell_other: '{{count, number}} more names in the cells of {{column}}',
+      seatsInCell_one: '{{count, number}} seat written beside a name in {{column}}',
+      seatsInCell_other: '{{count, number}} seats written beside the names in {{column}}',
+      namesInColumn_one: '{{count, number}} companion from column {{column}}',
+      namesInColumn_other: '{{count, number}} companions from column {{column}}',
+      seatsInColumn_one: '{{count, number}} seat from column {{column}}',
+      seatsInColumn_other: '{{count, number}} seats from column {{column}}',
+      header_one: '{{count, number}} repeated header',
+      header_other: '{{count, number}} repeated headers',
+      heading_one: '{{count, number}} heading',
+      heading_other: '{{count, number}} headings',
+      total_one: '{{count, number}} total',
+      total_other: '{{count, number}} totals',
+      text_one: '{{count, number}} title or remark',
+      text_other: '{{count, number}} titles or remarks',
+      otherTable_one: '{{count, number}} row of another table',
+      otherTable_other: '{{count, number}} rows of another table',
+      nameless_one: '{{count, number}} row without a name',
+      nameless_other: '{{count, number}} rows without a name',
+      struck_one: '{{count, number}} struck-through row',
+      struck_other: '{{count, number}} struck-through rows',
+      hidden_one: '{{count, number}} hidden row',
+      hidden_other: '{{count, number}} hidden rows',
+      repeated_one: '{{count, number}} row of someone who is listed again',
+      repeated_other: '{{count, number}} rows of people who are listed again',
+      leftOut_one: '{{count, number}} row that you left out',
+      leftOut_other: '{{count, number}} rows that you left out',
+    },
+    role: {
+      guest: 'Guest',
+      companion: 'Companion',
+      header: 'Header',
+      heading: 'Heading',
+      total: 'Total',
+      text: 'Title or remark',
+      otherTable: 'Another table',
+      nameless: 'No name',
+      struck: 'Struck through',
+      hidden: 'Hidden',
+      repeated: 'Listed again',
+      leftOut: 'Not a guest',
+    },
+    partyRule: {
+      row: 'Each row is its own party',
+      key: 'Rows with the same value are one party',
+      run: 'Neighbouring rows with the same value are one party',
+      opener: 'A filled cell starts a party, and the rows under it join',
+      follower: 'A marked row joins the party above',
+      link: 'The column says who they come with',
+      gap: 'An empty row ends a party',
+    },
+    seatRule: {
+      row: "A count is of that row's own people",
+      party: 'A count is of the whole party, with those on other rows',
+      names: 'Counts add nobody',
+    },
+    option: {
+      use: 'Import it',
+      skip: 'Leave it out',
+      keep: 'Keep them',
+      drop: 'Leave them out',
+      noHeader: 'There is no header',
+      headerRow: 'Row {{row}} is the header',
+      field: 'Something else: keep it as a custom field',
+      fill: 'The same as above',
+      empty: 'Nothing',
+      split: 'Separate people',
+      whole: 'One person',
+      confirmed: 'Coming',
+      declined: 'Not coming',
+      none: 'No answer yet',
+      yes: 'Yes',
+      no: 'No',
+      lines: 'Each line is one guest or party',
+      cells: 'Columns separated by {{separator}}',
+      tab: 'tabs',
     },
     file: { sheet: 'Guests', yes: 'Yes', private: 'private' },
   },
@@ -140,6 +231,9 @@ export const sheetTexts = defineTexts(
       firstName: 'Primeiro nome',
       middleName: 'Nome do meio',
       lastName: 'Sobrenome',
+      standInName: 'Nome a usar quando falta o do convidado',
+      regrets: 'Marcado quer dizer que não vai',
+      confirmedCount: 'Número de confirmados',
       phone: 'Telefone',
       countryCode: 'DDI',
       areaCode: 'DDD',
@@ -166,6 +260,87 @@ export const sheetTexts = defineTexts(
       field: 'Campo personalizado',
       ignore: 'Não importar',
     },
+    account: {
+      rows_one: '{{count, number}} linha',
+      rows_other: '{{count, number}} linhas',
+      namesInCell_one: '{{count, number}} outro nome nas células de {{column}}',
+      namesInCell_other: '{{count, number}} outros nomes nas células de {{column}}',
+      seatsInCell_one: '{{count, number}} lugar anotado junto a um nome em {{column}}',
+      seatsInCell_other: '{{count, number}} lugares anotados junto aos nomes em {{column}}',
+      namesInColumn_one: '{{count, number}} acompanhante da coluna {{column}}',
+      namesInColumn_other: '{{count, number}} acompanhantes da coluna {{column}}',
+      seatsInColumn_one: '{{count, number}} lugar da coluna {{column}}',
+      seatsInColumn_other: '{{count, number}} lugares da coluna {{column}}',
+      header_one: '{{count, number}} cabeçalho repetido',
+      header_other: '{{count, number}} cabeçalhos repetidos',
+      heading_one: '{{count, number}} título de seção',
+      heading_other: '{{count, number}} títulos de seção',
+      total_one: '{{count, number}} total',
+      total_other: '{{count, number}} totais',
+      text_one: '{{count, number}} título ou recado',
+      text_other: '{{count, number}} títulos ou recados',
+      otherTable_one: '{{count, number}} linha de outra tabela',
+      otherTable_other: '{{count, number}} linhas de outra tabela',
+      nameless_one: '{{count, number}} linha sem nome',
+      nameless_other: '{{count, number}} linhas sem nome',
+      struck_one: '{{count, number}} linha riscada',
+      struck_other: '{{count, number}} linhas riscadas',
+      hidden_one: '{{count, number}} linha oculta',
+      hidden_other: '{{count, number}} linhas ocultas',
+      repeated_one: '{{count, number}} linha de alguém que aparece de novo',
+      repeated_other: '{{count, number}} linhas de pessoas que aparecem de novo',
+      leftOut_one: '{{count, number}} linha que você deixou de fora',
+      leftOut_other: '{{count, number}} linhas que você deixou de fora',
+    },
+    role: {
+      guest: 'Convidado',
+      companion: 'Acompanhante',
+      header: 'Cabeçalho',
+      heading: 'Título de seção',
+      total: 'Total',
+      text: 'Título ou recado',
+      otherTable: 'Outra tabela',
+      nameless: 'Sem nome',
+      struck: 'Riscada',
+      hidden: 'Oculta',
+      repeated: 'Aparece de novo',
+      leftOut: 'Não é convidado',
+    },
+    partyRule: {
+      row: 'Cada linha é um convite',
+      key: 'Linhas com o mesmo valor são um convite',
+      run: 'Linhas vizinhas com o mesmo valor são um convite',
+      opener: 'Uma célula preenchida abre o convite, e as linhas de baixo entram nele',
+      follower: 'A linha marcada entra no convite de cima',
+      link: 'A coluna diz com quem a pessoa vem',
+      gap: 'Uma linha vazia encerra o convite',
+    },
+    seatRule: {
+      row: 'A quantidade é só daquela linha',
+      party: 'A quantidade é do convite todo, com quem está em outras linhas',
+      names: 'As quantidades não somam ninguém',
+    },
+    option: {
+      use: 'Importar',
+      skip: 'Deixar de fora',
+      keep: 'Manter',
+      drop: 'Deixar de fora',
+      noHeader: 'Não há cabeçalho',
+      headerRow: 'A linha {{row}} é o cabeçalho',
+      field: 'Outra coisa: guardar como campo personalizado',
+      fill: 'Igual à linha de cima',
+      empty: 'Nada',
+      split: 'Pessoas diferentes',
+      whole: 'Uma pessoa só',
+      confirmed: 'Vai',
+      declined: 'Não vai',
+      none: 'Ainda sem resposta',
+      yes: 'Sim',
+      no: 'Não',
+      lines: 'Cada linha é um convidado ou convite',
+      cells: 'Colunas separadas por {{separator}}',
+      tab: 'tabulação',
+    },
     file: { sheet: 'Convidados', yes: 'Sim', private: 'privado' },
   },
 );
@@ -177,6 +352,45 @@ export function describeWarning({ code, ...values }: ReadingWarning, language: L
 
 export function describeQuestion({ code, column }: ReadingQuestion, language: Language): string {
   return translator(sheetTexts, language)(`question.${code}`, { column });
+}
+
+/** What an answer says, without its counts. */
+export function describeOption({ corrections: [said] }: QuestionOption, language: Language): string {
+  const t = translator(sheetTexts, language);
+  switch (said?.kind) {
+    case 'separator':
+      if (said.separator === 'none') return t('option.lines');
+      return t('option.cells', { separator: said.separator === '\t' ? t('option.tab') : `"${said.separator}"` });
+    case 'sheet':
+      return t(said.used ? 'option.use' : 'option.skip');
+    case 'headerRow':
+      return said.row === 0 ? t('option.noHeader') : t('option.headerRow', { row: said.row });
+    case 'column':
+      return t(said.meaning === 'field' ? 'option.field' : `meaning.${said.meaning}`);
+    case 'fillDown':
+      return t(said.fill ? 'option.fill' : 'option.empty');
+    case 'parties':
+      return t(`partyRule.${said.rule.by}`);
+    case 'seats':
+      return t(`seatRule.${said.rule}`);
+    case 'rows':
+      return t(`role.${said.role}`);
+    case 'names':
+      return t(said.split ? 'option.split' : 'option.whole');
+    case 'marked':
+      return t(said.keep ? 'option.keep' : 'option.drop');
+    case 'answer':
+      return t(`option.${said.meaning}`);
+    case 'ninthDigit':
+      return t(said.add ? 'option.yes' : 'option.no');
+    default:
+      return t('option.yes');
+  }
+}
+
+/** "141 seats from column numGuests", without its sign. */
+export function describeAccountLine({ code, people, column }: AccountLine, language: Language): string {
+  return translator(sheetTexts, language)(`account.${code}`, { count: Math.abs(people), column });
 }
 
 export function describeFailure({ code, limit }: ReadingFailure, language: Language): string {
