@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 const root = JSON.parse(readFileSync('../../package.json', 'utf8')) as { dependencies: Record<string, string> };
 
 await build({
-  entryPoints: { guestlist: 'src/cli/guestlist.ts', worker: 'src/workers/run-task.ts' },
+  entryPoints: { guestlist: 'src/app/cli/guestlist.ts', worker: 'src/app/run-task.ts' },
   outdir: '../../dist/server',
   bundle: true,
   platform: 'node',

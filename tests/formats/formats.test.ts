@@ -4,7 +4,7 @@ import { systemClock } from '@guestlist/client';
 import { MemoryStorage } from '@guestlist/client/testing';
 import { ApiUser, openTestDatabase, PASSWORD, startTestServer } from '@guestlist/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
-import { restoreBackup } from '../../apps/server/src/backups/restore-backup';
+import { restoreBackup } from '../../apps/server/src/app/restore-backup';
 import { startDevice, until } from '../support/device';
 
 const fixtures = new URL('fixtures/', import.meta.url);

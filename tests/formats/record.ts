@@ -4,7 +4,7 @@ import { checkInIntents, everyoneIn, walkInIntents } from '@guestlist/domain';
 import { generateGuests } from '@guestlist/domain/testing';
 import { MemoryStorage } from '@guestlist/client/testing';
 import { startTestServer } from '@guestlist/server/testing';
-import { writeBackup } from '../../apps/server/src/backups/write-backup';
+import { writeBackup } from '../../apps/server/src/features/backups/write-backup';
 import { startDevice } from '../support/device';
 
 const [name] = process.argv.slice(2);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Operation } from '@guestlist/domain';
 import { generateGuests } from '@guestlist/domain/testing';
-import type { Database } from '../../apps/server/src/database/database';
+import type { Database } from '../../apps/server/src/base/database/database';
 import { randomWork } from './random-work';
 import { verdict } from './verdict';
 import type { App, Device } from './world/device';

@@ -1,5 +1,5 @@
-import { generatedSecret } from '../../../apps/server/src/database/secrets';
 import { RsvpDesk } from '@guestlist/server/testing';
+import { generatedSecret } from '../../../apps/server/src/base/database/secrets';
 import { expect, expectAccessible, test } from '../../support/browser';
 
 const press = (scope, name: string) => scope.getByRole('button', { name, exact: true }).click();

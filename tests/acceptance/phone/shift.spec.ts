@@ -4,7 +4,7 @@ import { mock } from 'node:test';
 import { PASSWORD, startTestServer } from '@guestlist/server/testing';
 import type { Page } from '@playwright/test';
 import { writeServiceWorker } from '../../../apps/phone/scripts/service-worker.mjs';
-import { failure } from '../../../apps/server/src/http/http-error';
+import { failure } from '../../../apps/server/src/base/http/http-error';
 import { expect, test } from '../../support/browser';
 import { button, checkInParty, expectCounter, row, rows, searchBox, staffedEvent, textbox } from '../../support/phone';
 

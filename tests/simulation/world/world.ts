@@ -1,8 +1,8 @@
 import { newSetup, type NewParty, type Operation, type Role, type SessionGrant } from '@guestlist/domain';
-import { insertUser, type UserRow } from '../../../apps/server/src/accounts/users';
-import type { Database } from '../../../apps/server/src/database/database';
-import { insertEvent } from '../../../apps/server/src/events/event-store';
-import { admit } from '../../../apps/server/src/events/memberships';
+import type { Database } from '../../../apps/server/src/base/database/database';
+import { insertUser, type UserRow } from '../../../apps/server/src/core/accounts/users';
+import { insertEvent } from '../../../apps/server/src/core/events/event-store';
+import { admit } from '../../../apps/server/src/core/events/memberships';
 import { Device } from './device';
 import { Dice } from './dice';
 import { Timeline } from './timeline';

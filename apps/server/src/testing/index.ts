@@ -1,5 +1,5 @@
-export * from '../rsvp/testing/mock-whatsapp';
-export * from '../rsvp/testing/rsvp-desk';
+export * from './mock-whatsapp';
+export * from './rsvp-desk';
 export * from './api-user';
 export * from './test-database';
 export * from './test-server';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import type { Database } from '../database/database';
-import { asDatabase } from '../database/embedded';
-import { openPostgres } from '../database/postgres';
+import type { Database } from '../base/database/database';
+import { asDatabase } from '../base/database/embedded';
+import { openPostgres } from '../base/database/postgres';
 
 /** Makes an empty database on the Postgres at `serverUrl`, and returns its URL. */
 export async function createScratchDatabase(serverUrl: string): Promise<string> {

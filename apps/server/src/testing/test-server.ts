@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { readSettings } from '../settings';
-import { startServer, type RunningServer, type ServerOptions } from '../start-server';
+import { startServer, type RunningServer, type ServerOptions } from '../app/start-server';
+import { readSettings } from '../base/settings';
 import { ApiUser } from './api-user';
 import { openTestDatabase } from './test-database';
 

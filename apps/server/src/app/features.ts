@@ -1,0 +1,45 @@
+import type { Router } from '../core/router';
+import type { Services } from '../core/services';
+import { accountRoutes } from '../features/accounts/routes';
+import { backupRoutes } from '../features/backups/routes';
+import { deviceRoutes } from '../features/devices/routes';
+import { erasureRoutes } from '../features/erasure/routes';
+import { eventRoutes } from '../features/events/routes';
+import { staffRoutes } from '../features/events/staff-routes';
+import { handInRoutes } from '../features/hand-ins/routes';
+import { historyRoutes } from '../features/history/routes';
+import { linkRoutes } from '../features/links/routes';
+import { listRoutes } from '../features/list/routes';
+import { profileRoutes } from '../features/profile/routes';
+import { reportRoutes } from '../features/reports/routes';
+import { rsvpRoutes } from '../features/rsvp/routes';
+import { searchRoutes } from '../features/search/routes';
+import { spreadsheetRoutes } from '../features/spreadsheets/routes';
+import { streamRoute } from '../features/stream/route';
+import { openApiRoute } from './openapi';
+import { requestRates } from './request-rates';
+
+/** Adds its routes, and starts any background work, which it ends in the app's `onClose` hook. */
+type Feature = (router: Router, services: Services) => void | Promise<void>;
+
+// prettier-ignore
+export const features: Feature[] = [
+  requestRates,
+  openApiRoute,
+  accountRoutes,
+  profileRoutes,
+  backupRoutes,
+  linkRoutes,
+  eventRoutes,
+  staffRoutes,
+  listRoutes,
+  searchRoutes,
+  spreadsheetRoutes,
+  historyRoutes,
+  erasureRoutes,
+  rsvpRoutes,
+  reportRoutes,
+  streamRoute,
+  deviceRoutes,
+  handInRoutes,
+];

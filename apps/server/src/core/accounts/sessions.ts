@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import type { SessionGrant } from '@guestlist/domain';
+import { sql } from 'kysely';
+import type { Signals } from '../../base/database/signals';
+import type { Db } from '../../base/database/tables';
+import type { Tokens } from './tokens';
+import { publicUser, type UserRow } from './users';
+
+const REFRESH_LIFE_MS = 30 * 24 * 60 * 60 * 1000;
+const ROLE_HINTS = { account: 'producer', door: 'receptionist', client: 'client' };
+
+/**
+ * A refresh token is its session's id and a generation, sealed. Each use raises the generation. The one before the
+ * current is answered with the current again, so a lost reply or a second tab signs nobody out.
+ */
+export class Sessions {
+  constructor(
+    private readonly db: Db,
+    private readonly tokens: Tokens,
+    private readonly signals: Signals,
+    private readonly now: () => number,
+  ) {}
+
+  async start(user: UserRow): Promise<SessionGrant> {
+    const id = randomUUID();
+    await this.db.deleteFrom('sessions').where('expiresAt', '<', new Date(this.now())).execute();
+    await this.db
+      .insertInto('sessions')
+      .values({ id, userId: user.id, generation: 0, expiresAt: this.expiry() })
+      .execute();
+    return this.grant(user, id, 0);
+  }
+
+  async refresh(refreshToken: string): Promise<SessionGrant | undefined> {
+    const [id, generation] = this.tokens.unseal('refresh', refreshToken)?.split('.') ?? [];
+    if (id === undefined) return undefined;
+    const next = Number(generation) + 1;
+    // The stored generation is lower than the token's only after the database was restored.
+    const session = await this.db
+      .updateTable('sessions')
+      .set({ generation: sql`greatest(generation, ${next})`, expiresAt: this.expiry() })
+      .where('id', '=', id)
+      .where('expiresAt', '>', new Date(this.now()))
+      .returning(['userId', 'generation'])
+      .executeTakeFirst();
+    if (!session) return undefined;
+    if (session.generation > next) {
+      // Two holders have been using one session, so it was copied.
+      await this.end(id);
+      return undefined;
+    }
+    const user = await this.db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', session.userId)
+      .executeTakeFirstOrThrow();
+    return this.grant(user, id, next);
+  }
+
+  async end(sessionId: string): Promise<void> {
+    await this.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    this.signals.send('access');
+  }
+
+  private expiry(): Date {
+    return new Date(this.now() + REFRESH_LIFE_MS);
+  }
+
+  private async grant(user: UserRow, sessionId: string, generation: number): Promise<SessionGrant> {
+    return {
+      token: await this.tokens.sign(user.id, sessionId, ROLE_HINTS[user.kind]),
+      refreshToken: this.tokens.seal('refresh', `${sessionId}.${generation}`),
+      user: publicUser(user),
+    };
+  }
+}

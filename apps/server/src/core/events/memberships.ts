@@ -1,0 +1,24 @@
+import type { Role } from '@guestlist/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../base/database/tables';
+
+/** For a query over `memberships`, `events` and `users`. Those who came by door link stay until the event ends. */
+export function membershipStands(now: number): RawBuilder<boolean> {
+  return sql`(memberships.ended_at is null and (users.kind <> 'door' or events.ends_at > ${new Date(now)}))`;
+}
+
+/** Gives a user a role on an event. It never demotes a producer, and returns the role that they now have. */
+export async function admit(db: Db, eventId: string, userId: string, role: Role): Promise<Role> {
+  const isProducer = sql`memberships.role = 'producer' and memberships.ended_at is null`;
+  const membership = await db
+    .insertInto('memberships')
+    .values({ eventId, userId, role })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['eventId', 'userId'])
+        .doUpdateSet({ role: sql`case when ${isProducer} then 'producer' else excluded.role end`, endedAt: null }),
+    )
+    .returning('role')
+    .executeTakeFirstOrThrow();
+  return membership.role;
+}

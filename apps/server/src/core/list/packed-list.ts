@@ -1,0 +1,21 @@
+import { EventList, type Party, type Setup } from '@guestlist/domain';
+import { pack, unpack, type Packed } from '../../base/workers/packing';
+import type { ListViews } from './views';
+
+/** An event's whole list, on its way to a worker. */
+export interface PackedList {
+  setup: Setup;
+  version: number;
+  parties: Packed<Party>;
+}
+
+export async function packList(views: ListViews, eventId: string): Promise<PackedList> {
+  const { list, version } = await views.read(eventId);
+  return { setup: list.setup, version, parties: await pack([...list.parties()]) };
+}
+
+export async function unpackList({ setup, parties }: PackedList): Promise<EventList> {
+  const list = new EventList(setup);
+  list.put(new Map((await unpack(parties)).map((party) => [party.id, party])));
+  return list;
+}

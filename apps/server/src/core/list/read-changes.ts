@@ -1,0 +1,118 @@
+import {
+  clientVersionOf,
+  compareText,
+  visibilityFor,
+  type Changes,
+  type Party,
+  type Role,
+  type Setup,
+} from '@guestlist/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../base/database/tables';
+import { failure } from '../../base/http/http-error';
+import { cursorFor, type Place } from './cursor';
+
+const PAGE_PARTIES = 2000;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+export interface PartyRow {
+  id: string;
+  version: number;
+  doc: Party | null;
+}
+
+/** A page of changes before it is cut down to what a role may see. */
+export interface StoredChanges {
+  place: Place;
+  reset: boolean;
+  /** The version up to which the reader holds everything, or 0 if that is not known. */
+  held: number;
+  setup: Setup;
+  setupChanged: boolean;
+  rows: PartyRow[];
+}
+
+/** A staged party is stored before its version is known. */
+export function partyIn({ doc, version }: PartyRow): Party | undefined {
+  if (doc) doc.version = version;
+  return doc ?? undefined;
+}
+
+/** Rows in (version, id) order. Those of a published batch count as having the batch's version. */
+async function rowsAfter(
+  db: Db,
+  eventId: string,
+  { version, id }: Required<Place>['after'],
+  limit: number,
+): Promise<PartyRow[]> {
+  const { rows } = await sql<PartyRow>`
+    (select id, version, doc from parties
+     where event_id = ${eventId} and (version, id) > (${version}::int, ${id}::uuid)
+     order by version, id limit ${limit})
+    union all
+    (select staged.id, batch.version, staged.doc from staged_batches as batch, lateral (
+       select id, doc from parties
+       where event_id = batch.event_id and version = batch.placeholder
+         and id > case when batch.version = ${version} then ${id}::uuid else ${FIRST_ID}::uuid end
+       order by id limit ${limit}
+     ) as staged
+     where batch.event_id = ${eventId} and batch.version >= ${version})
+    order by version, id limit ${limit}`.execute(db);
+  return rows;
+}
+
+/** What changed after a place, from one snapshot. It starts afresh if this history does not hold the place. */
+export function readChanges(
+  db: Db,
+  eventId: string,
+  from: Place | undefined,
+  limit = PAGE_PARTIES,
+): Promise<StoredChanges> {
+  const snapshot = db.transaction().setIsolationLevel('repeatable read');
+  return snapshot.execute(async (transaction) => {
+    const markAt = sql`select mark from event_versions where event_id = events.id and version =`;
+    const head = await transaction
+      .selectFrom('events')
+      .select(['version', 'setup', 'setupVersion'])
+      .select(sql<string>`(${markAt} events.version)`.as('mark'))
+      .select(sql<string | null>`(${markAt} ${from?.version ?? 0})`.as('markAtPlace'))
+      .where('id', '=', eventId)
+      .executeTakeFirst();
+    if (!head) throw failure(404, 'not_found');
+    const { version, mark, setup } = head;
+    const known = from?.mark === head.markAtPlace && from.reloads === setup.reloads ? from : undefined;
+    const isCurrent = known?.version === version && !known.after;
+    const start = known?.after ?? { version: known?.version ?? 0, id: LAST_ID };
+    const found = isCurrent ? [] : await rowsAfter(transaction, eventId, start, limit + 1);
+    const rows = found.slice(0, limit);
+    const last = found.length > limit ? rows.at(-1) : undefined;
+    return {
+      place: { version, mark, reloads: setup.reloads, after: last && { version: last.version, id: last.id } },
+      reset: !known,
+      held: known && !known.after ? known.version : 0,
+      setup,
+      setupChanged: head.setupVersion > (known?.version ?? 0),
+      rows,
+    };
+  });
+}
+
+export function changesFor(role: Role, stored: StoredChanges, now: number): Changes {
+  const { place, reset, rows } = stored;
+  const visible = visibilityFor(role, stored.setup);
+  const guests: Party[] = [];
+  const removed: string[] = [];
+  for (const row of rows) {
+    const party = partyIn(row);
+    if (role === 'client' && party && clientVersionOf(party) <= stored.held) continue;
+    const shown = party && visible.party(party);
+    if (shown) guests.push(shown);
+    else if (!reset) removed.push(row.id);
+  }
+  // Rows come in order of their last change, which at an event is the order of arrival.
+  if (role === 'client') guests.sort((a, b) => compareText(a.id, b.id));
+  const setup = stored.setupChanged ? visible.setup : undefined;
+  const more = place.after !== undefined;
+  return { cursor: cursorFor(role, place), more, version: place.version, reset, role, setup, guests, removed, now };
+}

@@ -1,0 +1,53 @@
+import { changedParties, EventList } from '@guestlist/domain';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../base/database/tables';
+import { letOthersIn } from '../../base/long-work';
+import type { Place } from './cursor';
+import { changesFor, readChanges } from './read-changes';
+
+/** The door waits for one page at most. */
+const PAGE_PARTIES = 1000;
+
+export interface ListView {
+  /** Shared with other requests, and changed in place by later reads: use it before awaiting anything. */
+  list: EventList;
+  version: number;
+}
+
+type Held = ListView & { place: Place };
+
+/** Whole lists in memory, for search and reports. They are disposable, and caught up by cursor on every read. */
+export class ListViews {
+  private readonly held = new LRUCache<string, Promise<Held | undefined>>({
+    max: 32,
+    ttl: 15 * 60_000,
+    ttlAutopurge: true,
+  });
+
+  constructor(private readonly db: Db) {}
+
+  /** The list as this role may see it. */
+  read(eventId: string, role: 'producer' | 'receptionist' = 'producer'): Promise<ListView> {
+    const key = `${eventId} ${role}`;
+    const previous = this.held.get(key) ?? Promise.resolve(undefined);
+    const current = previous.then((held) => this.catchUp(eventId, role, held));
+    this.held.set(
+      key,
+      current.catch(() => undefined),
+    );
+    return current;
+  }
+
+  private async catchUp(eventId: string, role: 'producer' | 'receptionist', held: Held | undefined): Promise<Held> {
+    const stored = await readChanges(this.db, eventId, held?.place, PAGE_PARTIES);
+    const changes = changesFor(role, stored, 0);
+    const setup = changes.setup ?? held?.list.setup ?? stored.setup;
+    const list = held && !changes.reset ? held.list : new EventList(setup);
+    list.setup = setup;
+    list.put(changedParties(changes));
+    const next = { list, version: changes.version, place: stored.place };
+    if (!changes.more) return next;
+    await letOthersIn();
+    return this.catchUp(eventId, role, next);
+  }
+}

@@ -1,0 +1,119 @@
+import {
+  acceptInvitation,
+  describeLink,
+  disableEventLink,
+  enableEventLink,
+  inviteToEvent,
+  inviteToServer,
+  joinByLink,
+  linkKinds,
+  readEventLink,
+  standingLinkKindSchema,
+  type Link,
+} from '@guestlist/domain';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import type { FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import { newSecret } from '../../base/database/secrets';
+import { failure } from '../../base/http/http-error';
+import { insertUser } from '../../core/accounts/users';
+import { readSetup } from '../../core/events/event-store';
+import { admit } from '../../core/events/memberships';
+import { insertLink, presentLink, readLink, useUpLink, type LinkRow } from '../../core/links/links';
+import { originFor } from '../../core/links/origin';
+import type { Router } from '../../core/router';
+import type { Services } from '../../core/services';
+
+const INVITATION_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
+
+function standingKind(kind: string): 'door' | 'client' {
+  if (!v.is(standingLinkKindSchema, kind)) throw failure(404, 'not_found');
+  return kind;
+}
+
+export function linkRoutes(router: Router, { db, sessions, settings, signals, now }: Services): void {
+  const present = (link: LinkRow, request: FastifyRequest): Link => presentLink(link, originFor(request, settings));
+
+  async function invite(request: FastifyRequest, terms: Partial<LinkRow>): Promise<Link> {
+    const expiresAt = new Date(now() + INVITATION_LIFE_MS);
+    return present(await insertLink(db, { ...terms, kind: 'invite', expiresAt }), request);
+  }
+
+  function standingLink(eventId: string, kind: string): Promise<LinkRow | undefined> {
+    const links = db.selectFrom('links').selectAll().where('eventId', '=', eventId);
+    return links.where('kind', '=', standingKind(kind)).executeTakeFirst();
+  }
+
+  router.serve(inviteToServer, ({ request }) => invite(request, {}));
+  router.serve(inviteToEvent, ({ request, eventId, caller, body }) =>
+    invite(request, { eventId, role: body.role, userId: caller.id }),
+  );
+
+  router.serve(readEventLink, async ({ request, eventId, params }) => {
+    const link = await standingLink(eventId, params.kind);
+    return { link: link && present(link, request) };
+  });
+
+  router.serve(enableEventLink, async ({ request, eventId, params }) => {
+    const kind = standingKind(params.kind);
+    await db
+      .insertInto('links')
+      .values({ secret: newSecret(), kind, eventId, role: kind === 'door' ? 'receptionist' : 'client' })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const link = await standingLink(eventId, kind);
+    if (!link) throw failure(404, 'not_found');
+    return present(link, request);
+  });
+
+  router.serve(disableEventLink, async ({ eventId, params }) => {
+    const kind = standingKind(params.kind);
+    await db.transaction().execute(async (transaction) => {
+      await transaction.deleteFrom('links').where('eventId', '=', eventId).where('kind', '=', kind).execute();
+      await transaction
+        .updateTable('memberships')
+        .set({ endedAt: new Date(now()) })
+        .where('eventId', '=', eventId)
+        .where('endedAt', 'is', null)
+        .where('userId', 'in', transaction.selectFrom('users').select('id').where('kind', '=', kind))
+        .execute();
+    });
+    signals.send('access');
+  });
+
+  router.serve(describeLink, async ({ body }) => {
+    const { kind, eventId, role } = await readLink(db, body.secret, linkKinds, now());
+    if (eventId === null) return { kind };
+    const { name, endsAt } = await readSetup(db, eventId);
+    if (kind === 'door' && now() >= endsAt) throw failure(404, 'link_invalid');
+    return { kind, eventId, eventName: name, role: role ?? undefined };
+  });
+
+  router.serve(joinByLink, async ({ body }) => {
+    const { user, eventId } = await db.transaction().execute(async (transaction) => {
+      const link = await readLink(transaction, body.secret, ['door', 'client'], now());
+      const kind = standingKind(link.kind);
+      if (!link.eventId || !link.role) throw failure(404, 'link_invalid');
+      const { endsAt, language } = await readSetup(transaction, link.eventId);
+      if (kind === 'door' && now() >= endsAt) throw failure(404, 'link_invalid');
+      const displayName = kind === 'client' ? vocabulary[language].role.client : body.displayName;
+      if (displayName === undefined)
+        throw failure(400, 'invalid', { field: 'displayName', detail: 'A door link needs a name' });
+      const joined = await insertUser(transaction, { kind, displayName, createdAt: new Date(now()) });
+      if (!joined) throw new Error('A user without a login cannot clash with another');
+      await admit(transaction, link.eventId, joined.id, link.role);
+      return { user: joined, eventId: link.eventId };
+    });
+    return { ...(await sessions.start(user)), eventId };
+  });
+
+  router.serve(acceptInvitation, async ({ caller, body }) => {
+    const eventId = await db.transaction().execute(async (transaction) => {
+      const link = await useUpLink(transaction, body.secret, ['invite'], now());
+      if (link.eventId && link.role) await admit(transaction, link.eventId, caller.id, link.role);
+      return link.eventId ?? undefined;
+    });
+    signals.send('access');
+    return { eventId };
+  });
+}

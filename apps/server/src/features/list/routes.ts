@@ -1,0 +1,69 @@
+import {
+  compareEntries,
+  everyoneIn,
+  listAttendance,
+  postAttendance,
+  presenceOf,
+  pullChanges,
+  pushOperations,
+  readCounts,
+  staffName,
+  type Operation,
+} from '@guestlist/domain';
+import { remarkText } from '@guestlist/messages/refusals';
+import { HttpError } from '../../base/http/http-error';
+import { refusalFailure } from '../../base/http/refusal-failure';
+import { sealReceipt } from '../../core/doors/receipts';
+import { readSetup } from '../../core/events/event-store';
+import { placeOf } from '../../core/list/cursor';
+import { changesFor, readChanges } from '../../core/list/read-changes';
+import { submitUnchecked } from '../../core/list/submit-unchecked';
+import type { Router } from '../../core/router';
+import type { Services } from '../../core/services';
+
+export function listRoutes(router: Router, { db, writer, views, tokens, now }: Services): void {
+  router.serve(pullChanges, async ({ eventId, role, query, author: { id: userId, displayName } }) => ({
+    ...changesFor(role, await readChanges(db, eventId, placeOf(query.since, role)), now()),
+    receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
+  }));
+
+  router.serve(pushOperations, async ({ eventId, author, body }) => ({
+    outcomes: await submitUnchecked(body.operations, (operations) => writer.submit(eventId, author, operations)),
+  }));
+
+  router.serve(postAttendance, async ({ eventId, author, body: { deviceOpId, personId, action, undoes, at } }) => {
+    // With no door time it is happening now, and so after everything in the log.
+    const timing = typeof at === 'number' ? { at } : { at: now(), seen: 'latest' };
+    const operation: Operation = { kind: 'attendance', deviceOpId, personId, action, undoes, ...timing };
+    const [outcome] = await writer.submit(eventId, author, [operation]);
+    if (outcome?.status !== 'applied') throw refusalFailure(outcome?.refusal ?? { code: 'invalid' });
+    const [remark] = outcome.remarks ?? [];
+    if (!remark) return { version: outcome.version };
+    const setup = await readSetup(db, eventId);
+    throw new HttpError(409, (language) => ({
+      code: remark.code,
+      message: remarkText(remark, setup, language),
+      at: new Date(remark.at).toISOString(),
+      by: remark.by,
+    }));
+  });
+
+  router.serve(listAttendance, async ({ eventId }) => {
+    const { list } = await views.read(eventId);
+    const log = [...list.parties()].flatMap(everyoneIn).flatMap((person) => {
+      const { standing } = presenceOf(person);
+      return person.entries.map((entry) => ({ entry, personId: person.id, stands: standing.includes(entry) }));
+    });
+    const entries = log
+      .sort((a, b) => compareEntries(a.entry, b.entry))
+      .map(({ entry: { id, action, at, by, undoes, paper }, ...rest }) => {
+        const when = new Date(at).toISOString();
+        return { deviceOpId: id, action, at: when, by: staffName(list.setup, by), undoes, paper, ...rest };
+      });
+    return { entries };
+  });
+
+  router.serve(readCounts, async ({ eventId }) => {
+    return (await db.selectFrom('events').select('counts').where('id', '=', eventId).executeTakeFirstOrThrow()).counts;
+  });
+}

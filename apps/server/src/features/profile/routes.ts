@@ -1,0 +1,88 @@
+import {
+  changeName,
+  changePassword,
+  listAccounts,
+  makeResetLink,
+  resetPassword,
+  signOutOthers,
+} from '@guestlist/domain';
+import { sql } from 'kysely';
+import { failure } from '../../base/http/http-error';
+import { Throttle } from '../../base/http/throttle';
+import { hashPassword, passwordMatches } from '../../core/accounts/passwords';
+import { publicUser, userWithLogin } from '../../core/accounts/users';
+import { readLink, useUpLink } from '../../core/links/links';
+import { originFor } from '../../core/links/origin';
+import type { Router } from '../../core/router';
+import type { Services } from '../../core/services';
+import { endSessionsOf, replacePassword } from './credentials';
+import { renameUser } from './rename';
+import { createResetLink } from './reset-links';
+
+const ACCOUNTS_PER_PAGE = 100;
+const WRONG_PASSWORDS = 10;
+const WRONG_PASSWORDS_PERIOD_SECONDS = 5 * 60;
+
+export function profileRoutes(router: Router, services: Services): void {
+  const { db, sessions, settings, signals, now } = services;
+  const guesses = new Throttle(WRONG_PASSWORDS, WRONG_PASSWORDS_PERIOD_SECONDS);
+
+  router.serve(changeName, async ({ caller, body }) =>
+    publicUser(await renameUser(services, caller.id, body.displayName)),
+  );
+
+  router.serve(changePassword, async ({ caller, reply, body: { currentPassword, password } }) => {
+    // Counted by session, so that whoever stole one cannot stop the owner from shutting them out.
+    await guesses.spend(caller.sessionId, reply);
+    const user = await db.selectFrom('users').select('passwordHash').where('id', '=', caller.id).executeTakeFirst();
+    if (!(await passwordMatches(user?.passwordHash, currentPassword))) {
+      throw failure(400, 'wrong_password', { field: 'currentPassword' });
+    }
+    await guesses.refund(caller.sessionId);
+    const passwordHash = await hashPassword(password);
+    await db
+      .transaction()
+      .execute((transaction) => replacePassword(transaction, caller.id, passwordHash, caller.sessionId));
+    signals.send('access');
+  });
+
+  router.serve(signOutOthers, async ({ caller }) => {
+    const ended = await endSessionsOf(db, caller.id, caller.sessionId);
+    signals.send('access');
+    return { ended };
+  });
+
+  router.serve(listAccounts, async ({ query }) => {
+    const accounts = await db
+      .selectFrom('users')
+      .select(['id', 'login', 'displayName', 'administrator'])
+      .$narrowType<{ login: string }>()
+      .where('kind', '=', 'account')
+      .where(sql<boolean>`strpos(lower(login || ' ' || display_name), lower(${query.q})) > 0`)
+      .orderBy('login')
+      .limit(ACCOUNTS_PER_PAGE + 1)
+      .execute();
+    return { accounts: accounts.slice(0, ACCOUNTS_PER_PAGE), more: accounts.length > ACCOUNTS_PER_PAGE };
+  });
+
+  router.serve(makeResetLink, async ({ caller, request, body: { login } }) => {
+    // A borrowed session must not be enough to take the account: one's own password changes only with the current one.
+    if ((await userWithLogin(db, login))?.id === caller.id) throw failure(403, 'forbidden');
+    const link = await createResetLink(db, login, originFor(request, settings), now());
+    if (!link) throw failure(404, 'not_found');
+    return link;
+  });
+
+  router.serve(resetPassword, async ({ body: { secret, password } }) => {
+    // Checked before the costly hash, so that a stranger cannot keep the server busy.
+    await readLink(db, secret, ['reset'], now());
+    const passwordHash = await hashPassword(password);
+    const user = await db.transaction().execute(async (transaction) => {
+      const { userId } = await useUpLink(transaction, secret, ['reset'], now());
+      if (userId === null) throw failure(404, 'link_invalid');
+      return replacePassword(transaction, userId, passwordHash);
+    });
+    signals.send('access');
+    return sessions.start(user);
+  });
+}

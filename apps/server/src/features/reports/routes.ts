@@ -1,0 +1,41 @@
+import { DOCUMENT_SECONDS, downloadDocument, readReport } from '@guestlist/domain';
+import { reportTexts } from '@guestlist/messages/report';
+import { HttpError } from '../../base/http/http-error';
+import { WorkerPool, type Caps } from '../../base/workers/worker-pool';
+import { answerWith } from '../../base/workers/written-file';
+import { heldWork } from '../../core/doors/hand-in-store';
+import { packList } from '../../core/list/packed-list';
+import type { Router } from '../../core/router';
+import type { Services } from '../../core/services';
+import type { reportTasks, Snapshot } from './tasks';
+
+const CAPS: Caps = {
+  memoryMb: 2048,
+  seconds: DOCUMENT_SECONDS,
+  failure: (code, limit) =>
+    new HttpError(413, (language) => ({ code, limit, message: reportTexts[language].tooLarge })),
+};
+
+export function reportRoutes(router: Router, { db, devices, views, now, workerScript }: Services): void {
+  const workers = new WorkerPool<typeof reportTasks>(workerScript, CAPS);
+  router.app.addHook('onClose', () => workers.close());
+
+  /** The doors are read first, so that work which a device says it has delivered is in the list. */
+  async function snapshot(eventId: string): Promise<Snapshot> {
+    const doors = { devices: await devices.list(eventId), handIns: await heldWork(db, eventId) };
+    return { doors, list: await packList(views, eventId) };
+  }
+
+  router.serve(readReport, async ({ eventId, reply }) =>
+    answerWith(reply, await workers.run('report', await snapshot(eventId))),
+  );
+
+  router.serve(downloadDocument, async ({ eventId, query, language, reply }) => {
+    const input = await snapshot(eventId);
+    if (query.name === 'statement' && !input.list.setup.billing?.contract) {
+      throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
+    }
+    const file = await workers.run('document', { ...input, order: { ...query, language, now: now() } });
+    return answerWith(reply, file, `${query.name}.${query.format}`);
+  });
+}

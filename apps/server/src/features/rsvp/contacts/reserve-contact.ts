@@ -1,0 +1,45 @@
+import { chatUrl, compareText, fold, type Contact } from '@guestlist/domain';
+import { invitationWriter } from '@guestlist/messages/invitation';
+import type { ListTransaction } from '../../../core/list/list-transaction';
+import type { RsvpContext } from '../context';
+import { audienceAmong, type Reachable, type Round } from '../sending/audience';
+import { HOLD_MS, noteOf, saveContact } from './contact-store';
+
+/** More than the people who could take one between our reading the list and locking it. */
+const CANDIDATES = 20;
+
+/** The guest whom this device already holds, then those untouched from A to Z, then those put off longest ago. */
+export async function firstInLine({ db }: RsvpContext, round: Round, parties: Reachable[]): Promise<string[]> {
+  const contacts = await db
+    .selectFrom('rsvpContacts')
+    .select(['partyId', 'holderId', 'at'])
+    .where('eventId', '=', round.eventId)
+    .execute();
+  const turns = new Map(contacts.map((row) => [row.partyId, row.holderId === round.holderId ? -1 : row.at?.getTime()]));
+  return parties
+    .map(({ id, name }) => ({ id, turn: turns.get(id) ?? 0, name: fold(name) }))
+    .sort((a, b) => a.turn - b.turn || compareText(a.name, b.name))
+    .slice(0, CANDIDATES)
+    .map(({ id }) => id);
+}
+
+export async function reserveContact(
+  context: RsvpContext,
+  transaction: ListTransaction,
+  round: Round,
+  partyIds: string[],
+): Promise<Contact | undefined> {
+  const { db, draft, eventId, now } = transaction;
+  await transaction.load(partyIds);
+  const current = partyIds.flatMap((id) => draft.party(id) ?? []);
+  const [party] = (await audienceAmong(context, db, round, current)).recipients;
+  if (!party) return undefined;
+  const contact = await saveContact(transaction, party.id, {
+    holderId: round.holderId,
+    heldUntil: new Date(now + HOLD_MS),
+  });
+  const { PUBLIC_URL } = context.settings;
+  const pageUrl = PUBLIC_URL && context.keys.pageUrl(PUBLIC_URL, eventId, party);
+  const message = invitationWriter(draft.setup, round.kind)(party, pageUrl).text;
+  return { partyId: party.id, message, chatUrl: chatUrl(party.phone, message), earlier: noteOf(contact) };
+}

@@ -1,0 +1,27 @@
+import { recordRsvpContact, takeRsvpContact } from '@guestlist/domain';
+import type { Router } from '../../../core/router';
+import type { RsvpContext } from '../context';
+import { endRehearsal } from '../rehearsal';
+import { audienceOf } from '../sending/audience';
+import { requireOpen } from '../sending/queue';
+import { recordContact } from './record-contact';
+import { firstInLine, reserveContact } from './reserve-contact';
+
+/** Sending from the producer's own WhatsApp: one guest at a time, each reserved for one device. */
+export function contactRoutes(router: Router, context: RsvpContext): void {
+  router.serve(takeRsvpContact, async ({ eventId, body }) => {
+    await requireOpen(context, eventId);
+    const round = { ...body, eventId, channel: 'own' as const };
+    const { recipients, skippedNoPhone } = await audienceOf(context, round);
+    const partyIds = await firstInLine(context, round, recipients);
+    const contact = await context.writer.transact(eventId, (transaction) =>
+      reserveContact(context, transaction, round, partyIds),
+    );
+    return { contact, remaining: recipients.length, skippedNoPhone };
+  });
+
+  router.serve(recordRsvpContact, async (request) => {
+    await context.writer.transact(request.eventId, (transaction) => recordContact(context, transaction, request));
+    if (request.body.outcome === 'sent') await endRehearsal(context, request.eventId);
+  });
+}

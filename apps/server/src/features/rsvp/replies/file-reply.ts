@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import {
+  guestAuthor,
+  invitedIn,
+  readReply,
+  rsvpClosingTime,
+  rsvpIntents,
+  type Answer,
+  type InboxReason,
+} from '@guestlist/domain';
+import { applyIntents } from '../../../core/list/apply-intents';
+import type { ListTransaction } from '../../../core/list/list-transaction';
+import type { RsvpContext } from '../context';
+import type { Reply } from '../providers/provider';
+import { addStops, rehearsalScope } from '../stops';
+import type { Invitation } from './match-reply';
+
+export function meaningOf(reply: Reply): ReturnType<typeof readReply> {
+  return reply.tapped?.answer ?? (reply.form === 'text' ? readReply(reply.text ?? '') : undefined);
+}
+
+async function answerFor(
+  transaction: ListTransaction,
+  { partyId, channel }: Invitation,
+  answer: Answer,
+  at: Date,
+): Promise<void> {
+  const rehearsing = channel === 'rehearsal';
+  // Real answers are ordered by the list's own rule, which leaves rehearsed ones unstamped.
+  const newer = transaction.db
+    .selectFrom('rsvpReplies')
+    .select('id')
+    .where('eventId', '=', transaction.eventId)
+    .where('partyId', '=', partyId)
+    .where('reason', 'is', null)
+    .where('at', '>', at);
+  if (rehearsing && (await newer.executeTakeFirst())) return;
+  await transaction.load([partyId]);
+  const party = transaction.draft.party(partyId);
+  if (!party) return;
+  await applyIntents(transaction, guestAuthor, rsvpIntents(invitedIn(party), answer, rehearsing), at.getTime());
+}
+
+/** Files a reply under one invitation. With no `doubt` about whose it is, a plain yes or no answers for the party. */
+export function fileReply(
+  context: RsvpContext,
+  reply: Reply,
+  invitation: Invitation,
+  doubt?: 'shared_phone' | 'untraced',
+): Promise<void> {
+  const { eventId, partyId } = invitation;
+  const rehearsal = invitation.channel === 'rehearsal';
+  return context.writer.transact(eventId, async (transaction) => {
+    const { db, draft, now } = transaction;
+    const at = new Date(Math.min(reply.at, now));
+    const meaning = meaningOf(reply);
+    const isLate = at.getTime() >= rsvpClosingTime(draft.setup);
+    const reason: InboxReason | null =
+      meaning === 'stop' ? 'stop' : (doubt ?? (!meaning ? 'unclear' : isLate ? 'late' : null));
+    const content = doubt === 'untraced' ? { form: 'other' as const } : { form: reply.form, text: reply.text };
+    const { providerMessageId } = reply;
+    const isNew = await db
+      .insertInto('rsvpReplies')
+      .values({
+        id: randomUUID(),
+        eventId,
+        partyId,
+        providerMessageId,
+        reason,
+        rehearsal,
+        settled: !reason,
+        at,
+        ...content,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!isNew) return;
+    const message = db.updateTable('rsvpMessages').where('id', '=', invitation.id);
+    const replied = doubt
+      ? undefined
+      : await message.set({ status: 'replied', problem: null }).returningAll().execute();
+    if (meaning === 'stop' && rehearsal) {
+      await addStops(db, rehearsalScope(eventId), replied?.map(({ phoneHash }) => phoneHash) ?? []);
+    }
+    if (!reason && meaning && meaning !== 'stop') await answerFor(transaction, invitation, meaning, at);
+    else if (replied) await markReached(transaction, invitation);
+  });
+}
+
+/** A reply proves that the invitation arrived, even if nothing else had said so. */
+async function markReached(transaction: ListTransaction, { partyId, channel }: Invitation): Promise<void> {
+  await transaction.load([partyId]);
+  const party = transaction.draft.party(partyId);
+  const pending = party ? invitedIn(party).filter(({ rsvp }) => rsvp === 'none') : [];
+  await applyIntents(transaction, guestAuthor, rsvpIntents(pending, 'sent', channel === 'rehearsal'));
+}

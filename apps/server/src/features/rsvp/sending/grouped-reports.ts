@@ -1,0 +1,30 @@
+import { letOthersIn } from '../../../base/long-work';
+import type { RsvpContext } from '../context';
+import type { Report } from '../providers/provider';
+import { recordReports } from './reports';
+
+/**
+ * Records the statuses of many webhooks together, one group at a time. Meta sends up to three for each message, and
+ * with a transaction each they would queue up in front of the door's.
+ */
+export function groupedReports(context: RsvpContext): (reports: Report[]) => Promise<void> {
+  let gathering: { reports: Report[]; recorded: Promise<void> } | undefined;
+  let previous: Promise<unknown> = Promise.resolve();
+
+  function gather(): NonNullable<typeof gathering> {
+    const reports: Report[] = [];
+    const recorded = previous.then(() => {
+      gathering = undefined;
+      return recordReports(context, reports);
+    });
+    previous = recorded.then(letOthersIn, letOthersIn);
+    return { reports, recorded };
+  }
+
+  return (reports) => {
+    if (reports.length === 0) return Promise.resolve();
+    gathering ??= gather();
+    gathering.reports.push(...reports);
+    return gathering.recorded;
+  };
+}

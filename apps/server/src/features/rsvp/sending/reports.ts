@@ -1,0 +1,81 @@
+import { invitedIn, rsvpIntents, rsvpOf, senderAuthor, type Person, type Rsvp } from '@guestlist/domain';
+import { sql } from 'kysely';
+import { slices } from '../../../base/long-work';
+import { applyIntents } from '../../../core/list/apply-intents';
+import type { ListTransaction } from '../../../core/list/list-transaction';
+import { PARTIES_PER_TRANSACTION, type RsvpContext } from '../context';
+import { haltsSending } from '../providers/cloud-errors';
+import type { Report } from '../providers/provider';
+import { addStops, EVERYONE } from '../stops';
+import type { MessageRow, MessageStatus } from '../tables';
+import { advanced } from './advance-message';
+import { loadMessages, storeMessages } from './message-store';
+
+const GONE: MessageStatus[] = ['sent', 'delivered', 'read', 'replied'];
+
+/** Stores messages as their reports leave them, and marks their guests as sent, or as pending again. */
+export async function applyReports(
+  context: RsvpContext,
+  transaction: ListTransaction,
+  stored: MessageRow[],
+  reports: Report[],
+): Promise<void> {
+  const { db, eventId, draft } = transaction;
+  const rows = new Map(stored.map((row) => [row.id, row]));
+  for (const report of reports) {
+    const row = rows.get(report.messageId ?? '');
+    if (row) rows.set(row.id, advanced(context, row, report));
+  }
+  await storeMessages(db, [...rows.values()]);
+
+  const changed = stored.flatMap((before) => {
+    const after = rows.get(before.id) ?? before;
+    return after.status === before.status ? [] : [{ ...after, hadGone: GONE.includes(before.status) }];
+  });
+  const gone = changed.filter((row) => !row.hadGone && GONE.includes(row.status));
+  const failed = changed.filter(({ status }) => status === 'failed');
+  const bounced = failed.filter((row) => row.hadGone && row.kind === 'invitation');
+  await transaction.load([...gone, ...bounced].map(({ partyId }) => partyId));
+  const rehearsing = stored[0]?.channel === 'rehearsal';
+  const peopleAt = (rsvp: Rsvp, messages: MessageRow[]): Person[] =>
+    messages
+      .flatMap(({ partyId }) => draft.party(partyId) ?? [])
+      .flatMap(invitedIn)
+      .filter((person) => rsvpOf(person, rehearsing) === rsvp);
+  await applyIntents(transaction, senderAuthor, [
+    ...rsvpIntents(peopleAt('none', gone), 'sent', rehearsing),
+    ...rsvpIntents(peopleAt('sent', bounced), 'none'),
+  ]);
+
+  const stops = failed.filter(({ problem }) => problem === 'stopped').map(({ phoneHash }) => phoneHash);
+  await addStops(db, EVERYONE, stops);
+  const pausedFor = failed.find(({ problem }) => haltsSending(problem))?.problem;
+  if (pausedFor) await db.updateTable('rsvpCampaigns').set({ pausedFor }).where('eventId', '=', eventId).execute();
+}
+
+/** Records what became of messages, whichever events they belong to. */
+export async function recordReports(context: RsvpContext, reports: readonly Report[]): Promise<void> {
+  for await (const slice of slices(reports, PARTIES_PER_TRANSACTION)) {
+    const asked = slice.map(({ messageId, providerMessageId }, place) => ({ place, messageId, providerMessageId }));
+    const { rows } = await sql<{ place: number; id: string; eventId: string }>`
+      select place, found.*
+      from json_to_recordset(${JSON.stringify(asked)}::text::json) as asked (place int, "messageId" uuid, "providerMessageId" text),
+      lateral (
+        select id, event_id from rsvp_messages where id = "messageId"
+        union all
+        select id, event_id from rsvp_messages where "messageId" is null and provider_message_id = "providerMessageId"
+        limit 1
+      ) as found order by place`.execute(context.db);
+    for (const eventId of new Set(rows.map((row) => row.eventId))) {
+      const found = rows.filter((row) => row.eventId === eventId);
+      const known = found.map(({ place, id }) => ({ ...(slice[place] as Report), messageId: id }));
+      await context.writer.transact(eventId, async (transaction) => {
+        const stored = await loadMessages(
+          transaction.db,
+          known.map(({ messageId }) => messageId),
+        );
+        await applyReports(context, transaction, stored, known);
+      });
+    }
+  }
+}

@@ -1,0 +1,37 @@
+import { downloadTemplate, exportEndpoints, exportFormats, exportPeople, type Language } from '@guestlist/domain';
+import type { ExportFormat } from '@guestlist/sheets';
+import type { FastifyReply } from 'fastify';
+import type { WorkerPool } from '../../../base/workers/worker-pool';
+import { answerWith } from '../../../base/workers/written-file';
+import { readSetup } from '../../../core/events/event-store';
+import { packList } from '../../../core/list/packed-list';
+import type { Router } from '../../../core/router';
+import type { Services } from '../../../core/services';
+import type { exportTasks } from './tasks';
+
+/** Room for the ids of everyone in the largest event. */
+const PERSON_IDS_BYTES = 8 * 2 ** 20;
+
+export function exportRoutes(router: Router, { db, views }: Services, workers: WorkerPool<typeof exportTasks>): void {
+  async function send(
+    { eventId, language, reply }: { eventId: string; language: Language; reply: FastifyReply },
+    options: { format: ExportFormat; personIds?: string[] },
+  ): Promise<Buffer> {
+    const list = await packList(views, eventId);
+    const file = await workers.run('export', { list, language, ...options });
+    await db
+      .insertInto('listExports')
+      .values({ eventId, version: list.version })
+      .onConflict((row) => row.doNothing())
+      .execute();
+    return answerWith(reply, file, `guests.${options.format}`);
+  }
+
+  for (const format of exportFormats) router.serve(exportEndpoints[format], (context) => send(context, { format }));
+  router.serve(exportPeople, (context) => send(context, context.body), { bodyLimit: PERSON_IDS_BYTES });
+
+  router.serve(downloadTemplate, async ({ eventId, query: { format }, language, reply }) => {
+    const { fields } = await readSetup(db, eventId);
+    return answerWith(reply, await workers.run('template', { format, language, fields }), `template.${format}`);
+  });
+}

@@ -1,0 +1,73 @@
+import {
+  applyOperation,
+  draftOver,
+  EventList,
+  type Circumstances,
+  type Counts,
+  type ImportPlan,
+  type Intent,
+  type Party,
+  type PartyPlan,
+  type Refusal,
+  type Setup,
+} from '@guestlist/domain';
+import { operationOf } from '../../../core/list/apply-intents';
+
+/** The door waits for one chunk at most. An edit costs more to store than a new person. */
+const CHUNK_WEIGHT = 400;
+const EDIT_WEIGHT = 3;
+
+/** What one short transaction stores, as JSON. */
+export interface Chunk {
+  parties: string;
+  records: string;
+  /** Operations on parties that are on the list already. */
+  pending: string | null;
+}
+
+function inChunks(plans: PartyPlan[]): PartyPlan[][] {
+  const chunks: PartyPlan[][] = [];
+  let weight = Infinity;
+  for (const plan of plans) {
+    if (weight >= CHUNK_WEIGHT) {
+      chunks.push([]);
+      weight = 0;
+    }
+    chunks.at(-1)?.push(plan);
+    weight += plan.records.length + plan.intents.length * EDIT_WEIGHT;
+  }
+  return chunks;
+}
+
+/** Builds the plan's new parties by the same operations as any other, apart from the list. */
+export function buildChunks(
+  plan: ImportPlan,
+  setup: Setup,
+  circumstances: Circumstances,
+): { chunks: Chunk[]; counts: Counts } | { refusal: Refusal } {
+  const draft = draftOver(new EventList(setup));
+  let refusal: Refusal | undefined;
+  function apply(intent: Intent): Party | undefined {
+    const { outcome, parties } = applyOperation(draft, operationOf(intent, circumstances.now), circumstances);
+    if (outcome.status === 'refused') refusal ??= outcome.refusal;
+    return parties[0]?.after;
+  }
+  function build({ newParty }: PartyPlan): Party[] {
+    const party = newParty && apply({ kind: 'party.add', party: newParty, origin: 'import' });
+    // The operation seats companions with their guest, but the plan has settled every table already.
+    party?.companions.forEach((companion, at) => {
+      if (newParty?.companions[at]?.table === undefined) delete companion.table;
+    });
+    return party ? [party] : [];
+  }
+  plan.fields.intents.forEach(apply);
+  const chunks = inChunks(plan.parties).map((plans) => {
+    const intents = plans.flatMap((each) => each.intents);
+    return {
+      parties: JSON.stringify(plans.flatMap(build)),
+      records: JSON.stringify(plans.flatMap(({ records }) => records)),
+      pending: intents.length > 0 ? JSON.stringify(intents) : null,
+    };
+  });
+  return refusal ? { refusal } : { chunks, counts: draft.counts };
+}

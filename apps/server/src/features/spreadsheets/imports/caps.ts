@@ -1,0 +1,9 @@
+import type { Caps } from '../../../base/workers/worker-pool';
+import { importFailure } from './import-failure';
+
+/** What reading or writing one spreadsheet may cost. */
+export const sheetCaps: Caps = {
+  memoryMb: 1536,
+  seconds: 90,
+  failure: (code, limit) => importFailure(413, code, limit),
+};

@@ -1,0 +1,170 @@
+import {
+  limits,
+  type Author,
+  type Counts,
+  type ImportChoices,
+  type ImportPreview,
+  type PastImport,
+} from '@guestlist/domain';
+import { failure } from '../../../base/http/http-error';
+import { refusalFailure } from '../../../base/http/refusal-failure';
+import { letOthersIn } from '../../../base/long-work';
+import { unpack } from '../../../base/workers/packing';
+import type { WorkerPool } from '../../../base/workers/worker-pool';
+import { applyIntents } from '../../../core/list/apply-intents';
+import type { ListTransaction } from '../../../core/list/list-transaction';
+import { packList } from '../../../core/list/packed-list';
+import type { Services } from '../../../core/services';
+import { applyNextEdits, finishImport } from './finish-import';
+import { importFailure } from './import-failure';
+import { describeImport, findImport, importsOf, readHistory, revisionOf, type ImportRow } from './past-imports';
+import { StagedBatch } from './staged-batch';
+import type { PlanInput, PreparedImport, importTasks } from './tasks';
+import { updateUpload, type Upload } from './uploads';
+
+export interface ImportRequest {
+  eventId: string;
+  author: Author;
+  upload: Upload;
+  choices: ImportChoices;
+}
+
+/** One try at an import: planned at one revision, and void at any other. */
+interface Attempt extends ImportRequest {
+  revision: number;
+  startedAt: number;
+  batch: StagedBatch;
+  prepared: PreparedImport;
+}
+
+function sum(a: Counts, b: Counts): Counts {
+  const total = { ...a };
+  for (const key of Object.keys(total) as (keyof Counts)[]) total[key] += b[key];
+  return total;
+}
+
+export class Importer {
+  constructor(
+    private readonly services: Services,
+    private readonly workers: WorkerPool<typeof importTasks>,
+  ) {}
+
+  async preview(eventId: string, { bytes }: Upload, choices: ImportChoices): Promise<ImportPreview> {
+    const target = await this.readTarget(eventId, await importsOf(this.services.db, eventId));
+    const preview = await this.workers.run('preview', { bytes, choices, ...target });
+    return { ...preview, parties: await unpack(preview.parties) };
+  }
+
+  /** Of imports that race, one is published and the others are planned again on top of it, so nobody is doubled. */
+  async import(request: ImportRequest): Promise<{ done: PastImport; prepared?: PreparedImport }> {
+    const { db, now } = this.services;
+    const { eventId, author, upload, choices } = request;
+    for (;;) {
+      const imports = await importsOf(db, eventId);
+      const target = await this.readTarget(eventId, imports);
+      const repeated = imports.find(({ id }) => id === upload.id);
+      if (repeated) return { done: describeImport(repeated) };
+      const batch = new StagedBatch(eventId);
+      const circumstances = { author, now: now(), version: batch.placeholder };
+      const prepared = await this.workers.run('prepare', { bytes: upload.bytes, choices, ...target, circumstances });
+      if (prepared.people === 0) throw importFailure(400, 'no_guests');
+      const row = await this.attempt({
+        ...request,
+        revision: revisionOf(imports),
+        startedAt: circumstances.now,
+        batch,
+        prepared,
+      });
+      if (row) return { done: describeImport(row), prepared };
+    }
+  }
+
+  async undo(eventId: string, id: string, author: Author): Promise<PastImport> {
+    const { db, writer } = this.services;
+    const read = async (): Promise<ImportRow> =>
+      (await findImport(db, eventId, id)) ?? Promise.reject(failure(404, 'not_found'));
+    await writer.transact(eventId, ({ db: locked, now }) =>
+      locked
+        .updateTable('imports')
+        .set({ undoneAt: new Date(now), undoneById: author.id, undoneByName: author.displayName, unfinished: true })
+        .where('eventId', '=', eventId)
+        .where('id', '=', id)
+        .where('undoneAt', 'is', null)
+        .execute(),
+    );
+    await finishImport(this.services, await read());
+    return describeImport(await read());
+  }
+
+  private async readTarget(eventId: string, imports: ImportRow[]): Promise<Pick<PlanInput, 'list' | 'history'>> {
+    for (const row of imports) if (row.unfinished) await finishImport(this.services, row);
+    const history = await readHistory(this.services.db, eventId, imports);
+    return { history, list: await packList(this.services.views, eventId) };
+  }
+
+  /** Undefined if another import or an undo came first. */
+  private async attempt(attempt: Attempt): Promise<ImportRow | undefined> {
+    const { db, now, writer } = this.services;
+    const { eventId, upload, batch, prepared } = attempt;
+    const steps = prepared.chunks.length + prepared.chunks.filter(({ pending }) => pending).length;
+    let done = 0;
+    const advance = (within = db): Promise<void> =>
+      updateUpload(within, eventId, upload.id, { progress: ++done / steps });
+    await batch.open(db, now());
+    let row: ImportRow | undefined;
+    try {
+      for (const [position, chunk] of prepared.chunks.entries()) {
+        await db.transaction().execute(async (transaction) => {
+          await batch.add(transaction, position, chunk, now());
+          await advance(transaction);
+        });
+        await letOthersIn();
+      }
+      row = await writer.transact(eventId, (transaction) => publish(transaction, attempt));
+    } finally {
+      // Should this fail too, the sweep clears the batch.
+      if (!row) await batch.discard(db).catch(() => undefined);
+    }
+    if (row?.unfinished) await finishImport(this.services, row, advance);
+    return row;
+  }
+}
+
+/** The import's one deciding commit. It shows the new parties, and binds the server to apply all the edits. */
+async function publish(transaction: ListTransaction, attempt: Attempt): Promise<ImportRow | undefined> {
+  const { db, draft, eventId, version } = transaction;
+  const { author, upload, batch, prepared, startedAt } = attempt;
+  const { tally, fields, counts, chunks } = prepared;
+  if (revisionOf(await importsOf(db, eventId)) !== attempt.revision) return undefined;
+  const limit = limits.peoplePerEvent;
+  if (draft.counts.total + tally.added > limit) throw refusalFailure({ code: 'too_many_people', limit });
+  await applyIntents(transaction, author, fields.intents, startedAt);
+  if (draft.setup.staffNames[author.id] !== author.displayName) {
+    draft.setup = { ...draft.setup, staffNames: { ...draft.setup.staffNames, [author.id]: author.displayName } };
+  }
+  draft.counts = sum(draft.counts, counts);
+  await batch.publish(db, version);
+  transaction.markChanged();
+  if (prepared.isOwnExport) await db.deleteFrom('listExports').where('eventId', '=', eventId).execute();
+  await updateUpload(db, eventId, upload.id, { bytes: null });
+  const row = await db
+    .insertInto('imports')
+    .values({
+      eventId,
+      id: upload.id,
+      placeholder: batch.placeholder,
+      fileName: upload.fileName,
+      authorId: author.id,
+      authorName: author.displayName,
+      createdAt: new Date(startedAt),
+      version,
+      tally: JSON.stringify(tally),
+      fields: JSON.stringify(fields.imported),
+      spared: 0,
+      unfinished: chunks.filter(({ pending }) => pending).length > 1,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await applyNextEdits(transaction, row);
+  return row;
+}
