@@ -31,14 +31,33 @@ export interface ReadOptions {
 export type ReadResult =
   { ok: true; reading: Reading; marked: () => MarkedSheet[] } | { ok: false; failure: ReadingFailure };
 
-/** Reads a workbook, a delimited file or pasted text. The same bytes and choices always give the same reading. */
+/** A file that was parsed once, to be read again after each correction. */
+export interface OpenedList {
+  read(options: ReadOptions): ReadResult;
+}
+
+/** Opens a workbook, a delimited file or pasted text. The same bytes and options always give the same reading. */
+export async function openGuestList(bytes: Uint8Array): Promise<OpenedList> {
+  const file = await readGrids(bytes).catch(refusal);
+  return {
+    read(options) {
+      if ('failure' in file) return file;
+      try {
+        return { ok: true, reading: readSheets(file, options), marked: () => [] };
+      } catch (error) {
+        return refusal(error);
+      }
+    },
+  };
+}
+
 export async function readGuestList(bytes: Uint8Array, options: ReadOptions): Promise<ReadResult> {
-  try {
-    return { ok: true, reading: readSheets(await readGrids(bytes), options), marked: () => [] };
-  } catch (error) {
-    if (error instanceof Unreadable) return { ok: false, failure: error.failure };
-    throw error;
-  }
+  return (await openGuestList(bytes)).read(options);
+}
+
+function refusal(error: unknown): { ok: false; failure: ReadingFailure } {
+  if (error instanceof Unreadable) return { ok: false, failure: error.failure };
+  throw error;
 }
 
 function readSheets(grids: Grid[], { country, choices = {} }: ReadOptions): Reading {
