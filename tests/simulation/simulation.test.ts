@@ -1,6 +1,6 @@
 import { everyoneIn, type Changes, type Party } from '@guestlist/domain';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { Queue } from '../../packages/client/src/replica/queue';
+import { KeptWork } from '../../packages/client/src/outbox/kept-work';
 import { ReplicaDisk } from '../../packages/client/src/replica/replica-disk';
 import { simulate } from './simulate';
 import { openWorldDatabase, VirtualServer } from './world/virtual-server';
@@ -46,7 +46,7 @@ test('it catches a planted cursor on the time of the last update', async () => {
 });
 
 test('it catches planted devices that send nothing again after a restore', async () => {
-  vi.spyOn(Queue.prototype, 'reopen').mockReturnValue({});
+  vi.spyOn(KeptWork.prototype, 'resendAfterReset').mockReturnValue({});
   await expect(simulateSeveral()).rejects.toThrow(/^Seed \d failed/);
 });
 

@@ -23,7 +23,7 @@ test('after a restore the devices bring every check-in back, and one on a lost w
   await world.server.restore();
   await world.server.start();
   await pass(10_000);
-  expect(bruno.app.state).toMatchObject({ pending: 1, waiting: 1, counts: { present: 12 } });
+  expect(bruno.app.state).toMatchObject({ pending: 1, blocked: 1, counts: { present: 12 } });
   rita.wire.reconnect();
   await pass();
   expect(await entries()).toEqual(before);

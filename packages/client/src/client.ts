@@ -2,6 +2,7 @@ import { signIn, signOut, type Endpoint, type Language, type SessionGrant, type 
 import { EventDirectory } from './account/event-directory';
 import { Session } from './account/session';
 import { Http, type Answer, type Call } from './api/http';
+import { pendingByEvent } from './outbox/stored-operations';
 import type { Platform, TabNews } from './platform';
 import { keys } from './replica/keys';
 import { loadDeviceId } from './sync/device-id';
@@ -9,7 +10,6 @@ import { DoorClock } from './sync/door-clock';
 import { EventSync } from './sync/event-sync';
 import { handInLeftBehind } from './sync/hand-in';
 import { RetryingTask } from './sync/retrying-task';
-import { storedWork } from './sync/stored-work';
 
 export interface ClientOptions {
   platform: Platform;
@@ -26,7 +26,7 @@ interface SignedIn {
   events: Map<string, EventSync>;
 }
 
-/** A device's whole link to one server. Both front ends, the tests and the simulation use this same code. */
+/** All that a device does with one server. Both front ends, the tests and the simulation use this same code. */
 export class Client {
   readonly platform: Platform;
   readonly serverUrl: string;
@@ -38,7 +38,7 @@ export class Client {
   private signedIn: SignedIn | undefined;
   private loadedDeviceId: Promise<string> | undefined;
   private wiped = Promise.resolve();
-  private readonly courier: RetryingTask;
+  private readonly handingIn: RetryingTask;
   private readonly unsubscribes: ((() => void) | undefined)[];
 
   constructor({ platform, serverUrl, language, atDoor = false }: ClientOptions) {
@@ -47,17 +47,17 @@ export class Client {
     this.serverUrl = serverUrl;
     this.session = new Session(new Http(platform, serverUrl, language), platform);
     this.doorClock = new DoorClock(platform.clock, platform.storage);
-    this.courier = new RetryingTask(platform.clock, () => this.ready.then(() => handInLeftBehind(this)));
+    this.handingIn = new RetryingTask(platform.clock, () => this.ready.then(() => handInLeftBehind(this)));
     this.unsubscribes = [
-      platform.tabs?.listen((news) => this.hear(news)),
+      platform.tabs?.listen((news) => this.followTab(news)),
       platform.network.onReconnect(() => void this.reconnect()),
       this.session.state.subscribe(({ user, expired }, before) => {
         if (user?.id !== this.signedIn?.user.id) this.switchTo(user);
         else if (before.expired && !expired) void this.resume();
       }),
     ];
-    this.ready = this.doorClock.restore().then(() => this.session.restore());
-    void this.courier.run();
+    this.ready = this.doorClock.load().then(() => this.session.load());
+    void this.handingIn.run();
   }
 
   /** Calls any endpoint as the signed-in user. It needs a connection, and throws `ApiError`. */
@@ -78,7 +78,7 @@ export class Client {
   async signOut(): Promise<void> {
     const told = this.call(signOut, {}).catch(() => undefined);
     await this.session.forget();
-    void this.courier.run();
+    void this.handingIn.run();
     await Promise.all([this.wiped, told]);
   }
 
@@ -95,7 +95,7 @@ export class Client {
 
   /** How many operations on this device have not reached the server, by event id. */
   async unsentWork(): Promise<Map<string, number>> {
-    const work = await storedWork(this.platform.storage, this.current().user.id);
+    const work = await pendingByEvent(this.platform.storage, this.current().user.id);
     return new Map([...work].filter(([, unsent]) => unsent > 0));
   }
 
@@ -105,7 +105,7 @@ export class Client {
 
   close(): void {
     for (const unsubscribe of this.unsubscribes) unsubscribe?.();
-    this.courier.stop();
+    this.handingIn.stop();
     this.closeEvents();
   }
 
@@ -114,9 +114,9 @@ export class Client {
     return this.signedIn;
   }
 
-  private hear(news: TabNews): void {
+  private followTab(news: TabNews): void {
     if (news.type === 'session') void this.session.follow();
-    else if (news.userId === this.signedIn?.user.id) void this.event(news.eventId).hear(news);
+    else if (news.userId === this.signedIn?.user.id) void this.event(news.eventId).followTab(news);
   }
 
   private async reconnect(): Promise<void> {
@@ -128,10 +128,10 @@ export class Client {
   /** Work from an earlier visit or a closed tab goes out without being looked for, as does any that a restore lost. */
   private async resume(): Promise<void> {
     const { signedIn } = this;
-    void this.courier.run();
+    void this.handingIn.run();
     if (!signedIn) return;
     for (const event of signedIn.events.values()) void event.resume();
-    for (const eventId of (await storedWork(this.platform.storage, signedIn.user.id)).keys()) {
+    for (const eventId of (await pendingByEvent(this.platform.storage, signedIn.user.id)).keys()) {
       if (this.signedIn === signedIn && !signedIn.events.has(eventId)) void this.event(eventId).resume();
     }
   }

@@ -15,7 +15,7 @@ export interface DirectoryState {
 /** A user's events, kept on the device so that they can be opened offline. */
 export class EventDirectory {
   readonly state = createStore<DirectoryState>(() => ({}));
-  private readonly restored: Promise<void>;
+  private readonly loaded: Promise<void>;
   private closed = false;
 
   constructor(
@@ -23,11 +23,11 @@ export class EventDirectory {
     private readonly session: Session,
     private readonly storage: DeviceStorage,
   ) {
-    this.restored = this.restore();
+    this.loaded = this.load();
   }
 
   async refresh(): Promise<void> {
-    await this.restored;
+    await this.loaded;
     try {
       const { events } = await this.session.callAs(this.userId, listEvents, {});
       if (this.closed) return;
@@ -44,7 +44,7 @@ export class EventDirectory {
     this.closed = true;
   }
 
-  private async restore(): Promise<void> {
+  private async load(): Promise<void> {
     const [stored] = await this.storage.read(keys.events(this.userId)).catch(() => []);
     if (stored) this.state.setState({ events: JSON.parse(stored[1]) as EventSummary[] });
   }

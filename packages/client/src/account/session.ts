@@ -8,7 +8,7 @@ export interface SessionState {
   /** False until the vault has been read. */
   restored: boolean;
   user?: User;
-  /** The server wants a new sign-in. The device's lists stay usable, and its queues wait. */
+  /** The server wants a new sign-in. The device's lists stay usable, and its outboxes wait. */
   expired: boolean;
 }
 
@@ -25,7 +25,7 @@ export class Session {
     private readonly platform: Pick<Platform, 'vault' | 'tabs'>,
   ) {}
 
-  async restore(): Promise<void> {
+  async load(): Promise<void> {
     this.hold(await this.stored());
   }
 

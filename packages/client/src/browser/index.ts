@@ -30,7 +30,7 @@ function browserTabs(name: string): Tabs {
   };
 }
 
-/** Pages that use one `name` share a sign-in and a queue: the manager and the app do. */
+/** Pages that use one `name` share a sign-in and an outbox: the manager and the app do. */
 export function browserPlatform(name = 'guestlist'): Platform {
   const storage = indexedDbStorage(name);
   return {

@@ -13,7 +13,7 @@ export class NoticeBoard {
     this.notices = records.map(([, text]) => JSON.parse(text) as Notice);
   }
 
-  pin(notice: Notice): StorageWrite {
+  add(notice: Notice): StorageWrite {
     this.notices = [...this.notices.filter(({ id }) => id !== notice.id), notice];
     return this.storing([notice]);
   }

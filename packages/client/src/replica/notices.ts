@@ -15,7 +15,7 @@ import {
   type Setup,
 } from '@guestlist/domain';
 import { refusalText, remarkText } from '@guestlist/messages/refusals';
-import type { Queue, QueueItem } from './queue';
+import type { OutboxItem } from '../outbox/outbox';
 
 /** Something that the user learns after the fact. It stays on the device until they dismiss it. */
 export type Notice = { id: string; personId?: string; personName?: string } & (
@@ -38,13 +38,16 @@ export function remarkNotice(list: EventList | undefined, deviceOpId: string, re
 }
 
 /** This device's check-ins that another door's turned out to precede, in whichever order the two synced. */
-export function newRepeatsIn(parties: Party[], list: EventList, queue: Queue): { item: QueueItem; notice: Notice }[] {
-  if (queue.open.size + queue.landed.size === 0) return [];
+export function newRepeatsIn(
+  parties: Party[],
+  list: EventList,
+  findOwn: (deviceOpId: string) => OutboxItem | undefined,
+): { item: OutboxItem; notice: Notice }[] {
   return parties.flatMap(everyoneIn).flatMap((person) =>
     presenceOf(person).repeated.flatMap((entry) => {
-      const item = queue.find(entry.id);
+      const item = findOwn(entry.id);
       const first = checkInBefore(person, entry);
-      if (item?.operation.kind !== 'attendance' || item.operation.anyway || item.told || entry.paper || !first)
+      if (item?.operation.kind !== 'attendance' || item.operation.anyway || item.recovery.told || entry.paper || !first)
         return [];
       const by = staffName(list.setup, first.by);
       const remark: Remark = { code: 'already_checked_in', personId: person.id, at: first.at, by };

@@ -7,9 +7,9 @@ interface Page {
   after?: string;
 }
 
-interface Link {
+interface Step {
   changes: Changes;
-  previous?: Link;
+  previous?: Step;
 }
 
 /**
@@ -32,17 +32,17 @@ export class PageLog {
       byStart.set(after, [...(byStart.get(after) ?? []), changes]);
     }
     this.length = records.length;
-    const links: Link[] = (byStart.get(undefined) ?? []).map((changes) => ({ changes }));
-    let furthest: Link | undefined;
-    for (const link of links) {
-      const { cursor, version } = link.changes;
-      if (version >= (furthest?.changes.version ?? 0)) furthest = link;
-      links.push(...(byStart.get(cursor) ?? []).map((changes) => ({ changes, previous: link })));
+    const steps: Step[] = (byStart.get(undefined) ?? []).map((changes) => ({ changes }));
+    let furthest: Step | undefined;
+    for (const step of steps) {
+      const { cursor, version } = step.changes;
+      if (version >= (furthest?.changes.version ?? 0)) furthest = step;
+      steps.push(...(byStart.get(cursor) ?? []).map((changes) => ({ changes, previous: step })));
       byStart.delete(cursor);
     }
-    this.hasStrays = links.length < records.length;
+    this.hasStrays = steps.length < records.length;
     const chain: Changes[] = [];
-    for (let link = furthest; link; link = link.previous) chain.push(link.changes);
+    for (let step = furthest; step; step = step.previous) chain.push(step.changes);
     return chain.reverse();
   }
 

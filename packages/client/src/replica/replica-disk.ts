@@ -6,7 +6,7 @@ const REPAIR_EVERY_MS = 30_000;
 /** A replica's writes, and whether any has been lost. */
 export class ReplicaDisk {
   private failedAt: number | undefined;
-  /** Left on disk, a settled operation would show again at the next start. */
+  /** Left on disk, a finished operation would show again at the next start. */
   private readonly lostRemovals = new Set<string>();
 
   constructor(

@@ -1,7 +1,8 @@
 import { countsOf, noCounts, type Counts, type EventList, type Role, type Setup } from '@guestlist/domain';
+import type { Outbox } from '../outbox/outbox';
+import { isPending } from '../outbox/stored-operations';
 import type { ConfirmedList } from './confirmed-list';
 import type { Notice } from './notices';
-import { isUndelivered, type Queue } from './queue';
 
 export interface ReplicaState {
   /** False until the device's storage has been read. */
@@ -23,7 +24,7 @@ export interface ReplicaState {
   /** Operations that the confirmed list does not hold yet, apart from those handed in. */
   pending: number;
   /** Of those, the ones that name someone the server does not have yet. */
-  waiting: number;
+  blocked: number;
   /** Operations that the server holds for the producer to accept, because their author could no longer get in. */
   handedIn: number;
   notices: readonly Notice[];
@@ -46,7 +47,7 @@ export function initialState(): ReplicaState {
     version: 0,
     pendingParties: new Set(),
     pending: 0,
-    waiting: 0,
+    blocked: 0,
     handedIn: 0,
     notices: [],
     storageFailed: false,
@@ -56,9 +57,9 @@ export function initialState(): ReplicaState {
   };
 }
 
-export function stateOf({ layers, position }: ConfirmedList, queue: Queue): Partial<ReplicaState> {
-  const open = [...queue.open.values()];
-  const pending = open.filter(isUndelivered);
+export function stateOf({ layers, position }: ConfirmedList, outbox: Outbox): Partial<ReplicaState> {
+  const items = outbox.items();
+  const pending = items.filter(isPending);
   return {
     list: layers?.list,
     setup: layers?.list.setup,
@@ -69,7 +70,7 @@ export function stateOf({ layers, position }: ConfirmedList, queue: Queue): Part
     updatedAt: position?.updatedAt,
     pendingParties: layers?.pendingParties ?? new Set(),
     pending: pending.length,
-    waiting: pending.filter(({ progress }) => progress === 'waiting').length,
-    handedIn: open.filter(({ handedIn }) => handedIn).length,
+    blocked: pending.filter(({ progress }) => progress === 'blocked').length,
+    handedIn: items.filter(({ recovery }) => recovery.handedIn).length,
   };
 }

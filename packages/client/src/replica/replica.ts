@@ -12,24 +12,28 @@ import {
   type User,
 } from '@guestlist/domain';
 import { createStore } from 'zustand/vanilla';
+import { dependingOn } from '../outbox/effects';
+import { KeptWork } from '../outbox/kept-work';
+import { Outbox, type OutboxItem } from '../outbox/outbox';
+import { savingReceipt } from '../outbox/receipt';
+import { saving } from '../outbox/stored-operations';
 import type { Platform, StorageWrite } from '../platform';
 import type { DoorClock } from '../sync/door-clock';
 import { ConfirmedList } from './confirmed-list';
 import { keys } from './keys';
 import { NoticeBoard } from './notice-board';
 import { newRepeatsIn, refusalNotice, remarkNotice } from './notices';
-import { Queue, saving, type QueueItem } from './queue';
-import { keepingReceipt } from './receipt';
 import { ReplicaDisk } from './replica-disk';
 import { initialState, stateOf, type ReplicaState } from './replica-state';
 
 export type Submission =
   { status: 'saved'; operations: Operation[] } | { status: 'refused'; refusal: Refusal } | { status: 'not_saved' };
 
-/** One user's copy of one event on this device: list, queue and notices. It knows nothing of the network. */
+/** One user's copy of one event on this device: list, outbox and notices. It knows nothing of the network. */
 export class Replica {
   readonly state = createStore<ReplicaState>(initialState);
-  readonly queue: Queue;
+  readonly outbox: Outbox;
+  readonly kept: KeptWork;
   readonly confirmed: ConfirmedList;
   private readonly board: NoticeBoard;
   private readonly disk: ReplicaDisk;
@@ -42,22 +46,23 @@ export class Replica {
     private readonly clock: DoorClock,
   ) {
     this.confirmed = new ConfirmedList(keys.list(user.id, eventId));
-    this.queue = new Queue(keys.queue(user.id, eventId));
+    this.outbox = new Outbox(keys.operations(user.id, eventId));
+    this.kept = new KeptWork(this.outbox);
     this.board = new NoticeBoard(keys.notices(user.id, eventId));
     this.disk = new ReplicaDisk(platform, (storageFailed) => this.state.setState({ storageFailed }));
   }
 
   async open(): Promise<void> {
-    const { confirmed, queue, board } = this;
-    const [pages = [], queued = [], notices = []] = await this.disk.read(confirmed.prefix, queue.prefix, board.prefix);
+    const { confirmed, outbox, board } = this;
+    const [pages = [], stored = [], notices = []] = await this.disk.read(confirmed.prefix, outbox.prefix, board.prefix);
     board.load(notices);
-    this.commit([confirmed.load(pages), this.loadQueue(queued)], { opened: true });
+    this.saveAndShow([confirmed.load(pages), this.loadOperations(stored)], { opened: true });
   }
 
-  /** Takes up what another tab has queued. */
-  async adoptQueue(): Promise<void> {
-    const [queued = []] = await this.disk.read(this.queue.prefix);
-    this.commit([this.loadQueue(queued)]);
+  /** Takes up what another tab has put in the outbox. */
+  async reloadOutbox(): Promise<void> {
+    const [stored = []] = await this.disk.read(this.outbox.prefix);
+    this.saveAndShow([this.loadOperations(stored)]);
   }
 
   /** Shows operations at once, all or none, and resolves when they are on disk. */
@@ -71,7 +76,7 @@ export class Replica {
       if (outcome.status === 'refused') return outcome;
     }
     const items = operations.map((each) =>
-      this.queue.add(each, isDoorWork(each, list) ? list.setup.endsAt : undefined),
+      this.outbox.add(each, isDoorWork(each, list) ? { keptFrom: list.setup.endsAt } : {}),
     );
     layers.lay(draft);
     const saved = this.disk.save(saving(items));
@@ -80,29 +85,31 @@ export class Replica {
       for (const item of items) item.progress = 'unsent';
       return { status: 'saved', operations };
     }
-    this.queue.drop(items);
-    this.commit([]);
+    this.outbox.remove(items);
+    this.saveAndShow([]);
     return { status: 'not_saved' };
   }
 
   /** Takes in confirmed changes that follow any of these cursors. False if the list is at none of them. */
   receive({ receipt, ...changes }: Changes, follows: readonly (string | undefined)[]): boolean {
-    const { confirmed, queue } = this;
+    const { confirmed, outbox, kept } = this;
     if (!confirmed.fits(changes, follows)) return false;
-    const writes = [changes.reset ? queue.reopen() : {}, confirmed.take(changes)];
+    const writes = [changes.reset ? kept.resendAfterReset() : {}, confirmed.take(changes)];
     if (receipt !== undefined && (changes.reset || !this.receipt)) {
-      this.receipt = keepingReceipt(this.user.id, this.eventId, { secret: receipt, role: changes.role });
+      this.receipt = savingReceipt(this.user.id, this.eventId, { secret: receipt, role: changes.role });
       writes.push(this.receipt);
     }
     const list = confirmed.layers?.list;
     const bringsErasure =
       changes.setup?.erasure ?? changes.guests.some((party) => everyoneIn(party).some(({ erased }) => erased));
-    if (list && bringsErasure) writes.push(queue.forgetErased(list), this.board.forgetErased(list));
-    for (const { item, notice } of list ? newRepeatsIn(changes.guests, list, queue) : []) {
-      item.told = true;
-      writes.push(saving([item]), this.board.pin(notice));
+    if (list && bringsErasure) writes.push(kept.forgetErased(list), this.board.forgetErased(list));
+    const findOwn = (id: string): OutboxItem | undefined => outbox.find(id) ?? kept.find(id);
+    const repeats = list && outbox.size + kept.size > 0 ? newRepeatsIn(changes.guests, list, findOwn) : [];
+    for (const { item, notice } of repeats) {
+      item.recovery.told = true;
+      writes.push(saving([item]), this.board.add(notice));
     }
-    this.commit(writes, { accessEnded: false });
+    this.saveAndShow(writes, { accessEnded: false });
     this.repairDisk();
     return true;
   }
@@ -114,8 +121,8 @@ export class Replica {
     this.repairDisk();
   }
 
-  /** Takes in the server's answers to operations from the queue. */
-  settle(answers: [QueueItem, Outcome][]): void {
+  /** Takes in the server's answers to operations from the outbox. */
+  takeOutcomes(answers: [OutboxItem, Outcome][]): void {
     const writes: StorageWrite[] = [];
     const { layers } = this.confirmed;
     const list = layers?.list;
@@ -123,30 +130,31 @@ export class Replica {
     for (const [item, outcome] of answers) {
       const { operation } = item;
       if (outcome.status === 'applied') {
-        item.progress = { acknowledgedAt: outcome.version };
+        item.progress = { acknowledged: outcome.version };
         // A repeated check-in is noticed from the rows instead, and an edit sent again was remarked on the first time.
-        const remarks = item.delivered ? [] : (outcome.remarks ?? []);
+        const remarks = item.recovery.delivered ? [] : (outcome.remarks ?? []);
         for (const remark of remarks.filter(({ code }) => code !== 'already_checked_in')) {
-          writes.push(this.board.pin(remarkNotice(list, operation.deviceOpId, remark)));
+          writes.push(this.board.add(remarkNotice(list, operation.deviceOpId, remark)));
         }
-      } else if (mayYetApply(outcome)) item.progress = 'waiting';
+      } else if (mayYetApply(outcome)) item.progress = 'blocked';
       else {
-        const dependants = outcome.refusal.code === 'id_taken' ? [] : this.queue.dependingOn(operation, exists);
-        writes.push(this.queue.drop([item, ...dependants]));
-        writes.push(this.board.pin(refusalNotice(list, operation, outcome.refusal)));
+        const dependants =
+          outcome.refusal.code === 'id_taken' ? [] : dependingOn(operation, this.outbox.items(), exists);
+        writes.push(this.outbox.remove([item, ...dependants]));
+        writes.push(this.board.add(refusalNotice(list, operation, outcome.refusal)));
         for (const each of dependants) {
-          writes.push(this.board.pin(refusalNotice(list, each.operation, { code: 'unknown_person' })));
+          writes.push(this.board.add(refusalNotice(list, each.operation, { code: 'unknown_person' })));
         }
       }
     }
-    // Laying a long queue over the list again is costly, and acknowledgements that the list has yet to reach change nothing.
+    // Laying a long outbox over the list again is costly, and acknowledgements that the list has yet to reach change nothing.
     const { version = Infinity } = this.confirmed.position ?? {};
     const areAhead = answers.every(([, outcome]) => outcome.status === 'applied' && outcome.version > version);
-    if (writes.length > 0 || !areAhead) this.commit(writes);
+    if (writes.length > 0 || !areAhead) this.saveAndShow(writes);
   }
 
-  /** Stores changes to the queue or the notices, and shows the list as it now is. */
-  commit(writes: StorageWrite[], also: Partial<ReplicaState> = {}): void {
+  /** Stores changes to the outbox or the notices, and shows the list as it now is. */
+  saveAndShow(writes: StorageWrite[], also: Partial<ReplicaState> = {}): void {
     void this.disk.save(...writes, this.rebase());
     this.publish(also);
   }
@@ -156,7 +164,7 @@ export class Replica {
     this.publish();
   }
 
-  /** Removes the list from the device. The queue stays, and so do refusals: they are work that did not land. */
+  /** Removes the list from the device. The outbox stays, and so do refusals: they are work that did not land. */
   async wipe(also: Partial<ReplicaState>): Promise<void> {
     const writes = [this.confirmed.wipe(), this.board.remove((notice) => 'remark' in notice), this.rebase()];
     this.publish(also);
@@ -164,25 +172,25 @@ export class Replica {
   }
 
   private repairDisk(): void {
-    const { confirmed, queue, board, receipt = {} } = this;
+    const { confirmed, kept, board, receipt = {} } = this;
     if (!confirmed.position?.complete) return;
-    void this.disk.repair(() => [confirmed.snapshot(), saving(queue.saved()), board.storing(), receipt]);
+    void this.disk.repair(() => [confirmed.snapshot(), saving(kept.withOutbox()), board.storing(), receipt]);
   }
 
-  private loadQueue(records: [string, string][]): StorageWrite {
-    return this.queue.load(records, this.confirmed.position?.version ?? 0, this.clock.now());
+  private loadOperations(records: [string, string][]): StorageWrite {
+    return this.kept.load(records, this.confirmed.position?.version ?? 0, this.clock.now());
   }
 
-  /** Closes what has landed, lays the rest over the confirmed list, and wakes what no longer has to wait. */
+  /** Takes what has landed out of the outbox, lays the rest over the confirmed list, and unblocks what now applies. */
   private rebase(): StorageWrite {
     const { layers, position } = this.confirmed;
     layers?.confirm();
-    const landing = this.queue.land(layers?.list, position?.version ?? 0);
-    const items = [...this.queue.open.values()];
+    const landing = this.kept.takeLanded(layers?.list, position?.version ?? 0);
+    const items = this.outbox.items();
     const operations = items.map(({ operation }) => operation);
     for (const [index, outcome] of layers?.replay(operations, this.circumstances()).entries() ?? []) {
       const item = items[index];
-      const hasNews = item?.progress === 'waiting' && item.sentFrom !== position?.cursor;
+      const hasNews = item?.progress === 'blocked' && item.sentFrom !== position?.cursor;
       if (hasNews && !mayYetApply(outcome)) item.progress = 'unsent';
     }
     return landing;
@@ -196,6 +204,6 @@ export class Replica {
 
   private publish(also: Partial<ReplicaState> = {}): void {
     const revision = this.state.getState().revision + 1;
-    this.state.setState({ ...stateOf(this.confirmed, this.queue), notices: this.board.notices, revision, ...also });
+    this.state.setState({ ...stateOf(this.confirmed, this.outbox), notices: this.board.notices, revision, ...also });
   }
 }

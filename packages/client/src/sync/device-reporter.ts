@@ -1,20 +1,21 @@
-import { DEVICE_REPORTS_EVERY_MS, reportDevice, type DeviceReport } from '@guestlist/domain';
-import type { EventLink } from './event-link';
+import { DEVICE_REPORTS_EVERY_MS, reportDevice } from '@guestlist/domain';
+import type { DeviceStatus } from './device-status';
+import type { EventRequests } from './event-requests';
 import type { RetryingTask } from './retrying-task';
 import type { SyncContext } from './sync-context';
 
-/** Tells the producer where a door device stands: regularly while it is in use, and at once when there is good news. */
+/** Reports a door device's status: regularly while it is in use, and at once when there is good news. */
 export class DeviceReporter {
   private readonly task: RetryingTask;
-  private reported: Omit<DeviceReport, 'deviceId'> | undefined;
+  private reported: DeviceStatus | undefined;
   private cancelTimer: (() => void) | undefined;
 
   constructor(
     private readonly context: SyncContext,
-    private readonly link: EventLink,
+    private readonly requests: EventRequests,
     private readonly isDoorDevice: () => boolean,
   ) {
-    this.task = link.task(() => this.send());
+    this.task = requests.task(() => this.send());
   }
 
   get hasReported(): boolean {
@@ -37,19 +38,19 @@ export class DeviceReporter {
   }
 
   /** A count that rises with each tap and falls again is left to the next regular report. */
-  noticeChange(): void {
+  reportIfNews(): void {
     const { reported } = this;
     if (!this.isDoorDevice() || (!reported && !this.cancelTimer)) return;
-    const { readyOffline, waiting } = this.link.standing();
+    const { readyOffline, waiting } = this.requests.deviceStatus();
     if (readyOffline !== reported?.readyOffline || (waiting === 0 && reported.waiting > 0)) void this.report();
   }
 
   private async send(): Promise<void> {
     if (!this.isDoorDevice()) return;
-    this.reported = this.link.standing();
+    this.reported = this.requests.deviceStatus();
     const deviceId = await this.context.deviceId();
-    await this.link.call(reportDevice, {
-      params: { eventId: this.link.eventId },
+    await this.requests.call(reportDevice, {
+      params: { eventId: this.requests.eventId },
       body: { deviceId, ...this.reported },
     });
   }

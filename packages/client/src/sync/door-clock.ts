@@ -16,7 +16,7 @@ export class DoorClock {
     this.anchor = this.anchorAt(clock.wall());
   }
 
-  async restore(): Promise<void> {
+  async load(): Promise<void> {
     const [saved] = await this.storage.read(keys.clockOffset).catch(() => []);
     this.savedOffset = Number(saved?.[1] ?? 0);
     this.anchor = this.anchorAt(this.clock.wall() + this.savedOffset);

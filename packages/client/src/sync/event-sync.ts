@@ -3,19 +3,19 @@ import {
   pullChanges,
   pushOperations,
   type Changes,
-  type DeviceReport,
   type Intent,
   type Operation,
   type User,
 } from '@guestlist/domain';
+import { isPending } from '../outbox/stored-operations';
 import type { EventNews } from '../platform';
-import { isUndelivered } from '../replica/queue';
 import { Replica, type Submission } from '../replica/replica';
 import { DeviceReporter } from './device-reporter';
-import { EventLink } from './event-link';
+import type { DeviceStatus } from './device-status';
+import { EventRequests } from './event-requests';
 import { LiveUpdates } from './live-updates';
 import { pullList } from './pull';
-import { pushQueue } from './push';
+import { pushOutbox } from './push';
 import type { RetryingTask } from './retrying-task';
 import type { SyncContext } from './sync-context';
 
@@ -27,13 +27,13 @@ export class EventSync {
   /** Resolves once the device's copy has been read. */
   readonly opened: Promise<void>;
   private readonly replica: Replica;
-  private readonly link: EventLink;
+  private readonly requests: EventRequests;
   private readonly pusher: RetryingTask;
   private readonly puller: RetryingTask;
   private readonly live: LiveUpdates;
   private readonly reporter: DeviceReporter;
   private watchers = 0;
-  /** Delivering a queue in the background must not fetch a list that was wiped. */
+  /** Delivering an outbox in the background must not fetch a list that was wiped. */
   private wasAskedFor = false;
 
   constructor(
@@ -42,29 +42,29 @@ export class EventSync {
     readonly eventId: string,
   ) {
     const replica = (this.replica = new Replica(user, eventId, context.platform, context.doorClock));
-    const link = (this.link = new EventLink(context, user.id, eventId, replica, () => this.standing()));
+    const requests = (this.requests = new EventRequests(context, user.id, eventId, replica, () => this.deviceStatus()));
     this.state = replica.state;
     this.opened = replica.open();
-    this.pusher = link.task(() => this.push());
-    this.puller = link.task(() => this.pull());
-    this.live = new LiveUpdates(context, link, replica, {
+    this.pusher = requests.task(() => this.push());
+    this.puller = requests.task(() => this.pull());
+    this.live = new LiveUpdates(context, requests, replica, {
       pull: () => this.puller.run(),
-      pulled: () => this.puller.rested(),
+      pulled: () => this.puller.idle(),
       sendUnsent: () => this.sendUnsent(),
     });
-    this.reporter = new DeviceReporter(context, link, () => this.isDoorDevice());
-    this.state.subscribe(() => this.reporter.noticeChange());
+    this.reporter = new DeviceReporter(context, requests, () => this.isDoorDevice());
+    this.state.subscribe(() => this.reporter.reportIfNews());
     void this.pusher.run();
   }
 
-  /** Keeps the list live until the returned function is called. The queue is sent whether or not anyone watches. */
+  /** Keeps the list live until the returned function is called. The outbox is sent whether or not anyone watches. */
   watch(): () => void {
     if (++this.watchers === 1) {
       this.state.setState({ shiftEnded: false });
       void this.sync();
     }
     return () => {
-      if (--this.watchers === 0) this.hangUp();
+      if (--this.watchers === 0) this.stopLive();
     };
   }
 
@@ -94,13 +94,14 @@ export class EventSync {
 
   /** Like `sync`, but fetches no list that the device does not have. For a start, or a return of the network. */
   async resume(): Promise<void> {
-    if (this.link.closed) return;
+    if (this.requests.closed) return;
     const isLive = this.watchers > 0 && !this.state.getState().shiftEnded;
-    if (isLive) this.goLive();
-    await this.adoptQueue();
+    if (isLive) this.startLive();
+    await this.reloadOutbox();
     const { list, pending } = this.state.getState();
-    if (!list) this.replica.queue.retryEverything();
-    this.link.doubt();
+    // With no list there is no cursor to tell that the server lost something.
+    if (!list) this.replica.kept.resend();
+    this.requests.noteBreakInContact();
     await Promise.all([this.pusher.run(), this.puller.run()]);
     if (!isLive && (!list || pending > 0)) void this.reporter.report();
     if (this.state.getState().pending === 0) return;
@@ -108,18 +109,16 @@ export class EventSync {
     await this.puller.run();
   }
 
-  /** Delivers the queue and, only if all of it got through, removes the list from the device. */
+  /** Delivers the outbox and, only if all of it got through, removes the list from the device. */
   async endShift(): Promise<ShiftEnd> {
-    const { replica, link } = this;
-    await this.adoptQueue();
+    const { replica, requests } = this;
+    await this.reloadOutbox();
     await this.pusher.run();
-    const { accessEnded, waiting } = this.state.getState();
-    if (accessEnded || waiting > 0 || this.context.session.state.getState().expired) await link.handingIn.run();
-    const unsent = [...replica.queue.open.values()].filter(
-      (item) => isUndelivered(item) && typeof item.progress === 'string',
-    ).length;
+    const { accessEnded, blocked } = this.state.getState();
+    if (accessEnded || blocked > 0 || this.context.session.state.getState().expired) await requests.handingIn.run();
+    const unsent = replica.outbox.items().filter((item) => isPending(item) && typeof item.progress === 'string').length;
     if (unsent > 0) return { status: 'unsent', unsent };
-    await this.rest();
+    await this.wipeList();
     this.announce({ type: 'shift-ended' });
     void this.reporter.report();
     return { status: 'ended' };
@@ -131,36 +130,36 @@ export class EventSync {
   }
 
   /** Follows what the same user did in another tab. Both tabs send an operation, so either may be closed. */
-  async hear(news: EventNews): Promise<void> {
-    await this.adoptQueue();
+  async followTab(news: EventNews): Promise<void> {
+    await this.reloadOutbox();
     if (news.type === 'dismissed') this.replica.dismiss(news.noticeId);
-    if (news.type === 'shift-ended') await this.rest();
+    if (news.type === 'shift-ended') await this.wipeList();
     this.sendUnsent();
   }
 
   close(): void {
-    this.link.close();
-    this.hangUp();
+    this.requests.close();
+    this.stopLive();
   }
 
   private async push(): Promise<void> {
     await this.opened;
-    await pushQueue(this.replica, async (operations) => {
+    await pushOutbox(this.replica, async (operations) => {
       const call = { params: { eventId: this.eventId }, body: { operations } };
-      return (await this.link.call(pushOperations, call)).outcomes;
+      return (await this.requests.call(pushOperations, call)).outcomes;
     });
     // While live, the stream brings the rows.
-    const { waiting, connection } = this.state.getState();
-    if (waiting > 0 || (this.replica.queue.open.size > 0 && connection !== 'live')) void this.puller.run();
+    const { blocked, connection } = this.state.getState();
+    if (blocked > 0 || (this.replica.outbox.size > 0 && connection !== 'live')) void this.puller.run();
   }
 
   private async pull(): Promise<void> {
     const { platform, doorClock } = this.context;
     await this.opened;
-    if (this.replica.queue.isLong) await this.pusher.rested();
+    if (this.replica.outbox.isLong) await this.pusher.idle();
     const fetchPage = async (since?: string): Promise<Changes> => {
       const sentAt = platform.clock.monotonic();
-      const changes = await this.link.call(pullChanges, { params: { eventId: this.eventId }, query: { since } });
+      const changes = await this.requests.call(pullChanges, { params: { eventId: this.eventId }, query: { since } });
       doorClock.observe(changes.now, sentAt);
       return changes;
     };
@@ -169,12 +168,12 @@ export class EventSync {
   }
 
   private sendUnsent(): void {
-    if (this.replica.queue.withProgress('unsent').length > 0) void this.pusher.run();
+    if (this.replica.outbox.withProgress('unsent').length > 0) void this.pusher.run();
   }
 
-  private async adoptQueue(): Promise<void> {
+  private async reloadOutbox(): Promise<void> {
     await this.opened;
-    if (this.context.platform.tabs) await this.replica.adoptQueue();
+    if (this.context.platform.tabs) await this.replica.reloadOutbox();
   }
 
   private announce(news: EventNews): void {
@@ -187,7 +186,7 @@ export class EventSync {
     return opened && isOnDoor && this.user.kind !== 'client';
   }
 
-  private standing(): Omit<DeviceReport, 'deviceId'> {
+  private deviceStatus(): DeviceStatus {
     const { list, complete, storageFailed, pending, accessEnded } = this.state.getState();
     const isOnShift = list !== undefined || pending > 0 || (this.wasAskedFor && !accessEnded);
     return {
@@ -197,19 +196,19 @@ export class EventSync {
     };
   }
 
-  private goLive(): void {
+  private startLive(): void {
     this.live.start();
     this.reporter.start();
   }
 
-  private hangUp(): void {
+  private stopLive(): void {
     this.live.stop();
     this.reporter.stop();
   }
 
-  private rest(): Promise<void> {
+  private wipeList(): Promise<void> {
     this.wasAskedFor = false;
-    this.hangUp();
+    this.stopLive();
     return this.replica.wipe({ shiftEnded: true });
   }
 }

@@ -1,39 +1,42 @@
 import { handIn, type DeviceReport } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
+import { KeptWork } from '../outbox/kept-work';
+import { Outbox, type OutboxItem } from '../outbox/outbox';
+import { readReceipts, type Receipt } from '../outbox/receipt';
+import { isPending, saving } from '../outbox/stored-operations';
 import type { StorageWrite } from '../platform';
 import { keys } from '../replica/keys';
-import { isUndelivered, Queue, saving, type QueueItem } from '../replica/queue';
-import { readReceipts, type Receipt } from '../replica/receipt';
+import type { DeviceStatus } from './device-status';
 import { nextBatch } from './push';
 import type { SyncContext } from './sync-context';
 
-interface Parcel {
+interface HandIn {
   receipt: Receipt;
-  items: readonly QueueItem[];
+  items: readonly OutboxItem[];
   /** Called after each batch that the server has taken. */
   record(write: StorageWrite): unknown;
-  /** Where the device stands afterwards. */
-  standing(): Omit<DeviceReport, 'deviceId'>;
+  /** The device's status afterwards. */
+  deviceStatus(): DeviceStatus;
 }
 
 /**
  * Leaves operations with the server, under their author's name, for the producer to accept. The server passes over
  * those that it has, so landed ones go too: it may have lost them. False if it takes nothing more for this event.
  */
-export async function handInParcel(context: SyncContext, parcel: Parcel): Promise<boolean> {
-  const { secret } = parcel.receipt;
+export async function handInWork(context: SyncContext, work: HandIn): Promise<boolean> {
+  const { secret } = work.receipt;
   const send = (body: { operations: unknown[]; device?: DeviceReport }): Promise<void> =>
     context.session.callAs(undefined, handIn, { body: { secret, ...body } });
   try {
-    for (let rest = parcel.items; rest.length > 0;) {
-      const batch = nextBatch(rest);
+    for (let remaining = work.items; remaining.length > 0;) {
+      const batch = nextBatch(remaining);
       await send({ operations: batch.map(({ operation }) => operation) });
-      const held = batch.filter(isUndelivered);
-      for (const item of held) item.handedIn = true;
-      await parcel.record(saving(held));
-      rest = rest.slice(batch.length);
+      const held = batch.filter(isPending);
+      for (const item of held) item.recovery.handedIn = true;
+      await work.record(saving(held));
+      remaining = remaining.slice(batch.length);
     }
-    await send({ operations: [], device: { deviceId: await context.deviceId(), ...parcel.standing() } });
+    await send({ operations: [], device: { deviceId: await context.deviceId(), ...work.deviceStatus() } });
     return true;
   } catch (error) {
     if (failedWith(error, 404, 413)) return false;
@@ -51,15 +54,15 @@ export async function handInLeftBehind(context: SyncContext): Promise<void> {
   for (const receipt of await readReceipts(storage)) {
     const { userId, eventId, role } = receipt;
     if (await session.isSignedIn(userId)) continue;
-    const queue = new Queue(keys.queue(userId, eventId));
-    await storage.write(queue.load(await storage.read(queue.prefix), 0, doorClock.now()));
-    const items = queue.saved();
-    await handInParcel(context, {
+    const outbox = new Outbox(keys.operations(userId, eventId));
+    await storage.write(new KeptWork(outbox).load(await storage.read(outbox.prefix), 0, doorClock.now()));
+    const items = outbox.items();
+    await handInWork(context, {
       receipt,
       items: role === 'producer' ? [] : items,
       record: (write) => storage.write(write),
-      standing() {
-        const waiting = items.filter(isUndelivered).length;
+      deviceStatus() {
+        const waiting = items.filter(isPending).length;
         return { readyOffline: false, waiting, state: waiting > 0 ? 'on_shift' : 'ended_shift' };
       },
     });

@@ -1,12 +1,12 @@
-import { streamClose, type StreamMessage, type StreamStanding } from '@guestlist/domain';
+import { streamClose, type StreamMessage } from '@guestlist/domain';
 import type { Replica } from '../replica/replica';
-import type { EventLink } from './event-link';
+import type { EventRequests } from './event-requests';
 import { LiveChannel } from './live-channel';
 import type { SyncContext } from './sync-context';
 
 const POLL_EVERY_MS = 15_000;
 
-interface Errands {
+interface SyncSteps {
   pull(): unknown;
   /** Resolves when no pull is under way. */
   pulled(): Promise<void>;
@@ -20,15 +20,15 @@ export class LiveUpdates {
 
   constructor(
     private readonly context: SyncContext,
-    private readonly link: EventLink,
+    private readonly requests: EventRequests,
     private readonly replica: Replica,
-    private readonly errands: Errands,
+    private readonly steps: SyncSteps,
   ) {
     const { platform, serverUrl, session } = context;
-    this.channel = new LiveChannel(platform, `${serverUrl.replace(/^http/, 'ws')}/events/${link.eventId}/stream`, {
-      token: () => session.tokenOf(link.userId),
-      renewToken: (refused) => session.renew(link.userId, refused),
-      received: (message, pingedAt) => this.hear(message, pingedAt),
+    this.channel = new LiveChannel(platform, `${serverUrl.replace(/^http/, 'ws')}/events/${requests.eventId}/stream`, {
+      token: () => session.tokenOf(requests.userId),
+      renewToken: (refused) => session.renew(requests.userId, refused),
+      received: (message, pingedAt) => this.receive(message, pingedAt),
       dropped: (code) => this.pause(code),
     });
   }
@@ -43,36 +43,36 @@ export class LiveUpdates {
     this.replica.state.setState({ connection: 'connecting' });
   }
 
-  private hear(message: StreamMessage, pingedAt: number): void {
-    const { replica, errands } = this;
+  private receive(message: StreamMessage, pingedAt: number): void {
+    const { replica, steps } = this;
     const { opened, version } = replica.state.getState();
     if (message.type === 'ready') {
       this.cancelPoll?.();
       replica.state.setState({ connection: 'live' });
-      void errands.pulled().then(() => this.compare(message));
+      void steps.pulled().then(() => this.compare(message));
     } else if (message.type === 'pong') {
       this.context.doorClock.observe(message.now, pingedAt);
       this.compare(message);
-    } else if (message.type === 'pull') errands.pull();
+    } else if (message.type === 'pull') steps.pull();
     else if (message.changes) {
       const { follows, ...changes } = message.changes;
-      if (opened && !replica.queue.isLong && replica.receive(changes, follows)) errands.sendUnsent();
-      else if (changes.version > version) errands.pull();
+      if (opened && !replica.outbox.isLong && replica.receive(changes, follows)) steps.sendUnsent();
+      else if (changes.version > version) steps.pull();
     }
   }
 
-  private compare({ cursor, now }: StreamStanding): void {
+  private compare({ cursor, now }: Extract<StreamMessage, { type: 'ready' | 'pong' }>): void {
     const { replica } = this;
-    const { pending, waiting } = replica.state.getState();
+    const { pending, blocked } = replica.state.getState();
     const isLevel = cursor !== undefined && cursor === replica.confirmed.position?.cursor;
-    if (isLevel && pending === waiting) replica.confirmCurrent(now);
-    else this.errands.pull();
+    if (isLevel && pending === blocked) replica.confirmCurrent(now);
+    else this.steps.pull();
   }
 
   private pause(code: number): void {
     const { state } = this.replica;
-    if (code === streamClose.noAccess || code === streamClose.signedOut) this.errands.pull();
-    else this.link.doubt();
+    if (code === streamClose.noAccess || code === streamClose.signedOut) this.steps.pull();
+    else this.requests.noteBreakInContact();
     if (state.getState().connection === 'paused') return;
     state.setState({ connection: 'paused' });
     this.poll();
@@ -81,7 +81,7 @@ export class LiveUpdates {
   private poll(): void {
     this.cancelPoll = this.context.platform.clock.after(POLL_EVERY_MS, () => {
       this.poll();
-      this.errands.pull();
+      this.steps.pull();
     });
   }
 }

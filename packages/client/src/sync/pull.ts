@@ -18,8 +18,8 @@ export async function pullList(
   while (isWanted()) {
     const { position } = confirmed;
     let changes = await fetchPage(position?.cursor);
-    // On a reload the door keeps the list that it has until the new one is whole. A long queue is laid on top only once.
-    const isTakenWhole = (changes.reset || replica.queue.isLong) && position !== undefined && position.version > 0;
+    // On a reload the door keeps the list that it has until the new one is whole. A long outbox is laid on top only once.
+    const isTakenWhole = (changes.reset || replica.outbox.isLong) && position !== undefined && position.version > 0;
     while (isTakenWhole && changes.more) {
       const next = await fetchPage(changes.cursor);
       changes = next.reset ? next : joinPages(changes, next);

@@ -1,6 +1,6 @@
 import { limits, peopleNamedBy, type Operation, type Outcome } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
-import type { QueueItem } from '../replica/queue';
+import type { OutboxItem } from '../outbox/outbox';
 import type { Replica } from '../replica/replica';
 
 /** A character takes at most three bytes, so this much always fits in a request. */
@@ -8,8 +8,8 @@ const BATCH_CHARACTERS = limits.requestBytes / 4;
 /** The doors' check-ins wait while the server writes a batch. */
 const BATCH_PEOPLE = 1000;
 
-export function nextBatch(items: readonly QueueItem[]): QueueItem[] {
-  const batch: QueueItem[] = [];
+export function nextBatch(items: readonly OutboxItem[]): OutboxItem[] {
+  const batch: OutboxItem[] = [];
   let [characters, people] = [0, 0];
   for (const item of items.slice(0, limits.operationsPerRequest)) {
     characters += JSON.stringify(item.operation).length;
@@ -20,20 +20,20 @@ export function nextBatch(items: readonly QueueItem[]): QueueItem[] {
   return batch;
 }
 
-/** Sends the queue in order until nothing is unsent. */
-export async function pushQueue(
+/** Sends the outbox in order until nothing is unsent. */
+export async function pushOutbox(
   replica: Replica,
   send: (operations: Operation[]) => Promise<Outcome[]>,
 ): Promise<void> {
   for (;;) {
-    const batch = nextBatch(replica.queue.withProgress('unsent'));
+    const batch = nextBatch(replica.outbox.withProgress('unsent'));
     if (batch.length === 0) return;
     for (const item of batch) item.sentFrom = replica.confirmed.position?.cursor;
     const outcomes = await send(batch.map(({ operation }) => operation)).catch((error: unknown): Outcome[] => {
       if (!failedWith(error, 413) || batch.length > 1) throw error;
       return [{ status: 'refused', refusal: { code: 'too_large' } }];
     });
-    replica.settle(
+    replica.takeOutcomes(
       batch.map((item, index) => {
         const outcome = outcomes[index];
         if (!outcome) throw new Error('The server left an operation unanswered');

@@ -21,14 +21,14 @@ export class RetryingTask {
     private readonly work: () => Promise<void>,
   ) {}
 
-  /** Runs now, or once more after the run under way. Resolves when it rests, whether or not it succeeded. */
+  /** Runs now, or once more after the run under way. Resolves when it is idle, whether or not it succeeded. */
   run(): Promise<void> {
     this.wanted = true;
     this.running ??= Promise.resolve().then(() => this.loop());
     return this.running;
   }
 
-  async rested(): Promise<void> {
+  async idle(): Promise<void> {
     await this.running;
   }
 

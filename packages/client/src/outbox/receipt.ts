@@ -1,8 +1,8 @@
 import type { Role } from '@guestlist/domain';
 import type { DeviceStorage, StorageWrite } from '../platform';
-import { keys } from './keys';
+import { keys } from '../replica/keys';
 
-/** The server's proof that a user worked on an event. With it, their queue can be handed in with no sign-in. */
+/** The server's proof that a user worked on an event. With it, their outbox can be handed in with no sign-in. */
 export interface Receipt {
   userId: string;
   eventId: string;
@@ -10,7 +10,7 @@ export interface Receipt {
   role: Role;
 }
 
-export function keepingReceipt(userId: string, eventId: string, proof: Pick<Receipt, 'secret' | 'role'>): StorageWrite {
+export function savingReceipt(userId: string, eventId: string, proof: Pick<Receipt, 'secret' | 'role'>): StorageWrite {
   const receipt: Receipt = { userId, eventId, ...proof };
   return { put: [[keys.receipt(userId, eventId), JSON.stringify(receipt)]] };
 }

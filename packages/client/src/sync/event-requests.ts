@@ -1,16 +1,17 @@
-import type { DeviceReport, Endpoint } from '@guestlist/domain';
+import type { Endpoint } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
 import type { Answer, Call } from '../api/http';
+import { readReceipts } from '../outbox/receipt';
 import type { StorageWrite } from '../platform';
 import { keys } from '../replica/keys';
-import { readReceipts } from '../replica/receipt';
 import type { Replica } from '../replica/replica';
-import { handInParcel } from './hand-in';
+import type { DeviceStatus } from './device-status';
+import { handInWork } from './hand-in';
 import { RetryingTask } from './retrying-task';
 import type { SyncContext } from './sync-context';
 
-/** One user's requests about one event. When the server no longer lets them in, it hands their queue in instead. */
-export class EventLink {
+/** One user's requests about one event. When the server no longer lets them in, it hands their outbox in instead. */
+export class EventRequests {
   closed = false;
   readonly handingIn: RetryingTask;
   private readonly tasks: RetryingTask[];
@@ -22,13 +23,13 @@ export class EventLink {
     readonly userId: string,
     readonly eventId: string,
     private readonly replica: Replica,
-    readonly standing: () => Omit<DeviceReport, 'deviceId'>,
+    readonly deviceStatus: () => DeviceStatus,
   ) {
     this.handingIn = new RetryingTask(context.platform.clock, () => this.handIn());
     this.tasks = [this.handingIn];
   }
 
-  /** Work that is tried again until it succeeds or the user is locked out, and ends with the link. */
+  /** Work that is tried again until it succeeds or the user is locked out, and ends when these requests are closed. */
   task(work: () => Promise<void>): RetryingTask {
     const task = new RetryingTask(this.context.platform.clock, () =>
       work().catch((error: unknown) => {
@@ -47,17 +48,17 @@ export class EventLink {
     } catch (error) {
       if (this.closed) throw error;
       if (this.isLockout(error)) {
-        this.replica.queue.forgetAcknowledgements();
+        this.replica.outbox.forgetAcknowledgements();
         if (failedWith(error, 404)) await this.replica.wipe({ accessEnded: true });
         void this.handingIn.run();
-      } else this.doubt();
+      } else this.noteBreakInContact();
       throw error;
     }
   }
 
   /** After a break in contact, whatever the server said before it may no longer hold. */
-  doubt(): void {
-    this.replica.queue.forgetAcknowledgements();
+  noteBreakInContact(): void {
+    this.replica.outbox.forgetAcknowledgements();
     this.offered.clear();
   }
 
@@ -77,10 +78,10 @@ export class EventLink {
     // A producer who only has to sign in again keeps their work, which needs a producer's rights.
     const hasNoWayIn =
       replica.state.getState().accessEnded || (context.session.state.getState().expired && receipt.role !== 'producer');
-    const stuck = hasNoWayIn ? replica.queue.saved() : replica.queue.withProgress('waiting');
+    const stuck = hasNoWayIn ? replica.kept.withOutbox() : replica.outbox.withProgress('blocked');
     const items = stuck.filter(({ key }) => !offered.has(key));
-    const record = (write: StorageWrite): unknown => this.closed || replica.commit([write]);
-    if (await handInParcel(context, { receipt, items, record, standing: this.standing })) {
+    const record = (write: StorageWrite): unknown => this.closed || replica.saveAndShow([write]);
+    if (await handInWork(context, { receipt, items, record, deviceStatus: this.deviceStatus })) {
       for (const { key } of items) offered.add(key);
     }
   }
