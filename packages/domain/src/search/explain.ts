@@ -1,4 +1,4 @@
-import { listedIn, type Party } from '../model/party';
+import type { Person } from '../model/party';
 import { staffName } from '../model/setup';
 import { fold } from '../text/fold';
 import type { Listing } from './directory';
@@ -9,26 +9,49 @@ import { chooseWords, isSpreadOver, scoreName } from './match-names';
 import { positionOf, type Reading } from './readings';
 import type { Findings } from './run-query';
 import { sectionOf } from './scores';
-import { detailsOf, OWN_FIELDS, searchedFields, staffOf } from './searched-texts';
+import { detailsOf, OWN_FIELDS, searchedFields, staffOf, type Detail } from './searched-texts';
 import { Fit, literalFit } from './terms';
 import type { IndexedName } from './word-index';
 import { wordsOf } from './words';
 
-/** What made a row match. Worked out for rows on screen only. */
-export function explain(findings: Findings, { slot, party }: Listing, section: SearchSection): SearchMatch[] {
-  if (section === 'staff') return staffMatches(findings, party);
+/** What made a row match, among its `people`. Empty if the query meant someone else in the party. */
+export function explain(
+  findings: Findings,
+  { slot, party }: Listing,
+  section: SearchSection,
+  people: readonly Person[],
+): SearchMatch[] {
+  if (section === 'staff') return staffMatches(findings, people);
   const names = findings.index.names[slot] ?? [];
-  if (section === 'field') {
-    const details = detailMatches(findings, party);
-    const rest = findings.words.filter((word) => !details.some(({ text }) => wordsOf(text).join('').includes(word)));
-    return [...details, ...partialNameMatches(findings, names, rest)];
+  const isShown = ({ personId }: { personId: string }): boolean => people.some(({ id }) => id === personId);
+  /** Of words spread over several names, the first says who is meant: "lia reis" is Lia, and not Paulo Reis. */
+  function namesHolding(typed: string[]): SearchMatch[] | undefined {
+    const meant = partialNameMatches(findings, names, typed.slice(0, 1));
+    const first = meant.find(isShown)?.personId;
+    if (meant.length > 0 && !first) return undefined;
+    const all = partialNameMatches(findings, names, typed);
+    return all.sort((a, b) => Number(b.personId === first) - Number(a.personId === first));
   }
-  const scored = scoredNames(findings.readings, names).filter(({ score }) => sectionOf(score) === section);
+
+  if (section === 'field') {
+    const details = detailMatches(findings, detailsOf(party, people));
+    const rest = findings.words.filter((word) => !details.some(({ text }) => wordsOf(text).join('').includes(word)));
+    const named = details.length > 0 && namesHolding(rest);
+    return named ? [...details, ...named] : [];
+  }
+  const scored = scoredNames(findings.readings, names.filter(isShown)).filter(
+    ({ score }) => sectionOf(score) === section,
+  );
   if (scored.length === 0) {
     const spread = findings.readings.find((reading) => isSpreadOver(reading, names));
-    return partialNameMatches(findings, names, spread?.terms.map(({ text }) => text) ?? []);
+    return (spread && namesHolding(inTypedOrder(spread))) ?? [];
   }
   return scored.map(({ name, reading }) => nameMatch(name, rangesOf(name.written, keysTaken(reading, name))));
+}
+
+function inTypedOrder({ terms, places }: Reading): string[] {
+  const placed = terms.map(({ text }, at) => ({ text, place: places[at] ?? 0 }));
+  return placed.sort((a, b) => a.place - b.place).map(({ text }) => text);
 }
 
 export interface ScoredName {
@@ -80,12 +103,12 @@ function partialNameMatches(findings: Findings, names: readonly IndexedName[], t
     .filter(({ ranges }) => ranges.length > 0);
 }
 
-function detailMatches(findings: Findings, party: Party): SearchMatch[] {
+function detailMatches(findings: Findings, details: Detail[]): SearchMatch[] {
   const { query, words, setup } = findings;
   const fields = new Set(searchedFields(setup));
   const table = tableNumberIn(query);
   const matches: SearchMatch[] = [];
-  for (const { personId, field, text } of detailsOf(party)) {
+  for (const { personId, field, text } of details) {
     // A party often shares a table, which is worth saying once.
     const isSaid = matches.some((match) => match.text === text && (match.fieldId ?? match.field) === field);
     if (isSaid || !fields.has(field)) continue;
@@ -103,9 +126,9 @@ function detailMatches(findings: Findings, party: Party): SearchMatch[] {
   return matches.sort((a, b) => share(b) - share(a));
 }
 
-function staffMatches(findings: Findings, party: Party): SearchMatch[] {
+function staffMatches(findings: Findings, people: readonly Person[]): SearchMatch[] {
   return findings.staffIds.flatMap((id): SearchMatch[] => {
-    const person = listedIn(party).find((each) => staffOf(each).includes(id));
+    const person = people.find((each) => staffOf(each).includes(id));
     const text = staffName(findings.setup, id);
     return person
       ? [{ personId: person.id, field: 'staff', text, ranges: rangesIn(findings, text, findings.words) }]

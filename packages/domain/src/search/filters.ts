@@ -1,19 +1,34 @@
 import { presenceOf, type Status } from '../attendance/presence';
-import { listedIn, type Party, type Person } from '../model/party';
+import { listedIn, type Party, type Person, type Rsvp } from '../model/party';
 import { tableKey } from '../model/tables';
+import { rsvpOf } from '../rsvp/stages';
 import { LETTERS, type Listing } from './directory';
 import type { GuestFilter } from './found-guests';
 
-const STATUS_BITS: Record<Status, number> = { not_arrived: 1, present: 2, left: 4 };
+const BITS: Record<Status | Rsvp, number> = {
+  not_arrived: 1,
+  present: 2,
+  left: 4,
+  none: 8,
+  sent: 16,
+  confirmed: 32,
+  declined: 64,
+};
+
+function bitsOf(person: Person): number {
+  return BITS[presenceOf(person).status] | BITS[rsvpOf(person, false)];
+}
 
 export interface Sieve {
   /** Undefined when no filter is set. */
   passes: ((listing: Listing) => boolean) | undefined;
+  /** Whether a filter is set that can take some of a party and leave others. */
+  splitsParties: boolean;
   peopleOf(party: Party): Person[];
 }
 
-/** A party passes when one and the same person fits both the table and the status. */
-export function sieveFor({ letter, table, status, group }: GuestFilter): Sieve {
+/** A party passes when one and the same person fits the table, the status and the RSVP. */
+export function sieveFor({ letter, table, status, rsvp, group }: GuestFilter): Sieve {
   const keys = new Map<string, string>();
   function seatOf({ table: label = '' }: Pick<Person, 'table'>): string {
     let key = keys.get(label);
@@ -22,10 +37,13 @@ export function sieveFor({ letter, table, status, group }: GuestFilter): Sieve {
   }
   const wantedTable = seatOf({ table });
   const wantedLetter = letter ? LETTERS.indexOf(letter.toUpperCase()) : undefined;
+  const wantedBits = (status ? BITS[status] : 0) | (rsvp ? BITS[rsvp] : 0);
+  const splitsParties = Boolean(table || wantedBits);
 
   function peopleOf(party: Party): Person[] {
     return listedIn(party).filter(
-      (person) => (!table || seatOf(person) === wantedTable) && (!status || presenceOf(person).status === status),
+      (person) =>
+        (!table || seatOf(person) === wantedTable) && (!wantedBits || (bitsOf(person) & wantedBits) === wantedBits),
     );
   }
 
@@ -36,10 +54,10 @@ export function sieveFor({ letter, table, status, group }: GuestFilter): Sieve {
       listing.tableKeys ??= listedIn(listing.party).map(seatOf);
       return listing.tableKeys.includes(wantedTable) && peopleOf(listing.party).length > 0;
     }
-    if (!status) return true;
-    listing.statuses ??= listedIn(listing.party).reduce((bits, each) => bits | STATUS_BITS[presenceOf(each).status], 0);
-    return (listing.statuses & STATUS_BITS[status]) !== 0;
+    if (!wantedBits) return true;
+    listing.statuses ??= listedIn(listing.party).reduce((bits, each) => bits | bitsOf(each), 0);
+    return (listing.statuses & wantedBits) === wantedBits && (!status || !rsvp || peopleOf(listing.party).length > 0);
   }
 
-  return { passes: letter || table || status || group ? passes : undefined, peopleOf };
+  return { passes: letter || group || splitsParties ? passes : undefined, splitsParties, peopleOf };
 }

@@ -53,7 +53,7 @@ test('"acm" lists only the guest from Acme', () => {
 
 test.each([
   ['lia', ['name: [Lia]']],
-  ['lia davila', ["name: José [D'Ávila] Gonçalves", 'name: [Lia]']],
+  ['lia davila', ['name: [Lia]', "name: José [D'Ávila] Gonçalves"]],
   ['gonsalves ze', ["name: [José] D'Ávila [Gonçalves]"]],
   ['seu jose avi', ["name: [José] D'[Ávi]la Gonçalves"]],
   ['josegoncalves', ["name: [José] D'Ávila [Gonçalves]"]],
@@ -76,6 +76,36 @@ test('a table filter shows only those who sit there, and counts the matches it h
   expect(found.rowAt(0).people.map(({ name }) => name)).toEqual(['Lia Reis']);
   expect(groupsInUse(bench.list)).toEqual(['Amigos', 'Noivo']);
   expect(names(bench, { group: 'Noivo' })).toEqual(['Paulo Reis']);
+});
+
+test.each([
+  [{ query: 'eduardo silva', status: 'present' }, 'hidden'],
+  [{ query: 'eduardo silva', status: 'not_arrived' }, 'Eduardo Silva'],
+  [{ query: 'silva', status: 'present' }, 'Lia Silva'],
+  [{ query: 'silva' }, 'nobody singled out'],
+  [{ query: 'gloria neves', table: '23' }, 'hidden'],
+  [{ query: 'gloria neves', table: '43' }, 'Glória Neves'],
+  [{ query: 'rui silva', status: 'present' }, 'hidden'],
+  [{ query: 'rui silva', rsvp: 'declined' }, 'Rui'],
+  [{ query: 'mesa 43', status: 'present' }, 'hidden'],
+  [{ query: 'mesa 23', status: 'present' }, 'Lia Silva'],
+  [{ query: 'vegan', status: 'present' }, 'Lia Silva'],
+  [{ query: 'eduardo vegan', status: 'present' }, 'hidden'],
+  [{ query: 'helena' }, 'Glória Neves'],
+  [{ query: 'rita', status: 'not_arrived' }, 'hidden'],
+  [{ query: 'silva', status: 'present', rsvp: 'declined' }, 'hidden'],
+  [{ rsvp: 'declined' }, 'Rui'],
+])('one person meets the search and the filters together: %o gives %s', (search, expected) => {
+  const bench = new ListBench();
+  const { companions } = bench.add('Eduardo Silva', { table: '23', notes: 'Vegan' }, [
+    { name: 'Lia Silva' },
+    { name: 'Glória Neves', table: '43', authorisedBy: 'Helena' },
+    { name: 'Rui', rsvp: 'declined' },
+  ]);
+  bench.apply([{ kind: 'attendance', personId: companions[0].id, action: 'in' }], receptionist);
+  const found = findGuests(bench.list, search);
+  const shown = found.hiddenByFilters ? 'hidden' : (found.rowAt(0).sought?.name ?? 'nobody singled out');
+  expect(shown).toBe(expected);
 });
 
 test('namesakes and similar names are known before a walk-in is saved', () => {

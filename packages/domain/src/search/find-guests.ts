@@ -1,10 +1,11 @@
 import type { EventList } from '../list/event-list';
-import type { Party } from '../model/party';
+import type { Party, Person } from '../model/party';
 import { compareText, fold } from '../text/fold';
 import { directoryIndex, LETTERS } from './directory';
 import { explain } from './explain';
 import { sieveFor, type Sieve } from './filters';
-import type { FoundGuests, GuestRow, GuestSearch, SectionSpan } from './found-guests';
+import type { FoundGuests, GuestRow, GuestSearch, SearchMatch, SectionSpan } from './found-guests';
+import { narrowScores } from './narrow-scores';
 import { rank, type Run } from './ranking';
 import { runQuery, type Findings } from './run-query';
 import { filledIndex } from './word-index';
@@ -23,7 +24,16 @@ export function findGuests(list: EventList, search: GuestSearch): FoundGuests {
     );
   }
   const findings = runQuery(filledIndex(list), query, list.setup);
-  return rowsOf(rank(findings, passes), sieve, findings);
+  const runs = sieve.splitsParties
+    ? rank({ ...findings, scores: narrowScores(findings, sieve) })
+    : rank(findings, passes);
+  return rowsOf(runs, sieve, findings);
+}
+
+function soughtAmong(people: readonly Person[], party: Party, matches: readonly SearchMatch[]): Person | undefined {
+  const named = matches.filter(({ field }) => field === 'name');
+  const likeliest = people.find(({ id }) => id === (named[0] ?? matches[0])?.personId) ?? people[0];
+  return likeliest === party && named.length !== 1 ? undefined : likeliest;
 }
 
 function rowsOf(runs: readonly Run[], sieve: Sieve, findings?: Findings): FoundGuests {
@@ -43,8 +53,10 @@ function rowsOf(runs: readonly Run[], sieve: Sieve, findings?: Findings): FoundG
     const run = runs[at];
     const listing = run?.shelf.inOrder()[index - (ends[at - 1] ?? 0)];
     if (!run || !listing) return undefined;
-    const matches = findings ? explain(findings, listing, run.section) : [];
-    return { party: listing.party, people: sieve.peopleOf(listing.party), section: run.section, matches };
+    const { party } = listing;
+    const people = sieve.peopleOf(party);
+    const matches = findings ? explain(findings, listing, run.section, people) : [];
+    return { party, people, sought: soughtAmong(people, party, matches), section: run.section, matches };
   }
 
   const rows = new Map<number, GuestRow | undefined>();

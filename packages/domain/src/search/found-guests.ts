@@ -1,5 +1,6 @@
 import type { Status } from '../attendance/presence';
-import type { Party, Person } from '../model/party';
+import type { Party, Person, Rsvp } from '../model/party';
+import type { OWN_FIELDS } from './searched-texts';
 
 /** Filters combine, and one that is undefined or empty lets everyone through. */
 export interface GuestFilter {
@@ -8,6 +9,7 @@ export interface GuestFilter {
   /** A table's label, however it is written. */
   table?: string;
   status?: Status;
+  rsvp?: Rsvp;
   group?: string;
 }
 
@@ -22,7 +24,7 @@ export type SearchSection = 'all' | 'name' | 'similar' | 'field' | 'staff';
 /** From `start` up to, but not including, `end`. */
 export type TextRange = readonly [start: number, end: number];
 
-export type MatchedField = 'name' | 'label' | 'phone' | 'table' | 'group' | 'notes' | 'custom' | 'staff';
+export type MatchedField = 'name' | (typeof OWN_FIELDS)[number] | 'custom' | 'staff';
 
 export interface SearchMatch {
   personId: string;
@@ -37,8 +39,10 @@ export interface SearchMatch {
 
 export interface GuestRow {
   party: Party;
-  /** The listed people who fit the table and status filters, the guest first. */
+  /** The listed people who fit the table, status and RSVP filters, the guest first. */
   people: Person[];
+  /** The one whom the search singles out. A surname that the guest shares with companions singles out nobody. */
+  sought: Person | undefined;
   section: SearchSection;
   /** The best first. Empty with no query. */
   matches: SearchMatch[];

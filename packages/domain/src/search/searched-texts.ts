@@ -2,7 +2,9 @@ import { presenceOf } from '../attendance/presence';
 import { listedIn, type Party, type Person } from '../model/party';
 import type { Setup } from '../model/setup';
 
-export const OWN_FIELDS = ['label', 'table', 'phone', 'group', 'notes'] as const;
+const PARTY_FIELDS = ['label', 'phone', 'group', 'notes'] as const;
+const PERSON_FIELDS = ['table', 'authorisedBy'] as const;
+export const OWN_FIELDS = [...PARTY_FIELDS, ...PERSON_FIELDS];
 
 export interface Detail {
   personId: string;
@@ -11,17 +13,16 @@ export interface Detail {
   text: string;
 }
 
-/** All that is searched in a party besides its names. */
-export function detailsOf(party: Party): Detail[] {
+/** All that is searched in a party besides its names: what it shares, and what is each of these people's own. */
+export function detailsOf(party: Party, people: readonly Person[] = listedIn(party)): Detail[] {
   const details: Detail[] = [];
-  for (const field of OWN_FIELDS) {
-    const text = party[field];
-    if (text) details.push({ personId: party.id, field, text });
+  function add({ id: personId }: Person, field: string, text: string | undefined): void {
+    if (text) details.push({ personId, field, text });
   }
-  for (const person of listedIn(party)) {
-    const { id: personId, table, values } = person;
-    if (table && person !== party) details.push({ personId, field: 'table', text: table });
-    for (const field in values) details.push({ personId, field, text: values[field] ?? '' });
+  for (const field of PARTY_FIELDS) add(party, field, party[field]);
+  for (const person of people) {
+    for (const field of PERSON_FIELDS) add(person, field, person[field]);
+    for (const field in person.values) add(person, field, person.values[field]);
   }
   return details;
 }
