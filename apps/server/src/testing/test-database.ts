@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import type { Database } from '../base/database/database';
 import { asDatabase } from '../base/database/embedded';
 import { openPostgres } from '../base/database/postgres';
+import { emptyPGlite } from './empty-pglite';
 
 /** Makes an empty database on the Postgres at `serverUrl`, and returns its URL. */
 export async function createScratchDatabase(serverUrl: string): Promise<string> {
@@ -19,5 +19,5 @@ export async function createScratchDatabase(serverUrl: string): Promise<string> 
 export async function openTestDatabase(): Promise<Database> {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (serverUrl) return openPostgres(await createScratchDatabase(serverUrl));
-  return asDatabase(await PGlite.create());
+  return asDatabase(await emptyPGlite());
 }
