@@ -44,7 +44,7 @@ export function explain(
   );
   if (scored.length === 0) {
     const spread = findings.readings.find((reading) => isSpreadOver(reading, names));
-    return (spread && namesHolding(inTypedOrder(spread))) ?? [];
+    return namesHolding(spread ? inTypedOrder(spread) : []) ?? [];
   }
   return scored.map(({ name, reading }) => nameMatch(name, rangesOf(name.written, keysTaken(reading, name))));
 }
