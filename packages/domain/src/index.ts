@@ -9,6 +9,7 @@ export * from './erasure';
 export * from './history/history-entry';
 export * from './history/replaced-values';
 export * from './history/reversal';
+export * from './history/setup-values';
 export * from './imports';
 export * from './list/changes';
 export * from './list/draft-over';

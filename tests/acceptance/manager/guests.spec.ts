@@ -174,7 +174,7 @@ test('the list is searched, sorted, filtered and changed in bulk', async ({ serv
     await expect(page.getByRole('dialog')).toContainText('1 person has checked in');
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await expectSaved(isListed, { Bruno: true, Téo: true });
-    await page.getByRole('button', { name: 'Undo' }).click();
+    await page.getByTitle('Undo').click();
     await expect(sheet.names).toHaveText(['Luíza Souza', 'Rui Prado']);
     await page.getByRole('button', { name: 'Redo' }).click();
     await expectSaved(isListed, { Bruno: true, Téo: true });

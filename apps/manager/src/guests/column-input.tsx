@@ -13,7 +13,7 @@ export function ColumnInput({ row, column }: { row: NamedPerson; column: GuestCo
   async function save(text: string): Promise<void> {
     const changes = text === shown ? undefined : column.read?.(text);
     if (typeof changes === 'string') return setDraft({ text, problem: changes });
-    if (!changes || (await actions.edit([{ rows: [row], changes }])))
+    if (!changes || (await actions.edit([{ rows: [row], changes }], null)))
       setDraft((now) => (now?.text === text ? undefined : now));
   }
 

@@ -129,7 +129,7 @@ export const GuestGrid = memo(function GuestGrid({
       if (typeof changes === 'string') return complain(changes);
       edits.push({ rows: [row], changes });
     }
-    if (edits.length > 0) void actions.edit(edits);
+    if (edits.length > 0) void actions.edit(edits, null);
   }
 
   function onKeyDown(cell: CellKeyDownArgs<GridRow>, key: CellKeyboardEvent): void {

@@ -1,20 +1,21 @@
 import { useEvent } from '@guestlist/client/react';
 import { editIntents, type Intent, type NamedPerson, type PersonChanges } from '@guestlist/domain';
 import { useMemo } from 'react';
-import { announce } from '../kit/use-submit';
-import { undoStackOf } from './undo-stack';
+import { useSubmit } from '../kit/use-submit';
 
 export interface ListActions {
   /** Undoable. It resolves to whether the change was made, and says why if not. */
-  submit(intents: readonly Intent[], done?: string): Promise<boolean>;
-  edit(edits: readonly { rows: readonly NamedPerson[]; changes: PersonChanges }[], done?: string): Promise<boolean>;
+  submit(intents: readonly Intent[], done?: string | null): Promise<boolean>;
+  edit(
+    edits: readonly { rows: readonly NamedPerson[]; changes: PersonChanges }[],
+    done?: string | null,
+  ): Promise<boolean>;
 }
 
 export function useListActions(): ListActions {
   const event = useEvent();
+  const submit = useSubmit();
   return useMemo(() => {
-    const submit: ListActions['submit'] = async (intents, done) =>
-      announce(await undoStackOf(event).submit(intents), done);
     const edit: ListActions['edit'] = (edits, done) => {
       const { version } = event.state.getState();
       return submit(
@@ -29,5 +30,5 @@ export function useListActions(): ListActions {
       );
     };
     return { submit, edit };
-  }, [event]);
+  }, [event, submit]);
 }

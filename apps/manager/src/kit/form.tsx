@@ -1,6 +1,7 @@
-import { useTexts } from '@guestlist/client/react';
+import { useLeaving, useTexts, type TypedWork } from '@guestlist/client/react';
+import { editingTexts } from '@guestlist/messages/editing';
 import { shellTexts } from '@guestlist/messages/manager-shell';
-import { Button, Group, Modal, Stack, TextInput, type TextInputProps } from '@mantine/core';
+import { Button, Group, Modal, Stack, Text, TextInput, type TextInputProps } from '@mantine/core';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useReturnFocus } from './use-return-focus';
 
@@ -42,28 +43,66 @@ export function Field({ onChange, ...input }: FieldProps): ReactElement {
   );
 }
 
+/** Goes beside a page's Save button, since typed work that was kept would otherwise pass for saved. */
+export function Unsaved({ draft }: { draft: TypedWork }): ReactNode {
+  const t = useTexts(editingTexts);
+  if (!draft.isDirty) return null;
+  return (
+    <Group gap="xs">
+      <Text size="sm" c="var(--caution)">
+        {t('unsaved')}
+      </Text>
+      <Button variant="subtle" size="compact-sm" onClick={draft.discard}>
+        {t('discard')}
+      </Button>
+    </Group>
+  );
+}
+
 interface FormDialogProps extends FormProps {
   title: string;
   action: string;
   otherAction?: ReactNode;
+  /** From `useDraft`. Without it, closing asks once anything inside has been typed in. */
+  draft?: TypedWork;
+  isBusy?: boolean;
   onClose: () => void;
 }
 
 /** Render it only while it is open. When it goes, the focus returns to what opened it. */
-export function FormDialog({ title, action, otherAction, onSubmit, onClose, children }: FormDialogProps): ReactElement {
+export function FormDialog(props: FormDialogProps): ReactElement {
+  const { title, action, otherAction, draft, isBusy, onSubmit, onClose, children } = props;
   const t = useTexts(shellTexts);
+  const editing = useTexts(editingTexts);
+  const { isAsking, leave, stay, discard, noteTyping } = useLeaving(draft, onClose);
   useReturnFocus();
   return (
-    <Modal opened onClose={onClose} title={title} returnFocus={false}>
+    <Modal opened onClose={leave} onInput={noteTyping} title={title} returnFocus={false}>
       <Form onSubmit={onSubmit}>
         {children}
-        <Group gap="xs" w="100%">
-          {otherAction}
-          <Button variant="default" ml="auto" onClick={onClose}>
-            {t('cancel')}
-          </Button>
-          <Button type="submit">{action}</Button>
-        </Group>
+        {isAsking ? (
+          <Group key="question" gap="xs" w="100%" justify="end">
+            <Text role="alert" w="100%">
+              {editing('discardQuestion')}
+            </Text>
+            <Button variant="outline" color="red" onClick={discard}>
+              {editing('discard')}
+            </Button>
+            <Button autoFocus onClick={stay}>
+              {editing('keepEditing')}
+            </Button>
+          </Group>
+        ) : (
+          <Group gap="xs" w="100%">
+            {otherAction}
+            <Button variant="default" ml="auto" onClick={leave}>
+              {t('cancel')}
+            </Button>
+            <Button type="submit" loading={isBusy}>
+              {action}
+            </Button>
+          </Group>
+        )}
       </Form>
     </Modal>
   );

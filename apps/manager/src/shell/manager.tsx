@@ -1,6 +1,6 @@
 import { Client } from '@guestlist/client';
 import { browserPlatform } from '@guestlist/client/browser';
-import { ClientContext, currentLanguage, useSession, useTexts } from '@guestlist/client/react';
+import { ClientContext, currentLanguage, FeedbackContext, useSession, useTexts } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { MantineProvider, MantineThemeProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
@@ -11,6 +11,7 @@ import { JoinPage } from '../entry/join-page';
 import { SignInPage } from '../entry/sign-in-page';
 import { EventsPage } from '../events/events-page';
 import { Loading } from '../kit/states';
+import { feedback } from '../kit/toast';
 import { mantineColours, mantineTheme } from '../look/mantine-theme';
 import { EventLayout } from './event-layout';
 import { lazyPart } from '../kit/lazy-part';
@@ -63,11 +64,13 @@ export function Manager(): ReactElement {
       <MantineThemeProvider theme={{ components: { CloseButton: close, Notification: closing } }}>
         <ClientContext value={client}>
           <QueryClientProvider client={queries}>
-            <Router base="/manager">
-              <PageBoundary>
-                <Routes />
-              </PageBoundary>
-            </Router>
+            <FeedbackContext value={feedback}>
+              <Router base="/manager">
+                <PageBoundary>
+                  <Routes />
+                </PageBoundary>
+              </Router>
+            </FeedbackContext>
             <Notifications position="bottom-right" containerWidth="24rem" />
           </QueryClientProvider>
         </ClientContext>

@@ -1,4 +1,5 @@
-import { useTexts } from '@guestlist/client/react';
+import { useLeaving, useTexts, type TypedWork } from '@guestlist/client/react';
+import { editingTexts } from '@guestlist/messages/editing';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { Button, IconButton } from './button';
 import { Pressable, View } from './elements';
 import { Text } from './text';
 import { column, cornerRadius, space, themedStyles, useColours } from './theme';
+import { TypingContext } from './typing';
 import { useBrowserBack } from './use-browser-back';
 
 interface Props {
@@ -15,17 +17,21 @@ interface Props {
   onClose: () => void;
   /** It holds typed text, so a stray tap outside does not close it. */
   holdsInput?: boolean;
+  /** From `useLiveForm`. Without it, closing asks once anything inside has been typed in. */
+  draft?: TypedWork;
   children: ReactNode;
 }
 
 /** Open while it is mounted. It sits at the bottom, in reach of a thumb. */
-export function Dialog({ title, onClose, holdsInput, children }: Props): ReactElement {
+export function Dialog({ title, onClose, holdsInput, draft, children }: Props): ReactElement {
   const t = useTexts(phoneCommon);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useBrowserBack(onClose);
+  const editing = useTexts(editingTexts);
+  const { isAsking, leave, stay, discard, noteTyping } = useLeaving(draft, onClose);
+  useBrowserBack(leave);
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+    <Modal transparent aria-label={title} onRequestClose={leave} supportedOrientations={['portrait', 'landscape']}>
       <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: useColours().paper }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         {!holdsInput && (
@@ -33,7 +39,7 @@ export function Dialog({ title, onClose, holdsInput, children }: Props): ReactEl
             aria-hidden
             tabIndex={-1}
             pressedColour="transparent"
-            onPress={onClose}
+            onPress={leave}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -42,10 +48,17 @@ export function Dialog({ title, onClose, holdsInput, children }: Props): ReactEl
             <Text role="heading" aria-level={2} variant="title" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
+            <IconButton icon="close" label={t('close')} onPress={leave} />
           </View>
+          {isAsking && (
+            <View style={[styles.content, styles.question]}>
+              <Text role="alert">{editing('discardQuestion')}</Text>
+              <Button kind="danger" label={editing('discard')} onPress={discard} />
+              <Button label={editing('keepEditing')} onPress={stay} />
+            </View>
+          )}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <TypingContext value={noteTyping}>{children}</TypingContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -99,5 +112,6 @@ const useStyles = themedStyles((colours) => ({
   },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: space.lg, paddingTop: space.xs },
   title: { flex: 1, paddingTop: space.sm },
+  question: { borderBottomWidth: 1, borderColor: colours.edge },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
 }));

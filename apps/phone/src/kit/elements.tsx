@@ -1,6 +1,6 @@
+import { noteTap, repeatsTap } from '@guestlist/client/react';
 import type { ReactElement } from 'react';
 import { Pressable as NativePressable, Text, View as NativeView, type GestureResponderEvent } from 'react-native';
-import { noteTap, repeatsTap } from './double-tap';
 import type { PlainTextProps, PressableProps, ViewProps } from './element-props';
 
 export function View(props: ViewProps): ReactElement {

@@ -2,9 +2,9 @@
  * React Native Web gives each element a dozen hooks and a paint layer, for gestures and measuring that these never
  * need. A keystroke redraws a hundred of them, so here they are bare DOM elements, styled by the same style sheets.
  */
+import { noteTap, repeatsTap } from '@guestlist/client/react';
 import type { CSSProperties, MouseEvent, ReactElement, TouchEvent } from 'react';
 import { StyleSheet, type StyleProp } from 'react-native';
-import { noteTap, repeatsTap } from './double-tap';
 import type { PlainTextProps, PressableProps, ViewProps } from './element-props';
 import './elements.css';
 

@@ -1,11 +1,12 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
-import type { ReactElement, Ref } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { View } from './elements';
 import { Text } from './text';
 import { cornerRadius, space, themedStyles, touchTarget, typeScale, useColours } from './theme';
+import { TypingContext } from './typing';
 
 export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const { faded, accent } = useColours();
@@ -16,6 +17,7 @@ export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInpu
       selectionColor={accent}
       autoCorrect={false}
       autoComplete="off"
+      onChange={useContext(TypingContext)}
       style={[styles.input, props.multiline && styles.lines, style]}
       {...props}
     />

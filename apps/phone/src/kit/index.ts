@@ -1,7 +1,7 @@
 export * from './button';
 export * from './chip';
 export * from './dialog';
-export { DOUBLE_TAP_MS } from './double-tap';
+export { DOUBLE_TAP_MS } from '@guestlist/client/react';
 export { PlainText, View } from './elements';
 export * from './field';
 export * from './icon';
@@ -14,4 +14,5 @@ export * from './toast';
 export * from './touchable';
 export * from './use-browser-back';
 export * from './use-keyboard-height';
+export * from './use-live-form';
 export * from './while-in-front';

@@ -1,3 +1,4 @@
+import type { Feedback } from '@guestlist/client/react';
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +24,11 @@ export function toast(message: Message): void {
   Toast.show({ type: 'note', props: message, visibilityTime: SHOWN_MS });
   AccessibilityInfo.announceForAccessibility(message.text);
 }
+
+export const feedback: Feedback = {
+  done: (text, action) => toast({ text, action }),
+  failed: (text) => toast({ text, failed: true }),
+};
 
 export function hideToast(): void {
   Toast.hide();

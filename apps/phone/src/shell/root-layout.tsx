@@ -1,10 +1,10 @@
-import { ClientContext, useSession } from '@guestlist/client/react';
+import { ClientContext, FeedbackContext, useSession } from '@guestlist/client/react';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { Confirmations, SchemeContext, Toasts, useColours } from '../kit';
+import { Confirmations, feedback, SchemeContext, Toasts, useColours } from '../kit';
 import { useShell } from '../platform/shell';
 import { start, useConnection } from './connection';
 
@@ -26,7 +26,9 @@ export function RootLayout(): ReactNode {
       <QueryClientProvider client={queries}>
         <SchemeContext value={scheme}>
           <StatusBar style="auto" />
-          <BareStack />
+          <FeedbackContext value={feedback}>
+            <BareStack />
+          </FeedbackContext>
           <Confirmations />
           <Toasts />
         </SchemeContext>

@@ -1,4 +1,6 @@
+export * from './acting';
 export * from './client-context';
+export * from './editing';
 export * from './event-context';
 export * from './language';
 export * from './reports';

@@ -1,0 +1,2 @@
+export * from './use-draft';
+export * from './use-leaving';
