@@ -28,6 +28,7 @@ const ROUTES = {
     `POST ${E}/uploads/:uploadId/preview`, `POST ${E}/uploads/:uploadId/import`, `GET ${E}/uploads/:uploadId`,
     `DELETE ${E}/uploads/:uploadId`, `GET ${E}/export.xlsx`, `GET ${E}/export.csv`, `POST ${E}/export`, `GET ${E}/template`,
     `GET ${E}/report`, `GET ${E}/document`, `GET ${E}/devices`, `POST ${E}/devices/:deviceId/users/:userId/write-off`,
+    `POST ${E}/devices/roll-call`,
     `GET ${E}/hand-ins`, `POST ${E}/hand-ins/:userId`, `POST ${E}/erasure`, `POST ${E}/people/:personId/erasure`,
     'POST /rsvp/send', `GET ${E}/rsvp`, `GET ${E}/rsvp/preview`, `POST ${E}/rsvp/retry`, `DELETE ${E}/rsvp/queue`,
     `POST ${E}/rsvp/rehearsal`, `DELETE ${E}/rsvp/rehearsal`, `POST ${E}/rsvp/inbox/:replyId`, `POST ${E}/rsvp/contacts`,

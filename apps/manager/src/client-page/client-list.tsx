@@ -1,4 +1,4 @@
-import { useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { useEventState, useFromList, useLanguage, useTexts, useHasPassed } from '@guestlist/client/react';
 import { clientClosingTime, type EventList, type Party, type Setup } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -13,7 +13,6 @@ import { PasteSheet } from './paste-sheet';
 import { PartySheet } from './party-sheet';
 import { Sheet } from './sheet';
 import { SyncNotes } from './sync-notes';
-import { useClosed } from './use-closed';
 
 const setupOf = (list: EventList): Setup => list.setup;
 
@@ -23,7 +22,7 @@ export function ClientList(): ReactElement {
   const setup = useFromList(setupOf);
   const total = useEventState((state) => state.counts.total);
   const closesAt = clientClosingTime(setup);
-  const closed = useClosed(closesAt);
+  const closed = useHasPassed(closesAt);
   const [answer, setAnswer] = useState<Answer>();
   const [open, setOpen] = useState<Party | 'new' | 'paste'>();
   // Behind the first rows, and in time for a connection that drops later.

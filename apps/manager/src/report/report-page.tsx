@@ -41,7 +41,7 @@ export function ReportPage(): ReactElement {
           <ReportTab />
         </Tabs.Panel>
         <Tabs.Panel value="statement">
-          <StatementTab isProvisional={caveats.length > 0} />
+          <StatementTab />
         </Tabs.Panel>
         <Tabs.Panel value="paper">
           <PaperTab />

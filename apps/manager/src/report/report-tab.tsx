@@ -1,4 +1,4 @@
-import { useEventState, useTexts, useWording } from '@guestlist/client/react';
+import { useEventState, useHasPassed, useTexts, useWording } from '@guestlist/client/react';
 import { reportOf, type Report } from '@guestlist/domain';
 import {
   breakdownSections,
@@ -9,7 +9,7 @@ import {
   totalsSection,
 } from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';
-import { Group, NativeSelect, Tabs, TextInput } from '@mantine/core';
+import { Group, NativeSelect, Tabs, Text, TextInput } from '@mantine/core';
 import { useThrottledValue } from '@mantine/hooks';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { BigFigures } from './big-figures';
@@ -26,11 +26,12 @@ function useReport(): Report {
     useEventState((state) => state.revision),
     rest,
   );
+  const started = useHasPassed(useWording().setup.startsAt);
   const snapshot = useMemo(() => ({ list, revision }), [list, revision]);
   return useMemo(() => {
     if (!snapshot.list) throw new Error('The list is not on this device yet');
-    return reportOf(snapshot.list);
-  }, [snapshot]);
+    return reportOf(snapshot.list, { started });
+  }, [snapshot, started]);
 }
 
 export function ReportTab(): ReactElement {
@@ -83,6 +84,7 @@ export function ReportTab(): ReactElement {
                 value={filter}
                 onChange={({ target }) => setFilter(target.value)}
               />
+              {current.note && <Text size="sm">{current.note}</Text>}
             </Group>
             <SectionTable key={current.key} section={current} filter={settledFilter} />
           </Tabs.Panel>

@@ -27,7 +27,14 @@
 }
 
 .table {
-  overflow-wrap: anywhere;
+  & td {
+    max-width: 24rem;
+    overflow-wrap: break-word;
+  }
+
+  & [data-time] {
+    white-space: nowrap;
+  }
 
   & [data-numeric] {
     font-variant-numeric: tabular-nums;
@@ -60,5 +67,60 @@
 @media (width < 64rem) {
   .columns {
     display: block;
+  }
+}
+
+/* On a phone a row folds into a ledger line: its first cell and its chief one, with the others named below. */
+@media (width < 48rem) {
+  .figures > div {
+    flex-basis: 8rem;
+  }
+
+  .table {
+    &,
+    & tbody {
+      display: block;
+    }
+
+    & thead {
+      display: none;
+    }
+
+    & tr {
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: var(--space-md);
+      padding: var(--space-sm) 0;
+    }
+
+    & tr::before {
+      order: 1;
+      width: 100%;
+      content: '';
+    }
+
+    & td {
+      max-width: 100%;
+      padding: 0;
+    }
+
+    & td:empty {
+      display: none;
+    }
+
+    & td:first-child {
+      flex: 1 1 0;
+      min-width: 0;
+    }
+
+    & td:not(:first-child, [data-chief]) {
+      order: 2;
+      color: var(--faded);
+      font: var(--text-small) / 1.4 var(--mantine-font-family);
+
+      &::before {
+        content: attr(data-label) ': ';
+      }
+    }
   }
 }

@@ -14,13 +14,14 @@ export function SectionTable({ section, filter = '' }: { section: Section; filte
     ? all.filter(({ cells }) => cells.some((cell) => typeof cell === 'string' && fold(cell).includes(wanted)))
     : all;
   const { shown, more } = useShowMore(rows.length, 100);
+  const { columns, chief = columns.length - 1 } = section;
   if (rows.length === 0) return <Text c="dimmed">{t('nothing')}</Text>;
   return (
     <>
       <Table className={styles.table} aria-label={section.title}>
         <Table.Thead>
           <Table.Tr>
-            {section.columns.map(({ label, numeric }, column) => (
+            {columns.map(({ label, numeric }, column) => (
               <Table.Th key={column} className="caps" data-numeric={numeric}>
                 {label}
               </Table.Th>
@@ -31,7 +32,7 @@ export function SectionTable({ section, filter = '' }: { section: Section; filte
           {rows.slice(0, shown).map(({ cells, style }, row) => (
             <Table.Tr key={row} data-style={style}>
               {cells.map((cell, column) => (
-                <Table.Td key={column} data-numeric={section.columns[column]?.numeric}>
+                <Table.Td key={column} data-label={columns[column]?.label} data-numeric={columns[column]?.numeric} data-time={columns[column]?.time} data-chief={column === chief || undefined}>
                   {cellText(cell, language)}
                 </Table.Td>
               ))}

@@ -1,5 +1,5 @@
-import { useCaveats, useClient, useEvent, useFromList, useTexts, useWording } from '@guestlist/client/react';
-import { closeStatementIntents, figuresOf, statementOf } from '@guestlist/domain';
+import { useCaveats, useClient, useFromList, useHasPassed, useStatementClosing, useTexts, useWording } from '@guestlist/client/react';
+import { statementOf, totalsOf, type Statement } from '@guestlist/domain';
 import {
   balanceOf,
   cellText,
@@ -9,12 +9,13 @@ import {
   totalsSection,
 } from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { useEventPath, useList } from '../event/use-open-event';
+import { useEventPath } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
-import { Button, confirm, goBack, Screen, Text } from '../kit';
+import { Banner, Button, confirm, Dialog, goBack, Screen, Text } from '../kit';
 import { AdjustmentDialog, ContractDialog } from './contract-dialogs';
+import { DeletedButBilled } from './deleted-but-billed';
 import { Ledger, LedgerSection } from './ledger';
 import { LookAlikes, Provisional } from './provisional';
 
@@ -24,7 +25,8 @@ export function ReportScreen(): ReactElement {
   const path = useEventPath();
   const { serverUrl } = useClient();
   const { caveats, lookAlikes } = useCaveats();
-  const figures = useFromList(figuresOf);
+  const started = useHasPassed(say.setup.startsAt);
+  const totals = useFromList(useCallback((list) => totalsOf(list, { started }), [started]));
   const openFull = (): Promise<unknown> => Linking.openURL(`${serverUrl}/manager${path}/report`);
   return (
     <Screen
@@ -33,7 +35,7 @@ export function ReportScreen(): ReactElement {
       footer={<Button kind="main" label={t('openFull')} onPress={openFull} />}
     >
       <Provisional caveats={caveats} />
-      <LedgerSection section={totalsSection(figures, say)} />
+      <LedgerSection section={totalsSection(totals, say)} />
       <LookAlikes lookAlikes={lookAlikes} />
       <CaterersStatement isProvisional={caveats.length > 0} />
     </Screen>
@@ -43,25 +45,15 @@ export function ReportScreen(): ReactElement {
 function CaterersStatement({ isProvisional }: { isProvisional: boolean }): ReactElement {
   const t = useTexts(reportScreens);
   const say = useWording();
-  const event = useEvent();
-  const list = useList();
   const submit = useSubmit();
   const statement = useFromList(statementOf);
-  const [editing, setEditing] = useState<'contract' | 'adjustments'>();
-
-  async function close(): Promise<void> {
-    // Taken before the question, so that what is frozen is what was on screen.
-    const intents = closeStatementIntents(list, event.state.getState().version);
-    const detail = isProvisional ? `${t('close.detail')} ${t('close.provisional')}` : t('close.detail');
-    if (await confirm({ title: t('close.action'), detail, action: t('close.action') })) await submit(intents);
-  }
+  const [editing, setEditing] = useState<'contract' | 'adjustments' | 'closing'>();
 
   async function reopen(): Promise<void> {
     const question = { title: t('close.reopen'), detail: t('close.reopenDetail'), action: t('close.reopen') };
     if (await confirm(question)) await submit([{ kind: 'statement.reopen' }]);
   }
 
-  const balance = statement && balanceOf(statement.amendment?.bill ?? statement.bill, say);
   const standing = statement
     ? joined(isProvisional && say.t('provisional'), closingText(statement, say))
     : t('contract.missing');
@@ -70,16 +62,45 @@ function CaterersStatement({ isProvisional }: { isProvisional: boolean }): React
       <Text role="heading" aria-level={2} variant="name">
         {t('tab.statement')}
       </Text>
-      {balance && <Ledger large label={balance.label} value={cellText(balance.amount, say.language)} />}
+      {statement && <AmountDue statement={statement} />}
       {standing ? <Text tone={statement && isProvisional ? 'caution' : 'faded'}>{standing}</Text> : null}
+      {statement && <DeletedButBilled />}
       {statement &&
         statementSections(statement, say).map((section) => <LedgerSection key={section.key} section={section} />)}
       <Button label={t(statement ? 'contract.edit' : 'contract.enter')} onPress={() => setEditing('contract')} />
       {statement && <Button label={t('adjustments.title')} onPress={() => setEditing('adjustments')} />}
       {statement?.closed && <Button label={t('close.reopen')} onPress={reopen} />}
-      {statement && !statement.closed && <Button label={t('close.action')} onPress={close} />}
+      {statement && !statement.closed && <Button label={t('close.action')} onPress={() => setEditing('closing')} />}
+{statement && editing === 'closing' && <CloseDialog statement={statement} onClose={() => setEditing(undefined)} />}
       {editing === 'contract' && <ContractDialog onClose={() => setEditing(undefined)} />}
       {editing === 'adjustments' && <AdjustmentDialog onClose={() => setEditing(undefined)} />}
     </>
+  );
+}
+
+function AmountDue({ statement }: { statement: Statement }): ReactElement {
+  const say = useWording();
+  const { label, amount } = balanceOf(statement.amendment?.bill ?? statement.bill, say);
+  return <Ledger large label={label} value={cellText(amount, say.language)} />;
+}
+
+function CloseDialog({ statement, onClose }: { statement: Statement; onClose: () => void }): ReactElement {
+  const t = useTexts(reportScreens);
+  const submit = useSubmit();
+  const { warnings, actionLabel, intents } = useStatementClosing();
+  async function close(): Promise<void> {
+    onClose();
+    await submit(intents);
+  }
+  return (
+    <Dialog title={t('close.action')} onClose={onClose}>
+      <AmountDue statement={statement} />
+      <Text>{t('close.detail')}</Text>
+      {warnings.map((warning) => (
+        <Banner key={warning} text={warning} />
+      ))}
+      {warnings.length === 0 && <Text tone="good">{t('close.allAnswered')}</Text>}
+      <Button kind={warnings.length > 0 ? 'danger' : 'main'} label={actionLabel} onPress={close} />
+    </Dialog>
   );
 }

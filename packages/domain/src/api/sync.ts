@@ -24,7 +24,7 @@ export const doorDeviceSchema = v.object({
   heardAt: v.number(),
   /** On shift, and three reports overdue. */
   silent: v.boolean(),
-  /** On shift, and silent or with work waiting. */
+  /** On shift, and with work waiting or silent. The silence of the reader's own device does not count. */
   mayHoldWork: v.boolean(),
 });
 export type DoorDevice = v.InferOutput<typeof doorDeviceSchema>;
@@ -43,6 +43,14 @@ export const listDevices = endpoint({
   summary: 'Each door device, as last heard from',
   access: producers,
   response: v.object({ now: v.number(), devices: v.array(doorDeviceSchema) }),
+});
+
+export const callDeviceRoll = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/devices/roll-call',
+  summary: 'Ask the door devices to report now. Those whose `heardAt` reaches `askedAt` have answered',
+  access: producers,
+  response: v.object({ askedAt: v.number() }),
 });
 
 export const writeOffDevice = endpoint({

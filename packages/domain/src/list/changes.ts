@@ -59,6 +59,8 @@ export interface StreamStanding {
 
 export type StreamMessage =
   | ChangeMessage
+  /** A producer is closing the statement: each door device should say at once where it stands. */
+  | { type: 'roll_call'; changes?: undefined }
   | ({ type: 'ready' } & StreamStanding)
   /** The answer to `{type: 'ping'}`. */
   | ({ type: 'pong' } & StreamStanding);

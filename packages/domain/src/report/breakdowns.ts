@@ -5,7 +5,8 @@ import { staffName, type Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import type { NamedPerson } from '../search/found-guests';
 import { compareText, fold } from '../text/fold';
-import { isNoShow } from './tallies';
+import type { Totals } from './figures';
+import { isAbsent, isNoShow } from './tallies';
 
 const shareSchema = v.object({
   /** Missing for those with no table, group or value. */
@@ -15,6 +16,7 @@ const shareSchema = v.object({
   attended: v.number(),
   walkIns: v.number(),
   noShows: v.number(),
+  absent: v.number(),
 });
 export type Share = v.InferOutput<typeof shareSchema>;
 
@@ -48,14 +50,16 @@ export function groupedBy<Item>(
   return [...groups].sort(([a], [b]) => compareText(a, b)).map(([, group]) => group);
 }
 
-function shareOf({ label, items }: { label?: string; items: NamedPerson[] }): Share {
+/** Where the totals count nobody as a no-show or as absent yet, neither does a share of them. */
+function shareOf({ label, items }: { label?: string; items: NamedPerson[] }, totals: Totals): Share {
   const came = items.filter(({ person }) => hasAttended(person));
   return {
     label,
     people: items.length,
     attended: came.length,
     walkIns: came.filter(({ person }) => person.origin === 'walk_in').length,
-    noShows: items.filter(({ person }) => isNoShow(person)).length,
+    noShows: totals.noShows && items.filter(({ person }) => isNoShow(person)).length,
+    absent: totals.absent && items.filter(({ person }) => isAbsent(person)).length,
   };
 }
 
@@ -75,17 +79,19 @@ function staffShares(people: readonly Person[], setup: Setup): Breakdowns['bySta
   return [...shares.values()].sort((a, b) => b.served - a.served || compareText(fold(a.name), fold(b.name)));
 }
 
-export function breakdownsOf(everyone: readonly NamedPerson[], setup: Setup): Breakdowns {
+export function breakdownsOf(everyone: readonly NamedPerson[], setup: Setup, totals: Totals): Breakdowns {
   const counted = everyone.filter(({ person }) => isListed(person) || hasAttended(person));
   const choiceFields = setup.fields.filter(({ kind }) => kind === 'choice');
+  const sharesBy = (labelOf: (item: NamedPerson) => string | undefined, keyOf?: (label: string) => string): Share[] =>
+    groupedBy(counted, labelOf, keyOf).map((group) => shareOf(group, totals));
   return {
-    byTable: groupedBy(counted, ({ person }) => person.table, tableKey).map(shareOf),
-    byGroup: groupedBy(counted, ({ party }) => party.group).map(shareOf),
+    byTable: sharesBy(({ person }) => person.table, tableKey),
+    byGroup: sharesBy(({ party }) => party.group),
     byField: choiceFields.map((field) => ({
       id: field.id,
       label: field.label,
       private: field.private ?? false,
-      shares: groupedBy(counted, ({ person }) => person.values[field.id]).map(shareOf),
+      shares: sharesBy(({ person }) => person.values[field.id]),
     })),
     byStaff: staffShares(
       counted.map(({ person }) => person),

@@ -21,6 +21,8 @@ export const caveatSchema = v.variant('kind', [
   v.object({ kind: v.literal('disputed_seats'), count: v.number() }),
   /** The reader is offline, and cannot know where the doors stand. */
   v.object({ kind: v.literal('doors_unknown') }),
+  /** The reader has asked where the doors stand, and has no answer yet. */
+  v.object({ kind: v.literal('doors_asked') }),
 ]);
 export type Caveat = v.InferOutput<typeof caveatSchema>;
 
@@ -68,4 +70,9 @@ export function caveatsOf(doors: Doors, { lookAlikes, disputedSeats }: Doubts): 
   if (lookAlikes.length > 0) caveats.push({ kind: 'look_alikes', count: lookAlikes.length });
   if (disputedSeats > 0) caveats.push({ kind: 'disputed_seats', count: disputedSeats });
   return caveats;
+}
+
+/** Devices on shift that have not reported since a roll call, less those that are caveats already. */
+export function unansweredDevices(devices: readonly DoorDevice[], askedAt: number): DoorDevice[] {
+  return devices.filter(({ state, heardAt, mayHoldWork }) => state === 'on_shift' && heardAt < askedAt && !mayHoldWork);
 }

@@ -20,7 +20,9 @@ export const figuresSchema = v.object({
   deleted: v.number(),
   onPaper: v.number(),
   cameAfterDeclining: v.number(),
+  absent: v.number(),
   noShows: v.number(),
+  absentAfterDeclining: v.number(),
   counts: countsSchema,
   heads: v.object({
     people: peopleByChargeSchema,
@@ -57,4 +59,22 @@ export function figuresOf(list: EventList): Figures {
     curve: curveOf(quarters),
     latest: linesOf(list, 'doorArrivals', -LATEST_ARRIVALS).reverse(),
   };
+}
+
+export const totalsSchema = v.object({
+  ...figuresSchema.entries,
+  /** Whether the event's start has passed. */
+  started: v.boolean(),
+});
+export type Totals = v.InferOutput<typeof totalsSchema>;
+
+/**
+ * The figures as a report states them. Before the start nobody is a no-show. Nobody is absent either, unless
+ * the door has opened early: `absent` is then those who have not arrived yet.
+ */
+export function totalsOf(list: EventList, { started }: Pick<Totals, 'started'>): Totals {
+  const figures = figuresOf(list);
+  if (started) return { ...figures, started };
+  const absent = figures.attended > 0 ? figures.absent : 0;
+  return { ...figures, started, absent, noShows: 0, absentAfterDeclining: 0 };
 }

@@ -1,4 +1,5 @@
 export * from '../model/billing';
+export { billedFor, billItems, signedCents, type Bill, type BillChange, type BillItem } from './bill';
 export type { Share } from './breakdowns';
 export * from './caveats';
 export * from './device-names';

@@ -1,6 +1,7 @@
 import type { EventList } from '../list/event-list';
 import type { PeopleByCharge } from '../model/billing';
-import { listedIn } from '../model/party';
+import { listedIn, type Party } from '../model/party';
+import type { Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import { initialOf } from '../text/fold';
 import { groupedBy } from './breakdowns';
@@ -8,21 +9,30 @@ import { personLineOf, type PersonLine } from './person-line';
 import { linesOf } from './rosters';
 import { nobodyByCharge } from './tallies';
 
-export interface DoorListEntry {
-  line: PersonLine;
-  /** Under a guest: their whole party, unnamed seats included. */
-  companions: PersonLine[];
+/** A line with a tick box, on paper and on the screen that takes the paper's marks. */
+export interface TickLine extends PersonLine {
+  /** A companion, set under their guest. */
+  under?: true;
+  /** On a guest: the party's notes. */
+  notes?: string;
+}
+
+/** A guest, and under them their whole party, unnamed seats included. */
+export function tickLinesOf(party: Party, setup: Setup): TickLine[] {
+  return listedIn(party).map((person) => ({
+    ...personLineOf(party, person, setup),
+    ...(person.id === party.id ? { notes: party.notes } : { under: true }),
+  }));
 }
 
 /** Everyone with a name under their initial, so a named companion is there twice. */
-export function doorListOf(list: EventList): { letter: string; entries: DoorListEntry[] }[] {
+export function doorListOf(list: EventList): { letter: string; lines: TickLine[] }[] {
   const named = linesOf(list, 'listed').filter(({ name }) => name !== undefined);
   return groupedBy(named, ({ name = '' }) => initialOf(name)).map(({ label = '#', items }) => ({
     letter: label,
-    entries: items.map((line) => {
+    lines: items.flatMap((line) => {
       const party = list.party(line.id);
-      const companions = party ? listedIn(party).filter(({ id }) => id !== party.id) : [];
-      return { line, companions: party ? companions.map((each) => personLineOf(party, each, list.setup)) : [] };
+      return party ? tickLinesOf(party, list.setup) : [line];
     }),
   }));
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { presenceOf } from '../attendance/presence';
-import { charges, isListed, origins, rsvps, type Party, type Person } from '../model/party';
+import { bands, charges, isListed, origins, rsvps, type Party, type Person } from '../model/party';
 import { chargeOf, staffName, type Setup } from '../model/setup';
 import { rsvpOf } from '../rsvp/stages';
 import { fold } from '../text/fold';
@@ -19,6 +19,7 @@ export const personLineSchema = v.object({
   group: text,
   vip: v.boolean(),
   rsvp: v.picklist(rsvps),
+  band: v.picklist(bands),
   charge: v.picklist(charges),
   origin: v.picklist(origins),
   deleted: v.boolean(),
@@ -45,6 +46,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     group: party.group,
     vip: party.vip ?? false,
     rsvp: rsvpOf(person, false),
+    band: person.band,
     charge: chargeOf(person, setup),
     origin: person.origin,
     deleted: !isListed(person),

@@ -82,13 +82,14 @@ function smallNight() {
 
 describe('a small night, worked out separately', () => {
   test('counts who came, whatever became of them', () => {
-    const report = reportOf(smallNight().list);
+    const report = reportOf(smallNight().list, { started: true });
     expect(report).toMatchObject({
       attended: 9,
       walkIns: 2,
       deleted: 1,
       onPaper: 1,
       noShows: 1,
+      absent: 2,
       cameAfterDeclining: 1,
     });
     expect(report.people.map(({ name, servedBy }) => `${name} ${servedBy}`)).toEqual(
@@ -96,16 +97,30 @@ describe('a small night, worked out separately', () => {
     );
     expect(names(report.people.filter(({ deleted }) => deleted))).toEqual(['Davi']);
     expect(names(report.missing)).toEqual(['Ana']);
+    expect(names(report.absentees)).toEqual(['Ana', 'Hugo']);
     const fallen = report.log.filter(({ effect }) => effect && effect !== 'stands');
     expect(fallen.map(({ name, effect }) => `${name} ${effect}`)).toEqual(['Álvaro duplicate', 'Ana undone']);
   });
 
+  test('calls nobody a no-show before the start, though the door opened early', () => {
+    const early = reportOf(smallNight().list, { started: false });
+    expect(early).toMatchObject({ noShows: 0, missing: [], absent: 2 });
+    expect(early.byTable.map(({ noShows }) => noShows)).toEqual([0, 0, 0]);
+  });
+
+  test('a contract of 0 heads never runs out', () => {
+    const { bench, list } = smallNight();
+    bench.apply([{ kind: 'contract.edit', contract: { ...contract, heads: 0 } }]);
+    expect(headsOf(list)).toMatchObject({ used: 6, contracted: undefined, runOut: false });
+    expect(statementOf(list)!.bill.extrasCents).toBe(6 * 25_001);
+  });
+
   test('breaks it down by table, group, field and staff', () => {
-    const report = reportOf(smallNight().list);
+    const report = reportOf(smallNight().list, { started: true });
     const brief = (shares: typeof report.byTable) => shares.map((share) => Object.values(share).join(' '));
-    expect(brief(report.byTable)).toEqual(['2 4 3 0 1', '10 4 3 0 0', ' 3 3 2 0']);
-    expect(brief(report.byGroup)).toEqual(['Bride 4 3 0 1', 'Groom 2 2 0 0', ' 5 4 2 0']);
-    expect(brief(report.byField[0]!.shares)).toEqual(['Kosher 1 1 0 0', 'Vegan 3 1 0 1', ' 7 7 2 0']);
+    expect(brief(report.byTable)).toEqual(['2 4 3 0 1 1', '10 4 3 0 0 1', ' 3 3 2 0 0']);
+    expect(brief(report.byGroup)).toEqual(['Bride 4 3 0 1 1', 'Groom 2 2 0 0 0', ' 5 4 2 0 1']);
+    expect(brief(report.byField[0]!.shares)).toEqual(['Kosher 1 1 0 0 0', 'Vegan 3 1 0 1 2', ' 7 7 2 0 0']);
     expect(report.byStaff).toEqual([
       { name: 'Rita', served: 5, registered: 2 },
       { name: 'Beto', served: 3, registered: 0 },
@@ -211,9 +226,8 @@ describe('a small night, worked out separately', () => {
 
   test("lays out the door lists and the caterer's sheet", () => {
     const { list, diet } = smallNight();
-    const entries = doorListOf(list).flatMap((section) => section.entries);
-    expect(names(entries.map(({ line }) => line)).join(' ')).toBe('Álvaro Ana Bia Caio Érica Foto Hugo Otto Zé');
-    expect(names(entries[0]!.companions)).toEqual(['Bia', 'Caio']);
+    const lines = doorListOf(list).flatMap((section) => section.lines);
+    expect(lines.map(({ name = '', under }) => (under ? `+${name}` : name)).join(' ')).toBe('Álvaro +Bia +Caio Ana Bia Caio Érica Foto Hugo Otto + Zé');
     expect(tableListOf(list).map(({ label, items }) => `${label} ${items.length}`)).toEqual([
       '2 4',
       '10 3',
@@ -240,7 +254,7 @@ test('figures kept up change by change equal those counted afresh', () => {
     bench.addAll(generateGuests(15, 3));
     bench.now = at(26, 0);
     for (const [kind, a, b, minute] of moves) {
-      reportOf(list);
+      reportOf(list, { started: true });
       tablesOf(list);
       const people = [...list.parties()].flatMap(everyoneIn);
       const [one, other] = [people[a % people.length]!, people[b % people.length]!];
@@ -259,7 +273,7 @@ test('figures kept up change by change equal those counted afresh', () => {
     }
     const fresh = new EventList(list.setup);
     fresh.put(new Map([...list.parties()].reverse().map((party) => [party.id, party])));
-    expect(reportOf(list)).toEqual(reportOf(fresh));
+    expect(reportOf(list, { started: true })).toEqual(reportOf(fresh, { started: true }));
     expect(tablesOf(list)).toEqual(tablesOf(fresh));
   });
   fc.assert(property, { seed: 8, numRuns: 25 });

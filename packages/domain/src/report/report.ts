@@ -6,7 +6,7 @@ import { staffName, type Setup } from '../model/setup';
 import type { NamedPerson } from '../search/found-guests';
 import { compareText } from '../text/fold';
 import { breakdownsOf, breakdownsSchema } from './breakdowns';
-import { figuresOf, figuresSchema } from './figures';
+import { totalsOf, totalsSchema, type Totals } from './figures';
 import { nameOrder, personLineOf, personLineSchema } from './person-line';
 import { linesOf } from './rosters';
 import { statementOf, statementSchema } from './statement';
@@ -26,12 +26,14 @@ const logLineSchema = v.object({
 export type LogLine = v.InferOutput<typeof logLineSchema>;
 
 export const reportSchema = v.object({
-  ...figuresSchema.entries,
+  ...totalsSchema.entries,
   ...breakdownsSchema.entries,
   /** All who attended, A to Z. */
   people: v.array(personLineSchema),
   /** The no-shows, A to Z. */
   missing: v.array(personLineSchema),
+  /** Everyone counted in `absent`, A to Z. */
+  absentees: v.array(personLineSchema),
   log: v.array(logLineSchema),
   statement: v.optional(statementSchema),
 });
@@ -55,8 +57,9 @@ function logOf({ party, person }: NamedPerson, setup: Setup): LogLine[] {
 }
 
 /** The figures, with everything behind them. It walks the whole list. */
-export function reportOf(list: EventList): Report {
+export function reportOf(list: EventList, moment: Pick<Totals, 'started'>): Report {
   const { setup } = list;
+  const totals = totalsOf(list, moment);
   const everyone = [...list.parties()].flatMap((party) => everyoneIn(party).map((person) => ({ party, person })));
   const people = everyone
     .filter(({ person }) => hasAttended(person))
@@ -64,11 +67,12 @@ export function reportOf(list: EventList): Report {
     .sort((a, b) => compareText(a.order, b.order))
     .map(({ party, person }) => personLineOf(party, person, setup));
   return {
-    ...figuresOf(list),
-    ...breakdownsOf(everyone, setup),
+    ...totals,
+    ...breakdownsOf(everyone, setup, totals),
     statement: statementOf(list),
     people,
-    missing: linesOf(list, 'noShows'),
+    missing: linesOf(list, 'noShows', 0, totals.noShows),
+    absentees: linesOf(list, 'absent', 0, totals.absent),
     log: everyone.flatMap((each) => logOf(each, setup)).sort((a, b) => a.at - b.at || compareText(a.id, b.id)),
   };
 }

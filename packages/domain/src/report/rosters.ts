@@ -3,7 +3,7 @@ import type { EventList, IndexBuilder, ListIndex } from '../list/event-list';
 import { everyoneIn, isListed, type Party, type Person } from '../model/party';
 import { OrderedSet } from './ordered-set';
 import { nameOrder, personLineOf, type PersonLine } from './person-line';
-import { isNoShow } from './tallies';
+import { isAbsent, isNoShow } from './tallies';
 
 interface Member {
   order: string;
@@ -46,12 +46,14 @@ function doorOrder(person: Person): string | undefined {
 }
 
 export const rosters = {
-  /** Oldest first, like the next two. */
+  /** Oldest first, like the next three. */
   doorArrivals: roster((_, person) => doorOrder(person)),
   walkIns: roster((_, person) => (person.origin === 'walk_in' ? arrivalOrder(person) : undefined)),
+  deletedButBilled: roster((_, person) => (isListed(person) ? undefined : arrivalOrder(person))),
   /** Arrivals that the producer is told of. */
   notable: roster((party, person) => (party.vip || person.origin === 'walk_in' ? doorOrder(person) : undefined)),
-  /** A to Z, like the next. */
+  /** A to Z, like the next two. */
+  absent: roster((party, person) => (isAbsent(person) ? nameOrder(party, person) : undefined)),
   noShows: roster((party, person) => (isNoShow(person) ? nameOrder(party, person) : undefined)),
   listed: roster((party, person) => (isListed(person) ? nameOrder(party, person) : undefined)),
 };

@@ -1,54 +1,39 @@
 import * as v from 'valibot';
 import { presenceOf } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
-import { billBasisSchema, MOST_FROZEN_WALK_INS, type Adjustment, type BillBasis, type Billing } from '../model/billing';
-import { everyoneIn, type Entry } from '../model/party';
+import { MOST_FROZEN_WALK_INS, type BillBasis, type Billing } from '../model/billing';
+import { charges, everyoneIn, type Entry, type Person } from '../model/party';
 import { staffName } from '../model/setup';
+import { undoIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
+import { billChangeSchema, billOf, billSchema, changesBetween, type Bill } from './bill';
 import { personLineOf, personLineSchema, type PersonLine } from './person-line';
 import { linesOf } from './rosters';
-import { equivalentHeads, headsOf } from './tallies';
+import { headsOf } from './tallies';
 
-const billSchema = v.object({
-  ...billBasisSchema.entries,
-  equivalentHeads: v.number(),
-  extraHeads: v.number(),
-  contractedCents: v.number(),
-  extrasCents: v.number(),
-  suppliersCents: v.number(),
-  /** Negative when the caterer owes money back. */
-  dueCents: v.number(),
+const amendmentSchema = v.object({
+  /** The bill as it now stands. */
+  bill: billSchema,
+  /** Missing if the currency changed. The two bills cannot be compared then, and this one replaces the other. */
+  differenceCents: v.optional(v.number()),
+  /** They add up to the difference. */
+  changes: v.array(billChangeSchema),
+  /** Who came since closing. */
+  people: v.array(personLineSchema),
 });
-export type Bill = v.InferOutput<typeof billSchema>;
+export type Amendment = v.InferOutput<typeof amendmentSchema>;
 
 export const statementSchema = v.object({
   /** Frozen once the statement is closed, like the next. */
   bill: billSchema,
   walkIns: v.array(personLineSchema),
   closed: v.optional(v.object({ at: v.number(), by: v.string() })),
-  /** Present when anything changed after closing: the bill as it now stands, and who came since. */
-  amendment: v.optional(v.object({ bill: billSchema, differenceCents: v.number(), people: v.array(personLineSchema) })),
+  /** Present when anything changed after closing. */
+  amendment: v.optional(amendmentSchema),
 });
 export type Statement = v.InferOutput<typeof statementSchema>;
 
 type Closing = NonNullable<Billing['closed']>;
-
-export function signedCents({ kind, cents }: Adjustment): number {
-  return kind === 'surcharge' ? cents : 0 - cents;
-}
-
-function billOf(basis: BillBasis): Bill {
-  const { people, contract, adjustments } = basis;
-  const heads = equivalentHeads(people);
-  const extraHeads = Math.max(0, heads - contract.heads);
-  const contractedCents = contract.heads * contract.headCents;
-  // The only rounding: half a head at an odd price leaves half a cent, which goes up.
-  const extrasCents = Math.ceil(extraHeads * contract.extraCents);
-  const suppliersCents = people.staff * contract.staffCents;
-  const charged = contractedCents + extrasCents + suppliersCents;
-  const dueCents = adjustments.reduce((sum, adjustment) => sum + signedCents(adjustment), charged);
-  return { ...basis, equivalentHeads: heads, extraHeads, contractedCents, extrasCents, suppliersCents, dueCents };
-}
 
 function basisOf(list: EventList): BillBasis | undefined {
   const { contract, adjustments = [] } = list.setup.billing ?? {};
@@ -84,6 +69,14 @@ function walkInsAtClosing(list: EventList, { walkIns }: Closing, late: readonly 
   });
 }
 
+function amendmentOf(closed: Bill, bill: Bill, people: PersonLine[]): Amendment | undefined {
+  if (bill.contract.currency !== closed.contract.currency) return { bill, changes: [], people };
+  const changes = changesBetween(closed, bill);
+  const isRecounted = charges.some((charge) => bill.people[charge] !== closed.people[charge]);
+  if (changes.length === 0 && people.length === 0 && !isRecounted) return undefined;
+  return { bill, differenceCents: bill.dueCents - closed.dueCents, changes, people };
+}
+
 /** The caterer's statement. There is none until the contract is entered. */
 export function statementOf(list: EventList): Statement | undefined {
   const basis = basisOf(list);
@@ -94,14 +87,11 @@ export function statementOf(list: EventList): Statement | undefined {
 
   const bill = billOf(closed.basis);
   const people = cameAfterClosing(list, closed);
-  const differenceCents = current.dueCents - bill.dueCents;
-  const recounted = Object.entries(current.people).some(([charge, n]) => Reflect.get(bill.people, charge) !== n);
-  const isAmended = people.length > 0 || differenceCents !== 0 || recounted;
   return {
     bill,
     walkIns: walkInsAtClosing(list, closed, people),
     closed: { at: closed.at, by: staffName(list.setup, closed.by) },
-    amendment: isAmended ? { bill: current, differenceCents, people } : undefined,
+    amendment: amendmentOf(bill, current, people),
   };
 }
 
@@ -116,4 +106,17 @@ export function closeStatementIntents(list: EventList, seenVersion: number): Int
   }));
   const walkIns = seen.length <= MOST_FROZEN_WALK_INS ? seen : undefined;
   return basis ? [{ kind: 'statement.close', basis, walkIns, seenVersion }] : [];
+}
+
+/** For someone who never really came, such as a walk-in made to try the app: takes back all their entries. */
+function takeOffBillIntents(person: Person): Intent[] {
+  const undone = new Set(person.entries.map(({ undoes }) => undoes));
+  return person.entries.flatMap(({ id, action }) => (action === 'undo' || undone.has(id) ? [] : undoIntents(person, id)));
+}
+
+export function deletedButBilled(list: EventList): { line: PersonLine; takeOff: Intent[] }[] {
+  return linesOf(list, 'deletedButBilled').flatMap((line) => {
+    const person = list.person(line.id);
+    return person ? [{ line, takeOff: takeOffBillIntents(person) }] : [];
+  });
 }

@@ -16,8 +16,11 @@ export interface Tallies {
   /** Of those who attended, the ones known only from a paper mark, and so left out of the curve. */
   onPaper: number;
   cameAfterDeclining: number;
-  /** Listed people who confirmed and have not come. */
+  /** Invited people who have not come, whatever they answered. */
+  absent: number;
+  /** Of the absent, the ones who confirmed. */
   noShows: number;
+  absentAfterDeclining: number;
 }
 
 interface TalliesIndex extends ListIndex {
@@ -28,8 +31,12 @@ interface TalliesIndex extends ListIndex {
   quarters: Map<number, number>;
 }
 
+export function isAbsent(person: Person): boolean {
+  return isListed(person) && person.origin !== 'walk_in' && presenceOf(person).status === 'not_arrived';
+}
+
 export function isNoShow(person: Person): boolean {
-  return isListed(person) && rsvpOf(person, false) === 'confirmed' && presenceOf(person).status === 'not_arrived';
+  return rsvpOf(person, false) === 'confirmed' && isAbsent(person);
 }
 
 function addTo<Key>(counts: Map<Key, number>, key: Key, change: number): void {
@@ -39,18 +46,23 @@ function addTo<Key>(counts: Map<Key, number>, key: Key, change: number): void {
 }
 
 export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
-  const tallies = { attended: 0, walkIns: 0, deleted: 0, onPaper: 0, cameAfterDeclining: 0, noShows: 0 };
+  const tallies = { attended: 0, walkIns: 0, deleted: 0, onPaper: 0, cameAfterDeclining: 0, absent: 0, noShows: 0, absentAfterDeclining: 0 };
   const billed = new Map<Band | Charge, number>();
   const quarters = new Map<number, number>();
   function count(party: Party | undefined, sign: 1 | -1): void {
     for (const person of party ? everyoneIn(party) : []) {
-      if (isNoShow(person)) tallies.noShows += sign;
+      const answer = rsvpOf(person, false);
+      if (isAbsent(person)) {
+        tallies.absent += sign;
+        if (answer === 'confirmed') tallies.noShows += sign;
+        if (answer === 'declined') tallies.absentAfterDeclining += sign;
+      }
       const [arrival] = presenceOf(person).standing;
       if (!arrival) continue;
       tallies.attended += sign;
       if (person.origin === 'walk_in') tallies.walkIns += sign;
       if (!isListed(person)) tallies.deleted += sign;
-      if (rsvpOf(person, false) === 'declined') tallies.cameAfterDeclining += sign;
+      if (answer === 'declined') tallies.cameAfterDeclining += sign;
       addTo(billed, person.charge ?? person.band, sign);
       if (arrival.paper) tallies.onPaper += sign;
       else addTo(quarters, arrival.at - (arrival.at % QUARTER_MS), sign);
@@ -80,6 +92,7 @@ export function equivalentHeads({ full, half }: PeopleByCharge): number {
 export interface Heads {
   people: PeopleByCharge;
   used: number;
+  /** Missing with no contract, and with one of 0 heads, which pays for whoever comes and so cannot run out. */
   contracted?: number;
   /** Whether the next paying person is an extra. */
   runOut: boolean;
@@ -88,7 +101,8 @@ export interface Heads {
 /** Heads used against heads contracted. A receptionist's list holds enough for it, so the door is warned offline. */
 export function headsOf(list: EventList): Heads {
   const { billed } = list.index(talliesIndex);
-  const { chargeRule, headsContracted: contracted } = list.setup;
+  const { chargeRule, headsContracted } = list.setup;
+  const contracted = headsContracted === 0 ? undefined : headsContracted;
   const people = nobodyByCharge();
   for (const charge of charges) people[charge] += billed.get(charge) ?? 0;
   for (const band of bands) people[chargeRule[band]] += billed.get(band) ?? 0;

@@ -1,16 +1,34 @@
-import { QUARTER_MS, type Figures, type LogLine, type PersonLine, type Report, type Share } from '@guestlist/domain';
-import { figure, words, type Section } from './section';
+import { QUARTER_MS, type Figures, type LogLine, type PersonLine, type Report, type Share, type Totals } from '@guestlist/domain';
+import { figure, times, words, type Row, type Section } from './section';
 import { joined, type Wording } from './wording';
 
-export function totalsSection(figures: Figures, { t }: Wording): Section {
-  const rare = (['deleted', 'onPaper'] as const).filter((total) => figures[total] > 0);
-  const totals = ['attended', 'walkIns', 'noShows', 'cameAfterDeclining', ...rare] as const;
+const ANSWER_GROUPS = ['confirmed', 'unanswered', 'declined'] as const;
+type AnswerGroup = (typeof ANSWER_GROUPS)[number];
+
+/** How many of the absent gave each answer. */
+function absentByAnswer({ absent, noShows, absentAfterDeclining }: Totals): Record<AnswerGroup, number> {
+  return { confirmed: noShows, unanswered: absent - noShows - absentAfterDeclining, declined: absentAfterDeclining };
+}
+
+function absenceRows(totals: Totals, { t }: Wording): Row[] {
+  const { started, absent } = totals;
+  if (!started) return absent > 0 ? [{ cells: [t('total.awaited'), absent] }] : [];
+  const counts = absentByAnswer(totals);
+  // On a list with no RSVP, the split would only repeat the total.
+  const split = counts.unanswered === absent ? [] : ANSWER_GROUPS;
+  return [{ cells: [t('total.absent'), absent] }, ...split.map((group) => ({ cells: [t(`absentTotal.${group}`), counts[group]] }))];
+}
+
+export function totalsSection(totals: Totals, say: Wording): Section {
+  const { t } = say;
+  const rare = (['cameAfterDeclining', 'deleted', 'onPaper'] as const).filter((total) => totals[total] > 0);
+  const row = (total: 'attended' | 'walkIns' | (typeof rare)[number]): Row => ({ cells: [t(`total.${total}`), totals[total]] });
   return {
     key: 'totals',
     title: t('section.totals'),
     drawing: 'figures',
     columns: [words(t('column.item')), figure(t('column.people'))],
-    rows: () => totals.map((total) => ({ cells: [t(`total.${total}`), figures[total]] })),
+    rows: () => [row('attended'), row('walkIns'), ...absenceRows(totals, say), ...rare.map(row)],
   };
 }
 
@@ -46,10 +64,11 @@ function attendeeSection(key: 'people' | 'declined', lines: PersonLine[], say: W
   return {
     key,
     title: t(`section.${key}`),
+    chief: 2,
     columns: [
       words(term('property.name'), 3.6),
       words(term('property.table'), 0.9),
-      words(t('column.arrived'), 1.3),
+      times(t('column.arrived')),
       words(t('column.servedBy')),
       words(t('column.registeredBy'), 2.4),
       words(t('column.notes'), 3),
@@ -68,20 +87,34 @@ function attendeeSection(key: 'people' | 'declined', lines: PersonLine[], say: W
   };
 }
 
-function missingSection(lines: PersonLine[], say: Wording): Section {
+function absentSection(report: Report, say: Wording): Section {
   const { t, term } = say;
+  const groupOf = ({ rsvp }: PersonLine): AnswerGroup => (rsvp === 'none' || rsvp === 'sent' ? 'unanswered' : rsvp);
+  const split = report.absent > 0 ? t('absentSplit', absentByAnswer(report)) : undefined;
   return {
-    key: 'missing',
-    title: t('section.missing'),
+    key: 'absent',
+    title: absentTitle(report, say),
+    note: report.started ? split : t('notStarted'),
+    chief: 1,
     columns: [
       words(term('property.name'), 3),
+      words(t('column.answer'), 1.5),
       words(term('property.table'), 1),
       words(term('property.group')),
       words(t('column.notes'), 3),
     ],
     rows: () =>
-      lines.map((line) => ({ cells: [say.name(line), line.table ?? '', line.group ?? '', say.company(line)] })),
+      ANSWER_GROUPS.flatMap((group) => {
+        const answer = t(`answer.${group}`);
+        return report.absentees
+          .filter((line) => groupOf(line) === group)
+          .map((line) => ({ cells: [say.name(line), answer, line.table ?? '', line.group ?? '', say.company(line)] }));
+      }),
   };
+}
+
+function absentTitle({ started, absent }: Totals, { t }: Wording): string {
+  return t(!started && absent > 0 ? 'total.awaited' : 'total.absent');
 }
 
 export function logSection(key: 'log' | 'fallen', log: LogLine[], say: Wording): Section {
@@ -90,8 +123,9 @@ export function logSection(key: 'log' | 'fallen', log: LogLine[], say: Wording):
   return {
     key,
     title: t(`section.${key}`),
+    chief: 2,
     columns: [
-      words(t('column.time')),
+      times(t('column.time'), 2),
       words(term('property.name'), 4),
       words(t('column.action')),
       words(t('column.by')),
@@ -113,20 +147,21 @@ export function logSection(key: 'log' | 'fallen', log: LogLine[], say: Wording):
 export function breakdownSections(report: Report, say: Wording): Section[] {
   const { t, term } = say;
   const unstated = t('unstated');
-  const counts = [t('column.people'), t('column.attended'), term('counts.walkIns'), t('column.noShows')];
+  const counts = [t('column.people'), t('column.attended'), term('counts.walkIns'), absentTitle(report, say)];
   const shares = (key: string, title: string, heading: string, lines: Share[], blank: string): Section[] => {
     const columns = [words(heading, 3), ...counts.map((label) => figure(label))];
     const rows: Section['rows'] = () =>
-      lines.map(({ label = blank, people, attended, walkIns, noShows }) => ({
-        cells: [label, people, attended, walkIns, noShows],
+      lines.map(({ label = blank, people, attended, walkIns, absent }) => ({
+        cells: [label, people, attended, walkIns, absent],
       }));
     // Where nobody has a value, the one row would only repeat the totals.
-    return lines.some(({ label }) => label !== undefined) ? [{ key, title, columns, rows }] : [];
+    return lines.some(({ label }) => label !== undefined) ? [{ key, title, columns, rows, chief: 2 }] : [];
   };
   return [
     {
       key: 'byStaff',
       title: t('section.byStaff'),
+      chief: 1,
       columns: [words(t('column.staff'), 3), figure(t('column.served'), 2), figure(t('total.walkIns'), 2)],
       rows: () => report.byStaff.map(({ name, served, registered }) => ({ cells: [name, served, registered] })),
     },
@@ -138,11 +173,12 @@ export function breakdownSections(report: Report, say: Wording): Section[] {
   ];
 }
 
-export function peopleSections({ people, missing }: Report, say: Wording): Section[] {
+export function peopleSections(report: Report, say: Wording): Section[] {
+  const { people } = report;
   const declined = people.filter(({ rsvp }) => rsvp === 'declined');
   return [
     attendeeSection('people', people, say),
-    missingSection(missing, say),
+    absentSection(report, say),
     attendeeSection('declined', declined, say),
   ];
 }

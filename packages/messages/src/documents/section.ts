@@ -13,6 +13,8 @@ export interface Column {
   /** Its share of the page's width. */
   weight: number;
   numeric?: boolean;
+  /** Its cells are times, which are never broken over lines. */
+  time?: boolean;
 }
 
 export interface Row {
@@ -37,6 +39,10 @@ export interface Section {
 
 export function words(label: string, weight = 2): Column {
   return { label, weight };
+}
+
+export function times(label: string, weight = 1.3): Column {
+  return { label, weight, time: true };
 }
 
 export function figure(label: string, weight = 1): Column {

@@ -1,5 +1,5 @@
-import { charges, eventDateTime, signedCents, type Bill, type PersonLine, type Statement } from '@guestlist/domain';
-import { figure, words, type Money, type Row, type Section } from './section';
+import { billedFor, billItems, charges, eventDateTime, signedCents, type Adjustment, type Amendment, type Bill, type BillChange, type BillItem, type PersonLine, type Statement } from '@guestlist/domain';
+import { cellText, figure, times, words, type Money, type Row, type Section } from './section';
 import { joined, type Wording } from './wording';
 
 function moneyOf({ contract }: Bill, cents: number): Money {
@@ -30,16 +30,28 @@ function headsSection({ people, equivalentHeads }: Bill, { t, term }: Wording): 
   };
 }
 
-function billSection({ bill, amendment }: Statement, say: Wording): Section {
+/** With no heads contracted, nobody is an extra. */
+function itemLabel({ contract }: Bill, item: BillItem, { t }: Wording): string {
+  return t(item === 'extras' && contract.heads === 0 ? 'bill.served' : `bill.${item}`);
+}
+
+function adjustmentLabel({ kind, reason }: Adjustment, isRemoved: boolean, { t }: Wording): string {
+  return `${t(`${isRemoved ? 'removedAdjustment' : 'adjustment'}.${kind}`)}: ${reason}`;
+}
+
+/** `later` is the bill as it has come to stand, if this one was closed and then amended. */
+function billSection(bill: Bill, say: Wording, later?: Bill): Section {
   const { t } = say;
-  const { contract } = bill;
-  const line = (item: string, quantity: number, price: number, cents: number): Row => ({
-    cells: [item, quantity, moneyOf(bill, price), moneyOf(bill, cents)],
-  });
+  function itemRow(item: BillItem): Row {
+    const { quantity, priceCents, cents } = billedFor(bill, item);
+    return { cells: [itemLabel(bill, item, say), quantity, moneyOf(bill, priceCents), moneyOf(bill, cents)] };
+  }
+  function adjustmentRow(adjustment: Adjustment): Row {
+    const isRemoved = later?.adjustments.every(({ id }) => id !== adjustment.id) ?? false;
+    return { cells: [adjustmentLabel(adjustment, isRemoved, say), '', '', moneyOf(bill, signedCents(adjustment))] };
+  }
   // An amended statement must not show two amounts due.
-  const { label, amount } = amendment
-    ? { label: t('bill.atClosing'), amount: moneyOf(bill, bill.dueCents) }
-    : balanceOf(bill, say);
+  const { label, amount } = later ? { label: t('bill.atClosing'), amount: moneyOf(bill, bill.dueCents) } : balanceOf(bill, say);
   return {
     key: 'bill',
     title: t('section.bill'),
@@ -50,12 +62,8 @@ function billSection({ bill, amendment }: Statement, say: Wording): Section {
       figure(t('column.amount'), 1.5),
     ],
     rows: () => [
-      line(t('bill.contracted'), contract.heads, contract.headCents, bill.contractedCents),
-      line(t('bill.extras'), bill.extraHeads, contract.extraCents, bill.extrasCents),
-      line(t('bill.suppliers'), bill.people.staff, contract.staffCents, bill.suppliersCents),
-      ...bill.adjustments.map((each) => ({
-        cells: [`${t(`adjustment.${each.kind}`)}: ${each.reason}`, '', '', moneyOf(bill, signedCents(each))],
-      })),
+      ...billItems.filter((item) => item !== 'contracted' || bill.contract.heads > 0).map(itemRow),
+      ...bill.adjustments.map(adjustmentRow),
       { cells: [label, '', '', amount], style: 'total' },
     ],
   };
@@ -69,7 +77,7 @@ function admissionsSection(key: 'walkIns' | 'late', lines: PersonLine[], say: Wo
     chief: 1,
     columns: [
       words(term('property.name'), 3.5),
-      words(t('column.time'), 1.3),
+      times(t('column.time')),
       words(term('property.charge'), 1.3),
       words(t('column.admittedBy')),
       words(term('property.authorisedBy')),
@@ -87,30 +95,42 @@ function admissionsSection(key: 'walkIns' | 'late', lines: PersonLine[], say: Wo
   };
 }
 
-function amendmentSections({ bill, amendment }: Statement, say: Wording): Section[] {
-  if (!amendment) return [];
+function changeLabel(change: BillChange, closed: Bill, bill: Bill, say: Wording): string {
+  if (change.kind !== 'item') return adjustmentLabel(change.adjustment, change.kind === 'removed', say);
+  const [from, to] = [closed, bill].map((each) => {
+    const { quantity, priceCents } = billedFor(each, change.item);
+    return [quantity, moneyOf(each, priceCents)].map((cell) => cellText(cell, say.language)).join(' × ');
+  });
+  return say.t('bill.itemChanged', { item: itemLabel(bill, change.item, say), from, to });
+}
+
+function amendmentSection(closed: Bill, { bill, changes }: Amendment, say: Wording): Section {
   const { t } = say;
-  const [from, to] = [bill.equivalentHeads, amendment.bill.equivalentHeads];
-  const { label, amount } = balanceOf(amendment.bill, say);
-  const change: Section = {
-    key: 'amendment',
-    title: t('section.amendment'),
+  const heading = { key: 'amendment', title: t('section.amendment') };
+  if (bill.contract.currency !== closed.contract.currency) {
+    const note = t('bill.currencyChanged', { from: closed.contract.currency, to: bill.contract.currency });
+    return { ...billSection(bill, say), ...heading, note };
+  }
+  const [from, to] = [closed.equivalentHeads, bill.equivalentHeads];
+  const { label, amount } = balanceOf(bill, say);
+  return {
+    ...heading,
     note: from === to ? undefined : t('bill.amendedHeads', { from, to }),
     columns: [words(t('column.item'), 3), figure(t('column.amount'))],
     rows: () => [
-      { cells: [t('bill.atClosing'), moneyOf(bill, bill.dueCents)] },
-      { cells: [t('bill.since'), moneyOf(amendment.bill, amendment.differenceCents)] },
+      { cells: [t('bill.atClosing'), moneyOf(closed, closed.dueCents)] },
+      ...changes.map((change) => ({ cells: [changeLabel(change, closed, bill, say), moneyOf(bill, change.cents)] })),
       { cells: [label, amount], style: 'total' },
     ],
   };
-  return amendment.people.length > 0 ? [change, admissionsSection('late', amendment.people, say)] : [change];
 }
 
-export function statementSections(statement: Statement, say: Wording): Section[] {
+export function statementSections({ bill, amendment, walkIns }: Statement, say: Wording): Section[] {
   return [
-    headsSection(statement.bill, say),
-    billSection(statement, say),
-    ...amendmentSections(statement, say),
-    admissionsSection('walkIns', statement.walkIns, say),
+    headsSection(bill, say),
+    billSection(bill, say, amendment?.bill),
+    ...(amendment ? [amendmentSection(bill, amendment, say)] : []),
+    ...(amendment?.people.length ? [admissionsSection('late', amendment.people, say)] : []),
+    admissionsSection('walkIns', walkIns, say),
   ];
 }

@@ -46,7 +46,7 @@ export class Wording {
   }
 
   caveat(caveat: Caveat): string {
-    if (caveat.kind === 'doors_unknown') return this.t('caveat.doors_unknown');
+    if (caveat.kind === 'doors_unknown' || caveat.kind === 'doors_asked') return this.t(`caveat.${caveat.kind}`);
     if ('count' in caveat) return this.t(`caveat.${caveat.kind}`, { count: caveat.count });
     if (caveat.kind === 'hand_in') return this.t('caveat.hand_in', { name: caveat.displayName });
     const values = { name: caveat.displayName, time: this.time(caveat.heardAt) };

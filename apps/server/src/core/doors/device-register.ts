@@ -66,14 +66,22 @@ export class DeviceRegister {
     if (own.some(({ deviceId }) => deviceId === report.deviceId)) await this.hear(receipt, report);
   }
 
-  async list(eventId: string): Promise<DoorDevice[]> {
+  /** Asks the event's devices to report at once, and gives the time from which a report counts as an answer. */
+  callRoll(eventId: string): number {
+    const askedAt = this.now();
+    this.signals.send(`roll-call:${eventId}`);
+    return askedAt;
+  }
+
+  /** The reader knows where their own phone is, so its silence alone does not count against it. */
+  async list(eventId: string, readerId: string): Promise<DoorDevice[]> {
     const devices = this.db.selectFrom('devices').selectAll().where('eventId', '=', eventId);
     const rows = await devices.orderBy('displayName').orderBy('deviceId').execute();
     return rows.map((row) => {
       const { deviceId, userId, displayName, readyOffline, waiting, state } = row;
       const heardAt = Math.max(row.heardAt.getTime(), this.heard.get(nameOf(row)) ?? 0);
       const silent = state === 'on_shift' && this.now() - heardAt > SILENT_AFTER_MS;
-      const mayHoldWork = silent || (state === 'on_shift' && waiting > 0);
+      const mayHoldWork = (silent && userId !== readerId) || (state === 'on_shift' && waiting > 0);
       return { deviceId, userId, displayName, readyOffline, waiting, state, heardAt, silent, mayHoldWork };
     });
   }

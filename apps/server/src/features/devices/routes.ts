@@ -1,4 +1,4 @@
-import { listDevices, reportDevice, writeOffDevice } from '@guestlist/domain';
+import { callDeviceRoll, listDevices, reportDevice, writeOffDevice } from '@guestlist/domain';
 import { messageOf } from '../../base/operator-error';
 import { SILENT_AFTER_MS } from '../../core/doors/device-register';
 import type { Router } from '../../core/router';
@@ -16,6 +16,7 @@ export function deviceRoutes(router: Router, { devices, log, now }: Services): v
   router.serve(reportDevice, ({ eventId, author, body }) =>
     devices.hear({ eventId, userId: author.id, displayName: author.displayName }, body),
   );
-  router.serve(listDevices, async ({ eventId }) => ({ devices: await devices.list(eventId), now: now() }));
+  router.serve(listDevices, async ({ eventId, author }) => ({ devices: await devices.list(eventId, author.id), now: now() }));
+  router.serve(callDeviceRoll, ({ eventId }) => ({ askedAt: devices.callRoll(eventId) }));
   router.serve(writeOffDevice, ({ params }) => devices.writeOff(params));
 }

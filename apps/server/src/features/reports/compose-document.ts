@@ -13,13 +13,13 @@ import {
   catererSections,
   closingText,
   curveSection,
-  doorListSection,
   joined,
   logSection,
   peopleSections,
   statementSections,
-  tableListSection,
+  tickSection,
   totalsSection,
+  walkInLinesSection,
   Wording,
   type Section,
 } from '@guestlist/messages/documents';
@@ -30,6 +30,7 @@ export interface DocumentOrder {
   fields: string[];
   language: Language;
   now: number;
+  started: boolean;
 }
 
 export interface ComposedDocument {
@@ -42,8 +43,8 @@ export interface ComposedDocument {
   sections: Section[];
 }
 
-function reportSections(list: EventList, format: DocumentFormat, say: Wording): Section[] {
-  const report = reportOf(list);
+function reportSections(list: EventList, order: DocumentOrder, say: Wording): Section[] {
+  const report = reportOf(list, order);
   // The file is for the client, who may not see private fields.
   const byField = report.byField.filter((field) => !field.private);
   return [
@@ -52,7 +53,7 @@ function reportSections(list: EventList, format: DocumentFormat, say: Wording): 
     ...breakdownSections({ ...report, byField }, say),
     ...peopleSections(report, say),
     // On paper, the entries that stand would only repeat "Who attended".
-    logSection(format === 'pdf' ? 'fallen' : 'log', report.log, say),
+    logSection(order.format === 'pdf' ? 'fallen' : 'log', report.log, say),
   ];
 }
 
@@ -64,11 +65,11 @@ export function composeDocument(list: EventList, order: DocumentOrder, findCavea
   const statement = name === 'statement' ? statementOf(list) : undefined;
   const isAccount = name === 'report' || name === 'statement';
   const sections: Record<DocumentName, () => Section[]> = {
-    report: () => reportSections(list, order.format, say),
+    report: () => reportSections(list, order, say),
     statement: () => (statement ? statementSections(statement, say) : []),
     'caterer-sheet': () => catererSections(list, order.fields, say),
-    'door-list': () => [doorListSection(list, say)],
-    'table-list': () => [tableListSection(list, say)],
+    'door-list': () => [tickSection('door-list', list, say), walkInLinesSection(say)],
+    'table-list': () => [tickSection('table-list', list, say)],
   };
   const facts = [
     joined(eventDateTime(startsAt, timeZone, language), venue),

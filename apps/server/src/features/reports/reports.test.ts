@@ -35,14 +35,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function download(query: string) {
-  const response = await paula.fetch('GET', `/events/${eventId}/document?${query}`);
+async function download(query: string, event = eventId) {
+  const response = await paula.fetch('GET', `/events/${event}/document?${query}`);
   expect(response.status).toBe(200);
   return Buffer.from(await response.arrayBuffer());
 }
 
-async function pdfText(name: string) {
-  const { text } = await extractText(new Uint8Array(await download(`name=${name}&fields=${diet}`)), {
+async function pdfText(name: string, event = eventId) {
+  const { text } = await extractText(new Uint8Array(await download(`name=${name}&fields=${diet}`, event)), {
     mergePages: true,
   });
   return text.replace(/\s+/g, ' ');
@@ -120,4 +120,32 @@ test('prices never reach a receptionist or the client', async () => {
 test('there is no statement without a contract', async () => {
   const answer = await paula.send('GET', `/events/${await paula.createEvent()}/document?name=statement`);
   expect(answer).toMatchObject({ status: 409, body: { code: 'no_contract' } });
+});
+
+test('everyone who did not come is named with their answer, but only once the event has started', async () => {
+  const event = await paula.createEvent({ startsAt: new Date(Date.now() + 86_400_000).toISOString() });
+  const ana = await paula.addGuest(event, 'Ana', { rsvp: 'confirmed', table: 'Padrinhos' });
+  await paula.addGuest(event, 'Bia', { rsvp: 'declined' });
+  await paula.addGuest(event, 'Caio');
+  await paula.addGuest(event, 'Davi', { rsvp: 'confirmed' });
+  const report = () => paula.must('GET', `/events/${event}/report`);
+  expect(await report()).toMatchObject({ started: false, absent: 0, noShows: 0, missing: [], absentees: [] });
+  expect(await pdfText('report', event)).toContain('nobody is a no-show yet. None.');
+
+  await paula.apply(event, [{ kind: 'event.edit', changes: { startsAt: Date.now() - 1000 } }]);
+  await paula.checkIn(event, ana.id);
+  expect(await report()).toMatchObject({ started: true, attended: 1, absent: 3, noShows: 1 });
+  const text = await pdfText('report', event);
+  expect(text).toContain('Davi Confirmed Caio No answer Bia Declined');
+  expect(text).toContain('Ana Padrinhos');
+  const sheets = await readWorkbook(await download('name=report&format=xlsx', event));
+  const rows = sheets.find(({ sheet }) => sheet === 'Did not come')!.data.slice(-3);
+  expect(rows.map((row) => row.slice(0, 2).join(' '))).toEqual(['Davi Confirmed', 'Caio No answer', 'Bia Declined']);
+});
+
+test("the door list has a party's notes, tells its seats apart, and has lines for walk-ins", async () => {
+  const event = await paula.createEvent();
+  const companions = (['adult', 'child', 'infant'] as const).map((band) => ({ id: randomUUID(), band }));
+  await paula.addGuest(event, 'Ana', { notes: 'Wheelchair', companions });
+  expect(await pdfText('door-list', event)).toMatch(/Ana Wheelchair .* Adult .* Child · Half .* · Free Walk-ins Write here/);
 });

@@ -21,21 +21,23 @@ export function reportRoutes(router: Router, { db, devices, views, now, workerSc
   router.app.addHook('onClose', () => workers.close());
 
   /** The doors are read first, so that work which a device says it has delivered is in the list. */
-  async function snapshot(eventId: string): Promise<Snapshot> {
-    const doors = { devices: await devices.list(eventId), handIns: await heldWork(db, eventId) };
-    return { doors, list: await packList(views, eventId) };
+  async function snapshot(eventId: string, readerId: string): Promise<Snapshot> {
+    const doors = { devices: await devices.list(eventId, readerId), handIns: await heldWork(db, eventId) };
+    const list = await packList(views, eventId);
+    return { doors, list, started: now() >= list.setup.startsAt };
   }
 
-  router.serve(readReport, async ({ eventId, reply }) =>
-    answerWith(reply, await workers.run('report', await snapshot(eventId))),
+  router.serve(readReport, async ({ eventId, author, reply }) =>
+    answerWith(reply, await workers.run('report', await snapshot(eventId, author.id))),
   );
 
-  router.serve(downloadDocument, async ({ eventId, query, language, reply }) => {
-    const input = await snapshot(eventId);
+  router.serve(downloadDocument, async ({ eventId, author, query, language, reply }) => {
+    const input = await snapshot(eventId, author.id);
     if (query.name === 'statement' && !input.list.setup.billing?.contract) {
       throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
     }
-    const file = await workers.run('document', { ...input, order: { ...query, language, now: now() } });
+    const order = { ...query, language, now: now(), started: input.started };
+    const file = await workers.run('document', { ...input, order });
     return answerWith(reply, file, `${query.name}.${query.format}`);
   });
 }

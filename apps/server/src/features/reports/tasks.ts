@@ -8,6 +8,8 @@ import { writeWorkbook } from './workbook';
 export interface Snapshot {
   list: PackedList;
   doors: Doors;
+  /** Whether the event's start has passed. */
+  started: boolean;
 }
 
 export const reportTasks = {
@@ -15,7 +17,7 @@ export const reportTasks = {
   async report(input: Snapshot): Promise<WrittenFile> {
     const list = await unpackList(input.list);
     const caveats = caveatsOf(input.doors, doubtsIn(list));
-    const json = JSON.stringify({ provisional: caveats.length > 0, caveats, ...reportOf(list) });
+    const json = JSON.stringify({ provisional: caveats.length > 0, caveats, ...reportOf(list, input) });
     return { bytes: new TextEncoder().encode(json), contentType: 'application/json; charset=utf-8' };
   },
 

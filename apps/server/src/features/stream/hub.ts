@@ -80,7 +80,14 @@ export class StreamHub {
     if (wasLast) this.streams.delete(stream.eventId);
   }
 
+  private callRoll(eventId: string): void {
+    for (const { socket, role } of this.streams.get(eventId)?.subscribers ?? []) {
+      if (role !== 'client') send(socket, { type: 'roll_call' });
+    }
+  }
+
   private hear(signal: Signal): void {
+    if (signal.startsWith('roll-call:')) this.callRoll(signal.slice('roll-call:'.length));
     if (signal === 'access' || signal === 'missed') this.accessChecked = this.checkAccess();
     if (signal !== 'missed' && !signal.startsWith('list:')) return;
     // Someone who was just removed must not get the change that follows.

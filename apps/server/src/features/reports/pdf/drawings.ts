@@ -5,19 +5,22 @@ import { ink, lineHeight, page, type Canvas, type TextStyle } from './canvas';
 const FIGURE: TextStyle = { face: 'serif', size: 26, colour: ink.ink };
 const CAPTION: TextStyle = { face: 'regular', size: 8, colour: ink.faded };
 const AXIS: TextStyle = { face: 'regular', size: 7, colour: ink.faded };
+const FIGURE_HEIGHT = 54;
 const CHART_HEIGHT = 100;
 const BARS_PER_CHART = 48;
 
 export function drawFigures(canvas: Canvas, rows: Row[], language: Language): void {
-  const width = page.width / rows.length;
+  const perLine = rows.length > 4 ? 3 : rows.length;
+  const width = page.width / perLine;
   rows.forEach(({ cells: [label = '', value = ''] }, index) => {
-    const left = page.left + index * width;
-    canvas.write(cellText(value, language), FIGURE, left, canvas.y);
+    const left = page.left + (index % perLine) * width;
+    const top = canvas.y + Math.floor(index / perLine) * FIGURE_HEIGHT;
+    canvas.write(cellText(value, language), FIGURE, left, top);
     canvas.wrap(cellText(label, language), CAPTION, width - 8).forEach((line, row) => {
-      canvas.write(line, CAPTION, left, canvas.y + 33 + row * lineHeight(CAPTION));
+      canvas.write(line, CAPTION, left, top + 33 + row * lineHeight(CAPTION));
     });
   });
-  canvas.y += 54;
+  canvas.y += Math.ceil(rows.length / perLine) * FIGURE_HEIGHT;
 }
 
 /** Half a day to a chart. A longer event goes on in another, to the same scale. */

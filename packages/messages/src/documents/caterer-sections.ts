@@ -1,61 +1,13 @@
 import {
   catererSheetOf,
   charges,
-  doorListOf,
   equivalentHeads,
-  tableListOf,
   type EventList,
   type FieldShare,
   type PeopleByCharge,
-  type PersonLine,
 } from '@guestlist/domain';
 import { figure, words, type Row, type Section } from './section';
-import { joined, type Wording } from './wording';
-
-/** Those already checked in are printed ticked. */
-function tickRow(line: PersonLine, say: Wording, style?: 'under'): Row {
-  const { term } = say;
-  const notes = joined(
-    line.vip && term('property.vip'),
-    !style && say.company(line),
-    line.charge !== 'full' && term(`charge.${line.charge}`),
-    line.rsvp === 'declined' && term('rsvp.declined'),
-  );
-  const name = style ? (line.name ?? term('unnamedSeat')) : say.name(line);
-  return { cells: [line.attended, name, line.table ?? '', notes], style };
-}
-
-function tickSection(key: 'door-list' | 'table-list', { t, term }: Wording, rows: Section['rows']): Section {
-  const columns = [
-    words(t('column.here'), 0.7),
-    words(term('property.name'), 4.5),
-    words(term('property.table'), 1.3),
-    words(t('column.notes'), 4),
-  ];
-  return { key, title: t(`document.${key}`), columns, rows };
-}
-
-export function doorListSection(list: EventList, say: Wording): Section {
-  return tickSection('door-list', say, () =>
-    doorListOf(list).flatMap(({ letter, entries }): Row[] => [
-      { cells: [letter], style: 'heading' },
-      ...entries.flatMap(({ line, companions }) => [
-        tickRow(line, say),
-        ...companions.map((companion) => tickRow(companion, say, 'under')),
-      ]),
-    ]),
-  );
-}
-
-export function tableListSection(list: EventList, say: Wording): Section {
-  return tickSection('table-list', say, () =>
-    tableListOf(list).flatMap(({ label, items, declined }): Row[] => {
-      const people = say.term('people', { count: items.length - declined });
-      const heading = joined(say.table(label), people, declined > 0 && say.t('declined', { count: declined }));
-      return [{ cells: [heading], style: 'heading' }, ...items.map((line) => tickRow(line, say))];
-    }),
-  );
-}
+import type { Wording } from './wording';
 
 export function catererSections(list: EventList, fieldIds: readonly string[], say: Wording): Section[] {
   const { t, term } = say;
