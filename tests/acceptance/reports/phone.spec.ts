@@ -71,7 +71,7 @@ test('offline, the door is warned that the heads ran out, and the producer settl
   // 180.00 + 0.5 x 250.00 - 100.00
   await expect(line('Amount due: R$205.00').first()).toBeVisible();
   await button(phone, 'Close the statement').click();
-  await phone.getByRole('dialog').getByRole('button', { name: 'Close the statement' }).click();
+  await phone.getByRole('dialog').getByRole('button', { name: 'Close anyway' }).click();
   await expect(phone.getByText(/Closed .* by Paula/)).toBeVisible();
   await expectAccessible(phone);
 

@@ -24,16 +24,25 @@ export function DeletedButBilled(): ReactNode {
             <Group key={person.line.id} justify="space-between" mb="xs">
               <div>
                 <span className="serif">{say.name(person.line)}</span>{' '}
-                <Text span size="sm" c="dimmed">{whoText(person.line, say)}</Text>
+                <Text span size="sm" c="dimmed">
+                  {whoText(person.line, say)}
+                </Text>
               </div>
-              <Button variant="default" size="compact-sm" onClick={() => choose(person)}>{t('deleted.takeOff')}</Button>
+              <Button variant="default" size="compact-sm" onClick={() => choose(person)}>
+                {t('deleted.takeOff')}
+              </Button>
             </Group>
           ))}
           {more}
         </Section>
       )}
       {chosen && (
-        <Confirm title={t('deleted.takeOff')} action={t('deleted.takeOff')} onConfirm={() => submit(chosen.takeOff)} onClose={() => choose(undefined)}>
+        <Confirm
+          title={t('deleted.takeOff')}
+          action={t('deleted.takeOff')}
+          onConfirm={() => submit(chosen.takeOff)}
+          onClose={() => choose(undefined)}
+        >
           {t('deleted.detail', { name: say.name(chosen.line) })}
         </Confirm>
       )}

@@ -32,7 +32,13 @@ export function SectionTable({ section, filter = '' }: { section: Section; filte
           {rows.slice(0, shown).map(({ cells, style }, row) => (
             <Table.Tr key={row} data-style={style}>
               {cells.map((cell, column) => (
-                <Table.Td key={column} data-label={columns[column]?.label} data-numeric={columns[column]?.numeric} data-time={columns[column]?.time} data-chief={column === chief || undefined}>
+                <Table.Td
+                  key={column}
+                  data-label={columns[column]?.label}
+                  data-numeric={columns[column]?.numeric}
+                  data-time={columns[column]?.time}
+                  data-chief={column === chief || undefined}
+                >
                   {cellText(cell, language)}
                 </Table.Td>
               ))}

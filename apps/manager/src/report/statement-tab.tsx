@@ -32,9 +32,15 @@ function CloseDialog({ statement, onClose }: { statement: Statement; onClose: ()
       </div>
       <div>
         {warnings.map((warning) => (
-          <Banner key={warning} tone="caution">{warning}</Banner>
+          <Banner key={warning} tone="caution">
+            {warning}
+          </Banner>
         ))}
-        {warnings.length === 0 && <Text role="status" c="var(--good)">{t('close.allAnswered')}</Text>}
+        {warnings.length === 0 && (
+          <Text role="status" c="var(--good)">
+            {t('close.allAnswered')}
+          </Text>
+        )}
       </div>
     </Confirm>
   );
@@ -60,7 +66,12 @@ function Balance({ statement }: { statement: Statement }): ReactElement {
       )}
       {asking === 'close' && <CloseDialog statement={statement} onClose={stopAsking} />}
       {asking === 'reopen' && (
-        <Confirm title={t('close.reopen')} action={t('close.reopen')} onConfirm={() => submit([{ kind: 'statement.reopen' }])} onClose={stopAsking}>
+        <Confirm
+          title={t('close.reopen')}
+          action={t('close.reopen')}
+          onConfirm={() => submit([{ kind: 'statement.reopen' }])}
+          onClose={stopAsking}
+        >
           {t('close.reopenDetail')}
         </Confirm>
       )}
@@ -77,7 +88,7 @@ export function StatementTab(): ReactElement {
       {statement ? (
         <div>
           <Balance statement={statement} />
-<DeletedButBilled />
+          <DeletedButBilled />
           {statementSections(statement, say).map((section) => (
             <Section key={section.key} title={section.title} hint={section.note}>
               <SectionTable section={section} />

@@ -16,7 +16,8 @@ export function DeletedButBilled(): ReactNode {
   const action = t('deleted.takeOff');
 
   async function ask({ line, takeOff }: (typeof people)[number]): Promise<void> {
-    if (await confirm({ title: action, detail: t('deleted.detail', { name: say.name(line) }), action })) await submit(takeOff);
+    if (await confirm({ title: action, detail: t('deleted.detail', { name: say.name(line) }), action }))
+      await submit(takeOff);
   }
 
   if (people.length === 0) return null;

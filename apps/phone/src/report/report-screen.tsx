@@ -1,4 +1,12 @@
-import { useCaveats, useClient, useFromList, useHasPassed, useStatementClosing, useTexts, useWording } from '@guestlist/client/react';
+import {
+  useCaveats,
+  useClient,
+  useFromList,
+  useHasPassed,
+  useStatementClosing,
+  useTexts,
+  useWording,
+} from '@guestlist/client/react';
 import { statementOf, totalsOf, type Statement } from '@guestlist/domain';
 import {
   balanceOf,
@@ -71,7 +79,9 @@ function CaterersStatement({ isProvisional }: { isProvisional: boolean }): React
       {statement && <Button label={t('adjustments.title')} onPress={() => setEditing('adjustments')} />}
       {statement?.closed && <Button label={t('close.reopen')} onPress={reopen} />}
       {statement && !statement.closed && <Button label={t('close.action')} onPress={() => setEditing('closing')} />}
-{statement && editing === 'closing' && <CloseDialog statement={statement} onClose={() => setEditing(undefined)} />}
+      {statement && editing === 'closing' && (
+        <CloseDialog statement={statement} onClose={() => setEditing(undefined)} />
+      )}
       {editing === 'contract' && <ContractDialog onClose={() => setEditing(undefined)} />}
       {editing === 'adjustments' && <AdjustmentDialog onClose={() => setEditing(undefined)} />}
     </>

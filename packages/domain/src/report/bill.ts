@@ -52,16 +52,29 @@ export function billedFor(bill: Bill, item: BillItem): { quantity: number; price
 
 function adjustmentsOnlyIn(bill: Bill, other: Bill): Adjustment[] {
   return bill.adjustments.filter(
-    ({ id, kind, cents }) => !other.adjustments.some((each) => each.id === id && each.kind === kind && each.cents === cents),
+    ({ id, kind, cents }) =>
+      !other.adjustments.some((each) => each.id === id && each.kind === kind && each.cents === cents),
   );
 }
 
 /** The lines that lead from one bill's amount due to another's, in the same currency. */
 export function changesBetween(before: Bill, after: Bill): BillChange[] {
-  const items = billItems.map((item): BillChange => ({ kind: 'item', item, cents: billedFor(after, item).cents - billedFor(before, item).cents }));
+  const items = billItems.map((item): BillChange => ({
+    kind: 'item',
+    item,
+    cents: billedFor(after, item).cents - billedFor(before, item).cents,
+  }));
   return [
     ...items.filter(({ cents }) => cents !== 0),
-    ...adjustmentsOnlyIn(before, after).map((adjustment): BillChange => ({ kind: 'removed', adjustment, cents: 0 - signedCents(adjustment) })),
-    ...adjustmentsOnlyIn(after, before).map((adjustment): BillChange => ({ kind: 'added', adjustment, cents: signedCents(adjustment) })),
+    ...adjustmentsOnlyIn(before, after).map((adjustment): BillChange => ({
+      kind: 'removed',
+      adjustment,
+      cents: 0 - signedCents(adjustment),
+    })),
+    ...adjustmentsOnlyIn(after, before).map((adjustment): BillChange => ({
+      kind: 'added',
+      adjustment,
+      cents: signedCents(adjustment),
+    })),
   ];
 }

@@ -227,7 +227,9 @@ describe('a small night, worked out separately', () => {
   test("lays out the door lists and the caterer's sheet", () => {
     const { list, diet } = smallNight();
     const lines = doorListOf(list).flatMap((section) => section.lines);
-    expect(lines.map(({ name = '', under }) => (under ? `+${name}` : name)).join(' ')).toBe('Álvaro +Bia +Caio Ana Bia Caio Érica Foto Hugo Otto + Zé');
+    expect(lines.map(({ name = '', under }) => (under ? `+${name}` : name)).join(' ')).toBe(
+      'Álvaro +Bia +Caio Ana Bia Caio Érica Foto Hugo Otto + Zé',
+    );
     expect(tableListOf(list).map(({ label, items }) => `${label} ${items.length}`)).toEqual([
       '2 4',
       '10 3',

@@ -111,7 +111,9 @@ export function closeStatementIntents(list: EventList, seenVersion: number): Int
 /** For someone who never really came, such as a walk-in made to try the app: takes back all their entries. */
 function takeOffBillIntents(person: Person): Intent[] {
   const undone = new Set(person.entries.map(({ undoes }) => undoes));
-  return person.entries.flatMap(({ id, action }) => (action === 'undo' || undone.has(id) ? [] : undoIntents(person, id)));
+  return person.entries.flatMap(({ id, action }) =>
+    action === 'undo' || undone.has(id) ? [] : undoIntents(person, id),
+  );
 }
 
 export function deletedButBilled(list: EventList): { line: PersonLine; takeOff: Intent[] }[] {

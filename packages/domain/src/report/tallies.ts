@@ -46,7 +46,16 @@ function addTo<Key>(counts: Map<Key, number>, key: Key, change: number): void {
 }
 
 export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
-  const tallies = { attended: 0, walkIns: 0, deleted: 0, onPaper: 0, cameAfterDeclining: 0, absent: 0, noShows: 0, absentAfterDeclining: 0 };
+  const tallies = {
+    attended: 0,
+    walkIns: 0,
+    deleted: 0,
+    onPaper: 0,
+    cameAfterDeclining: 0,
+    absent: 0,
+    noShows: 0,
+    absentAfterDeclining: 0,
+  };
   const billed = new Map<Band | Charge, number>();
   const quarters = new Map<number, number>();
   function count(party: Party | undefined, sign: 1 | -1): void {

@@ -1,4 +1,12 @@
-import { QUARTER_MS, type Figures, type LogLine, type PersonLine, type Report, type Share, type Totals } from '@guestlist/domain';
+import {
+  QUARTER_MS,
+  type Figures,
+  type LogLine,
+  type PersonLine,
+  type Report,
+  type Share,
+  type Totals,
+} from '@guestlist/domain';
 import { figure, times, words, type Row, type Section } from './section';
 import { joined, type Wording } from './wording';
 
@@ -16,13 +24,18 @@ function absenceRows(totals: Totals, { t }: Wording): Row[] {
   const counts = absentByAnswer(totals);
   // On a list with no RSVP, the split would only repeat the total.
   const split = counts.unanswered === absent ? [] : ANSWER_GROUPS;
-  return [{ cells: [t('total.absent'), absent] }, ...split.map((group) => ({ cells: [t(`absentTotal.${group}`), counts[group]] }))];
+  return [
+    { cells: [t('total.absent'), absent] },
+    ...split.map((group) => ({ cells: [t(`absentTotal.${group}`), counts[group]] })),
+  ];
 }
 
 export function totalsSection(totals: Totals, say: Wording): Section {
   const { t } = say;
   const rare = (['cameAfterDeclining', 'deleted', 'onPaper'] as const).filter((total) => totals[total] > 0);
-  const row = (total: 'attended' | 'walkIns' | (typeof rare)[number]): Row => ({ cells: [t(`total.${total}`), totals[total]] });
+  const row = (total: 'attended' | 'walkIns' | (typeof rare)[number]): Row => ({
+    cells: [t(`total.${total}`), totals[total]],
+  });
   return {
     key: 'totals',
     title: t('section.totals'),

@@ -1,4 +1,14 @@
-import { adjustmentKinds, bands, charges, closeStatementIntents, editIntents, statementOf, undoIntents, walkInIntents, type Intent } from '@guestlist/domain';
+import {
+  adjustmentKinds,
+  bands,
+  charges,
+  closeStatementIntents,
+  editIntents,
+  statementOf,
+  undoIntents,
+  walkInIntents,
+  type Intent,
+} from '@guestlist/domain';
 import { ListBench } from '@guestlist/domain/testing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -11,8 +21,15 @@ function sectionsOf({ list }: ListBench) {
 }
 
 function printed(bench: ListBench, key: string) {
-  const rows = sectionsOf(bench).find((section) => section.key === key)?.rows();
-  return rows?.map(({ cells }) => cells.map((cell) => cellText(cell, 'en')).filter(Boolean).join(' | '));
+  const rows = sectionsOf(bench)
+    .find((section) => section.key === key)
+    ?.rows();
+  return rows?.map(({ cells }) =>
+    cells
+      .map((cell) => cellText(cell, 'en'))
+      .filter(Boolean)
+      .join(' | '),
+  );
 }
 
 test('an amendment shows each thing that changed, and never mixes currencies', () => {
@@ -27,7 +44,12 @@ test('an amendment shows each thing that changed, and never mixes currencies', (
 
   adjust('surcharge', 3_000, 'Glass');
   adjust('deposit', 3_000, 'Pix');
-  expect(printed(bench, 'amendment')).toEqual(['Due at closing | R$130.00', 'Surcharge: Glass | R$30.00', 'Deposit paid: Pix | -R$30.00', 'Amount due | R$130.00']);
+  expect(printed(bench, 'amendment')).toEqual([
+    'Due at closing | R$130.00',
+    'Surcharge: Glass | R$30.00',
+    'Deposit paid: Pix | -R$30.00',
+    'Amount due | R$130.00',
+  ]);
 
   bench.apply([{ kind: 'adjustment.remove', adjustmentId: cheque }]);
   expect(printed(bench, 'bill')).toContain('Deposit removed after closing: Cheque | -R$50.00');
@@ -53,7 +75,12 @@ test('the printed lines of a bill and of its amendment add up to their totals, w
         walkInIntents({ id: bench.newId(), name: 'Otto', band: pick(bands), companions: [] }),
         undoIntents(person),
         editIntents([person.id], { charge: charges[cents % 4] }, bench.version),
-        [{ kind: 'adjustment.add', adjustment: { id: bench.newId(), kind: pick(adjustmentKinds), cents, reason: 'Why' } }],
+        [
+          {
+            kind: 'adjustment.add',
+            adjustment: { id: bench.newId(), kind: pick(adjustmentKinds), cents, reason: 'Why' },
+          },
+        ],
         [{ kind: 'adjustment.remove', adjustmentId: pick(adjustments)?.id ?? bench.newId() }],
         [{ kind: 'contract.edit', contract: { ...terms!, heads: cents % 4, [price]: cents } }],
         [{ kind: 'contract.edit', contract: { ...terms!, currency: pick(['BRL', 'BRL', 'USD'] as const) } }],
@@ -61,7 +88,10 @@ test('the printed lines of a bill and of its amendment add up to their totals, w
       ];
       bench.apply(options[kind]!);
     }
-    bench.apply([{ kind: 'contract.edit', contract }, ...walkInIntents({ id: bench.newId(), name: 'Ana', companions: [] })]);
+    bench.apply([
+      { kind: 'contract.edit', contract },
+      ...walkInIntents({ id: bench.newId(), name: 'Ana', companions: [] }),
+    ]);
     beforeClosing.forEach(play);
     bench.apply(closeStatementIntents(list, bench.version));
     afterClosing.forEach(play);

@@ -1,4 +1,17 @@
-import { billedFor, billItems, charges, eventDateTime, signedCents, type Adjustment, type Amendment, type Bill, type BillChange, type BillItem, type PersonLine, type Statement } from '@guestlist/domain';
+import {
+  billedFor,
+  billItems,
+  charges,
+  eventDateTime,
+  signedCents,
+  type Adjustment,
+  type Amendment,
+  type Bill,
+  type BillChange,
+  type BillItem,
+  type PersonLine,
+  type Statement,
+} from '@guestlist/domain';
 import { cellText, figure, times, words, type Money, type Row, type Section } from './section';
 import { joined, type Wording } from './wording';
 
@@ -51,7 +64,9 @@ function billSection(bill: Bill, say: Wording, later?: Bill): Section {
     return { cells: [adjustmentLabel(adjustment, isRemoved, say), '', '', moneyOf(bill, signedCents(adjustment))] };
   }
   // An amended statement must not show two amounts due.
-  const { label, amount } = later ? { label: t('bill.atClosing'), amount: moneyOf(bill, bill.dueCents) } : balanceOf(bill, say);
+  const { label, amount } = later
+    ? { label: t('bill.atClosing'), amount: moneyOf(bill, bill.dueCents) }
+    : balanceOf(bill, say);
   return {
     key: 'bill',
     title: t('section.bill'),

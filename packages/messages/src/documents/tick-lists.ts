@@ -17,7 +17,10 @@ export function tickGroups(name: TickList, list: EventList, say: Wording): TickG
   if (name === 'door-list') return doorListOf(list).map(({ letter, lines }) => ({ heading: letter, lines }));
   return tableListOf(list).map(({ label, items, declined }) => {
     const people = say.term('people', { count: items.length - declined });
-    return { heading: joined(say.table(label), people, declined > 0 && say.t('declined', { count: declined })), lines: items };
+    return {
+      heading: joined(say.table(label), people, declined > 0 && say.t('declined', { count: declined })),
+      lines: items,
+    };
   });
 }
 
@@ -48,8 +51,17 @@ export function tickSection(name: TickList, list: EventList, say: Wording): Sect
   return {
     key: name,
     title: t(`document.${name}`),
-    columns: [words(t('column.here'), 0.7), words(term('property.name'), 4.5), words(term('property.table'), 1.3), words(t('column.notes'), 4)],
-    rows: () => tickGroups(name, list, say).flatMap(({ heading, lines }): Row[] => [{ cells: [heading], style: 'heading' }, ...lines.map(row)]),
+    columns: [
+      words(t('column.here'), 0.7),
+      words(term('property.name'), 4.5),
+      words(term('property.table'), 1.3),
+      words(t('column.notes'), 4),
+    ],
+    rows: () =>
+      tickGroups(name, list, say).flatMap(({ heading, lines }): Row[] => [
+        { cells: [heading], style: 'heading' },
+        ...lines.map(row),
+      ]),
   };
 }
 
@@ -59,7 +71,12 @@ export function walkInLinesSection({ t, term }: Wording): Section {
     key: 'walkIns',
     title: t('section.walkIns'),
     note: t('writeWalkIns'),
-    columns: [words(term('property.name'), 4), words(term('property.band')), words(term('property.table'), 1), words(term('property.authorisedBy'), 3)],
+    columns: [
+      words(term('property.name'), 4),
+      words(term('property.band')),
+      words(term('property.table'), 1),
+      words(term('property.authorisedBy'), 3),
+    ],
     rows: () => Array.from({ length: WALK_IN_LINES }, () => ({ cells: ['', '', '', ''] })),
   };
 }

@@ -27,7 +27,8 @@ export const phoneGuest = defineTexts(
     deleteGuest: 'Delete guest',
     deleteTitle: 'Delete {{name}}?',
     deleteDetail: 'They leave the list and the counters, with any companions.',
-    hasAttended: 'Already checked in: {{names}}. They stay in the report and on the bill. If they never came, undo the check-in first.',
+    hasAttended:
+      'Already checked in: {{names}}. They stay in the report and on the bill. If they never came, undo the check-in first.',
     deleted: '{{name}} deleted',
   },
   {
@@ -56,7 +57,8 @@ export const phoneGuest = defineTexts(
     deleteGuest: 'Excluir convidado',
     deleteTitle: 'Excluir {{name}}?',
     deleteDetail: 'O convite sai da lista e dos contadores, com os acompanhantes.',
-    hasAttended: 'Já fez check-in: {{names}}. A presença continua no relatório e na conta. Se a pessoa não veio, desfaça antes o check-in.',
+    hasAttended:
+      'Já fez check-in: {{names}}. A presença continua no relatório e na conta. Se a pessoa não veio, desfaça antes o check-in.',
     deleted: 'Convite de {{name}} excluído',
   },
 );

@@ -65,7 +65,8 @@ export const reportTexts = defineTexts(
       declined: 'Declined and did not come',
     },
     answer: { confirmed: 'Confirmed', unanswered: 'No answer', declined: 'Declined' },
-    absentSplit: 'Confirmed: {{confirmed, number}} · No answer: {{unanswered, number}} · Declined: {{declined, number}}',
+    absentSplit:
+      'Confirmed: {{confirmed, number}} · No answer: {{unanswered, number}} · Declined: {{declined, number}}',
     notStarted: 'The event has not started, so nobody is a no-show yet.',
     column: {
       people: 'People',
@@ -116,11 +117,16 @@ export const reportTexts = defineTexts(
       atClosing: 'Due at closing',
       served: 'Heads served',
       itemChanged: '{{item}}: from {{from}} to {{to}}',
-      currencyChanged: 'The currency went from {{from}} to {{to}}, so these lines replace those above. No amount was converted.',
+      currencyChanged:
+        'The currency went from {{from}} to {{to}}, so these lines replace those above. No amount was converted.',
       amendedHeads: 'Equivalent heads went from {{from, number}} to {{to, number}}.',
     },
     adjustment: { deposit: 'Deposit paid', discount: 'Discount', surcharge: 'Surcharge' },
-    removedAdjustment: { deposit: 'Deposit removed after closing', discount: 'Discount removed after closing', surcharge: 'Surcharge removed after closing' },
+    removedAdjustment: {
+      deposit: 'Deposit removed after closing',
+      discount: 'Discount removed after closing',
+      surcharge: 'Surcharge removed after closing',
+    },
   },
   {
     document: {
@@ -187,7 +193,8 @@ export const reportTexts = defineTexts(
       declined: 'Recusaram e não vieram',
     },
     answer: { confirmed: 'Confirmou', unanswered: 'Sem resposta', declined: 'Recusou' },
-    absentSplit: 'Confirmaram: {{confirmed, number}} · Sem resposta: {{unanswered, number}} · Recusaram: {{declined, number}}',
+    absentSplit:
+      'Confirmaram: {{confirmed, number}} · Sem resposta: {{unanswered, number}} · Recusaram: {{declined, number}}',
     notStarted: 'O evento ainda não começou, então ninguém faltou.',
     column: {
       people: 'Pessoas',
@@ -238,10 +245,15 @@ export const reportTexts = defineTexts(
       atClosing: 'Saldo no fechamento',
       served: 'Pagantes atendidos',
       itemChanged: '{{item}}: de {{from}} para {{to}}',
-      currencyChanged: 'A moeda passou de {{from}} para {{to}}, e estas linhas substituem as de cima. Nenhum valor foi convertido.',
+      currencyChanged:
+        'A moeda passou de {{from}} para {{to}}, e estas linhas substituem as de cima. Nenhum valor foi convertido.',
       amendedHeads: 'O equivalente em inteiras passou de {{from, number}} para {{to, number}}.',
     },
     adjustment: { deposit: 'Sinal pago', discount: 'Desconto', surcharge: 'Acréscimo' },
-    removedAdjustment: { deposit: 'Sinal removido após o fechamento', discount: 'Desconto removido após o fechamento', surcharge: 'Acréscimo removido após o fechamento' },
+    removedAdjustment: {
+      deposit: 'Sinal removido após o fechamento',
+      discount: 'Desconto removido após o fechamento',
+      surcharge: 'Acréscimo removido após o fechamento',
+    },
   },
 );

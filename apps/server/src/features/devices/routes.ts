@@ -16,7 +16,10 @@ export function deviceRoutes(router: Router, { devices, log, now }: Services): v
   router.serve(reportDevice, ({ eventId, author, body }) =>
     devices.hear({ eventId, userId: author.id, displayName: author.displayName }, body),
   );
-  router.serve(listDevices, async ({ eventId, author }) => ({ devices: await devices.list(eventId, author.id), now: now() }));
+  router.serve(listDevices, async ({ eventId, author }) => ({
+    devices: await devices.list(eventId, author.id),
+    now: now(),
+  }));
   router.serve(callDeviceRoll, ({ eventId }) => ({ askedAt: devices.callRoll(eventId) }));
   router.serve(writeOffDevice, ({ params }) => devices.writeOff(params));
 }

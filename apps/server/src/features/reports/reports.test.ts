@@ -147,5 +147,7 @@ test("the door list has a party's notes, tells its seats apart, and has lines fo
   const event = await paula.createEvent();
   const companions = (['adult', 'child', 'infant'] as const).map((band) => ({ id: randomUUID(), band }));
   await paula.addGuest(event, 'Ana', { notes: 'Wheelchair', companions });
-  expect(await pdfText('door-list', event)).toMatch(/Ana Wheelchair .* Adult .* Child · Half .* · Free Walk-ins Write here/);
+  expect(await pdfText('door-list', event)).toMatch(
+    /Ana Wheelchair .* Adult .* Child · Half .* · Free Walk-ins Write here/,
+  );
 });

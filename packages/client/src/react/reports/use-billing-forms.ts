@@ -10,4 +10,3 @@ export function useBillingForms(): BillingForms {
     platform.newId(),
   );
 }
-

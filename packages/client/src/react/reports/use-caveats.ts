@@ -1,4 +1,13 @@
-import { caveatsOf, doubtsIn, listDevices, listHandIns, namedApart, type Caveat, type DoorDevice, type LookAlikeWalkIn } from '@guestlist/domain';
+import {
+  caveatsOf,
+  doubtsIn,
+  listDevices,
+  listHandIns,
+  namedApart,
+  type Caveat,
+  type DoorDevice,
+  type LookAlikeWalkIn,
+} from '@guestlist/domain';
 import { useMemo } from 'react';
 import { useEvent, useEventState, useFromList } from '../event-context';
 import { useEndpoint } from '../use-endpoint';
@@ -12,7 +21,11 @@ function byNaturalName(a: DoorDevice, b: DoorDevice): number {
 
 /** The door devices as last known, no two under one name. While the server is out of reach they are `stale`. */
 export function useDoorDevices(polling = POLLING): { devices: DoorDevice[]; status: 'loading' | 'current' | 'stale' } {
-  const { data, isError, isFetchedAfterMount } = useEndpoint(listDevices, { params: { eventId: useEvent().eventId } }, polling);
+  const { data, isError, isFetchedAfterMount } = useEndpoint(
+    listDevices,
+    { params: { eventId: useEvent().eventId } },
+    polling,
+  );
   const devices = useMemo(() => (data ? namedApart(data.devices).sort(byNaturalName) : NO_DEVICES), [data]);
   return { devices, status: isError ? 'stale' : isFetchedAfterMount ? 'current' : 'loading' };
 }
@@ -29,4 +42,3 @@ export function useCaveats(): { caveats: Caveat[]; lookAlikes: LookAlikeWalkIn[]
   else if (status === 'loading' || !held.isFetchedAfterMount) caveats.unshift({ kind: 'doors_asked' });
   return { caveats, lookAlikes: doubts.lookAlikes };
 }
-

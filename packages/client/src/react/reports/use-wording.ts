@@ -11,4 +11,3 @@ export function useWording(): Wording {
     return new Wording(setup, language);
   }, [setup, language]);
 }
-

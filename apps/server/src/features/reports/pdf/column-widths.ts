@@ -19,5 +19,7 @@ export function columnWidths(columns: readonly ColumnNeed[], room: number): numb
   const spare = sum(shares.map(({ surplus }) => Math.max(0, surplus)));
   const lacking = sum(shares.map(({ surplus }) => Math.max(0, -surplus)));
   const moved = Math.min(spare, lacking);
-  return shares.map(({ width, surplus }) => (moved === 0 ? width : width - (surplus * moved) / (surplus > 0 ? spare : lacking)));
+  return shares.map(({ width, surplus }) =>
+    moved === 0 ? width : width - (surplus * moved) / (surplus > 0 ? spare : lacking),
+  );
 }

@@ -17,10 +17,13 @@ function leastWidth(canvas: Canvas, column: Column, index: number, rows: Row[], 
   const styles = new Map<string, Row['style']>();
   for (const { cells, style } of rows) {
     const text = style === 'heading' ? '' : cellText(cells[index] ?? '', language);
-    for (const word of column.numeric || column.time ? [text] : text.split(/\s/)) styles.set(word, style ?? styles.get(word));
+    for (const word of column.numeric || column.time ? [text] : text.split(/\s/))
+      styles.set(word, style ?? styles.get(word));
   }
   const longest = [...styles].sort(([a], [b]) => b.length - a.length).slice(0, WORDS_MEASURED);
-  const widths = longest.map(([word, style]) => canvas.widthOf(word, style === 'total' ? TOTAL : PLAIN) + indentOf(style, index));
+  const widths = longest.map(
+    ([word, style]) => canvas.widthOf(word, style === 'total' ? TOTAL : PLAIN) + indentOf(style, index),
+  );
   const heading = column.label.toUpperCase().split(' ');
   return Math.ceil(Math.max(...widths, ...heading.map((word) => canvas.widthOf(word, HEADER)))) + 1;
 }
@@ -31,7 +34,10 @@ function indentOf(style: Row['style'], column: number): number {
 
 /** A table that runs over as many pages as it needs, with its header and its current heading on each. */
 export function drawTable(canvas: Canvas, columns: Column[], rows: Row[], language: Language): void {
-  const needs = columns.map((column, index) => ({ weight: column.weight, least: leastWidth(canvas, column, index, rows, language) + GUTTER }));
+  const needs = columns.map((column, index) => ({
+    weight: column.weight,
+    least: leastWidth(canvas, column, index, rows, language) + GUTTER,
+  }));
   let edge = page.left;
   const places = columnWidths(needs, page.width + GUTTER).map((width, index) => {
     const place = { left: edge, width: width - GUTTER, numeric: columns[index]?.numeric };
