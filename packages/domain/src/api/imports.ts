@@ -35,7 +35,12 @@ export const importFile = endpoint({
   access: producers,
   query: fileNameQuery,
   body: 'bytes',
-  response: v.object({ ...pastImportSchema.entries, warnings: warningsSchema }),
+  response: v.object({
+    ...pastImportSchema.entries,
+    /** False when someone should look before the list is trusted: the reading or a match is in doubt. */
+    sure: v.boolean(),
+    warnings: warningsSchema,
+  }),
 });
 
 export const listImports = endpoint({

@@ -3,7 +3,7 @@ import { isOneSlip, SHORTEST_WITH_SLIP } from '../search/slips';
 import { soundsOf } from '../search/sounds';
 import { isFiller, wordsOf } from '../search/words';
 
-const GENERATIONS = new Set(['junior', 'jr', 'filho', 'filha', 'neto', 'neta', 'sobrinho', 'ii', 'iii']);
+export const GENERATIONS = new Set(['junior', 'jr', 'filho', 'filha', 'neto', 'neta', 'sobrinho', 'ii', 'iii']);
 
 /** The words that tell a name from another: "Dra. Ana de Souza" gives "ana" and "souza". */
 export function tellingWords(name: string): string[] {
@@ -13,7 +13,7 @@ export function tellingWords(name: string): string[] {
 }
 
 /** Paulo and Paula, or Daniel and Daniela, are one letter apart and two people. */
-function differInGender(a: string, b: string): boolean {
+export function differInGender(a: string, b: string): boolean {
   return a.replace(/[ao]$/, '') === b.replace(/[ao]$/, '');
 }
 

@@ -1,3 +1,4 @@
+import { differInGender, GENERATIONS } from '../duplicates/likeness';
 import { isOneSlip } from '../search/slips';
 import { usualSound } from '../search/sounds';
 import { isFiller, wordsOf } from '../search/words';
@@ -27,13 +28,30 @@ export function likenessKeys(name: unknown): string[] {
   return words.length === 0 ? [] : [without(-1), ...abridged, ...shortened];
 }
 
-/** Whether one could be a correction of the other: a word respelled, added or moved. */
-export function areNamesAlike(a: unknown, b: unknown): boolean {
+/**
+ * - `respelled`: one name written another way, with a word added, moved or spelled as it sounds;
+ * - `slip`: a letter apart, which is a typing mistake or another name (Marta, Maria);
+ * - `relative`: close in the way that a family's names are (Paula, Paulo; Marcos Reis, Marcos Reis Filho).
+ */
+export type NameLikeness = 'respelled' | 'slip' | 'relative';
+
+/** Undefined for names that are not alike. */
+export function compareNames(a: unknown, b: unknown): NameLikeness | undefined {
   const [shorter = [], longer = []] = [nameWords(a), nameWords(b)].sort((x, y) => x.length - y.length);
-  const unshared = shorter.filter((word) => !longer.includes(word));
-  const [word] = unshared;
-  if (word === undefined) return shorter.length > 0;
-  const respells = (other: string): boolean =>
-    !shorter.includes(other) && (isOneSlip(word, other) || usualSound(word) === usualSound(other));
-  return unshared.length === 1 && shorter.length === longer.length && longer.some(respells);
+  const [word, ...unshared] = shorter.filter((each) => !longer.includes(each));
+  const added = longer.filter((each) => !shorter.includes(each));
+  if (shorter.length === 0 || unshared.length > 0) return undefined;
+  const hasGeneration = added.some((each) => GENERATIONS.has(each));
+  if (word === undefined) return hasGeneration || differInTitle(a, b) ? 'relative' : 'respelled';
+  const [other] = added;
+  if (other === undefined || shorter.length !== longer.length) return undefined;
+  if (differInGender(word, other) || (hasGeneration && GENERATIONS.has(word))) return 'relative';
+  if (usualSound(word) === usualSound(other)) return 'respelled';
+  return isOneSlip(word, other) ? 'slip' : undefined;
+}
+
+/** "Sr. Prado" and "Sra. Prado". */
+function differInTitle(a: unknown, b: unknown): boolean {
+  const [first = '', second = ''] = [a, b].map((name) => wordsOf(String(name))[0]);
+  return first !== second && isFiller(first) && isFiller(second);
 }

@@ -34,6 +34,10 @@ export function isSameCell(field: string, a: Cell | undefined, b: Cell | undefin
   );
 }
 
+export function isAnswer(rsvp: Cell | undefined): boolean {
+  return rsvp === 'confirmed' || rsvp === 'declined';
+}
+
 export function isPartyProperty(field: string): boolean {
   return (partyProperties as readonly string[]).includes(field);
 }

@@ -9,7 +9,10 @@ export interface ImportRecord {
   leads?: true;
   /** Their id in the export that they came from. */
   exportedAs?: string;
+  /** It put them on the list, as someone new or back from the deleted. */
   added?: true;
+  /** It deleted them, as the producer asked, because the file no longer had them. */
+  removed?: true;
   changes?: CellChange[];
 }
 

@@ -4,6 +4,7 @@ export * from './explanation';
 export * from './import-record';
 export * from './layout';
 export * from './plan-import';
+export type { PartyPlan } from './plan-party';
 export * from './preview';
 export * from './reading';
 export * from './undo-import';

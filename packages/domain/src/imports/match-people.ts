@@ -1,42 +1,29 @@
 import { hasAttended } from '../attendance/presence';
 import { isListed } from '../model/party';
-import { areNamesAlike, isFullName, likenessKeys } from './alike-names';
-import { cellIn, type Cells } from './cells';
+import { isFullName, likenessKeys } from './alike-names';
+import type { Cells } from './cells';
+import {
+  companionKeys,
+  evidence,
+  isBarePlace,
+  knownCompanionKeys,
+  likenessOf,
+  mayBeNamesakes,
+  movesCheckIn,
+  versionsOf,
+} from './evidence';
+import { isNewIssue } from './new-issue';
 import { Pairing, type Pass } from './pairing';
-import { nameKey, type Incoming, type Known } from './sides';
+import type { Incoming, Known } from './sides';
 
 export interface Matching {
   pairing: Pairing;
-  /** Half or more of the file is on the list already, so it is a new issue of that list and not another list. */
+  /** The file is a new issue of the list that is there, and not another list to add to it. */
   isReissue: boolean;
 }
 
 function wording(cells: Cells): string {
   return JSON.stringify(Object.entries(cells).sort(([a], [b]) => (a < b ? -1 : 1)));
-}
-
-/** The cell as last imported and as it is now. */
-function versionsOf({ record, person }: Known, field: string): string[] {
-  return [record?.said[field], cellIn(person, field)].filter((cell) => typeof cell === 'string');
-}
-
-function companionKeys({ party }: Incoming): string[] {
-  return party.slice(1).flatMap(({ key }) => key || []);
-}
-
-function knownCompanionKeys({ party }: Known): string[] {
-  return party.companions.flatMap(({ name }) => nameKey(name) || []);
-}
-
-function evidence(incoming: Incoming, known: Known): { phone?: boolean; companion: boolean; name: boolean } {
-  const { phone, name } = incoming.cells;
-  const phones = versionsOf(known, 'phone');
-  const companions = new Set(knownCompanionKeys(known));
-  return {
-    phone: typeof phone === 'string' && phones.length > 0 ? phones.includes(phone) : undefined,
-    companion: companionKeys(incoming).some((key) => companions.has(key)),
-    name: known.keys.includes(incoming.key) || versionsOf(known, 'name').some((other) => areNamesAlike(name, other)),
-  };
 }
 
 const byId: Pass = {
@@ -48,8 +35,6 @@ const byWholeRow: Pass = {
   incomingKeys: ({ cells }) => [wording(cells)],
   knownKeys: ({ record }) => [record && wording(record.said)],
 };
-const unlessPhonesDiffer: Pass['judge'] = (incoming, known) =>
-  evidence(incoming, known).phone === false ? 'different' : 'same';
 
 function byNameAnd(inFile: (incoming: Incoming) => unknown[], onList: (known: Known) => string[]): Pass {
   return {
@@ -66,20 +51,44 @@ function byNameAndCell(field: string): Pass {
   );
 }
 
+/** A row of an export may have been copied or typed over, so its id goes first to a row that still has the name. */
+function matchExportedRows(pairing: Pairing, rows: Incoming[], everyone: Known[]): void {
+  if (rows.length === 0) return;
+  const run = (judge: Pass['judge']): void => pairing.run(rows, everyone, { ...byId, judge });
+  run(({ key }, { keys }) => (keys.includes(key) ? 'same' : 'different'));
+  run((row, known) => (likenessOf(row, known) === 'respelled' && !movesCheckIn(row, known) ? 'same' : 'different'));
+  const unmatchedNames = new Set(everyone.flatMap((known) => (pairing.taken.has(known) ? [] : known.keys)));
+  run((row, known) => {
+    const { person } = known;
+    if (row.key === '' || person.name === undefined || person.erased) return 'same';
+    // Whoever was typed over the row may be on the list by now, and is then found by name.
+    if (unmatchedNames.has(row.key)) return 'different';
+    const likeness = likenessOf(row, known);
+    return { reason: 'same_row', likely: likeness ? likeness !== 'relative' : isBarePlace(person) };
+  });
+}
+
 /** Namesakes are told apart by what else they share with a row. What is left of them pairs in file order. */
-function matchSureGuests(pairing: Pairing, guests: Incoming[], leaders: Known[]): void {
-  const byCompanion = byNameAnd(companionKeys, knownCompanionKeys);
+function matchByName({ pairing, isReissue }: Matching, guests: Incoming[], leaders: Known[]): void {
   const unchanged: Pass = {
     incomingKeys: (each) => [`${wording(each.cells)} ${companionKeys(each).join()}`],
     knownKeys: (known) => [known.record && `${wording(known.record.said)} ${knownCompanionKeys(known).join()}`],
   };
-  for (const pass of [unchanged, byNameAndCell('phone'), byCompanion, byWholeRow]) pairing.run(guests, leaders, pass);
-  pairing.run(guests, leaders, { ...byNameAndCell('table'), judge: unlessPhonesDiffer });
+  const judge: NonNullable<Pass['judge']> = (incoming, known) => {
+    const { phone, companion } = evidence(incoming, known);
+    if (phone === true || companion === true) return 'same';
+    if (phone === false) return 'different';
+    return isReissue ? 'same' : { reason: 'same_name', likely: !mayBeNamesakes(incoming, known) };
+  };
+  const byCompanion = byNameAnd(companionKeys, knownCompanionKeys);
+  for (const pass of [unchanged, byNameAndCell('phone'), byCompanion, byWholeRow, byNameAndCell('table')]) {
+    pairing.run(guests, leaders, { ...pass, judge });
+  }
   pairing.run(guests, leaders, {
     ...byName,
     judge(incoming, known, rivals) {
-      if (evidence(incoming, known).phone === false) return 'different';
-      return rivals > 1 ? { reason: 'namesake', likely: true } : 'same';
+      const verdict = judge(incoming, known, rivals);
+      return verdict === 'same' && rivals > 1 ? { reason: 'namesake', likely: true } : verdict;
     },
   });
 }
@@ -94,11 +103,14 @@ function matchDoubtfulGuests({ pairing, isReissue }: Matching, guests: Incoming[
       ...versionsOf(known, 'name').flatMap(likenessKeys),
     ],
     judge(incoming, known) {
-      const { phone, companion, name } = evidence(incoming, known);
-      const signs = [phone, companion, name].filter(Boolean).length - (phone === false ? 1 : 0);
+      const { phone, companion } = evidence(incoming, known);
+      const likeness = likenessOf(incoming, known);
+      const signs = [phone, companion, likeness].filter(Boolean).length - (phone === false ? 1 : 0);
       if (signs < 1) return 'different';
-      const reason = name ? 'similar_name' : phone ? 'same_phone' : 'same_companion';
-      return { reason, likely: signs > 1 || isReissue };
+      const reason = likeness ? 'similar_name' : phone ? 'same_phone' : 'same_companion';
+      // An erased guest has no name or phone left to give a second sign.
+      const oneSignServes = isReissue && (likeness === 'respelled' || known.person.erased === true);
+      return { reason, likely: likeness !== 'relative' && (signs > 1 || oneSignServes) };
     },
   });
 }
@@ -117,42 +129,70 @@ function withinParty({ pairs }: Pairing, pass: Pass): Pass {
 function matchSeats({ pairing, isReissue }: Matching, companions: Incoming[], seats: Known[]): void {
   const run = (judge: Pass['judge']): void =>
     pairing.run(companions, seats, withinParty(pairing, { incomingKeys: () => [''], knownKeys: () => [''], judge }));
-  run(({ cells }, { person }) => (areNamesAlike(cells.name, person.name) ? 'same' : 'different'));
+  run((incoming, known) => {
+    const likeness = likenessOf(incoming, known);
+    if (likeness === 'respelled' && !movesCheckIn(incoming, known)) return 'same';
+    return likeness ? { reason: 'similar_name', likely: likeness !== 'relative' } : 'different';
+  });
   // A name in the file fills a seat that has none, and a bare "+1" is whoever the list has since named.
   run(({ key }, { person }) => (key === '' || (person.name === undefined && isListed(person)) ? 'same' : 'different'));
   run((_, { person, record }) =>
-    record && isListed(person) ? { reason: 'same_seat', likely: isReissue && !hasAttended(person) } : 'different',
+    record && isListed(person)
+      ? { reason: 'same_seat', likely: isReissue && (person.erased ?? isBarePlace(person)) }
+      : 'different',
   );
+}
+
+/** Where the file has fewer seats than the list, those left over should be the ones that nobody has used. */
+function usedFirst(seats: Known[]): Known[] {
+  const isUsed = ({ person }: Known): boolean =>
+    isListed(person) && (person.name !== undefined || !isBarePlace(person));
+  return [...seats.filter(isUsed), ...seats.filter((seat) => !isUsed(seat))];
 }
 
 /** Decides who in the file is who on the list. */
 export function matchPeople(parties: Incoming[][], everyone: Known[], answers?: Record<string, boolean>): Matching {
   const pairing = new Pairing(answers);
-  pairing.run(parties.flat(), everyone, byId);
+  matchExportedRows(
+    pairing,
+    parties.flat().filter(({ exportedAs }) => exportedAs),
+    everyone,
+  );
   const guests = parties.flatMap((party) => party.slice(0, 1));
   const companions = parties.flatMap((party) => party.slice(1));
-  // A name says nothing of someone who was deleted or merged away without ever having been in a file.
-  const known = everyone.filter(({ id, person, record }) => record ?? (id === person.id && isListed(person)));
+  // A name says nothing of someone who was deleted or merged away, unless they were in a file or came to the door.
+  const known = everyone.filter(
+    ({ id, person, record }) => record ?? (id === person.id && (isListed(person) || hasAttended(person))),
+  );
   const leaders = known.filter(({ leads }) => leads);
-  const seats = known.filter(({ leads }) => !leads);
-
-  matchSureGuests(pairing, guests, leaders);
-  const isReissue = guests.filter((guest) => pairing.pairs.has(guest)).length * 2 >= guests.length;
+  const seats = usedFirst(known.filter(({ leads }) => !leads));
+  const isReissue = isNewIssue(guests, known, pairing.pairs);
   const matching = { pairing, isReissue };
   const matchCompanions = (): void => {
     pairing.run(companions, seats, withinParty(pairing, byWholeRow));
     pairing.run(companions, known, withinParty(pairing, byName));
   };
-  const byFullName = (likely: boolean): Pass => ({
+  const byFullName = (isLikely: (incoming: Incoming, other: Known) => boolean): Pass => ({
     ...byName,
-    judge: ({ cells }) => (isFullName(cells.name) ? { reason: 'other_party', likely } : 'different'),
+    judge: (incoming, other) =>
+      isFullName(incoming.cells.name) ? { reason: 'other_party', likely: isLikely(incoming, other) } : 'different',
   });
+  const changedRole = byFullName((incoming, other) => {
+    const { table, group } = evidence(incoming, other);
+    return isReissue || (table !== false && group !== false);
+  });
+
+  matchByName(matching, guests, leaders);
   matchCompanions();
-  pairing.run(guests, seats, byFullName(true));
+  pairing.run(guests, seats, changedRole);
   matchDoubtfulGuests(matching, guests, leaders);
   matchCompanions();
-  pairing.run(companions, leaders, byFullName(true));
-  pairing.run(companions, seats, byFullName(isReissue));
+  pairing.run(companions, leaders, changedRole);
+  pairing.run(
+    companions,
+    seats,
+    byFullName(() => isReissue),
+  );
   matchSeats(matching, companions, seats);
   return matching;
 }

@@ -1,5 +1,6 @@
+import { hasAttended } from '../attendance/presence';
 import type { Person } from '../model/party';
-import { cellIn, isPartyProperty, isSameCell, type Cell, type CellChange, type Cells } from './cells';
+import { cellIn, isAnswer, isPartyProperty, isSameCell, type Cell, type CellChange, type Cells } from './cells';
 import { nameKey, type Incoming, type Known } from './sides';
 
 /** These always have a value, so an empty cell cannot clear them. */
@@ -19,16 +20,26 @@ export interface Merge {
   conflicts: CellChange[];
 }
 
-function isAnswer(rsvp: Cell | undefined): boolean {
-  return rsvp === 'confirmed' || rsvp === 'declined';
+/**
+ * An export does not say when it was made. Once one has come back, a value that it brought or replaced may be that same
+ * old file again. So may a former name, which must not land on the check-in of whoever has the place now.
+ */
+function mayBeStale(field: string, wanted: Cell | undefined, { person, record }: Known): boolean {
+  if (!record || (record.exportedAs !== person.id && !(field === 'name' && hasAttended(person)))) return false;
+  const replaced = record.changes?.find((change) => change.field === field);
+  return (
+    isSameCell(field, wanted, record.said[field]) ||
+    (!!replaced && isSameCell(field, wanted, replaced.from ?? undefined))
+  );
 }
 
 function decide(
   field: string,
   wanted: Cell | undefined,
-  { person, record }: Known,
+  known: Known,
   exportedVersion: number | undefined,
 ): 'apply' | 'keep' | 'conflict' {
+  const { person, record } = known;
   const [current, base] = [cellIn(person, field), record?.said[field]];
   const stamp = person.edits?.[field];
   const isAsImported = isSameCell(field, current, base);
@@ -38,7 +49,9 @@ function decide(
     // A guest's answer outlasts any file, even a row of our own, which may come from an older export.
     if (stamp && !isAsImported) return isNews && isAnswer(wanted) ? 'conflict' : 'keep';
   }
-  if (exportedVersion !== undefined) return (stamp?.version ?? 0) <= exportedVersion ? 'apply' : 'conflict';
+  if (exportedVersion !== undefined) {
+    return stamp && (stamp.version > exportedVersion || mayBeStale(field, wanted, known)) ? 'conflict' : 'apply';
+  }
   if (!isNews) return 'keep';
   const isUntouchedDefault = !stamp && base === undefined && field === 'band' && current === 'adult';
   if (isAsImported || isUntouchedDefault) return 'apply';

@@ -1,3 +1,4 @@
+import { movesCheckIn } from './evidence';
 import type { Doubt } from './preview';
 import { sketchOfIncoming, sketchOfKnown, type Incoming, type Known } from './sides';
 
@@ -68,7 +69,7 @@ export class Pairing {
 
   private ask(incoming: Incoming, known: Known, { reason, likely }: Uncertainty): void {
     const id = `${incoming.index}:${known.id}`;
-    const same = this.answers[id] ?? likely;
+    const same = this.answers[id] ?? (likely && !movesCheckIn(incoming, known));
     const { sheet, row } = incoming;
     this.doubts.push({
       id,

@@ -1,18 +1,18 @@
 import type { EventList } from '../list/event-list';
 import { countsOf } from '../list/list-counts';
 import { limits } from '../model/limits';
-import { isListed, listedIn, type Party, type Person } from '../model/party';
-import type { Intent } from '../operations/operation';
+import { isListed, type Person } from '../model/party';
 import type { Refusal } from '../operations/outcome';
-import { checkCompanionCount, type NewParty } from '../operations/person-input';
-import { cellsOf, changesFrom, personFrom, type Cells } from './cells';
+import { checkCompanionCount } from '../operations/person-input';
+import { planAbsences } from './absentees';
 import type { ImportedField, ImportRecord } from './import-record';
-import { matchPeople, type Matching } from './match-people';
-import { mergeCells, type MergeRules } from './merge-cells';
+import { matchPeople } from './match-people';
+import type { MergeRules } from './merge-cells';
 import { planFields, type FieldPlan } from './plan-fields';
-import type { ImportChoices, ImportPreview, PlannedPerson } from './preview';
+import { planParty, type PartyPlan, type Planning } from './plan-party';
+import type { ImportChoices, ImportPreview, PlannedParty } from './preview';
 import type { Reading } from './reading';
-import { incomingParties, knownPeople, sketchOfKnown, type Incoming, type Known } from './sides';
+import { incomingParties, knownPeople, type Incoming, type Known } from './sides';
 
 const CLEARED_BY_COLUMN = ['table', 'phone', 'notes', 'label', 'group', 'vip', 'charge', 'authorisedBy'];
 
@@ -26,14 +26,6 @@ export interface ImportHistory {
   exportedVersion?: number;
 }
 
-/** All that one party of the file brings about. */
-export interface PartyPlan {
-  /** Every table in it is stated: a companion without one has none. */
-  newParty?: NewParty;
-  intents: Intent[];
-  records: ImportRecord[];
-}
-
 export interface ImportPlan {
   preview: ImportPreview;
   fields: Pick<FieldPlan, 'imported' | 'intents'>;
@@ -42,55 +34,6 @@ export interface ImportPlan {
   isOwnExport: boolean;
   /** Why it cannot be carried out. */
   refusal?: Refusal;
-}
-
-interface Planning {
-  matching: Matching;
-  rules: (incoming: Incoming) => MergeRules;
-  version: number;
-  newId: () => string;
-}
-
-function recordOf(personId: string, incoming: Incoming, said: Cells): ImportRecord {
-  return { personId, said, leads: incoming.party[0] === incoming || undefined, exportedAs: incoming.exportedAs };
-}
-
-function planKnown(incoming: Incoming, known: Known, plan: PartyPlan, planning: Planning): PlannedPerson {
-  const { row } = incoming;
-  if (!isListed(known.person)) return { row, fate: 'deleted', cells: incoming.cells };
-  const { said, changes, conflicts } = mergeCells(incoming, known, planning.rules(incoming));
-  const isChanged = changes.length > 0;
-  const record = { ...recordOf(known.id, incoming, said), changes: isChanged ? changes : undefined };
-  record.exportedAs ??= known.record?.exportedAs;
-  const gist = (each?: ImportRecord): string => JSON.stringify([each?.said, each?.leads, each?.exportedAs]);
-  if (isChanged || gist(record) !== gist(known.record)) plan.records.push(record);
-  const cells = cellsOf(known.person);
-  if (isChanged) {
-    const edit = { personIds: [known.id], changes: changesFrom(changes, 'to'), seenVersion: planning.version };
-    plan.intents.push({ kind: 'people.edit', ...edit });
-  }
-  for (const { field, to } of changes) {
-    if (to === null) delete cells[field];
-    else cells[field] = to;
-  }
-  const fate = isChanged ? 'updated' : 'unchanged';
-  return { row, fate, cells, changes: record.changes, conflicts: conflicts.length > 0 ? conflicts : undefined };
-}
-
-function planNew(incoming: Incoming, host: Party | undefined, plan: PartyPlan, planning: Planning): PlannedPerson {
-  const { row, cells } = incoming;
-  if (host && !isListed(host)) return { row, fate: 'deleted', cells };
-  const person = personFrom(planning.newId(), cells);
-  plan.records.push({ ...recordOf(person.id, incoming, cells), added: true });
-  if (host) {
-    plan.intents.push({ kind: 'companion.add', guestId: host.id, companion: person, origin: 'import' });
-    if (incoming.exportedAs && person.table === undefined) {
-      const edit = { personIds: [person.id], changes: { table: null }, seenVersion: planning.version };
-      plan.intents.push({ kind: 'people.edit', ...edit });
-    }
-  } else if (plan.newParty) plan.newParty.companions.push(person);
-  else plan.newParty = { ...person, name: person.name ?? '', companions: [] };
-  return { row, fate: 'added', cells };
 }
 
 /** An empty cell clears a value only in a column that the file has, and only if the file is this list's own. */
@@ -112,13 +55,11 @@ function mergeRules(
   });
 }
 
-function missingFrom(list: EventList, { pairing }: Matching): ImportPreview['missing'] {
-  const inFile = new Set<Person>([...pairing.taken].map(({ person }) => person));
-  return [...list.parties()].flatMap((party) =>
-    listedIn(party)
-      .filter((person) => !inFile.has(person) && person.origin !== 'walk_in')
-      .map((person) => sketchOfKnown({ party, person })),
-  );
+/** A companion cannot come back without their guest. */
+function returningAmong(matched: ReadonlySet<Known>): Set<Person> {
+  const deleted = [...matched].filter(({ person }) => !isListed(person));
+  const people = new Set(deleted.map(({ person }) => person));
+  return new Set(deleted.filter(({ party }) => isListed(party) || people.has(party)).map(({ person }) => person));
 }
 
 function refusalOf(list: EventList, total: number, parties: PartyPlan[]): Refusal | undefined {
@@ -142,41 +83,53 @@ export function planImport(
   const { list, version, history } = target;
   const fields = planFields(reading, list.setup.fields, history.fields, newId);
   const file = incomingParties(reading, fields);
-  const staysOut = ({ deletedAt = 0 }: Person): boolean =>
-    !choices.addDeleted && !history.undoTimes.includes(deletedAt);
-  const matching = matchPeople(file, knownPeople(list, history.records, staysOut), choices.matches);
+  // Whomever an import or its undo deleted, a file adds like anyone new.
+  const wasDeletedByHand = ({ person, record }: Known): boolean =>
+    !record?.removed && !history.undoTimes.includes(person.deletedAt ?? 0);
+  const everyone = knownPeople(list, history.records, wasDeletedByHand);
+  const { pairing, isReissue } = matchPeople(file, everyone, choices.matches);
+  const { pairs, doubts, taken } = pairing;
   const shared = { exportedVersion: history.exportedVersion, preferFile: choices.preferFile ?? false };
-  const planning = { matching, version, newId, rules: mergeRules(reading, file, matching.isReissue, shared) };
+  const planning: Planning = {
+    pairs,
+    version,
+    newId,
+    returning: choices.addDeleted ? returningAmong(taken) : new Set(),
+    takenIds: new Set(everyone.flatMap(({ id, record }) => [id, record?.exportedAs])),
+    rules: mergeRules(reading, file, isReissue, shared),
+  };
 
-  const { pairs, doubts } = matching.pairing;
-  const tally = { added: 0, updated: 0, unchanged: 0, deleted: 0 };
-  const plans: PartyPlan[] = [];
+  const absences = planAbsences(everyone, taken, choices.remove);
+  const removed = absences.plans.reduce((sum, { records }) => sum + records.length, 0);
+  const tally = { added: 0, updated: 0, unchanged: 0, deleted: 0, removed };
+  const plans = absences.plans;
+  // A file with no companions at all, such as a seating list, says nothing about them.
+  const hasCompanions = file.some((party) => party.length > 1);
   let conflicts = 0;
-  const parties = file.map((party) => {
-    const plan: PartyPlan = { intents: [], records: [] };
-    const host = party[0] && pairs.get(party[0])?.party;
-    const people = party.map((incoming) => {
-      const known = pairs.get(incoming);
-      return known ? planKnown(incoming, known, plan, planning) : planNew(incoming, host, plan, planning);
-    });
+  const parties = file.map((party): PlannedParty => {
+    const { plan, people } = planParty(party, planning);
     for (const person of people) {
       tally[person.fate] += 1;
       conflicts += person.conflicts?.length ?? 0;
     }
     if (plan.records.length > 0) plans.push(plan);
-    return { sheet: party[0]?.sheet ?? '', people };
+    const host = hasCompanions && party[0] ? pairs.get(party[0])?.party : undefined;
+    const dropped = host && absences.byParty.get(host);
+    if (host) absences.byParty.delete(host);
+    return { sheet: party[0]?.sheet ?? '', people, dropped };
   });
 
-  const { people, sheets, warnings, questions } = reading;
-  const total = countsOf(list).total + tally.added;
+  const { people, sheets, warnings, questions, sure } = reading;
+  const total = countsOf(list).total + tally.added - removed;
   const shownFields = [...fields.targets.values()].map(({ field, isNew }) => ({ ...field, isNew }));
-  const missing = missingFrom(list, matching);
+  const missing = [...absences.byParty.values()].flat();
   return {
     preview: {
       people,
       sheets,
       warnings,
       questions,
+      sure,
       tally,
       conflicts,
       total,

@@ -1,3 +1,4 @@
+import { hasAttended } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
 import { everyoneIn, findPerson, isListed, type Party, type Person } from '../model/party';
 import { tableLabel } from '../model/tables';
@@ -60,7 +61,7 @@ export function incomingParties({ parties }: Reading, { targets }: FieldPlan): I
 export function knownPeople(
   list: EventList,
   records: Iterable<ImportRecord>,
-  counts: (deleted: Person) => boolean,
+  counts: (deleted: Known) => boolean,
 ): Known[] {
   const known = new Map<string, Known>();
   function add(id: string, party: Party, person: Person, record?: ImportRecord): void {
@@ -81,13 +82,13 @@ export function knownPeople(
   const all = [...known.values()];
   return [
     ...all.filter(({ person }) => isListed(person)),
-    ...all.filter(({ person }) => !isListed(person) && counts(person)),
+    ...all.filter((each) => !isListed(each.person) && counts(each)),
   ];
 }
 
 export function sketchOfKnown({ party, person }: Pick<Known, 'party' | 'person'>): Sketch {
-  const { name, table } = person;
-  return person === party ? { name, table, phone: party.phone } : { name, table, companionOf: party.name };
+  const own = { name: person.name, table: person.table, came: hasAttended(person) || undefined };
+  return person === party ? { ...own, phone: party.phone } : { ...own, companionOf: party.name };
 }
 
 export function sketchOfIncoming(incoming: Incoming): Sketch {

@@ -1,7 +1,7 @@
 import { hasAttended } from '../attendance/presence';
 import { findPerson, isListed, listedIn, type Person } from '../model/party';
 import type { ListSource } from '../operations/draft';
-import { inBatches } from '../operations/intents';
+import { inBatches, restoreIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
 import { cellIn, changesFrom, isSameCell } from './cells';
 import type { ImportRecord } from './import-record';
@@ -21,9 +21,11 @@ export function undoImportIntents(list: ListSource, records: readonly ImportReco
   const added = new Set(records.filter((record) => record.added).map(({ personId }) => personId));
   const mayGo = (person: Person): boolean => added.has(person.id) && !hasAttended(person) && !person.aliases;
   const leaving: string[] = [];
+  const returning: string[] = [];
   for (const record of records) {
     const party = list.partyOf(record.personId);
     const person = party && findPerson(party, record.personId);
+    if (person && record.removed) returning.push(person.id);
     if (!party || !person || !isListed(person)) continue;
     const standing = (record.changes ?? []).filter(({ field, to }) =>
       isSameCell(field, cellIn(person, field), to ?? undefined),
@@ -37,5 +39,6 @@ export function undoImportIntents(list: ListSource, records: readonly ImportReco
     else undoing.spared += 1;
   }
   for (const personIds of inBatches(leaving)) undoing.intents.push({ kind: 'people.delete', personIds });
+  undoing.intents.push(...restoreIntents(returning));
   return undoing;
 }

@@ -38,6 +38,8 @@ export const importPageTexts = defineTexts(
       different: 'Someone else',
     },
     reason: {
+      same_name: 'Same name, on what seems to be another list',
+      same_row: 'Another name typed over their exported row',
       other_phone: 'Same name, another phone',
       namesake: 'Several guests have this name',
       same_phone: 'Same phone, another name',
@@ -120,6 +122,8 @@ export const importPageTexts = defineTexts(
       different: 'Outra pessoa',
     },
     reason: {
+      same_name: 'Mesmo nome, no que parece ser outra lista',
+      same_row: 'Outro nome digitado por cima da linha exportada',
       other_phone: 'Mesmo nome, outro telefone',
       namesake: 'Há mais de um convidado com este nome',
       same_phone: 'Mesmo telefone, outro nome',

@@ -4,6 +4,7 @@ import {
   type Counts,
   type ImportChoices,
   type ImportPreview,
+  type Language,
   type PastImport,
 } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
@@ -27,6 +28,8 @@ export interface ImportRequest {
   author: Author;
   upload: Upload;
   choices: ImportChoices;
+  /** For a caller who saw no preview: the language of the warnings. */
+  warnIn?: Language;
 }
 
 /** One try at an import: planned at one revision, and void at any other. */
@@ -58,7 +61,7 @@ export class Importer {
   /** Of imports that race, one is published and the others are planned again on top of it, so nobody is doubled. */
   async import(request: ImportRequest): Promise<{ done: PastImport; prepared?: PreparedImport }> {
     const { db, now } = this.services;
-    const { eventId, author, upload, choices } = request;
+    const { eventId, author, upload, choices, warnIn } = request;
     for (;;) {
       const imports = await importsOf(db, eventId);
       const target = await this.readTarget(eventId, imports);
@@ -66,7 +69,13 @@ export class Importer {
       if (repeated) return { done: describeImport(repeated) };
       const batch = new StagedBatch(eventId);
       const circumstances = { author, now: now(), version: batch.placeholder };
-      const prepared = await this.workers.run('prepare', { bytes: upload.bytes, choices, ...target, circumstances });
+      const prepared = await this.workers.run('prepare', {
+        bytes: upload.bytes,
+        choices,
+        ...target,
+        circumstances,
+        warnIn,
+      });
       if (prepared.people === 0) throw importFailure(400, 'no_guests');
       const row = await this.attempt({
         ...request,

@@ -118,7 +118,7 @@ test.each([
   ['seconds', { memoryMb: 512, seconds: 0.01 }],
   ['memory', { memoryMb: 48, seconds: 100 }],
 ])('a worker is ended at its cap on %s', async (cause, caps) => {
-  const workers = new WorkerPool({ ...sheetCaps, ...caps });
+  const workers = new WorkerPool(server.services.workerScript, { ...sheetCaps, ...caps });
   onTestFinished(() => workers.close());
   await expect(workers.run('read', { bytes: longList(90_000), country: 'BR' })).rejects.toThrow(cause);
 });

@@ -16,13 +16,14 @@ import type { WorkerPool } from '../../../base/workers/worker-pool';
 import { readSetup } from '../../../core/events/event-store';
 import type { Router } from '../../../core/router';
 import type { Services } from '../../../core/services';
+import { unpack } from '../../../base/workers/packing';
 import { importFailure } from './import-failure';
 import { Importer } from './importer';
 import { describeImport, findImport, importsOf } from './past-imports';
 import { sweepImports } from './sweep';
 import type { importTasks } from './tasks';
 import { dropUpload, keepUpload, readProgress, readUpload } from './uploads';
-import { wordWarnings } from './word-warnings';
+import { wordReading } from './word-warnings';
 
 const SWEEP_EVERY_MS = 60_000;
 
@@ -32,8 +33,8 @@ export function importRoutes(router: Router, services: Services, workers: Worker
 
   router.serve(importFile, async ({ eventId, author, query, body, language }) => {
     const upload = { id: randomUUID(), fileName: query.name ?? '', bytes: body };
-    const { done, prepared } = await importer.import({ eventId, author, upload, choices: {} });
-    return { ...done, warnings: prepared ? await wordWarnings(prepared, language) : [] };
+    const { done, prepared } = await importer.import({ eventId, author, upload, choices: {}, warnIn: language });
+    return { ...done, sure: prepared?.sure ?? true, warnings: await unpack(prepared?.warnings ?? []) };
   });
 
   router.serve(listImports, async ({ eventId }) => ({
@@ -73,7 +74,7 @@ export function importRoutes(router: Router, services: Services, workers: Worker
     const { country } = await readSetup(db, eventId);
     const reading = await workers.run('readPaste', { text, country });
     const { people, parties, fields } = reading;
-    return { people, parties, fields, warnings: await wordWarnings(reading, language) };
+    return { people, parties, fields, warnings: wordReading(reading, language) };
   });
 
   const sweepNow = repeatChore(router.app, 'the sweep of imports', SWEEP_EVERY_MS, () => sweepImports(services));

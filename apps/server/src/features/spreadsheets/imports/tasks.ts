@@ -9,14 +9,17 @@ import {
   type ImportPlan,
   type ImportPreview,
   type ImportRecord,
+  type Language,
   type Reading,
   type ReadingFailure,
+  type WordedWarning,
 } from '@guestlist/domain';
 import { readGuestList } from '@guestlist/sheets';
 import { pack, unpack, type Packed } from '../../../base/workers/packing';
 import type { Failed } from '../../../base/workers/worker-pool';
 import { unpackList, type PackedList } from '../../../core/list/packed-list';
 import { buildChunks, type Chunk } from './build-chunks';
+import { wordImport } from './word-warnings';
 
 export interface PlanInput {
   bytes: Uint8Array;
@@ -25,7 +28,8 @@ export interface PlanInput {
   history: Omit<ImportHistory, 'records'> & { records: Packed<ImportRecord> };
 }
 
-export interface PreparedImport extends Pick<ImportPreview, 'people' | 'tally' | 'warnings' | 'doubts'> {
+export interface PreparedImport extends Pick<ImportPreview, 'people' | 'tally' | 'sure'> {
+  warnings: Packed<WordedWarning>;
   fields: ImportPlan['fields'];
   isOwnExport: boolean;
   chunks: Chunk[];
@@ -60,13 +64,17 @@ export const importTasks = {
     return 'failure' in planned ? planned : { ...planned.preview, parties: await pack(planned.preview.parties) };
   },
 
-  async prepare(input: PlanInput & { circumstances: Circumstances }): Promise<PreparedImport | Failed> {
+  async prepare(
+    input: PlanInput & { circumstances: Circumstances; warnIn?: Language },
+  ): Promise<PreparedImport | Failed> {
     const planned = await plan(input);
     if ('failure' in planned) return planned;
     if (planned.refusal) return { refusal: planned.refusal };
     const built = buildChunks(planned, input.list.setup, input.circumstances);
     const { fields, isOwnExport } = planned;
-    const { people, tally, warnings, doubts } = planned.preview;
-    return 'refusal' in built ? built : { ...built, people, tally, warnings, doubts, fields, isOwnExport };
+    const { people, tally, doubts } = planned.preview;
+    const sure = planned.preview.sure && doubts.length === 0;
+    const warnings = await pack(input.warnIn ? wordImport(planned.preview, input.warnIn) : []);
+    return 'refusal' in built ? built : { ...built, people, tally, sure, warnings, fields, isOwnExport };
   },
 };
