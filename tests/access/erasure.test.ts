@@ -137,6 +137,33 @@ test("erasing a companion takes the party's notes, where imports and merges put 
   expect(await producer.apply(eventId, [note('Chega tarde')])).toMatchObject([{ status: 'applied' }]);
 });
 
+test("erasing a companion takes the party's label, and an edit made before that does not bring it back", async () => {
+  const eventId = await producer.createEvent();
+  const label = 'Zacarias e Yolanda';
+  const party = await producer.addGuest(eventId, 'Zacarias', { label }, ['Yolanda']);
+  const early = {
+    kind: 'people.edit' as const,
+    personIds: [party.id],
+    changes: { label },
+    seenVersion: 1,
+    at: Date.now() - 1,
+  };
+  await producer.must('POST', `/events/${eventId}/people/${party.companions[0]!.id}/erasure`);
+  expect(await producer.apply(eventId, [early])).toMatchObject([{ refusal: { code: 'erased' } }]);
+  expect(await everythingStored()).not.toContain('Yolanda');
+});
+
+test("an erased guest's companion can be given a phone, which goes when they are erased", async () => {
+  const eventId = await producer.createEvent();
+  const party = await producer.addGuest(eventId, 'Hugo', { phone: '+5551991115555' }, ['Iara']);
+  const [personId, phone] = [party.companions[0]!.id, '+5551991116666'];
+  await producer.must('POST', `/events/${eventId}/people/${party.id}/erasure`);
+  await producer.apply(eventId, [{ kind: 'people.edit', personIds: [personId], changes: { phone }, seenVersion: 9 }]);
+  expect(await producer.guests(eventId)).toMatchObject([{ phone }]);
+  await producer.must('POST', `/events/${eventId}/people/${personId}/erasure`);
+  expect(foundIn(await everythingStored(), ['991115555', '991116666'])).toEqual([]);
+});
+
 test('erasing an event keeps its totals, counts a late walk-in without a name, and takes no import', async () => {
   const { eventId, at, walkIn, traces, onDevice, totals } = await eventWithTraces('Xerem', '51 998765678');
   const before = await totals();

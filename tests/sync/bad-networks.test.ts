@@ -50,7 +50,7 @@ test('a failed send is tried again after 2, 4, 8 and up to 60 seconds', async ()
   const { staff, checkIn, pass, ids, timeline } = await openVenue();
   const { app, wire } = await staff('Rita');
   const tries: number[] = [];
-  wire.loses = ({ url }) => !url.endsWith('/operations') || tries.push(timeline.now) > 0;
+  wire.loses = ({ url }) => !/\/(operations|server)$/.test(url) || tries.push(timeline.now) > 0;
   await checkIn(app, ids[1]);
   await pass(240_000);
   const waits = tries.slice(1).map((at, index) => (at - tries[index] - 8000) / 1000);

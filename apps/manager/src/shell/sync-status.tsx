@@ -1,6 +1,7 @@
 import { noticeText, type ReplicaState } from '@guestlist/client';
 import { useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
+import { refusals } from '@guestlist/messages/refusals';
 import { Button } from '@mantine/core';
 import { Check, CloudOff, RefreshCw } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -36,11 +37,13 @@ export function Notices(): ReactElement {
   const notices = useEventState((state) => state.notices);
   const setup = useEventState((state) => state.setup);
   const storageFailed = useEventState((state) => state.storageFailed);
+  const serverOutdated = useEventState((state) => state.serverOutdated);
   const [first] = notices;
   const dismissAll = (): void => notices.forEach(({ id }) => event.dismiss(id));
   return (
     <>
       {storageFailed && <Banner tone="danger">{t('storageFailed')}</Banner>}
+      {serverOutdated && <Banner tone="danger">{refusals[language].serverOutdated}</Banner>}
       {first && (
         <Banner tone={'refusal' in first ? 'danger' : 'caution'}>
           <span>{noticeText(first, setup, language)}</span>

@@ -2,6 +2,7 @@ import { noticeText } from '@guestlist/client';
 import { useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
+import { refusals } from '@guestlist/messages/refusals';
 import { memo, type ReactElement } from 'react';
 import { Banner, IconButton } from '../kit';
 import { HeadsWarning } from '../live/warnings';
@@ -28,6 +29,9 @@ export const EventBanners = memo(function EventBanners(): ReactElement {
     <>
       <AppBanners />
       {useEventState((state) => state.storageFailed) && <Banner tone="danger" text={t('storageFailed')} />}
+      {useEventState((state) => state.serverOutdated) && (
+        <Banner tone="danger" text={refusals[language].serverOutdated} />
+      )}
       {useEventState((state) => !state.complete) && <Banner text={t('incomplete')} />}
       {useEventState((state) => state.connection === 'paused') && <LivePaused />}
       <HeadsWarning />

@@ -30,6 +30,8 @@ export interface ReplicaState {
   notices: readonly Notice[];
   /** The last read or write of the device's storage failed, so the list may not open offline. */
   storageFailed: boolean;
+  /** The server runs an older release than this device, which keeps its changes until that is mended. */
+  serverOutdated: boolean;
   /** `paused`: the live channel is down, and the device polls. */
   connection: 'connecting' | 'live' | 'paused';
   /** The server says that this user is no longer on the event. */
@@ -51,6 +53,7 @@ export function initialState(): ReplicaState {
     handedIn: 0,
     notices: [],
     storageFailed: false,
+    serverOutdated: false,
     connection: 'connecting',
     accessEnded: false,
     shiftEnded: false,

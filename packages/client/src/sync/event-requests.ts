@@ -1,4 +1,4 @@
-import type { Endpoint } from '@guestlist/domain';
+import { serverInfo, type Endpoint } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
 import type { Answer, Call } from '../api/http';
 import { readReceipts } from '../outbox/receipt';
@@ -7,6 +7,7 @@ import { keys } from '../replica/keys';
 import type { Replica } from '../replica/replica';
 import type { DeviceStatus } from './device-status';
 import { handInWork } from './hand-in';
+import { ProtocolCheck } from './protocol-check';
 import { RetryingTask } from './retrying-task';
 import type { SyncContext } from './sync-context';
 
@@ -14,6 +15,7 @@ import type { SyncContext } from './sync-context';
 export class EventRequests {
   closed = false;
   readonly handingIn: RetryingTask;
+  readonly protocolCheck: ProtocolCheck;
   private readonly tasks: RetryingTask[];
   /** Operations handed in since the last break in contact, in which the server may have lost them. */
   private readonly offered = new Set<string>();
@@ -26,6 +28,7 @@ export class EventRequests {
     readonly deviceStatus: () => DeviceStatus,
   ) {
     this.handingIn = new RetryingTask(context.platform.clock, () => this.handIn());
+    this.protocolCheck = new ProtocolCheck(replica.state, () => this.call(serverInfo, {}));
     this.tasks = [this.handingIn];
   }
 
@@ -60,6 +63,7 @@ export class EventRequests {
   noteBreakInContact(): void {
     this.replica.outbox.forgetAcknowledgements();
     this.offered.clear();
+    this.protocolCheck.forget();
   }
 
   close(): void {

@@ -145,12 +145,15 @@ export class EventSync {
   private async push(): Promise<void> {
     await this.opened;
     await pushOutbox(this.replica, async (operations) => {
+      await this.requests.protocolCheck.pass();
       const call = { params: { eventId: this.eventId }, body: { operations } };
       return (await this.requests.call(pushOperations, call)).outcomes;
     });
     // While live, the stream brings the rows.
     const { blocked, connection } = this.state.getState();
     if (blocked > 0 || (this.replica.outbox.size > 0 && connection !== 'live')) void this.puller.run();
+    // Ahead of need, so that the first check-in waits for no extra request.
+    if (this.watchers > 0) await this.requests.protocolCheck.pass();
   }
 
   private async pull(): Promise<void> {

@@ -72,6 +72,8 @@ export const serverInfo = endpoint({
   access: 'anyone',
   response: v.object({
     product: v.literal('guestlist'),
+    /** A whole number that rises when operations gain a kind or a property. */
+    protocol: v.number(),
     openSignup: v.boolean(),
     /** False until the link printed at start has been used. */
     hasAdministrator: v.boolean(),

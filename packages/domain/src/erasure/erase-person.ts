@@ -1,23 +1,27 @@
 import { findPerson, type Party, type Person } from '../model/party';
+import { bookkeeping, ERASED_NAME, partyProperties, personProperties, propertyNamed } from '../model/properties';
 import type { ListSource } from '../operations/draft';
 
-/** Stands for a name in every language. It holds no word, so no search or look-alike matches it. */
-export const ERASED_NAME = '•••';
-
-/** What the totals rest on. Every other property and every custom field counts as personal. */
-const IMPERSONAL = new Set(['id', 'table', 'rsvp', 'rehearsal', 'band', 'charge', 'group', 'vip', 'deletedAt']);
-
 export interface ErasureSource extends Pick<ListSource, 'setup' | 'partyOf'> {
-  /** The ids in a party whose notes so far go as well. Later notes are free to be written. */
-  losingNotes?: readonly string[];
+  /** While someone is being erased, the ids in their party. What was said of it so far goes too; later words may stay. */
+  idsInParty?: readonly string[];
 }
 
+const KEPT = new Set(Object.entries(bookkeeping).flatMap(([key, { erased }]) => (erased === 'kept' ? [key] : [])));
+
+/** Every custom field counts as personal. */
 export function isPersonal(field: string): boolean {
-  return !IMPERSONAL.has(field);
+  return propertyNamed(field)?.personal !== 'no' && !KEPT.has(field);
 }
 
 export function withoutPersonal<Fields extends object>(fields: Fields): Partial<Fields> {
   return Object.fromEntries(Object.entries(fields).filter(([field]) => !isPersonal(field))) as Partial<Fields>;
+}
+
+/** Whether a party loses this property of its own when one of its people is erased. */
+export function isLostByParty(field: string, isGuestErased: boolean): boolean {
+  const property = propertyNamed(field);
+  return property?.of === 'party' && (property.personal === 'shared' || (property.personal === 'own' && isGuestErased));
 }
 
 /** In an erased event everyone is, those who are yet to be added too. */
@@ -28,19 +32,19 @@ export function isErased(list: ErasureSource, personId: string): boolean {
 }
 
 function erasedPerson<P extends Person>(person: P): P {
-  return {
-    ...person,
-    erased: true,
-    name: person.name && ERASED_NAME,
-    doorNames: person.doorNames?.map(({ by }) => ({ name: ERASED_NAME, by })),
-    authorisedBy: undefined,
-    values: {},
-  };
+  const left: P = { ...person, erased: true };
+  for (const name of personProperties) if (isPersonal(name)) Reflect.deleteProperty(left, name);
+  for (const [key, { erased }] of Object.entries(bookkeeping)) {
+    const value: unknown = Reflect.get(person, key);
+    if (erased !== 'kept' && value !== undefined) Reflect.set(left, key, erased(value as never));
+  }
+  return { ...left, name: person.name && ERASED_NAME };
 }
 
-/** The party without the personal data of those chosen. Its phone and label are its guest's; its notes are everyone's. */
-export function erasedParty(party: Party, isChosen: (person: Person) => boolean): Party {
+/** The party without the personal data of those chosen. */
+export function erasedParty(party: Party, isChosen: (person: Person) => boolean, now: number): Party {
   const companions = party.companions.map((each) => (isChosen(each) ? erasedPerson(each) : each));
-  if (!isChosen(party)) return { ...party, notes: undefined, companions };
-  return { ...erasedPerson(party), phone: undefined, notes: undefined, label: undefined, companions };
+  const left = { ...(isChosen(party) ? erasedPerson(party) : party), companions, lastErasureAt: now };
+  for (const name of partyProperties) if (isLostByParty(name, left.erased === true)) Reflect.deleteProperty(left, name);
+  return left;
 }

@@ -1,34 +1,43 @@
 import type { ReplacedValue } from '../history/replaced-values';
 import type { ImportRecord } from '../imports/import-record';
+import { everyoneIn } from '../model/party';
+import { ERASED_NAME, propertyNamed } from '../model/properties';
 import type { Intent } from '../operations/operation';
-import type { NewPerson, PersonChanges } from '../operations/person-input';
-import { ERASED_NAME, isErased, isPersonal, withoutPersonal, type ErasureSource } from './erase-person';
+import type { NewPerson } from '../operations/person-input';
+import { isErased, isLostByParty, isPersonal, type ErasureSource } from './erase-person';
 
-function losesNotes({ losingNotes = [] }: ErasureSource, personId: string): boolean {
-  return losingNotes.includes(personId);
+/** Whether what was said at `saidAt` of a person, or of their party, may be kept. */
+function stays(list: ErasureSource, personId: string, field: string, saidAt = 0): boolean {
+  if (!isPersonal(field)) return true;
+  const party = list.partyOf(personId);
+  if (!party || list.setup.erasure || propertyNamed(field)?.of !== 'party') return !isErased(list, personId);
+  if (!isLostByParty(field, party.erased === true)) return true;
+  if (list.idsInParty?.includes(personId)) return false;
+  // Words about a party are about its guest above all.
+  if (party.erased && propertyNamed(field)?.personal === 'shared') return false;
+  // Those who are left may be given a phone again, but not by an edit that was made before the erasure.
+  return saidAt >= (party.lastErasureAt ?? 0) && everyoneIn(party).some(({ erased }) => !erased);
 }
 
-function stays(list: ErasureSource, personId: string, field: string): boolean {
-  return isErased(list, personId) ? !isPersonal(field) : field !== 'notes' || !losesNotes(list, personId);
+/** The same object if all of it stays. */
+function keeping<Fields extends object>(fields: Fields, isKept: (field: string) => boolean): Partial<Fields> {
+  const given = Object.entries(fields);
+  const kept = given.filter(([field, value]) => value === undefined || isKept(field));
+  return kept.length === given.length ? fields : (Object.fromEntries(kept) as Partial<Fields>);
 }
 
-function newPersonWithout(list: ErasureSource, person: NewPerson): NewPerson & { notes?: string } {
-  if (!isErased(list, person.id)) return losesNotes(list, person.id) ? { ...person, notes: undefined } : person;
-  return { ...withoutPersonal(person), id: person.id, name: person.name && ERASED_NAME };
-}
-
-function isAboutErased(list: ErasureSource, personId: string, changes: PersonChanges): boolean {
-  if (isErased(list, personId)) return true;
-  const reachesGuest = [changes.phone, changes.notes, changes.label].some((value) => value !== undefined);
-  return reachesGuest && list.partyOf(personId)?.erased === true;
+function newPersonWithout(list: ErasureSource, person: NewPerson): NewPerson {
+  const kept = keeping(person, (field) => stays(list, person.id, field));
+  return { ...kept, id: person.id, name: kept.name ?? (person.name && ERASED_NAME) };
 }
 
 /** An operation without what it says of erased people. It is the same object if it names none. */
-export function withoutErased<Op extends Intent>(list: ErasureSource, operation: Op): Op {
+export function withoutErased<Op extends Intent & { at?: number }>(list: ErasureSource, operation: Op): Op {
   const intent: Intent = operation;
   if (intent.kind === 'party.add') {
     const { party } = intent;
-    if (![party, ...party.companions].some(({ id }) => isErased(list, id) || losesNotes(list, id))) return operation;
+    const isTouched = ({ id }: NewPerson): boolean => isErased(list, id) || list.idsInParty?.includes(id) === true;
+    if (![party, ...party.companions].some(isTouched)) return operation;
     const companions = party.companions.map((each) => newPersonWithout(list, each));
     return { ...operation, party: { ...newPersonWithout(list, party), companions } };
   }
@@ -39,14 +48,10 @@ export function withoutErased<Op extends Intent>(list: ErasureSource, operation:
     return { ...operation, name: ERASED_NAME };
   }
   if (intent.kind === 'people.edit') {
-    const { personIds, changes } = intent;
-    const isRevealing =
-      Object.entries(changes).some(([field, value]) => value !== undefined && isPersonal(field)) &&
-      personIds.some((id) => isAboutErased(list, id, changes));
-    if (isRevealing) return { ...operation, changes: withoutPersonal(changes) };
-    if (changes.notes && personIds.some((id) => losesNotes(list, id))) {
-      return { ...operation, changes: { ...changes, notes: undefined } };
-    }
+    const changes = keeping(intent.changes, (field) =>
+      intent.personIds.every((id) => stays(list, id, field, operation.at)),
+    );
+    if (changes !== intent.changes) return { ...operation, changes };
   }
   return operation;
 }

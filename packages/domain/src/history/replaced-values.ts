@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { everyoneIn, type Party, type Person } from '../model/party';
+import { propertyNames } from '../model/properties';
 import type { Effect } from '../operations/apply-operation';
-import { partyProperties, personProperties } from '../operations/person-input';
 
 const valueSchema = v.nullable(v.union([v.string(), v.number(), v.boolean()]));
 
@@ -14,7 +14,7 @@ export const replacedValueSchema = v.object({
 });
 export type ReplacedValue = v.InferOutput<typeof replacedValueSchema>;
 
-const TRACKED = [...personProperties, ...partyProperties, 'deletedAt', 'rehearsal'] as const;
+const TRACKED = [...propertyNames, 'deletedAt', 'rehearsal'] as const;
 
 function replacedIn(before: Person & Partial<Party>, after: Person & Partial<Party>): ReplacedValue[] {
   const fieldIds = Object.keys({ ...before.values, ...after.values });

@@ -1,8 +1,9 @@
 import type { EventList } from '../list/event-list';
 import type { Person } from '../model/party';
+import { propertyNames } from '../model/properties';
 import { editIntents, restoreIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
-import { partyProperties, personProperties, type PersonChanges } from '../operations/person-input';
+import type { PersonChanges } from '../operations/person-input';
 import type { OperationEntry } from './history-entry';
 import type { ReplacedValue } from './replaced-values';
 
@@ -13,7 +14,7 @@ export interface Reversal {
   kept: number;
 }
 
-const PROPERTIES = new Set<string>([...personProperties, ...partyProperties]);
+const PROPERTIES = new Set<string>(propertyNames);
 
 function canPutBack(list: EventList, { personId, field, from, to }: ReplacedValue): boolean {
   const person: Person | undefined = list.person(personId);

@@ -32,13 +32,14 @@ export const entrySchema = v.object({
 });
 export type Entry = v.InferOutput<typeof entrySchema>;
 
+/** Each key of a person or a party has its row in `properties.ts`. */
 export const personSchema = v.object({
   id: v.string(),
   /** Missing on an unnamed seat. */
   name: text,
   table: text,
   rsvp: v.picklist(rsvps),
-  /** `rsvp` came from the local provider, which delivers nothing. */
+  /** `rsvp` came from the local provider, which delivers nothing. Read both through `rsvpOf`. */
   rehearsal: flag,
   band: v.picklist(bands),
   /** Set only to override the event's rule for the band: see `chargeOf`. */
@@ -77,6 +78,8 @@ export const partySchema = v.object({
   group: text,
   vip: flag,
   companions: v.array(personSchema),
+  /** When one of its people was last erased. */
+  lastErasureAt: v.optional(v.number()),
   /** The list version that last changed it. */
   version: v.number(),
   /** The last version at which the client could see it change, where that is not `version`. */

@@ -2,6 +2,16 @@
 export const roles = ['producer', 'receptionist', 'client'] as const;
 export type Role = (typeof roles)[number];
 
+/** Whoever reads a list: all that decides what they may see of it. */
+export interface Viewer {
+  role: Role;
+}
+
+/** Equal for viewers who see the same. Cursors, cached views and stream frames are kept apart by it. */
+export function viewerKey({ role }: Viewer): string {
+  return role;
+}
+
 /** Who an operation is written as. An invited guest writes only through an RSVP answer. */
 export interface Author {
   id: string;

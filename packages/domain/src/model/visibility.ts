@@ -1,50 +1,61 @@
 import { everyoneIn, isListed, type Party, type Person } from './party';
-import type { Role } from './roles';
+import { bookkeeping, properties, type Property } from './properties';
+import type { Viewer } from './roles';
+import { rsvpOf } from './rsvp';
 import { newSetup, type Setup } from './setup';
 
-/** What a role may see of an event. Everything that leaves the server passes through it. */
+/** What a viewer may see of an event. Everything that leaves the server passes through it. */
 export interface Visibility {
   setup: Setup;
-  /** Undefined when the role may not know of the party at all. */
+  /** Undefined when the viewer may not know of the party at all. */
   party(party: Party): Party | undefined;
 }
 
-export function visibilityFor(role: Role, setup: Setup): Visibility {
-  const fields = role === 'producer' ? setup.fields : setup.fields.filter((field) => !field.private);
-  const fieldIds = new Set(fields.map((field) => field.id));
+const ROWS: [string, Pick<Property, 'seenBy'>][] = Object.entries({ ...properties, ...bookkeeping });
 
-  function withVisibleValues<P extends Person>(person: P): P {
+function setupFor({ role }: Viewer, setup: Setup): Setup {
+  if (role === 'producer') return setup;
+  const fields = setup.fields.filter((field) => !field.private);
+  if (role === 'receptionist') return { ...setup, fields, billing: undefined };
+  // Named one by one, so that whatever the setup gains later stays hidden from the client.
+  const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
+  const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
+  return { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads, erasure: setup.erasure };
+}
+
+export function visibilityFor(role: Viewer['role'], whole: Setup): Visibility {
+  const viewer = { role };
+  const setup = setupFor(viewer, whole);
+  const fieldIds = new Set(setup.fields.map((field) => field.id));
+  const seenKeys = ROWS.flatMap(([key, { seenBy }]) => (seenBy.includes(viewer.role) ? [key] : []));
+
+  function withSeenValues<P extends Person>(person: P): P {
     if (Object.keys(person.values).every((id) => fieldIds.has(id))) return person;
     const values = Object.fromEntries(Object.entries(person.values).filter(([id]) => fieldIds.has(id)));
     return { ...person, values };
   }
 
-  function forStaff(party: Party): Party {
-    return { ...withVisibleValues(party), companions: party.companions.map(withVisibleValues) };
+  function withSeenKeys<P extends Person>(person: P): P {
+    if (seenKeys.length === ROWS.length) return person;
+    const seen: Partial<Person> = { createdBy: '', entries: [] };
+    for (const key of seenKeys) if (key in person) Reflect.set(seen, key, Reflect.get(person, key));
+    if (!seen.rehearsal) seen.rsvp = rsvpOf(person);
+    return seen as P;
   }
 
-  // Named field by field, so that whatever the model gains later stays hidden from the client.
-  function personForClient(person: Person): Person {
-    const { id, name, table, band, origin, values, createdAt, erased } = withVisibleValues(person);
-    const rsvp = person.rehearsal ? 'none' : person.rsvp;
-    return { id, name, table, band, rsvp, origin, values, createdAt, erased, createdBy: '', entries: [] };
+  const shown = <P extends Person>(person: P): P => withSeenKeys(withSeenValues(person));
+
+  function forStaff(party: Party): Party {
+    return { ...shown(party), companions: party.companions.map(shown) };
   }
 
   function forClient(party: Party): Party | undefined {
     if (!isKnownToClient(party)) return undefined;
-    const { name, phone } = party;
-    const companions = party.companions.filter(isKnownToClient).map(personForClient);
-    return { ...personForClient(party), name, phone, version: clientVersionOf(party), companions };
+    const companions = party.companions.filter(isKnownToClient).map(shown);
+    return { ...shown(party), version: clientVersionOf(party), companions };
   }
 
-  if (role === 'producer') return { setup, party: forStaff };
-  if (role === 'receptionist') return { setup: { ...setup, fields, billing: undefined }, party: forStaff };
-  const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
-  const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
-  return {
-    setup: { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads, erasure: setup.erasure },
-    party: forClient,
-  };
+  return { setup, party: viewer.role === 'client' ? forClient : forStaff };
 }
 
 export function clientVersionOf(party: Party): number {

@@ -1,17 +1,12 @@
 import * as v from 'valibot';
 import { limits } from '../model/limits';
 import { rsvps, type Party, type Person } from '../model/party';
+import { partyProperties, personProperties } from '../model/properties';
 import { roles } from '../model/roles';
 import { tableLabel } from '../model/tables';
 import { countSchema, idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
-import {
-  checkPersonInput,
-  partyProperties,
-  personChangesSchema,
-  personProperties,
-  type PersonChanges,
-} from './person-input';
+import { checkPersonInput, personChangesSchema, type PersonChanges } from './person-input';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 

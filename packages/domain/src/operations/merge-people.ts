@@ -3,16 +3,9 @@ import { compareEntries, disputedEntries } from '../attendance/presence';
 import { isListed, type Party, type Person } from '../model/party';
 import { producers } from '../model/roles';
 import { idSchema } from '../model/values';
+import { mergePartyProperties, mergePersonProperties } from './merge-properties';
 import { checkCompanionCount } from './person-input';
 import { defineRule } from './rule';
-
-function rsvpWeight({ rsvp, rehearsal }: Person): number {
-  return rehearsal ? 0 : { none: 0, sent: 1, declined: 2, confirmed: 2 }[rsvp];
-}
-
-function hasBetterRsvp(a: Person, b: Person): boolean {
-  return (rsvpWeight(a) - rsvpWeight(b) || (a.edits?.rsvp?.at ?? 0) - (b.edits?.rsvp?.at ?? 0)) > 0;
-}
 
 function disputedIds(person: Person): string[] {
   return disputedEntries(person).map(({ id }) => id);
@@ -23,29 +16,18 @@ function absorbPerson(kept: Person, merged: Person): void {
   kept.aliases = [...(kept.aliases ?? []), merged.id, ...(merged.aliases ?? [])];
   kept.entries = [...kept.entries, ...merged.entries].sort(compareEntries);
   kept.values = { ...merged.values, ...kept.values };
-  kept.name ??= merged.name;
-  kept.table ??= merged.table;
-  kept.charge ??= merged.charge;
-  if (hasBetterRsvp(merged, kept)) {
-    kept.rsvp = merged.rsvp;
-    delete kept.rehearsal;
-  }
+  mergePersonProperties(kept, merged);
   // A walk-in who turns out to have been invited is not a walk-in.
   if (kept.origin === 'walk_in') kept.origin = merged.origin;
-  // A merge answers "same person or two?" of these two, and of no other check-in on their seats.
+  // If both were checked in, the producer has just said that they are one, and is not asked again. A question that
+  // was already open about either seat stays open.
   if (asked.length > 0) kept.doorNames = [...(kept.doorNames ?? []), ...(merged.doorNames ?? [])];
   const answered = disputedIds(kept).filter((id) => !asked.includes(id));
   if (answered.length > 0) kept.settledEntries = [...(kept.settledEntries ?? []), ...answered];
 }
 
 function absorbParty(kept: Party, merged: Party): void {
-  const otherPhone = kept.phone !== undefined && kept.phone !== merged.phone ? merged.phone : undefined;
-  const notes = [...new Set([kept.notes, merged.notes, otherPhone])].filter((note) => note !== undefined);
-  if (notes.length > 0) kept.notes = notes.join('\n');
-  kept.phone ??= merged.phone;
-  kept.label ??= merged.label;
-  kept.group ??= merged.group;
-  kept.vip ??= merged.vip;
+  mergePartyProperties(kept, merged);
   kept.companions.push(...merged.companions);
 }
 

@@ -60,7 +60,7 @@ export function peopleNamedBy(operation: Operation): readonly string[] {
   return ruleOf(operation).people?.(operation) ?? [];
 }
 
-/** Reads untrusted input. The refusal names the first field at fault. */
+/** Checks and tidies an operation, and leaves out what it does not know. The refusal names the first field at fault. */
 export function parseOperation(input: unknown): Operation | { code: 'invalid'; field?: string } {
   const parsed = v.safeParse(operationSchema, input, { abortEarly: true });
   return parsed.success ? parsed.output : { code: 'invalid', field: v.getDotPath(parsed.issues[0]) ?? undefined };

@@ -1,58 +1,65 @@
 import * as v from 'valibot';
 import { limits } from '../model/limits';
-import { bands, charges, rsvps, type Origin, type Person } from '../model/party';
+import type { Origin, Person } from '../model/party';
+import {
+  partyProperties,
+  personProperties,
+  properties,
+  propertyNamed,
+  propertyNames,
+  type Property,
+  type PropertyName,
+} from '../model/properties';
 import { tableLabel } from '../model/tables';
-import { e164Schema, filledTextSchema, idSchema, nameSchema, notesSchema, tableSchema } from '../model/values';
+import { filledTextSchema, idSchema } from '../model/values';
 import type { Refusal } from './outcome';
 import type { Workspace } from './workspace';
 
 const valueSchema = filledTextSchema(limits.valueLength);
 
+type Rows = typeof properties;
+type Optional<Name extends PropertyName> = v.OptionalSchema<Rows[Name]['schema'], undefined>;
+type NewEntries<Names extends PropertyName> = { [Name in Names]: Optional<Name> };
+type ChangeEntries = {
+  [Name in PropertyName]: Rows[Name] extends { initial: unknown }
+    ? Optional<Name>
+    : v.NullishSchema<Rows[Name]['schema'], undefined>;
+};
+
+function newEntries<Names extends PropertyName>(names: Names[]): NewEntries<Names> {
+  return Object.fromEntries(names.map((name) => [name, v.optional(properties[name].schema)])) as NewEntries<Names>;
+}
+
+function changeEntries(): ChangeEntries {
+  const changeOf = ({ schema, initial }: Property): v.GenericSchema =>
+    initial === undefined ? v.nullish(schema) : v.optional(schema);
+  return Object.fromEntries(propertyNames.map((name) => [name, changeOf(properties[name])])) as ChangeEntries;
+}
+
 export const newPersonSchema = v.object({
   id: idSchema,
-  name: v.optional(nameSchema),
-  table: v.optional(tableSchema),
-  rsvp: v.optional(v.picklist(rsvps)),
-  band: v.optional(v.picklist(bands)),
-  charge: v.optional(v.picklist(charges)),
-  authorisedBy: v.optional(nameSchema),
+  ...newEntries(personProperties),
   values: v.optional(v.record(idSchema, valueSchema)),
 });
 export type NewPerson = v.InferOutput<typeof newPersonSchema>;
 
 export const newPartySchema = v.object({
   ...newPersonSchema.entries,
-  name: nameSchema,
-  phone: v.optional(e164Schema),
-  notes: v.optional(notesSchema),
-  label: v.optional(nameSchema),
-  group: v.optional(nameSchema),
-  vip: v.optional(v.literal(true)),
+  ...newEntries(partyProperties),
+  name: properties.name.schema,
   companions: v.array(newPersonSchema),
 });
 export type NewParty = v.InferOutput<typeof newPartySchema>;
 
-/** Only what changed. Null clears a field. `phone`, `notes`, `label`, `group` and `vip` go to the person's party. */
+/** Only what changed. Null clears a field. A party's properties go to the person's party. */
 export const personChangesSchema = v.object({
-  name: v.nullish(nameSchema),
-  table: v.nullish(tableSchema),
-  rsvp: v.optional(v.picklist(rsvps)),
-  band: v.optional(v.picklist(bands)),
-  charge: v.nullish(v.picklist(charges)),
-  authorisedBy: v.nullish(nameSchema),
+  ...changeEntries(),
   values: v.optional(v.record(idSchema, v.nullable(valueSchema))),
-  phone: v.nullish(e164Schema),
-  notes: v.nullish(notesSchema),
-  label: v.nullish(nameSchema),
-  group: v.nullish(nameSchema),
-  vip: v.nullish(v.literal(true)),
 });
 export type PersonChanges = v.InferOutput<typeof personChangesSchema>;
 
-export const partyProperties = ['phone', 'notes', 'label', 'group', 'vip'] as const;
-export const personProperties = ['name', 'table', 'rsvp', 'band', 'charge', 'authorisedBy'] as const;
+export { partyProperties, personProperties };
 
-const CLIENT_MAY_SET = new Set(['id', 'name', 'phone', 'table', 'band', 'values', 'companions']);
 const NUMBER = /^[-+]?\d+(?:[.,]\d+)*$/;
 
 export function isNumberText(value: string): boolean {
@@ -62,9 +69,9 @@ export function isNumberText(value: string): boolean {
 /** Checks what is being written to a person against the event's fields and the author's role. */
 export function checkPersonInput(work: Workspace, input: NewPerson | PersonChanges): Refusal | undefined {
   const { role } = work.author;
-  if (role === 'client') {
-    const barred = Object.entries(input).find(([key, value]) => value !== undefined && !CLIENT_MAY_SET.has(key));
-    if (barred) return { code: 'forbidden', field: barred[0] };
+  for (const [field, value] of Object.entries(input)) {
+    if (value !== undefined && propertyNamed(field)?.setBy.includes(role) === false)
+      return { code: 'forbidden', field };
   }
   for (const [fieldId, value] of Object.entries(input.values ?? {})) {
     const field = work.list.setup.fields.find(({ id }) => id === fieldId);
@@ -93,8 +100,8 @@ export function createPerson(work: Workspace, input: NewPerson, origin: Origin):
   return {
     ...input,
     table: input.table === undefined ? undefined : tableLabel(input.table),
-    rsvp: input.rsvp ?? 'none',
-    band: input.band ?? 'adult',
+    rsvp: input.rsvp ?? properties.rsvp.initial,
+    band: input.band ?? properties.band.initial,
     values: input.values ?? {},
     origin,
     ...(work.list.setup.erasure && { erased: true }),

@@ -1,31 +1,24 @@
 import * as v from 'valibot';
-import { checkInBefore, compareEntries, followsOn, presenceOf } from '../attendance/presence';
-import { everyoneIn, findPerson, isListed, type Entry, type Party, type Person } from '../model/party';
+import { checkInBefore, compareEntries, presenceOf } from '../attendance/presence';
+import { findPerson, type Entry, type Person } from '../model/party';
 import { doorStaff } from '../model/roles';
 import { idSchema } from '../model/values';
+import { holderAfterSeatSplit, isLogged, mayMarkFromPaper, reviveIfCheckedIn } from './attendance-cases';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
-/** An entry follows what its device had seen, whatever the two clocks said. */
-function timedAfterSeen(person: Person, entry: Entry): Entry {
-  const seen = person.entries.find(({ id }) => id === entry.seen);
-  return seen && !seen.paper ? { ...entry, at: Math.max(entry.at, seen.at + 1) } : entry;
+/** Fills in what the device left to the log. The entry comes after what its device had seen, whatever the clocks said. */
+function placedIn(person: Person, given: Entry): Entry {
+  const { entries } = person;
+  const seen = given.seen === 'latest' ? entries[entries.length - 1]?.id : given.seen;
+  const earlier = entries.find(({ id, paper }) => id === seen && !paper);
+  const undoes = given.action === 'undo' ? (given.undoes ?? [...presenceOf(person).standing].pop()?.id) : undefined;
+  return { ...given, seen, undoes, at: earlier ? Math.max(given.at, earlier.at + 1) : given.at };
 }
 
-function holderOf(party: Party, isSought: (entry: Entry) => boolean): Person | undefined {
-  return everyoneIn(party).find(({ entries }) => entries.some(isSought));
-}
-
-function checkInIds(person: Pick<Person, 'entries'>): string[] {
-  return presenceOf(person).standing.flatMap(({ id, action }) => (action === 'in' ? [id] : []));
-}
-
-function revive(work: Workspace, people: Person[]): void {
-  for (const each of people) {
-    if (isListed(each)) continue;
-    delete each.deletedAt;
-    each.revivedAt = work.now;
-  }
+function remarkIfRepeated(work: Workspace, personId: string, entries: Entry[], checkIn: Entry): void {
+  const first = presenceOf({ entries }).standing.includes(checkIn) ? undefined : checkInBefore({ entries }, checkIn);
+  if (first) work.remark({ code: 'already_checked_in', personId, at: first.at, by: first.by });
 }
 
 export const recordAttendance = defineRule(
@@ -49,28 +42,21 @@ export const recordAttendance = defineRule(
       const party = work.list.partyOf(personId);
       const named = party && findPerson(party, personId);
       if (!named) return { code: 'unknown_person' };
-      // A device replays its queue over rows that may already hold this entry.
-      if (holderOf(party, (held) => held.id === id)) return undefined;
-      if (paper && (action !== 'in' || work.author.role !== 'producer')) return { code: 'forbidden' };
-      const entry: Entry = { id, action, at: work.at, by: work.author.id, paper, seen };
-      if (action === 'undo') entry.undoes = undoes;
-      // Splitting a disputed seat moves entries, and a late operation follows them.
-      const person = holderOf(party, (earlier) => followsOn(entry, earlier)) ?? named;
-      if (seen === 'latest') entry.seen = person.entries[person.entries.length - 1]?.id;
-      if (action === 'in') entry.version = work.version;
-      if (action === 'undo') {
-        entry.undoes ??= [...presenceOf(person).standing].pop()?.id;
-        if (entry.undoes === undefined) return { code: 'nothing_to_undo' };
-      }
-      const written = timedAfterSeen(person, entry);
-      const log = { entries: [...person.entries, written].sort(compareEntries) };
+      if (isLogged(party, id)) return undefined;
+      if (paper && !mayMarkFromPaper(work, action)) return { code: 'forbidden' };
+
+      const version = action === 'in' ? work.version : undefined;
+      const given: Entry = { id, action, at: work.at, by: work.author.id, paper, seen, undoes, version };
+      const person = holderAfterSeatSplit(party, given) ?? named;
+      const entry = placedIn(person, given);
+      if (action === 'undo' && entry.undoes === undefined) return { code: 'nothing_to_undo' };
+
       const opened = work.open(person.id);
       if (!opened) return { code: 'unknown_person' };
-      opened.person.entries = log.entries;
-      const [checkInsBefore, checkIns] = [checkInIds(person), checkInIds(log)];
-      if (checkIns.some((checkIn) => !checkInsBefore.includes(checkIn))) revive(work, [opened.party, opened.person]);
-      const first = action === 'in' && !checkIns.includes(id) ? checkInBefore(log, written) : undefined;
-      if (first) work.remark({ code: 'already_checked_in', personId: person.id, at: first.at, by: first.by });
+      const entries = [...person.entries, entry].sort(compareEntries);
+      opened.person.entries = entries;
+      reviveIfCheckedIn(work, opened, person);
+      if (action === 'in') remarkIfRepeated(work, person.id, entries, entry);
       return undefined;
     },
   },

@@ -38,6 +38,8 @@ export const refusals = defineTexts(
       superseded: '{{field}}: the later change made at {{time}} by {{by}} was kept',
     },
     notSaved: "Not saved: this device's storage is full or blocked. Free some space, or leave private browsing.",
+    serverOutdated:
+      'The server runs an older version than this app. Your changes are kept on this device, and will be sent once it is updated.',
     someoneElse: 'someone else',
   },
   {
@@ -74,6 +76,8 @@ export const refusals = defineTexts(
       superseded: '{{field}}: ficou a alteração mais recente, feita às {{time}} por {{by}}',
     },
     notSaved: 'Não foi salvo: a memória do aparelho está cheia ou bloqueada. Libere espaço ou saia da aba anônima.',
+    serverOutdated:
+      'O servidor usa uma versão mais antiga que a deste app. Suas alterações ficam guardadas neste aparelho e serão enviadas quando ele for atualizado.',
     someoneElse: 'outra pessoa',
   },
 );

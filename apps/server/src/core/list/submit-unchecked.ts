@@ -1,10 +1,10 @@
-import { limits, parseOperation, type Operation, type Outcome } from '@guestlist/domain';
+import { limits, parseSentOperation, type Operation, type Outcome } from '@guestlist/domain';
 import { failure } from '../../base/http/http-error';
 
-export function parseEach(inputs: readonly unknown[]): ReturnType<typeof parseOperation>[] {
+export function parseEach(inputs: readonly unknown[]): ReturnType<typeof parseSentOperation>[] {
   const limit = limits.operationsPerRequest;
   if (inputs.length > limit) throw failure(413, 'too_large', { limit: `${limit} operations` });
-  return inputs.map(parseOperation);
+  return inputs.map(parseSentOperation);
 }
 
 /** Validates each input by itself and submits the valid ones. The outcomes are in the order of the inputs. */

@@ -1,4 +1,4 @@
-import { createAccount, health, refreshSession, serverInfo, signIn, signOut } from '@guestlist/domain';
+import { createAccount, health, PROTOCOL, refreshSession, serverInfo, signIn, signOut } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { failure } from '../../base/http/http-error';
 import { Throttle } from '../../base/http/throttle';
@@ -23,6 +23,7 @@ export function accountRoutes(router: Router, { db, sessions, settings, tokens, 
 
   router.serve(serverInfo, async () => ({
     product: 'guestlist' as const,
+    protocol: PROTOCOL,
     openSignup: settings.OPEN_SIGNUP,
     hasAdministrator: await hasAdministrator(db),
   }));

@@ -12,8 +12,8 @@ import {
 } from './erase-traces';
 
 export function eraseIn(transaction: ListTransaction, party: Party, isChosen: (person: Person) => boolean): void {
-  const { draft, version } = transaction;
-  draft.put(party.id, { ...erasedParty(party, isChosen), version, clientVersion: undefined });
+  const { draft, version, now } = transaction;
+  draft.put(party.id, { ...erasedParty(party, isChosen, now), version, clientVersion: undefined });
   transaction.markChanged();
 }
 
@@ -33,8 +33,8 @@ export async function eraseOnePerson(transaction: ListTransaction, personId: str
   eraseIn(transaction, party, (each) => each === person);
 
   const ids = personIdsIn(party);
-  // An import or a merge writes a companion's name, phone and remarks into the party's notes.
-  const list = { setup: draft.setup, partyOf: (id: string) => draft.partyOf(id), losingNotes: ids };
+  // An import or a merge writes a companion's name, phone and remarks into the party's notes, and its label may name them.
+  const list = { setup: draft.setup, partyOf: (id: string) => draft.partyOf(id), idsInParty: ids };
   const erasing = { db, eventId, list };
   const mentions = ids.map((id) => `%${id}%`);
   await eraseFromHistory(erasing, sql`person_ids && ${ids}::uuid[]`);
