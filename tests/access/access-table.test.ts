@@ -13,7 +13,7 @@ const ROUTES = {
   anyone: [
     'GET /health', 'GET /server', 'GET /openapi.json', 'POST /accounts', 'POST /session', 'POST /session/refresh',
     'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
-    'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
+    'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
   account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],

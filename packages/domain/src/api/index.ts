@@ -10,4 +10,5 @@ export * from './profile';
 export * from './reports';
 export * from './rsvp';
 export * from './search';
+export * from './receipts';
 export * from './sync';

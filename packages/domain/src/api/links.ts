@@ -87,7 +87,12 @@ export const joinByLink = endpoint({
   path: '/links/join',
   summary: 'Start a session from a door link (with a name) or a client link',
   access: 'anyone',
-  body: v.object({ secret: secretSchema, displayName: v.optional(nameSchema) }),
+  body: v.object({
+    secret: secretSchema,
+    displayName: v.optional(nameSchema),
+    /** A token from an earlier join to this event, even one that has run out, to go on as the same user. */
+    earlierToken: v.optional(secretSchema),
+  }),
   response: sessionSchema,
 });
 

@@ -3,10 +3,14 @@ import type { SessionGrant } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Signals } from '../../base/database/signals';
 import type { Db } from '../../base/database/tables';
+import { failure } from '../../base/http/http-error';
+import { isRevoked, revokeSessions } from './revocations';
 import type { Tokens } from './tokens';
 import { publicUser, type UserRow } from './users';
 
 const REFRESH_LIFE_MS = 30 * 24 * 60 * 60 * 1000;
+/** A lapsed session's device still holds its lists, so the session stays for a while where it can be revoked. */
+const KEEP_LAPSED_MS = 12 * REFRESH_LIFE_MS;
 const ROLE_HINTS = { account: 'producer', door: 'receptionist', client: 'client' };
 
 /**
@@ -23,7 +27,7 @@ export class Sessions {
 
   async start(user: UserRow): Promise<SessionGrant> {
     const id = randomUUID();
-    await this.db.deleteFrom('sessions').where('expiresAt', '<', new Date(this.now())).execute();
+    await this.db.deleteFrom('sessions').where('expiresAt', '<', new Date(this.now() - KEEP_LAPSED_MS)).execute();
     await this.db
       .insertInto('sessions')
       .values({ id, userId: user.id, generation: 0, expiresAt: this.expiry() })
@@ -31,6 +35,7 @@ export class Sessions {
     return this.grant(user, id, 0);
   }
 
+  /** Undefined if the session has lapsed. It throws if the session was revoked. */
   async refresh(refreshToken: string): Promise<SessionGrant | undefined> {
     const [id, generation] = this.tokens.unseal('refresh', refreshToken)?.split('.') ?? [];
     if (id === undefined) return undefined;
@@ -43,10 +48,11 @@ export class Sessions {
       .where('expiresAt', '>', new Date(this.now()))
       .returning(['userId', 'generation'])
       .executeTakeFirst();
-    if (!session) return undefined;
-    if (session.generation > next) {
-      // Two holders have been using one session, so it was copied.
-      await this.end(id);
+    // Two holders have been using one session, so it was copied.
+    const wasCopied = session !== undefined && session.generation > next;
+    if (wasCopied) await this.end(id);
+    if (!session || wasCopied) {
+      if (await isRevoked(this.db, id)) throw failure(401, 'not_signed_in', { reason: 'revoked' });
       return undefined;
     }
     const user = await this.db
@@ -58,7 +64,7 @@ export class Sessions {
   }
 
   async end(sessionId: string): Promise<void> {
-    await this.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    await revokeSessions(this.db, { sessionId });
     this.signals.send('access');
   }
 

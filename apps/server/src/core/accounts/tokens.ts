@@ -35,8 +35,13 @@ export class Tokens {
   }
 
   async verify(token: string): Promise<Bearer | undefined> {
-    const bearer = this.verified.get(token) ?? (await this.read(token));
+    const bearer = this.verified.get(token) ?? (await this.read(token, this.now()));
     return bearer && bearer.expiresAt > this.now() ? bearer : undefined;
+  }
+
+  /** Whose a token was, however long ago it ran out. That lets nobody in by itself. */
+  formerBearer(token: string): Promise<Bearer | undefined> {
+    return this.read(token, 0);
   }
 
   /** Text followed by proof that this server wrote it, for this purpose. */
@@ -50,8 +55,8 @@ export class Tokens {
     return given.length === expected.length && timingSafeEqual(given, expected) ? text : undefined;
   }
 
-  private async read(token: string): Promise<Bearer | undefined> {
-    const options = { algorithms: ['HS256'], currentDate: new Date(this.now()) };
+  private async read(token: string, at: number): Promise<Bearer | undefined> {
+    const options = { algorithms: ['HS256'], currentDate: new Date(at) };
     const verified = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, this.key, options).catch(
       () => undefined,
     );

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { noCounts, type Setup } from '@guestlist/domain';
+import { ERASED_NAME, noCounts, type Setup } from '@guestlist/domain';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
 import { newMark } from '../list/cursor';
 import { admit } from './memberships';
+
+declare module '../../base/database/tables' {
+  interface Tables {
+    /** Tells an event that was deleted from one that a restore lost, whose unsent work devices must keep. */
+    deletedEvents: { id: string };
+  }
+}
 
 export function insertEvent(db: Db, ownerId: string, setup: Setup, now: number): Promise<string> {
   return db.transaction().execute(async (transaction) => {
@@ -36,7 +43,14 @@ export async function readSetup(db: Db, eventId: string): Promise<Setup> {
 export async function removeEvent(db: Db, eventId: string): Promise<void> {
   await db.transaction().execute(async (transaction) => {
     const members = transaction.selectFrom('memberships').select('userId').where('eventId', '=', eventId);
-    await transaction.deleteFrom('users').where('kind', '<>', 'account').where('id', 'in', members).execute();
+    // Those who came by a link stay signed in, with no name, so that their devices hear 404 and wipe the list.
+    const linkUsers = transaction.updateTable('users').where('kind', '<>', 'account').where('id', 'in', members);
+    await linkUsers.set({ displayName: ERASED_NAME }).execute();
+    await transaction
+      .insertInto('deletedEvents')
+      .values({ id: eventId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     await transaction.deleteFrom('events').where('id', '=', eventId).execute();
     for (const table of ['parties', 'people', 'operations', 'eventVersions'] as const) {
       await transaction.deleteFrom(table).where('eventId', '=', eventId).execute();

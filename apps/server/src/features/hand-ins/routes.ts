@@ -1,4 +1,5 @@
 import {
+  checkReceipts,
   decideHandIn,
   handIn,
   limits,
@@ -16,7 +17,10 @@ import { openReceipt, type Receipt } from '../../core/doors/receipts';
 import { parseEach } from '../../core/list/submit-unchecked';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
+import { Throttle } from '../../base/http/throttle';
+import { receiptStatuses } from './receipt-statuses';
 
+const CHECKS_PER_MINUTE = 600;
 const HAND_IN_FOR_MS = 30 * 24 * 60 * 60 * 1000;
 const PRODUCERS_DOOR_WORK = new Set<Operation['kind']>(['seat.settle', 'people.merge']);
 
@@ -47,6 +51,14 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
       );
     });
     if (body.device) await devices.hearIfKnown(receipt, body.device);
+  });
+
+  const checks = new Throttle(CHECKS_PER_MINUTE, 60);
+  router.serve(checkReceipts, async ({ body, reply }) => {
+    const receipts = body.receipts.flatMap((secret) => openReceipt(tokens, secret) ?? []);
+    if (!receipts[0]) return { statuses: [] };
+    await checks.spend(receipts[0].userId, reply);
+    return { statuses: await receiptStatuses(db, receipts, now()) };
   });
 
   router.serve(listHandIns, async ({ eventId }) => ({ handIns: await heldWork(db, eventId) }));

@@ -16,9 +16,9 @@ import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { newSecret } from '../../base/database/secrets';
 import { failure } from '../../base/http/http-error';
-import { insertUser } from '../../core/accounts/users';
 import { readSetup } from '../../core/events/event-store';
 import { admit } from '../../core/events/memberships';
+import { linkUser } from './link-user';
 import { insertLink, presentLink, readLink, useUpLink, type LinkRow } from '../../core/links/links';
 import { originFor } from '../../core/links/origin';
 import type { Router } from '../../core/router';
@@ -31,7 +31,7 @@ function standingKind(kind: string): 'door' | 'client' {
   return kind;
 }
 
-export function linkRoutes(router: Router, { db, sessions, settings, signals, now }: Services): void {
+export function linkRoutes(router: Router, { db, sessions, settings, signals, tokens, now }: Services): void {
   const present = (link: LinkRow, request: FastifyRequest): Link => presentLink(link, originFor(request, settings));
 
   async function invite(request: FastifyRequest, terms: Partial<LinkRow>): Promise<Link> {
@@ -90,6 +90,7 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, no
   });
 
   router.serve(joinByLink, async ({ body }) => {
+    const earlier = body.earlierToken === undefined ? undefined : await tokens.formerBearer(body.earlierToken);
     const { user, eventId } = await db.transaction().execute(async (transaction) => {
       const link = await readLink(transaction, body.secret, ['door', 'client'], now());
       const kind = standingKind(link.kind);
@@ -99,8 +100,8 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, no
       const displayName = kind === 'client' ? vocabulary[language].role.client : body.displayName;
       if (displayName === undefined)
         throw failure(400, 'invalid', { field: 'displayName', detail: 'A door link needs a name' });
-      const joined = await insertUser(transaction, { kind, displayName, createdAt: new Date(now()) });
-      if (!joined) throw new Error('A user without a login cannot clash with another');
+      const joiner = { kind, displayName, createdAt: new Date(now()) };
+      const joined = await linkUser(transaction, link.eventId, joiner, earlier);
       await admit(transaction, link.eventId, joined.id, link.role);
       return { user: joined, eventId: link.eventId };
     });

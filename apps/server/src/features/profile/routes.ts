@@ -15,7 +15,8 @@ import { readLink, useUpLink } from '../../core/links/links';
 import { originFor } from '../../core/links/origin';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
-import { endSessionsOf, replacePassword } from './credentials';
+import { revokeSessions } from '../../core/accounts/revocations';
+import { replacePassword } from './credentials';
 import { renameUser } from './rename';
 import { createResetLink } from './reset-links';
 
@@ -47,9 +48,9 @@ export function profileRoutes(router: Router, services: Services): void {
   });
 
   router.serve(signOutOthers, async ({ caller }) => {
-    const ended = await endSessionsOf(db, caller.id, caller.sessionId);
+    const expiries = await revokeSessions(db, { userId: caller.id, except: caller.sessionId });
     signals.send('access');
-    return { ended };
+    return { ended: expiries.filter((expiry) => expiry.getTime() > now()).length };
   });
 
   router.serve(listAccounts, async ({ query }) => {
