@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import type { Language, Setup } from '../model/setup';
-import { clockTime } from '../text/time';
+import { clockTime, zoneIfKnown, zoneOffset } from '../text/time';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -13,8 +12,8 @@ function offsetText(minutes: number): string {
 
 /** "19:05" on the event's day, "00:20 (+1)" on the next, and "01:15 (+1, UTC-5)" once the clocks have changed. */
 export function eventClock(at: number, { startsAt, timeZone }: Zoned): string {
-  const offset = tzOffset(timeZone, new Date(at));
-  const startOffset = tzOffset(timeZone, new Date(startsAt));
+  const offset = zoneOffset(at, timeZone);
+  const startOffset = zoneOffset(startsAt, timeZone);
   const days = Math.floor((at + offset * 60_000) / DAY_MS) - Math.floor((startsAt + startOffset * 60_000) / DAY_MS);
   const notes = [days === 0 ? '' : `${days > 0 ? '+' : ''}${days}`, offset === startOffset ? '' : offsetText(offset)];
   const note = notes.filter(Boolean).join(', ');
@@ -22,6 +21,6 @@ export function eventClock(at: number, { startsAt, timeZone }: Zoned): string {
 }
 
 export function eventDateTime(at: number, timeZone: string, language: Language): string {
-  const date = new Intl.DateTimeFormat(language, { timeZone, day: 'numeric', month: 'long', year: 'numeric' });
+  const date = new Intl.DateTimeFormat(language, { timeZone: zoneIfKnown(timeZone), day: 'numeric', month: 'long', year: 'numeric' });
   return `${date.format(at)}, ${clockTime(at, timeZone)}`;
 }

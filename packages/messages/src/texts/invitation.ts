@@ -1,4 +1,4 @@
-import type { Language, MessageKind, Party, Setup } from '@guestlist/domain';
+import { zoneIfKnown, type Language, type MessageKind, type Party, type Setup } from '@guestlist/domain';
 import { defineTexts } from '../define-texts';
 import { translator } from '../translator';
 
@@ -28,7 +28,7 @@ export const invitationTexts = defineTexts(
 
 /** A date and time on the event's wall clock, in words. */
 export function longTime(at: number, timeZone: string, language: Language): string {
-  return new Intl.DateTimeFormat(language, { dateStyle: 'long', timeStyle: 'short', timeZone }).format(at);
+  return new Intl.DateTimeFormat(language, { dateStyle: 'long', timeStyle: 'short', timeZone: zoneIfKnown(timeZone) }).format(at);
 }
 
 /** Meta refuses a template value that holds a line break, a tab or a run of spaces. */
