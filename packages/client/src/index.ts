@@ -4,6 +4,7 @@ export * from './api/api-error';
 export { Http, type Answer, type Call } from './api/http';
 export * from './client';
 export * from './platform';
+export * from './reopening-storage';
 export { noticeText, type Notice } from './replica/notices';
 export type { Submission } from './replica/replica';
 export type { ReplicaState } from './replica/replica-state';

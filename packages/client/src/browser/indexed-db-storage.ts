@@ -1,5 +1,6 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { openDB } from 'idb';
 import type { DeviceStorage } from '../platform';
+import { reopeningStorage, type StorageConnection } from '../reopening-storage';
 
 const STORE = 'records';
 
@@ -7,30 +8,18 @@ function startingWith(prefix: string): IDBKeyRange {
   return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 }
 
-export function indexedDbStorage(name: string): DeviceStorage {
-  let connection: Promise<IDBPDatabase> | undefined;
-
-  function connect(): Promise<IDBPDatabase> {
-    // Safari closes the connection of a page left in the background, so it is opened again on demand.
-    const forget = (): void => (connection = undefined);
-    connection ??= Promise.resolve()
-      .then(() => openDB(name, 1, { upgrade: (db) => void db.createObjectStore(STORE), terminated: forget }))
-      .catch((error: unknown) => {
-        forget();
-        throw error;
-      });
-    return connection;
-  }
-
+async function connect(name: string): Promise<StorageConnection> {
+  const db = await openDB(name, 1, { upgrade: (fresh) => void fresh.createObjectStore(STORE) });
   return {
+    close: () => db.close(),
     async read(prefix) {
-      const { store } = (await connect()).transaction(STORE);
+      const { store } = db.transaction(STORE);
       const range = startingWith(prefix);
       const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
       return keys.map((key, index) => [key as string, values[index] as string]);
     },
     async write({ clear = [], remove = [], put = [] }) {
-      const { store, done } = (await connect()).transaction(STORE, 'readwrite', { durability: 'strict' });
+      const { store, done } = db.transaction(STORE, 'readwrite', { durability: 'strict' });
       await Promise.all([
         ...clear.map((prefix) => store.delete(startingWith(prefix))),
         ...remove.map((key) => store.delete(key)),
@@ -39,4 +28,8 @@ export function indexedDbStorage(name: string): DeviceStorage {
       ]);
     },
   };
+}
+
+export function indexedDbStorage(name: string): DeviceStorage {
+  return reopeningStorage(() => connect(name));
 }

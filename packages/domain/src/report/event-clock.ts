@@ -21,6 +21,11 @@ export function eventClock(at: number, { startsAt, timeZone }: Zoned): string {
 }
 
 export function eventDateTime(at: number, timeZone: string, language: Language): string {
-  const date = new Intl.DateTimeFormat(language, { timeZone: zoneIfKnown(timeZone), day: 'numeric', month: 'long', year: 'numeric' });
+  const date = new Intl.DateTimeFormat(language, {
+    timeZone: zoneIfKnown(timeZone),
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
   return `${date.format(at)}, ${clockTime(at, timeZone)}`;
 }

@@ -28,7 +28,11 @@ export const invitationTexts = defineTexts(
 
 /** A date and time on the event's wall clock, in words. */
 export function longTime(at: number, timeZone: string, language: Language): string {
-  return new Intl.DateTimeFormat(language, { dateStyle: 'long', timeStyle: 'short', timeZone: zoneIfKnown(timeZone) }).format(at);
+  return new Intl.DateTimeFormat(language, {
+    dateStyle: 'long',
+    timeStyle: 'short',
+    timeZone: zoneIfKnown(timeZone),
+  }).format(at);
 }
 
 /** Meta refuses a template value that holds a line break, a tab or a run of spaces. */

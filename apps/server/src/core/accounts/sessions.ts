@@ -27,7 +27,10 @@ export class Sessions {
 
   async start(user: UserRow): Promise<SessionGrant> {
     const id = randomUUID();
-    await this.db.deleteFrom('sessions').where('expiresAt', '<', new Date(this.now() - KEEP_LAPSED_MS)).execute();
+    await this.db
+      .deleteFrom('sessions')
+      .where('expiresAt', '<', new Date(this.now() - KEEP_LAPSED_MS))
+      .execute();
     await this.db
       .insertInto('sessions')
       .values({ id, userId: user.id, generation: 0, expiresAt: this.expiry() })
