@@ -32,7 +32,7 @@ const ROUTES = {
     `GET ${E}/hand-ins`, `POST ${E}/hand-ins/:userId`, `POST ${E}/erasure`, `POST ${E}/people/:personId/erasure`,
     'POST /rsvp/send', `GET ${E}/rsvp`, `GET ${E}/rsvp/preview`, `POST ${E}/rsvp/retry`, `DELETE ${E}/rsvp/queue`,
     `POST ${E}/rsvp/rehearsal`, `DELETE ${E}/rsvp/rehearsal`, `POST ${E}/rsvp/inbox/:replyId`, `POST ${E}/rsvp/contacts`,
-    `PUT ${E}/rsvp/contacts/:partyId`, `GET ${E}/rsvp/pages/:partyId`,
+    `PUT ${E}/rsvp/contacts/:partyId`, `GET ${E}/rsvp/pages/:partyId`, `GET ${E}/rsvp/pending`,
   ],
 };
 const ACCOUNTS = ['stranger', 'receptionist', 'removed', 'producer'];

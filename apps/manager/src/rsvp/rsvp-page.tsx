@@ -12,6 +12,7 @@ import { AwaitedGuests } from './awaited-guests';
 import { GuestPageSettings } from './guest-page-settings';
 import { Inbox } from './inbox';
 import { OwnWhatsApp } from './own-whatsapp';
+import { PendingGuests } from './pending-guests';
 import styles from './rsvp.module.css';
 
 function Counts(): ReactElement {
@@ -67,6 +68,7 @@ export function RsvpPage(): ReactElement {
         <div>
           {status && <Inbox items={status.inbox} size={status.inboxSize} />}
           <AwaitedGuests notes={status?.notes} />
+          <PendingGuests />
         </div>
       </div>
     </div>

@@ -9,6 +9,7 @@ import { AutomaticSending } from './automatic-sending';
 import { AwaitedGuests } from './awaited-guests';
 import { Inbox } from './inbox';
 import { OwnWhatsApp } from './own-whatsapp';
+import { PendingGuests } from './pending-guests';
 
 function Counts(): ReactElement {
   const t = useTexts(rsvpTexts);
@@ -55,6 +56,7 @@ export function RsvpSection(): ReactElement {
       {status?.provider === 'rehearsal' && <AutomaticSending status={status} />}
       {status && status.inboxSize > 0 && <Inbox items={status.inbox} />}
       <AwaitedGuests notes={status?.notes} />
+      <PendingGuests />
     </>
   );
 }

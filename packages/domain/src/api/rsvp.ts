@@ -4,6 +4,7 @@ import { rsvps } from '../model/party';
 import { producers } from '../model/roles';
 import { fieldSchema, languages } from '../model/setup';
 import { filledTextSchema, idSchema, isoInstantSchema, nameSchema, textSchema } from '../model/values';
+import { leftOutReasons, obstacles } from '../rsvp/audience';
 import { answers, messageKinds } from '../rsvp/stages';
 import { secretSchema } from './accounts';
 import { endpoint } from './endpoint';
@@ -20,8 +21,12 @@ export const sendProblems = [
 ] as const;
 export type SendProblem = (typeof sendProblems)[number];
 
+/** Why a reply that was taken as an answer still needs the producer's eye. */
+export const answerDoubts = ['by_person', 'number', 'reversed'] as const;
+export type AnswerDoubt = (typeof answerDoubts)[number];
+
 /** Why a reply waits for the producer. */
-export const inboxReasons = ['unclear', 'shared_phone', 'untraced', 'late', 'stop'] as const;
+export const inboxReasons = ['unclear', 'shared_phone', 'untraced', 'late', 'stop', ...answerDoubts] as const;
 export type InboxReason = (typeof inboxReasons)[number];
 
 export const replyForms = ['text', 'audio', 'reaction', 'other'] as const;
@@ -44,7 +49,20 @@ export const previewRsvp = endpoint({
     skippedStopped: v.number(),
     /** Queued, failed, in someone's hands, or contacted too recently. */
     skippedBusy: v.number(),
+    /** Every party that does not get it, by reason. */
+    leftOut: v.array(v.object({ reason: v.picklist(leftOutReasons), parties: v.number() })),
     delay: v.optional(delaySchema),
+  }),
+});
+
+export const readPendingRsvp = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/rsvp/pending',
+  summary: 'Every party with someone yet to answer: how many are due a real message, and who is not and why',
+  access: producers,
+  response: v.object({
+    due: v.object({ invitation: v.number(), reminder: v.number() }),
+    leftOut: v.array(v.object({ reason: v.picklist(obstacles), partyIds: v.array(v.string()) })),
   }),
 });
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { movedWithStart } from '../model/reschedule';
 import { producers } from '../model/roles';
 import { chargeRuleSchema, eventDetailsSchema, fieldSchema, seatingTableSchema, type Field } from '../model/setup';
 import { tableKey, tableLabel } from '../model/tables';
@@ -35,7 +36,7 @@ export const editEvent = defineRule(
     roles: producers,
     apply(work, { changes }) {
       const setup = work.openSetup();
-      if (changes.startsAt !== undefined) setup.endsAt += changes.startsAt - setup.startsAt;
+      if (changes.startsAt !== undefined) Object.assign(setup, movedWithStart(setup, changes.startsAt, work.at));
       assignChanges(setup, changes);
       return setup.endsAt > setup.startsAt ? undefined : { code: 'ends_before_start' };
     },

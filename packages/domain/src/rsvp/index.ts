@@ -1,3 +1,5 @@
+export * from './audience';
+export * from './party-answer';
 export * from './phone-key';
 export * from './read-reply';
 export * from './rsvp-counts';

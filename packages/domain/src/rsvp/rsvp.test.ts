@@ -5,6 +5,9 @@ import { readReply } from './read-reply';
 test.each([
   ['confirmed', ['sim', 'SIM!!!', ' Sim. ', 'sím', 'Yes 🎉', '1', '1️⃣', '*sim* ❤️', 'sim 👍🏽', '¡Sim!', 'yes 👨‍👩‍👧']],
   ['declined', ['não', 'NAO', 'Na\u0303o…', 'no', '2', '2.', 'não 😢', '"No"']],
+  ['confirmed', ['Sim, vou', 'sim vou!']],
+  ['declined', ['Não vou', 'nao vou.']],
+  [undefined, ['Não?', 'sim??', '¿sim', '2?', 'não ❓', 'Não vou?', 'não vou faltar', 'Não, vou!']],
   ['stop', ['STOP', 'Sair', 'parar!', 'pare por favor', 'Não quero mais receber mensagens', 'parem de me mandar isso']],
   [
     undefined,

@@ -24,11 +24,31 @@ export function rsvpOf(person: Person, rehearsing: boolean): Rsvp {
   return person.rehearsal && !rehearsing ? 'none' : person.rsvp;
 }
 
-/** Invitations go to guests who are pending, and reminders to parties in which someone has yet to answer. */
-export function isDue(party: Party, kind: MessageKind, rehearsing: boolean): boolean {
+export function isAnswer(rsvp: Rsvp): rsvp is Answer {
+  return rsvp === 'confirmed' || rsvp === 'declined';
+}
+
+/** A companion who is pending beside an unanswered invitation waits for its reminder, and one whose whole party declined is not asked. */
+export function hasSomeoneToAsk(party: Party, rehearsing: boolean): boolean {
   const people = invitedIn(party);
-  if (kind === 'invitation') return people.includes(party) && rsvpOf(party, rehearsing) === 'none';
-  return people.some((person) => person.rsvp === 'sent' && (person.rehearsal ?? false) === rehearsing);
+  const has = (rsvp: Rsvp): boolean => people.some((person) => rsvpOf(person, rehearsing) === rsvp);
+  if (people.includes(party) && rsvpOf(party, rehearsing) === 'none') return true;
+  return has('none') && !has('sent') && (has('confirmed') || !has('declined'));
+}
+
+/** Such an answer may be a stranger's, and the link that it came by has ended. */
+function answeredBeforePhoneChanged(party: Party): boolean {
+  const changedAt = party.edits?.phone?.version ?? 0;
+  return invitedIn(party).some(
+    ({ rsvp, edits }) => isAnswer(rsvp) && edits?.rsvp?.by === guestAuthor.id && edits.rsvp.version < changedAt,
+  );
+}
+
+/** Whether the list calls for a message. `sortAudience` adds what has been sent already. */
+export function isDue(party: Party, kind: MessageKind, rehearsing: boolean): boolean {
+  if (kind === 'invitation')
+    return hasSomeoneToAsk(party, rehearsing) || (!rehearsing && answeredBeforePhoneChanged(party));
+  return invitedIn(party).some((person) => person.rsvp === 'sent' && (person.rehearsal ?? false) === rehearsing);
 }
 
 export function rsvpClosingTime(setup: Setup): number {

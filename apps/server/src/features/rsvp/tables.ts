@@ -1,13 +1,14 @@
-import type { ContactOutcome, InboxReason, MessageKind, ReplyForm, SendProblem } from '@guestlist/domain';
+import type {
+  Channel,
+  ContactOutcome,
+  InboxReason,
+  MessageKind,
+  MessageStatus,
+  ReplyForm,
+  SendProblem,
+} from '@guestlist/domain';
 import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../base/database/tables';
-
-/** The local provider, the Cloud API, or the producer's own WhatsApp. */
-export type Channel = 'rehearsal' | 'cloud' | 'own';
-
-/** `unknown`: it may or may not have gone. `cancelled`: it was dropped unsent, or a retry took its place. */
-export type MessageStatus =
-  'queued' | 'sending' | 'unknown' | 'sent' | 'delivered' | 'read' | 'replied' | 'failed' | 'cancelled';
 
 declare module '../../base/database/tables' {
   interface Tables {

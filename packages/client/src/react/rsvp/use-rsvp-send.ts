@@ -1,4 +1,4 @@
-import { previewRsvp, sendRsvp, type MessageKind, type RsvpStatus } from '@guestlist/domain';
+import { obstacles, previewRsvp, sendRsvp, type MessageKind, type RsvpStatus } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useState } from 'react';
 import { useTexts } from '../language';
@@ -29,9 +29,11 @@ export function useRsvpSend(kind: MessageKind, provider: RsvpStatus['provider'],
   const count = data?.recipients ?? 0;
   const facts = data && [
     t(`${provider}.recipients`, { count }),
-    data.skippedNoPhone > 0 && t('noPhone', { count: data.skippedNoPhone }),
-    data.skippedStopped > 0 && t('stopped', { count: data.skippedStopped }),
-    data.skippedBusy > 0 && t('busy', { count: data.skippedBusy }),
+    ...obstacles.map((obstacle) => {
+      const parties = data.leftOut.find(({ reason }) => reason === obstacle)?.parties ?? 0;
+      const values = { count: parties, reason: t(`obstacle.${obstacle}`) };
+      return parties > 0 && t(obstacle === 'no_address' ? 'noPhone' : 'leftOut', values);
+    }),
     data.delay !== undefined && wording.delay(data.delay),
   ];
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invitedIn, rsvpIntents, rsvpOf, type recordRsvpContact } from '@guestlist/domain';
+import { answerForParty, invitedIn, rsvpIntents, rsvpOf, type recordRsvpContact } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
 import { applyIntents } from '../../../core/list/apply-intents';
 import type { ListTransaction } from '../../../core/list/list-transaction';
@@ -36,7 +36,7 @@ export async function recordContact(
   } else await saveContact(transaction, partyId, { ...free, ...result });
 
   if (outcome === 'confirmed' || outcome === 'declined') {
-    await applyIntents(transaction, author, rsvpIntents(invitedIn(party), outcome));
+    await applyIntents(transaction, author, rsvpIntents(answerForParty(party, outcome).people, outcome));
   }
   if (!party.phone) return;
   const phoneHash = keys.phoneHash(party.phone);

@@ -2,7 +2,7 @@ import { chatUrl, compareText, fold, type Contact } from '@guestlist/domain';
 import { invitationWriter } from '@guestlist/messages/invitation';
 import type { ListTransaction } from '../../../core/list/list-transaction';
 import type { RsvpContext } from '../context';
-import { audienceAmong, type Reachable, type Round } from '../sending/audience';
+import { recipientsUnderLock, type Reachable, type Round } from '../sending/audience';
 import { HOLD_MS, noteOf, saveContact } from './contact-store';
 
 /** More than the people who could take one between our reading the list and locking it. */
@@ -29,10 +29,8 @@ export async function reserveContact(
   round: Round,
   partyIds: string[],
 ): Promise<Contact | undefined> {
-  const { db, draft, eventId, now } = transaction;
-  await transaction.load(partyIds);
-  const current = partyIds.flatMap((id) => draft.party(id) ?? []);
-  const [party] = (await audienceAmong(context, db, round, current)).recipients;
+  const { draft, eventId, now } = transaction;
+  const [party] = await recipientsUnderLock(context, transaction, round, partyIds);
   if (!party) return undefined;
   const contact = await saveContact(transaction, party.id, {
     holderId: round.holderId,

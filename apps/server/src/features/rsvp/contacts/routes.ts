@@ -12,12 +12,12 @@ export function contactRoutes(router: Router, context: RsvpContext): void {
   router.serve(takeRsvpContact, async ({ eventId, body }) => {
     await requireOpen(context, eventId);
     const round = { ...body, eventId, channel: 'own' as const };
-    const { recipients, skippedNoPhone } = await audienceOf(context, round);
+    const { recipients, leftOut } = await audienceOf(context, round);
     const partyIds = await firstInLine(context, round, recipients);
     const contact = await context.writer.transact(eventId, (transaction) =>
       reserveContact(context, transaction, round, partyIds),
     );
-    return { contact, remaining: recipients.length, skippedNoPhone };
+    return { contact, remaining: recipients.length, skippedNoPhone: leftOut.no_address.length };
   });
 
   router.serve(recordRsvpContact, async (request) => {

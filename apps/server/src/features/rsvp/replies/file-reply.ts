@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
+  answerDoubts,
+  answerForParty,
   guestAuthor,
   invitedIn,
+  isBareNumber,
   readReply,
   rsvpClosingTime,
   rsvpIntents,
   type Answer,
+  type AnswerDoubt,
   type InboxReason,
 } from '@guestlist/domain';
 import { applyIntents } from '../../../core/list/apply-intents';
@@ -19,12 +23,12 @@ export function meaningOf(reply: Reply): ReturnType<typeof readReply> {
   return reply.tapped?.answer ?? (reply.form === 'text' ? readReply(reply.text ?? '') : undefined);
 }
 
+/** Records the answer, and says whether the producer should see it all the same. */
 async function answerFor(
   transaction: ListTransaction,
   { partyId, channel }: Invitation,
-  answer: Answer,
-  at: Date,
-): Promise<void> {
+  { answer, at, isNumber }: { answer: Answer; at: Date; isNumber: boolean },
+): Promise<AnswerDoubt | undefined> {
   const rehearsing = channel === 'rehearsal';
   // Real answers are ordered by the list's own rule, which leaves rehearsed ones unstamped.
   const newer = transaction.db
@@ -32,13 +36,15 @@ async function answerFor(
     .select('id')
     .where('eventId', '=', transaction.eventId)
     .where('partyId', '=', partyId)
-    .where('reason', 'is', null)
+    .where((is) => is.or([is('reason', 'is', null), is('reason', 'in', answerDoubts)]))
     .where('at', '>', at);
-  if (rehearsing && (await newer.executeTakeFirst())) return;
+  if (rehearsing && (await newer.executeTakeFirst())) return undefined;
   await transaction.load([partyId]);
   const party = transaction.draft.party(partyId);
-  if (!party) return;
-  await applyIntents(transaction, guestAuthor, rsvpIntents(invitedIn(party), answer, rehearsing), at.getTime());
+  if (!party) return undefined;
+  const { people, doubt } = answerForParty(party, answer, { at: at.getTime(), rehearsing });
+  await applyIntents(transaction, guestAuthor, rsvpIntents(people, answer, rehearsing), at.getTime());
+  return isNumber && people.length > 1 && doubt !== 'by_person' ? 'number' : doubt;
 }
 
 /** Files a reply under one invitation. With no `doubt` about whose it is, a plain yes or no answers for the party. */
@@ -59,7 +65,7 @@ export function fileReply(
       meaning === 'stop' ? 'stop' : (doubt ?? (!meaning ? 'unclear' : isLate ? 'late' : null));
     const content = doubt === 'untraced' ? { form: 'other' as const } : { form: reply.form, text: reply.text };
     const { providerMessageId } = reply;
-    const isNew = await db
+    const filed = await db
       .insertInto('rsvpReplies')
       .values({
         id: randomUUID(),
@@ -75,7 +81,7 @@ export function fileReply(
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!isNew) return;
+    if (!filed) return;
     const message = db.updateTable('rsvpMessages').where('id', '=', invitation.id);
     const replied = doubt
       ? undefined
@@ -83,8 +89,16 @@ export function fileReply(
     if (meaning === 'stop' && rehearsal) {
       await addStops(db, rehearsalScope(eventId), replied?.map(({ phoneHash }) => phoneHash) ?? []);
     }
-    if (!reason && meaning && meaning !== 'stop') await answerFor(transaction, invitation, meaning, at);
-    else if (replied) await markReached(transaction, invitation);
+    if (!reason && meaning && meaning !== 'stop') {
+      const isNumber = !reply.tapped && isBareNumber(reply.text ?? '');
+      const toReview = await answerFor(transaction, invitation, { answer: meaning, at, isNumber });
+      if (toReview)
+        await db
+          .updateTable('rsvpReplies')
+          .set({ reason: toReview, settled: false })
+          .where('id', '=', filed.id)
+          .execute();
+    } else if (replied) await markReached(transaction, invitation);
   });
 }
 

@@ -1,8 +1,8 @@
-import { isListed } from '@guestlist/domain';
+import { isListed, type Channel } from '@guestlist/domain';
 import { loadPartiesOf } from '../../../core/list/party-store';
 import type { RsvpContext } from '../context';
 import type { Reply } from '../providers/provider';
-import type { Channel, MessageRow } from '../tables';
+import type { MessageRow } from '../tables';
 
 /** Allows for Meta's clock, and for its whole seconds. */
 const CLOCK_SLACK_MS = 60_000;

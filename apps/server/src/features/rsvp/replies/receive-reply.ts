@@ -1,7 +1,8 @@
+import type { Channel } from '@guestlist/domain';
 import type { RsvpContext } from '../context';
 import type { Reply } from '../providers/provider';
 import { addStops, EVERYONE } from '../stops';
-import type { Channel, MessageRow } from '../tables';
+import type { MessageRow } from '../tables';
 import { fileReply, meaningOf } from './file-reply';
 import { messagesBehind, messagesTo, openInvitations } from './match-reply';
 

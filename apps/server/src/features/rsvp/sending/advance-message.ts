@@ -1,6 +1,7 @@
+import type { MessageStatus } from '@guestlist/domain';
 import type { RsvpContext } from '../context';
 import type { Report } from '../providers/provider';
-import type { MessageRow, MessageStatus } from '../tables';
+import type { MessageRow } from '../tables';
 
 const MOST_ATTEMPTS = 6;
 

@@ -1,82 +1,109 @@
-import { isDue, type MessageKind, type Party } from '@guestlist/domain';
+import {
+  isDue,
+  isRsvpOpen,
+  sortAudience,
+  type Audience,
+  type Correspondence,
+  type Party,
+  type SendRound,
+  type Setup,
+} from '@guestlist/domain';
 import { sql } from 'kysely';
-import type { Db } from '../../../base/database/tables';
+import type { Db, Tables } from '../../../base/database/tables';
 import { slices } from '../../../base/long-work';
+import type { ListTransaction } from '../../../core/list/list-transaction';
 import type { RsvpContext } from '../context';
 import { stoppedPhones } from '../stops';
-import type { Channel } from '../tables';
+import type { MessageRow } from '../tables';
 
-/** Nobody hears from us twice in this time, unless the producer sets them back to pending. */
-const REST_MS = 20 * 60 * 60_000;
 const PARTIES_PER_TURN = 1000;
+const NO_PHONE: Correspondence = { hasAddress: false, askedToStop: false, messages: [] };
 
 export type Reachable = Party & { phone: string };
+export type PhoneAudience = Omit<Audience, 'recipients'> & { recipients: Reachable[] };
+export type Round = Omit<SendRound, 'now' | 'isOpen'> & { eventId: string };
 
-export interface Round {
-  eventId: string;
-  kind: MessageKind;
-  channel: Channel;
-  /** The device that asks, whose own reservations do not stand in its way. */
-  holderId?: string;
-}
+type LoggedMessage = Pick<MessageRow, 'partyId' | 'kind' | 'channel' | 'status' | 'sentAt' | 'phoneHash'>;
+type LoggedContact = Omit<Tables['rsvpContacts'], 'eventId' | 'note' | 'by'>;
 
-/** Those of `parties` that are in someone's hands, or were contacted too recently. Decisive under the event's lock. */
-async function busyAmong(context: RsvpContext, db: Db, round: Round, parties: Reachable[]): Promise<Set<string>> {
-  const { eventId, kind, channel, holderId = null } = round;
-  const now = new Date(context.now());
-  const rested = new Date(now.getTime() - REST_MS);
-  const ids = parties.map(({ id }) => id);
+const hasPhone = (party: Party): party is Reachable => party.phone !== undefined;
+
+async function loadCorrespondence(
+  { keys, provider }: RsvpContext,
+  { db, eventId, stopped }: { db: Db; eventId: string; stopped: ReadonlySet<string> },
+  parties: Reachable[],
+): Promise<[partyId: string, Correspondence][]> {
+  const asked = sql`unnest(${parties.map(({ id }) => id)}::uuid[]) as asked`;
   // `offset 0` keeps these as index look-ups, whatever the planner believes about a table that has just grown.
-  const { rows } = await sql<{ partyId: string; onlyFor: string | null }>`
-    select busy.* from unnest(${ids}::uuid[]) as asked, lateral (
-      select party_id, case when status in ('failed', 'unknown') then phone_hash end as only_for
-      from rsvp_messages
-      where event_id = ${eventId} and party_id = asked and (channel = 'rehearsal') = ${channel === 'rehearsal'}
-        and (status = 'sending' or (status = 'queued' and channel = ${context.provider.channel})
-          or (kind = ${kind} and (status = 'unknown' or (status = 'failed' and channel = ${channel})))
-          or (${kind === 'reminder'} and status not in ('failed', 'cancelled') and sent_at > ${rested}
-            and (kind = 'reminder' or channel <> 'rehearsal')))
-      union all
-      select party_id, null from rsvp_contacts
-      where event_id = ${eventId} and party_id = asked and ${channel !== 'rehearsal'}
-        and ((held_until > ${now} and holder_id is distinct from ${holderId}::uuid)
-          or (outcome = 'no_answer' and at > ${rested})
-          or (outcome = 'opened' and ${channel === 'cloud'}))
+  // What was queued for a provider that the server no longer has will never go.
+  const messages = await sql<LoggedMessage>`
+    select found.* from ${asked}, lateral (
+      select party_id, kind, channel, status, sent_at, phone_hash from rsvp_messages
+      where event_id = ${eventId} and party_id = asked and status <> 'cancelled'
+        and (status <> 'queued' or channel = ${provider.channel})
       offset 0
-    ) as busy`.execute(db);
-  const phones = new Map(parties.map(({ id, phone }) => [id, phone]));
-  // A failure waits for a retry, but no longer counts once the phone has been corrected.
-  const stands = ({ partyId, onlyFor }: (typeof rows)[number]): boolean =>
-    onlyFor === null || onlyFor === context.keys.phoneHash(phones.get(partyId) ?? '');
-  return new Set(rows.filter(stands).map(({ partyId }) => partyId));
-}
+    ) as found`.execute(db);
+  const contacts = await sql<LoggedContact>`
+    select found.* from ${asked}, lateral (
+      select party_id, holder_id, held_until, outcome, at from rsvp_contacts
+      where event_id = ${eventId} and party_id = asked offset 0
+    ) as found`.execute(db);
 
-export interface Audience {
-  recipients: Reachable[];
-  skippedNoPhone: number;
-  skippedStopped: number;
-  skippedBusy: number;
-}
-
-/** Sorts `parties` into those who should get this round's message and those left out. */
-export async function audienceAmong(context: RsvpContext, db: Db, round: Round, parties: Party[]): Promise<Audience> {
-  const rehearsing = round.channel === 'rehearsal';
-  const stopped = await stoppedPhones(db, round.eventId, rehearsing);
-  const audience: Audience = { recipients: [], skippedNoPhone: 0, skippedStopped: 0, skippedBusy: 0 };
-  for await (const slice of slices(parties, PARTIES_PER_TURN)) {
-    const due = slice.filter((party) => isDue(party, round.kind, rehearsing));
-    const reachable = due.filter((party): party is Reachable => party.phone !== undefined);
-    const willing = reachable.filter(({ phone }) => stopped.size === 0 || !stopped.has(context.keys.phoneHash(phone)));
-    const busy = willing.length > 0 ? await busyAmong(context, db, round, willing) : new Set();
-    audience.recipients.push(...willing.filter(({ id }) => !busy.has(id)));
-    audience.skippedNoPhone += due.length - reachable.length;
-    audience.skippedStopped += reachable.length - willing.length;
-    audience.skippedBusy += busy.size;
+  const hashes = new Map(parties.map(({ id, phone }) => [id, keys.phoneHash(phone)]));
+  const known = new Map<string, Correspondence>();
+  for (const [id, hash] of hashes) known.set(id, { hasAddress: true, askedToStop: stopped.has(hash), messages: [] });
+  for (const { partyId, phoneHash, sentAt, ...message } of messages.rows) {
+    known
+      .get(partyId)
+      ?.messages.push({ ...message, sentAt: sentAt?.getTime(), toPresentAddress: phoneHash === hashes.get(partyId) });
   }
-  return audience;
+  for (const { partyId, heldUntil, at, ...contact } of contacts.rows) {
+    const party = known.get(partyId);
+    if (party) party.contact = { ...contact, heldUntil: heldUntil?.getTime(), at: at?.getTime() };
+  }
+  return [...known];
 }
 
-export async function audienceOf(context: RsvpContext, round: Round): Promise<Audience> {
+/** Runs `sortAudience` on what the database knows of `parties`. */
+async function audienceAmong(
+  context: RsvpContext,
+  { db, setup }: { db: Db; setup: Setup },
+  round: Round,
+  parties: Party[],
+): Promise<PhoneAudience> {
+  const { eventId, kind, channel } = round;
+  const rehearsing = channel === 'rehearsal';
+  const stopped = await stoppedPhones(db, eventId, rehearsing);
+  const known = new Map<string, Correspondence>();
+  for await (const slice of slices(parties, PARTIES_PER_TURN)) {
+    const due = slice.filter(hasPhone).filter((party) => isDue(party, kind, rehearsing));
+    if (due.length === 0) continue;
+    for (const [id, found] of await loadCorrespondence(context, { db, eventId, stopped }, due)) known.set(id, found);
+  }
+  const now = context.now();
+  const audience = sortAudience(
+    parties,
+    { ...round, now, isOpen: isRsvpOpen(setup, now) },
+    ({ id }) => known.get(id) ?? NO_PHONE,
+  );
+  return { ...audience, recipients: audience.recipients.filter(hasPhone) };
+}
+
+/** Among `parties`, or the whole list. */
+export async function audienceOf(context: RsvpContext, round: Round, parties?: Party[]): Promise<PhoneAudience> {
   const { list } = await context.views.read(round.eventId);
-  return audienceAmong(context, context.db, round, [...list.parties()]);
+  return audienceAmong(context, { db: context.db, setup: list.setup }, round, parties ?? [...list.parties()]);
+}
+
+/** Those of `partyIds` who are still to get the round's message, now that the event is locked. */
+export async function recipientsUnderLock(
+  context: RsvpContext,
+  transaction: ListTransaction,
+  round: Round,
+  partyIds: string[],
+): Promise<Reachable[]> {
+  const { db, draft } = transaction;
+  await transaction.load(partyIds);
+  const parties = partyIds.flatMap((id) => draft.party(id) ?? []);
+  return (await audienceAmong(context, { db, setup: draft.setup }, round, parties)).recipients;
 }

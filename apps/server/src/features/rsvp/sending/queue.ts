@@ -8,7 +8,7 @@ import type { ListTransaction } from '../../../core/list/list-transaction';
 import { DAY_MS, PARTIES_PER_TRANSACTION, rsvpFailure, type RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
 import type { MessageRow } from '../tables';
-import { audienceAmong, audienceOf } from './audience';
+import { audienceOf, recipientsUnderLock } from './audience';
 
 export async function requireOpen({ db, now }: RsvpContext, eventId: string): Promise<void> {
   if (!isRsvpOpen(await readSetup(db, eventId), now())) throw rsvpFailure(409, 'rsvp_closed');
@@ -41,13 +41,12 @@ export async function enqueue(
     .execute();
 
   const round = { eventId, kind, channel };
-  const { recipients, skippedNoPhone } = await audienceOf(context, round);
+  const { recipients, leftOut } = await audienceOf(context, round);
   let queued = 0;
   for await (const slice of slices(recipients, PARTIES_PER_TRANSACTION)) {
     queued += await context.writer.transact(eventId, async (transaction) => {
-      await transaction.load(slice.map(({ id }) => id));
-      const current = slice.flatMap(({ id }) => transaction.draft.party(id) ?? []);
-      const messages = (await audienceAmong(context, transaction.db, round, current)).recipients.map((party) => ({
+      const partyIds = slice.map(({ id }) => id);
+      const messages = (await recipientsUnderLock(context, transaction, round, partyIds)).map((party) => ({
         partyId: party.id,
         kind,
         phoneHash: context.keys.phoneHash(party.phone),
@@ -57,7 +56,7 @@ export async function enqueue(
       return messages.length;
     });
   }
-  return { queued, skippedNoPhone };
+  return { queued, skippedNoPhone: leftOut.no_address.length };
 }
 
 function resume(db: Db, eventId: string): Promise<unknown> {

@@ -1,4 +1,4 @@
-import { invitedIn, rsvpIntents, rsvpOf, senderAuthor, type Person, type Rsvp } from '@guestlist/domain';
+import { hasGone, invitedIn, rsvpIntents, rsvpOf, senderAuthor, type Person, type Rsvp } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { slices } from '../../../base/long-work';
 import { applyIntents } from '../../../core/list/apply-intents';
@@ -7,11 +7,9 @@ import { PARTIES_PER_TRANSACTION, type RsvpContext } from '../context';
 import { haltsSending } from '../providers/cloud-errors';
 import type { Report } from '../providers/provider';
 import { addStops, EVERYONE } from '../stops';
-import type { MessageRow, MessageStatus } from '../tables';
+import type { MessageRow } from '../tables';
 import { advanced } from './advance-message';
 import { loadMessages, storeMessages } from './message-store';
-
-const GONE: MessageStatus[] = ['sent', 'delivered', 'read', 'replied'];
 
 /** Stores messages as their reports leave them, and marks their guests as sent, or as pending again. */
 export async function applyReports(
@@ -30,17 +28,20 @@ export async function applyReports(
 
   const changed = stored.flatMap((before) => {
     const after = rows.get(before.id) ?? before;
-    return after.status === before.status ? [] : [{ ...after, hadGone: GONE.includes(before.status) }];
+    return after.status === before.status ? [] : [{ ...after, hadGone: hasGone(before.status) }];
   });
-  const gone = changed.filter((row) => !row.hadGone && GONE.includes(row.status));
+  const gone = changed.filter((row) => !row.hadGone && hasGone(row.status));
   const failed = changed.filter(({ status }) => status === 'failed');
   const bounced = failed.filter((row) => row.hadGone && row.kind === 'invitation');
   await transaction.load([...gone, ...bounced].map(({ partyId }) => partyId));
   const rehearsing = stored[0]?.channel === 'rehearsal';
   const peopleAt = (rsvp: Rsvp, messages: MessageRow[]): Person[] =>
     messages
-      .flatMap(({ partyId }) => draft.party(partyId) ?? [])
-      .flatMap(invitedIn)
+      .flatMap(({ partyId, phoneHash }) => {
+        const party = draft.party(partyId);
+        // What becomes of a message to a number that has since been corrected says nothing of the guest.
+        return party?.phone && context.keys.phoneHash(party.phone) === phoneHash ? invitedIn(party) : [];
+      })
       .filter((person) => rsvpOf(person, rehearsing) === rsvp);
   await applyIntents(transaction, senderAuthor, [
     ...rsvpIntents(peopleAt('none', gone), 'sent', rehearsing),
