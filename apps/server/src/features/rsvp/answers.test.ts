@@ -100,3 +100,13 @@ test('the deadline follows a postponed event by whole days', async () => {
   expect(await change({ startsAt })).toBe(yesterday + 30 * DAY_MS);
   expect(await change({ startsAt: startsAt + DAY_MS, rsvpClosesAt: yesterday })).toBe(yesterday);
 });
+
+test('a corrected phone is invited once, whatever the old number did', async () => {
+  const desk = await RsvpDesk.open(paula);
+  const confirmed = await desk.invite('Caio');
+  await invite(desk);
+  await reply(confirmed, 'sim');
+  await edit(desk, confirmed, { phone: freshPhone() });
+  expect(await desk.answers(confirmed)).toEqual(['confirmed']);
+  expect([await invite(desk), await invite(desk)]).toEqual([1, 0]);
+});

@@ -9,7 +9,7 @@ import { MockWhatsApp } from '../../../testing/mock-whatsapp';
 import { RsvpDesk } from '../../../testing/rsvp-desk';
 import { openTestDatabase } from '../../../testing/test-database';
 import { BackupShelf } from '../../backups/backup-files';
-import { restoreBackup } from '../../backups/restore-backup';
+import { restoreBackup } from '../../../app/restore-backup';
 import { RsvpKeys } from '../keys';
 import { Sender } from './sender';
 
