@@ -52,6 +52,16 @@ export class ScratchPostgres {
     await this.boot();
   }
 
+  /** Starts it again with TLS, under a certificate that it signs itself. Returns that certificate's file. */
+  async serveTls(): Promise<string> {
+    const data = path.join(this.folder, 'data');
+    const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=scratch -keyout server.key -out server.crt';
+    await promisify(execFile)('openssl', request.split(' '), { cwd: data, ...this.owner });
+    fs.appendFileSync(path.join(data, 'postgresql.conf'), 'ssl = on\n');
+    await this.restart();
+    return path.join(data, 'server.crt');
+  }
+
   async stop(): Promise<void> {
     await this.exec('pg_ctl', ['stop', '--mode=immediate']);
     fs.rmSync(this.folder, { recursive: true, force: true });

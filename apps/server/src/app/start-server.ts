@@ -8,7 +8,7 @@ import { messageOf, OperatorError } from '../base/operator-error';
 import type { Settings } from '../base/settings';
 import type { Router } from '../core/router';
 import { createServices, type Services } from '../core/services';
-import { BackupShelf } from '../features/backups/backup-files';
+import { BackupShelf } from '../features/backups/backup-shelf';
 import { buildApp } from './build-app';
 import { workerScript } from './worker-script';
 

@@ -5,8 +5,9 @@ import { openDatabase } from '../../base/database/open-database';
 import { isOurs, tableNames } from '../../base/database/own-tables';
 import { OperatorError } from '../../base/operator-error';
 import { readSettings } from '../../base/settings';
-import { BackupShelf, saveWhole } from '../../features/backups/backup-files';
-import { backupFileName } from '../../features/backups/backup-format';
+import { backupFileName, isSealed } from '../../features/backups/backup-format';
+import { BackupShelf } from '../../features/backups/backup-shelf';
+import { saveWhole } from '../../features/backups/save-whole';
 import { writeBackup } from '../../features/backups/write-backup';
 import { createResetLink } from '../../features/profile/reset-links';
 import { restoreBackup } from '../restore-backup';
@@ -43,7 +44,9 @@ export async function restore(file: string): Promise<void> {
   const settings = readSettings(process.env);
   const database = await openDatabase(settings);
   async function replace(): Promise<void> {
-    console.log(`Restored the backup of ${(await restoreBackup(database.db, file)).createdAt}.`);
+    const header = await restoreBackup(database.db, file);
+    console.log(`Restored the backup of ${header.createdAt}.`);
+    if (!isSealed(header)) console.log('It was made by 0.1.0, with no seal. Its lists add up; check that every event is there.');
   }
   try {
     if (await database.isShared()) throw new OperatorError('A guestlist server is using this database. Stop it first.');

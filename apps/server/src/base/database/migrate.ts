@@ -23,6 +23,9 @@ export function refuseIfNewer(applied: readonly string[], what: string): void {
 
 /** Runs those of `wanted` that have not run. Kysely's migrator is not used, as it cannot join a restore's transaction. */
 export async function runMigrations(transaction: Db, wanted: readonly string[]): Promise<void> {
+  // Another process's turn may take minutes, and a restore may pause for a slow disk.
+  await sql`set local lock_timeout = 0`.execute(transaction);
+  await sql`set local idle_in_transaction_session_timeout = 0`.execute(transaction);
   await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(transaction);
   await sql`create table if not exists migrations (name text primary key)`.execute(transaction);
   const applied = await appliedMigrations(transaction);

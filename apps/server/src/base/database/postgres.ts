@@ -5,9 +5,11 @@ import { messageOf, OperatorError } from '../operator-error';
 import { connect, type Database } from './database';
 import { preparingPool } from './prepared';
 import { Signals, type Signal } from './signals';
+import { SilenceGuard } from './silence';
 
 const CHANNEL = 'guestlist';
 const CONNECT_TIMEOUT_MS = 5000;
+const PATIENCE_MS = 10_000;
 const RELISTEN_MS = 1000;
 const COALESCE_MS = 10;
 /** Keeps a notification under Postgres's 8,000 bytes. */
@@ -63,15 +65,22 @@ function relaySignals(pool: pg.Pool, config: pg.ClientConfig): { signals: Signal
   };
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+/** Unless it is asked to read these modes as psql does, the driver takes them all for `verify-full`. */
+function withPsqlSslModes(url: string): string {
+  return /[?&]sslmode=(prefer|require|verify-ca)(&|$)/.test(url) ? `${url}&uselibpqcompat=true` : url;
+}
+
+export async function openPostgres(url: string, patienceMs = PATIENCE_MS): Promise<Database> {
   const name = `guestlist ${randomUUID()}`;
   const config = {
     application_name: name,
-    connectionString: url,
+    connectionString: withPsqlSslModes(url),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: patienceMs,
   };
-  const pool = new pg.Pool(config);
+  const guard = new SilenceGuard(config, patienceMs);
+  const pool = new pg.Pool({ ...config, onConnect: (client) => guard.setUp(client) });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   try {
     await pool.query('select 1');
@@ -80,7 +89,7 @@ export async function openPostgres(url: string): Promise<Database> {
     throw new OperatorError(`Cannot use the Postgres in DATABASE_URL: ${messageOf(error)}`);
   }
   const relay = relaySignals(pool, config);
-  const db = connect(new PostgresDialect({ pool: preparingPool(pool) }));
+  const db = connect(new PostgresDialect({ pool: preparingPool(pool, guard) }));
   return {
     db,
     signals: relay.signals,

@@ -1,5 +1,6 @@
 import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import type { SilenceGuard } from './silence';
 
 const MARK = '/* prepared */';
 
@@ -10,7 +11,7 @@ const MARK = '/* prepared */';
 export const prepared = sql.raw(MARK);
 
 /** Kysely sends every statement unnamed. This names those that ask for it. */
-export function preparingPool(pool: pg.Pool): PostgresPool {
+export function preparingPool(pool: pg.Pool, guard: SilenceGuard): PostgresPool {
   const names = new Map<string, string>();
   function nameOf(text: string): string | undefined {
     if (!text.startsWith(MARK)) return undefined;
@@ -21,7 +22,7 @@ export function preparingPool(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: nameOf(text), text, values });
+        guard.watch(client, client.query({ name: nameOf(text), text, values }));
       return { query, release: (discard) => client.release(discard) } as PostgresPoolClient;
     },
     end: () => pool.end(),

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { generateGuests } from '@guestlist/domain/testing';
 import { sql } from 'kysely';
@@ -10,7 +11,9 @@ import { appliedMigrations, migrate, migrationNames, runMigrations } from '../..
 import { ownTables, tableNames } from '../../base/database/own-tables';
 import { setupLink } from '../../core/links/links';
 import { ApiUser, openTestDatabase, startTestServer } from '../../testing';
-import { BackupShelf } from './backup-files';
+import { BackupShelf } from './backup-shelf';
+import { saveWhole } from './save-whole';
+import { writeBackup } from './write-backup';
 
 const folder = fs.mkdtempSync(path.join(tmpdir(), 'guestlist-'));
 const server = await startTestServer();
@@ -54,7 +57,21 @@ test('a backup has all of our tables, in whatever order they were made, and leav
   expect(await tableNames(db)).toContain('theirs');
 });
 
+const released = fs.readFileSync(new URL('../../../../../tests/formats/fixtures/0.1.0/server.backup.gz', import.meta.url));
+const withLines = (bytes, change) => gzipSync(`${change(gunzipSync(bytes).toString().trimEnd().split('\n')).join('\n')}\n`);
+const cutAt = (table) => (lines) => lines.slice(0, lines.findIndex((line) => line.startsWith(table)) + 1);
+
 test.each([
+  ['cut at a line and zipped again', withLines(backup, cutAt('parties')), /not whole/],
+  ['only its header', withLines(backup, (lines) => lines.slice(0, 1)), /not whole/],
+  ['without its seal', withLines(backup, (lines) => lines.slice(0, -1)), /not whole/],
+  ['without one row', withLines(backup, (lines) => lines.toSpliced(100, 1)), /not whole/],
+  ['changed by a letter', withLines(backup, (lines) => lines.map((line) => line.replace('Zoë', 'Zoe'))), /not whole/],
+  ...['events', 'parties', 'operations'].map((table) => [
+    `from 0.1.0 and cut in its ${table}`,
+    withLines(released, cutAt(table)),
+    /missing from 1 of its 1 lists/,
+  ]),
   ['cut short', backup.subarray(0, -2000), /unexpected end of file/],
   ['not gzip', Buffer.from('Name,Phone'), /incorrect header check/],
   ['of something else', gzipSync('Name,Phone'), /not a guestlist backup/],
@@ -63,6 +80,26 @@ test.each([
   const before = await administrator.must('GET', `/events/${eventId}/counts`);
   await expect(restoreBackup(db, fileOf(bytes))).rejects.toThrow(message);
   expect(await administrator.must('GET', `/events/${eventId}/counts`)).toEqual(before);
+});
+
+test('a backup replaces an earlier backup, and no other file', async () => {
+  const save = (file) => saveWhole(file, (destination) => writeBackup(database, Date.now(), destination));
+  const file = fileOf('The only copy of the contract');
+  await expect(save(file)).rejects.toThrow('not a backup has that name');
+  expect(fs.readFileSync(file, 'utf8')).toBe('The only copy of the contract');
+  await save(fileOf(released));
+  expect((await restoreBackup(db, file)).format).toBe(2);
+});
+
+test('the next backup removes what a killed one left, and spares one that is under way', async () => {
+  const place = fs.mkdtempSync(path.join(folder, 'place-'));
+  for (const name of ['guestlist-killed.unfinished', 'thesis.unfinished']) fs.writeFileSync(path.join(place, name), '');
+  const write = (destination) => pipeline([backup], destination);
+  await saveWhole(path.join(place, 'slow.gz'), async (destination) => {
+    await saveWhole(path.join(place, 'quick.gz'), write);
+    await write(destination);
+  });
+  expect(fs.readdirSync(place)).toEqual(['quick.gz', 'slow.gz', 'thesis.unfinished']);
 });
 
 test('one daily backup is made a day, and seven are kept', async () => {

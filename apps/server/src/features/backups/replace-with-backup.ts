@@ -1,36 +1,13 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
-import * as v from 'valibot';
-import { migrationNames, MIGRATIONS_TABLE, refuseIfNewer, runMigrations } from '../../base/database/migrate';
+import { migrationNames, MIGRATIONS_TABLE, runMigrations } from '../../base/database/migrate';
 import { ownTables } from '../../base/database/own-tables';
 import type { Db } from '../../base/database/tables';
 import { messageOf, OperatorError } from '../../base/operator-error';
-import { BACKUP_FORMAT, headerSchema, type BackupHeader } from './backup-format';
+import { isSealed, type BackupHeader } from './backup-format';
+import { checkListsAreWhole } from './check-lists';
+import { readBackup } from './read-backup';
 
 const CHARACTERS_PER_INSERT = 1_000_000;
-
-/** Not by `readline`, which on Node 24 also ends a line at U+2028, as found in pasted notes. */
-async function* linesOf(file: string): AsyncGenerator<string> {
-  // A failure of either stream reaches the reader through the last one.
-  const input = pipeline(createReadStream(file), createGunzip(), () => undefined);
-  let unfinished = '';
-  for await (const chunk of input.setEncoding('utf8') as AsyncIterable<string>) {
-    const [first = '', ...others] = chunk.split('\n');
-    const lines = [unfinished + first, ...others];
-    unfinished = lines.pop() ?? '';
-    yield* lines;
-  }
-  if (unfinished !== '') yield unfinished;
-}
-
-function readHeader(line: unknown): BackupHeader {
-  const header = v.safeParse(v.pipe(v.string(), v.parseJson(), headerSchema), line);
-  if (!header.success) throw new Error('it is not a guestlist backup');
-  refuseIfNewer(header.output.format > BACKUP_FORMAT ? ['format'] : header.output.migrations, 'This backup');
-  return header.output;
-}
 
 async function insertRows(db: Db, lines: AsyncIterable<string>): Promise<void> {
   let batch = { table: '', rows: '' };
@@ -68,6 +45,7 @@ async function replaceTables(db: Db, header: BackupHeader, lines: AsyncIterable<
   await sql`drop table if exists ${sql.join(tables)} cascade`.execute(db);
   await runMigrations(db, header.migrations);
   await insertRows(db, lines);
+  if (!isSealed(header)) await checkListsAreWhole(db);
   await advanceSequences(db);
   await runMigrations(db, migrationNames);
 }
@@ -78,11 +56,10 @@ export type CarryOver = (db: Db, restore: () => Promise<void>) => Promise<void>;
 /** Replaces everything in the database with a backup, and upgrades it, in one transaction. */
 export async function replaceWithBackup(db: Db, file: string, carryOver: CarryOver): Promise<BackupHeader> {
   try {
-    const lines = linesOf(file);
-    const header = readHeader((await lines.next()).value);
+    const { header, rows } = await readBackup(file);
     await db
       .transaction()
-      .execute((transaction) => carryOver(transaction, () => replaceTables(transaction, header, lines)));
+      .execute((transaction) => carryOver(transaction, () => replaceTables(transaction, header, rows)));
     await sql`analyze`.execute(db);
     return header;
   } catch (error) {

@@ -4,13 +4,13 @@ import { repeatChore } from '../../base/long-work';
 import { messageOf } from '../../base/operator-error';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
-import { BackupShelf } from './backup-files';
 import { backupFileName } from './backup-format';
+import { BackupShelf } from './backup-shelf';
 import { writeBackup } from './write-backup';
 
 const LOOK_EVERY_MS = 10 * 60_000;
 
-export function backupRoutes(router: Router, { database, log, now }: Services): void {
+export async function backupRoutes(router: Router, { database, log, now }: Services): Promise<void> {
   const report = (error: unknown): void => log.error({ reason: messageOf(error) }, 'a backup failed');
 
   router.serve(downloadBackup, ({ reply }) => {
@@ -23,5 +23,6 @@ export function backupRoutes(router: Router, { database, log, now }: Services): 
   // Whoever runs a Postgres has their own means of backing it up.
   if (database.dataDir === undefined) return;
   const shelf = new BackupShelf(database, database.dataDir);
+  await shelf.tidy();
   repeatChore(router.app, 'the daily backup', LOOK_EVERY_MS, () => shelf.addDailyIfDue(now()));
 }

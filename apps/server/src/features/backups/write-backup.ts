@@ -8,7 +8,7 @@ import type { Database } from '../../base/database/database';
 import { appliedMigrations } from '../../base/database/migrate';
 import { ownTables } from '../../base/database/own-tables';
 import type { Db } from '../../base/database/tables';
-import { BACKUP_FORMAT, type BackupHeader } from './backup-format';
+import { BACKUP_FORMAT, Seal, type BackupHeader } from './backup-format';
 
 const PAGES_PER_READ = 20;
 
@@ -44,10 +44,15 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
   });
   try {
     const createdAt = new Date(now).toISOString();
-    yield `${JSON.stringify({ product: 'guestlist', format: BACKUP_FORMAT, createdAt, migrations } satisfies BackupHeader)}\n`;
+    const header: BackupHeader = { product: 'guestlist', format: BACKUP_FORMAT, createdAt, migrations };
+    const seal = new Seal();
+    yield seal.cover(`${JSON.stringify(header)}\n`);
     for (const table of tables) {
-      for await (const rows of rowsOf(db, copyOf(table))) yield rows.map((row) => `${table}\t${row}\n`).join('');
+      for await (const rows of rowsOf(db, copyOf(table))) {
+ yield seal.cover(rows.map((row) => `${table}\t${row}\n`).join(''));
+}
     }
+    yield `${seal.line()}\n`;
   } finally {
     for (const table of tables) await sql`drop table ${sql.id(copyOf(table))}`.execute(db);
   }

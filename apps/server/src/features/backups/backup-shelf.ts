@@ -1,28 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import type { Writable } from 'node:stream';
 import type { Database } from '../../base/database/database';
-import { syncPath } from '../../base/database/durable-files';
-import { messageOf, OperatorError } from '../../base/operator-error';
 import { backupFileName } from './backup-format';
+import { removeAbandoned, saveWhole } from './save-whole';
 import { writeBackup } from './write-backup';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const KEPT = { daily: 7, 'before-upgrade': 3, 'before-restore': 3 };
-
-/** The file gets its name only once it is whole and on disk. */
-export async function saveWhole(file: string, write: (destination: Writable) => Promise<void>): Promise<void> {
-  const unfinished = `${file}.unfinished`;
-  try {
-    fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-    await write(fs.createWriteStream(unfinished, { fd: fs.openSync(unfinished, 'w', 0o600) }));
-    syncPath(unfinished);
-    fs.renameSync(unfinished, file);
-  } catch (error) {
-    if (fs.existsSync(unfinished)) fs.rmSync(unfinished);
-    throw new OperatorError(`Cannot write the backup ${file}: ${messageOf(error)}`);
-  }
-}
 
 /** The backups that the program makes by itself, under the data folder. */
 export class BackupShelf {
@@ -46,6 +30,10 @@ export class BackupShelf {
   async addDailyIfDue(now: number): Promise<void> {
     const [newest = ''] = this.newestFirst('daily');
     if (newest <= backupFileName(now - DAY_MS)) await this.add('daily', now);
+  }
+
+  async tidy(): Promise<void> {
+    for (const reason of Object.keys(KEPT)) await removeAbandoned(this.folder(reason));
   }
 
   private folder(reason: string): string {
