@@ -5,7 +5,7 @@ import { ApiUser } from '@guestlist/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { Command, scratchFolder } from '../support/command';
 
-test('a full disk is named, acknowledges nothing and loses nothing', async () => {
+test('a full disk is named, stops no read, acknowledges nothing and loses nothing', async () => {
   const scratch = scratchFolder();
   const FULL_DISK = path.join(scratch.path, 'full');
   const NODE_OPTIONS = `--import ${new URL('../support/filling-disk.js', import.meta.url).href}`;
@@ -20,6 +20,13 @@ test('a full disk is named, acknowledges nothing and loses nothing', async () =>
 
   writeFileSync(FULL_DISK, '/database/base/');
   await expect(producer.addGuests(eventId, generateGuests(500, 2))).rejects.toThrow(/507.*disk is full/);
+  for (const read of ['guests', 'counts', 'search?q=ana', 'history', 'report', 'staff']) {
+    await producer.must('GET', `/events/${eventId}/${read}`);
+  }
+  await expect(producer.must('GET', '/health')).rejects.toThrow(/507.*disk is full/);
+  rmSync(FULL_DISK);
+  await producer.must('GET', '/health');
+
   writeFileSync(FULL_DISK, '/database/pg_wal/');
   await expect(producer.addGuest(eventId, 'Never acknowledged')).rejects.toThrow('fetch failed');
   expect(await server.finished).toMatchObject({

@@ -7,6 +7,7 @@ import { erasureRoutes } from '../features/erasure/routes';
 import { eventRoutes } from '../features/events/routes';
 import { staffRoutes } from '../features/events/staff-routes';
 import { handInRoutes } from '../features/hand-ins/routes';
+import { healthRoutes } from '../features/health/routes';
 import { historyRoutes } from '../features/history/routes';
 import { linkRoutes } from '../features/links/routes';
 import { listRoutes } from '../features/list/routes';
@@ -26,6 +27,7 @@ type Feature = (router: Router, services: Services) => void | Promise<void>;
 export const features: Feature[] = [
   requestRates,
   openApiRoute,
+  healthRoutes,
   accountRoutes,
   profileRoutes,
   backupRoutes,

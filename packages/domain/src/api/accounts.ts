@@ -83,7 +83,7 @@ export const serverInfo = endpoint({
 export const health = endpoint({
   method: 'GET',
   path: '/health',
-  summary: 'Answers once the database does',
+  summary: '200 while the database answers and its disk has room',
   access: 'anyone',
   response: v.object({ status: v.literal('ok') }),
 });

@@ -46,7 +46,8 @@ export async function restore(file: string): Promise<void> {
   async function replace(): Promise<void> {
     const header = await restoreBackup(database.db, file);
     console.log(`Restored the backup of ${header.createdAt}.`);
-    if (!isSealed(header)) console.log('It was made by 0.1.0, with no seal. Its lists add up; check that every event is there.');
+    if (!isSealed(header))
+      console.log('It was made by 0.1.0, with no seal. Its lists add up; check that every event is there.');
   }
   try {
     if (await database.isShared()) throw new OperatorError('A guestlist server is using this database. Stop it first.');

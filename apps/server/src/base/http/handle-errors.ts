@@ -3,7 +3,7 @@ import { languageOf } from '@guestlist/messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { failure, HttpError } from './http-error';
 
-const POSTGRES_DISK_FULL = '53100';
+export const POSTGRES_DISK_FULL = '53100';
 
 export function languageOfRequest(request: FastifyRequest): Language {
   return languageOf(request.headers['accept-language']);

@@ -1,5 +1,4 @@
-import { createAccount, health, PROTOCOL, refreshSession, serverInfo, signIn, signOut } from '@guestlist/domain';
-import { sql } from 'kysely';
+import { createAccount, PROTOCOL, refreshSession, serverInfo, signIn, signOut } from '@guestlist/domain';
 import { failure } from '../../base/http/http-error';
 import { Throttle } from '../../base/http/throttle';
 import { PasswordGuard } from '../../core/accounts/password-guard';
@@ -15,11 +14,6 @@ const OPEN_SIGNUPS_PER_MINUTE = 600;
 export function accountRoutes(router: Router, { db, sessions, settings, tokens, now }: Services): void {
   const guard = new PasswordGuard(tokens);
   const openSignups = new Throttle(OPEN_SIGNUPS_PER_MINUTE, 60);
-
-  router.serve(health, async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' as const };
-  });
 
   router.serve(serverInfo, async () => ({
     product: 'guestlist' as const,

@@ -57,8 +57,11 @@ test('a backup has all of our tables, in whatever order they were made, and leav
   expect(await tableNames(db)).toContain('theirs');
 });
 
-const released = fs.readFileSync(new URL('../../../../../tests/formats/fixtures/0.1.0/server.backup.gz', import.meta.url));
-const withLines = (bytes, change) => gzipSync(`${change(gunzipSync(bytes).toString().trimEnd().split('\n')).join('\n')}\n`);
+const released = fs.readFileSync(
+  new URL('../../../../../tests/formats/fixtures/0.1.0/server.backup.gz', import.meta.url),
+);
+const withLines = (bytes, change) =>
+  gzipSync(`${change(gunzipSync(bytes).toString().trimEnd().split('\n')).join('\n')}\n`);
 const cutAt = (table) => (lines) => lines.slice(0, lines.findIndex((line) => line.startsWith(table)) + 1);
 
 test.each([

@@ -49,8 +49,8 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
     yield seal.cover(`${JSON.stringify(header)}\n`);
     for (const table of tables) {
       for await (const rows of rowsOf(db, copyOf(table))) {
- yield seal.cover(rows.map((row) => `${table}\t${row}\n`).join(''));
-}
+        yield seal.cover(rows.map((row) => `${table}\t${row}\n`).join(''));
+      }
     }
     yield `${seal.line()}\n`;
   } finally {
