@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { importChoicesSchema, importPreviewSchema, importTallySchema } from '../imports/preview';
 import { readingSchema } from '../imports/reading';
+import { importReviewSchema, sheetViewSchema } from '../imports/review';
 import { listEditors, producers } from '../model/roles';
 import { idSchema, textSchema } from '../model/values';
 import { endpoint } from './endpoint';
@@ -76,6 +77,16 @@ export const previewUpload = endpoint({
   access: producers,
   body: importChoicesSchema,
   response: importPreviewSchema,
+});
+
+export const reviewUpload = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/uploads/:uploadId/review',
+  summary:
+    "A preview for a screen: the account of the head count, and one page of the sheet's rows with what each became",
+  access: producers,
+  body: v.object({ ...importChoicesSchema.entries, view: v.optional(sheetViewSchema) }),
+  response: importReviewSchema,
 });
 
 export const importUpload = endpoint({

@@ -1,3 +1,4 @@
+export * from './build-review';
 export type { Cell, CellChange } from './cells';
 export * from './corrections';
 export * from './explanation';
@@ -7,4 +8,5 @@ export * from './plan-import';
 export type { PartyPlan } from './plan-party';
 export * from './preview';
 export * from './reading';
+export * from './review';
 export * from './undo-import';

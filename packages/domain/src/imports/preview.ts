@@ -5,6 +5,8 @@ import { readingChoicesSchema, readingSchema } from './reading';
 
 export const importChoicesSchema = v.object({
   ...readingChoicesSchema.entries,
+  /** Reads the file without the corrections that were remembered for its headers. */
+  afresh: v.optional(v.boolean()),
   /** Whether each doubtful match is the same person, by `Doubt.id`. */
   matches: v.optional(v.record(v.string(), v.boolean())),
   /** Lets the file replace values that were changed on the list. */
@@ -31,7 +33,7 @@ const sketchSchema = v.object({
 export type Sketch = v.InferOutput<typeof sketchSchema>;
 
 /** Someone on the list whom the file does not have. */
-const absenteeSchema = v.object({
+export const absenteeSchema = v.object({
   ...sketchSchema.entries,
   id: v.string(),
   /** False for whoever came, and for the guest of anyone who came or is in the file. */
@@ -66,7 +68,7 @@ export const fates = ['added', 'updated', 'unchanged', 'deleted'] as const;
 /** `deleted`: they were deleted from the list, and stay so. */
 export type Fate = (typeof fates)[number];
 
-const plannedPersonSchema = v.object({
+export const plannedPersonSchema = v.object({
   row: v.number(),
   fate: v.picklist(fates),
   /** By property or custom field id, as they will be on the list. */

@@ -4,8 +4,10 @@ import {
   type Counts,
   type ImportChoices,
   type ImportPreview,
+  type ImportReview,
   type Language,
   type PastImport,
+  type SheetView,
 } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
 import { refusalFailure } from '../../../base/http/refusal-failure';
@@ -19,6 +21,7 @@ import type { Services } from '../../../core/services';
 import { applyNextEdits, finishImport } from './finish-import';
 import { importFailure } from './import-failure';
 import { describeImport, findImport, importsOf, readHistory, revisionOf, type ImportRow } from './past-imports';
+import { recallCorrections, rememberCorrections } from './remembered';
 import { StagedBatch } from './staged-batch';
 import type { PlanInput, PreparedImport, importTasks } from './tasks';
 import { updateUpload, type Upload } from './uploads';
@@ -52,30 +55,27 @@ export class Importer {
     private readonly workers: WorkerPool<typeof importTasks>,
   ) {}
 
-  async preview(eventId: string, { bytes }: Upload, choices: ImportChoices): Promise<ImportPreview> {
-    const target = await this.readTarget(eventId, await importsOf(this.services.db, eventId));
-    const preview = await this.workers.run('preview', { bytes, choices, ...target });
+  async preview(request: ImportRequest): Promise<ImportPreview> {
+    const preview = await this.workers.run('preview', await this.planInput(request));
     return { ...preview, parties: await unpack(preview.parties) };
+  }
+
+  async review(request: ImportRequest, view: SheetView): Promise<ImportReview> {
+    return this.workers.run('review', { ...(await this.planInput(request)), view });
   }
 
   /** Of imports that race, one is published and the others are planned again on top of it, so nobody is doubled. */
   async import(request: ImportRequest): Promise<{ done: PastImport; prepared?: PreparedImport }> {
     const { db, now } = this.services;
-    const { eventId, author, upload, choices, warnIn } = request;
+    const { eventId, author, upload, warnIn } = request;
     for (;;) {
       const imports = await importsOf(db, eventId);
-      const target = await this.readTarget(eventId, imports);
+      const input = await this.planInput(request, imports);
       const repeated = imports.find(({ id }) => id === upload.id);
       if (repeated) return { done: describeImport(repeated) };
       const batch = new StagedBatch(eventId);
       const circumstances = { author, now: now(), version: batch.placeholder };
-      const prepared = await this.workers.run('prepare', {
-        bytes: upload.bytes,
-        choices,
-        ...target,
-        circumstances,
-        warnIn,
-      });
+      const prepared = await this.workers.run('prepare', { ...input, circumstances, warnIn });
       if (prepared.people === 0) throw importFailure(400, 'no_guests');
       const row = await this.attempt({
         ...request,
@@ -105,10 +105,16 @@ export class Importer {
     return describeImport(await read());
   }
 
-  private async readTarget(eventId: string, imports: ImportRow[]): Promise<Pick<PlanInput, 'list' | 'history'>> {
+  private async planInput(
+    { eventId, author, upload, choices }: ImportRequest,
+    known?: ImportRow[],
+  ): Promise<PlanInput> {
+    const { db, views } = this.services;
+    const imports = known ?? (await importsOf(db, eventId));
     for (const row of imports) if (row.unfinished) await finishImport(this.services, row);
-    const history = await readHistory(this.services.db, eventId, imports);
-    return { history, list: await packList(this.services.views, eventId) };
+    const history = await readHistory(db, eventId, imports);
+    const remembered = choices.afresh ? [] : await recallCorrections(db, author.id);
+    return { upload, choices, remembered, history, list: await packList(views, eventId) };
   }
 
   /** Undefined if another import or an undo came first. */
@@ -156,6 +162,7 @@ async function publish(transaction: ListTransaction, attempt: Attempt): Promise<
   transaction.markChanged();
   if (prepared.isOwnExport) await db.deleteFrom('listExports').where('eventId', '=', eventId).execute();
   await updateUpload(db, eventId, upload.id, { bytes: null });
+  await rememberCorrections(db, author.id, prepared.remember, startedAt);
   const row = await db
     .insertInto('imports')
     .values({

@@ -8,6 +8,7 @@ import {
   previewUpload,
   readPastedText,
   readUploadProgress,
+  reviewUpload,
   undoImport,
   uploadFile,
 } from '@guestlist/domain';
@@ -37,9 +38,11 @@ export function importRoutes(router: Router, services: Services, workers: Worker
     return { ...done, sure: prepared?.sure ?? true, warnings: await unpack(prepared?.warnings ?? []) };
   });
 
-  router.serve(listImports, async ({ eventId }) => ({
-    imports: (await importsOf(db, eventId)).map(describeImport).reverse(),
-  }));
+  router.serve(listImports, async ({ eventId }) => {
+    // The Import page asks for this as it opens. A worker starts now, while the producer looks for the file.
+    workers.run('warmUp', undefined).catch(() => undefined);
+    return { imports: (await importsOf(db, eventId)).map(describeImport).reverse() };
+  });
 
   router.serve(undoImport, ({ eventId, params, author }) => importer.undo(eventId, params.importId, author));
 
@@ -47,8 +50,12 @@ export function importRoutes(router: Router, services: Services, workers: Worker
     id: await keepUpload(db, eventId, { fileName: query.name ?? '', bytes: body }, now()),
   }));
 
-  router.serve(previewUpload, async ({ eventId, params, body }) =>
-    importer.preview(eventId, await readUpload(db, eventId, params.uploadId), body),
+  router.serve(previewUpload, async ({ eventId, author, params, body: choices }) =>
+    importer.preview({ eventId, author, upload: await readUpload(db, eventId, params.uploadId), choices }),
+  );
+
+  router.serve(reviewUpload, async ({ eventId, author, params, body: { view = {}, ...choices } }) =>
+    importer.review({ eventId, author, upload: await readUpload(db, eventId, params.uploadId), choices }, view),
   );
 
   router.serve(importUpload, async ({ eventId, author, params: { uploadId }, body: choices }) => {

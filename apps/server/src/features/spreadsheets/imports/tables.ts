@@ -1,4 +1,4 @@
-import type { ImportedField, ImportRecord, ImportTally, Intent } from '@guestlist/domain';
+import type { Correction, ImportedField, ImportRecord, ImportTally, Intent } from '@guestlist/domain';
 import type { ColumnType } from 'kysely';
 import type { Json } from '../../../base/database/tables';
 
@@ -41,6 +41,8 @@ declare module '../../../base/database/tables' {
       records: Json<ImportRecord[]>;
       pending: ColumnType<Intent[] | null, string | null, null>;
     };
+    /** The corrections that an account confirmed, by a digest of the file's headers. It names no guest. */
+    importLayouts: { userId: string; headers: string; corrections: Json<Correction[]>; confirmedAt: Date };
     /** The list's version at its first export since one was last imported back. */
     listExports: { eventId: string; version: number };
   }
