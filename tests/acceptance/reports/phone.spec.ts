@@ -64,7 +64,7 @@ test('offline, the door is warned that the heads ran out, and the producer settl
 
   await phone.context().setOffline(true);
   await expect(phone.getByText('This device is offline')).toBeVisible();
-  await button(phone, 'Deposits and adjustments').click();
+  await button(phone, 'New deposit or adjustment').click();
   await textbox(phone, 'Amount').fill('100');
   await textbox(phone, 'Reason').fill('Paid by Pix');
   await button(phone, 'Add').click();

@@ -2,19 +2,22 @@ import { useBillingForms, useTexts, useWording } from '@guestlist/client/react';
 import {
   adjustmentKinds,
   bands,
+  blankAdjustment,
+  changedContractIntents,
   charges,
   contractFormOf,
   currencies,
   formatMoney,
   signedCents,
-  type AdjustmentForm,
 } from '@guestlist/domain';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { Button, CloseButton, Fieldset, Group, NativeSelect, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
-import { schemaResolver, useForm } from '@mantine/form';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { schemaResolver } from '@mantine/form';
+import type { ReactElement } from 'react';
 import * as v from 'valibot';
+import { Unsaved } from '../kit/form';
 import { Section } from '../kit/page';
+import { useLiveForm } from '../kit/use-live-form';
 import { useSubmit } from '../kit/use-submit';
 
 export function ContractEditor(): ReactElement {
@@ -22,17 +25,14 @@ export function ContractEditor(): ReactElement {
   const { setup, language, term } = useWording();
   const { contract: schema } = useBillingForms();
   const submit = useSubmit();
-  const form = useForm({ initialValues: contractFormOf(setup, language), validate: schemaResolver(schema) });
-  // The stored list shows first, so a contract changed elsewhere may arrive after the form has opened.
-  const follow = useEffectEvent(() => {
-    if (form.isDirty()) return;
-    form.setInitialValues(contractFormOf(setup, language));
-    form.reset();
+  const { form, draft } = useLiveForm('contract', contractFormOf(setup, language), {
+    validate: schemaResolver(schema),
   });
-  useEffect(() => follow(), [setup]);
   const save = form.onSubmit(async (values) => {
-    if (await submit(v.parse(schema, values), t('contract.saved'))) form.resetDirty(values);
+    if (await submit(changedContractIntents(v.parse(schema, values), draft.changes), t('contract.saved')))
+      draft.discard();
   });
+  const newCurrency = setup.billing?.contract && draft.changes.currency;
   const chargeOptions = charges.map((value) => ({ value, label: term(`charge.${value}`) }));
   return (
     <Section title={t('contract.title')} hint={t('contract.hint')}>
@@ -50,6 +50,11 @@ export function ContractEditor(): ReactElement {
               />
             ))}
           </SimpleGrid>
+          {newCurrency && (
+            <Text size="sm" c="var(--caution)">
+              {t('contract.notConverted', { currency: newCurrency })}
+            </Text>
+          )}
           <Fieldset legend={t('contract.rule')} variant="unstyled">
             <SimpleGrid cols={2}>
               {bands.map((band) => (
@@ -66,6 +71,7 @@ export function ContractEditor(): ReactElement {
             <Button type="submit" variant={setup.billing?.contract ? 'default' : 'filled'}>
               {t('save')}
             </Button>
+            <Unsaved draft={draft} />
           </Group>
         </Stack>
       </form>
@@ -78,10 +84,9 @@ export function Adjustments(): ReactElement {
   const say = useWording();
   const { adjustment: schema } = useBillingForms();
   const submit = useSubmit();
-  const initialValues: AdjustmentForm = { kind: 'deposit', amount: '', reason: '' };
-  const form = useForm({ initialValues, validate: schemaResolver(schema) });
+  const { form, draft } = useLiveForm('adjustment', blankAdjustment, { validate: schemaResolver(schema) });
   const add = form.onSubmit(async (values) => {
-    if (await submit(v.parse(schema, values))) form.reset();
+    if (await submit(v.parse(schema, values), t('adjustments.added', { reason: values.reason }))) draft.discard();
   });
   const { adjustments = [], contract } = say.setup.billing ?? {};
   const kinds = adjustmentKinds.map((value) => ({ value, label: say.t(`adjustment.${value}`) }));
@@ -97,7 +102,12 @@ export function Adjustments(): ReactElement {
               <Text size="sm">{contract && formatMoney(signedCents(each), contract.currency, say.language)}</Text>
               <CloseButton
                 aria-label={t('adjustments.remove', { reason: each.reason })}
-                onClick={() => void submit([{ kind: 'adjustment.remove', adjustmentId: each.id }])}
+                onClick={() =>
+                  void submit(
+                    [{ kind: 'adjustment.remove', adjustmentId: each.id }],
+                    t('adjustments.removed', { reason: each.reason }),
+                  )
+                }
               />
             </Group>
           ))}
@@ -110,6 +120,7 @@ export function Adjustments(): ReactElement {
             <Button type="submit" variant="default" disabled={form.submitting}>
               {t('adjustments.add')}
             </Button>
+            <Unsaved draft={draft} />
           </Group>
         </Stack>
       </form>

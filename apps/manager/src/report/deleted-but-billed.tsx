@@ -40,7 +40,7 @@ export function DeletedButBilled(): ReactNode {
         <Confirm
           title={t('deleted.takeOff')}
           action={t('deleted.takeOff')}
-          onConfirm={() => submit(chosen.takeOff)}
+          onConfirm={() => submit(chosen.takeOff, t('deleted.done', { name: say.name(chosen.line) }))}
           onClose={() => choose(undefined)}
         >
           {t('deleted.detail', { name: say.name(chosen.line) })}

@@ -1,102 +1,97 @@
-import { useEvent, useFromList, useTexts, useWording } from '@guestlist/client/react';
-import {
-  fold,
-  linesOf,
-  paperMarkIntents,
-  presenceOf,
-  undoIntents,
-  type EventList,
-  type Person,
-  type PersonLine,
-} from '@guestlist/domain';
-import { joined } from '@guestlist/messages/documents';
+import { namePeople, useDraft, useEvent, useFromList, useTexts, useWording } from '@guestlist/client/react';
+import { hasAttended, isListed, paperMarkIntents, SHORTEST_QUERY } from '@guestlist/domain';
+import { foundTickGroups, tickGroups, tickLists, type TickList } from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';
-import { Button, Checkbox, Group, Text, TextInput } from '@mantine/core';
-import { useSet } from '@mantine/hooks';
-import { useMemo, useState, type ReactElement } from 'react';
+import { Button, Checkbox, Group, NativeSelect, Text, TextInput } from '@mantine/core';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { Unsaved } from '../kit/form';
 import { Section } from '../kit/page';
 import { useSubmit } from '../kit/use-submit';
+import { PaperWalkIn } from './paper-walk-in';
 import styles from './report.module.css';
-import { useShowMore } from '../kit/use-show-more';
+import { TickBoxes } from './tick-boxes';
 
-const notArrived = (list: EventList): PersonLine[] => linesOf(list, 'listed').filter(({ attended }) => !attended);
-
-/** In the door list's order, so that the eye can go down paper and screen together. */
+/** Set like the paper, so that the eye can go down paper and screen together. */
 export function PaperMarks(): ReactElement {
   const t = useTexts(reportScreens);
   const say = useWording();
   const event = useEvent();
   const submit = useSubmit();
-  const ticked = useSet<string>();
-  const [entered, setEntered] = useState<string[]>([]);
-  const [filter, setFilter] = useState('');
-  const unmarked = useFromList(notArrived);
-  const lines = useMemo(() => {
-    const wanted = fold(filter.trim());
-    return unmarked.filter(({ name, companionOf }) => !wanted || fold(joined(name, companionOf)).includes(wanted));
-  }, [unmarked, filter]);
-  const { shown, more } = useShowMore(lines.length, 150);
-  const isAllTicked = lines.length > 0 && lines.every(({ id }) => ticked.has(id));
+  const draft = useDraft<{ ticked: string[] }>('paper marks', { ticked: [] });
+  const [paper, setPaper] = useState<TickList>('door-list');
+  const [typed, setTyped] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const query = useDeferredValue(typed.trim());
+  const isSearch = query.length >= SHORTEST_QUERY;
+  const groups = useFromList(
+    useCallback(
+      (list) => (isSearch ? foundTickGroups(query, list, say) : tickGroups(paper, list, say)),
+      [isSearch, query, paper, say],
+    ),
+  );
+  const { ticked } = draft.values;
+  // Someone may have been checked in or deleted since their box was ticked.
+  const toMark = useFromList(
+    useCallback(
+      (list) =>
+        [...new Set(ticked.flatMap((id) => list.person(id) ?? []))].filter(
+          (person) => isListed(person) && !hasAttended(person),
+        ),
+      [ticked],
+    ),
+  );
+  const tickedIds = new Set(toMark.map(({ id }) => id));
+  const shownIds = new Set(
+    groups
+      .flatMap(({ lines, isSimilar }) => (isSimilar ? [] : lines))
+      .flatMap(({ id, attended }) => (attended ? [] : id)),
+  );
+  const isAllTicked = shownIds.size > 0 && [...shownIds].every((id) => tickedIds.has(id));
 
-  const peopleOf = (ids: Iterable<string>): Person[] =>
-    [...ids].flatMap((id) => event.state.getState().list?.person(id) ?? []);
-  const tick = (id: string, on: boolean): unknown => (on ? ticked.add(id) : ticked.delete(id));
-
-  async function enter(): Promise<void> {
-    const ids = [...ticked];
-    if (!(await submit(paperMarkIntents(peopleOf(ids))))) return;
-    ticked.clear();
-    setEntered(ids);
+  function tick(ids: ReadonlySet<string>, isOn: boolean): void {
+    draft.set({ ticked: [...[...tickedIds].filter((id) => !ids.has(id)), ...(isOn ? ids : [])] });
   }
 
-  async function undo(): Promise<void> {
-    const intents = peopleOf(entered).flatMap((person) => {
-      const mark = presenceOf(person).standing.find(({ paper }) => paper);
-      return mark ? undoIntents(person, mark.id) : [];
-    });
-    if (await submit(intents)) setEntered([]);
+  async function enter(): Promise<void> {
+    const { list } = event.state.getState();
+    const done = list && t('paper.entered', { who: namePeople(list, [...tickedIds]) });
+    if (await submit(paperMarkIntents(toMark), done)) draft.discard();
   }
 
   return (
     <Section title={t('paper.marks')} hint={t('paper.marksHint')}>
-      <Group pos="sticky" top="calc(-1 * var(--space-xl))" py="xs" bg="var(--paper)" style={{ zIndex: 1 }}>
+      <Group>
+        <NativeSelect
+          aria-label={t('paper.order')}
+          data={tickLists.map((value) => ({ value, label: say.t(`document.${value}`) }))}
+          value={paper}
+          onChange={({ target }) => setPaper(target.value as TickList)}
+        />
+        <Button variant="default" onClick={() => setAdding(true)}>
+          {t('paper.walkIn')}
+        </Button>
+        <Checkbox
+          label={t('paper.allShown', { count: shownIds.size })}
+          checked={isAllTicked}
+          onChange={() => tick(shownIds, !isAllTicked)}
+        />
+      </Group>
+      <div className={styles.marksBar}>
         <TextInput
           type="search"
-          aria-label={t('filter')}
-          placeholder={t('filter')}
-          value={filter}
-          onChange={({ target }) => setFilter(target.value)}
+          aria-label={t('paper.search')}
+          placeholder={t('paper.search')}
+          value={typed}
+          onChange={({ target }) => setTyped(target.value)}
         />
-        <Checkbox
-          label={t('paper.allShown', { count: lines.length })}
-          checked={isAllTicked}
-          onChange={() => lines.forEach(({ id }) => tick(id, !isAllTicked))}
-        />
-        <Button disabled={ticked.size === 0} onClick={() => void enter()}>
-          {t('paper.enter', { count: ticked.size })}
+        <Button disabled={toMark.length === 0} onClick={() => void enter()}>
+          {t('paper.enter', { count: toMark.length })}
         </Button>
-        {entered.length > 0 && (
-          <>
-            <output>{t('paper.entered', { count: entered.length })}</output>
-            <Button variant="subtle" onClick={() => void undo()}>
-              {t('paper.undo')}
-            </Button>
-          </>
-        )}
-      </Group>
-      {unmarked.length === 0 && <Text c="dimmed">{t('paper.nobody')}</Text>}
-      <div className={styles.marks}>
-        {lines.slice(0, shown).map((line) => (
-          <Checkbox
-            key={line.id}
-            label={say.name(line)}
-            description={joined(say.table(line.table), say.company(line))}
-            checked={ticked.has(line.id)}
-            onChange={({ target }) => tick(line.id, target.checked)}
-          />
-        ))}
       </div>
-      {more}
+      {isSearch && groups.length === 0 && <Text c="dimmed">{t('paper.nobody')}</Text>}
+      <TickBoxes groups={groups} ticked={tickedIds} onTick={(id, isOn) => tick(new Set([id]), isOn)} />
+      <Unsaved draft={draft} />
+      {isAdding && <PaperWalkIn onClose={() => setAdding(false)} />}
     </Section>
   );
 }

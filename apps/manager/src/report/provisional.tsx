@@ -64,7 +64,7 @@ export function LookAlikes({ lookAlikes }: { lookAlikes: LookAlikeWalkIn[] }): R
   const t = useTexts(reportScreens);
   const say = useWording();
   const submit = useSubmit();
-  const [merging, setMerging] = useState<Intent[]>();
+  const [merging, setMerging] = useState<{ intents: Intent[]; name?: string }>();
   const { shown, more } = useShowMore(lookAlikes.length, 3);
   if (lookAlikes.length === 0) return null;
   const who = ({ party, person }: LookAlikeWalkIn['walkIn']): ReactElement => (
@@ -81,7 +81,16 @@ export function LookAlikes({ lookAlikes }: { lookAlikes: LookAlikeWalkIn[] }): R
               <div>
                 {t('lookAlikes.question', { name: found.walkIn.person.name })} {who(found.walkIn)}
               </div>
-              <Button variant="default" size="compact-sm" onClick={() => void submit(differentPeopleIntents(found))}>
+              <Button
+                variant="default"
+                size="compact-sm"
+                onClick={() =>
+                  void submit(
+                    differentPeopleIntents(found),
+                    t('lookAlikes.keptApart', { name: found.walkIn.person.name }),
+                  )
+                }
+              >
                 {t('lookAlikes.different')}
               </Button>
             </Group>
@@ -93,7 +102,9 @@ export function LookAlikes({ lookAlikes }: { lookAlikes: LookAlikeWalkIn[] }): R
                 <Button
                   variant="default"
                   size="compact-sm"
-                  onClick={() => setMerging(samePersonIntents(found, other.person.id))}
+                  onClick={() =>
+                    setMerging({ intents: samePersonIntents(found, other.person.id), name: other.person.name })
+                  }
                 >
                   {t('lookAlikes.same')}
                 </Button>
@@ -107,7 +118,7 @@ export function LookAlikes({ lookAlikes }: { lookAlikes: LookAlikeWalkIn[] }): R
         <Confirm
           title={t('lookAlikes.same')}
           action={t('lookAlikes.same')}
-          onConfirm={() => submit(merging)}
+          onConfirm={() => submit(merging.intents, t('lookAlikes.merged', { name: merging.name }))}
           onClose={() => setMerging(undefined)}
         >
           {t('lookAlikes.mergeDetail')}

@@ -54,13 +54,35 @@
   gap: 0 var(--space-xxl);
 }
 
+.marksBar {
+  position: sticky;
+  z-index: 1;
+  top: calc(-1 * var(--space-xl));
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(17rem, 1fr));
+  gap: var(--space-sm);
+  padding: var(--space-md) 0;
+  background: var(--paper);
+}
+
 .marks {
-  margin: var(--space-md) 0;
-  columns: 20rem;
+  max-width: 44rem;
+  overflow-wrap: anywhere;
 
   & > * {
     padding: var(--space-xs) 0;
-    break-inside: avoid;
+    border-bottom: 1px solid var(--rule);
+  }
+
+  & h3 {
+    margin: var(--space-md) 0 0;
+    color: var(--accent);
+  }
+
+  & small {
+    margin-left: var(--space-xs);
+    color: var(--faded);
+    font-size: inherit;
   }
 }
 

@@ -25,7 +25,12 @@ function CloseDialog({ statement, onClose }: { statement: Statement; onClose: ()
   const submit = useSubmit();
   const { warnings, actionLabel, intents } = useStatementClosing();
   return (
-    <Confirm title={t('close.action')} action={actionLabel} onConfirm={() => submit(intents)} onClose={onClose}>
+    <Confirm
+      title={t('close.action')}
+      action={actionLabel}
+      onConfirm={() => submit(intents, t('close.done'))}
+      onClose={onClose}
+    >
       <div>
         <AmountDue statement={statement} />
         {t('close.detail')}
@@ -69,7 +74,7 @@ function Balance({ statement }: { statement: Statement }): ReactElement {
         <Confirm
           title={t('close.reopen')}
           action={t('close.reopen')}
-          onConfirm={() => submit([{ kind: 'statement.reopen' }])}
+          onConfirm={() => submit([{ kind: 'statement.reopen' }], t('close.reopened'))}
           onClose={stopAsking}
         >
           {t('close.reopenDetail')}

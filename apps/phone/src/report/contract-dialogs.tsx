@@ -1,37 +1,40 @@
-import { useBillingForms, useTexts, useWording } from '@guestlist/client/react';
+import { useAct, useBillingForms, useTexts, useWording } from '@guestlist/client/react';
 import {
   adjustmentKinds,
   bands,
+  blankAdjustment,
+  changedContractIntents,
   charges,
   contractFormOf,
   currencies,
   formatMoney,
   signedCents,
-  type AdjustmentForm,
+  type Adjustment,
 } from '@guestlist/domain';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useSubmit } from '../event/use-submit';
+import { useWatch } from 'react-hook-form';
 import { Banner, Button, Choice, Dialog, Field, IconButton, Item, Section, Text } from '../kit';
+import { useLiveForm } from '../kit/use-live-form';
 
 export function ContractDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useTexts(reportScreens);
   const { setup, language, term } = useWording();
-  const submit = useSubmit();
+  const act = useAct();
   const [problem, setProblem] = useState<string>();
   const resolver = valibotResolver(useBillingForms().contract);
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver,
-    defaultValues: contractFormOf(setup, language),
-  });
+  const { form, draft } = useLiveForm('contract', contractFormOf(setup, language), resolver);
+  const { control, handleSubmit, setValue, formState } = form;
   const [currency, chargeRule] = useWatch({ control, name: ['currency', 'chargeRule'] });
   const save = handleSubmit(async (intents) => {
-    if (await submit(intents, setProblem)) onClose();
+    const changed = changedContractIntents(intents, draft.changes);
+    if (!(await act(changed, { done: t('contract.saved'), onProblem: setProblem }))) return;
+    draft.discard();
+    onClose();
   });
   return (
-    <Dialog holdsInput title={t('contract.title')} onClose={onClose}>
+    <Dialog holdsInput draft={draft} title={t('contract.title')} onClose={onClose}>
       <Text variant="small" tone="faded">
         {t('contract.hint')}
       </Text>
@@ -58,6 +61,7 @@ export function ContractDialog({ onClose }: { onClose: () => void }): ReactEleme
         value={currency}
         onChange={(value) => setValue('currency', value)}
       />
+      {setup.billing?.contract && draft.changes.currency && <Banner text={t('contract.notConverted', { currency })} />}
       <Section title={t('contract.rule')}>
         {bands.map((band) => (
           <Choice
@@ -78,31 +82,20 @@ export function ContractDialog({ onClose }: { onClose: () => void }): ReactEleme
 export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useTexts(reportScreens);
   const say = useWording();
-  const submit = useSubmit();
+  const act = useAct();
   const [problem, setProblem] = useState<string>();
-  const defaultValues: AdjustmentForm = { kind: 'deposit', amount: '', reason: '' };
   const resolver = valibotResolver(useBillingForms().adjustment);
-  const { control, handleSubmit, setValue, formState } = useForm({ resolver, defaultValues });
+  const { form, draft } = useLiveForm('adjustment', blankAdjustment, resolver);
+  const { control, handleSubmit, setValue, formState } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const { adjustments = [], contract } = say.setup.billing ?? {};
   const add = handleSubmit(async (intents) => {
-    if (await submit(intents, setProblem)) onClose();
+    const done = t('adjustments.added', { reason: draft.values.reason });
+    if (!(await act(intents, { done, onProblem: setProblem }))) return;
+    draft.discard();
+    onClose();
   });
   return (
-    <Dialog holdsInput title={t('adjustments.title')} onClose={onClose}>
-      {adjustments.map((each) => (
-        <Item
-          key={each.id}
-          title={each.reason}
-          detail={contract && formatMoney(signedCents(each), contract.currency, say.language)}
-        >
-          <IconButton
-            icon="delete"
-            label={t('adjustments.remove', { reason: each.reason })}
-            onPress={() => submit([{ kind: 'adjustment.remove', adjustmentId: each.id }], setProblem)}
-          />
-        </Item>
-      ))}
+    <Dialog holdsInput draft={draft} title={t('adjustments.title')} onClose={onClose}>
       <Choice
         label={t('adjustments.kind')}
         options={adjustmentKinds.map((value) => ({ value, label: say.t(`adjustment.${value}`) }))}
@@ -120,5 +113,33 @@ export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactEle
       {problem && <Banner tone="danger" text={problem} />}
       <Button kind="main" label={t('adjustments.add')} busy={formState.isSubmitting} onPress={add} />
     </Dialog>
+  );
+}
+
+/** On the screen and not in the dialog, which would cover the toast that offers Undo. */
+export function Adjustments({ onAdd }: { onAdd: () => void }): ReactElement {
+  const t = useTexts(reportScreens);
+  const { setup, language } = useWording();
+  const act = useAct();
+  const { adjustments = [], contract } = setup.billing ?? {};
+  const remove = ({ id, reason }: Adjustment): Promise<boolean> =>
+    act([{ kind: 'adjustment.remove', adjustmentId: id }], { done: t('adjustments.removed', { reason }) });
+  return (
+    <Section title={t('adjustments.title')}>
+      {adjustments.map((each) => (
+        <Item
+          key={each.id}
+          title={each.reason}
+          detail={contract && formatMoney(signedCents(each), contract.currency, language)}
+        >
+          <IconButton
+            icon="delete"
+            label={t('adjustments.remove', { reason: each.reason })}
+            onPress={() => remove(each)}
+          />
+        </Item>
+      ))}
+      <Button label={t('adjustments.new')} onPress={onAdd} />
+    </Section>
   );
 }

@@ -1,23 +1,22 @@
-import { useFromList, useTexts, useWording } from '@guestlist/client/react';
+import { useAct, useFromList, useTexts, useWording } from '@guestlist/client/react';
 import { deletedButBilled } from '@guestlist/domain';
 import { whoText } from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import type { ReactNode } from 'react';
-import { useSubmit } from '../event/use-submit';
 import { Button, confirm, Item, Section, Text } from '../kit';
 import { useShowMore } from '../live/use-show-more';
 
 export function DeletedButBilled(): ReactNode {
   const t = useTexts(reportScreens);
   const say = useWording();
-  const submit = useSubmit();
+  const act = useAct();
   const people = useFromList(deletedButBilled);
   const { shown, more } = useShowMore(people.length);
   const action = t('deleted.takeOff');
 
   async function ask({ line, takeOff }: (typeof people)[number]): Promise<void> {
     if (await confirm({ title: action, detail: t('deleted.detail', { name: say.name(line) }), action }))
-      await submit(takeOff);
+      await act(takeOff, { done: t('deleted.done', { name: say.name(line) }) });
   }
 
   if (people.length === 0) return null;

@@ -1,4 +1,4 @@
-import { useEndpointAction, useEvent, useTexts, useWording } from '@guestlist/client/react';
+import { useAct, useEndpointAction, useEvent, useTexts, useWording } from '@guestlist/client/react';
 import {
   differentPeopleIntents,
   personLineOf,
@@ -11,7 +11,7 @@ import { whoText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import type { ReactNode } from 'react';
-import { useSubmit } from '../event/use-submit';
+import { Attention } from '../event/attention';
 import { Banner, Button, confirm, Item, Section, Text, toast, View } from '../kit';
 
 export function Provisional({ caveats }: { caveats: Caveat[] }): ReactNode {
@@ -41,6 +41,7 @@ export function Provisional({ caveats }: { caveats: Caveat[] }): ReactNode {
           {caveat.kind === 'device' && <Button kind="plain" label={t('writeOff')} onPress={() => writeOff(caveat)} />}
         </View>
       ))}
+      {caveats.some(({ kind }) => kind === 'disputed_seats' || kind === 'hand_in') && <Attention />}
     </View>
   );
 }
@@ -49,18 +50,20 @@ export function Provisional({ caveats }: { caveats: Caveat[] }): ReactNode {
 export function LookAlikes({ lookAlikes: [found] }: { lookAlikes: LookAlikeWalkIn[] }): ReactNode {
   const t = useTexts(reportScreens);
   const say = useWording();
-  const submit = useSubmit();
+  const act = useAct();
   if (!found) return null;
+  const { name } = found.walkIn.person;
   const who = ({ party, person }: LookAlikeWalkIn['walkIn']): string =>
     whoText(personLineOf(party, person, say.setup), say);
   const merge = async (personId: string): Promise<void> => {
     const question = { title: t('lookAlikes.same'), detail: t('lookAlikes.mergeDetail'), action: t('lookAlikes.same') };
-    if (await confirm(question)) await submit(samePersonIntents(found, personId));
+    if (await confirm(question))
+      await act(samePersonIntents(found, personId), { done: t('lookAlikes.merged', { name }) });
   };
   return (
     <Section title={t('lookAlikes.title')}>
       <View>
-        <Text>{t('lookAlikes.question', { name: found.walkIn.person.name })}</Text>
+        <Text>{t('lookAlikes.question', { name })}</Text>
         <Text variant="small" tone="faded">
           {who(found.walkIn)}
         </Text>
@@ -70,7 +73,10 @@ export function LookAlikes({ lookAlikes: [found] }: { lookAlikes: LookAlikeWalkI
           </Item>
         ))}
       </View>
-      <Button label={t('lookAlikes.different')} onPress={() => submit(differentPeopleIntents(found))} />
+      <Button
+        label={t('lookAlikes.different')}
+        onPress={() => act(differentPeopleIntents(found), { done: t('lookAlikes.keptApart', { name }) })}
+      />
     </Section>
   );
 }

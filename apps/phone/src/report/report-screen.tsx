@@ -1,4 +1,5 @@
 import {
+  useAct,
   useCaveats,
   useClient,
   useFromList,
@@ -20,9 +21,8 @@ import { reportScreens } from '@guestlist/messages/report-screens';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useEventPath } from '../event/use-open-event';
-import { useSubmit } from '../event/use-submit';
 import { Banner, Button, confirm, Dialog, goBack, Screen, Text } from '../kit';
-import { AdjustmentDialog, ContractDialog } from './contract-dialogs';
+import { AdjustmentDialog, Adjustments, ContractDialog } from './contract-dialogs';
 import { DeletedButBilled } from './deleted-but-billed';
 import { Ledger, LedgerSection } from './ledger';
 import { LookAlikes, Provisional } from './provisional';
@@ -53,13 +53,13 @@ export function ReportScreen(): ReactElement {
 function CaterersStatement({ isProvisional }: { isProvisional: boolean }): ReactElement {
   const t = useTexts(reportScreens);
   const say = useWording();
-  const submit = useSubmit();
+  const act = useAct();
   const statement = useFromList(statementOf);
   const [editing, setEditing] = useState<'contract' | 'adjustments' | 'closing'>();
 
   async function reopen(): Promise<void> {
     const question = { title: t('close.reopen'), detail: t('close.reopenDetail'), action: t('close.reopen') };
-    if (await confirm(question)) await submit([{ kind: 'statement.reopen' }]);
+    if (await confirm(question)) await act([{ kind: 'statement.reopen' }], { done: t('close.reopened') });
   }
 
   const standing = statement
@@ -76,7 +76,7 @@ function CaterersStatement({ isProvisional }: { isProvisional: boolean }): React
       {statement &&
         statementSections(statement, say).map((section) => <LedgerSection key={section.key} section={section} />)}
       <Button label={t(statement ? 'contract.edit' : 'contract.enter')} onPress={() => setEditing('contract')} />
-      {statement && <Button label={t('adjustments.title')} onPress={() => setEditing('adjustments')} />}
+      {statement && <Adjustments onAdd={() => setEditing('adjustments')} />}
       {statement?.closed && <Button label={t('close.reopen')} onPress={reopen} />}
       {statement && !statement.closed && <Button label={t('close.action')} onPress={() => setEditing('closing')} />}
       {statement && editing === 'closing' && (
@@ -96,11 +96,11 @@ function AmountDue({ statement }: { statement: Statement }): ReactElement {
 
 function CloseDialog({ statement, onClose }: { statement: Statement; onClose: () => void }): ReactElement {
   const t = useTexts(reportScreens);
-  const submit = useSubmit();
+  const act = useAct();
   const { warnings, actionLabel, intents } = useStatementClosing();
   async function close(): Promise<void> {
     onClose();
-    await submit(intents);
+    await act(intents, { done: t('close.done') });
   }
   return (
     <Dialog title={t('close.action')} onClose={onClose}>

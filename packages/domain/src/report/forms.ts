@@ -16,6 +16,8 @@ export type ContractForm = Record<'heads' | 'head' | 'extra' | 'staff', string> 
   Pick<Setup, 'chargeRule'> & { currency: Currency };
 export type AdjustmentForm = { kind: (typeof adjustmentKinds)[number]; amount: string; reason: string };
 
+export const blankAdjustment: AdjustmentForm = { kind: 'deposit', amount: '', reason: '' };
+
 /** From what was typed to the change it makes. `problems` are the messages to show beside a field. */
 export function billingForms(
   problems: Record<'heads' | 'money' | 'reason', string>,
@@ -64,4 +66,9 @@ export function contractFormOf({ billing, chargeRule, country }: Setup, language
     staff: typed(contract?.staffCents ?? 0),
     chargeRule,
   };
+}
+
+/** Of what the contract's form makes, only what its user changed: the terms, the rule by age band, or both. */
+export function changedContractIntents(intents: Intent[], { chargeRule, ...terms }: Partial<ContractForm>): Intent[] {
+  return intents.filter(({ kind }) => (kind === 'event.edit' ? chargeRule : Object.keys(terms).length > 0));
 }

@@ -1,4 +1,6 @@
-import { doorListOf, tableListOf, type EventList, type TickLine } from '@guestlist/domain';
+import { doorListOf, findGuests, tableListOf, tickLinesOf, type EventList, type TickLine } from '@guestlist/domain';
+import { reportScreens } from '../texts/report-screens';
+import { translator } from '../translator';
 import { words, type Row, type Section } from './section';
 import { joined, type Wording } from './wording';
 
@@ -10,6 +12,8 @@ export type TickList = (typeof tickLists)[number];
 export interface TickGroup {
   heading: string;
   lines: TickLine[];
+  /** These only sound like the name that was sought. */
+  isSimilar?: boolean;
 }
 
 /** What a paper list holds, in its order. The screen that takes its marks shows the same. */
@@ -22,6 +26,21 @@ export function tickGroups(name: TickList, list: EventList, say: Wording): TickG
       lines: items,
     };
   });
+}
+
+/** The parties that the door's search finds, set as on the door list. */
+export function foundTickGroups(query: string, list: EventList, say: Wording): TickGroup[] {
+  const t = translator(reportScreens, say.language);
+  const found = findGuests(list, { query });
+  const groups = [false, true].map((isSimilar) => ({
+    isSimilar,
+    heading: t(isSimilar ? 'paper.similar' : 'paper.found'),
+    lines: found.sections
+      .filter(({ section }) => section !== 'staff' && (section === 'similar') === isSimilar)
+      .flatMap(({ start, length }) => found.parties().slice(start, start + length))
+      .flatMap((party) => tickLinesOf(party, list.setup)),
+  }));
+  return groups.filter(({ lines }) => lines.length > 0);
 }
 
 export function tickName(line: TickLine, say: Wording): string {
