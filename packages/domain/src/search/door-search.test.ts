@@ -5,7 +5,7 @@ import { findGuests } from './find-guests';
 
 const fixture = (name: string) => readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8');
 
-test('the party meant is among the first three rows for 98% of what is typed at a door', () => {
+test('the party meant is among the first three rows for 99% of what is typed at a door', () => {
   const bench = new ListBench();
   const lines = fixture('guests.csv').trim().split(/\r?\n/).slice(1);
   bench.addAll(
@@ -22,5 +22,5 @@ test('the party meant is among the first three rows for 98% of what is typed at 
     const found = findGuests(bench.list, { query });
     return ![0, 1, 2].some((row) => found.rowAt(row)?.party.phone === phone);
   });
-  expect(misses.length / queries.length, JSON.stringify(misses)).toBeLessThanOrEqual(0.02);
+  expect(misses.length / queries.length, JSON.stringify(misses)).toBeLessThanOrEqual(0.01);
 });

@@ -5,7 +5,7 @@ import type { Listing } from './directory';
 import type { SearchMatch, SearchSection, TextRange } from './found-guests';
 import { rangesOf } from './highlight';
 import { phoneDigitsIn, tableNumberIn } from './match-details';
-import { chooseWords, isSpreadOver, scoreName } from './match-names';
+import { BY_PARTYS_SURNAME, chooseWords, isSpreadOver, scoreName } from './match-names';
 import { positionOf, type Reading } from './readings';
 import type { Findings } from './run-query';
 import { sectionOf } from './scores';
@@ -42,7 +42,7 @@ export function explain(
   const scored = scoredNames(findings.readings, names.filter(isShown)).filter(
     ({ score }) => sectionOf(score) === section,
   );
-  if (scored.length === 0) {
+  if (scored.length === 0 || findings.scores.bySlot[slot] === BY_PARTYS_SURNAME) {
     const spread = findings.readings.find((reading) => isSpreadOver(reading, names));
     return namesHolding(spread ? inTypedOrder(spread) : []) ?? [];
   }

@@ -27,19 +27,36 @@ test('with no query everyone is listed A to Z, accents aside', () => {
   expect(names(bench, { letter: 'E' })).toEqual(['Érica']);
 });
 
-test('whole words come before starts, insides, similar names, fields and staff', () => {
-  const bench = benchOf('Amarita Luz', 'Ritta Melo', 'Ritamar Reis', 'Zilda Rita', 'Rita Zanin', 'Otto');
+test('whole words come before starts, sound-alikes, insides, slips, fields and staff', () => {
+  const bench = benchOf('Amarita Luz', 'Ritta Melo', 'Rina Dias', 'Ritamar Reis', 'Zilda Rita', 'Rita Zanin', 'Otto');
   bench.add('Bento', { notes: 'Comes with Rita' });
   bench.apply([{ kind: 'attendance', personId: bench.add('Abel').id, action: 'in' }], receptionist);
-  const order = ['Rita Zanin', 'Zilda Rita', 'Ritamar Reis', 'Amarita Luz', 'Ritta Melo', 'Bento', 'Abel'];
+  const order = ['Rita Zanin', 'Zilda Rita', 'Ritamar Reis', 'Ritta Melo', 'Amarita Luz', 'Rina Dias', 'Bento', 'Abel'];
   expect(names(bench, { query: 'rita' })).toEqual(order);
   const { sections } = findGuests(bench.list, { query: 'rita' });
-  expect(sections.map(({ section, start }) => `${section} ${start}`)).toEqual([
-    'name 0',
-    'similar 4',
-    'field 5',
-    'staff 6',
-  ]);
+  expect(sections.map(({ section, start }) => `${section} ${start}`).join(', ')).toBe(
+    'name 0, similar 3, name 4, similar 5, field 6, staff 7',
+  );
+});
+
+test.each([
+  ['a sound-alike beats a name with the word inside it', 'ane silva', 'Anne Silva', 'Adriane Silva'],
+  ['a sound-alike beats a longer name, once the word is finished', 'deni prado', 'Denny Prado', 'Denilson Prado'],
+  ['a start beats a slip', 'mari prado', 'Mariana Prado', 'Mara Prado'],
+  ['the nearer of two sound-alikes is first', 'tiago prado', 'Tyago Prado', 'Thiaggo Prado'],
+  ['another vowel is likelier than another consonant', 'gerson prado', 'Girson Prado', 'Derson Prado'],
+  ['a last "a" tells names apart', 'renato prado', 'Rinato Prado', 'Renata Prado'],
+  ['a slip beats a name two changes away', 'osvaldo prado', 'Osvaldi Prado', 'Orivaldo Prado'],
+])('%s', (_, query, first, second) => {
+  expect(names(benchOf(second, first, 'Otto Prado'), { query })).toEqual([first, second]);
+});
+
+test('a loose guess needs the rest of the name, and is not made once the name is found', () => {
+  const bench = benchOf('Orivaldo Prado', 'Orivaldo Reis');
+  expect(names(bench, { query: 'osvaldo' })).toEqual([]);
+  expect(names(bench, { query: 'osvaldo prado' })).toEqual(['Orivaldo Prado']);
+  bench.add('Osvaldo Prado');
+  expect(names(bench, { query: 'osvaldo prado' })).toEqual(['Osvaldo Prado']);
 });
 
 test('"acm" lists only the guest from Acme', () => {

@@ -18,7 +18,7 @@ export interface GuestSearch extends GuestFilter {
   query?: string;
 }
 
-/** Why rows are listed, in the order they come in. `all` is the only section when there is no query. */
+/** Why rows are listed. `name` and `similar` may each come twice. `all` is the only section when there is no query. */
 export type SearchSection = 'all' | 'name' | 'similar' | 'field' | 'staff';
 
 /** From `start` up to, but not including, `end`. */

@@ -4,30 +4,35 @@ import { scoreOf, type Scores } from './scores';
 import { Fit, type Term } from './terms';
 import { Place, PLACE_BITS, type IndexedName, type WordIndex } from './word-index';
 
-/** By `Fit`: how unlikely it is that the typed word meant this one. */
-const COSTS = [0, 0, 2, 7, 2, 3, 4, 6, 7];
-const COST_STEP = 8;
-const TIER_SPAN = 300;
+export const DOUBT_COST = 8;
+const FIT_SPAN = 300;
 /** A name's first word is nearly always said, and its last word usually is. */
 const Shape = { companion: 1, wordsLeftOver: 2, outOfOrder: 2, lastUnsaid: 6, firstUnsaid: 10 } as const;
-const SPREAD_OVER_PARTY = scoreOf('similar', 12 * COST_STEP);
+/** A companion who is listed by a first name alone, sought with the party's surname, beats every guess. */
+export const BY_PARTYS_SURNAME = scoreOf('similar', 0);
+const SPREAD_OVER_PARTY = scoreOf('similar', 96);
 
-function nameScore(worstFit: number, cost: number, shape: number, doubt: number): number {
-  if (worstFit > Fit.inside || doubt > 0) return scoreOf('similar', (cost + doubt) * COST_STEP + shape);
-  return scoreOf('name', (worstFit - Fit.whole) * TIER_SPAN + Math.min(cost * COST_STEP + shape, TIER_SPAN - 1));
+/** `isPart`: a word that was typed to its end is only a part of the name's word, as "luci" is in "luci silva" of Luciana. */
+function nameScore(worstFit: number, cost: number, doubt: number, isPart: boolean): number {
+  if (worstFit <= Fit.inside && doubt === 0) {
+    return scoreOf(isPart ? 'partOfName' : 'name', (worstFit - Fit.whole) * FIT_SPAN + Math.min(cost, FIT_SPAN - 1));
+  }
+  const soundsTheSame = worstFit <= Fit.sound && doubt <= 1 && !isPart;
+  return scoreOf(soundsTheSame ? 'sameSound' : 'similar', cost + doubt * DOUBT_COST);
 }
 
 /** Gives each term the word that it fits best among those left. False if one goes without. */
 export function chooseWords(terms: readonly Term[], words: readonly NameWord[], chosen: number[]): boolean {
   for (let t = 0; t < terms.length; t++) {
-    const { fits } = terms[t] as Term;
+    const { fits, costs } = terms[t] as Term;
     let best = -1;
     let bestCost = Infinity;
     for (let w = 0; w < words.length; w++) {
-      const fit = fits[(words[w] as NameWord).id];
+      const { id } = words[w] as NameWord;
+      const fit = fits[id];
       if (!fit) continue;
       // A lone word inside a name is a name match, so it must not give way to a similar word.
-      const cost = terms.length === 1 ? fit : (COSTS[fit] as number) * COST_STEP + fit;
+      const cost = terms.length === 1 ? fit : (costs[id] as number) + fit;
       if (cost < bestCost && (t === 0 || chosen.lastIndexOf(w, t - 1) < 0)) {
         best = w;
         bestCost = cost;
@@ -43,19 +48,23 @@ export function chooseWords(terms: readonly Term[], words: readonly NameWord[], 
 export function scoreName({ terms, places, text, doubt }: Reading, name: IndexedName, chosen: number[]): number {
   const { words, spots } = name;
   let shape = name.isCompanion ? Shape.companion : 0;
-  let score = 0;
   if (chooseWords(terms, words, chosen)) {
     const last = spots[spots.length - 1] as number;
     let worst = 0;
     let cost = 0;
+    let isPart = false;
     let earliest = 0;
     let firstSpot = last;
     let lastSpot = 0;
     for (let t = 0; t < terms.length; t++) {
       const w = chosen[t] as number;
-      const fit = (terms[t] as Term).fits[(words[w] as NameWord).id] as number;
+      const { fits, costs } = terms[t] as Term;
+      const { id } = words[w] as NameWord;
+      // Beside other words, a bit from inside a word makes the name only similar: "ane silva" is hardly Eliane Silva.
+      const fit = fits[id] === Fit.inside && terms.length > 1 ? Fit.faint : (fits[id] as number);
       const spot = spots[w] as number;
-      cost += COSTS[fit] as number;
+      cost += costs[id] as number;
+      if (fit === Fit.inside || (fit === Fit.start && (places[t] as number) < terms.length - 1)) isPart = true;
       if (fit > worst) worst = fit;
       if (spot > lastSpot) lastSpot = spot;
       if (spot <= firstSpot) {
@@ -67,11 +76,9 @@ export function scoreName({ terms, places, text, doubt }: Reading, name: Indexed
     if (terms.length <= last) shape += Shape.wordsLeftOver;
     if (terms.length > 1 && lastSpot < last) shape += Shape.lastUnsaid;
     if (places[earliest] !== 0) shape += Shape.outOfOrder;
-    if (worst < Fit.inside || terms.length === 1) return nameScore(worst, cost, shape, doubt);
-    // Bits from inside several words make a name match only when they stand together, as typed.
-    score = nameScore(Fit.faint, cost, shape, doubt);
+    return nameScore(worst, cost + shape, doubt, isPart);
   }
-  return doubt === 0 && name.text.includes(text) ? nameScore(Fit.inside, 0, shape, 0) : score;
+  return doubt === 0 && name.text.includes(text) ? nameScore(Fit.inside, shape, 0, true) : 0;
 }
 
 /** Whether each term starts a word of its own somewhere in the party: Lia, listed with Paulo Reis, is "lia reis". */
@@ -94,12 +101,14 @@ export function matchNames(index: WordIndex, reading: Reading, scores: Scores): 
       if (score) scores.offer(slot, score);
     }
     if (scores.bySlot[slot] || names.length === 1 || reading.doubt > 0) continue;
-    if (isSpreadOver(reading, names)) scores.offer(slot, SPREAD_OVER_PARTY);
+    if (!isSpreadOver(reading, names)) continue;
+    const hasFirstName = names.some(({ text }) => reading.text.startsWith(`${text} `));
+    scores.offer(slot, hasFirstName ? BY_PARTYS_SURNAME : SPREAD_OVER_PARTY);
   }
 }
 
 /** Scores as `scoreName` would, from the mentions alone, since two letters can match half of the list. */
-function matchOneWord({ words, fits }: Term, doubt: number, scores: Scores): void {
+function matchOneWord({ words, fits, costs }: Term, doubt: number, scores: Scores): void {
   const placeMask = (1 << PLACE_BITS) - 1;
   const shapes = Array.from(
     { length: placeMask + 1 },
@@ -108,18 +117,18 @@ function matchOneWord({ words, fits }: Term, doubt: number, scores: Scores): voi
       (place & Place.oneOfSeveral ? Shape.wordsLeftOver : 0) +
       (place & Place.notFirst ? Shape.firstUnsaid : 0),
   );
-  const scoresByFit = COSTS.map((cost, fit) => shapes.map((shape) => nameScore(fit, cost, shape, doubt)));
   for (const { id, holders } of words) {
-    const byPlace = scoresByFit[fits[id] as number] as number[];
+    const fit = fits[id] as number;
+    const score = nameScore(fit, costs[id] as number, doubt, fit === Fit.inside);
     for (let h = 0; h < holders.length; h++) {
       const mention = holders[h] as number;
-      scores.offer(mention >> PLACE_BITS, byPlace[mention & placeMask] as number);
+      scores.offer(mention >> PLACE_BITS, score + (shapes[mention & placeMask] as number));
     }
   }
 }
 
 /** The parties in which every term fits some word. */
-function slotsWithAll(terms: readonly Term[], size: number): number[] {
+export function slotsWithAll(terms: readonly Term[], size: number): number[] {
   const slots: number[] = [];
   if (terms.some(({ words }) => words.length === 0)) return slots;
   const met = new Uint8Array(size);

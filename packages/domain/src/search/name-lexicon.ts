@@ -10,6 +10,8 @@ export type NameWord = Word<number>;
 export class NameLexicon {
   readonly spellings = new Lexicon<number>();
   readonly sounds = new Lexicon<NameWord>();
+  /** By word id. */
+  readonly usualSounds: string[] = [];
   /** By the sound of the given name. */
   readonly nicknames = new Map<string, NameWord[]>();
   /** Names repeat their words, so each is folded once. */
@@ -37,6 +39,7 @@ export class NameLexicon {
     if (known) return known;
     const word = this.spellings.intern(text);
     const sounds = soundsOf(text);
+    this.usualSounds[word.id] = sounds[0] ?? '';
     this.addSounds(word, sounds);
     for (const given of givenNamesOf(text, sounds[0] ?? '')) {
       this.nicknames.set(given, [...(this.nicknames.get(given) ?? []), word]);

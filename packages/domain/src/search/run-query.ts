@@ -1,8 +1,9 @@
 import type { Setup } from '../model/setup';
+import { looseReadings } from './loose-readings';
 import { matchFields, matchNumbers, matchPunctuation, matchStaff, staffMatching } from './match-details';
 import { matchNames } from './match-names';
 import { QueryReader, type Reading } from './readings';
-import { Scores } from './scores';
+import { scoreOf, Scores } from './scores';
 import type { WordIndex } from './word-index';
 
 /** What a query found, and what is needed to say afterwards why a row is there. */
@@ -32,6 +33,8 @@ export function runQuery(index: WordIndex, query: string, setup: Setup): Finding
     matchFields(index, reader, setup, scores);
     matchNumbers(index, query, scores);
     if (scores.slots.length === 0) tryReadings(reader.shorterReadings());
+    const [typed] = readings;
+    if (typed && scores.best >= scoreOf('sameSound', 0)) tryReadings(looseReadings(index, typed));
   }
   const staffIds = staffMatching(setup, query, words);
   matchStaff(index, staffIds, scores);
