@@ -1,7 +1,11 @@
 import {
   bands,
+  everyoneIn,
+  findOccasion,
   formatPhone,
+  occasionIdOf,
   presenceOf,
+  withEachLog,
   type EventList,
   type HistoryEntry,
   type Language,
@@ -49,7 +53,7 @@ export class Wording {
 
   of(entry: HistoryEntry): Description {
     const { t } = this;
-    if (entry.type === 'operation') return { details: [], ...this.operation(entry) };
+    if (entry.type === 'operation') return this.atOccasion(entry.operation, { details: [], ...this.operation(entry) });
     const { fileName: file, tally, undoneAt } = entry;
     const { added, updated, deleted } = tally;
     return {
@@ -57,6 +61,15 @@ export class Wording {
       mark: undoneAt === undefined ? undefined : t('mark.undone'),
       details: this.settings({ added, updated: updated || undefined, deleted: deleted || undefined, undoneAt }),
     };
+  }
+
+  private atOccasion(operation: Operation, description: Description): Description {
+    const name = this.occasion(occasionIdOf(operation));
+    return name ? { ...description, headline: `${description.headline} · ${name}` } : description;
+  }
+
+  private occasion(occasionId: string | undefined): string | undefined {
+    return findOccasion(this.list.setup, occasionId)?.name;
   }
 
   private operation({ operation, personIds, replaced }: OperationEntry): Partial<Description> & { headline: string } {
@@ -113,6 +126,20 @@ export class Wording {
       case 'statement.close':
       case 'statement.reopen':
         return { headline: t(operation.kind === 'statement.close' ? 'did.closeStatement' : 'did.reopenStatement') };
+      case 'occasion.add': {
+        const { name: occasion, startsAt, venue } = operation.occasion;
+        return { headline: t('did.addOccasion', { occasion }), details: this.settings({ startsAt, venue }) };
+      }
+      case 'occasion.edit': {
+        const occasion = this.occasion(operation.occasionId);
+        return { headline: t('did.editOccasion', { occasion }), details: this.settings(operation.changes) };
+      }
+      case 'occasion.delete':
+        return { headline: t('did.deleteOccasion', { occasion: this.occasion(operation.occasionId) }) };
+      case 'occasion.restore':
+        return { headline: t('did.restoreOccasion', { occasion: this.occasion(operation.occasionId) }) };
+      case 'occasion.invite':
+        return { headline: t(operation.invited ? 'did.invite' : 'did.uninvite', { who }) };
       case 'field.delete':
         return { headline: t('did.deleteField') };
       case 'tables.edit':
@@ -128,7 +155,10 @@ export class Wording {
     const party = this.list.partyOf(personId);
     // Splitting a disputed seat moves its entries to another of the party.
     const holder =
-      party && [party, ...party.companions].find(({ entries }) => entries.some(({ id }) => id === deviceOpId));
+      party &&
+      everyoneIn(party)
+        .flatMap(withEachLog)
+        .find(({ entries }) => entries.some(({ id }) => id === deviceOpId));
     const entries = holder?.entries ?? [];
     const entry = entries.find(({ id }) => id === deviceOpId);
     if (action === 'undo') {
@@ -169,7 +199,7 @@ export class Wording {
   private value(field: string, value: unknown): string {
     const { t, words, language } = this;
     const { country, timeZone } = this.list.setup;
-    if (field === 'vip' || typeof value === 'boolean') return t(value ? 'yes' : 'no');
+    if (field === 'vip' || field === 'waiting' || typeof value === 'boolean') return t(value ? 'yes' : 'no');
     if (Array.isArray(value)) return value.join(', ') || t('blank');
     if (typeof value === 'number') {
       if (!field.endsWith('At')) return value.toLocaleString(language);

@@ -1,4 +1,11 @@
-import { everyoneIn, peopleNamedBy, type EventList, type Operation } from '@guestlist/domain';
+import {
+  everyoneIn,
+  findOccasion,
+  peopleNamedBy,
+  withEachLog,
+  type EventList,
+  type Operation,
+} from '@guestlist/domain';
 import type { OutboxItem } from './outbox';
 
 function peopleAddedBy(operation: Operation): readonly string[] {
@@ -10,7 +17,11 @@ function peopleAddedBy(operation: Operation): readonly string[] {
 /** The door time that the list has for a check-in, check-out or undo. */
 export function doorTimeIn(list: EventList, operation: Operation): number | undefined {
   const party = operation.kind === 'attendance' ? list.partyOf(operation.personId) : undefined;
-  const entries = party ? everyoneIn(party).flatMap((person) => person.entries) : [];
+  const entries = party
+    ? everyoneIn(party)
+        .flatMap(withEachLog)
+        .flatMap((person) => person.entries)
+    : [];
   return entries.find(({ id }) => id === operation.deviceOpId)?.at;
 }
 
@@ -18,6 +29,7 @@ export function doorTimeIn(list: EventList, operation: Operation): number | unde
 export function isMissingFrom(list: EventList, operation: Operation): boolean {
   if (operation.kind === 'attendance') return doorTimeIn(list, operation) === undefined;
   if (operation.kind === 'people.merge') return list.person(operation.keptId) !== list.person(operation.mergedId);
+  if (operation.kind === 'occasion.add') return !findOccasion(list.setup, operation.occasion.id);
   return peopleAddedBy(operation).some((id) => !list.partyOf(id));
 }
 

@@ -6,6 +6,9 @@ import { idSchema, isoInstantSchema } from '../model/values';
 import { outcomeSchema } from '../operations/outcome';
 import { endpoint } from './endpoint';
 
+/** Left out, it is the main occasion. */
+export const occasionQuery = { occasion: v.optional(idSchema) };
+
 export const pullChanges = endpoint({
   method: 'GET',
   path: '/events/:eventId/guests',
@@ -37,6 +40,7 @@ export const postAttendance = endpoint({
     deviceOpId: idSchema,
     at: v.nullish(isoInstantSchema),
     undoes: v.optional(idSchema),
+    occasionId: v.optional(idSchema),
   }),
   response: v.object({ version: v.number() }),
 });
@@ -44,8 +48,9 @@ export const postAttendance = endpoint({
 export const listAttendance = endpoint({
   method: 'GET',
   path: '/events/:eventId/attendance',
-  summary: 'The whole attendance log, oldest first',
+  summary: "An occasion's whole attendance log, oldest first",
   access: doorStaff,
+  query: v.object(occasionQuery),
   response: v.object({
     entries: v.array(
       v.object({
@@ -65,7 +70,8 @@ export const listAttendance = endpoint({
 export const readCounts = endpoint({
   method: 'GET',
   path: '/events/:eventId/counts',
-  summary: "The event's counters",
+  summary: "An occasion's counters",
   access: doorStaff,
+  query: v.object(occasionQuery),
   response: countsSchema,
 });

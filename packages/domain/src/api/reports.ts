@@ -4,6 +4,7 @@ import { idSchema } from '../model/values';
 import { caveatSchema } from '../report/caveats';
 import { reportSchema } from '../report/report';
 import { endpoint } from './endpoint';
+import { occasionQuery } from './list';
 
 export const documentNames = ['report', 'statement', 'caterer-sheet', 'door-list', 'table-list'] as const;
 export type DocumentName = (typeof documentNames)[number];
@@ -19,6 +20,7 @@ export const readReport = endpoint({
   path: '/events/:eventId/report',
   summary: "The event's figures, who served each person, the log and the caterer's statement",
   access: producers,
+  query: v.object(occasionQuery),
   response: v.object({ ...reportSchema.entries, provisional: v.boolean(), caveats: v.array(caveatSchema) }),
 });
 
@@ -29,6 +31,7 @@ export const downloadDocument = endpoint({
   access: producers,
   query: v.object({
     name: v.picklist(documentNames),
+    ...occasionQuery,
     format: v.optional(v.picklist(documentFormats), 'pdf'),
     /** For the caterer's sheet: ids of the custom fields to show by table, with commas between. */
     fields: v.pipe(

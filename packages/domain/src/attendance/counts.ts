@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 import type { ListIndex } from '../list/event-list';
-import { listedIn, type Party } from '../model/party';
+import type { Party } from '../model/party';
+import { hasDeclined } from '../model/rsvp';
+import { countedIn, isWalkIn } from './invitation';
 import { presenceOf } from './presence';
+import { noSideCounts, sideCountsAfter, withSideCountsOf, type SideCounts } from './side-counts';
 
-/** People, guests and companions alike, without the deleted. `present + left + notArrived = total`. */
+/** People, guests and companions alike, without the deleted and the uninvited. `present + left + notArrived = total`. */
 export const countsSchema = v.object({
   total: v.number(),
   present: v.number(),
@@ -19,14 +22,14 @@ export type Counts = v.InferOutput<typeof countsSchema>;
 export const noCounts: Counts = { total: 0, present: 0, left: 0, notArrived: 0, declined: 0, walkIns: 0, parties: 0 };
 
 function tally(counts: Counts, party: Party, sign: 1 | -1): void {
-  const people = listedIn(party);
+  const people = countedIn(party);
   if (people.length > 0) counts.parties += sign;
   for (const person of people) {
     const { status } = presenceOf(person);
     counts.total += sign;
     counts[status === 'not_arrived' ? 'notArrived' : status] += sign;
-    if (status === 'not_arrived' && person.rsvp === 'declined' && !person.rehearsal) counts.declined += sign;
-    if (person.origin === 'walk_in') counts.walkIns += sign;
+    if (status === 'not_arrived' && hasDeclined(person)) counts.declined += sign;
+    if (isWalkIn(party, person)) counts.walkIns += sign;
   }
 }
 
@@ -37,13 +40,19 @@ export function countsAfter(counts: Counts, before: Party | undefined, after: Pa
   return next;
 }
 
-export function countsIndex(parties: Iterable<Party>): ListIndex & { counts: Counts } {
+export function countsIndex(parties: Iterable<Party>): ListIndex & { counts: Counts; sideCounts: SideCounts } {
   const counts = { ...noCounts };
-  for (const party of parties) tally(counts, party, 1);
+  let sideCounts = noSideCounts;
+  for (const party of parties) {
+    tally(counts, party, 1);
+    sideCounts = withSideCountsOf(sideCounts, party, 1);
+  }
   return {
     counts,
+    sideCounts,
     update(before, after) {
       this.counts = countsAfter(this.counts, before, after);
+      this.sideCounts = sideCountsAfter(this.sideCounts, before, after);
     },
   };
 }

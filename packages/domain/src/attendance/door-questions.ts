@@ -1,5 +1,6 @@
 import type { EventList, ListIndex } from '../list/event-list';
-import { everyoneIn, listedIn, type Entry, type Party, type Person } from '../model/party';
+import { everyoneIn, type Entry, type Party, type Person } from '../model/party';
+import { countedIn } from './invitation';
 import { checkInBefore, disputedEntries } from './presence';
 
 /** Something that happened at the door and that only the producer can rule on. */
@@ -46,7 +47,7 @@ export function doorQuestions(list: EventList): DoorQuestion[] {
 
 /** The party's unused seats that could stand for `seat`. Doors tap the first free one, so they collide with seats to spare. */
 export function freeSeatsLike(seat: Person, party: Party): Person[] {
-  return listedIn(party).filter(
+  return countedIn(party).filter(
     ({ name, entries, band, charge }) =>
       name === undefined && entries.length === 0 && band === seat.band && charge === seat.charge,
   );

@@ -9,12 +9,14 @@ const valueSchema = v.nullable(v.union([v.string(), v.number(), v.boolean()]));
 export const replacedValueSchema = v.object({
   personId: v.string(),
   field: v.string(),
+  /** On a table or a term of the bill: the occasion whose it is, unless that is the main one. */
+  occasionId: v.optional(v.string()),
   from: valueSchema,
   to: valueSchema,
 });
 export type ReplacedValue = v.InferOutput<typeof replacedValueSchema>;
 
-const TRACKED = [...propertyNames, 'deletedAt', 'rehearsal'] as const;
+const TRACKED = [...propertyNames, 'deletedAt', 'rehearsal', 'invited'] as const;
 
 function replacedIn(before: Person & Partial<Party>, after: Person & Partial<Party>): ReplacedValue[] {
   const fieldIds = Object.keys({ ...before.values, ...after.values });

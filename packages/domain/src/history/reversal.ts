@@ -1,6 +1,7 @@
 import type { EventList } from '../list/event-list';
 import type { Person } from '../model/party';
 import { propertyNames } from '../model/properties';
+import { findOccasion, intentsAt, inviteIntents, listAt, occasionIdOf } from '../occasions';
 import { editIntents, restoreIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
 import type { PersonChanges } from '../operations/person-input';
@@ -15,12 +16,14 @@ export interface Reversal {
 }
 
 const PROPERTIES = new Set<string>(propertyNames);
+const REVERSIBLE = new Set<Intent['kind']>(['people.edit', 'people.delete', 'rsvp.record', 'occasion.invite']);
 
 function canPutBack(list: EventList, { personId, field, from, to }: ReplacedValue): boolean {
   const person: Person | undefined = list.person(personId);
   // Someone merged away has no values of their own any more.
   if (person?.id !== personId) return false;
-  if (PROPERTIES.has(field) || field === 'deletedAt') return (Reflect.get(person, field) ?? null) === to;
+  if (PROPERTIES.has(field) || field === 'deletedAt' || field === 'invited')
+    return (Reflect.get(person, field) ?? null) === to;
   const custom = list.setup.fields.find(({ id }) => id === field);
   const takesIt = from === null || custom?.kind !== 'choice' || custom.options.includes(String(from));
   return custom !== undefined && takesIt && (person.values[field] ?? null) === to;
@@ -45,19 +48,23 @@ function editsPuttingBack(values: ReplacedValue[], rehearsed: Set<string>, seenV
   return [...alike.values()].flatMap(({ personIds, changes }) => editIntents(personIds, changes, seenVersion));
 }
 
-/** What takes back an edit or a deletion, without touching anything that was changed after it. */
+/** What takes back an edit, a deletion or an invitation, without touching anything that was changed after it. */
 export function reversalOf(
   list: EventList,
   { operation, replaced }: Pick<OperationEntry, 'operation' | 'replaced'>,
   seenVersion: number,
 ): Reversal {
-  if (operation.kind !== 'people.edit' && operation.kind !== 'people.delete') return { intents: [], kept: 0 };
+  const occasionId = occasionIdOf(operation);
+  const isKnown = occasionId === undefined || findOccasion(list.setup, occasionId) !== undefined;
+  if (!isKnown || !REVERSIBLE.has(operation.kind) || ('rehearsal' in operation && operation.rehearsal))
+    return { intents: [], kept: 0 };
+  const shown = occasionId ? listAt(list, occasionId) : list;
   const rehearsed = new Set(replaced.filter(({ field }) => field === 'rehearsal').map(({ personId }) => personId));
   const values = replaced.filter(({ field }) => field !== 'rehearsal');
-  const returning = values.filter((value) => canPutBack(list, value));
-  const intents =
-    operation.kind === 'people.delete'
-      ? restoreIntents(returning.map(({ personId }) => personId))
-      : editsPuttingBack(returning, rehearsed, seenVersion);
-  return { intents, kept: values.length - returning.length };
+  const returning = values.filter((value) => canPutBack(shown, value));
+  const [personIds, kept] = [returning.map(({ personId }) => personId), values.length - returning.length];
+  if (operation.kind === 'people.delete') return { intents: restoreIntents(personIds), kept };
+  if (operation.kind === 'occasion.invite')
+    return { intents: inviteIntents(occasionId, personIds, !operation.invited), kept };
+  return { intents: intentsAt(occasionId, editsPuttingBack(returning, rehearsed, seenVersion)), kept };
 }

@@ -1,11 +1,18 @@
-import { eventDetailsSchema, type Setup } from '../model/setup';
+import { eventDetailsSchema, type Occasion, type Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
+import { findOccasion, intentsAt, setupAt } from '../occasions';
 import type { Intent } from '../operations/operation';
 import type { ReplacedValue } from './replaced-values';
 
 /** Stands for the person in a replaced value that is the event's own. Its `from` and `to` are JSON. */
 const THE_EVENT = '';
 const DETAILS = [...Object.keys(eventDetailsSchema.entries), 'chargeRule'];
+
+/** Every detail is given, so that as an edit it also clears those that were set since. */
+function detailsOf(occasion: Occasion): Extract<Intent, { kind: 'occasion.edit' }>['changes'] {
+  const { name, startsAt, endsAt = null, venue = null, everyone = false, informationOnly = false } = occasion;
+  return { name, startsAt, endsAt, venue, everyone, informationOnly };
+}
 
 /** The parts of a setup that can each be put back without touching the others, as JSON, by "kind/which". */
 function partsOf(setup: Setup): Map<string, string> {
@@ -15,24 +22,39 @@ function partsOf(setup: Setup): Map<string, string> {
     ...setup.tables.map((table) => [`table/${tableKey(table.label)}`, table] as const),
     ...adjustments.map((adjustment) => [`adjustment/${adjustment.id}`, adjustment] as const),
     ['contract/', contract],
+    ...(setup.occasions ?? []).map(
+      (each) => [`occasion/${each.id}`, each.deleted ? undefined : detailsOf(each)] as const,
+    ),
   ];
   return new Map(parts.flatMap(([name, part]) => (part === undefined ? [] : [[name, JSON.stringify(part)]])));
 }
 
-/** What an operation replaced in the event's details, tables and bill. */
-export function replacedInSetup(before: Setup, after: Setup): ReplacedValue[] {
-  if (before === after) return [];
+function replacedParts(before: Setup, after: Setup): ReplacedValue[] {
   const [earlier, later] = [partsOf(before), partsOf(after)];
   return [...new Set([...earlier.keys(), ...later.keys()])]
     .map((field) => ({ personId: THE_EVENT, field, from: earlier.get(field) ?? null, to: later.get(field) ?? null }))
     .filter(({ from, to }) => from !== to);
 }
 
-/** What puts those values back. One that has changed again is `kept` as it is. */
+/** What an operation replaced in the event's details and occasions, and in the tables and bill of any of them. */
+export function replacedInSetup(before: Setup, after: Setup): ReplacedValue[] {
+  if (before === after) return [];
+  const atOccasions = (after.occasions ?? []).flatMap((occasion) => {
+    const earlier = findOccasion(before, occasion.id);
+    if (!earlier || earlier === occasion) return [];
+    const { tables, billing } = earlier;
+    const replaced = replacedParts(setupAt(after, { ...occasion, tables, billing }), setupAt(after, occasion));
+    return replaced.map((value) => ({ ...value, occasionId: occasion.id }));
+  });
+  return [...replacedParts(before, after), ...atOccasions];
+}
+
+/** What puts one operation's values back. One that has changed again is `kept` as it is. */
 export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]): { intents: Intent[]; kept: number } {
   const own = replaced.filter(({ personId }) => personId === THE_EVENT);
   if (own.length === 0) return { intents: [], kept: 0 };
-  const parts = partsOf(setup);
+  const occasion = findOccasion(setup, own[0]?.occasionId);
+  const parts = partsOf(occasion ? setupAt(setup, occasion) : setup);
   const returning = own.filter(({ field, to }) => (parts.get(field) ?? null) === to);
   const intents: Intent[] = [];
   const changes: Extract<Intent, { kind: 'event.edit' }>['changes'] = {};
@@ -45,11 +67,15 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
     else if (kind === 'table') tables.remove.push(to.label);
     else if (kind === 'adjustment' && from) intents.push({ kind: 'adjustment.add', adjustment: from });
     else if (kind === 'adjustment') intents.push({ kind: 'adjustment.remove', adjustmentId: which });
+    else if (kind === 'occasion' && from && to)
+      intents.push({ kind: 'occasion.edit', occasionId: which, changes: from });
+    else if (kind === 'occasion')
+      intents.push({ kind: from ? 'occasion.restore' : 'occasion.delete', occasionId: which });
     else if (from) intents.push({ kind: 'contract.edit', contract: from });
   }
   // A new start alone would carry the end along with it.
   if (changes.startsAt !== undefined) changes.endsAt ??= setup.endsAt;
   if (Object.keys(changes).length > 0) intents.push({ kind: 'event.edit', changes });
   if (tables.set.length + tables.remove.length > 0) intents.push({ kind: 'tables.edit', ...tables });
-  return { intents, kept: own.length - returning.length };
+  return { intents: intentsAt(own[0]?.occasionId, intents), kept: own.length - returning.length };
 }

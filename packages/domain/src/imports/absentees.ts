@@ -1,5 +1,5 @@
-import { hasAttended } from '../attendance/presence';
 import { everyoneIn, isListed, type Party, type Person } from '../model/party';
+import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { PartyPlan } from './plan-party';
 import type { Absentee } from './preview';
 import { sketchOfKnown, type Known } from './sides';
@@ -14,7 +14,8 @@ export interface Absences {
 export function planAbsences(everyone: Known[], matched: ReadonlySet<Known>, remove: readonly string[] = []): Absences {
   const inFile = new Set([...matched].map(({ person }) => person));
   const asked = new Set(remove);
-  const mayGo = (person: Person): boolean => !inFile.has(person) && !(isListed(person) && hasAttended(person));
+  const mayGo = (person: Person): boolean =>
+    !inFile.has(person) && !(isListed(person) && hasAttendedAnyOccasion(person));
   const byParty = new Map<Party, Absentee[]>();
   const plans = new Map<Party, PartyPlan>();
   for (const known of everyone) {

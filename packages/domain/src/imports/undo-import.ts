@@ -1,5 +1,5 @@
-import { hasAttended } from '../attendance/presence';
 import { findPerson, isListed, listedIn, type Person } from '../model/party';
+import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { ListSource } from '../operations/draft';
 import { inBatches, restoreIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
@@ -19,7 +19,7 @@ export interface Undoing {
 export function undoImportIntents(list: ListSource, records: readonly ImportRecord[], seenVersion: number): Undoing {
   const undoing: Undoing = { intents: [], spared: 0 };
   const added = new Set(records.filter((record) => record.added).map(({ personId }) => personId));
-  const mayGo = (person: Person): boolean => added.has(person.id) && !hasAttended(person) && !person.aliases;
+  const mayGo = (person: Person): boolean => added.has(person.id) && !hasAttendedAnyOccasion(person) && !person.aliases;
   const leaving: string[] = [];
   const returning: string[] = [];
   for (const record of records) {

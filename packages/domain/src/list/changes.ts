@@ -44,6 +44,8 @@ export interface ChangeMessage {
   id: string;
   personId?: string;
   action?: string;
+  /** Missing for the main occasion. */
+  occasionId?: string;
   at: string;
   /** A display name. */
   by: string;

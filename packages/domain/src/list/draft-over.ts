@@ -1,11 +1,13 @@
+import { countsIndex } from '../attendance/counts';
 import { Draft } from '../operations/draft';
 import type { EventList } from './event-list';
-import { countsOf } from './list-counts';
 
 export function draftOver(list: EventList): Draft {
+  const { counts, sideCounts } = list.index(countsIndex);
   return new Draft({
     setup: list.setup,
-    counts: countsOf(list),
+    counts,
+    sideCounts,
     party: (id) => list.party(id),
     partyOf: (id) => list.partyOf(id),
   });

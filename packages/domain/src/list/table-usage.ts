@@ -1,5 +1,7 @@
+import { countedIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
-import { listedIn, type Party } from '../model/party';
+import type { Party } from '../model/party';
+import { hasDeclined } from '../model/rsvp';
 import type { Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import { compareText } from '../text/fold';
@@ -58,10 +60,10 @@ class UsageIndex implements ListIndex {
   }
 
   private tally(party: Party, sign: 1 | -1): void {
-    for (const person of listedIn(party)) {
+    for (const person of countedIn(party)) {
       if (person.table === undefined) continue;
       const arrived = presenceOf(person).status !== 'not_arrived';
-      const expected = arrived || person.rsvp !== 'declined' || person.rehearsal;
+      const expected = arrived || !hasDeclined(person);
       this.add(person.table, { seated: sign, expected: expected ? sign : 0, arrived: arrived ? sign : 0 });
     }
   }

@@ -32,15 +32,32 @@ export const entrySchema = v.object({
 });
 export type Entry = v.InferOutput<typeof entrySchema>;
 
+/** A person's place at one occasion: what they have once for each. The main occasion's is on the person itself. */
+const placeEntries = {
+  /** Set only where it departs from the occasion's default. Read it through `isInvited`. */
+  invited: v.optional(v.boolean()),
+  table: text,
+  rsvp: v.picklist(rsvps),
+  /** `rsvp` came from the local provider, which delivers nothing. Read both through `rsvpOf`. */
+  rehearsal: flag,
+  /** Repeated check-ins of an unnamed seat that the producer ruled to be one person. */
+  settledEntries: v.optional(v.array(v.string())),
+  /** In (`at`, `id`) order. */
+  entries: v.array(entrySchema),
+  /** On a person, it also has the stamps of what they have only once, such as their name. */
+  edits: v.optional(editStampsSchema),
+};
+export const placeSchema = v.partial(v.object(placeEntries));
+export type Place = v.InferOutput<typeof placeSchema>;
+
 /** Each key of a person or a party has its row in `properties.ts`. */
 export const personSchema = v.object({
   id: v.string(),
   /** Missing on an unnamed seat. */
   name: text,
-  table: text,
-  rsvp: v.picklist(rsvps),
-  /** `rsvp` came from the local provider, which delivers nothing. Read both through `rsvpOf`. */
-  rehearsal: flag,
+  ...placeEntries,
+  /** Their places at the other occasions, by occasion id. Read them through `listAt` or `partyAt`. */
+  occasions: v.optional(v.record(v.string(), placeSchema)),
   band: v.picklist(bands),
   /** Set only to override the event's rule for the band: see `chargeOf`. */
   charge: v.optional(v.picklist(charges)),
@@ -59,11 +76,6 @@ export const personSchema = v.object({
   aliases: v.optional(v.array(v.string())),
   /** The names that doors gave this seat while it was unnamed, first one first. Empty if an edit named it once used. */
   doorNames: v.optional(v.array(v.object({ name: v.string(), by: v.string() }))),
-  /** Repeated check-ins of an unnamed seat that the producer ruled to be one person. */
-  settledEntries: v.optional(v.array(v.string())),
-  /** In (`at`, `id`) order. */
-  entries: v.array(entrySchema),
-  edits: v.optional(editStampsSchema),
 });
 export type Person = v.InferOutput<typeof personSchema>;
 
@@ -77,6 +89,8 @@ export const partySchema = v.object({
   label: text,
   group: text,
   vip: flag,
+  /** On the waiting list: invited to nothing yet. Read it through `isInvited`. */
+  waiting: v.optional(v.boolean()),
   companions: v.array(personSchema),
   /** When one of its people was last erased. */
   lastErasureAt: v.optional(v.number()),

@@ -38,6 +38,7 @@ test('every property survives a merge', () => {
       const { merge } = properties[name];
       if (given.length === 0) continue;
       if (merge === 'fill') expect(one[name]).toBe(given[0]);
+      else if (merge === 'both') expect(one[name]).toBe(given[1]);
       else if (merge === 'surer') expect(given).toContain(one[name]);
       else for (const value of given) expect(`${one[name]} ${one.notes}`).toContain(value);
     }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { bands, charges, rsvps, type Party } from './party';
-import { doorStaff, roles, type Author, type Role } from './roles';
+import { doorStaff, listEditors, roles, type Author, type Role } from './roles';
 import { e164Schema, nameSchema, notesSchema, tableSchema } from './values';
 
 /** Stands for a name in every language. It holds no word, so no search or look-alike matches it. */
@@ -18,9 +18,10 @@ export interface Property<Value = unknown> {
   personal: 'no' | 'own' | 'shared';
   /**
    * When two people turn out to be one. `fill`: the kept one's value, or else the other's. `fill-or-note`: the same, and
-   * a second value goes into the notes. `join`: both, a line each. `surer`: the more telling answer.
+   * a second value goes into the notes. `join`: both, a line each. `surer`: the more telling answer. `both`: it
+   * holds only if it held for both, a walk-in aside.
    */
-  merge: 'fill' | 'fill-or-note' | 'join' | 'surer';
+  merge: 'fill' | 'fill-or-note' | 'join' | 'surer' | 'both';
 }
 
 const anyone = [...roles, 'guest'] as const;
@@ -39,6 +40,7 @@ export const properties = {
   label:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'shared', merge: 'fill',         schema: nameSchema },
   group:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: nameSchema },
   vip:          { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: v.literal(true) },
+  waiting:      { of: 'party',  seenBy: roles,     setBy: listEditors, personal: 'no',   merge: 'both',         schema: v.boolean() },
 } as const satisfies { [Name in keyof Party]?: Property<NonNullable<Party[Name]>> };
 
 export type PropertyName = keyof typeof properties;
@@ -57,6 +59,8 @@ export const bookkeeping: { [Key in Exclude<keyof Party, PropertyName>]: Bookkee
   id: { seenBy: roles, erased: 'kept' },
   companions: { seenBy: roles, erased: 'kept' },
   values: { seenBy: roles, erased: () => ({}) },
+  invited: { seenBy: roles, erased: 'kept' },
+  occasions: { seenBy: roles, erased: 'kept' },
   origin: { seenBy: roles, erased: 'kept' },
   createdAt: { seenBy: roles, erased: 'kept' },
   erased: { seenBy: roles, erased: 'kept' },

@@ -20,6 +20,8 @@ export const eventDetailsSchema = v.object({
   startsAt: instantSchema,
   endsAt: instantSchema,
   venue: v.optional(filledTextSchema(200)),
+  /** What the main occasion is called beside the others. Without it, it has the event's name. */
+  mainOccasionName: v.optional(nameSchema),
   timeZone: v.pipe(v.string(), v.maxLength(64), v.check(isTimeZone, 'Unknown time zone')),
   /** Phones without a country code are read as this country's. */
   country: v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{2}$/, 'Expected a two-letter country')),
@@ -50,6 +52,33 @@ export type Field = v.InferOutput<typeof fieldSchema>;
 export const seatingTableSchema = v.object({ label: tableSchema, capacity: v.optional(countSchema) });
 export type SeatingTable = v.InferOutput<typeof seatingTableSchema>;
 
+export const occasionDetailsSchema = v.object({
+  id: idSchema,
+  ...v.pick(eventDetailsSchema, ['name', 'startsAt', 'venue']).entries,
+  endsAt: v.optional(instantSchema),
+  /** It invites the whole list, later additions too. Otherwise it invites the people chosen. */
+  everyone: v.optional(v.boolean()),
+  /** Guests are only told of it. It has no RSVP, tables, attendance or contract. */
+  informationOnly: v.optional(v.boolean()),
+});
+export type OccasionDetails = v.InferOutput<typeof occasionDetailsSchema>;
+
+/** What each occasion has of its own. The main occasion's is on the setup itself. */
+const arrangements = {
+  /** Tables that the producer declared. People may sit at others: see `tablesOf`. */
+  tables: v.array(seatingTableSchema),
+  billing: v.optional(billingSchema),
+  /** The one term of the caterer's contract that receptionists are told. */
+  headsContracted: v.optional(v.number()),
+};
+
+const occasionSchema = v.object({
+  ...occasionDetailsSchema.entries,
+  ...arrangements,
+  deleted: v.optional(v.literal(true)),
+});
+export type Occasion = v.InferOutput<typeof occasionSchema>;
+
 const charge = v.picklist(charges);
 export const chargeRuleSchema = v.object({ adult: charge, teen: charge, child: charge, infant: charge });
 
@@ -58,12 +87,12 @@ export const setupSchema = v.object({
   ...eventDetailsSchema.entries,
   /** In display order. */
   fields: v.array(fieldSchema),
-  /** Tables that the producer declared. People may sit at others: see `tablesOf`. */
-  tables: v.array(seatingTableSchema),
   chargeRule: chargeRuleSchema,
-  billing: v.optional(billingSchema),
-  /** The one term of the caterer's contract that receptionists are told. */
-  headsContracted: v.optional(v.number()),
+  ...arrangements,
+  /** Those beside the main one, deleted ones included. Read them through `occasionsOf`. */
+  occasions: v.optional(v.array(occasionSchema)),
+  /** Never stored: on the setup that `listAt` gives, the occasion that it shows. */
+  occasionId: v.optional(v.string()),
   /** Display names of all who have written to the list, by id. */
   staffNames: v.record(v.string(), v.string()),
   /** Set once everyone's personal data is being erased. The event takes none after that. */
@@ -73,7 +102,7 @@ export const setupSchema = v.object({
 });
 export type Setup = v.InferOutput<typeof setupSchema>;
 
-const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
+export const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
 
 export type NewEvent = Pick<EventDetails, 'name' | 'startsAt'> & Partial<EventDetails>;
 

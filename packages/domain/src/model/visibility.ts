@@ -1,8 +1,10 @@
+import { placeOfPerson, withPlace } from '../occasions/places';
+import { compareText } from '../text/fold';
 import { everyoneIn, isListed, type Party, type Person } from './party';
 import { bookkeeping, properties, type Property } from './properties';
 import type { Viewer } from './roles';
 import { rsvpOf } from './rsvp';
-import { newSetup, type Setup } from './setup';
+import { newSetup, type Occasion, type Setup } from './setup';
 
 /** What a viewer may see of an event. Everything that leaves the server passes through it. */
 export interface Visibility {
@@ -13,14 +15,24 @@ export interface Visibility {
 
 const ROWS: [string, Pick<Property, 'seenBy'>][] = Object.entries({ ...properties, ...bookkeeping });
 
+function occasionForClient(occasion: Occasion): Occasion {
+  const { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, deleted } = occasion;
+  return { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, deleted };
+}
+
 function setupFor({ role }: Viewer, setup: Setup): Setup {
   if (role === 'producer') return setup;
   const fields = setup.fields.filter((field) => !field.private);
-  if (role === 'receptionist') return { ...setup, fields, billing: undefined };
+  if (role === 'receptionist') {
+    const occasions = setup.occasions?.map((occasion) => ({ ...occasion, billing: undefined }));
+    return { ...setup, fields, billing: undefined, occasions };
+  }
   // Named one by one, so that whatever the setup gains later stays hidden from the client.
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
   const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
-  return { ...newSetup(details), fields, tables: setup.tables, reloads: setup.reloads, erasure: setup.erasure };
+  const { mainOccasionName, tables, reloads, erasure } = setup;
+  const occasions = setup.occasions?.map(occasionForClient);
+  return { ...newSetup(details), mainOccasionName, fields, tables, occasions, reloads, erasure };
 }
 
 export function visibilityFor(role: Viewer['role'], whole: Setup): Visibility {
@@ -36,14 +48,22 @@ export function visibilityFor(role: Viewer['role'], whole: Setup): Visibility {
   }
 
   function withSeenKeys<P extends Person>(person: P): P {
-    if (seenKeys.length === ROWS.length) return person;
     const seen: Partial<Person> = { createdBy: '', entries: [] };
     for (const key of seenKeys) if (key in person) Reflect.set(seen, key, Reflect.get(person, key));
     if (!seen.rehearsal) seen.rsvp = rsvpOf(person);
     return seen as P;
   }
 
-  const shown = <P extends Person>(person: P): P => withSeenKeys(withSeenValues(person));
+  function shown<P extends Person>(person: P): P {
+    if (seenKeys.length === ROWS.length) return withSeenValues(person);
+    const { occasions, ...seen } = withSeenKeys(withSeenValues(person));
+    const places = Object.entries(occasions ?? {})
+      .map(([id, place]) => [id, placeOfPerson(withSeenKeys(withPlace(person, place)))] as const)
+      // An empty place, or the order in which places were written, would tell of a check-in.
+      .filter(([, place]) => Object.keys(place).length > 0)
+      .sort(([a], [b]) => compareText(a, b));
+    return (places.length > 0 ? { ...seen, occasions: Object.fromEntries(places) } : seen) as P;
+  }
 
   function forStaff(party: Party): Party {
     return { ...shown(party), companions: party.companions.map(shown) };

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isListed, origins, type Origin } from '../model/party';
+import { isListed, origins, type Origin, type Party } from '../model/party';
 import { roles } from '../model/roles';
 import { idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
@@ -22,7 +22,11 @@ const ORIGINS_BY_ROLE: Record<string, readonly Origin[]> = {
   client: ['client'],
 };
 
-function checkNewPeople(work: Workspace, people: NewPerson[], origin: Origin): Refusal | undefined {
+function checkNewPeople(
+  work: Workspace,
+  people: NewPerson[],
+  { origin, waiting }: Pick<Party, 'origin' | 'waiting'>,
+): Refusal | undefined {
   if (!ORIGINS_BY_ROLE[work.author.role]?.includes(origin)) return { code: 'forbidden' };
   const ids = new Set(people.map(({ id }) => id));
   if (ids.size < people.length || people.some(({ id }) => work.list.partyOf(id))) return { code: 'id_taken' };
@@ -30,7 +34,7 @@ function checkNewPeople(work: Workspace, people: NewPerson[], origin: Origin): R
     const refusal = checkPersonInput(work, person);
     if (refusal) return refusal;
   }
-  return checkRoomFor(work, people.length);
+  return checkRoomFor(work, people.length, waiting ? 0 : people.length);
 }
 
 export const addParty = defineRule(
@@ -41,7 +45,8 @@ export const addParty = defineRule(
     people: ({ party }) => [party.id, ...party.companions.map(({ id }) => id)],
     apply(work, { party, origin }) {
       const refusal =
-        checkCompanionCount(party.companions.length) ?? checkNewPeople(work, [party, ...party.companions], origin);
+        checkCompanionCount(party.companions.length) ??
+        checkNewPeople(work, [party, ...party.companions], { origin, waiting: party.waiting });
       if (refusal) return refusal;
       work.addParty({
         ...createPerson(work, party, origin),
@@ -67,7 +72,8 @@ export const addCompanion = defineRule(
       if (!party) return { code: 'unknown_person' };
       if (work.author.role === 'client' && !isKnownToClient(party)) return { code: 'forbidden' };
       const refusal =
-        checkCompanionCount(party.companions.filter(isListed).length + 1) ?? checkNewPeople(work, [companion], origin);
+        checkCompanionCount(party.companions.filter(isListed).length + 1) ??
+        checkNewPeople(work, [companion], { origin, waiting: party.waiting });
       if (refusal) return refusal;
       if (!isListed(party)) {
         // Someone who walked in is really there, so their party must show again.

@@ -1,6 +1,9 @@
 import { withoutErased } from '../erasure/erase-traces';
 import type { Party } from '../model/party';
 import { clientClosingTime } from '../model/setup';
+import { draftAt } from '../occasions/draft-at';
+import { occasionIdOf } from '../occasions/occasion-intents';
+import { findOccasion } from '../occasions/occasions';
 import type { Draft } from './draft';
 import { ruleOf, type Operation } from './operation';
 import type { Outcome, Refusal } from './outcome';
@@ -8,11 +11,21 @@ import { Workspace, type Circumstances } from './workspace';
 
 export interface Effect {
   outcome: Outcome;
+  /** As they are shown at the operation's occasion. */
   parties: { before: Party | undefined; after: Party | undefined }[];
 }
 
 function refused(refusal: Refusal): Effect {
   return { outcome: { status: 'refused', refusal }, parties: [] };
+}
+
+/** A door that was offline may have checked people in at an occasion that was deleted meanwhile. They must count. */
+function restoreIfAttended(draft: Draft, occasionId: string): void {
+  if (!draft.sideCounts.attended[occasionId]) return;
+  const occasions = draft.setup.occasions?.map((each) =>
+    each.id === occasionId ? { ...each, deleted: undefined } : each,
+  );
+  draft.setup = { ...draft.setup, occasions };
 }
 
 /** The one way a list changes. A device runs it to show a change at once, and the server to decide. */
@@ -26,10 +39,16 @@ export function applyOperation(draft: Draft, operation: Operation, circumstances
   const allowed = withoutErased(draft, operation);
   if (allowed !== operation && !('origin' in operation)) return refused({ code: 'erased' });
 
-  const work = new Workspace(draft, circumstances, Math.min(operation.at, now));
+  const occasionId = occasionIdOf(operation);
+  const occasion = findOccasion(draft.setup, occasionId);
+  if (occasionId && !occasion) return refused({ code: 'unknown_occasion' });
+  if (occasion?.informationOnly && operation.kind !== 'occasion.invite') return refused({ code: 'information_only' });
+
+  const work = new Workspace(occasion ? draftAt(draft, occasion) : draft, circumstances, Math.min(operation.at, now));
   const refusal = rule.apply(work, allowed);
   if (refusal) return refused(refusal);
   const parties = work.keep();
+  if (occasion?.deleted) restoreIfAttended(draft, occasion.id);
   const { setup } = draft;
   if (author.role !== 'guest' && setup.staffNames[author.id] !== author.displayName) {
     draft.setup = { ...setup, staffNames: { ...setup.staffNames, [author.id]: author.displayName } };

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { presenceOf } from '../attendance/presence';
 import { everyoneIn, isListed, listedIn, type Person } from '../model/party';
 import { producers, roles } from '../model/roles';
 import { idSchema } from '../model/values';
+import { standingAtAnyOccasion } from '../occasions/places';
 import { mayChange, personIdsSchema } from './edit-people';
 import { checkRoomFor } from './person-input';
 import { defineRule } from './rule';
@@ -26,7 +26,7 @@ export const deletePeople = defineRule(
         const { party, person } = found;
         for (const leaver of person === party ? listedIn(party) : [person].filter(isListed)) {
           if (!mayChange(work, leaver)) return { code: 'forbidden' };
-          const unseen = presenceOf(leaver).standing.some(({ id, action }) => action === 'in' && !seen.has(id));
+          const unseen = standingAtAnyOccasion(leaver).some(({ id, action }) => action === 'in' && !seen.has(id));
           // The client is not told why, since attendance is not theirs to know.
           if (unseen) return { code: work.author.role === 'client' ? 'forbidden' : 'has_attended' };
           leaver.deletedAt = work.at;

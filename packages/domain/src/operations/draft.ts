@@ -1,4 +1,5 @@
 import { countsAfter, type Counts } from '../attendance/counts';
+import { sideCountsAfter, type SideCounts } from '../attendance/side-counts';
 import { personIdsIn, type Party } from '../model/party';
 import type { Setup } from '../model/setup';
 
@@ -6,14 +7,21 @@ import type { Setup } from '../model/setup';
 export interface ListSource {
   readonly setup: Setup;
   readonly counts: Counts;
+  readonly sideCounts: SideCounts;
   party(partyId: string): Party | undefined;
   partyOf(personId: string): Party | undefined;
 }
 
+export interface WritableList extends ListSource {
+  setup: Setup;
+  put(partyId: string, party: Party | undefined): void;
+}
+
 /** Changes laid over a list without touching it. */
-export class Draft implements ListSource {
+export class Draft implements WritableList {
   setup: Setup;
   counts: Counts;
+  sideCounts: SideCounts;
   /** By party id. Undefined marks a party that was merged away. */
   readonly changed = new Map<string, Party | undefined>();
   private readonly partyIds = new Map<string, string>();
@@ -21,6 +29,7 @@ export class Draft implements ListSource {
   constructor(private readonly base: ListSource) {
     this.setup = base.setup;
     this.counts = base.counts;
+    this.sideCounts = base.sideCounts;
   }
 
   party(partyId: string): Party | undefined {
@@ -33,7 +42,9 @@ export class Draft implements ListSource {
   }
 
   put(partyId: string, party: Party | undefined): void {
-    this.counts = countsAfter(this.counts, this.party(partyId), party);
+    const before = this.party(partyId);
+    this.counts = countsAfter(this.counts, before, party);
+    this.sideCounts = sideCountsAfter(this.sideCounts, before, party);
     this.changed.set(partyId, party);
     for (const personId of party ? personIdsIn(party) : []) this.partyIds.set(personId, partyId);
   }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { limits } from '../model/limits';
-import { rsvps, type Party, type Person } from '../model/party';
+import { listedIn, rsvps, type Party, type Person } from '../model/party';
 import { partyProperties, personProperties } from '../model/properties';
 import { roles } from '../model/roles';
 import { tableLabel } from '../model/tables';
 import { countSchema, idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
-import { checkPersonInput, personChangesSchema, type PersonChanges } from './person-input';
+import { withEachLog } from '../occasions/places';
+import { checkPersonInput, checkRoomFor, personChangesSchema, type PersonChanges } from './person-input';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
@@ -41,9 +42,14 @@ function write({ work, seenVersion }: Edit, person: Person, holder: object, fiel
 }
 
 function applyChanges(edit: Edit, party: Party, person: Person, changes: PersonChanges): void {
-  const tidy = { ...changes, table: changes.table && tableLabel(changes.table) };
+  const tidy = {
+    ...changes,
+    table: changes.table && tableLabel(changes.table),
+    waiting: changes.waiting === false ? null : changes.waiting,
+  };
   // A name does not tell whether two doors used the seat.
-  if (changes.name && person.name === undefined && person.entries.length > 0) person.doorNames ??= [];
+  if (changes.name && person.name === undefined && withEachLog(person).some(({ entries }) => entries.length > 0))
+    person.doorNames ??= [];
   for (const field of personProperties) {
     if (write(edit, person, person, field, tidy[field]) && field === 'rsvp') delete person.rehearsal;
   }
@@ -66,15 +72,18 @@ export const editPeople = defineRule(
       const refusal = checkPersonInput(work, changes);
       if (refusal) return refusal;
       const changesParty = partyProperties.some((field) => changes[field] !== undefined);
+      let invited = 0;
       for (const personId of personIds) {
         const found = work.open(personId);
         if (!found) return { code: 'unknown_person' };
         const { party, person } = found;
         if (!mayChange(work, person) || (changesParty && !mayChange(work, party))) return { code: 'forbidden' };
         if (changes.name === null && person === party) return { code: 'name_required' };
+        const wasWaiting = party.waiting;
         applyChanges({ work, seenVersion }, party, person, changes);
+        if (wasWaiting && !party.waiting) invited += listedIn(party).length;
       }
-      return undefined;
+      return invited > 0 ? checkRoomFor(work, 0, invited) : undefined;
     },
   },
 );

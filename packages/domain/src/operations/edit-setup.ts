@@ -5,6 +5,7 @@ import { chargeRuleSchema, eventDetailsSchema, fieldSchema, seatingTableSchema, 
 import { tableKey, tableLabel } from '../model/tables';
 import { countSchema, idSchema, tableSchema } from '../model/values';
 import { fold } from '../text/fold';
+import { assignChanges } from './assign-changes';
 import type { Refusal } from './outcome';
 import { defineRule } from './rule';
 
@@ -14,6 +15,7 @@ const details = eventDetailsSchema.entries;
 const eventChangesSchema = v.object({
   ...v.partial(eventDetailsSchema).entries,
   venue: v.nullish(details.venue.wrapped),
+  mainOccasionName: v.nullish(details.mainOccasionName.wrapped),
   archivedAt: v.nullish(details.archivedAt.wrapped),
   clientClosesAt: v.nullish(details.clientClosesAt.wrapped),
   clientHeadCap: v.nullish(details.clientHeadCap.wrapped),
@@ -21,13 +23,6 @@ const eventChangesSchema = v.object({
   chargeRule: v.optional(chargeRuleSchema),
 });
 export type EventChanges = v.InferOutput<typeof eventChangesSchema>;
-
-function assignChanges(target: object, changes: object): void {
-  for (const [key, value] of Object.entries(changes)) {
-    if (value === null) Reflect.deleteProperty(target, key);
-    else if (value !== undefined) Reflect.set(target, key, value);
-  }
-}
 
 export const editEvent = defineRule(
   'event.edit',

@@ -28,6 +28,10 @@ const WAYS: Record<Property['merge'], typeof fill> = {
     if (kept[name] !== merged[name]) addLine(kept, 'notes', merged[name]);
   },
   join: (kept, merged, name) => addLine(kept, name, merged[name]),
+  both(kept, merged, name) {
+    if (merged.origin !== 'walk_in' && (kept.origin === 'walk_in' || !merged[name]))
+      Reflect.set(kept, name, merged[name]);
+  },
   surer(kept, merged) {
     if (!isSurer(merged, kept)) return;
     kept.rsvp = rsvpOf(merged);

@@ -9,35 +9,41 @@ import {
   removeAdjustment,
   reopenStatement,
 } from './edit-billing';
+import { addOccasion, deleteOccasion, editOccasion, invite, restoreOccasion } from './edit-occasions';
 import { editPeople, recordRsvp } from './edit-people';
 import { addField, deleteField, editEvent, editField, editTables } from './edit-setup';
 import { mergePeople } from './merge-people';
 import { recordAttendance } from './record-attendance';
-import type { Behaviour } from './rule';
+import { atAnyOccasion, type Behaviour } from './rule';
 import { nameSeat, settleSeat } from './unnamed-seats';
 
 export const rules = [
-  recordAttendance,
-  addParty,
-  addCompanion,
-  editPeople,
-  recordRsvp,
+  atAnyOccasion(recordAttendance),
+  atAnyOccasion(addParty),
+  atAnyOccasion(addCompanion),
+  atAnyOccasion(editPeople),
+  atAnyOccasion(recordRsvp),
   deletePeople,
   restorePeople,
   mergePeople,
   nameSeat,
-  settleSeat,
+  atAnyOccasion(settleSeat),
   editEvent,
   addField,
   editField,
   deleteField,
-  editTables,
-  editContract,
-  addAdjustment,
-  removeAdjustment,
-  closeStatement,
-  reopenStatement,
-  dismissLookAlike,
+  atAnyOccasion(editTables),
+  atAnyOccasion(editContract),
+  atAnyOccasion(addAdjustment),
+  atAnyOccasion(removeAdjustment),
+  atAnyOccasion(closeStatement),
+  atAnyOccasion(reopenStatement),
+  atAnyOccasion(dismissLookAlike),
+  addOccasion,
+  editOccasion,
+  deleteOccasion,
+  restoreOccasion,
+  atAnyOccasion(invite),
 ] as const;
 
 export const operationSchema = v.variant(
@@ -52,7 +58,7 @@ export type Intent = Unstamped<Operation>;
 
 const rulesByKind = new Map<string, Behaviour<never>>(rules.map((rule) => [rule.kind, rule]));
 
-export function ruleOf(operation: Operation): Behaviour<Operation> {
+export function ruleOf(operation: Intent): Behaviour<Operation> {
   return rulesByKind.get(operation.kind) as Behaviour<Operation>;
 }
 

@@ -26,6 +26,10 @@ export const refusalCodes = [
   'seat_already_named',
   'already_settled',
   'nothing_to_undo',
+  'unknown_occasion',
+  'information_only',
+  'occasion_attended',
+  'too_many_occasions',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];
 
@@ -57,5 +61,8 @@ export type Outcome = v.InferOutput<typeof outcomeSchema>;
 
 /** Not a final refusal: after a restore, what the operation names may yet come back from another device's queue. */
 export function mayYetApply(outcome: Outcome): boolean {
-  return outcome.status === 'refused' && ['unknown_person', 'unknown_entry'].includes(outcome.refusal.code);
+  return (
+    outcome.status === 'refused' &&
+    ['unknown_person', 'unknown_entry', 'unknown_occasion'].includes(outcome.refusal.code)
+  );
 }

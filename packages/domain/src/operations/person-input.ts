@@ -83,11 +83,12 @@ export function checkPersonInput(work: Workspace, input: NewPerson | PersonChang
   return undefined;
 }
 
-export function checkRoomFor(work: Workspace, newPeople: number): Refusal | undefined {
-  const total = work.list.counts.total + newPeople;
-  const cap = work.list.setup.clientHeadCap;
-  if (total > limits.peoplePerEvent) return { code: 'too_many_people', limit: limits.peoplePerEvent };
-  if (work.author.role === 'client' && cap !== undefined && total > cap) return { code: 'head_cap', limit: cap };
+/** `invited` is how many more will be invited, since the waiting list takes up none of the client's cap. */
+export function checkRoomFor(work: Workspace, listed: number, invited = listed): Refusal | undefined {
+  const { counts, sideCounts, setup } = work.list;
+  const [limit, cap] = [limits.peoplePerEvent, work.author.role === 'client' ? setup.clientHeadCap : undefined];
+  if (counts.total + sideCounts.uncounted + listed > limit) return { code: 'too_many_people', limit };
+  if (cap !== undefined && invited > 0 && counts.total + invited > cap) return { code: 'head_cap', limit: cap };
   return undefined;
 }
 

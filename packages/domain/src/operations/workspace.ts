@@ -3,7 +3,7 @@ import { findPerson, type Party, type Person } from '../model/party';
 import type { Author } from '../model/roles';
 import { staffName, type Setup } from '../model/setup';
 import { clientVersionAfter } from '../model/visibility';
-import type { Draft, ListSource } from './draft';
+import type { ListSource, WritableList } from './draft';
 import type { Remark } from './outcome';
 
 const immer = new Immer({ autoFreeze: false });
@@ -27,7 +27,7 @@ export class Workspace {
   private openedSetup: Setup | undefined;
 
   constructor(
-    private readonly draft: Draft,
+    private readonly draft: WritableList,
     { author, now, version }: Circumstances,
     /** The operation's door time, capped at `now`. */
     readonly at: number,

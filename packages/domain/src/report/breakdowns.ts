@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { isInvited, isWalkIn } from '../attendance/invitation';
 import { hasAttended, presenceOf } from '../attendance/presence';
-import { isListed, type Person } from '../model/party';
+import { isListed } from '../model/party';
 import { staffName, type Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import type { NamedPerson } from '../search/found-guests';
@@ -11,7 +12,7 @@ import { isAbsent, isNoShow } from './tallies';
 const shareSchema = v.object({
   /** Missing for those with no table, group or value. */
   label: v.optional(v.string()),
-  /** The listed, and the deleted who came. */
+  /** The invited, and all others who came. */
   people: v.number(),
   attended: v.number(),
   walkIns: v.number(),
@@ -57,30 +58,32 @@ function shareOf({ label, items }: { label?: string; items: NamedPerson[] }, tot
     label,
     people: items.length,
     attended: came.length,
-    walkIns: came.filter(({ person }) => person.origin === 'walk_in').length,
-    noShows: totals.noShows && items.filter(({ person }) => isNoShow(person)).length,
-    absent: totals.absent && items.filter(({ person }) => isAbsent(person)).length,
+    walkIns: came.filter(({ party, person }) => isWalkIn(party, person)).length,
+    noShows: totals.noShows && items.filter(({ party, person }) => isNoShow(party, person)).length,
+    absent: totals.absent && items.filter(({ party, person }) => isAbsent(party, person)).length,
   };
 }
 
-function staffShares(people: readonly Person[], setup: Setup): Breakdowns['byStaff'] {
+function staffShares(people: readonly NamedPerson[], setup: Setup): Breakdowns['byStaff'] {
   const shares = new Map<string, Breakdowns['byStaff'][number]>();
   function credit(userId: string, work: 'served' | 'registered'): void {
     const share = shares.get(userId) ?? { name: staffName(setup, userId), served: 0, registered: 0 };
     share[work] += 1;
     shares.set(userId, share);
   }
-  for (const person of people) {
+  for (const { party, person } of people) {
     const [arrival] = presenceOf(person).standing;
     if (!arrival) continue;
     credit(arrival.by, 'served');
-    if (person.origin === 'walk_in') credit(person.createdBy, 'registered');
+    if (isWalkIn(party, person)) credit(person.createdBy, 'registered');
   }
   return [...shares.values()].sort((a, b) => b.served - a.served || compareText(fold(a.name), fold(b.name)));
 }
 
 export function breakdownsOf(everyone: readonly NamedPerson[], setup: Setup, totals: Totals): Breakdowns {
-  const counted = everyone.filter(({ person }) => isListed(person) || hasAttended(person));
+  const counted = everyone.filter(
+    ({ party, person }) => (isListed(person) && isInvited(party, person)) || hasAttended(person),
+  );
   const choiceFields = setup.fields.filter(({ kind }) => kind === 'choice');
   const sharesBy = (labelOf: (item: NamedPerson) => string | undefined, keyOf?: (label: string) => string): Share[] =>
     groupedBy(counted, labelOf, keyOf).map((group) => shareOf(group, totals));
@@ -93,9 +96,6 @@ export function breakdownsOf(everyone: readonly NamedPerson[], setup: Setup, tot
       private: field.private ?? false,
       shares: sharesBy(({ person }) => person.values[field.id]),
     })),
-    byStaff: staffShares(
-      counted.map(({ person }) => person),
-      setup,
-    ),
+    byStaff: staffShares(counted, setup),
   };
 }

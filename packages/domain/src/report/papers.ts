@@ -1,6 +1,7 @@
+import { countedIn } from '../attendance/invitation';
 import type { EventList } from '../list/event-list';
 import type { PeopleByCharge } from '../model/billing';
-import { listedIn, type Party } from '../model/party';
+import type { Party } from '../model/party';
 import type { Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import { initialOf } from '../text/fold';
@@ -19,7 +20,7 @@ export interface TickLine extends PersonLine {
 
 /** A guest, and under them their whole party, unnamed seats included. */
 export function tickLinesOf(party: Party, setup: Setup): TickLine[] {
-  return listedIn(party).map((person) => ({
+  return countedIn(party).map((person) => ({
     ...personLineOf(party, person, setup),
     ...(person.id === party.id ? { notes: party.notes } : { under: true }),
   }));

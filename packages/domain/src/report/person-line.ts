@@ -1,8 +1,9 @@
 import * as v from 'valibot';
+import { isWalkIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
 import { bands, charges, isListed, origins, rsvps, type Party, type Person } from '../model/party';
+import { rsvpOf } from '../model/rsvp';
 import { chargeOf, staffName, type Setup } from '../model/setup';
-import { rsvpOf } from '../rsvp/stages';
 import { fold } from '../text/fold';
 
 const text = v.optional(v.string());
@@ -45,10 +46,10 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     table: person.table,
     group: party.group,
     vip: party.vip ?? false,
-    rsvp: rsvpOf(person, false),
+    rsvp: rsvpOf(person),
     band: person.band,
     charge: chargeOf(person, setup),
-    origin: person.origin,
+    origin: isWalkIn(party, person) ? 'walk_in' : person.origin,
     deleted: !isListed(person),
     attended: arrival !== undefined,
     arrivedAt: arrival?.paper ? undefined : arrival?.at,

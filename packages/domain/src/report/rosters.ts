@@ -1,3 +1,4 @@
+import { isCounted, isWalkIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
 import type { EventList, IndexBuilder, ListIndex } from '../list/event-list';
 import { everyoneIn, isListed, type Party, type Person } from '../model/party';
@@ -48,14 +49,14 @@ function doorOrder(person: Person): string | undefined {
 export const rosters = {
   /** Oldest first, like the next three. */
   doorArrivals: roster((_, person) => doorOrder(person)),
-  walkIns: roster((_, person) => (person.origin === 'walk_in' ? arrivalOrder(person) : undefined)),
+  walkIns: roster((party, person) => (isWalkIn(party, person) ? arrivalOrder(person) : undefined)),
   deletedButBilled: roster((_, person) => (isListed(person) ? undefined : arrivalOrder(person))),
   /** Arrivals that the producer is told of. */
-  notable: roster((party, person) => (party.vip || person.origin === 'walk_in' ? doorOrder(person) : undefined)),
+  notable: roster((party, person) => (party.vip || isWalkIn(party, person) ? doorOrder(person) : undefined)),
   /** A to Z, like the next two. */
-  absent: roster((party, person) => (isAbsent(person) ? nameOrder(party, person) : undefined)),
-  noShows: roster((party, person) => (isNoShow(person) ? nameOrder(party, person) : undefined)),
-  listed: roster((party, person) => (isListed(person) ? nameOrder(party, person) : undefined)),
+  absent: roster((party, person) => (isAbsent(party, person) ? nameOrder(party, person) : undefined)),
+  noShows: roster((party, person) => (isNoShow(party, person) ? nameOrder(party, person) : undefined)),
+  listed: roster((party, person) => (isCounted(party, person) ? nameOrder(party, person) : undefined)),
 };
 
 /** A roster's people, or a slice of them. A negative `start` counts from the end. */

@@ -1,8 +1,9 @@
+import { isInvited, isWalkIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
 import type { EventList, ListIndex } from '../list/event-list';
 import type { PeopleByCharge } from '../model/billing';
 import { bands, charges, everyoneIn, isListed, type Band, type Charge, type Party, type Person } from '../model/party';
-import { rsvpOf } from '../rsvp/stages';
+import { rsvpOf } from '../model/rsvp';
 
 export const QUARTER_MS = 15 * 60_000;
 
@@ -31,12 +32,17 @@ interface TalliesIndex extends ListIndex {
   quarters: Map<number, number>;
 }
 
-export function isAbsent(person: Person): boolean {
-  return isListed(person) && person.origin !== 'walk_in' && presenceOf(person).status === 'not_arrived';
+export function isAbsent(party: Party, person: Person): boolean {
+  return (
+    isListed(person) &&
+    isInvited(party, person) &&
+    person.origin !== 'walk_in' &&
+    presenceOf(person).status === 'not_arrived'
+  );
 }
 
-export function isNoShow(person: Person): boolean {
-  return rsvpOf(person, false) === 'confirmed' && isAbsent(person);
+export function isNoShow(party: Party, person: Person): boolean {
+  return rsvpOf(person) === 'confirmed' && isAbsent(party, person);
 }
 
 function addTo<Key>(counts: Map<Key, number>, key: Key, change: number): void {
@@ -59,9 +65,10 @@ export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
   const billed = new Map<Band | Charge, number>();
   const quarters = new Map<number, number>();
   function count(party: Party | undefined, sign: 1 | -1): void {
-    for (const person of party ? everyoneIn(party) : []) {
-      const answer = rsvpOf(person, false);
-      if (isAbsent(person)) {
+    if (!party) return;
+    for (const person of everyoneIn(party)) {
+      const answer = rsvpOf(person);
+      if (isAbsent(party, person)) {
         tallies.absent += sign;
         if (answer === 'confirmed') tallies.noShows += sign;
         if (answer === 'declined') tallies.absentAfterDeclining += sign;
@@ -69,7 +76,7 @@ export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
       const [arrival] = presenceOf(person).standing;
       if (!arrival) continue;
       tallies.attended += sign;
-      if (person.origin === 'walk_in') tallies.walkIns += sign;
+      if (isWalkIn(party, person)) tallies.walkIns += sign;
       if (!isListed(person)) tallies.deleted += sign;
       if (answer === 'declined') tallies.cameAfterDeclining += sign;
       addTo(billed, person.charge ?? person.band, sign);

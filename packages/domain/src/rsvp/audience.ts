@@ -1,5 +1,6 @@
 import type { Party } from '../model/party';
-import { hasSomeoneToAsk, invitedIn, isDue, rsvpOf, type MessageKind } from './stages';
+import { rsvpOf } from '../model/rsvp';
+import { hasSomeoneToAsk, invitedIn, isDue, type MessageKind } from './stages';
 
 /** Nobody hears from us twice in this time, unless someone in their party is pending again. */
 const REST_MS = 20 * 60 * 60_000;

@@ -1,5 +1,6 @@
 import type { Party, Person } from '../model/party';
-import { invitedIn, isAnswer, rsvpOf, type Answer } from './stages';
+import { rsvpOf } from '../model/rsvp';
+import { invitedIn, isAnswer, type Answer } from './stages';
 
 export interface PartyAnswer {
   /** Those to record the answer for. */

@@ -1,6 +1,7 @@
 import type { EventList, ListIndex } from '../list/event-list';
 import type { Party, Rsvp } from '../model/party';
-import { invitedIn, rsvpOf } from './stages';
+import { rehearsedRsvpOf, rsvpOf } from '../model/rsvp';
+import { invitedIn } from './stages';
 
 export type RsvpCounts = Record<Rsvp, { parties: number; people: number }>;
 
@@ -33,7 +34,7 @@ function talliesIndex(parties: Iterable<Party>): ListIndex & { tallies: RsvpTall
     const states = (rehearsing: boolean): Rsvp[] => people.map((person) => rsvpOf(person, rehearsing));
     tally(tallies.real, states(false), sign);
     tally(tallies.rehearsed, states(true), sign);
-    tallies.peopleInRehearsal += sign * people.filter(({ rehearsal }) => rehearsal).length;
+    tallies.peopleInRehearsal += sign * people.filter(rehearsedRsvpOf).length;
   }
   for (const party of parties) count(party, 1);
   return {

@@ -1,6 +1,8 @@
+import { isInvited } from '../attendance/invitation';
 import { limits } from '../model/limits';
 import { isListed, listedIn, type Party, type Person, type Rsvp } from '../model/party';
 import type { Author } from '../model/roles';
+import { rehearsedRsvpOf, rsvpOf } from '../model/rsvp';
 import type { Field, Setup } from '../model/setup';
 import type { Intent } from '../operations/operation';
 
@@ -14,14 +16,11 @@ export type MessageKind = (typeof messageKinds)[number];
 export const guestAuthor: Author = { id: 'guest', displayName: '', role: 'guest' };
 export const senderAuthor: Author = { id: 'rsvp', displayName: '', role: 'guest' };
 
-/** Walk-ins were never invited, and have no part in the RSVP. */
+/** Walk-ins and the waiting list have no part in the RSVP. */
 export function invitedIn(party: Party): Person[] {
-  return isListed(party) ? listedIn(party).filter(({ origin }) => origin !== 'walk_in') : [];
-}
-
-/** What a rehearsal set counts only within the rehearsal. */
-export function rsvpOf(person: Person, rehearsing: boolean): Rsvp {
-  return person.rehearsal && !rehearsing ? 'none' : person.rsvp;
+  return isListed(party)
+    ? listedIn(party).filter((person) => isInvited(party, person) && person.origin !== 'walk_in')
+    : [];
 }
 
 export function isAnswer(rsvp: Rsvp): rsvp is Answer {
@@ -48,7 +47,7 @@ function answeredBeforePhoneChanged(party: Party): boolean {
 export function isDue(party: Party, kind: MessageKind, rehearsing: boolean): boolean {
   if (kind === 'invitation')
     return hasSomeoneToAsk(party, rehearsing) || (!rehearsing && answeredBeforePhoneChanged(party));
-  return invitedIn(party).some((person) => person.rsvp === 'sent' && (person.rehearsal ?? false) === rehearsing);
+  return invitedIn(party).some((person) => (rehearsing ? rehearsedRsvpOf(person) : rsvpOf(person)) === 'sent');
 }
 
 export function rsvpClosingTime(setup: Setup): number {

@@ -1,7 +1,7 @@
 import { presenceOf, type Status } from '../attendance/presence';
 import { listedIn, type Party, type Person, type Rsvp } from '../model/party';
+import { rsvpOf } from '../model/rsvp';
 import { tableKey } from '../model/tables';
-import { rsvpOf } from '../rsvp/stages';
 import { LETTERS, type Listing } from './directory';
 import type { GuestFilter } from './found-guests';
 

@@ -30,6 +30,10 @@ export const refusals = defineTexts(
       same_person: 'These are already one person.',
       seat_already_named: 'This seat was already given another name.',
       nothing_to_undo: 'There is nothing to undo for this person.',
+      unknown_occasion: 'This event has no such occasion.',
+      information_only: 'This occasion is for information only. It has no answers, tables or check-in.',
+      occasion_attended: 'People have checked in at this occasion, so it must keep its list.',
+      too_many_occasions: 'An event has at most {{limit, number}} occasions.',
       already_settled: 'This question was already settled.',
     },
     remark: {
@@ -68,6 +72,10 @@ export const refusals = defineTexts(
       same_person: 'Já são a mesma pessoa.',
       seat_already_named: 'Este lugar já recebeu outro nome.',
       nothing_to_undo: 'Não há nada a desfazer para esta pessoa.',
+      unknown_occasion: 'Este evento não tem essa ocasião.',
+      information_only: 'Esta ocasião é apenas informativa. Não tem respostas, mesas nem check-in.',
+      occasion_attended: 'Já houve check-in nesta ocasião, por isso ela precisa manter sua lista.',
+      too_many_occasions: 'Um evento tem no máximo {{limit, number}} ocasiões.',
       already_settled: 'Esta dúvida já foi resolvida.',
     },
     remark: {

@@ -7,6 +7,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   ends_before_start: 400,
   forbidden: 403,
   unknown_person: 404,
+  unknown_occasion: 404,
 };
 
 /** For routes that stand for a single operation. */

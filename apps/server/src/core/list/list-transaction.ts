@@ -2,9 +2,12 @@ import {
   applyOperation,
   Draft,
   mayYetApply,
+  noSideCounts,
   peopleNamedBy,
   personIdsIn,
+  replacedInSetup,
   replacedValues,
+  spanOf,
   withoutErased,
   type Author,
   type Counts,
@@ -14,6 +17,7 @@ import {
   type Refusal,
   type ReplacedValue,
   type Setup,
+  type SideCounts,
 } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { prepared } from '../../base/database/prepared';
@@ -52,13 +56,14 @@ export class ListTransaction {
   private constructor(
     readonly db: Db,
     readonly eventId: string,
-    private readonly head: { version: number; setup: Setup; counts: Counts },
+    private readonly head: { version: number; setup: Setup; counts: Counts & { side?: SideCounts } },
     readonly now: number,
   ) {
     this.version = head.version + 1;
     const partyOf = (personId: string): Party | undefined => this.loaded.get(personId);
     const party = (id: string): Party | undefined => (partyOf(id)?.id === id ? partyOf(id) : undefined);
-    this.draft = new Draft({ setup: head.setup, counts: head.counts, party, partyOf });
+    const { side: sideCounts = noSideCounts, ...counts } = head.counts;
+    this.draft = new Draft({ setup: head.setup, counts, sideCounts, party, partyOf });
   }
 
   static async begin(db: Db, eventId: string, now: () => number): Promise<ListTransaction> {
@@ -107,12 +112,13 @@ export class ListTransaction {
     const newSetup =
       draft.setup === head.setup
         ? sql``
-        : sql`, setup = ${JSON.stringify(draft.setup)}::text::json, setup_version = ${version}, ends_at = ${new Date(draft.setup.endsAt)}`;
+        : sql`, setup = ${JSON.stringify(draft.setup)}::text::json, setup_version = ${version}, ends_at = ${new Date(spanOf(draft.setup).endsAt)}`;
+    const counts = JSON.stringify({ ...draft.counts, side: draft.sideCounts });
     await sql`${prepared}
       with ${storingParties(eventId, version, draft.changed, (id) => this.loaded.get(id)?.id)},
       logged as (${logging}),
       marked as (insert into event_versions values (${eventId}, ${version}, ${newMark()}))
-      update events set version = ${version}, counts = ${JSON.stringify(draft.counts)}::text::json ${newSetup}
+      update events set version = ${version}, counts = ${counts}::text::json ${newSetup}
       where id = ${eventId}`.execute(this.db);
     return true;
   }
@@ -144,9 +150,12 @@ export class ListTransaction {
   }
 
   private decide({ author, operation }: AuthoredOperation): Outcome {
+    const { setup } = this.draft;
     const effect = applyOperation(this.draft, operation, { author, now: this.now, version: this.version });
     const { outcome } = effect;
-    return mayYetApply(outcome) ? outcome : this.record({ author, operation }, outcome, replacedValues(effect));
+    if (mayYetApply(outcome)) return outcome;
+    const replaced = [...replacedValues(effect), ...replacedInSetup(setup, this.draft.setup)];
+    return this.record({ author, operation }, outcome, replaced);
   }
 
   private record({ author, operation }: AuthoredOperation, outcome: Outcome, replaced: ReplacedValue[]): Outcome {

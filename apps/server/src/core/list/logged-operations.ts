@@ -1,4 +1,4 @@
-import { everyoneIn, personIdsIn, type HistoryScope, type Party } from '@guestlist/domain';
+import { everyoneIn, personIdsIn, withEachLog, type HistoryScope, type Party } from '@guestlist/domain';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Db, Tables } from '../../base/database/tables';
 
@@ -27,7 +27,9 @@ export const SCOPES: Record<HistoryScope, RawBuilder<boolean>> = {
 
 /** Attendance is found by the ids that the party holds, so that a check-in pays for no index by person. */
 function operationsOn(eventId: string, party: Party): RawBuilder<unknown> {
-  const entryIds = everyoneIn(party).flatMap(({ entries }) => entries.map(({ id }) => id));
+  const entryIds = everyoneIn(party)
+    .flatMap(withEachLog)
+    .flatMap(({ entries }) => entries.map(({ id }) => id));
   // `offset 0` keeps these as look-ups, where the planner would rather walk the whole event in order.
   return sql`(
     (select * from operations where person_ids && ${personIdsIn(party)}::uuid[] and ${SCOPES.list} offset 0)

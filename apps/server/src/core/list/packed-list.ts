@@ -1,5 +1,6 @@
 import { EventList, type Party, type Setup } from '@guestlist/domain';
 import { pack, unpack, type Packed } from '../../base/workers/packing';
+import { atAskedOccasion } from './asked-occasion';
 import type { ListViews } from './views';
 
 /** An event's whole list, on its way to a worker. */
@@ -9,8 +10,9 @@ export interface PackedList {
   parties: Packed<Party>;
 }
 
-export async function packList(views: ListViews, eventId: string): Promise<PackedList> {
-  const { list, version } = await views.read(eventId);
+export async function packList(views: ListViews, eventId: string, occasionId?: string): Promise<PackedList> {
+  const { list: whole, version } = await views.read(eventId);
+  const list = atAskedOccasion(whole, occasionId);
   return { setup: list.setup, version, parties: await pack([...list.parties()]) };
 }
 

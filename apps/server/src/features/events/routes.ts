@@ -1,4 +1,5 @@
-import { createEvent, deleteEvent, doorStaff, listEvents, newSetup, producers } from '@guestlist/domain';
+import { countsSchema, createEvent, deleteEvent, doorStaff, listEvents, newSetup, producers } from '@guestlist/domain';
+import * as v from 'valibot';
 import { isSupportedCountry } from '@guestlist/domain/phones';
 import { refusalFailure } from '../../base/http/refusal-failure';
 import { insertEvent, readSetup, removeEvent } from '../../core/events/event-store';
@@ -18,7 +19,16 @@ export function eventRoutes(router: Router, { db, access, signals, now }: Servic
       .where(membershipStands(now()))
       .execute();
     const events = rows.map(({ setup: { name, startsAt, endsAt, venue, timeZone, archivedAt }, ...event }) => {
-      return { ...event, name, startsAt, endsAt, venue, timeZone, archivedAt };
+      return {
+        ...event,
+        counts: v.parse(countsSchema, event.counts),
+        name,
+        startsAt,
+        endsAt,
+        venue,
+        timeZone,
+        archivedAt,
+      };
     });
     return { events: events.sort((a, b) => a.startsAt - b.startsAt) };
   });

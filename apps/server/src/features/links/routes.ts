@@ -8,6 +8,7 @@ import {
   joinByLink,
   linkKinds,
   readEventLink,
+  spanOf,
   standingLinkKindSchema,
   type Link,
 } from '@guestlist/domain';
@@ -84,8 +85,9 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
   router.serve(describeLink, async ({ body }) => {
     const { kind, eventId, role } = await readLink(db, body.secret, linkKinds, now());
     if (eventId === null) return { kind };
-    const { name, endsAt } = await readSetup(db, eventId);
-    if (kind === 'door' && now() >= endsAt) throw failure(404, 'link_invalid');
+    const setup = await readSetup(db, eventId);
+    const { name } = setup;
+    if (kind === 'door' && now() >= spanOf(setup).endsAt) throw failure(404, 'link_invalid');
     return { kind, eventId, eventName: name, role: role ?? undefined };
   });
 
@@ -95,8 +97,9 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
       const link = await readLink(transaction, body.secret, ['door', 'client'], now());
       const kind = standingKind(link.kind);
       if (!link.eventId || !link.role) throw failure(404, 'link_invalid');
-      const { endsAt, language } = await readSetup(transaction, link.eventId);
-      if (kind === 'door' && now() >= endsAt) throw failure(404, 'link_invalid');
+      const setup = await readSetup(transaction, link.eventId);
+      const { language } = setup;
+      if (kind === 'door' && now() >= spanOf(setup).endsAt) throw failure(404, 'link_invalid');
       const displayName = kind === 'client' ? vocabulary[language].role.client : body.displayName;
       if (displayName === undefined)
         throw failure(400, 'invalid', { field: 'displayName', detail: 'A door link needs a name' });

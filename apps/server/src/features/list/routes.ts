@@ -1,5 +1,7 @@
 import {
   compareEntries,
+  countsOf,
+  countsSchema,
   everyoneIn,
   listAttendance,
   postAttendance,
@@ -11,10 +13,12 @@ import {
   type Operation,
 } from '@guestlist/domain';
 import { remarkText } from '@guestlist/messages/refusals';
+import * as v from 'valibot';
 import { HttpError } from '../../base/http/http-error';
 import { refusalFailure } from '../../base/http/refusal-failure';
 import { sealReceipt } from '../../core/doors/receipts';
 import { readSetup } from '../../core/events/event-store';
+import { atAskedOccasion } from '../../core/list/asked-occasion';
 import { placeOf } from '../../core/list/cursor';
 import { changesFor, readChanges } from '../../core/list/read-changes';
 import { submitUnchecked } from '../../core/list/submit-unchecked';
@@ -31,10 +35,11 @@ export function listRoutes(router: Router, { db, writer, views, tokens, now }: S
     outcomes: await submitUnchecked(body.operations, (operations) => writer.submit(eventId, author, operations)),
   }));
 
-  router.serve(postAttendance, async ({ eventId, author, body: { deviceOpId, personId, action, undoes, at } }) => {
+  router.serve(postAttendance, async ({ eventId, author, body }) => {
+    const { deviceOpId, personId, action, undoes, occasionId, at } = body;
     // With no door time it is happening now, and so after everything in the log.
     const timing = typeof at === 'number' ? { at } : { at: now(), seen: 'latest' };
-    const operation: Operation = { kind: 'attendance', deviceOpId, personId, action, undoes, ...timing };
+    const operation: Operation = { kind: 'attendance', deviceOpId, personId, action, undoes, occasionId, ...timing };
     const [outcome] = await writer.submit(eventId, author, [operation]);
     if (outcome?.status !== 'applied') throw refusalFailure(outcome?.refusal ?? { code: 'invalid' });
     const [remark] = outcome.remarks ?? [];
@@ -48,8 +53,8 @@ export function listRoutes(router: Router, { db, writer, views, tokens, now }: S
     }));
   });
 
-  router.serve(listAttendance, async ({ eventId }) => {
-    const { list } = await views.read(eventId);
+  router.serve(listAttendance, async ({ eventId, query }) => {
+    const list = atAskedOccasion((await views.read(eventId)).list, query.occasion);
     const log = [...list.parties()].flatMap(everyoneIn).flatMap((person) => {
       const { standing } = presenceOf(person);
       return person.entries.map((entry) => ({ entry, personId: person.id, stands: standing.includes(entry) }));
@@ -63,7 +68,9 @@ export function listRoutes(router: Router, { db, writer, views, tokens, now }: S
     return { entries };
   });
 
-  router.serve(readCounts, async ({ eventId }) => {
-    return (await db.selectFrom('events').select('counts').where('id', '=', eventId).executeTakeFirstOrThrow()).counts;
+  router.serve(readCounts, async ({ eventId, query }) => {
+    if (query.occasion) return countsOf(atAskedOccasion((await views.read(eventId)).list, query.occasion));
+    const event = await db.selectFrom('events').select('counts').where('id', '=', eventId).executeTakeFirstOrThrow();
+    return v.parse(countsSchema, event.counts);
   });
 }

@@ -21,18 +21,18 @@ export function reportRoutes(router: Router, { db, devices, views, now, workerSc
   router.app.addHook('onClose', () => workers.close());
 
   /** The doors are read first, so that work which a device says it has delivered is in the list. */
-  async function snapshot(eventId: string, readerId: string): Promise<Snapshot> {
+  async function snapshot(eventId: string, readerId: string, occasionId?: string): Promise<Snapshot> {
     const doors = { devices: await devices.list(eventId, readerId), handIns: await heldWork(db, eventId) };
-    const list = await packList(views, eventId);
+    const list = await packList(views, eventId, occasionId);
     return { doors, list, started: now() >= list.setup.startsAt };
   }
 
-  router.serve(readReport, async ({ eventId, author, reply }) =>
-    answerWith(reply, await workers.run('report', await snapshot(eventId, author.id))),
+  router.serve(readReport, async ({ eventId, author, query, reply }) =>
+    answerWith(reply, await workers.run('report', await snapshot(eventId, author.id, query.occasion))),
   );
 
   router.serve(downloadDocument, async ({ eventId, author, query, language, reply }) => {
-    const input = await snapshot(eventId, author.id);
+    const input = await snapshot(eventId, author.id, query.occasion);
     if (query.name === 'statement' && !input.list.setup.billing?.contract) {
       throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
     }

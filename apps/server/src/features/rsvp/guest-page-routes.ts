@@ -72,7 +72,7 @@ export function guestPageRoutes(router: Router, { db, keys, writer, settings, no
   async function invitationOf(secret: string): Promise<{ eventId: string; party: Party }> {
     const claim = keys.claimOf(secret);
     const [party] = claim ? await loadPartiesOf(db, claim.eventId, [claim.partyId]) : [];
-    if (!claim || !party || !isListed(party)) throw failure(404, 'link_invalid');
+    if (!claim || !party || !isListed(party) || party.waiting) throw failure(404, 'link_invalid');
     // A link given before the guest had a phone stays good.
     const genuine = [party.phone, undefined].map((phone) =>
       keys.pageSecret(claim.eventId, { id: claim.partyId, phone }),
@@ -83,7 +83,7 @@ export function guestPageRoutes(router: Router, { db, keys, writer, settings, no
 
   router.serve(readGuestPageLink, async ({ eventId, params, request }) => {
     const [party] = await loadPartiesOf(db, eventId, [params.partyId]);
-    if (!party || !isListed(party)) throw failure(404, 'not_found');
+    if (!party || !isListed(party) || party.waiting) throw failure(404, 'not_found');
     return { url: keys.pageUrl(originFor(request, settings), eventId, party) };
   });
 

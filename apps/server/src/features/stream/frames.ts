@@ -1,4 +1,11 @@
-import { peopleNamedBy, staffName, type ChangeMessage, type Operation, type Role } from '@guestlist/domain';
+import {
+  occasionIdOf,
+  peopleNamedBy,
+  staffName,
+  type ChangeMessage,
+  type Operation,
+  type Role,
+} from '@guestlist/domain';
 import type { Db } from '../../base/database/tables';
 import { cursorFor, type Place } from '../../core/list/cursor';
 import { changesFor, readChanges, type StoredChanges } from '../../core/list/read-changes';
@@ -59,6 +66,7 @@ export async function readNews(db: Db, eventId: string, from: Place): Promise<Ne
     .filter(({ outcome }) => outcome.status === 'applied')
     .map(({ operation, authorId, receivedAt }) => ({
       ...announce(eventId, operation),
+      occasionId: occasionIdOf(operation),
       at: new Date(Math.min(operation.at, receivedAt.getTime())).toISOString(),
       by: staffName(stored.setup, authorId),
     }));

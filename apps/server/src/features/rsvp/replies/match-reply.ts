@@ -46,7 +46,8 @@ export async function openInvitations({ db, keys, now }: RsvpContext, messages: 
     const event = db.selectFrom('events').select('id').where('id', '=', message.eventId);
     if (!(await event.where('endsAt', '>', new Date(now())).executeTakeFirst())) continue;
     const [party] = await loadPartiesOf(db, message.eventId, [message.partyId]);
-    if (!party?.phone || !isListed(party) || keys.phoneHash(party.phone) !== message.phoneHash) continue;
+    if (!party?.phone || !isListed(party) || party.waiting || keys.phoneHash(party.phone) !== message.phoneHash)
+      continue;
     const key = `${message.eventId} ${party.id}`;
     if (message.channel !== 'rehearsal' || !open.has(key)) open.set(key, { ...message, partyId: party.id });
   }

@@ -1,0 +1,5 @@
+export * from './list-at';
+export * from './occasion-intents';
+export * from './occasions';
+export { hasAttendedAnyOccasion, standingAtAnyOccasion, withEachLog } from './places';
+export { partyAt, setupAt } from './projection';

@@ -1,0 +1,47 @@
+import { DEFAULT_DURATION_MS, type Occasion, type OccasionDetails, type Setup } from '../model/setup';
+
+const DOORS_OPEN_MS = 2 * 60 * 60 * 1000;
+
+/** Any of an event's occasions. The main one has no id. */
+export interface ScheduledOccasion extends Omit<OccasionDetails, 'id'> {
+  id?: string;
+  endsAt: number;
+}
+
+/** It finds a deleted one too. */
+export function findOccasion(setup: Setup, occasionId: string | undefined): Occasion | undefined {
+  return setup.occasions?.find(({ id }) => id === occasionId);
+}
+
+export function endOf({ startsAt, endsAt }: OccasionDetails): number {
+  return endsAt ?? startsAt + DEFAULT_DURATION_MS;
+}
+
+/** In order of time, the main one included. An event with only that one should show nothing about occasions. */
+export function occasionsOf(setup: Setup): ScheduledOccasion[] {
+  const { mainOccasionName: name = setup.name, startsAt, endsAt, venue, occasions = [] } = setup;
+  const others = occasions.flatMap((each) => (each.deleted ? [] : [{ ...each, endsAt: endOf(each) }]));
+  return [{ name, startsAt, endsAt, venue, everyone: true }, ...others].sort((a, b) => a.startsAt - b.startsAt);
+}
+
+/** Those with a list of their own: all but the ones that are for information only. */
+export function occasionsWithLists(setup: Setup): ScheduledOccasion[] {
+  return occasionsOf(setup).filter(({ informationOnly }) => !informationOnly);
+}
+
+/** The id of the occasion that a door should open on: of those under way the one that starts nearest, else the next. */
+export function occasionUnderWay(setup: Setup, now: number): string | undefined {
+  const ahead = occasionsWithLists(setup).filter(({ endsAt }) => now < endsAt);
+  const open = ahead.filter(({ startsAt }) => now >= startsAt - DOORS_OPEN_MS);
+  const [nearest = ahead[0]] = open.sort((a, b) => Math.abs(a.startsAt - now) - Math.abs(b.startsAt - now));
+  return nearest?.id;
+}
+
+/** From the first door's opening to the last one's closing. */
+export function spanOf(setup: Setup): { startsAt: number; endsAt: number } {
+  const occasions = occasionsWithLists(setup);
+  return {
+    startsAt: Math.min(...occasions.map(({ startsAt }) => startsAt)),
+    endsAt: Math.max(...occasions.map(({ endsAt }) => endsAt)),
+  };
+}
