@@ -1,4 +1,4 @@
-import { listedIn, type EventList, type Person } from '@guestlist/domain';
+import { countedIn, type EventList, type Person } from '@guestlist/domain';
 
 export const answers = ['confirmed', 'waiting', 'declined'] as const;
 export type Answer = (typeof answers)[number];
@@ -9,6 +9,6 @@ export function answerOf({ rsvp }: Person): Answer {
 
 export function countAnswers(list: EventList): Record<Answer, number> {
   const counts = { confirmed: 0, waiting: 0, declined: 0 };
-  for (const party of list.parties()) for (const person of listedIn(party)) counts[answerOf(person)] += 1;
+  for (const party of list.parties()) for (const person of countedIn(party)) counts[answerOf(person)] += 1;
   return counts;
 }

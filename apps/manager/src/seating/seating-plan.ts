@@ -1,19 +1,4 @@
-import {
-  compareText,
-  editIntents,
-  fold,
-  listedIn,
-  tableKey,
-  tableLabel,
-  tablesOf,
-  type EventList,
-  type Intent,
-  type ListIndex,
-  type Party,
-  type Person,
-  type SeatingTable,
-  type TableUsage,
-} from '@guestlist/domain';
+import { compareText, countedIn, editIntents, fold, tableKey, tableLabel, tablesOf, type EventList, type Intent, type ListIndex, type Party, type Person, type SeatingTable, type TableUsage } from '@guestlist/domain';
 
 /** The people of one party who sit together, or who have no table. */
 export interface Sitters {
@@ -29,9 +14,9 @@ function sittersIndex(parties: Iterable<Party>): ListIndex & { byTable: Map<stri
   const byTable = new Map<string, Map<string, Sitters>>();
   const keyOf = ({ table }: Person): string => (table === undefined ? UNSEATED : tableKey(table));
   function update(before: Party | undefined, party: Party | undefined): void {
-    if (before) for (const person of listedIn(before)) byTable.get(keyOf(person))?.delete(before.id);
+    if (before) for (const person of countedIn(before)) byTable.get(keyOf(person))?.delete(before.id);
     if (!party) return;
-    for (const person of listedIn(party)) {
+    for (const person of countedIn(party)) {
       const key = keyOf(person);
       const atTable = byTable.get(key) ?? new Map<string, Sitters>();
       const sitters = atTable.get(party.id) ?? { party, people: [], sortKey: fold(person.name ?? party.name) };

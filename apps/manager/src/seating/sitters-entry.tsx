@@ -1,5 +1,5 @@
 import { useTexts } from '@guestlist/client/react';
-import type { Party, Person } from '@guestlist/domain';
+import { hasDeclined, type Party, type Person } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
@@ -39,10 +39,6 @@ function Handle({ label, moving, className, children }: HandleProps): ReactEleme
       {children}
     </span>
   );
-}
-
-function hasDeclined({ rsvp, rehearsal }: Person): boolean {
-  return rsvp === 'declined' && !rehearsal;
 }
 
 /** A party's line moves all who are here, and each name under it moves one. */

@@ -1,5 +1,6 @@
 import { hasAttended } from '../attendance/presence';
 import type { Person } from '../model/party';
+import { rsvpOf } from '../model/rsvp';
 import { compareNames, isFullName, type NameLikeness } from './alike-names';
 import { cellIn, isAnswer, isSameCell } from './cells';
 import { nameKey, type Incoming, type Known } from './sides';
@@ -56,5 +57,5 @@ export function movesCheckIn({ key }: Incoming, { person, keys }: Known): boolea
 /** Whoever takes this place inherits no check-in, no answer and nothing that was typed about someone else. */
 export function isBarePlace(person: Person): boolean {
   const typedAbout = Object.keys(person.values).some((fieldId) => person.edits?.[fieldId]);
-  return !hasAttended(person) && !isAnswer(person.rsvp) && !typedAbout;
+  return !hasAttended(person) && !isAnswer(rsvpOf(person)) && !typedAbout;
 }

@@ -1,5 +1,6 @@
 import { hasAttended } from '../attendance/presence';
 import type { Person } from '../model/party';
+import { rsvpOf } from '../model/rsvp';
 import { cellIn, isAnswer, isPartyProperty, isSameCell, type Cell, type CellChange, type Cells } from './cells';
 import { nameKey, type Incoming, type Known } from './sides';
 
@@ -45,7 +46,7 @@ function decide(
   const isAsImported = isSameCell(field, current, base);
   const isNews = !isSameCell(field, wanted, base);
   if (field === 'rsvp') {
-    if (person.rehearsal || !isAnswer(current)) return isAnswer(wanted) && isNews ? 'apply' : 'keep';
+    if (!isAnswer(rsvpOf(person))) return isAnswer(wanted) && isNews ? 'apply' : 'keep';
     // A guest's answer outlasts any file, even a row of our own, which may come from an older export.
     if (stamp && !isAsImported) return isNews && isAnswer(wanted) ? 'conflict' : 'keep';
   }

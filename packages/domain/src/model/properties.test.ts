@@ -93,7 +93,7 @@ test.each(propertyNames)('%s is seen and set by those whom its row names, and an
 
     bench.apply([operation]);
     const after = bench.list.party(id);
-    const seen = visibilityFor(role, bench.list.setup).party(after);
+    const seen = visibilityFor({ role }, bench.list.setup).party(after);
     expect(seen[name]).toBe(properties[name].seenBy.includes(role) ? value : undefined);
 
     const replaced = replacedValues({ parties: [{ before, after }] });

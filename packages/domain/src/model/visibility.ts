@@ -35,8 +35,7 @@ function setupFor({ role }: Viewer, setup: Setup): Setup {
   return { ...newSetup(details), mainOccasionName, fields, tables, occasions, reloads, erasure };
 }
 
-export function visibilityFor(role: Viewer['role'], whole: Setup): Visibility {
-  const viewer = { role };
+export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   const setup = setupFor(viewer, whole);
   const fieldIds = new Set(setup.fields.map((field) => field.id));
   const seenKeys = ROWS.flatMap(([key, { seenBy }]) => (seenBy.includes(viewer.role) ? [key] : []));
@@ -100,7 +99,7 @@ const clientViews = new WeakMap<Setup, Visibility>();
 export function clientVersionAfter(setup: Setup, before: Party | undefined, after: Party): number | undefined {
   if (!before) return isKnownToClient(after) ? undefined : 0;
   if (differOnlyInAttendance(before, after)) return clientVersionOf(before);
-  const visible = clientViews.get(setup) ?? visibilityFor('client', setup);
+  const visible = clientViews.get(setup) ?? visibilityFor({ role: 'client' }, setup);
   clientViews.set(setup, visible);
   const looks = (party: Party): string => JSON.stringify({ ...visible.party(party), version: 0 });
   return looks(before) === looks(after) ? clientVersionOf(before) : undefined;

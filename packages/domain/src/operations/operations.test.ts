@@ -309,7 +309,7 @@ describe('roles', () => {
     const ana = bench.add('Ana', { notes: 'Difficult' }, [{ values: { [field.id]: 'Toaster' } }]);
     bench.apply(checkInIntents([ana]), receptionist);
     const seenBy = (role) => {
-      const visible = visibilityFor(role, bench.list.setup);
+      const visible = visibilityFor({ role }, bench.list.setup);
       const text = JSON.stringify([visible.setup, visible.party(bench.list.party(ana.id))]);
       return ['Gift', 'Toaster', 'Difficult', 'Rita', '"in"'].filter((word) => text.includes(word));
     };

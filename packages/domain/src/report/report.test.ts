@@ -205,11 +205,11 @@ describe('a small night, worked out separately', () => {
   test('shows the door the heads and no money, and the client neither', () => {
     const { bench, list } = smallNight();
     bench.apply(closeStatementIntents(list, bench.version));
-    const door = new EventList(visibilityFor('receptionist', list.setup).setup);
+    const door = new EventList(visibilityFor({ role: 'receptionist' }, list.setup).setup);
     door.put(new Map([...list.parties()].map((party) => [party.id, party])));
     expect(headsOf(door)).toMatchObject({ used: 6, contracted: 5, runOut: true });
     expect(JSON.stringify(door.setup)).not.toMatch(/cents|billing|Pix/i);
-    expect(JSON.stringify(visibilityFor('client', list.setup).setup)).not.toMatch(/cents|billing|Pix|contracted/i);
+    expect(JSON.stringify(visibilityFor({ role: 'client' }, list.setup).setup)).not.toMatch(/cents|billing|Pix|contracted/i);
     expect(bench.apply([{ kind: 'contract.edit', contract }], receptionist)[0]).toMatchObject({ status: 'refused' });
   });
 

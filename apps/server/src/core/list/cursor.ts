@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Role } from '@guestlist/domain';
+import { viewerKey, type Viewer } from '@guestlist/domain';
 
 /** How far a reader has got in an event's history. */
 export interface Place {
@@ -13,20 +13,20 @@ export interface Place {
 }
 
 const CURSOR =
-  /^([a-z]+)\.(\d{1,9})\.(\d{1,9})\.([\da-f]+)(?:\.(\d{1,9})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}))?$/;
+  /^([^.]+)\.(\d{1,9})\.(\d{1,9})\.([\da-f]+)(?:\.(\d{1,9})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}))?$/;
 
 export function newMark(): string {
   return randomBytes(6).toString('hex');
 }
 
-export function cursorFor(role: Role, { reloads, version, mark, after }: Place): string {
-  return [role, reloads, version, mark, ...(after ? [after.version, after.id] : [])].join('.');
+export function cursorFor(viewer: Viewer, { reloads, version, mark, after }: Place): string {
+  return [viewerKey(viewer), reloads, version, mark, ...(after ? [after.version, after.id] : [])].join('.');
 }
 
-/** Undefined, so that the list starts afresh, for a cursor made for another role or not by us. */
-export function placeOf(cursor: string | undefined, role: Role): Place | undefined {
+/** Undefined, so that the list starts afresh, for a cursor made for another viewer or not by us. */
+export function placeOf(cursor: string | undefined, viewer: Viewer): Place | undefined {
   const [, madeFor, reloads, version, mark, afterVersion, id] = CURSOR.exec(cursor ?? '') ?? [];
-  if (madeFor !== role || mark === undefined) return undefined;
+  if (madeFor !== viewerKey(viewer) || mark === undefined) return undefined;
   const after = id === undefined ? undefined : { version: Number(afterVersion), id };
   return { reloads: Number(reloads), version: Number(version), mark, after };
 }

@@ -1,12 +1,4 @@
-import {
-  clientVersionOf,
-  compareText,
-  visibilityFor,
-  type Changes,
-  type Party,
-  type Role,
-  type Setup,
-} from '@guestlist/domain';
+import { clientVersionOf, compareText, visibilityFor, type Changes, type Party, type Setup, type Viewer } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
@@ -22,7 +14,7 @@ export interface PartyRow {
   doc: Party | null;
 }
 
-/** A page of changes before it is cut down to what a role may see. */
+/** A page of changes before it is cut down to what a viewer may see. */
 export interface StoredChanges {
   place: Place;
   reset: boolean;
@@ -98,9 +90,10 @@ export function readChanges(
   });
 }
 
-export function changesFor(role: Role, stored: StoredChanges, now: number): Changes {
+export function changesFor(viewer: Viewer, stored: StoredChanges, now: number): Changes {
   const { place, reset, rows } = stored;
-  const visible = visibilityFor(role, stored.setup);
+  const { role } = viewer;
+  const visible = visibilityFor(viewer, stored.setup);
   const guests: Party[] = [];
   const removed: string[] = [];
   for (const row of rows) {
@@ -114,5 +107,5 @@ export function changesFor(role: Role, stored: StoredChanges, now: number): Chan
   if (role === 'client') guests.sort((a, b) => compareText(a.id, b.id));
   const setup = stored.setupChanged ? visible.setup : undefined;
   const more = place.after !== undefined;
-  return { cursor: cursorFor(role, place), more, version: place.version, reset, role, setup, guests, removed, now };
+  return { cursor: cursorFor(viewer, place), more, version: place.version, reset, role, setup, guests, removed, now };
 }

@@ -1,4 +1,4 @@
-import { changedParties, EventList } from '@guestlist/domain';
+import { changedParties, EventList, viewerKey, type Viewer } from '@guestlist/domain';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../base/database/tables';
 import { letOthersIn } from '../../base/long-work';
@@ -26,11 +26,11 @@ export class ListViews {
 
   constructor(private readonly db: Db) {}
 
-  /** The list as this role may see it. */
-  read(eventId: string, role: 'producer' | 'receptionist' = 'producer'): Promise<ListView> {
-    const key = `${eventId} ${role}`;
+  /** The list as this viewer may see it. */
+  read(eventId: string, viewer: Viewer = { role: 'producer' }): Promise<ListView> {
+    const key = `${eventId} ${viewerKey(viewer)}`;
     const previous = this.held.get(key) ?? Promise.resolve(undefined);
-    const current = previous.then((held) => this.catchUp(eventId, role, held));
+    const current = previous.then((held) => this.catchUp(eventId, viewer, held));
     this.held.set(
       key,
       current.catch(() => undefined),
@@ -38,9 +38,9 @@ export class ListViews {
     return current;
   }
 
-  private async catchUp(eventId: string, role: 'producer' | 'receptionist', held: Held | undefined): Promise<Held> {
+  private async catchUp(eventId: string, viewer: Viewer, held: Held | undefined): Promise<Held> {
     const stored = await readChanges(this.db, eventId, held?.place, PAGE_PARTIES);
-    const changes = changesFor(role, stored, 0);
+    const changes = changesFor(viewer, stored, 0);
     const setup = changes.setup ?? held?.list.setup ?? stored.setup;
     const list = held && !changes.reset ? held.list : new EventList(setup);
     list.setup = setup;
@@ -48,6 +48,6 @@ export class ListViews {
     const next = { list, version: changes.version, place: stored.place };
     if (!changes.more) return next;
     await letOthersIn();
-    return this.catchUp(eventId, role, next);
+    return this.catchUp(eventId, viewer, next);
   }
 }

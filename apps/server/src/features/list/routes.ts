@@ -27,7 +27,7 @@ import type { Services } from '../../core/services';
 
 export function listRoutes(router: Router, { db, writer, views, tokens, now }: Services): void {
   router.serve(pullChanges, async ({ eventId, role, query, author: { id: userId, displayName } }) => ({
-    ...changesFor(role, await readChanges(db, eventId, placeOf(query.since, role)), now()),
+    ...changesFor({ role }, await readChanges(db, eventId, placeOf(query.since, { role })), now()),
     receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
   }));
 

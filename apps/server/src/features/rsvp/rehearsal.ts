@@ -1,10 +1,10 @@
-import { everyoneIn, rsvpIntents, senderAuthor, type Party, type Person } from '@guestlist/domain';
+import { everyoneIn, rehearsedRsvpOf, rsvpIntents, senderAuthor, type Party, type Person } from '@guestlist/domain';
 import { letOthersIn, slices } from '../../base/long-work';
 import { applyIntents } from '../../core/list/apply-intents';
 import { PARTIES_PER_TRANSACTION, type RsvpContext } from './context';
 import { rehearsalScope } from './stops';
 
-const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(({ rehearsal }) => rehearsal);
+const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(rehearsedRsvpOf);
 
 /** Forgets the rehearsal, and returns everyone whom it touched to pending. Every real send starts with this. */
 export async function endRehearsal({ db, views, writer }: RsvpContext, eventId: string): Promise<void> {

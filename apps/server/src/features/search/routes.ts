@@ -9,7 +9,7 @@ const MOST_ROWS = 50;
 export function searchRoutes(router: Router, { views }: Services): void {
   router.serve(searchGuests, async ({ eventId, role, query }) => {
     // A receptionist's view holds no private values, so they can neither match nor rank.
-    const view = await views.read(eventId, role === 'producer' ? 'producer' : 'receptionist');
+    const view = await views.read(eventId, { role });
     const list = atAskedOccasion(view.list, query.occasion);
     // The first search indexes the whole list, which would hold up the door if done at once.
     while (!warmSearch(list)) await nextTurn();

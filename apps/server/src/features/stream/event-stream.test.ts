@@ -13,7 +13,7 @@ test('a lone change goes at once, and those made in the rest after it share one 
   const stream = new EventStream(eventId, server.services, () => new Promise((resolve) => (endRest = resolve)));
   const frames = [];
   const send = (frame) => frames.push(JSON.parse(frame).map(({ personId }) => personId));
-  stream.subscribers.add({ role: 'receptionist', socket: { send } });
+  stream.subscribers.add({ viewer: { role: 'receptionist' }, socket: { send } });
   await stream.catchUp();
 
   await producer.checkIn(eventId, lia.id);

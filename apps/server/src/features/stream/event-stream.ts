@@ -1,4 +1,4 @@
-import type { Role } from '@guestlist/domain';
+import { viewerKey, type Viewer } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
 import type { Bearer } from '../../core/accounts/tokens';
 import type { Place } from '../../core/list/cursor';
@@ -12,7 +12,7 @@ const MOST_UNSENT_BYTES = 8 * 1024 * 1024;
 export interface Subscriber {
   socket: WebSocket;
   bearer: Bearer;
-  role: Role;
+  viewer: Viewer;
 }
 
 /** Follows one event by cursor, as a device would, and passes what it reads to this process's sockets. */
@@ -47,10 +47,11 @@ export class EventStream {
     const { place } = news?.stored ?? (await readChanges(db, eventId, undefined, 0));
     this.place = { ...place, after: undefined };
     if (!news || place.mark === from?.mark) return false;
-    const frames = new Map<Role, string>();
-    for (const { socket, role } of this.subscribers) {
-      const frame = frames.get(role) ?? JSON.stringify(frameFor(role, eventId, news, now()));
-      frames.set(role, frame);
+    const frames = new Map<string, string>();
+    for (const { socket, viewer } of this.subscribers) {
+      const key = viewerKey(viewer);
+      const frame = frames.get(key) ?? JSON.stringify(frameFor(viewer, eventId, news, now()));
+      frames.set(key, frame);
       if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
       else socket.send(frame);
     }

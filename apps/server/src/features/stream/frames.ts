@@ -1,11 +1,4 @@
-import {
-  occasionIdOf,
-  peopleNamedBy,
-  staffName,
-  type ChangeMessage,
-  type Operation,
-  type Role,
-} from '@guestlist/domain';
+import { occasionIdOf, peopleNamedBy, staffName, type ChangeMessage, type Operation, type Viewer } from '@guestlist/domain';
 import type { Db } from '../../base/database/tables';
 import { cursorFor, type Place } from '../../core/list/cursor';
 import { changesFor, readChanges, type StoredChanges } from '../../core/list/read-changes';
@@ -78,15 +71,15 @@ export function pullFrame(eventId: string, now: number): ChangeMessage[] {
 }
 
 export function frameFor(
-  role: Role,
+  viewer: Viewer,
   eventId: string,
   { follows, stored, messages }: News,
   now: number,
 ): ChangeMessage[] {
   if (!messages) return pullFrame(eventId, now);
   // The client learns neither who did something nor that it was a check-in.
-  const told = role === 'client' ? [] : messages;
+  const told = viewer.role === 'client' ? [] : messages;
   const last = told.at(-1) ?? { type: 'guest', id: eventId, at: new Date(now).toISOString(), by: '' };
-  const changes = { ...changesFor(role, stored, now), follows: follows.map((place) => cursorFor(role, place)) };
+  const changes = { ...changesFor(viewer, stored, now), follows: follows.map((place) => cursorFor(viewer, place)) };
   return [...told.slice(0, -1), { ...last, changes }];
 }

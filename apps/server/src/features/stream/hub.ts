@@ -1,4 +1,4 @@
-import { idSchema, roles, streamClose, type StreamMessage, type StreamStanding } from '@guestlist/domain';
+import { idSchema, roles, streamClose, viewerKey, type StreamMessage, type StreamStanding } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
 import * as v from 'valibot';
 import type { Signal } from '../../base/database/signals';
@@ -62,14 +62,14 @@ export class StreamHub {
     const { role } = await access.authorise(bearer, roles, eventId);
     if (!role || socket.readyState !== socket.OPEN) return;
     const stream = this.streams.get(eventId) ?? new EventStream(eventId, this.services, this.restAfterFrame);
-    const subscriber = { socket, bearer, role };
+    const subscriber = { socket, bearer, viewer: { role } };
     this.streams.set(eventId, stream);
     stream.subscribers.add(subscriber);
     socket.once('close', () => this.leave(stream, subscriber));
     if (!stream.place) await stream.catchUp();
     const standing = (): StreamStanding => ({
       now: now(),
-      cursor: stream.place && cursorFor(subscriber.role, stream.place),
+      cursor: stream.place && cursorFor(subscriber.viewer, stream.place),
     });
     socket.on('message', () => send(socket, { type: 'pong', ...standing() }));
     send(socket, { type: 'ready', ...standing() });
@@ -81,8 +81,8 @@ export class StreamHub {
   }
 
   private callRoll(eventId: string): void {
-    for (const { socket, role } of this.streams.get(eventId)?.subscribers ?? []) {
-      if (role !== 'client') send(socket, { type: 'roll_call' });
+    for (const { socket, viewer } of this.streams.get(eventId)?.subscribers ?? []) {
+      if (viewer.role !== 'client') send(socket, { type: 'roll_call' });
     }
   }
 
@@ -120,9 +120,10 @@ export class StreamHub {
   private async check(stream: EventStream, subscriber: Subscriber): Promise<void> {
     const { access, now } = this.services;
     try {
-      const { role = subscriber.role } = await access.authorise(subscriber.bearer, roles, stream.eventId);
-      if (role !== subscriber.role) send(subscriber.socket, pullFrame(stream.eventId, now()));
-      subscriber.role = role;
+      const { role = subscriber.viewer.role } = await access.authorise(subscriber.bearer, roles, stream.eventId);
+      const viewer = { role };
+      if (viewerKey(viewer) !== viewerKey(subscriber.viewer)) send(subscriber.socket, pullFrame(stream.eventId, now()));
+      subscriber.viewer = viewer;
     } catch (error) {
       this.leave(stream, subscriber);
       closeFor(subscriber.socket, error);

@@ -44,7 +44,7 @@ export function buildChunks(
   plan: ImportPlan,
   setup: Setup,
   circumstances: Circumstances,
-): { chunks: Chunk[]; counts: Counts } | { refusal: Refusal } {
+): { chunks: Chunk[]; counts: Counts; uncounted: number } | { refusal: Refusal } {
   const draft = draftOver(new EventList(setup));
   let refusal: Refusal | undefined;
   function apply(intent: Intent): Party | undefined {
@@ -69,5 +69,5 @@ export function buildChunks(
       pending: intents.length > 0 ? JSON.stringify(intents) : null,
     };
   });
-  return refusal ? { refusal } : { chunks, counts: draft.counts };
+  return refusal ? { refusal } : { chunks, counts: draft.counts, uncounted: draft.sideCounts.uncounted };
 }

@@ -149,15 +149,16 @@ export class Importer {
 async function publish(transaction: ListTransaction, attempt: Attempt): Promise<ImportRow | undefined> {
   const { db, draft, eventId, version } = transaction;
   const { author, upload, batch, prepared, startedAt } = attempt;
-  const { tally, fields, counts, chunks } = prepared;
+  const { tally, fields, counts, uncounted, chunks } = prepared;
   if (revisionOf(await importsOf(db, eventId)) !== attempt.revision) return undefined;
   const limit = limits.peoplePerEvent;
-  if (draft.counts.total + tally.added > limit) throw refusalFailure({ code: 'too_many_people', limit });
+  if (draft.counts.total + draft.sideCounts.uncounted + tally.added > limit) throw refusalFailure({ code: 'too_many_people', limit });
   await applyIntents(transaction, author, fields.intents, startedAt);
   if (draft.setup.staffNames[author.id] !== author.displayName) {
     draft.setup = { ...draft.setup, staffNames: { ...draft.setup.staffNames, [author.id]: author.displayName } };
   }
   draft.counts = sum(draft.counts, counts);
+  draft.sideCounts = { ...draft.sideCounts, uncounted: draft.sideCounts.uncounted + uncounted };
   await batch.publish(db, version);
   transaction.markChanged();
   if (prepared.isOwnExport) await db.deleteFrom('listExports').where('eventId', '=', eventId).execute();

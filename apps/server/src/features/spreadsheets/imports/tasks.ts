@@ -42,6 +42,8 @@ export interface PreparedImport extends Pick<ImportPreview, 'people' | 'tally' |
   chunks: Chunk[];
   /** Of the new parties. */
   counts: Counts;
+  /** The new people who are in no counter, as on the waiting list. */
+  uncounted: number;
 }
 
 type Unread = { failure: ReadingFailure };
