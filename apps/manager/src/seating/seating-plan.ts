@@ -1,4 +1,19 @@
-import { compareText, countedIn, editIntents, fold, tableKey, tableLabel, tablesOf, type EventList, type Intent, type ListIndex, type Party, type Person, type SeatingTable, type TableUsage } from '@guestlist/domain';
+import {
+  compareText,
+  countedIn,
+  editIntents,
+  fold,
+  tableKey,
+  tableLabel,
+  tablesOf,
+  type EventList,
+  type Intent,
+  type ListIndex,
+  type Party,
+  type Person,
+  type SeatingTable,
+  type TableUsage,
+} from '@guestlist/domain';
 
 /** The people of one party who sit together, or who have no table. */
 export interface Sitters {

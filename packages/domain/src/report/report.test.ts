@@ -209,7 +209,9 @@ describe('a small night, worked out separately', () => {
     door.put(new Map([...list.parties()].map((party) => [party.id, party])));
     expect(headsOf(door)).toMatchObject({ used: 6, contracted: 5, runOut: true });
     expect(JSON.stringify(door.setup)).not.toMatch(/cents|billing|Pix/i);
-    expect(JSON.stringify(visibilityFor({ role: 'client' }, list.setup).setup)).not.toMatch(/cents|billing|Pix|contracted/i);
+    expect(JSON.stringify(visibilityFor({ role: 'client' }, list.setup).setup)).not.toMatch(
+      /cents|billing|Pix|contracted/i,
+    );
     expect(bench.apply([{ kind: 'contract.edit', contract }], receptionist)[0]).toMatchObject({ status: 'refused' });
   });
 

@@ -1,4 +1,12 @@
-import { clientVersionOf, compareText, visibilityFor, type Changes, type Party, type Setup, type Viewer } from '@guestlist/domain';
+import {
+  clientVersionOf,
+  compareText,
+  visibilityFor,
+  type Changes,
+  type Party,
+  type Setup,
+  type Viewer,
+} from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';

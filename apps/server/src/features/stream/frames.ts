@@ -1,4 +1,11 @@
-import { occasionIdOf, peopleNamedBy, staffName, type ChangeMessage, type Operation, type Viewer } from '@guestlist/domain';
+import {
+  occasionIdOf,
+  peopleNamedBy,
+  staffName,
+  type ChangeMessage,
+  type Operation,
+  type Viewer,
+} from '@guestlist/domain';
 import type { Db } from '../../base/database/tables';
 import { cursorFor, type Place } from '../../core/list/cursor';
 import { changesFor, readChanges, type StoredChanges } from '../../core/list/read-changes';

@@ -152,7 +152,8 @@ async function publish(transaction: ListTransaction, attempt: Attempt): Promise<
   const { tally, fields, counts, uncounted, chunks } = prepared;
   if (revisionOf(await importsOf(db, eventId)) !== attempt.revision) return undefined;
   const limit = limits.peoplePerEvent;
-  if (draft.counts.total + draft.sideCounts.uncounted + tally.added > limit) throw refusalFailure({ code: 'too_many_people', limit });
+  if (draft.counts.total + draft.sideCounts.uncounted + tally.added > limit)
+    throw refusalFailure({ code: 'too_many_people', limit });
   await applyIntents(transaction, author, fields.intents, startedAt);
   if (draft.setup.staffNames[author.id] !== author.displayName) {
     draft.setup = { ...draft.setup, staffNames: { ...draft.setup.staffNames, [author.id]: author.displayName } };
