@@ -1,9 +1,9 @@
-import { useTexts } from '@guestlist/client/react';
+import { useNaming, useTexts } from '@guestlist/client/react';
 import { restoreIntents, type NamedPerson } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { Button, NativeSelect, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
-import type { GuestColumn } from './columns';
+import { isEditable, type GuestColumn } from './columns';
 import styles from './guests.module.css';
 import { useRemoval } from './removal';
 import { useListActions } from './use-list-actions';
@@ -33,8 +33,13 @@ function SetForm({ rows, columns }: Pick<Props, 'rows' | 'columns'>): ReactEleme
 
   function apply(): void {
     const changes = column?.read?.(text) ?? {};
-    if (typeof changes === 'string') setForm({ key, text, problem: changes });
-    else void actions.edit([{ rows, changes }], t('changed', { count: rows.length }));
+    if (typeof changes === 'string') return setForm({ key, text, problem: changes });
+    // A party's own columns are the guest's, so ticking a companion must not reach them.
+    const own = rows.filter((row) => column && isEditable(column, row));
+    const parties = new Set(own.map(({ party }) => party.id));
+    const count = rows.filter(({ party }) => !parties.has(party.id)).length;
+    setForm({ key, text, problem: count > 0 ? t('guestsOnly', { field: column?.label, count }) : undefined });
+    if (own.length > 0) void actions.edit([{ rows: own, changes }]);
   }
 
   return (
@@ -68,8 +73,11 @@ export function BulkBar({ rows, columns, areDeleted, onClear }: Props): ReactEle
   const t = useTexts(guestTexts);
   const actions = useListActions();
   const { remove, dialog } = useRemoval();
-  const restore = (): Promise<boolean> =>
-    actions.submit(restoreIntents(rows.map(({ person }) => person.id)), t('restored'));
+  const nameOf = useNaming();
+  function restore(): Promise<boolean> {
+    const personIds = rows.map(({ person }) => person.id);
+    return actions.submit(restoreIntents(personIds), t('restored', { who: nameOf(personIds) }));
+  }
   return (
     <section className={styles.bulk} aria-label={t('selection')}>
       <b>{t('selected', { count: rows.length })}</b>

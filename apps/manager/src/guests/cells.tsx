@@ -3,10 +3,11 @@ import { everyoneIn, presenceOf, type NamedPerson, type Rsvp } from '@guestlist/
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Check, Clock, PanelRight } from 'lucide-react';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode, type SyntheticEvent } from 'react';
 import type { RenderEditCellProps } from 'react-data-grid';
 import type { GuestColumn } from './columns';
 import styles from './guests.module.css';
+import type { ShownPerson } from './shown-people';
 
 /** A row while its cell is being typed in. */
 export type GridRow = NamedPerson & { typed?: string };
@@ -19,7 +20,7 @@ function useFreshRow(row: NamedPerson): NamedPerson {
 }
 
 interface NameProps {
-  row: NamedPerson;
+  row: ShownPerson;
   /** Whether the row above is of the same party. */
   continuesParty: boolean;
   onOpen: (partyId: string) => void;
@@ -41,6 +42,7 @@ export function NameCell({ row, continuesParty, onOpen }: NameProps): ReactEleme
         )}
         {!isGuest && !continuesParty && <small> {t('with', { name: party.name })}</small>}
       </span>
+      {row.isSimilar && <small>{t('similarMark')}</small>}
       {isPending && <Clock size={14} aria-label={t('pendingSync')} />}
       <button
         type="button"
@@ -83,6 +85,9 @@ function focusAndSelect(input: HTMLTextAreaElement | HTMLSelectElement | null): 
   if (input instanceof HTMLTextAreaElement) input.select();
 }
 
+/** In an open cell the clipboard works on the text. The grid would paste a second time, over the cells below too. */
+const keepFromGrid = (event: SyntheticEvent): void => event.stopPropagation();
+
 interface EditorProps extends RenderEditCellProps<GridRow> {
   of: GuestColumn;
   onEditing: (isEditing: boolean) => void;
@@ -99,6 +104,8 @@ export function CellEditor({ row, onRowChange, of, onEditing }: EditorProps): Re
     className: styles.editor,
     'aria-label': of.label,
     value: row.typed ?? shown,
+    onCopy: keepFromGrid,
+    onPaste: keepFromGrid,
     onChange({ target }: { target: HTMLTextAreaElement | HTMLSelectElement }) {
       target.setCustomValidity('');
       onRowChange({ ...row, typed: target.value });

@@ -5,10 +5,12 @@ import {
   clockTime,
   fold,
   formatPhone,
+  isListed,
   isNumberText,
   limits,
   normalizePhone,
   presenceOf,
+  readReply,
   rsvps,
   tableKey,
   type Field,
@@ -43,6 +45,26 @@ export interface GuestColumn {
 
 type Typing = Pick<GuestColumn, 'options' | 'read'>;
 
+const THOUSANDS = /^[-+]?[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*$/;
+
+/** "1.200" and "1,200" are twelve hundred. In any other number the last mark is the decimal one. */
+function numberIn(text: string): number {
+  return Number(text.replace(THOUSANDS.test(text) ? /[.,]/g : /[.,](?=.*[.,])/g, '').replace(',', '.'));
+}
+
+/** Lets a choice also take yes, no and an empty cell, as another spreadsheet has them. */
+function orYesNo({ options, read }: Required<Typing>, meant: Record<'yes' | 'no' | 'empty', PersonChanges>): Typing {
+  function readLoosely(typed: string): PersonChanges | string {
+    const exact = read(typed);
+    // In a guest's reply "2" is no, but in a spreadsheet it is as likely a count of people.
+    if (typeof exact !== 'string' || /\d/.test(typed)) return exact;
+    if (typed.trim() === '') return meant.empty;
+    const answer = readReply(typed);
+    return answer === 'confirmed' ? meant.yes : answer === 'declined' ? meant.no : exact;
+  }
+  return { options, read: readLoosely };
+}
+
 export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
   const word = translator(vocabulary, language);
   const t = translator(guestTexts, language);
@@ -54,7 +76,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
     };
   }
 
-  function choice(field: string, choices: [string, PersonChanges][]): Typing {
+  function choice(field: string, choices: [string, PersonChanges][]): Required<Typing> {
     const read = (typed: string): PersonChanges | string =>
       (choices.find(([text]) => text === typed) ?? choices.find(([text]) => fold(text) === fold(typed.trim())))?.[1] ??
       refusalText({ code: 'not_a_choice', field }, language);
@@ -94,7 +116,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
     return {
       ...column,
       sortKey: ({ person }) =>
-        id in person.values ? parseFloat(person.values[id]?.replace(',', '.') ?? '') : undefined,
+        id in person.values ? numberIn(person.values[id] ?? '') : undefined,
       ...free(label, limits.valueLength, (text) =>
         text === null || isNumberText(text) ? set(text) : refusalText({ code: 'not_a_number', field: label }, language),
       ),
@@ -134,10 +156,10 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       label: property.rsvp,
       width: 120,
       text: ({ person }) => words.rsvp[person.rehearsal ? 'none' : person.rsvp],
-      ...choice(
+      ...orYesNo(choice(
         property.rsvp,
         rsvps.map((rsvp) => [words.rsvp[rsvp], { rsvp }]),
-      ),
+      ), { yes: { rsvp: 'confirmed' }, no: { rsvp: 'declined' }, empty: { rsvp: 'none' } }),
     },
     {
       key: 'presence',
@@ -183,10 +205,10 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       width: 64,
       ofParty: true,
       text: ({ party }) => (party.vip ? property.vip : ''),
-      ...choice(property.vip, [
+      ...orYesNo(choice(property.vip, [
         ['', { vip: null }],
         [property.vip, { vip: true }],
-      ]),
+      ]), { yes: { vip: true }, no: { vip: null }, empty: { vip: null } }),
     },
     partyText('label', 150, limits.nameLength),
     partyText('notes', 240, limits.notesLength),
@@ -195,5 +217,5 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
 }
 
 export function isEditable(column: GuestColumn, { party, person }: NamedPerson): boolean {
-  return column.read !== undefined && (!column.ofParty || person.id === party.id);
+  return column.read !== undefined && isListed(person) && (!column.ofParty || person.id === party.id);
 }

@@ -1,8 +1,7 @@
 import 'react-data-grid/lib/styles.css';
-import { useEvent, useTexts } from '@guestlist/client/react';
+import { useTexts } from '@guestlist/client/react';
 import type { NamedPerson } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
-import Papa from 'papaparse';
 import { createContext, memo, useContext, useMemo, useRef, type ReactElement } from 'react';
 import {
   DataGrid,
@@ -16,13 +15,13 @@ import {
   type RenderCheckboxProps,
   type Renderers,
 } from 'react-data-grid';
-import { complain } from '../kit/toast';
 import { CellEditor, NameCell, TextCell, type GridRow } from './cells';
 import { isEditable, type GuestColumn } from './columns';
 import styles from './guests.module.css';
-import { freshRow, type View } from './shown-people';
-import { useListActions } from './use-list-actions';
-import { useSteadyCursor } from './use-steady-cursor';
+import type { View } from './shown-people';
+import { useCellRange } from './use-cell-range';
+import { useCellWriting } from './use-cell-writing';
+import { useSteadyCursor, type Sheet } from './use-steady-cursor';
 
 const ROW_HEIGHT = 30;
 const RowsContext = createContext<readonly NamedPerson[]>([]);
@@ -36,12 +35,8 @@ interface Props {
   onSort: (changes: Pick<View, 'sort'>) => void;
   onSelect: (personIds: ReadonlySet<string>) => void;
   onOpen: (partyId: string) => void;
-}
-
-interface Typed {
-  row: NamedPerson | undefined;
-  column: GuestColumn | undefined;
-  text: string;
+  /** Hears of the rows that an edit made here is about to change. */
+  onEdit: (personIds: string[]) => void;
 }
 
 function PlacedName({
@@ -97,40 +92,30 @@ export const GuestGrid = memo(function GuestGrid({
   onSort,
   onSelect,
   onOpen,
+  onEdit,
   ...sheet
 }: Props): ReactElement {
   const t = useTexts(guestTexts);
-  const event = useEvent();
-  const actions = useListActions();
   const grid = useRef<DataGridHandle>(null);
   const { rows, columns, setEditing, onMove } = useSteadyCursor(grid, sheet);
-  const gridColumns = useMemo(
-    () => [SelectColumn, ...columns.map((column) => gridColumn(column, onOpen, setEditing))],
-    [columns, onOpen, setEditing],
+  const { range, ...choosing } = useCellRange(grid, { rows, columns });
+  const { textOf, write, fill, copy, paste } = useCellWriting({ rows, columns }, (partyIds) =>
+    onEdit(rows.filter(({ party }) => partyIds.has(party.id)).map(keyOf)),
   );
+  const gridColumns = useMemo(() => {
+    const inRange = new Set(range?.rows);
+    const cellClass = (row: GridRow): string | undefined => (inRange.has(row) ? styles.inRange : undefined);
+    const own = columns.map((column) => ({
+      ...gridColumn(column, onOpen, setEditing),
+      cellClass: range?.columns.includes(column) ? cellClass : undefined,
+    }));
+    return [SelectColumn, ...own];
+  }, [columns, range, onOpen, setEditing]);
   // The grid's first column is the check box.
   const columnAt = (idx: number): GuestColumn | undefined => columns[idx - 1];
 
-  function textOf(column: GuestColumn | undefined, row: NamedPerson): string | undefined {
-    const { list } = event.state.getState();
-    return list && column?.text(freshRow(list, row));
-  }
-
-  /** All of the cells are written, or none. */
-  function write(cells: Typed[]): void {
-    const edits = [];
-    for (const { row, column, text } of cells) {
-      if (!row || !column || text === textOf(column, row)) continue;
-      if (!column.read || !isEditable(column, row)) {
-        if (text.trim() === '') continue;
-        return complain(t('notTypable', { field: column.label, name: row.person.name ?? row.party.name }));
-      }
-      const changes = column.read(text);
-      if (typeof changes === 'string') return complain(changes);
-      edits.push({ rows: [row], changes });
-    }
-    if (edits.length > 0) void actions.edit(edits, null);
-  }
+  const blockAt = (row: NamedPerson, idx: number): Sheet =>
+    range ?? { rows: [row], columns: columns.filter((column) => column === columnAt(idx)) };
 
   function onKeyDown(cell: CellKeyDownArgs<GridRow>, key: CellKeyboardEvent): void {
     if (!cell.column || !cell.row) return;
@@ -142,8 +127,8 @@ export const GuestGrid = memo(function GuestGrid({
       const clears = key.key === 'Delete' || key.key === 'Backspace';
       if (opens || clears || ((key.ctrlKey || key.metaKey) && /^[zy]$/i.test(key.key))) key.preventGridDefault();
       if (opens) onOpen(row.party.id);
-      if (clears) write([{ row, column, text: '' }]);
-      return;
+      if (clears) fill(blockAt(row, idx), '');
+      return choosing.onKeyDown(key);
     }
     if (key.key !== 'Enter' && key.key !== 'Tab') return;
     const reading = row.typed === undefined ? undefined : column?.read?.(row.typed);
@@ -179,7 +164,11 @@ export const GuestGrid = memo(function GuestGrid({
           const last = sorts.at(-1);
           onSort({ sort: last && { key: last.columnKey, descending: last.direction === 'DESC' } });
         }}
-        onActivePositionChange={onMove}
+        onActivePositionChange={(position) => {
+onMove(position);
+choosing.onMove(position);
+}}
+onCellMouseDown={choosing.onMouseDown}
         onCellKeyDown={onKeyDown}
         onRowsChange={(changed, { indexes, column }) =>
           write(
@@ -189,33 +178,16 @@ export const GuestGrid = memo(function GuestGrid({
             }),
           )
         }
-        onFill={({ columnKey, sourceRow, targetRow }) => ({
-          ...targetRow,
-          typed: textOf(
-            columns.find(({ key }) => key === columnKey),
-            sourceRow,
-          ),
-        })}
+        onFill={({ columnKey, sourceRow, targetRow }) => {
+          const column = columns.find(({ key }) => key === columnKey);
+          return { ...targetRow, typed: column && textOf(column, sourceRow) };
+        }}
         onCellCopy={({ row, column }, copying) => {
-          const text = textOf(columnAt(column.idx), row) ?? '';
-          copying.clipboardData.setData('text/plain', Papa.unparse([[text]], { delimiter: '\t' }));
+          copying.clipboardData.setData('text/plain', copy(blockAt(row, column.idx)));
           copying.preventDefault();
         }}
         onCellPaste={({ row, column }, pasting) => {
-          const top = rows.indexOf(row);
-          const { data } = Papa.parse<string[]>(pasting.clipboardData.getData('text/plain').replace(/\r?\n$/, ''), {
-            delimiter: '\t',
-          });
-          const overruns = data.some((line) =>
-            line.some((text, across) => text !== '' && !columnAt(column.idx + across)),
-          );
-          if (overruns || top + data.length > rows.length) complain(t('pastedTooMany'));
-          else
-            write(
-              data.flatMap((line, down) =>
-                line.map((text, across) => ({ row: rows[top + down], column: columnAt(column.idx + across), text })),
-              ),
-            );
+          paste(blockAt(row, column.idx), pasting.clipboardData.getData('text/plain'));
           return row;
         }}
       />

@@ -55,14 +55,22 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
   const [selected, setSelected] = useState(NOBODY);
   const [openId, setOpenId] = useState<string>();
   const columns = useColumns(setup);
-  const { rows, totals } = useShownPeople(columns, view);
-  const change = useCallback((changes: Partial<View>) => setView((before) => ({ ...before, ...changes })), []);
+  const { rows, totals, similarCount } = useShownPeople(columns, view);
+  const change = useCallback(
+    (changes: Partial<View>) => setView((before) => ({ ...before, edited: plainView.edited, ...changes })),
+    [],
+  );
+  const isFiltered = Object.keys(view.filters).length > 0;
+  const keepShown = useCallback(
+    (ids: string[]) => isFiltered && setView((before) => ({ ...before, edited: [...before.edited, ...ids] })),
+    [isFiltered],
+  );
   // Only what is on show counts as picked, so that a bulk change never reaches someone hidden by a filter.
   const picked = useMemo(
     () => (selected.size === 0 ? [] : rows.filter(({ person }) => selected.has(person.id))),
     [rows, selected],
   );
-  const isNarrowed = view.query.trim().length >= SHORTEST_QUERY || view.deleted || Object.keys(view.filters).length > 0;
+  const isNarrowed = view.query.trim().length >= SHORTEST_QUERY || view.deleted || isFiltered;
   const personIds = useMemo(() => (isNarrowed ? rows.map(({ person }) => person.id) : undefined), [isNarrowed, rows]);
 
   return (
@@ -78,9 +86,16 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
           placeholder={t('search')}
           leftSection={<Search size={16} />}
           value={view.query}
-          onChange={({ target }) => change({ query: target.value })}
+          onChange={({ target }) => change({ query: target.value, similar: false })}
         />
         <Filters columns={columns} filters={view.filters} onChange={change} />
+        {similarCount > 0 && (
+          <Checkbox
+            label={t('showSimilar', { count: similarCount })}
+            checked={view.similar}
+            onChange={({ target }) => change({ similar: target.checked })}
+          />
+        )}
         <Checkbox
           ml="auto"
           label={t('showDeleted')}
@@ -104,6 +119,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
             onSort={change}
             onSelect={setSelected}
             onOpen={setOpenId}
+onEdit={keepShown}
           />
         )}
       </div>

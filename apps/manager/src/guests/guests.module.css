@@ -83,7 +83,8 @@ body:has(.totals) :global(.mantine-Notifications-root) {
   block-size: 100%;
   accent-color: var(--accent);
 
-  & :global(.rdg-cell-dragged-over) {
+  & :global(.rdg-cell-dragged-over),
+  & .inRange {
     background: var(--wash);
   }
 

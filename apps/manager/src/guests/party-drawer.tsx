@@ -1,4 +1,4 @@
-import { useClient, useEventState, useTexts } from '@guestlist/client/react';
+import { useClient, useEventState, useNaming, useTexts } from '@guestlist/client/react';
 import {
   checkInIntents,
   checkOutIntents,
@@ -33,6 +33,7 @@ function Attendance({ row, columns }: { row: NamedPerson; columns: GuestColumn[]
   const { status, standing } = presenceOf(person);
   const last = standing.at(-1);
   const by = useEventState(({ setup }) => setup && last && staffName(setup, last.by));
+  const who = useNaming()([person.id]);
   const isInside = status === 'present';
   return (
     <>
@@ -42,7 +43,7 @@ function Attendance({ row, columns }: { row: NamedPerson; columns: GuestColumn[]
       <Button
         size="compact-sm"
         variant="default"
-        onClick={() => void submit((isInside ? checkOutIntents : checkInIntents)([person]))}
+        onClick={() => void submit((isInside ? checkOutIntents : checkInIntents)([person]), t(isInside ? 'checkedOut' : 'checkedIn', { who }))}
       >
         {t(isInside ? 'checkOut' : 'checkIn')}
       </Button>

@@ -1,4 +1,4 @@
-import { useEvent, useTexts } from '@guestlist/client/react';
+import { useEvent, useNaming, useTexts } from '@guestlist/client/react';
 import { deleteIntents, hasAttended, listedIn, type Intent, type NamedPerson } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -11,9 +11,10 @@ export function useRemoval(): { remove: (rows: readonly NamedPerson[]) => void; 
   const t = useTexts(guestTexts);
   const event = useEvent();
   const actions = useListActions();
-  const [asking, setAsking] = useState<{ intents: Intent[]; people: number; unpicked: number; attended: number }>();
-  const carryOut = (intents: Intent[], count: number): Promise<boolean> =>
-    actions.submit(intents, t('deleted', { count }));
+  const nameOf = useNaming();
+  const [asking, setAsking] = useState<{ intents: Intent[]; people: string[]; unpicked: number; attended: number }>();
+  const carryOut = (intents: Intent[], people: string[]): Promise<boolean> =>
+    actions.submit(intents, t('deleted', { who: nameOf(people) }));
 
   function remove(picked: readonly NamedPerson[]): void {
     const { list } = event.state.getState();
@@ -26,13 +27,14 @@ export function useRemoval(): { remove: (rows: readonly NamedPerson[]) => void; 
     );
     const attended = [...leaving].filter(hasAttended).length;
     const unpicked = leaving.size - rows.length;
-    if (attended + unpicked > 0) setAsking({ intents, people: leaving.size, unpicked, attended });
-    else void carryOut(intents, leaving.size);
+    const people = [...leaving].map(({ id }) => id);
+    if (attended + unpicked > 0) setAsking({ intents, people, unpicked, attended });
+    else void carryOut(intents, people);
   }
 
   const dialog: ReactElement | undefined = asking && (
     <Confirm
-      title={t('deleteTitle', { count: asking.people })}
+      title={t('deleteTitle', { count: asking.people.length })}
       action={t('delete')}
       onConfirm={() => carryOut(asking.intents, asking.people)}
       onClose={() => setAsking(undefined)}

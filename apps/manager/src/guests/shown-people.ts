@@ -19,9 +19,17 @@ export interface View {
   filters: Record<string, string>;
   sort?: { key: string; descending: boolean };
   deleted: boolean;
+  /** Whether names that only resemble the query are shown beside those that match it. */
+  similar: boolean;
+  /** Those edited since the filters were chosen. They stay, so that the next keys do not go to someone else. */
+  edited: readonly string[];
 }
 
-export const plainView: View = { query: '', filters: {}, deleted: false };
+export interface ShownPerson extends NamedPerson {
+  isSimilar?: boolean;
+}
+
+export const plainView: View = { query: '', filters: {}, deleted: false, similar: false, edited: [] };
 
 function testFor(column: GuestColumn, wanted: string): (row: NamedPerson) => boolean {
   if (column.key === 'presence') return ({ person }) => presenceOf(person).status === wanted;
@@ -53,16 +61,26 @@ function sorted(rows: NamedPerson[], column: GuestColumn, descending: boolean): 
   return keyed.map(({ row }) => row);
 }
 
-/** One row for each person. Unsorted, parties stay together, in the door's order. */
-export function shownPeople(list: EventList, columns: readonly GuestColumn[], view: View): NamedPerson[] {
+function foundPeople(list: EventList, query: string): ShownPerson[] {
+  const found = findGuests(list, { query });
+  return found.sections.flatMap(({ section, start, length }) =>
+    found
+      .parties()
+      .slice(start, start + length)
+      .flatMap((party) => listedIn(party).map((person) => ({ party, person, isSimilar: section === 'similar' }))),
+  );
+}
+
+/** One row for each person, similar names included. Unsorted, parties stay together, in the door's order. */
+export function shownPeople(list: EventList, columns: readonly GuestColumn[], view: Omit<View, 'similar'>): ShownPerson[] {
   const { query, filters, sort } = view;
-  let rows: NamedPerson[] = view.deleted ? deletedPeople(list, query) : [];
-  for (const party of view.deleted ? [] : findGuests(list, { query }).parties()) {
-    for (const person of listedIn(party)) rows.push({ party, person });
-  }
+  const edited = new Set(view.edited);
+  let rows = view.deleted ? deletedPeople(list, query) : foundPeople(list, query);
   for (const column of columns) {
     const wanted = filters[column.key];
-    if (wanted !== undefined) rows = rows.filter(testFor(column, wanted));
+    if (wanted === undefined) continue;
+    const fits = testFor(column, wanted);
+    rows = rows.filter((row) => fits(row) || edited.has(row.person.id));
   }
   const sortColumn = columns.find(({ key }) => key === sort?.key);
   return sort && sortColumn ? sorted(rows, sortColumn, sort.descending) : rows;

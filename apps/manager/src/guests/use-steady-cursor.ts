@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { DataGridHandle } from 'react-data-grid';
 import type { GuestColumn } from './columns';
 
-interface Sheet {
+export interface Sheet {
   rows: NamedPerson[];
   columns: GuestColumn[];
 }
@@ -27,10 +27,11 @@ export function useSteadyCursor(grid: RefObject<DataGridHandle | null>, latest: 
     const was = cursor.current;
     const element = grid.current?.element;
     if (!was || !element) return;
+    // If the person is gone this is -1, the row of titles, where typing changes nobody.
     const rowIdx = rows.findIndex(({ person }) => person.id === was.personId);
     // The grid's first column is the check box.
     const idx = columns.findIndex(({ key }) => key === was.key) + 1;
-    if (rowIdx < 0 || (rowIdx === was.rowIdx && idx === was.idx)) return;
+    if (rowIdx === was.rowIdx && idx === was.idx) return;
     const { scrollTop, scrollLeft } = element;
     const shouldFocus = document.activeElement === document.body || element.contains(document.activeElement);
     grid.current?.setActivePosition({ idx, rowIdx }, { shouldFocus });

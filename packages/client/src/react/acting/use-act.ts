@@ -24,17 +24,23 @@ export type Act = (intents: readonly Intent[], options?: ActOptions) => Promise<
 const words = (): Translate<typeof editingTexts> => translator(editingTexts, currentLanguage());
 
 /** "Ana Lima and 2 others". */
-export function namePeople(list: EventList, personIds: readonly string[]): string {
+function namePeople(list: EventList | undefined, personIds: readonly string[]): string {
   const t = words();
   const [first = '', ...others] = new Set(personIds);
-  const name = list.person(first)?.name ?? t('seatOf', { name: list.partyOf(first)?.name });
+  const name = list?.person(first)?.name ?? t('seatOf', { name: list?.partyOf(first)?.name });
   return others.length === 0 ? name : t('andOthers', { name, count: others.length });
+}
+
+/** Names people for a `done` text of one's own. */
+export function useNaming(): (personIds: readonly string[]) => string {
+  const { state } = useEvent();
+  return (personIds) => namePeople(state.getState().list, personIds);
 }
 
 function describe({ state }: EventSync, step: Step): string {
   const { list } = state.getState();
   const personIds = step.flatMap(({ operation }) => peopleNamedBy(operation));
-  return list && personIds.length > 0 ? words()('changed', { who: namePeople(list, personIds) }) : words()('saved');
+  return personIds.length > 0 ? words()('changed', { who: namePeople(list, personIds) }) : words()('saved');
 }
 
 function canTakeBack(event: EventSync, step: Step): boolean {
