@@ -2,7 +2,7 @@ import { useEventState, useFromList, useLanguage, useTexts, useHasPassed } from 
 import { clientClosingTime, type EventList, type Party, type Setup } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { useEffect, useState, type ReactElement } from 'react';
-import { toast, Toaster } from './toast';
+import { Toaster } from './toast';
 import { answers, countAnswers, type Answer } from './answers';
 import buttonStyles from './buttons.module.css';
 import styles from './client-list.module.css';
@@ -31,10 +31,7 @@ export function ClientList(): ReactElement {
   const { name, startsAt, venue, timeZone } = setup;
   const day = new Date(startsAt).toLocaleDateString(language, { timeZone, dateStyle: 'long' });
   const when = new Date(closesAt).toLocaleString(language, { timeZone, dateStyle: 'long', timeStyle: 'short' });
-  function finish(message?: string): void {
-    setOpen(undefined);
-    if (message) toast(message);
-  }
+  const finish = (): void => setOpen(undefined);
 
   return (
     <Sheet eyebrow={t('eyebrow')} title={name} subtitle={venue ? `${day} · ${venue}` : day}>

@@ -1,5 +1,6 @@
-import { useTexts } from '@guestlist/client/react';
+import { useLeaving, useTexts, type TypedWork } from '@guestlist/client/react';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { editingTexts } from '@guestlist/messages/editing';
 import { X } from 'lucide-react';
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
@@ -7,11 +8,12 @@ import { showModal } from './show-modal';
 import buttonStyles from './buttons.module.css';
 import fieldStyles from './fields.module.css';
 import styles from './form-sheet.module.css';
+import noteStyles from './notes.module.css';
+import { useBackButton } from './use-back-button';
 
 interface FormSheetProps {
   title: string;
-  /** Closing then asks first. */
-  hasTyping: boolean;
+  draft: TypedWork;
   problem: string | undefined;
   actions: ReactNode;
   onSubmit: () => Promise<void>;
@@ -21,12 +23,13 @@ interface FormSheetProps {
 
 /** A form that fills a phone's screen, and is a dialog on a larger one. */
 export function FormSheet(props: FormSheetProps): ReactElement {
-  const { title, hasTyping, problem, actions, onSubmit, onClose, children } = props;
+  const { title, draft, problem, actions, onSubmit, onClose, children } = props;
   const t = useTexts(clientPageTexts);
   const titleId = useId();
-  const [isLeaving, setLeaving] = useState(false);
+  const editing = useTexts(editingTexts);
   const [isBusy, setBusy] = useState(false);
-  const leave = (): void => (hasTyping ? setLeaving(true) : onClose());
+  const { isAsking, leave, stay, discard } = useLeaving(draft, onClose);
+  useBackButton(leave);
   return (
     <dialog
       ref={showModal}
@@ -60,20 +63,20 @@ export function FormSheet(props: FormSheetProps): ReactElement {
             <X />
           </button>
         </header>
-        <div className={styles.body}>{children}</div>
+        <div className={styles.body}>{draft.isResumed && <p className={noteStyles.note}>{editing('unsaved')}</p>}{children}</div>
         <footer className={buttonStyles.actions}>
           {problem && (
             <p role="alert" className={fieldStyles.problem}>
               {problem}
             </p>
           )}
-          {isLeaving ? (
+          {isAsking ? (
             <Question
-              text={t('discardQuestion')}
-              yes={t('discard')}
-              no={t('keepEditing')}
-              onYes={onClose}
-              onNo={() => setLeaving(false)}
+              text={editing('discardQuestion')}
+              yes={editing('discard')}
+              no={editing('keepEditing')}
+              onYes={discard}
+              onNo={stay}
             />
           ) : (
             actions

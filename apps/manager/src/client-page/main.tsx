@@ -1,11 +1,14 @@
-import { ClientContext, currentLanguage } from '@guestlist/client/react';
+import { ClientContext, currentLanguage, FeedbackContext } from '@guestlist/client/react';
 import { createRoot } from 'react-dom/client';
+import { ignoreSecondClicks } from '../kit/second-clicks';
 import '../look/install-look';
 import { restoreLanguage } from '../shell/language-choice';
 import { ClientPage } from './client-page';
 import { LinkSession } from './link-session';
+import { feedback } from './toast';
 
 restoreLanguage();
+ignoreSecondClicks();
 // A new link pasted over the old one changes only the fragment, which loads nothing by itself.
 addEventListener('hashchange', () => location.reload());
 
@@ -18,7 +21,7 @@ const root = document.getElementById('root');
 if (root) {
   createRoot(root).render(
     <ClientContext value={link.client}>
-      <ClientPage link={link} />
+      <FeedbackContext value={feedback}><ClientPage link={link} /></FeedbackContext>
     </ClientContext>,
   );
 }

@@ -32,8 +32,17 @@
   text-align: center;
   pointer-events: none;
 
+  & button {
+    pointer-events: auto;
+  }
+
   &:not(:empty) {
-    padding: var(--space-md);
+    display: flex;
+    align-items: center;
+    justify-content: space-around;
+    gap: var(--space-md);
+    min-height: var(--target);
+    padding: var(--space-xs) var(--space-md);
     border: 1px solid var(--ink);
     background: var(--sheet);
   }

@@ -1,22 +1,19 @@
-import { submissionProblem } from '@guestlist/client';
-import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/react';
+import { useAct, useClient, useDraft, useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import {
   newPartyFrom,
   partyEditIntents,
   partyFormOf,
   partyFormSchema,
-  personFormOf,
   type Intent,
   type Party,
-  type PersonForm,
   type Setup,
 } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { refusalText } from '@guestlist/messages/refusals';
-import { Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import * as v from 'valibot';
 import styles from './buttons.module.css';
+import { Companions } from './companions';
 import { FormSheet, Question } from './form-sheet';
 import { loadPhoneReader } from './load-phone-reader';
 import { PersonFields, TextField } from './person-fields';
@@ -27,7 +24,7 @@ interface PartySheetProps {
   setup: Setup;
   /** Left out for a new guest. */
   party: Party | undefined;
-  onDone: (message?: string) => void;
+  onDone: () => void;
 }
 
 export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElement {
@@ -35,21 +32,22 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
   const language = useLanguage();
   const event = useEvent();
   const { platform } = useClient();
-  const [seenVersion] = useState(event.state.getState().version);
-  const [initial] = useState(() => partyFormOf(party ?? { id: platform.newId() }, setup));
-  const [draft, setDraft] = useState(initial);
+  const act = useAct();
+  const [opened] = useState(() => party ?? { id: platform.newId() });
+  const current = useEventState(({ list }) => party && list?.party(party.id));
+  const live = partyFormOf(current ?? opened, setup);
+  const draft = useDraft(`party/${party?.id ?? 'new'}`, live);
+  const { values } = draft;
   const [problems, setProblems] = useState<Problems>({});
   const [isRemoving, setRemoving] = useState(false);
   const { country, fields } = setup;
-  const { companions } = draft;
-  const setCompanions = (next: PersonForm[]): void => setDraft({ ...draft, companions: next });
-  const who = companions.length > 0 ? `${draft.name.trim()} +${companions.length}` : draft.name.trim();
+  const who = values.name.trim() + (values.companions.length > 0 ? ` +${values.companions.length}` : '');
 
-  async function send(intents: Intent[], message: string): Promise<void> {
-    const isGone = party && !event.state.getState().list?.party(party.id);
-    const form = isGone ? t('removedMeanwhile') : submissionProblem(await event.submit(intents), language);
-    if (form) setProblems({ form });
-    else onDone(message);
+  async function send(intents: Intent[], done: string): Promise<void> {
+    if (party && !current) return setProblems({ form: t('removedMeanwhile') });
+    if (!(await act(intents, { done, onProblem: (form) => setProblems({ form }) }))) return;
+    draft.discard();
+    onDone();
   }
 
   /** The inputs stop at their greatest lengths, so only the name or a number field can be at fault. */
@@ -61,10 +59,10 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
   }
 
   async function save(): Promise<void> {
-    const parsed = v.safeParse(partyFormSchema(fields), draft);
+    const parsed = v.safeParse(partyFormSchema(fields), values);
     if (!parsed.success) return setProblems(problemsWith(parsed.issues));
     const saved = parsed.output;
-    if (saved.phone !== initial.phone && saved.phone !== '') {
+    if (saved.phone !== live.phone && saved.phone !== '') {
       const read = await loadPhoneReader();
       const phone = read?.(saved.phone, country);
       if (phone === undefined) return setProblems({ phone: t(read ? 'badPhone' : 'phoneUnchecked') });
@@ -73,7 +71,7 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
     const { list } = event.state.getState();
     const intents: Intent[] =
       party && list
-        ? partyEditIntents(list, initial, saved, seenVersion, 'client')
+        ? partyEditIntents(list, live, saved, draft.seenVersion, 'client')
         : [{ kind: 'party.add', party: newPartyFrom(saved), origin: 'client' }];
     await send(intents, t('saved', { who }));
   }
@@ -101,57 +99,28 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
   return (
     <FormSheet
       title={t(party ? 'edit' : 'add')}
-      hasTyping={draft !== initial}
+      draft={draft}
       problem={problems.form}
       actions={actions}
       onSubmit={save}
-      onClose={() => onDone()}
+      onClose={onDone}
     >
       <PersonFields
-        person={draft}
+        person={values}
         fields={fields}
         name={{ error: problems.name, 'data-first': party ? undefined : true }}
-        onChange={(changed) => setDraft({ ...draft, ...changed })}
+        onChange={draft.set}
       >
         <TextField
           type="tel"
           label={t('phone')}
           help={t('phoneHelp')}
           error={problems.phone}
-          value={draft.phone}
-          onChange={(phone) => setDraft({ ...draft, phone })}
+          value={values.phone}
+          onChange={(phone) => draft.set({ phone })}
         />
       </PersonFields>
-      {companions.map((companion, index) => (
-        <fieldset key={companion.id}>
-          <legend>{t('companion', { number: index + 1 })}</legend>
-          <button
-            type="button"
-            className={styles.plain}
-            aria-label={t('removeCompanion', { number: index + 1 })}
-            onClick={() => setCompanions(companions.filter((each) => each !== companion))}
-          >
-            {t('remove')}
-          </button>
-          <PersonFields
-            person={companion}
-            guestsTable={draft.table}
-            fields={fields}
-            name={{
-              help: companion.name ? undefined : t('companionHelp'),
-              autoFocus: !initial.companions.some(({ id }) => id === companion.id),
-            }}
-            onChange={(changed) => setCompanions(companions.map((each) => (each === companion ? changed : each)))}
-          />
-        </fieldset>
-      ))}
-      <button
-        type="button"
-        className={styles.button}
-        onClick={() => setCompanions([...companions, personFormOf({ id: platform.newId() })])}
-      >
-        <Plus /> {t('addCompanion')}
-      </button>
+      <Companions party={values} fields={fields} onChange={(companions) => draft.set({ companions })} />
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
-import { submissionProblem, type ApiError } from '@guestlist/client';
-import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/react';
+import type { ApiError } from '@guestlist/client';
+import { useAct, useClient, useDraft, useEvent, useTexts } from '@guestlist/client/react';
 import { formatPhone, readPastedText, type Setup, type WordedWarning } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { useId, useState, type ReactElement } from 'react';
@@ -17,13 +17,14 @@ interface Preview {
   warnings: WordedWarning[];
 }
 
-export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?: string) => void }): ReactElement {
+export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void }): ReactElement {
   const t = useTexts(clientPageTexts);
-  const language = useLanguage();
+  const act = useAct();
   const client = useClient();
   const event = useEvent();
   const id = useId();
-  const [text, setText] = useState('');
+  const draft = useDraft('pasted-list', { text: '' });
+  const { text } = draft.values;
   const [preview, setPreview] = useState<Preview>();
   const [problem, setProblem] = useState<string>();
   const chosen = preview?.rows.filter(({ isChosen }) => isChosen).map(({ party }) => party) ?? [];
@@ -45,9 +46,10 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?:
   }
 
   async function add(): Promise<void> {
-    const submission = await event.submit(chosen.map((party) => ({ kind: 'party.add', party, origin: 'client' })));
-    if (submission.status === 'saved') onDone(t('addedAll', { count }));
-    else setProblem(submissionProblem(submission, language));
+    const intents = chosen.map((party) => ({ kind: 'party.add', party, origin: 'client' }) as const);
+    if (!(await act(intents, { done: t('addedAll', { count }), onProblem: setProblem }))) return;
+    draft.discard();
+    onDone();
   }
 
   const actions = (
@@ -66,11 +68,11 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?:
   return (
     <FormSheet
       title={t('paste')}
-      hasTyping={text.trim() !== ''}
+      draft={draft}
       problem={problem}
       actions={actions}
       onSubmit={preview ? add : read}
-      onClose={() => onDone()}
+      onClose={onDone}
     >
       {preview ? (
         <Choices preview={preview} country={setup.country} onChange={show} />
@@ -84,7 +86,7 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: (message?:
             className={fieldStyles.input}
             placeholder={t('pasteExample')}
             value={text}
-            onChange={({ target }) => setText(target.value)}
+            onChange={({ target }) => draft.set({ text: target.value })}
           />
           <small>{t('pasteHelp')}</small>
         </div>

@@ -1,50 +1,68 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { instantOfWallTime, languages, limits, wallTime, type EventDetails } from '@guestlist/domain';
+import { instantOfWallTime, languages, limits, newSetup, wallTime, type EventChanges, type EventDetails } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button, NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { isNotEmpty, useForm } from '@mantine/form';
+import { Button, Group, NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { isNotEmpty } from '@mantine/form';
 import { getCountries } from 'libphonenumber-js/max';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { Unsaved } from '../kit/form';
 import { Problem } from '../kit/states';
+import { useLiveForm } from '../kit/use-live-form';
 import { timeZoneOptions } from './time-zones';
 
-export type FormDetails = Pick<EventDetails, 'name' | 'startsAt' | 'venue' | 'timeZone' | 'country' | 'language'> & {
-  endsAt?: number;
-};
+export type FormDetails = Pick<EventDetails, 'name' | 'startsAt' | 'endsAt' | 'venue' | 'timeZone' | 'country' | 'language'>;
 
 interface Props {
-  initial: Omit<FormDetails, 'startsAt'> & { startsAt?: number };
+  /** The event as it is now. A new one has no times yet. */
+  live: Omit<FormDetails, 'startsAt' | 'endsAt'> & Partial<FormDetails>;
   action: string;
   problem?: string;
-  onSave: (details: FormDetails) => Promise<unknown>;
+  /** It resolves to whether they were saved. */
+  onSave: (details: FormDetails, changes: EventChanges) => Promise<boolean>;
 }
 
-export function EventForm({ initial, action, problem, onSave }: Props): ReactElement {
+/** The start is two values, so that changing the hour leaves the day following the event. */
+interface Times {
+  day: string;
+  hour: string;
+  /** Until the end is typed, it moves with the start. */
+  typedEnd: string | null;
+}
+
+function dayAndHour(wall: string): Omit<Times, 'typedEnd'> {
+  const [day = '', hour = ''] = wall.split('T');
+  return { day, hour };
+}
+
+const startOf = ({ day, hour }: Times): string => (day ? `${day}T${hour}` : '');
+const isPlausible = (wall: string): boolean => wall > '1971' && wall < '2199' && wall[4] === '-';
+
+export function EventForm({ live, action, problem, onSave }: Props): ReactElement {
   const t = useTexts(eventTexts);
   const required = useTexts(shellTexts)('required');
   const language = useLanguage();
-  const shown = (at: number | undefined): string => (at === undefined ? '' : wallTime(at, initial.timeZone));
-  const form = useForm({
-    initialValues: {
-      ...initial,
-      venue: initial.venue ?? '',
-      startsAt: shown(initial.startsAt),
-      endsAt: shown(initial.endsAt),
+  const [liveStart = '', liveEnd = ''] = [live.startsAt, live.endsAt].map((at) => (at === undefined ? '' : wallTime(at, live.timeZone)));
+  const liveTimes: Times = { ...dayAndHour(liveStart), typedEnd: null };
+
+  function endOf(times: Times): string {
+    if (times.typedEnd !== null || !liveEnd || !isPlausible(startOf(times))) return times.typedEnd ?? liveEnd;
+    const length = instantOfWallTime(liveEnd, 'UTC') - instantOfWallTime(liveStart, 'UTC');
+    return wallTime(instantOfWallTime(startOf(times), 'UTC') + length, 'UTC');
+  }
+
+  const { form, draft } = useLiveForm(
+    'event-details',
+    { name: live.name, venue: live.venue ?? '', timeZone: live.timeZone, country: live.country, language: live.language, ...liveTimes },
+    {
+      validate: {
+        name: isNotEmpty(required),
+        day: (_, times) => (isPlausible(startOf(times)) ? null : t('startRequired')),
+        typedEnd: (end, times) => (!end || end > startOf(times) ? null : t('endAfterStart')),
+      },
     },
-    validate: {
-      name: isNotEmpty(required),
-      startsAt: (value) => (value > '1971' && value < '2199' && value[4] === '-' ? null : t('startRequired')),
-      endsAt: (value, { startsAt }) => (value === '' || value > startsAt ? null : t('endAfterStart')),
-    },
-    // Moving the start moves the end with it.
-    onValuesChange({ startsAt, endsAt }, before) {
-      const shift = instantOfWallTime(startsAt, 'UTC') - instantOfWallTime(before.startsAt, 'UTC');
-      if (shift && endsAt !== '')
-        form.setFieldValue('endsAt', wallTime(instantOfWallTime(endsAt, 'UTC') + shift, 'UTC'));
-    },
-  });
+  );
   const countries = useMemo(() => {
     const names = new Intl.DisplayNames(language, { type: 'region' });
     const options = getCountries().map((value) => ({ value, label: names.of(value) ?? value }));
@@ -53,24 +71,24 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
   // Naming four hundred zones takes a moment, so the form shows first.
   const isShown = useDeferredValue(true, false);
   const timeZones = useMemo(
-    () => timeZoneOptions([initial.timeZone, ...(isShown ? Intl.supportedValuesOf('timeZone') : [])], language),
-    [initial.timeZone, isShown, language],
+    () => timeZoneOptions([live.timeZone, ...(isShown ? Intl.supportedValuesOf('timeZone') : [])], language),
+    [live.timeZone, isShown, language],
   );
 
-  function save({
-    name,
-    venue,
-    startsAt,
-    endsAt,
-    timeZone,
-    country,
-    language: guestLanguage,
-  }: typeof form.values): Promise<unknown> {
-    const times = {
-      startsAt: instantOfWallTime(startsAt, timeZone),
-      endsAt: endsAt === '' ? undefined : instantOfWallTime(endsAt, timeZone),
+  async function save(values: typeof form.values): Promise<void> {
+    const { name, timeZone, country } = values;
+    const startsAt = instantOfWallTime(startOf(values), timeZone);
+    const endsAt = endOf(values) ? instantOfWallTime(endOf(values), timeZone) : newSetup({ name, startsAt }).endsAt;
+    const venue = values.venue.trim() || undefined;
+    const { day, hour, typedEnd, ...changed } = draft.changes;
+    const changes: EventChanges = {
+      ...changed,
+      ...('venue' in changed && { venue: venue ?? null }),
+      ...((day ?? hour ?? changed.timeZone) !== undefined && { startsAt, endsAt }),
+      ...(typedEnd !== undefined && { endsAt }),
     };
-    return onSave({ name, venue: venue.trim() || undefined, timeZone, country, language: guestLanguage, ...times });
+    const details = { name, venue, timeZone, country, language: values.language, startsAt, endsAt };
+    if (await onSave(details, changes)) draft.discard();
   }
 
   return (
@@ -78,7 +96,7 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
       <Stack maw={640}>
         <TextInput
           label={t('name')}
-          autoFocus={initial.startsAt === undefined}
+          autoFocus={live.startsAt === undefined}
           maxLength={limits.nameLength}
           {...form.getInputProps('name')}
         />
@@ -88,13 +106,16 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
             type="datetime-local"
             label={t('starts')}
             description={t('startsHint')}
-            {...form.getInputProps('startsAt')}
+            error={isPlausible(startOf(form.values)) ? undefined : form.errors.day}
+value={startOf(form.values)}
+onChange={({ target }) => form.setValues(dayAndHour(target.value))}
           />
           <TextInput
             type="datetime-local"
             label={t('ends')}
             description={t('endsHint')}
-            {...form.getInputProps('endsAt')}
+            {...form.getInputProps('typedEnd')}
+value={endOf(form.values)}
           />
           <NativeSelect
             label={t('timeZone')}
@@ -116,9 +137,7 @@ export function EventForm({ initial, action, problem, onSave }: Props): ReactEle
           />
         </SimpleGrid>
         <Problem message={problem} />
-        <Button type="submit" loading={form.submitting} style={{ alignSelf: 'start' }}>
-          {action}
-        </Button>
+<Group><Button type="submit" loading={form.submitting}>{action}</Button><Unsaved draft={draft} /></Group>
       </Stack>
     </form>
   );

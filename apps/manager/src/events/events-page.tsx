@@ -1,4 +1,4 @@
-import { useClient, useEvents, useLanguage, useTexts } from '@guestlist/client/react';
+import { useClient, useEvents, useEventsByDate, useLanguage, useTexts } from '@guestlist/client/react';
 import type { EventSummary } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
@@ -66,6 +66,7 @@ export function EventsPage(): ReactElement {
   const t = useTexts(eventTexts);
   const title = useTexts(shellTexts)('events');
   const { events, error, refresh } = useEvents();
+  const { upcoming, past } = useEventsByDate(events);
   const archived = events?.filter(({ archivedAt }) => archivedAt !== undefined) ?? [];
   return (
     <HomeFrame>
@@ -77,7 +78,8 @@ export function EventsPage(): ReactElement {
       <Problem message={error?.message} onRetry={refresh} />
       {!events && !error && <Loading />}
       {events?.length === 0 && <NoEvents />}
-      {events && <EventRows events={events.filter((event) => !archived.includes(event))} />}
+      <EventRows events={upcoming} />
+{past.length > 0 && (<Section title={t('past')}><EventRows events={past} /></Section>)}
       {archived.length > 0 && (
         <Section title={t('archived')}>
           <EventRows events={archived} />

@@ -23,22 +23,23 @@ export function NewEventPage(): ReactElement {
   const { mutateAsync, error } = useEndpointAction(createEvent);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
-  async function create({ startsAt, endsAt, ...details }: FormDetails): Promise<void> {
+  async function create({ startsAt, endsAt, ...details }: FormDetails): Promise<boolean> {
     const times = {
       startsAt: new Date(startsAt).toISOString(),
-      endsAt: endsAt === undefined ? undefined : new Date(endsAt).toISOString(),
+      endsAt: new Date(endsAt).toISOString(),
     };
     const created = await mutateAsync({ body: { ...details, ...times, copyOf: duplication?.copyOf } }).catch(
       () => undefined,
     );
     if (created) navigate(`/events/${created.id}/guests`, { replace: true });
+    return created !== undefined;
   }
 
   return (
     <HomeFrame>
       <PageHeader title={t('newEvent')} hint={duplication && t('duplicateHint')} />
       <EventForm
-        initial={duplication?.details ?? { name: '', timeZone, country: countryOf(timeZone) ?? 'BR', language }}
+        live={duplication?.details ?? { name: '', timeZone, country: countryOf(timeZone) ?? 'BR', language }}
         action={t('create')}
         problem={error?.message}
         onSave={create}

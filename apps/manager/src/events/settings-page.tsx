@@ -1,37 +1,16 @@
 import { useClient, useEvent, useEventState, useTexts } from '@guestlist/client/react';
-import { deleteEvent, type EventChanges, type Setup } from '@guestlist/domain';
+import { deleteEvent } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button } from '@mantine/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useLocation } from 'wouter';
 import { EventErasure } from '../erasure/event-erasure';
 import { ConfirmByName } from '../kit/confirm-by-name';
 import { PageHeader, Section } from '../kit/page';
 import { useSubmit } from '../kit/use-submit';
-import { EventForm, type FormDetails } from './event-form';
+import { EventForm } from './event-form';
 import type { Duplication } from './new-event-page';
-
-function detailsOf({ name, venue, timeZone, country, language, startsAt, endsAt }: Setup): FormDetails {
-  return { name, venue, timeZone, country, language, startsAt, endsAt };
-}
-
-function Details({ setup }: { setup: Setup }): ReactElement {
-  const t = useTexts(shellTexts);
-  const submit = useSubmit();
-  const [saved, setSaved] = useState(() => detailsOf(setup));
-
-  async function save(details: FormDetails): Promise<void> {
-    const changed = Object.entries(details).filter(([key, value]) => value !== Reflect.get(saved, key));
-    const changes: EventChanges = Object.fromEntries(changed);
-    // A new start alone would carry the end along with it.
-    if (changes.startsAt !== undefined) changes.endsAt = details.endsAt;
-    if (details.venue === undefined && saved.venue !== undefined) changes.venue = null;
-    if (await submit([{ kind: 'event.edit', changes }], t('saved'))) setSaved(details);
-  }
-
-  return <EventForm initial={saved} action={t('save')} onSave={save} />;
-}
 
 function Deletion({ name }: { name: string }): ReactElement {
   const t = useTexts(eventTexts);
@@ -60,7 +39,7 @@ function Deletion({ name }: { name: string }): ReactElement {
 
 export function SettingsPage(): ReactElement | null {
   const t = useTexts(eventTexts);
-  const title = useTexts(shellTexts)('page.settings');
+  const shell = useTexts(shellTexts);
   const { eventId } = useEvent();
   const submit = useSubmit();
   const [, navigate] = useLocation();
@@ -72,9 +51,9 @@ export function SettingsPage(): ReactElement | null {
     submit([{ kind: 'event.edit', changes: { archivedAt: archivedAt === undefined ? Date.now() : null } }]);
   return (
     <div>
-      <PageHeader title={title} />
+      <PageHeader title={shell('page.settings')} />
       <Section title={t('details')}>
-        <Details setup={setup} />
+        <EventForm live={setup} action={shell('save')} onSave={(_, changes) => submit([{ kind: 'event.edit', changes }])} />
       </Section>
       <Section title={t('duplicate')} hint={t('duplicateHint')}>
         <Button variant="default" onClick={() => navigate('/events/new', { state: duplication })}>

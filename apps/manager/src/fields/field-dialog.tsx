@@ -3,11 +3,11 @@ import { fieldSchema, limits, type Field } from '@guestlist/domain';
 import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button, Checkbox, Group, Modal, NativeSelect, NumberInput, Stack, Textarea, TextInput } from '@mantine/core';
+import { Checkbox, NativeSelect, NumberInput, Stack, Textarea, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { FormDialog } from '../kit/form';
 import { Banner, Problem } from '../kit/states';
-import { useReturnFocus } from '../kit/use-return-focus';
 import { useFieldForm } from './use-field-form';
 
 interface Props {
@@ -25,11 +25,14 @@ export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
   const shell = useTexts(shellTexts);
   const words = useTexts(vocabulary);
   const complete = useEventState((state) => state.complete);
-  const { form, options, questions, answer, save } = useFieldForm(field, fields);
-  useReturnFocus();
+  const { form, draft, options, questions, answer, save } = useFieldForm(field, fields);
   const { mutate, isPending, error } = useMutation({
     mutationFn: save,
-    onSuccess: (isSaved) => isSaved && onClose(),
+    onSuccess(isSaved) {
+if (!isSaved) return;
+draft.discard();
+onClose();
+},
     networkMode: 'always',
   });
   const fates = [
@@ -39,9 +42,9 @@ export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
   ];
 
   return (
-    <Modal opened title={t(field ? 'edit' : 'add')} onClose={onClose} closeOnClickOutside={!form.isDirty()}>
-      <form onSubmit={form.onSubmit(() => mutate())}>
-        <Stack>
+<FormDialog title={t(field ? 'edit' : 'add')} action={shell('save')} draft={draft}
+// Who holds a choice is known only once the whole list is here.
+isBusy={isPending || (!complete && 'choices' in draft.changes)} onSubmit={() => form.onSubmit(() => mutate())()} onClose={onClose}><Stack w="100%">
           <TextInput
             data-autofocus
             label={t('name')}
@@ -89,17 +92,6 @@ export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
             {...form.getInputProps('asked', { type: 'checkbox' })}
           />
           <Problem message={error?.message} />
-          <Group justify="end" gap="xs">
-            <Button variant="default" onClick={onClose}>
-              {shell('cancel')}
-            </Button>
-            {/* Who holds a choice is known only once the whole list is here. */}
-            <Button type="submit" loading={isPending || (!complete && form.isDirty('choices'))}>
-              {shell('save')}
-            </Button>
-          </Group>
-        </Stack>
-      </form>
-    </Modal>
+</Stack></FormDialog>
   );
 }

@@ -30,7 +30,7 @@ export function FieldsPage(): ReactElement {
     (fieldId: string, step: number) => {
       const current = event.state.getState().setup?.fields ?? [];
       const position = current.findIndex(({ id }) => id === fieldId) + step;
-      if (current[position]) void submit([{ kind: 'field.edit', fieldId, changes: {}, position }]);
+      if (current[position]) void submit([{ kind: 'field.edit', fieldId, changes: {}, position }], null);
     },
     [event, submit],
   );
@@ -90,7 +90,7 @@ export function FieldsPage(): ReactElement {
       )}
       {editing && (
         <FieldDialog
-          field={editing === 'new' ? undefined : editing}
+          field={editing === 'new' ? undefined : (fields.find(({ id }) => id === editing.id) ?? editing)}
           fields={fields}
           onClose={() => setEditing(undefined)}
         />

@@ -1,10 +1,11 @@
-import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/react';
+import { useClient, useEvent, useLanguage, useTexts, type FormDraft } from '@guestlist/client/react';
 import { editFieldIntents, fold, limits, strandedChoices, type Field, type FieldChanges } from '@guestlist/domain';
 import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { refusalText } from '@guestlist/messages/refusals';
-import { useForm, type UseFormReturnType } from '@mantine/form';
+import type { UseFormReturnType } from '@mantine/form';
 import { useState } from 'react';
+import { useLiveForm } from '../kit/use-live-form';
 import { useSubmitOrThrow } from '../kit/use-submit-or-throw';
 
 /** What becomes of a removed choice that people hold. */
@@ -26,6 +27,7 @@ interface Values {
 
 interface FieldForm {
   form: UseFormReturnType<Values>;
+  draft: FormDraft<Values>;
   options: string[];
   questions: Question[];
   answer: (choice: string, fate: Question['fate']) => void;
@@ -46,15 +48,14 @@ export function useFieldForm(field: Field | undefined, fields: readonly Field[])
   const event = useEvent();
   const submit = useSubmitOrThrow();
   const [asked, setAsked] = useState<Question[]>([]);
-  const form = useForm<Values>({
-    initialValues: {
+  const { form, draft } = useLiveForm<Values>(`field/${field?.id ?? 'new'}`, {
       label: field?.label ?? '',
       kind: field?.kind ?? 'text',
       choices: field?.options.join('\n') ?? '',
       private: field?.private ?? false,
       asked: field?.asked ?? false,
       position: fields.findIndex(({ id }) => id === field?.id) + 1,
-    },
+    }, {
     validate: {
       label(typed) {
         const rival = fields.find(({ id, label }) => id !== field?.id && fold(label) === fold(typed.trim()));
@@ -85,7 +86,7 @@ export function useFieldForm(field: Field | undefined, fields: readonly Field[])
 
   async function edit({ id: fieldId, options: before }: Field): Promise<boolean> {
     const { list } = event.state.getState();
-    const stranded = list && form.isDirty('choices') ? [...strandedChoices(list, fieldId, options)] : [];
+    const stranded = list && 'choices' in draft.changes ? [...strandedChoices(list, fieldId, options)] : [];
     const known = new Map(questions.map(({ choice, fate }) => [choice, fate]));
     if (stranded.some(([choice]) => known.get(choice) === undefined)) {
       const fateOf = (choice: string): Question['fate'] =>
@@ -95,14 +96,9 @@ export function useFieldForm(field: Field | undefined, fields: readonly Field[])
       form.setErrors(Object.fromEntries(unanswered.map(({ choice }) => [`fate:${choice}`, t('fateMissing')])));
       return false;
     }
-    // Only what was changed here is sent, so that a co-producer's edit to the rest survives.
-    const changes: FieldChanges = {
-      label: form.isDirty('label') ? values.label : undefined,
-      options: form.isDirty('choices') ? options : undefined,
-      private: form.isDirty('private') ? values.private : undefined,
-      asked: form.isDirty('asked') ? values.asked : undefined,
-    };
-    const position = form.isDirty('position') ? Number(values.position) - 1 : undefined;
+    const { choices, position: place, ...changed } = draft.changes;
+    const changes: FieldChanges = { ...changed, options: choices === undefined ? undefined : options };
+    const position = place === undefined ? undefined : Number(place) - 1;
     const fates = new Map(stranded.map(([choice]) => [choice, known.get(choice) ?? null]));
     await submit((now, version) => editFieldIntents(now, { fieldId, changes, position, fates }, version));
     return true;
@@ -117,9 +113,10 @@ export function useFieldForm(field: Field | undefined, fields: readonly Field[])
 
   return {
     form,
+    draft,
     options,
     questions,
     answer: (choice, fate) => setAsked(asked.map((each) => (each.choice === choice ? { ...each, fate } : each))),
-    save: async () => (field ? !form.isDirty() || edit(field) : add()),
+    save: async () => (field ? !draft.isDirty || edit(field) : add()),
   };
 }

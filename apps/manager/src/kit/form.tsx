@@ -63,8 +63,8 @@ interface FormDialogProps extends FormProps {
   title: string;
   action: string;
   otherAction?: ReactNode;
-  /** From `useDraft`. Without it, closing asks once anything inside has been typed in. */
-  draft?: TypedWork;
+  /** From `useDraft`. Without it, closing asks once anything inside has been typed in. With null, it never asks. */
+  draft?: TypedWork | null;
   isBusy?: boolean;
   onClose: () => void;
 }
@@ -79,6 +79,7 @@ export function FormDialog(props: FormDialogProps): ReactElement {
   return (
     <Modal opened onClose={leave} onInput={noteTyping} title={title} returnFocus={false}>
       <Form onSubmit={onSubmit}>
+        {draft?.isResumed && <Unsaved draft={draft} />}
         {children}
         {isAsking ? (
           <Group key="question" gap="xs" w="100%" justify="end">

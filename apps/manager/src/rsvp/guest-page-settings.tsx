@@ -1,8 +1,9 @@
-import { useEventState, useTexts } from '@guestlist/client/react';
+import { useDraft, useEventState, useTexts } from '@guestlist/client/react';
 import { instantOfWallTime, rsvpClosingTime, wallTime, type Setup } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Checkbox, Fieldset, Stack, TextInput } from '@mantine/core';
-import { useState, type ReactElement, type SyntheticEvent } from 'react';
+import type { ReactElement, SyntheticEvent } from 'react';
+import { Unsaved } from '../kit/form';
 import { Section } from '../kit/page';
 import { useSubmit } from '../kit/use-submit';
 import styles from './rsvp.module.css';
@@ -10,14 +11,15 @@ import styles from './rsvp.module.css';
 function ClosingDate({ setup }: { setup: Setup }): ReactElement {
   const t = useTexts(rsvpTexts);
   const submit = useSubmit();
-  const [typed, setTyped] = useState<string>();
+  const draft = useDraft('rsvp-deadline', { closes: wallTime(rsvpClosingTime(setup), setup.timeZone) });
+  const { closes } = draft.values;
 
   async function save(event: SyntheticEvent): Promise<void> {
     event.preventDefault();
-    const at = typed ? instantOfWallTime(typed, setup.timeZone) : setup.startsAt;
+    const at = closes ? instantOfWallTime(closes, setup.timeZone) : setup.startsAt;
     // Left unset at the event's start, so that it follows the event to a new date.
     const rsvpClosesAt = at < setup.startsAt ? at : null;
-    if (await submit([{ kind: 'event.edit', changes: { rsvpClosesAt } }])) setTyped(undefined);
+    if (await submit([{ kind: 'event.edit', changes: { rsvpClosesAt } }])) draft.discard();
   }
 
   return (
@@ -26,15 +28,15 @@ function ClosingDate({ setup }: { setup: Setup }): ReactElement {
         type="datetime-local"
         label={t('page.closesAt')}
         max={wallTime(setup.startsAt, setup.timeZone)}
-        value={typed ?? wallTime(rsvpClosingTime(setup), setup.timeZone)}
-        onChange={({ target }) => setTyped(target.value)}
+        value={closes}
+        onChange={({ target }) => draft.set({ closes: target.value })}
       />
-      {typed !== undefined && (
+      {draft.isDirty && (
         <Button type="submit" variant="default">
           {t('page.save')}
         </Button>
       )}
-    </form>
+<Unsaved draft={draft} /></form>
   );
 }
 

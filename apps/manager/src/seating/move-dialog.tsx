@@ -39,6 +39,7 @@ export function MoveDialog({ moving, tables, onMove, onClose }: MoveDialogProps)
     <FormDialog
       title={t('moveParty', { who: moving.who })}
       action={t('move')}
+      draft={null}
       otherAction={
         moving.table !== undefined && (
           <Button variant="default" onClick={() => onMove(undefined)}>

@@ -149,3 +149,31 @@
   padding: var(--space-lg);
   color: var(--faded);
 }
+
+/* On a phone the page scrolls, and those without a table come above the tables. */
+@media (width < 48rem) {
+  .floor {
+    display: block;
+    flex: none;
+  }
+
+  .scroller {
+    max-height: 80dvh;
+  }
+
+  .unseated {
+    padding: var(--space-sm) 0;
+    border-right: 0;
+    border-bottom: 3px double var(--edge);
+
+    .scroller {
+      flex: none;
+      max-height: 30dvh;
+    }
+  }
+
+  .table {
+    padding-inline: 0;
+    border-right: 0;
+  }
+}

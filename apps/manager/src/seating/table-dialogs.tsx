@@ -1,4 +1,4 @@
-import { useEvent, useFromList, useTexts } from '@guestlist/client/react';
+import { useDraft, useEvent, useFromList, useTexts } from '@guestlist/client/react';
 import { limits, tableKey, type EventList, type SeatingTable, type TableUsage } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { Button } from '@mantine/core';
@@ -112,8 +112,8 @@ export function EditTableDialog({ table, tables, onClose }: EditTableDialogProps
   const t = useTexts(seatingTexts);
   const { state } = useEvent();
   const submit = useSubmit();
-  const [label, setLabel] = useState(table.label);
-  const [seats, setSeats] = useState(String(table.capacity ?? ''));
+  const draft = useDraft(`table/${table.key}`, { label: table.label, seats: String(table.capacity ?? '') });
+  const { label, seats } = draft.values;
   const [wasTried, setTried] = useState(false);
   const key = tableKey(label);
   const rival = tables.find((other) => other.key === key && key !== table.key);
@@ -122,13 +122,16 @@ export function EditTableDialog({ table, tables, onClose }: EditTableDialogProps
 
   async function change(next: SeatingTable | undefined, done: string): Promise<void> {
     const { list, version } = state.getState();
-    if (list && (await submit(changeTableIntents(list, table, next, version), done))) onClose();
+    if (!list || !(await submit(changeTableIntents(list, table, next, version), done))) return;
+    draft.discard();
+    onClose();
   }
 
   return (
     <FormDialog
       title={t('edit', { table: table.label })}
       action={t('save')}
+      draft={draft}
       otherAction={
         <Button
           variant="outline"
@@ -149,14 +152,14 @@ export function EditTableDialog({ table, tables, onClose }: EditTableDialogProps
         maxLength={limits.tableLength}
         error={wasTried ? nameProblem : undefined}
         value={label}
-        onChange={setLabel}
+        onChange={(text) => draft.set({ label: text })}
       />
       <Field
         inputMode="numeric"
         label={t('capacity')}
         error={wasTried ? seatsProblem : undefined}
         value={seats}
-        onChange={setSeats}
+        onChange={(text) => draft.set({ seats: text })}
       />
     </FormDialog>
   );

@@ -1,11 +1,11 @@
-import { useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { useDraft, useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import { instantOfWallTime, wallTime, type EventChanges, type EventList, type Setup } from '@guestlist/domain';
 import { shareTexts } from '@guestlist/messages/share-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { dateAndTime } from '../events/event-time';
-import { Field, Form } from '../kit/form';
+import { Field, Form, Unsaved } from '../kit/form';
 import { useSubmit } from '../kit/use-submit';
 
 const setupOf = (list: EventList): Setup => list.setup;
@@ -17,8 +17,11 @@ export function ClientLimits(): ReactElement {
   const submit = useSubmit();
   const { clientClosesAt, clientHeadCap, startsAt, timeZone } = useFromList(setupOf);
   const total = useEventState((state) => state.counts.total);
-  // Only what was typed in: the other field keeps following the event.
-  const [typed, setTyped] = useState<{ closes?: string; cap?: string }>({});
+  const draft = useDraft('client-limits', {
+    closes: clientClosesAt === undefined ? '' : wallTime(clientClosesAt, timeZone),
+    cap: String(clientHeadCap ?? ''),
+  });
+  const typed = draft.changes;
   const [problems, setProblems] = useState<typeof typed>({});
   const start = dateAndTime(startsAt, timeZone, language);
 
@@ -34,7 +37,7 @@ export function ClientLimits(): ReactElement {
     if (!/^\s*\d{0,9}\s*$/.test(typed.cap ?? '')) found.cap = t('capBad');
     setProblems(found);
     if (found.closes || found.cap || Object.keys(changes).length === 0) return;
-    if (await submit([{ kind: 'event.edit', changes }], t('saved'))) setTyped({});
+    if (await submit([{ kind: 'event.edit', changes }], t('saved'))) draft.discard();
   }
 
   return (
@@ -44,20 +47,20 @@ export function ClientLimits(): ReactElement {
         label={t('closes')}
         description={t('closesHelp', { start })}
         error={problems.closes}
-        value={typed.closes ?? (clientClosesAt === undefined ? '' : wallTime(clientClosesAt, timeZone))}
-        onChange={(closes) => setTyped({ ...typed, closes })}
+        value={draft.values.closes}
+        onChange={(closes) => draft.set({ closes })}
       />
       <Field
         inputMode="numeric"
         label={t('cap')}
         description={t('capHelp', { people: word('people', { count: total }) })}
         error={problems.cap}
-        value={typed.cap ?? clientHeadCap ?? ''}
-        onChange={(cap) => setTyped({ ...typed, cap })}
+        value={draft.values.cap}
+        onChange={(cap) => draft.set({ cap })}
       />
-      <Button variant="default" type="submit">
+<Group><Button variant="default" type="submit">
         {t('save')}
-      </Button>
+      </Button><Unsaved draft={draft} /></Group>
     </Form>
   );
 }

@@ -1,4 +1,4 @@
-import { useEndpoint, useEvent, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { useEndpoint, useEvent, useFromList, useLanguage, useNaming, useTexts } from '@guestlist/client/react';
 import { everyoneIn, isListed, listClientRemovals, restoreIntents, type EventList } from '@guestlist/domain';
 import { shareTexts } from '@guestlist/messages/share-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -15,6 +15,7 @@ export function ClientRemovals(): ReactElement {
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const submit = useSubmit();
+  const nameOf = useNaming();
   const query = useEndpoint(
     listClientRemovals,
     { params: { eventId: useEvent().eventId } },
@@ -34,7 +35,7 @@ export function ClientRemovals(): ReactElement {
       [removals, language],
     ),
   );
-  const restore = (personIds: string[]): void => void submit(restoreIntents(personIds), t('restored'));
+  const restore = (personIds: string[]): void => void submit(restoreIntents(personIds), t('restored', { who: nameOf(personIds) }));
 
   if (!removals) return <Awaiting query={query} />;
   if (rows.length === 0) return <Help>{t('noneRemoved')}</Help>;

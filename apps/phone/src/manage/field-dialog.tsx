@@ -1,4 +1,4 @@
-import { useClient, useEvent, useTexts } from '@guestlist/client/react';
+import { useAct, useClient, useEvent, useTexts } from '@guestlist/client/react';
 import {
   editFieldIntents,
   fieldSchema,
@@ -13,11 +13,10 @@ import { phoneManage } from '@guestlist/messages/phone-manage';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useList } from '../event/use-open-event';
-import { useSubmit } from '../event/use-submit';
-import { Banner, Button, Chip, Choice, Dialog, Field, Row } from '../kit';
+import { Banner, Button, Chip, Choice, Dialog, Field, Row, useLiveForm } from '../kit';
 
 const rules = fieldSchema.entries;
 const linesOf = (text: string): string[] => [
@@ -46,42 +45,42 @@ export function FieldDialog({ field, onClose }: { field?: CustomField; onClose: 
   const { platform } = useClient();
   const event = useEvent();
   const list = useList();
-  const submit = useSubmit();
+  const act = useAct();
   const [answers, setAnswers] = useState<ChoiceFates>(new Map());
   const [problem, setProblem] = useState<string>();
-  const [defaultValues] = useState({
+  const live = {
     label: field?.label ?? '',
     kind: field?.kind ?? 'text',
     options: field?.options.join('\n') ?? '',
     private: field?.private ?? false,
-  });
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues,
-  });
+  };
+  const { form, draft } = useLiveForm(`phone-field/${field?.id ?? 'new'}`, live, valibotResolver(formSchema));
+  const { control, handleSubmit, setValue, formState } = form;
   const [kind, isPrivate, typedOptions] = useWatch({ control, name: ['kind', 'private', 'options'] });
   const options = kind === 'choice' ? linesOf(typedOptions) : [];
-  const stranded = field && typedOptions !== defaultValues.options ? [...strandedChoices(list, field.id, options)] : [];
+  const stranded = field && 'options' in draft.changes ? [...strandedChoices(list, field.id, options)] : [];
   // Typing on can bring a choice back, or remove the one that was to replace it.
   const fates: ChoiceFates = new Map(
     [...answers].filter(([choice, fate]) => !options.includes(choice) && (fate === null || options.includes(fate))),
   );
   const isUnanswered = stranded.some(([choice]) => !fates.has(choice));
 
-  function intentsOf(form: v.InferOutput<typeof formSchema>): Intent[] {
-    const values = { ...form, options };
+  function intentsOf(typed: v.InferOutput<typeof formSchema>): Intent[] {
+    const values = { ...typed, options };
     if (!field) return [{ kind: 'field.add', field: { id: platform.newId(), ...values } }];
-    const changed = (['label', 'options', 'private'] as const).filter((key) => form[key] !== defaultValues[key]);
+    const changed = (['label', 'options', 'private'] as const).filter((key) => key in draft.changes);
     const changes = Object.fromEntries(changed.map((key) => [key, values[key]]));
     return editFieldIntents(list, { fieldId: field.id, changes, fates }, event.state.getState().version);
   }
 
-  const save = handleSubmit(async (form) => {
-    if (!isUnanswered && (await submit(intentsOf(form), setProblem))) onClose();
+  const save = handleSubmit(async (typed) => {
+    if (isUnanswered || !(await act(intentsOf(typed), { done: null, onProblem: setProblem }))) return;
+    draft.discard();
+    onClose();
   });
 
   return (
-    <Dialog holdsInput title={t(field ? 'editField' : 'addField')} onClose={onClose}>
+    <Dialog draft={draft} title={t(field ? 'editField' : 'addField')} onClose={onClose}>
       <Field control={control} name="label" label={t('fieldName')} autoFocus />
       {!field && (
         <Choice

@@ -2,6 +2,7 @@ export * from './acting';
 export * from './client-context';
 export * from './editing';
 export * from './event-context';
+export * from './events-by-date';
 export * from './language';
 export * from './reports';
 export * from './use-attention';

@@ -5,6 +5,7 @@ export const editingTexts = defineTexts(
   {
     changed: 'Changed: {{who}}',
     saved: 'Saved',
+    removed: 'Removed: {{who}}',
     seatOf: 'a companion of {{name}}',
     andOthers_one: '{{name}} and 1 other',
     andOthers_other: '{{name}} and {{count, number}} others',
@@ -20,6 +21,7 @@ export const editingTexts = defineTexts(
   {
     changed: 'Alterado: {{who}}',
     saved: 'Salvo',
+    removed: 'Removido: {{who}}',
     seatOf: 'acompanhante de {{name}}',
     andOthers_one: '{{name}} e mais 1',
     andOthers_other: '{{name}} e mais {{count, number}}',

@@ -27,7 +27,7 @@ export const shareTexts = defineTexts(
     restore: 'Restore',
     restoreOne: 'Restore {{name}}',
     restoreAll: 'Restore all {{count, number}}',
-    restored: 'Restored',
+    restored: 'Restored: {{who}}',
   },
   {
     title: 'Compartilhar',
@@ -55,6 +55,6 @@ export const shareTexts = defineTexts(
     restore: 'Restaurar',
     restoreOne: 'Restaurar {{name}}',
     restoreAll: 'Restaurar os {{count, number}}',
-    restored: 'Restaurado',
+    restored: 'Restaurado: {{who}}',
   },
 );

@@ -36,8 +36,8 @@ class UndoStack {
   }
 
   private async record(intents: readonly Intent[], onto: Direction): Promise<{ submission: Submission; step: Step }> {
-    const { list, role } = this.event.state.getState();
-    const rehearsed = list && role ? rehearse(list, intents, { ...this.event.user, role }) : [];
+    const { list } = this.event.state.getState();
+    const rehearsed = list ? rehearse(list, intents, { ...this.event.user, role: 'producer' }) : [];
     const submission = await this.event.submit(intents);
     if (submission.status !== 'saved') return { submission, step: [] };
     const step = rehearsed.map((change, place) => ({

@@ -14,8 +14,6 @@ export interface FormDraft<Values> extends TypedWork {
   changes: Partial<Values>;
   /** For an edit's `seenVersion`. */
   seenVersion: number;
-  /** It holds work from an earlier visit, which the user has not touched in this one. */
-  isResumed: boolean;
   set: (changed: Partial<Values>) => void;
 }
 

@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 
 export interface TypedWork {
   isDirty: boolean;
+  /** It holds work from an earlier visit, which the user has not touched in this one. */
+  isResumed: boolean;
   discard: () => void;
 }
 
 export interface Leaving {
-  hasTyping: boolean;
   /** While true, show the question, whose answers are `stay` and `discard`. */
   isAsking: boolean;
   /** For every way out but saving: the close button, Cancel, Escape and Back. */
@@ -28,11 +29,11 @@ export function useAskBeforeUnload(isWanted: boolean): void {
   }, [isWanted]);
 }
 
-/** Closing a dialog, which asks first if it holds typed work. */
-export function useLeaving(draft: TypedWork | undefined, onClose: () => void): Leaving {
+/** Closing a dialog, which asks first if it holds typed work. A null `draft` says that it holds none, as in a search. */
+export function useLeaving(draft: TypedWork | null | undefined, onClose: () => void): Leaving {
   const [wasTypedIn, setTypedIn] = useState(false);
   const [isAsking, setAsking] = useState(false);
-  const hasTyping = draft?.isDirty ?? wasTypedIn;
+  const hasTyping = draft !== null && (draft?.isDirty ?? wasTypedIn);
   useAskBeforeUnload(hasTyping);
 
   function discard(): void {
@@ -40,7 +41,6 @@ export function useLeaving(draft: TypedWork | undefined, onClose: () => void): L
     onClose();
   }
   return {
-    hasTyping,
     isAsking: isAsking && hasTyping,
     leave: () => (hasTyping ? setAsking(true) : discard()),
     stay: () => setAsking(false),
