@@ -4,7 +4,10 @@ import { button } from '../../support/phone';
 
 const inBrazil = (wall: string) => Date.parse(`${wall}-03:00`);
 
-test("the manager's forms follow the event, send what was changed, and keep what was typed", async ({ server, open }) => {
+test("the manager's forms follow the event, send what was changed, and keep what was typed", async ({
+  server,
+  open,
+}) => {
   const ana = await server.signUp('Ana');
   const page = await open('/manager/', { as: ana });
   const eventNames = page.getByRole('link').getByRole('heading');
@@ -30,7 +33,9 @@ test("the manager's forms follow the event, send what was changed, and keep what
   await test.step("changing the hour keeps a colleague's new day", async () => {
     await page.goto(`/manager/events/${eventId}/settings`);
     await starts.fill('2090-03-10T20:00');
-    await ana.apply(eventId, [{ kind: 'event.edit', changes: { startsAt: inBrazil('2090-05-01T19:00'), name: 'Gala' } }]);
+    await ana.apply(eventId, [
+      { kind: 'event.edit', changes: { startsAt: inBrazil('2090-05-01T19:00'), name: 'Gala' } },
+    ]);
     await expect(starts).toHaveValue('2090-05-01T20:00');
     await expectToSave('2090-05-01T20:00', '2090-05-02T08:00');
     expect((await setup()).name).toBe('Gala');

@@ -63,7 +63,10 @@ export function FormSheet(props: FormSheetProps): ReactElement {
             <X />
           </button>
         </header>
-        <div className={styles.body}>{draft.isResumed && <p className={noteStyles.note}>{editing('unsaved')}</p>}{children}</div>
+        <div className={styles.body}>
+          {draft.isResumed && <p className={noteStyles.note}>{editing('unsaved')}</p>}
+          {children}
+        </div>
         <footer className={buttonStyles.actions}>
           {problem && (
             <p role="alert" className={fieldStyles.problem}>

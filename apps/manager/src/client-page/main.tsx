@@ -21,7 +21,9 @@ const root = document.getElementById('root');
 if (root) {
   createRoot(root).render(
     <ClientContext value={link.client}>
-      <FeedbackContext value={feedback}><ClientPage link={link} /></FeedbackContext>
+      <FeedbackContext value={feedback}>
+        <ClientPage link={link} />
+      </FeedbackContext>
     </ClientContext>,
   );
 }

@@ -1,5 +1,13 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { instantOfWallTime, languages, limits, newSetup, wallTime, type EventChanges, type EventDetails } from '@guestlist/domain';
+import {
+  instantOfWallTime,
+  languages,
+  limits,
+  newSetup,
+  wallTime,
+  type EventChanges,
+  type EventDetails,
+} from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -12,7 +20,10 @@ import { Problem } from '../kit/states';
 import { useLiveForm } from '../kit/use-live-form';
 import { timeZoneOptions } from './time-zones';
 
-export type FormDetails = Pick<EventDetails, 'name' | 'startsAt' | 'endsAt' | 'venue' | 'timeZone' | 'country' | 'language'>;
+export type FormDetails = Pick<
+  EventDetails,
+  'name' | 'startsAt' | 'endsAt' | 'venue' | 'timeZone' | 'country' | 'language'
+>;
 
 interface Props {
   /** The event as it is now. A new one has no times yet. */
@@ -43,7 +54,9 @@ export function EventForm({ live, action, problem, onSave }: Props): ReactElemen
   const t = useTexts(eventTexts);
   const required = useTexts(shellTexts)('required');
   const language = useLanguage();
-  const [liveStart = '', liveEnd = ''] = [live.startsAt, live.endsAt].map((at) => (at === undefined ? '' : wallTime(at, live.timeZone)));
+  const [liveStart = '', liveEnd = ''] = [live.startsAt, live.endsAt].map((at) =>
+    at === undefined ? '' : wallTime(at, live.timeZone),
+  );
   const liveTimes: Times = { ...dayAndHour(liveStart), typedEnd: null };
 
   function endOf(times: Times): string {
@@ -54,7 +67,14 @@ export function EventForm({ live, action, problem, onSave }: Props): ReactElemen
 
   const { form, draft } = useLiveForm(
     'event-details',
-    { name: live.name, venue: live.venue ?? '', timeZone: live.timeZone, country: live.country, language: live.language, ...liveTimes },
+    {
+      name: live.name,
+      venue: live.venue ?? '',
+      timeZone: live.timeZone,
+      country: live.country,
+      language: live.language,
+      ...liveTimes,
+    },
     {
       validate: {
         name: isNotEmpty(required),
@@ -107,15 +127,15 @@ export function EventForm({ live, action, problem, onSave }: Props): ReactElemen
             label={t('starts')}
             description={t('startsHint')}
             error={isPlausible(startOf(form.values)) ? undefined : form.errors.day}
-value={startOf(form.values)}
-onChange={({ target }) => form.setValues(dayAndHour(target.value))}
+            value={startOf(form.values)}
+            onChange={({ target }) => form.setValues(dayAndHour(target.value))}
           />
           <TextInput
             type="datetime-local"
             label={t('ends')}
             description={t('endsHint')}
             {...form.getInputProps('typedEnd')}
-value={endOf(form.values)}
+            value={endOf(form.values)}
           />
           <NativeSelect
             label={t('timeZone')}
@@ -137,7 +157,12 @@ value={endOf(form.values)}
           />
         </SimpleGrid>
         <Problem message={problem} />
-<Group><Button type="submit" loading={form.submitting}>{action}</Button><Unsaved draft={draft} /></Group>
+        <Group>
+          <Button type="submit" loading={form.submitting}>
+            {action}
+          </Button>
+          <Unsaved draft={draft} />
+        </Group>
       </Stack>
     </form>
   );

@@ -79,7 +79,11 @@ export function EventsPage(): ReactElement {
       {!events && !error && <Loading />}
       {events?.length === 0 && <NoEvents />}
       <EventRows events={upcoming} />
-{past.length > 0 && (<Section title={t('past')}><EventRows events={past} /></Section>)}
+      {past.length > 0 && (
+        <Section title={t('past')}>
+          <EventRows events={past} />
+        </Section>
+      )}
       {archived.length > 0 && (
         <Section title={t('archived')}>
           <EventRows events={archived} />

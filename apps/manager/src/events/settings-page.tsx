@@ -53,7 +53,11 @@ export function SettingsPage(): ReactElement | null {
     <div>
       <PageHeader title={shell('page.settings')} />
       <Section title={t('details')}>
-        <EventForm live={setup} action={shell('save')} onSave={(_, changes) => submit([{ kind: 'event.edit', changes }])} />
+        <EventForm
+          live={setup}
+          action={shell('save')}
+          onSave={(_, changes) => submit([{ kind: 'event.edit', changes }])}
+        />
       </Section>
       <Section title={t('duplicate')} hint={t('duplicateHint')}>
         <Button variant="default" onClick={() => navigate('/events/new', { state: duplication })}>

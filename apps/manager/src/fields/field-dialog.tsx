@@ -29,10 +29,10 @@ export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
   const { mutate, isPending, error } = useMutation({
     mutationFn: save,
     onSuccess(isSaved) {
-if (!isSaved) return;
-draft.discard();
-onClose();
-},
+      if (!isSaved) return;
+      draft.discard();
+      onClose();
+    },
     networkMode: 'always',
   });
   const fates = [
@@ -42,56 +42,64 @@ onClose();
   ];
 
   return (
-<FormDialog title={t(field ? 'edit' : 'add')} action={shell('save')} draft={draft}
-// Who holds a choice is known only once the whole list is here.
-isBusy={isPending || (!complete && 'choices' in draft.changes)} onSubmit={() => form.onSubmit(() => mutate())()} onClose={onClose}><Stack w="100%">
-          <TextInput
-            data-autofocus
-            label={t('name')}
-            maxLength={limits.fieldLabelLength}
-            {...form.getInputProps('label')}
+    <FormDialog
+      title={t(field ? 'edit' : 'add')}
+      action={shell('save')}
+      draft={draft}
+      // Who holds a choice is known only once the whole list is here.
+      isBusy={isPending || (!complete && 'choices' in draft.changes)}
+      onSubmit={() => form.onSubmit(() => mutate())()}
+      onClose={onClose}
+    >
+      <Stack w="100%">
+        <TextInput
+          data-autofocus
+          label={t('name')}
+          maxLength={limits.fieldLabelLength}
+          {...form.getInputProps('label')}
+        />
+        {field ? (
+          <NumberInput label={t('position')} allowDecimal={false} hideControls {...form.getInputProps('position')} />
+        ) : (
+          <NativeSelect
+            label={t('kind')}
+            description={t('kindHint')}
+            data={fieldSchema.entries.kind.options.map((value) => ({ value, label: words(`fieldKind.${value}`) }))}
+            {...form.getInputProps('kind')}
           />
-          {field ? (
-            <NumberInput label={t('position')} allowDecimal={false} hideControls {...form.getInputProps('position')} />
-          ) : (
-            <NativeSelect
-              label={t('kind')}
-              description={t('kindHint')}
-              data={fieldSchema.entries.kind.options.map((value) => ({ value, label: words(`fieldKind.${value}`) }))}
-              {...form.getInputProps('kind')}
-            />
-          )}
-          {form.values.kind === 'choice' && (
-            <Textarea
-              label={t('choices')}
-              description={t('choicesHint')}
-              rows={5}
-              resize="vertical"
-              {...form.getInputProps('choices')}
-            />
-          )}
-          {questions.length > 0 && <Banner tone="caution">{t('stranded')}</Banner>}
-          {questions.map(({ choice, count, fate }) => (
-            <NativeSelect
-              key={choice}
-              label={t('fateOf', { choice, count })}
-              data={fates}
-              value={fate === null ? CLEAR : (fate ?? '')}
-              error={fate === undefined && form.errors[`fate:${choice}`]}
-              onChange={({ target: { value } }) => answer(choice, value === CLEAR ? null : value || undefined)}
-            />
-          ))}
-          <Checkbox
-            label={t('private')}
-            description={t('privateHint')}
-            {...form.getInputProps('private', { type: 'checkbox' })}
+        )}
+        {form.values.kind === 'choice' && (
+          <Textarea
+            label={t('choices')}
+            description={t('choicesHint')}
+            rows={5}
+            resize="vertical"
+            {...form.getInputProps('choices')}
           />
-          <Checkbox
-            label={t('asked')}
-            description={t('askedHint')}
-            {...form.getInputProps('asked', { type: 'checkbox' })}
+        )}
+        {questions.length > 0 && <Banner tone="caution">{t('stranded')}</Banner>}
+        {questions.map(({ choice, count, fate }) => (
+          <NativeSelect
+            key={choice}
+            label={t('fateOf', { choice, count })}
+            data={fates}
+            value={fate === null ? CLEAR : (fate ?? '')}
+            error={fate === undefined && form.errors[`fate:${choice}`]}
+            onChange={({ target: { value } }) => answer(choice, value === CLEAR ? null : value || undefined)}
           />
-          <Problem message={error?.message} />
-</Stack></FormDialog>
+        ))}
+        <Checkbox
+          label={t('private')}
+          description={t('privateHint')}
+          {...form.getInputProps('private', { type: 'checkbox' })}
+        />
+        <Checkbox
+          label={t('asked')}
+          description={t('askedHint')}
+          {...form.getInputProps('asked', { type: 'checkbox' })}
+        />
+        <Problem message={error?.message} />
+      </Stack>
+    </FormDialog>
   );
 }

@@ -48,29 +48,33 @@ export function useFieldForm(field: Field | undefined, fields: readonly Field[])
   const event = useEvent();
   const submit = useSubmitOrThrow();
   const [asked, setAsked] = useState<Question[]>([]);
-  const { form, draft } = useLiveForm<Values>(`field/${field?.id ?? 'new'}`, {
+  const { form, draft } = useLiveForm<Values>(
+    `field/${field?.id ?? 'new'}`,
+    {
       label: field?.label ?? '',
       kind: field?.kind ?? 'text',
       choices: field?.options.join('\n') ?? '',
       private: field?.private ?? false,
       asked: field?.asked ?? false,
       position: fields.findIndex(({ id }) => id === field?.id) + 1,
-    }, {
-    validate: {
-      label(typed) {
-        const rival = fields.find(({ id, label }) => id !== field?.id && fold(label) === fold(typed.trim()));
-        if (rival) return refusalText({ code: 'field_exists', field: rival.label }, language);
-        return typed.trim() === '' ? required : null;
-      },
-      choices(_, values) {
-        const options = optionsOf(values);
-        if (values.kind === 'choice' && options.length === 0) return t('choicesMissing');
-        const limit = limits.nameLength;
-        return options.some(({ length }) => length > limit) ? t('choiceTooLong', { limit }) : null;
-      },
-      position: (place) => (!field || fields[Number(place) - 1] ? null : t('positionRange', { last: fields.length })),
     },
-  });
+    {
+      validate: {
+        label(typed) {
+          const rival = fields.find(({ id, label }) => id !== field?.id && fold(label) === fold(typed.trim()));
+          if (rival) return refusalText({ code: 'field_exists', field: rival.label }, language);
+          return typed.trim() === '' ? required : null;
+        },
+        choices(_, values) {
+          const options = optionsOf(values);
+          if (values.kind === 'choice' && options.length === 0) return t('choicesMissing');
+          const limit = limits.nameLength;
+          return options.some(({ length }) => length > limit) ? t('choiceTooLong', { limit }) : null;
+        },
+        position: (place) => (!field || fields[Number(place) - 1] ? null : t('positionRange', { last: fields.length })),
+      },
+    },
+  );
   const { values } = form;
   const options = optionsOf(values);
   // Typing on can bring a choice back, or remove the one that was to replace it.

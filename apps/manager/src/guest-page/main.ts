@@ -1,19 +1,25 @@
 import { failedWith, Http, standardNetwork, systemClock } from '@guestlist/client';
-import { answerGuestPage, readGuestPage, type GuestPage, type Language } from '@guestlist/domain';
+import { answerGuestPage, readGuestPage, type GuestPage, type Language, type PageAnswer } from '@guestlist/domain';
 import { languageOf, translator } from '@guestlist/messages';
 import { errors } from '@guestlist/messages/errors';
 import { guestPageTexts } from '@guestlist/messages/guest-page';
 import { longTime } from '@guestlist/messages/invitation';
+import { ignoreSecondClicks } from '../kit/second-clicks';
 import '../look/install-look';
 import { answerForm, type Words } from './answer-form';
 import { element } from './element';
 import './guest-page.css';
+import { keptUnsent } from './unsent-answers';
 
 const network = standardNetwork(() => () => undefined);
 let language: Language = languageOf(navigator.language);
 const http = new Http({ network, clock: systemClock }, '', () => language);
 const words = (): Words => translator(guestPageTexts, language);
 const secret = (): string => location.hash.slice(1);
+
+const read = (): Promise<GuestPage> => http.send(readGuestPage, { body: { secret: secret() } });
+const answer = (people: PageAnswer[]): Promise<GuestPage> =>
+  people.length === 0 ? read() : http.send(answerGuestPage, { body: { secret: secret(), people } });
 
 function show(...nodes: Node[]): void {
   document.documentElement.lang = language;
@@ -52,16 +58,13 @@ function summary(page: GuestPage): HTMLElement {
     isAnswered && element('h2', { tabIndex: -1 }, t('thanks')),
     isAnswered && element('p', {}, t('coming', { count })),
     element('ul', {}, ...rows),
-    page.open && element('button', { onclick: () => moveTo(page, true) }, t('change')),
+    page.open && element('button', { onclick: async () => moveTo(await read().catch(() => page), true) }, t('change')),
   );
 }
 
 function showPage(page: GuestPage, isEditing: boolean): void {
   const t = words();
-  const form = (): HTMLElement =>
-    answerForm(page, t, async (people) =>
-      moveTo(await http.send(answerGuestPage, { body: { secret: secret(), people } }), false),
-    );
+  const form = (): HTMLElement => answerForm(page, t, async (people) => moveTo(await answer(people), false));
   const deadline = page.open
     ? t('until', { time: longTime(page.closesAt, page.event.timeZone, language) })
     : t('closed');
@@ -78,10 +81,11 @@ async function load(): Promise<void> {
   const t = words();
   show(element('p', { role: 'status' }, t('loading')));
   try {
-    const page = await http.send(readGuestPage, { body: { secret: secret() } });
+    const page = await read();
     language = page.event.language;
     document.title = page.event.name;
-    showPage(page, page.open && !page.people.every(hasAnswered));
+    const unsent = keptUnsent();
+    showPage(page, page.open && page.people.some((person) => !hasAnswered(person) || person.id in unsent));
   } catch (error) {
     const heading = element('h1', {}, t('unavailable'));
     if (failedWith(error, 400, 404)) return show(heading, element('p', {}, errors[language].link_invalid));
@@ -89,5 +93,6 @@ async function load(): Promise<void> {
   }
 }
 
+ignoreSecondClicks();
 addEventListener('hashchange', () => void load());
 void load();

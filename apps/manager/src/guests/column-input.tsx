@@ -36,9 +36,9 @@ export function ColumnInput({ row, column }: { row: NamedPerson; column: GuestCo
   }
   const typing = {
     onChange({ target }: { target: { value: string } }) {
-unsaved.current = target.value;
-setDraft({ text: target.value });
-},
+      unsaved.current = target.value;
+      setDraft({ text: target.value });
+    },
     onBlur: () => void save(field.value),
   };
   if (column.key === 'notes') return <Textarea {...field} {...typing} autosize style={{ gridColumn: '1 / -1' }} />;

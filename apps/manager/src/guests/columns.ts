@@ -115,8 +115,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
     if (kind === 'text') return { ...column, ...free(label, limits.valueLength, set) };
     return {
       ...column,
-      sortKey: ({ person }) =>
-        id in person.values ? numberIn(person.values[id] ?? '') : undefined,
+      sortKey: ({ person }) => (id in person.values ? numberIn(person.values[id] ?? '') : undefined),
       ...free(label, limits.valueLength, (text) =>
         text === null || isNumberText(text) ? set(text) : refusalText({ code: 'not_a_number', field: label }, language),
       ),
@@ -156,10 +155,13 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       label: property.rsvp,
       width: 120,
       text: ({ person }) => words.rsvp[person.rehearsal ? 'none' : person.rsvp],
-      ...orYesNo(choice(
-        property.rsvp,
-        rsvps.map((rsvp) => [words.rsvp[rsvp], { rsvp }]),
-      ), { yes: { rsvp: 'confirmed' }, no: { rsvp: 'declined' }, empty: { rsvp: 'none' } }),
+      ...orYesNo(
+        choice(
+          property.rsvp,
+          rsvps.map((rsvp) => [words.rsvp[rsvp], { rsvp }]),
+        ),
+        { yes: { rsvp: 'confirmed' }, no: { rsvp: 'declined' }, empty: { rsvp: 'none' } },
+      ),
     },
     {
       key: 'presence',
@@ -205,10 +207,13 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       width: 64,
       ofParty: true,
       text: ({ party }) => (party.vip ? property.vip : ''),
-      ...orYesNo(choice(property.vip, [
-        ['', { vip: null }],
-        [property.vip, { vip: true }],
-      ]), { yes: { vip: true }, no: { vip: null }, empty: { vip: null } }),
+      ...orYesNo(
+        choice(property.vip, [
+          ['', { vip: null }],
+          [property.vip, { vip: true }],
+        ]),
+        { yes: { vip: true }, no: { vip: null }, empty: { vip: null } },
+      ),
     },
     partyText('label', 150, limits.nameLength),
     partyText('notes', 240, limits.notesLength),

@@ -165,10 +165,10 @@ export const GuestGrid = memo(function GuestGrid({
           onSort({ sort: last && { key: last.columnKey, descending: last.direction === 'DESC' } });
         }}
         onActivePositionChange={(position) => {
-onMove(position);
-choosing.onMove(position);
-}}
-onCellMouseDown={choosing.onMouseDown}
+          onMove(position);
+          choosing.onMove(position);
+        }}
+        onCellMouseDown={choosing.onMouseDown}
         onCellKeyDown={onKeyDown}
         onRowsChange={(changed, { indexes, column }) =>
           write(

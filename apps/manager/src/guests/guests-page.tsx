@@ -119,7 +119,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
             onSort={change}
             onSelect={setSelected}
             onOpen={setOpenId}
-onEdit={keepShown}
+            onEdit={keepShown}
           />
         )}
       </div>

@@ -43,7 +43,12 @@ function Attendance({ row, columns }: { row: NamedPerson; columns: GuestColumn[]
       <Button
         size="compact-sm"
         variant="default"
-        onClick={() => void submit((isInside ? checkOutIntents : checkInIntents)([person]), t(isInside ? 'checkedOut' : 'checkedIn', { who }))}
+        onClick={() =>
+          void submit(
+            (isInside ? checkOutIntents : checkInIntents)([person]),
+            t(isInside ? 'checkedOut' : 'checkedIn', { who }),
+          )
+        }
       >
         {t(isInside ? 'checkOut' : 'checkIn')}
       </Button>

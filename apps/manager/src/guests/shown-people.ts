@@ -72,7 +72,11 @@ function foundPeople(list: EventList, query: string): ShownPerson[] {
 }
 
 /** One row for each person, similar names included. Unsorted, parties stay together, in the door's order. */
-export function shownPeople(list: EventList, columns: readonly GuestColumn[], view: Omit<View, 'similar'>): ShownPerson[] {
+export function shownPeople(
+  list: EventList,
+  columns: readonly GuestColumn[],
+  view: Omit<View, 'similar'>,
+): ShownPerson[] {
   const { query, filters, sort } = view;
   const edited = new Set(view.edited);
   let rows = view.deleted ? deletedPeople(list, query) : foundPeople(list, query);

@@ -1,5 +1,5 @@
 import { useEndpoint, useTexts } from '@guestlist/client/react';
-import { useAwaitedGuests, useEventParams, useRsvpWording } from '@guestlist/client/react/rsvp';
+import { useAwaitedGuests, useEventParams } from '@guestlist/client/react/rsvp';
 import { answers, readGuestPageLink, type ContactNote } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Stack, TextInput } from '@mantine/core';
@@ -24,8 +24,7 @@ function PageLink({ partyId }: { partyId: string }): ReactElement {
 
 export function AwaitedGuests({ notes }: { notes?: ContactNote[] }): ReactElement {
   const t = useTexts(rsvpTexts);
-  const wording = useRsvpWording();
-  const { query, setQuery, guests, hasMore, answer, problem } = useAwaitedGuests(notes);
+  const { query, setQuery, rows, hasMore } = useAwaitedGuests(notes);
   const [linkedId, setLinkedId] = useState<string>();
   return (
     <Section title={t('awaiting.title')}>
@@ -37,33 +36,37 @@ export function AwaitedGuests({ notes }: { notes?: ContactNote[] }): ReactElemen
           value={query}
           onChange={({ target }) => setQuery(target.value)}
         />
-        <Problem message={problem} />
         <ul>
-          {guests.map(({ party, note }) => (
-            <li key={party.id} className={styles.row}>
+          {rows.map(({ key, partyId, name, detail, note, answer, byPerson }) => (
+            <li key={key} className={styles.row}>
               <div>
-                <span className="serif">{party.name}</span>
-                <p className={styles.faded}>{wording.party(party)}</p>
-                {note && <p className={styles.noted}>{wording.note(note)}</p>}
-                {linkedId === party.id && <PageLink partyId={party.id} />}
+                <span className="serif">{name}</span>
+                <p className={styles.faded}>{detail}</p>
+                {note && <p className={styles.noted}>{note}</p>}
+                {linkedId === key && <PageLink partyId={partyId} />}
               </div>
+              {byPerson && (
+                <Button variant="subtle" size="xs" onClick={byPerson}>
+                  {t('awaiting.byPerson')}
+                </Button>
+              )}
               <Button
                 variant="subtle"
                 size="xs"
-                aria-expanded={linkedId === party.id}
-                onClick={() => setLinkedId(linkedId === party.id ? undefined : party.id)}
+                aria-expanded={linkedId === key}
+                onClick={() => setLinkedId(linkedId === key ? undefined : key)}
               >
                 {t('awaiting.copyLink')}
               </Button>
               {answers.map((each) => (
-                <Button variant="default" size="xs" key={each} onClick={() => answer(party, each)}>
+                <Button variant="default" size="xs" key={each} onClick={() => answer(each)}>
                   {t(`own.outcome.${each}`)}
                 </Button>
               ))}
             </li>
           ))}
         </ul>
-        {guests.length === 0 && <p className={styles.faded}>{t(query ? 'awaiting.noMatch' : 'awaiting.empty')}</p>}
+        {rows.length === 0 && <p className={styles.faded}>{t(query ? 'awaiting.noMatch' : 'awaiting.empty')}</p>}
         {hasMore && <p className={styles.faded}>{t('awaiting.more')}</p>}
       </Stack>
     </Section>

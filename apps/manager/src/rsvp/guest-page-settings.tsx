@@ -36,7 +36,8 @@ function ClosingDate({ setup }: { setup: Setup }): ReactElement {
           {t('page.save')}
         </Button>
       )}
-<Unsaved draft={draft} /></form>
+      <Unsaved draft={draft} />
+    </form>
   );
 }
 

@@ -5,7 +5,6 @@ import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Checkbox, Group, Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Section } from '../kit/page';
-import { Problem } from '../kit/states';
 import styles from './rsvp.module.css';
 
 const SHOWN = 20;
@@ -13,7 +12,7 @@ const SHOWN = 20;
 function Reply({ item }: { item: InboxItem }): ReactElement {
   const t = useTexts(rsvpTexts);
   const wording = useRsvpWording();
-  const { party, people, stop, changesSomething, settle, isBusy, problem } = useReplySettling(item);
+  const { party, people, stop, changesSomething, settle, isBusy } = useReplySettling(item);
   return (
     <li className={styles.reply}>
       <div>
@@ -42,7 +41,6 @@ function Reply({ item }: { item: InboxItem }): ReactElement {
           ))}
         </div>
       ))}
-      <Problem message={problem} />
       <Group gap="xs">
         <Button variant="default" disabled={isBusy} onClick={settle}>
           {t(changesSomething ? 'inbox.save' : 'inbox.dismiss')}

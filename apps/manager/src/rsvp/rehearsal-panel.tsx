@@ -9,7 +9,7 @@ import styles from './rsvp.module.css';
 
 const GUESTS_OFFERED = 300;
 const rehearsedGuests = (list: EventList): Party[] =>
-  firstGuests(list, '', (party) => party.rehearsal === true, GUESTS_OFFERED);
+  firstGuests(list, '', (party) => party.rehearsal === true, GUESTS_OFFERED).map(({ party }) => party);
 
 function InboundSecret(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);

@@ -112,7 +112,11 @@ export function SeatingPage(): ReactElement {
       {editing === 'new' && <AddTablesDialog onClose={() => setEditing(undefined)} />}
       {editing === 'unsized' && <SizeTablesDialog tables={unsized} onClose={() => setEditing(undefined)} />}
       {typeof editing === 'object' && (
-        <EditTableDialog table={all.find(({ key }) => key === editing.key) ?? editing} tables={all} onClose={() => setEditing(undefined)} />
+        <EditTableDialog
+          table={all.find(({ key }) => key === editing.key) ?? editing}
+          tables={all}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </>
   );

@@ -58,9 +58,12 @@ export function ClientLimits(): ReactElement {
         value={draft.values.cap}
         onChange={(cap) => draft.set({ cap })}
       />
-<Group><Button variant="default" type="submit">
-        {t('save')}
-      </Button><Unsaved draft={draft} /></Group>
+      <Group>
+        <Button variant="default" type="submit">
+          {t('save')}
+        </Button>
+        <Unsaved draft={draft} />
+      </Group>
     </Form>
   );
 }

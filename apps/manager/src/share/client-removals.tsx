@@ -35,7 +35,8 @@ export function ClientRemovals(): ReactElement {
       [removals, language],
     ),
   );
-  const restore = (personIds: string[]): void => void submit(restoreIntents(personIds), t('restored', { who: nameOf(personIds) }));
+  const restore = (personIds: string[]): void =>
+    void submit(restoreIntents(personIds), t('restored', { who: nameOf(personIds) }));
 
   if (!removals) return <Awaiting query={query} />;
   if (rows.length === 0) return <Help>{t('noneRemoved')}</Help>;

@@ -48,7 +48,12 @@ export function FieldsScreen(): ReactElement {
           </Item>
         ))}
       </View>
-      {editing && <FieldDialog field={fields.find(({ id }) => id === editing.field?.id) ?? editing.field} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <FieldDialog
+          field={fields.find(({ id }) => id === editing.field?.id) ?? editing.field}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Screen>
   );
 }

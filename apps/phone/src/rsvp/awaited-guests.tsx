@@ -1,15 +1,14 @@
 import { useTexts } from '@guestlist/client/react';
-import { useAwaitedGuests, useRsvpWording } from '@guestlist/client/react/rsvp';
+import { useAwaitedGuests } from '@guestlist/client/react/rsvp';
 import { answers, type ContactNote } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import type { ReactElement } from 'react';
-import { Banner, Button, Fill, Input, Row, Section, space, Text, themedStyles, View } from '../kit';
+import { Button, Fill, Input, Row, Section, space, Text, themedStyles, View } from '../kit';
 
 export function AwaitedGuests({ notes }: { notes?: ContactNote[] }): ReactElement {
   const t = useTexts(rsvpTexts);
-  const wording = useRsvpWording();
   const styles = useStyles();
-  const { query, setQuery, guests, hasMore, answer, problem } = useAwaitedGuests(notes);
+  const { query, setQuery, rows, hasMore } = useAwaitedGuests(notes);
   return (
     <Section title={t('awaiting.title')}>
       <Input
@@ -18,28 +17,28 @@ export function AwaitedGuests({ notes }: { notes?: ContactNote[] }): ReactElemen
         value={query}
         onChangeText={setQuery}
       />
-      {problem && <Banner tone="danger" text={problem} />}
-      {guests.map(({ party, note }) => (
-        <View key={party.id} role="group" aria-label={party.name} style={styles.guest}>
-          <Text variant="name">{party.name}</Text>
+      {rows.map(({ key, name, detail, note, answer, byPerson }) => (
+        <View key={key} role="group" aria-label={name} style={styles.guest}>
+          <Text variant="name">{name}</Text>
           <Text variant="small" tone="faded">
-            {wording.party(party)}
+            {detail}
           </Text>
           {note && (
             <Text variant="small" tone="caution">
-              {wording.note(note)}
+              {note}
             </Text>
           )}
           <Row>
             {answers.map((each) => (
               <Fill key={each}>
-                <Button label={t(`own.outcome.${each}`)} onPress={() => answer(party, each)} />
+                <Button label={t(`own.outcome.${each}`)} onPress={() => answer(each)} />
               </Fill>
             ))}
           </Row>
+          {byPerson && <Button kind="plain" label={t('awaiting.byPerson')} onPress={byPerson} />}
         </View>
       ))}
-      {guests.length === 0 && <Text tone="faded">{t(query ? 'awaiting.noMatch' : 'awaiting.empty')}</Text>}
+      {rows.length === 0 && <Text tone="faded">{t(query ? 'awaiting.noMatch' : 'awaiting.empty')}</Text>}
       {hasMore && <Text tone="faded">{t('awaiting.more')}</Text>}
     </Section>
   );

@@ -9,10 +9,10 @@ import { Checkbox } from './checkbox';
 function SettleDialog({ item, onClose }: { item: InboxItem; onClose: () => void }): ReactElement {
   const t = useTexts(rsvpTexts);
   const wording = useRsvpWording();
-  const { party, people, stop, changesSomething, settle, isBusy, problem } = useReplySettling(item);
+  const { party, people, stop, changesSomething, settle, isBusy, draft, problem } = useReplySettling(item);
   const options = answers.map((value) => ({ value, label: t(`own.outcome.${value}`) }));
   return (
-    <Dialog title={party?.name ?? ''} onClose={onClose}>
+    <Dialog title={party?.name ?? ''} draft={draft} onClose={onClose}>
       <Text variant="name">{wording.reply(item)}</Text>
       <Text variant="small" tone="faded">
         {t(`inbox.reason.${item.reason}`)}

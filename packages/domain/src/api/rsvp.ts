@@ -164,6 +164,13 @@ export const settleRsvpReply = endpoint({
   body: v.object({ people: v.array(personAnswer), stop: v.optional(v.boolean()) }),
 });
 
+export const reopenRsvpReply = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/inbox/:replyId/undo',
+  summary: 'Put a settled reply back in the inbox. The answers on the list stay as they are',
+  access: producers,
+});
+
 const contactSchema = v.object({
   partyId: v.string(),
   message: v.string(),
@@ -191,6 +198,15 @@ export const recordRsvpContact = endpoint({
   summary: 'Record what came of writing to a guest. `opened` only keeps the reservation',
   access: producers,
   body: v.object({ holderId: idSchema, kind, outcome: v.picklist(contactOutcomes), note: v.optional(textSchema(500)) }),
+});
+
+export const undoRsvpContact = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/contacts/:partyId/undo',
+  summary:
+    'Forget what last came of writing to a guest, and reserve them again. The answers on the list stay as they are',
+  access: producers,
+  body: v.object({ holderId: idSchema }),
 });
 
 export const readGuestPageLink = endpoint({
@@ -235,7 +251,9 @@ export const readGuestPage = endpoint({
 });
 
 const pageAnswerSchema = v.object({
-  ...personAnswer.entries,
+  id: idSchema,
+  /** What is left out stays as it is. */
+  rsvp: v.optional(v.picklist(answers)),
   name: v.nullish(nameSchema),
   values: v.optional(v.record(idSchema, v.nullable(filledTextSchema(limits.valueLength)))),
 });

@@ -107,6 +107,8 @@ export const rsvpTexts = defineTexts(
       empty: 'Replies that are not a plain yes or no wait here.',
       save: 'Save answers',
       dismiss: 'Dismiss',
+      dismissed: 'Dismissed the reply of {{name}}',
+      saved: 'Saved the answers of {{name}}',
       stop: 'They asked not to be written to',
       form: { text: 'Text', audio: 'Voice note', reaction: 'Reaction', other: 'A message that cannot be shown here' },
       reason: {
@@ -128,6 +130,8 @@ export const rsvpTexts = defineTexts(
       noMatch: 'No guest matches.',
       more: 'Search to find the others.',
       copyLink: 'Personal link',
+      byPerson: 'By person',
+      with: 'with {{name}}',
     },
     play: {
       title: "Play a guest's reply",
@@ -253,6 +257,8 @@ export const rsvpTexts = defineTexts(
       empty: 'As respostas que não são um simples sim ou não esperam aqui.',
       save: 'Salvar respostas',
       dismiss: 'Dispensar',
+      dismissed: 'Resposta de {{name}} dispensada',
+      saved: 'Respostas de {{name}} salvas',
       stop: 'Pediu para não receber mensagens',
       form: { text: 'Texto', audio: 'Áudio', reaction: 'Reação', other: 'Uma mensagem que não pode ser mostrada aqui' },
       reason: {
@@ -274,6 +280,8 @@ export const rsvpTexts = defineTexts(
       noMatch: 'Nenhum convidado encontrado.',
       more: 'Busque para encontrar os demais.',
       copyLink: 'Link pessoal',
+      byPerson: 'Por pessoa',
+      with: 'com {{name}}',
     },
     play: {
       title: 'Simular a resposta de um convidado',

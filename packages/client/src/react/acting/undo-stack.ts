@@ -20,6 +20,11 @@ class UndoStack {
     return made;
   }
 
+  rehearse(intents: readonly Intent[]): Step {
+    const { list } = this.event.state.getState();
+    return list ? rehearse(list, intents, { ...this.event.user, role: 'producer' }) : [];
+  }
+
   reversalOf(step: Step): Reversal {
     const { list, version } = this.event.state.getState();
     return list ? reversalOfStep(list, step, version) : { intents: [], kept: 0 };
@@ -36,8 +41,7 @@ class UndoStack {
   }
 
   private async record(intents: readonly Intent[], onto: Direction): Promise<{ submission: Submission; step: Step }> {
-    const { list } = this.event.state.getState();
-    const rehearsed = list ? rehearse(list, intents, { ...this.event.user, role: 'producer' }) : [];
+    const rehearsed = this.rehearse(intents);
     const submission = await this.event.submit(intents);
     if (submission.status !== 'saved') return { submission, step: [] };
     const step = rehearsed.map((change, place) => ({

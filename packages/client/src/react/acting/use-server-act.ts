@@ -17,6 +17,8 @@ export interface ServerActing {
   /** It resolves to whether the action was done. While one is on its way, another is ignored. */
   act: <Result>(action: ServerAction<Result>) => Promise<boolean>;
   isBusy: boolean;
+  /** Why the last one failed, for a dialog that would cover the toast. */
+  problem?: string;
 }
 
 /** `useAct` for a call to the server. Whatever `useEndpoint` has on screen is read again afterwards. */
@@ -25,9 +27,11 @@ export function useServerAct(): ServerActing {
   const feedback = useFeedback();
   const queries = useQueryClient();
   const [isBusy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
   const isRunning = useRef(false);
 
   async function carryOut<Result>({ run, done, undo }: ServerAction<Result>): Promise<boolean> {
+    setProblem(undefined);
     try {
       const result = await run();
       const undoing = undo && { run: () => undo(result), done: t('undone', { what: done }), undo: null };
@@ -35,6 +39,7 @@ export function useServerAct(): ServerActing {
       return true;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      setProblem(error.message);
       feedback.failed(error.message);
       return false;
     } finally {
@@ -52,5 +57,5 @@ export function useServerAct(): ServerActing {
     setRunning(true);
     return carryOut(action).finally(() => setRunning(false));
   }
-  return { act, isBusy };
+  return { act, isBusy, problem };
 }

@@ -1,4 +1,5 @@
 import {
+  answerForParty,
   findGuests,
   invitedIn,
   isDue,
@@ -6,44 +7,60 @@ import {
   type Answer,
   type ContactNote,
   type EventList,
+  type GuestRow,
   type Party,
+  type Person,
 } from '@guestlist/domain';
+import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useCallback, useState } from 'react';
-import { submissionProblem } from '../../replica/submission-text';
-import { useEvent, useFromList } from '../event-context';
-import { useLanguage } from '../language';
+import { useAct, useNaming } from '../acting';
+import { useFromList } from '../event-context';
+import { useTexts } from '../language';
+import { useRsvpWording } from './use-rsvp-wording';
 
 const SHOWN = 10;
 const NO_NOTES: readonly ContactNote[] = [];
+
+/** A party, or one of its people. */
+export interface AwaitedRow {
+  key: string;
+  partyId: string;
+  name: string;
+  detail: string;
+  note?: string;
+  /** It is a list edit, so it works offline. */
+  answer: (answer: Answer) => void;
+  /** On a party of several: gives each of them a row. */
+  byPerson?: () => void;
+}
 
 export interface AwaitedGuests {
   query: string;
   setQuery: (query: string) => void;
   /** Those who owe an answer, or with a query whoever matches it. */
-  guests: { party: Party; note?: ContactNote }[];
+  rows: AwaitedRow[];
   hasMore: boolean;
-  /** For the whole party. It is a list edit, so it works offline. */
-  answer: (party: Party, answer: Answer) => void;
-  problem?: string;
 }
 
 /** The first guests from A to Z, or best first for a query, that pass a test. */
-export function firstGuests(list: EventList, query: string, fits: (party: Party) => boolean, most: number): Party[] {
+export function firstGuests(list: EventList, query: string, fits: (party: Party) => boolean, most: number): GuestRow[] {
   const found = findGuests(list, { query });
-  const parties: Party[] = [];
-  for (let place = 0; place < found.length && parties.length < most; place++) {
-    const party = found.rowAt(place)?.party;
-    if (party && fits(party)) parties.push(party);
+  const rows: GuestRow[] = [];
+  for (let place = 0; place < found.length && rows.length < most; place++) {
+    const row = found.rowAt(place);
+    if (row && fits(row.party)) rows.push(row);
   }
-  return parties;
+  return rows;
 }
 
 export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
-  const event = useEvent();
-  const language = useLanguage();
+  const t = useTexts(rsvpTexts);
+  const wording = useRsvpWording();
+  const act = useAct();
+  const nameOf = useNaming();
   const [query, setQuery] = useState('');
-  const [problem, setProblem] = useState<string>();
-  const parties = useFromList(
+  const [splitId, setSplitId] = useState<string>();
+  const found = useFromList(
     useCallback(
       (list) => {
         const noted = new Set(notes.map(({ partyId }) => partyId));
@@ -57,17 +74,51 @@ export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
       [query, notes],
     ),
   );
-  async function answer(party: Party, rsvp: Answer): Promise<void> {
-    setProblem(submissionProblem(await event.submit(rsvpIntents(invitedIn(party), rsvp)), language));
+
+  function record(people: readonly Person[], answer: Answer): void {
+    const done = `${nameOf(people.map(({ id }) => id))}: ${t(`own.outcome.${answer}`)}`;
+    void act(rsvpIntents(people, answer), { done });
   }
-  return {
-    query,
-    setQuery,
-    guests: parties
-      .slice(0, SHOWN)
-      .map((party) => ({ party, note: notes.find(({ partyId }) => partyId === party.id) })),
-    hasMore: parties.length > SHOWN,
-    answer: (party, rsvp) => void answer(party, rsvp),
-    problem,
-  };
+
+  function personRow(party: Party, person: Person): AwaitedRow {
+    const guest = person.id === party.id ? [] : [t('awaiting.with', { name: party.name })];
+    return {
+      key: `person ${person.id}`,
+      partyId: party.id,
+      name: wording.name(person),
+      detail: [...guest, wording.state(person)].join(' · '),
+      answer: (answer) => record([person], answer),
+    };
+  }
+
+  function partyRow(party: Party): AwaitedRow {
+    const note = notes.find(({ partyId }) => partyId === party.id);
+    const byPerson = (): void => setSplitId(party.id);
+    return {
+      key: party.id,
+      partyId: party.id,
+      name: party.name,
+      detail: wording.party(party),
+      note: note && wording.note(note),
+      answer(answer) {
+        const { people, doubt } = answerForParty(party, answer);
+        record(people, answer);
+        // Those who had said otherwise keep their answer, so each is shown.
+        if (doubt === 'by_person') byPerson();
+      },
+      byPerson: invitedIn(party).length > 1 ? byPerson : undefined,
+    };
+  }
+
+  function rowsOf({ party, matches }: GuestRow): AwaitedRow[] {
+    const people = invitedIn(party);
+    const sought = people.filter(({ id }) =>
+      matches.some(({ personId, field }) => field === 'name' && personId === id),
+    );
+    const isCompanionSought = sought.length > 0 && !sought.includes(party);
+    if (party.id !== splitId && !isCompanionSought) return [partyRow(party)];
+    return (isCompanionSought ? sought : people).map((person) => personRow(party, person));
+  }
+
+  return { query, setQuery, rows: found.slice(0, SHOWN).flatMap(rowsOf), hasMore: found.length > SHOWN };
 }

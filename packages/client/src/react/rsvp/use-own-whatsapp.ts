@@ -1,13 +1,25 @@
-import { recordRsvpContact, takeRsvpContact, type ContactOutcome, type MessageKind } from '@guestlist/domain';
+import {
+  chatUrl,
+  contactIntents,
+  recordRsvpContact,
+  takeRsvpContact,
+  undoRsvpContact,
+  type ContactOutcome,
+  type MessageKind,
+} from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { failedWith } from '../../api/api-error';
 import type { Answer } from '../../api/http';
 import type { Client } from '../../client';
+import { useServerAct } from '../acting';
+import { undoOfServerEdit } from '../acting/undo-of-server-edit';
 import { useClient } from '../client-context';
+import { useDraft } from '../editing';
+import { useEvent, useEventState } from '../event-context';
 import { useTexts } from '../language';
-import { LONG_WORK_MS, useEventParams } from './use-rsvp-status';
+import { LONG_WORK_MS, useEventParams, useRsvpParty } from './use-rsvp-status';
 
 const HOLDER_KEY = 'rsvp-holder';
 
@@ -43,20 +55,42 @@ export function useOwnWhatsApp(): OwnWhatsApp {
   const client = useClient();
   const params = useEventParams();
   const [turn, setTurn] = useState<Turn>();
-  const [hasOpened, setHasOpened] = useState(false);
-  const [note, setNote] = useState('');
+  const event = useEvent();
+  const party = useRsvpParty(turn?.contact?.partyId);
+  const draft = useDraft(`contact/${party?.id}`, { note: '' });
+  const { note } = draft.values;
+  const [openedPhone, setOpenedPhone] = useState<string>();
   const step = useMutation({ mutationFn: (work: () => Promise<void>) => work(), networkMode: 'always' });
+  const { act, isBusy } = useServerAct();
 
-  async function take(kind: MessageKind): Promise<void> {
+  async function nextTurn(kind: MessageKind): Promise<Turn> {
     const body = { holderId: await holderIdOf(client), kind };
-    setTurn({ ...(await client.call(takeRsvpContact, { params, body, timeoutMs: LONG_WORK_MS })), kind });
-    setHasOpened(false);
-    setNote('');
+    return { ...(await client.call(takeRsvpContact, { params, body, timeoutMs: LONG_WORK_MS })), kind };
   }
 
-  async function record(outcome: ContactOutcome): Promise<void> {
-    if (outcome === 'released') setTurn(undefined);
-    if (outcome === 'opened') setHasOpened(true);
+  async function take(kind: MessageKind): Promise<void> {
+    setTurn(await nextTurn(kind));
+    setOpenedPhone(undefined);
+  }
+
+  // The message greets the guest, and its link is made from their phone, so it is written again after a correction.
+  async function rewrite(held: Turn): Promise<void> {
+    const fresh = await nextTurn(held.kind);
+    setTurn((shown) => (shown?.contact?.partyId === held.contact?.partyId ? fresh : shown));
+  }
+  const isUnsent = useEventState(({ pendingParties }) => pendingParties.has(party?.id ?? ''));
+  const address = party && !isUnsent ? `${party.id} ${party.phone} ${party.label ?? party.name}` : undefined;
+  const writtenFor = useRef<string>(undefined);
+  const followCorrection = useEffectEvent((latest: string) => {
+    const isCorrection = party && writtenFor.current?.startsWith(party.id) && writtenFor.current !== latest;
+    writtenFor.current = latest;
+    if (turn && isCorrection) step.mutate(() => rewrite(turn));
+  });
+  useEffect(() => {
+    if (address) followCorrection(address);
+  }, [address]);
+
+  async function send(outcome: ContactOutcome): Promise<void> {
     if (!turn?.contact) return;
     const { kind, contact } = turn;
     const body = { holderId: await holderIdOf(client), kind, outcome, note };
@@ -65,18 +99,45 @@ export function useOwnWhatsApp(): OwnWhatsApp {
       // The guest was merged away meanwhile, which must not trap the round.
       if (!failedWith(error, 404)) throw error;
     });
-    if (outcome !== 'opened' && outcome !== 'released') await take(kind);
   }
 
+  function moveOn(outcome: Exclude<ContactOutcome, 'opened' | 'released'>): void {
+    if (!turn?.contact) return;
+    const { kind, contact } = turn;
+    const undoAnswers = undoOfServerEdit(event, party ? contactIntents(party, outcome) : []);
+    async function run(): Promise<void> {
+      await send(outcome);
+      draft.discard();
+      await take(kind);
+    }
+    async function undo(): Promise<void> {
+      const body = { holderId: await holderIdOf(client) };
+      await client.call(undoRsvpContact, { params: { ...params, partyId: contact.partyId }, body });
+      await undoAnswers();
+      await take(kind);
+    }
+    step.reset();
+    void act({ run, done: `${party?.name}: ${t(`own.outcome.${outcome}`)}`, undo: outcome === 'stop' ? null : undo });
+  }
+
+  function record(outcome: ContactOutcome): void {
+    if (outcome === 'released') setTurn(undefined);
+    else if (outcome === 'opened') setOpenedPhone(party?.phone);
+    else return moveOn(outcome);
+    step.mutate(() => send(outcome));
+  }
+
+  const held = turn?.contact;
+  const contact = held && party?.phone ? { ...held, chatUrl: chatUrl(party.phone, held.message) } : held;
   return {
-    turn,
-    summary: !turn ? t('own.about') : turn.contact ? t('own.remaining', { count: turn.remaining }) : t('own.done'),
-    hasOpened,
+    turn: turn && { ...turn, contact },
+    summary: !turn ? t('own.about') : contact ? t('own.remaining', { count: turn.remaining }) : t('own.done'),
+    hasOpened: openedPhone !== undefined && openedPhone === party?.phone,
     note,
-    setNote,
+    setNote: (typed) => draft.set({ note: typed }),
     start: (kind) => step.mutate(() => take(kind)),
-    record: (outcome) => step.mutate(() => record(outcome)),
-    isBusy: step.isPending,
+    record,
+    isBusy: step.isPending || isBusy,
     problem: step.error?.message,
   };
 }

@@ -1,6 +1,20 @@
-import { invitedIn, settleRsvpReply, type Answer, type InboxItem, type Party, type Person } from '@guestlist/domain';
-import { useState } from 'react';
-import { useEndpointAction } from '../use-endpoint';
+import {
+  answerIntents,
+  invitedIn,
+  reopenRsvpReply,
+  settleRsvpReply,
+  type Answer,
+  type InboxItem,
+  type Party,
+  type Person,
+} from '@guestlist/domain';
+import { rsvpTexts } from '@guestlist/messages/rsvp';
+import { useServerAct } from '../acting';
+import { undoOfServerEdit } from '../acting/undo-of-server-edit';
+import { useClient } from '../client-context';
+import { useDraft, type TypedWork } from '../editing';
+import { useEvent } from '../event-context';
+import { useTexts } from '../language';
 import { useEventParams, useRsvpParty } from './use-rsvp-status';
 
 export interface ReplySettling {
@@ -12,30 +26,49 @@ export interface ReplySettling {
   changesSomething: boolean;
   settle: () => void;
   isBusy: boolean;
+  draft: TypedWork;
   problem?: string;
 }
+
+const NOTHING_CHOSEN: { choices: Record<string, Answer | undefined>; stop: boolean } = { choices: {}, stop: false };
 
 /** Reading one reply of the inbox, and saying what it means for each person. Those not chosen stay as they are. */
 export function useReplySettling(item: InboxItem): ReplySettling {
   const params = { ...useEventParams(), replyId: item.id };
   const party = useRsvpParty(item.partyId);
-  const [choices, setChoices] = useState<Record<string, Answer | undefined>>({});
-  const [asked, set] = useState(false);
-  const settling = useEndpointAction(settleRsvpReply);
+  const t = useTexts(rsvpTexts);
+  const client = useClient();
+  const event = useEvent();
+  const { act, isBusy, problem } = useServerAct();
+  const draft = useDraft(`reply/${item.id}`, NOTHING_CHOSEN);
+  const { choices, stop } = draft.values;
   const people = (party ? invitedIn(party) : []).map((person) => ({
     person,
     chosen: choices[person.id],
     choose: (answer: Answer) =>
-      setChoices({ ...choices, [person.id]: choices[person.id] === answer ? undefined : answer }),
+      draft.set({ choices: { ...choices, [person.id]: choices[person.id] === answer ? undefined : answer } }),
   }));
   const answered = people.flatMap(({ person, chosen }) => (chosen ? [{ id: person.id, rsvp: chosen }] : []));
+  const changesSomething = answered.length > 0 || stop;
+
+  async function settle(): Promise<void> {
+    const undoAnswers = undoOfServerEdit(event, answerIntents(answered, item.rehearsal));
+    const isSettled = await act({
+      run: () => client.call(settleRsvpReply, { params, body: { people: answered, stop } }),
+      done: t(changesSomething ? 'inbox.saved' : 'inbox.dismissed', { name: party?.name }),
+      undo: stop ? null : () => client.call(reopenRsvpReply, { params }).then(undoAnswers),
+    });
+    if (isSettled) draft.discard();
+  }
+
   return {
     party,
     people,
-    stop: item.reason === 'stop' ? undefined : { asked, set },
-    changesSomething: answered.length > 0 || asked,
-    settle: () => settling.mutate({ params, body: { people: answered, stop: asked } }),
-    isBusy: settling.isPending,
-    problem: settling.error?.message,
+    stop: item.reason === 'stop' ? undefined : { asked: stop, set: (asked) => draft.set({ stop: asked }) },
+    changesSomething,
+    settle: () => void settle(),
+    isBusy,
+    draft,
+    problem,
   };
 }

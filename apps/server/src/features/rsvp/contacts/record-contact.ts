@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { answerForParty, invitedIn, rsvpIntents, rsvpOf, type recordRsvpContact } from '@guestlist/domain';
+import { contactIntents, type recordRsvpContact } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
 import { applyIntents } from '../../../core/list/apply-intents';
 import type { ListTransaction } from '../../../core/list/list-transaction';
@@ -35,9 +35,7 @@ export async function recordContact(
     if (isHeld) await saveContact(transaction, partyId, keepsNote ? free : { ...free, ...result });
   } else await saveContact(transaction, partyId, { ...free, ...result });
 
-  if (outcome === 'confirmed' || outcome === 'declined') {
-    await applyIntents(transaction, author, rsvpIntents(answerForParty(party, outcome).people, outcome));
-  }
+  await applyIntents(transaction, author, contactIntents(party, outcome));
   if (!party.phone) return;
   const phoneHash = keys.phoneHash(party.phone);
   if (outcome === 'stop') await addStops(db, await ownerScope(db, eventId), [phoneHash]);
@@ -47,7 +45,5 @@ export async function recordContact(
       .insertInto('rsvpMessages')
       .values({ ...message, channel: 'own', status: 'sent' })
       .execute();
-    const pending = invitedIn(party).filter((person) => rsvpOf(person, false) === 'none');
-    await applyIntents(transaction, author, rsvpIntents(pending, 'sent'));
   }
 }

@@ -1,4 +1,4 @@
-import { recordRsvpContact, takeRsvpContact } from '@guestlist/domain';
+import { recordRsvpContact, takeRsvpContact, undoRsvpContact } from '@guestlist/domain';
 import type { Router } from '../../../core/router';
 import type { RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
@@ -6,6 +6,7 @@ import { audienceOf } from '../sending/audience';
 import { requireOpen } from '../sending/queue';
 import { recordContact } from './record-contact';
 import { firstInLine, reserveContact } from './reserve-contact';
+import { undoContact } from './undo-contact';
 
 /** Sending from the producer's own WhatsApp: one guest at a time, each reserved for one device. */
 export function contactRoutes(router: Router, context: RsvpContext): void {
@@ -19,6 +20,10 @@ export function contactRoutes(router: Router, context: RsvpContext): void {
     );
     return { contact, remaining: recipients.length, skippedNoPhone: leftOut.no_address.length };
   });
+
+  router.serve(undoRsvpContact, ({ eventId, params, body }) =>
+    context.writer.transact(eventId, (transaction) => undoContact(transaction, params.partyId, body.holderId)),
+  );
 
   router.serve(recordRsvpContact, async (request) => {
     await context.writer.transact(request.eventId, (transaction) => recordContact(context, transaction, request));

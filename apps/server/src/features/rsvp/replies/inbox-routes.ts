@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { answers, endRsvpRehearsal, invitedIn, playRsvpReply, rsvpIntents, settleRsvpReply } from '@guestlist/domain';
+import {
+  answerIntents,
+  endRsvpRehearsal,
+  invitedIn,
+  playRsvpReply,
+  reopenRsvpReply,
+  settleRsvpReply,
+} from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
 import { applyIntents } from '../../../core/list/apply-intents';
 import type { Router } from '../../../core/router';
@@ -23,17 +30,24 @@ export function inboxRoutes(router: Router, context: RsvpContext): void {
       const party = draft.partyOf(reply.partyId);
       const members = new Set(party && invitedIn(party).map(({ id }) => id));
       if (body.people.some(({ id }) => !members.has(id))) throw failure(404, 'not_found');
-      const intents = answers.flatMap((answer) => {
-        const people = body.people.filter(({ rsvp }) => rsvp === answer);
-        return rsvpIntents(people, answer, reply.rehearsal);
-      });
-      await applyIntents(transaction, author, intents);
+      await applyIntents(transaction, author, answerIntents(body.people, reply.rehearsal));
       if (body.stop && party?.phone) {
         const scope = reply.rehearsal ? rehearsalScope(eventId) : await ownerScope(db, eventId);
         await addStops(db, scope, [context.keys.phoneHash(party.phone)]);
       }
     }),
   );
+
+  router.serve(reopenRsvpReply, async ({ eventId, params }) => {
+    const reopened = await context.db
+      .updateTable('rsvpReplies')
+      .set({ settled: false })
+      .where((row) => row.and({ eventId, id: params.replyId }))
+      .where('reason', 'is not', null)
+      .returning('id')
+      .executeTakeFirst();
+    if (!reopened) throw failure(404, 'not_found');
+  });
 
   router.serve(playRsvpReply, async ({ eventId, body: { partyId, text } }) => {
     const messages = await context.db

@@ -1,0 +1,23 @@
+import type { ContactOutcome } from '../api/rsvp';
+import type { Party } from '../model/party';
+import type { Intent } from '../operations/operation';
+import { answerForParty } from './party-answer';
+import { answers, invitedIn, rsvpIntents, rsvpOf, type Answer } from './stages';
+
+/** What an outcome of writing from one's own WhatsApp does to the list. The server applies it, and a device undoes it. */
+export function contactIntents(party: Party, outcome: ContactOutcome): Intent[] {
+  if (outcome === 'confirmed' || outcome === 'declined')
+    return rsvpIntents(answerForParty(party, outcome).people, outcome);
+  const pending = invitedIn(party).filter((person) => rsvpOf(person, false) === 'none');
+  return outcome === 'sent' && party.phone ? rsvpIntents(pending, 'sent') : [];
+}
+
+export function answerIntents(people: readonly { id: string; rsvp: Answer }[], rehearsing: boolean): Intent[] {
+  return answers.flatMap((answer) =>
+    rsvpIntents(
+      people.filter(({ rsvp }) => rsvp === answer),
+      answer,
+      rehearsing,
+    ),
+  );
+}
