@@ -1,4 +1,4 @@
-import { useClient, useEventState, useTexts } from '@guestlist/client/react';
+import { useClient, useDraft, useEventState, useTexts } from '@guestlist/client/react';
 import { formatPhone } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -18,7 +18,9 @@ export const QuickAdd = memo(function QuickAdd(): ReactElement {
   const { platform } = useClient();
   const actions = useListActions();
   const country = useEventState((state) => state.setup?.country ?? '');
-  const [line, setLine] = useState('');
+  const draft = useDraft('party-line', { line: '' });
+  const { line } = draft.values;
+  const setLine = (typed: string): void => draft.set({ line: typed });
   const [problem, setProblem] = useState<string>();
   const { name, companions, table, phone, badPhone } = readPartyLine(line, country);
   const reading = [

@@ -1,13 +1,16 @@
 import { useEvent, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import {
   clockTime,
+  joinReversals,
   reversalOf,
   type EventList,
   type HistoryEntry,
   type HistoryScope,
   type Language,
+  type OperationEntry,
   type Reversal,
 } from '@guestlist/domain';
+import { editingTexts } from '@guestlist/messages/editing';
 import { historyTexts } from '@guestlist/messages/history';
 import { Button } from '@mantine/core';
 import { Fragment, useCallback, useState, type ReactElement } from 'react';
@@ -25,6 +28,14 @@ interface Told extends Description {
   reversal: Reversal | undefined;
 }
 
+/** Removing or renaming a table is logged as a line for the table and one for its people. Either undoes both. */
+function undoneTogether(entry: OperationEntry, operations: OperationEntry[]): OperationEntry[] {
+  const action = operations.filter(({ operation, by }) => operation.at === entry.operation.at && by === entry.by);
+  return action.some(({ operation }) => operation.kind === 'tables.edit' && operation.remove?.length)
+    ? action
+    : [entry];
+}
+
 function tellByDay(
   list: EventList,
   entries: HistoryEntry[],
@@ -35,10 +46,13 @@ function tellByDay(
   const wording = new Wording(list, language);
   const dates = new Intl.DateTimeFormat(language, { timeZone, dateStyle: 'full' });
   const days: { day: string; told: Told[] }[] = [];
+  const operations = entries.filter((entry) => entry.type === 'operation');
+  const reversalFor = (entry: OperationEntry): Reversal =>
+    joinReversals(undoneTogether(entry, operations).map((each) => reversalOf(list, each, version)));
   for (const entry of entries) {
     const day = dates.format(entry.at);
     if (days.at(-1)?.day !== day) days.push({ day, told: [] });
-    const reversal = entry.type === 'operation' ? reversalOf(list, entry, version) : undefined;
+    const reversal = entry.type === 'operation' ? reversalFor(entry) : undefined;
     days.at(-1)?.told.push({ ...wording.of(entry), entry, time: clockTime(entry.at, timeZone), reversal });
   }
   return days;
@@ -89,6 +103,7 @@ export function HistoryList({
 
 function Entry({ told: { entry, time, headline, mark, details, reversal } }: { told: Told }): ReactElement {
   const t = useTexts(historyTexts);
+  const undone = useTexts(editingTexts)('undone', { what: headline });
   const submit = useSubmit();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? details : details.slice(0, DETAILS_AT_FIRST);
@@ -125,7 +140,7 @@ function Entry({ told: { entry, time, headline, mark, details, reversal } }: { t
           variant="subtle"
           size="compact-sm"
           aria-label={t('undoThis', { what: headline })}
-          onClick={() => void submit(intents, kept > 0 ? t('partlyUndone', { count: kept }) : t('undone'))}
+          onClick={() => void submit(intents, kept > 0 ? t('partlyUndone', { count: kept }) : undone)}
         >
           {t('undo')}
         </Button>

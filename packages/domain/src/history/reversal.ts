@@ -7,6 +7,7 @@ import type { Intent } from '../operations/operation';
 import type { PersonChanges } from '../operations/person-input';
 import type { OperationEntry } from './history-entry';
 import type { ReplacedValue } from './replaced-values';
+import { setupReversal } from './setup-values';
 
 export interface Reversal {
   /** Empty when nothing is left to take back. */
@@ -48,16 +49,16 @@ function editsPuttingBack(values: ReplacedValue[], rehearsed: Set<string>, seenV
   return [...alike.values()].flatMap(({ personIds, changes }) => editIntents(personIds, changes, seenVersion));
 }
 
-/** What takes back an edit, a deletion or an invitation, without touching anything that was changed after it. */
+/** What takes back an operation, without touching anything that was changed after it. */
 export function reversalOf(
   list: EventList,
   { operation, replaced }: Pick<OperationEntry, 'operation' | 'replaced'>,
   seenVersion: number,
 ): Reversal {
+  if (!REVERSIBLE.has(operation.kind)) return setupReversal(list.setup, replaced);
   const occasionId = occasionIdOf(operation);
   const isKnown = occasionId === undefined || findOccasion(list.setup, occasionId) !== undefined;
-  if (!isKnown || !REVERSIBLE.has(operation.kind) || ('rehearsal' in operation && operation.rehearsal))
-    return { intents: [], kept: 0 };
+  if (!isKnown || ('rehearsal' in operation && operation.rehearsal)) return { intents: [], kept: 0 };
   const shown = occasionId ? listAt(list, occasionId) : list;
   const rehearsed = new Set(replaced.filter(({ field }) => field === 'rehearsal').map(({ personId }) => personId));
   const values = replaced.filter(({ field }) => field !== 'rehearsal');
@@ -67,4 +68,11 @@ export function reversalOf(
   if (operation.kind === 'occasion.invite')
     return { intents: inviteIntents(occasionId, personIds, !operation.invited), kept };
   return { intents: intentsAt(occasionId, editsPuttingBack(returning, rehearsed, seenVersion)), kept };
+}
+
+export function joinReversals(reversals: readonly Reversal[]): Reversal {
+  return {
+    intents: reversals.flatMap(({ intents }) => intents),
+    kept: reversals.reduce((sum, { kept }) => sum + kept, 0),
+  };
 }

@@ -1,8 +1,9 @@
 import type { ContactOutcome } from '../api/rsvp';
 import type { Party } from '../model/party';
+import { rsvpOf } from '../model/rsvp';
 import type { Intent } from '../operations/operation';
 import { answerForParty } from './party-answer';
-import { answers, invitedIn, rsvpIntents, rsvpOf, type Answer } from './stages';
+import { answers, invitedIn, rsvpIntents, type Answer } from './stages';
 
 /** What an outcome of writing from one's own WhatsApp does to the list. The server applies it, and a device undoes it. */
 export function contactIntents(party: Party, outcome: ContactOutcome): Intent[] {

@@ -2,11 +2,11 @@ import {
   applyOperation,
   draftOver,
   everyoneIn,
+  joinReversals,
   replacedInSetup,
   replacedValues,
   restoreIntents,
   reversalOf,
-  setupReversal,
   undoIntents,
   type Author,
   type EventList,
@@ -58,13 +58,10 @@ function opposite(list: EventList, { operation, replaced, seenCheckIns }: Change
 
 /** What takes a step back, leaving alone any value that someone has changed since. */
 export function reversalOfStep(list: EventList, step: Step, seenVersion: number): Reversal {
-  const reversals = [...step].reverse().flatMap((change) => {
-    const intents = opposite(list, change);
-    if (intents) return { intents, kept: 0 };
-    return [reversalOf(list, change, seenVersion), setupReversal(list.setup, change.replaced)];
-  });
-  return {
-    intents: reversals.flatMap(({ intents }) => intents),
-    kept: reversals.reduce((sum, { kept }) => sum + kept, 0),
-  };
+  return joinReversals(
+    [...step].reverse().map((change) => {
+      const intents = opposite(list, change);
+      return intents ? { intents, kept: 0 } : reversalOf(list, change, seenVersion);
+    }),
+  );
 }

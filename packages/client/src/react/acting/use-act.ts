@@ -24,7 +24,7 @@ export type Act = (intents: readonly Intent[], options?: ActOptions) => Promise<
 const words = (): Translate<typeof editingTexts> => translator(editingTexts, currentLanguage());
 
 /** "Ana Lima and 2 others". */
-function namePeople(list: EventList | undefined, personIds: readonly string[]): string {
+export function namePeople(list: EventList | undefined, personIds: readonly string[]): string {
   const t = words();
   const [first = '', ...others] = new Set(personIds);
   const name = list?.person(first)?.name ?? t('seatOf', { name: list?.partyOf(first)?.name });

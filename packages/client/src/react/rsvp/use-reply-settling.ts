@@ -56,7 +56,10 @@ export function useReplySettling(item: InboxItem): ReplySettling {
     const isSettled = await act({
       run: () => client.call(settleRsvpReply, { params, body: { people: answered, stop } }),
       done: t(changesSomething ? 'inbox.saved' : 'inbox.dismissed', { name: party?.name }),
-      undo: stop ? null : () => client.call(reopenRsvpReply, { params }).then(undoAnswers),
+      undo:
+        stop || (item.rehearsal && changesSomething)
+          ? null
+          : () => client.call(reopenRsvpReply, { params }).then(undoAnswers),
     });
     if (isSettled) draft.discard();
   }
