@@ -8,6 +8,7 @@ export const radio = (page: Page, name: string) => page.getByRole('radio', { nam
 export const searchBox = (page: Page) => page.getByRole('searchbox');
 export const rows = (page: Page) => page.getByTestId('guest-row').filter({ visible: true });
 export const row = (page: Page, name: string) => rows(page).filter({ hasText: name });
+export const card = (page: Page) => page.getByTestId('place-card');
 export const person = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
 export async function expectCounter(page: Page, label: string, count: number) {

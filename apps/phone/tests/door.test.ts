@@ -80,7 +80,7 @@ test('signs in at a typed address after a wrong password, and checks a party in 
 
   await type('Search', 'joao conseicao');
   await waitFor(() => expect(screen.getAllByTestId('guest-row').length).toBe(1));
-  await tap(/João Conceição/);
+  await tap(/^João Conceição/);
   await tap('Check in all');
   expect(await screen.findByTestId('place-card')).toHaveTextContent(/João Conceição.*Table12/);
   await counter('Present: 2');
@@ -118,8 +118,7 @@ test("keeps a producer's offline check-in through a restart, and sends it when t
   await expectList('Not arrived: 3');
 
   const outage = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
-  await tap(/Beatriz Nunes/);
-  await tap('Check in all');
+  await tap('Check in Beatriz Nunes');
   await counter('Present: 1');
   await quit();
   launch();

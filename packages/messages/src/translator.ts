@@ -27,6 +27,8 @@ export function translator<T extends Texts<unknown>>(texts: T, language: Languag
   return (byLanguage[language] ??= build(texts, language)) as Translate<T>;
 }
 
+const isSmallCount = (value: unknown): boolean => Number.isInteger(value) && Math.abs(value as number) < 20;
+
 function build(texts: Texts<unknown>, language: Language): (key: string, values?: object) => string {
   const i18n = createInstance();
   void i18n.init({
@@ -35,8 +37,11 @@ function build(texts: Texts<unknown>, language: Language): (key: string, values?
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  // Lists ask for the same few words in every row.
-  const plain = Object.create(null) as Record<string, string>;
-  return (key, values) =>
-    values ? i18n.t(key, { count: Reflect.get(values, 'count'), replace: values }) : (plain[key] ??= i18n.t(key));
+  // Lists ask for the same few words, and the same small counts, in every row.
+  const known = Object.create(null) as Record<string, string>;
+  return (key, values) => {
+    if (!values) return (known[key] ??= i18n.t(key));
+    const fill = (): string => i18n.t(key, { count: Reflect.get(values, 'count'), replace: values });
+    return Object.values(values).every(isSmallCount) ? (known[key + JSON.stringify(values)] ??= fill()) : fill();
+  };
 }

@@ -1,25 +1,29 @@
-import { useLanguage, useTexts } from '@guestlist/client/react';
+import { useEvent, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import {
+  checkInsOfStay,
   checkOutIntents,
   letInAnywayIntents,
+  liveEntries,
   staffName,
+  undoCheckInIntents,
   undoIntents,
+  type Entry,
+  type EventList,
   type Intent,
-  type Person,
 } from '@guestlist/domain';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { remarkText } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useList, useSetup } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
 import { Button, Dialog, Fill, Row, Text, toast } from '../kit';
 import { TableNumeral } from './table-numeral';
-import { lastEntryOf } from './standing';
+import { useUndo } from './use-undo';
 
-/** The refusal of a second check-in, with the three things that the tap may have meant. */
-export function AlreadyIn({ person, onClose }: { person: Person; onClose: () => void }): ReactNode {
+/** The refusal of a second check-in, with the things that the tap may have meant. */
+export function AlreadyIn({ personId, onClose }: { personId: string; onClose: () => void }): ReactNode {
   const t = useTexts(phoneDoor);
   const common = useTexts(phoneCommon);
   const words = useTexts(vocabulary);
@@ -27,41 +31,54 @@ export function AlreadyIn({ person, onClose }: { person: Person; onClose: () => 
   const list = useList();
   const setup = useSetup();
   const submit = useSubmit();
-  const entry = lastEntryOf(person);
-  if (entry?.action !== 'in') return null;
+  const { user } = useEvent();
+  const { undo, backToNotArrived } = useUndo();
+  const person = useFromList(useCallback((current: EventList) => current.person(personId), [personId]));
+  const [counted, ...repeats] = person ? checkInsOfStay(person) : [];
+  if (!person || !counted) return null;
   const name = person.name ?? words('unnamedSeat');
-  const remark = {
-    code: 'already_checked_in',
-    personId: person.id,
-    at: entry.at,
-    by: staffName(setup, entry.by),
-  } as const;
+  const refusalBy = ({ at, by }: Entry): string =>
+    remarkText({ code: 'already_checked_in', personId, at, by: staffName(setup, by) }, setup, language);
 
-  async function record(intents: Intent[], text: string, canUndo: boolean): Promise<void> {
-    onClose();
+  const record = async (intents: Intent[], text: string): Promise<void> => {
     const [made] = (await submit(intents)) ?? [];
     if (!made) return;
-    const run = (): unknown => submit(undoIntents(list.person(person.id) ?? person, made.deviceOpId));
-    toast({ text, action: canUndo ? { label: common('undo'), run } : undefined });
-  }
+    const run = (): unknown => submit(undoIntents(list.person(personId) ?? person, made.deviceOpId));
+    toast({ text, action: { label: common('undo'), run } });
+  };
+  const closing = (act: () => unknown) => (): unknown => {
+    onClose();
+    return act();
+  };
 
   return (
     <Dialog title={name} onClose={onClose}>
       <Row>
         <Fill>
           <Text role="alert" tone="danger" strong>
-            {remarkText(remark, setup, language)}
+            {refusalBy(counted)}
           </Text>
+          {repeats.length > 0 && (
+            <Text variant="small" tone="faded">
+              {t('alsoBy', { names: [...new Set(repeats.map(({ by }) => staffName(setup, by)))].join(', ') })}
+            </Text>
+          )}
         </Fill>
         <TableNumeral table={person.table} />
       </Row>
       <Button
         icon="left"
         label={t('checkOut')}
-        onPress={() => record(checkOutIntents([person]), t('checkedOut', { name }), true)}
+        onPress={closing(() => record(checkOutIntents([person]), t('checkedOut', { name })))}
       />
-      <Button label={t('undoCheckIn')} onPress={() => record(undoIntents(person), t('undone'), false)} />
-      <Button label={t('letInAnyway')} onPress={() => record(letInAnywayIntents(person), t('letIn', { name }), true)} />
+      <Button label={t('undoCheckIn')} onPress={closing(() => undo(undoCheckInIntents(person, user.id), [person]))} />
+      {liveEntries(person.entries).length > 1 && (
+        <Button label={t('notArrived')} onPress={closing(() => backToNotArrived(person))} />
+      )}
+      <Button
+        label={t('letInAnyway')}
+        onPress={closing(() => record(letInAnywayIntents(person), t('letIn', { name })))}
+      />
     </Dialog>
   );
 }

@@ -19,7 +19,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useSubmit } from '../event/use-submit';
+import { useSubmit, type Submit } from '../event/use-submit';
 import { KindChoice } from '../guest-form/kind-choice';
 import { Banner, Button, Dialog, Field, Fill, Row } from '../kit';
 
@@ -27,7 +27,7 @@ const seatForm = v.object({ name: nameSchema });
 
 interface SeatProps {
   person: Person;
-  letIn: ReturnType<typeof useSubmit>;
+  letIn: Submit;
   onClose: () => void;
 }
 
@@ -38,7 +38,10 @@ export function SeatDialog({ person, letIn, onClose }: SeatProps): ReactElement 
   const words = useTexts(vocabulary);
   const submit = useSubmit();
   const [problem, setProblem] = useState<string>();
-  const { control, handleSubmit } = useForm({ resolver: valibotResolver(seatForm), defaultValues: { name: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(seatForm),
+    defaultValues: { name: person.name ?? '' },
+  });
   const save = handleSubmit(async ({ name }) => {
     if (await submit([{ kind: 'seat.name', personId: person.id, name }], setProblem)) onClose();
   });
@@ -46,9 +49,9 @@ export function SeatDialog({ person, letIn, onClose }: SeatProps): ReactElement 
   const saveAndCheckIn = handleSubmit(async ({ name }) => {
     if (await letIn([{ kind: 'seat.name', personId: person.id, name }, ...checkIn], setProblem)) onClose();
   });
-  const isOutside = checkIn.length > 0;
+  const isOutside = checkIn.length > 0 && person.name === undefined;
   return (
-    <Dialog holdsInput title={t('nameSeat')} onClose={onClose}>
+    <Dialog holdsInput title={t(person.name === undefined ? 'nameSeat' : 'correctName')} onClose={onClose}>
       <Field
         control={control}
         name="name"
@@ -68,7 +71,7 @@ interface CompanionProps {
   party: Party;
   /** A walk-in companion to correct. Without one, a new companion is added and checked in. */
   person?: Person;
-  letIn: ReturnType<typeof useSubmit>;
+  letIn: Submit;
   onClose: () => void;
 }
 

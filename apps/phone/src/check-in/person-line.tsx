@@ -1,14 +1,14 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { staffName, type Person } from '@guestlist/domain';
+import { presenceOf, rsvpOf, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSetup } from '../event/use-open-event';
-import { Button, cornerRadius, Fill, Icon, space, Text, themedStyles, Touchable, View } from '../kit';
+import { Button, Fill, space, Text, themedStyles, Touchable, View } from '../kit';
+import { wordPersonStatus } from './status-wording';
 import { TableNumeral } from './table-numeral';
-import { hasDeclined, isPresent, lastEntryOf, standingOf } from './standing';
+import { BOX, TickBox } from './tick-box';
 
-const BOX = 32;
 /** More would push the rest of the party off the screen. */
 const VALUES_AT_FIRST = 4;
 
@@ -24,11 +24,10 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
   const words = useTexts(vocabulary);
   const styles = useStyles();
   const setup = useSetup();
-  const { text, tone, icon } = standingOf([person], setup.timeZone, useLanguage());
-  const last = lastEntryOf(person);
-  const by = last && staffName(setup, last.by);
-  const present = isPresent(person);
+  const { text, tone } = wordPersonStatus(person, setup, useLanguage());
+  const { status } = presenceOf(person);
   const tags = [
+    status === 'not_arrived' && rsvpOf(person, false) === 'confirmed' && words('rsvp.confirmed'),
     person.band !== 'adult' && words(`band.${person.band}`),
     person.charge === 'staff' && words('charge.staff'),
     person.origin === 'walk_in' && words('origin.walk_in'),
@@ -43,16 +42,14 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
 
   return (
     <View style={styles.person}>
-      <Touchable role="checkbox" aria-checked={present} onPress={onToggle} style={styles.toggle}>
-        <View style={[styles.box, present && styles.ticked]}>
-          {last && <Icon name={icon} tone={present ? 'paper' : 'faded'} />}
-        </View>
+      <Touchable role="checkbox" aria-checked={status === 'present'} onPress={onToggle} style={styles.toggle}>
+        <TickBox status={status} />
         <Fill>
           <Text variant="name" tone={person.name ? 'ink' : 'faded'}>
             {person.name ?? words('unnamedSeat')}
           </Text>
           <Text variant="small" tone={tone}>
-            {!last && hasDeclined(person) ? t('hadDeclined') : by ? `${text} ${t('by', { name: by })}` : text}
+            {text}
           </Text>
           {tags !== '' && (
             <Text variant="small" tone="faded">
@@ -78,15 +75,5 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
 const useStyles = themedStyles((colours) => ({
   person: { borderTopWidth: 1, borderColor: colours.rule },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  box: {
-    width: BOX,
-    height: BOX,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colours.edge,
-    borderRadius: cornerRadius,
-  },
-  ticked: { backgroundColor: colours.good, borderColor: colours.good },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: BOX + space.xs },
 }));

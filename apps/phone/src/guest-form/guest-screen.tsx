@@ -21,7 +21,7 @@ import { GuestGone } from '../event/guest-gone';
 import { useEventPath, useIsProducer, useList, useRoutedParty } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
 import { Button, Chip, confirm, Field, goBack, Row, Screen, toast } from '../kit';
-import { Companions, CustomValues, Kind, TableAndPhone } from './party-fields';
+import { Answer, Companions, CustomValues, Kind, TableAndPhone } from './party-fields';
 import { usePartyForm } from './use-party-form';
 
 export function NewGuestScreen(): ReactElement {
@@ -55,6 +55,7 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
   const isProducer = useIsProducer();
   const { form, opened, seenVersion, onValid, leave } = usePartyForm(() => party ?? { id: platform.newId() });
   const { control } = form;
+  const isWalkIn = party?.origin === 'walk_in';
   const namesOf = (people: Person[]): string => people.map(({ name }) => name ?? words('unnamedSeat')).join(', ');
 
   function confirmDeletion(name: string, leavers: Person[]): Promise<boolean> {
@@ -101,13 +102,15 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
       <Field control={control} name="name" label={words('property.name')} autoFocus={!party} autoCapitalize="words" />
       <TableAndPhone form={form} />
       <Kind form={form} />
-      {party?.origin === 'walk_in' && (
+      {isWalkIn ? (
         <Field control={control} name="authorisedBy" label={words('property.authorisedBy')} autoCapitalize="words" />
+      ) : (
+        <Answer form={form} />
       )}
       {isProducer && (
         <>
           <Field control={control} name="notes" label={words('property.notes')} multiline autoCorrect />
-          <Companions form={form} />
+          <Companions form={form} areInvited={!isWalkIn} />
           <Field control={control} name="label" label={words('property.label')} autoCapitalize="words" />
           <Field control={control} name="group" label={words('property.group')} />
           <Row>

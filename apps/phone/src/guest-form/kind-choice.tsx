@@ -1,5 +1,5 @@
 import { useTexts } from '@guestlist/client/react';
-import type { Band, Charge } from '@guestlist/domain';
+import { bands, type Band, type Charge } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
 import { Choice } from '../kit';
@@ -11,10 +11,9 @@ interface Props {
   onChange: (property: 'band' | 'charge', value: Band | Charge | undefined) => void;
 }
 
-/** Adult, child or supplier in one tap. A band that came from the list, such as teen, is offered as well. */
+/** An age band or a supplier, in one tap. It decides what the caterer charges. */
 export function KindChoice({ label, band, charge, onChange }: Props): ReactElement {
   const words = useTexts(vocabulary);
-  const bands = [...new Set<Band>(['adult', 'child', band])];
   function choose(kind: Band | 'staff'): void {
     onChange('band', kind === 'staff' ? 'adult' : kind);
     if (kind === 'staff' || charge === 'staff') onChange('charge', kind === 'staff' ? kind : undefined);

@@ -1,10 +1,10 @@
 import { useClient, useTexts } from '@guestlist/client/react';
-import { personFormOf, type PartyForm } from '@guestlist/domain';
+import { answers, personFormOf, type PartyForm } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { phoneGuest } from '@guestlist/messages/phone-guest';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
-import { Controller, useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
+import { Controller, useController, useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useSetup } from '../event/use-open-event';
 import { Button, Choice, Field, Fill, IconButton, Row, Section, space, typeScale, View } from '../kit';
 import { KindChoice } from './kind-choice';
@@ -28,11 +28,27 @@ export function TableAndPhone({ form: { control } }: FormProps): ReactElement {
   );
 }
 
-/** `of` is the path of a companion. Without it, the guest's. */
-export function Kind({
-  form: { control, setValue },
-  of = '',
-}: FormProps & { of?: '' | `companions.${number}.` }): ReactElement {
+interface PersonProps extends FormProps {
+  /** The path of a companion. Without it, the guest's. */
+  of?: '' | `companions.${number}.`;
+}
+
+/** For an answer given by word of mouth. "Sent" is set only by sending, so it shows only where it is the case. */
+export function Answer({ form: { control }, of = '' }: PersonProps): ReactElement {
+  const words = useTexts(vocabulary);
+  const { value = 'none', onChange } = useController({ control, name: `${of}rsvp` }).field;
+  const options = [value === 'sent' ? value : ('none' as const), ...answers];
+  return (
+    <Choice
+      label={words('property.rsvp')}
+      options={options.map((rsvp) => ({ value: rsvp, label: words(`rsvp.${rsvp}`) }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+export function Kind({ form: { control, setValue }, of = '' }: PersonProps): ReactElement {
   const t = useTexts(phoneGuest);
   const [band, charge] = useWatch({ control, name: [`${of}band`, `${of}charge`] });
   return (
@@ -45,7 +61,7 @@ export function Kind({
   );
 }
 
-export function Companions({ form }: FormProps): ReactElement {
+export function Companions({ form, areInvited }: FormProps & { areInvited?: boolean }): ReactElement {
   const t = useTexts(phoneGuest);
   const door = useTexts(phoneDoor);
   const words = useTexts(vocabulary);
@@ -82,6 +98,7 @@ export function Companions({ form }: FormProps): ReactElement {
             </View>
           </Row>
           <Kind form={form} of={`companions.${at}.`} />
+          {areInvited && <Answer form={form} of={`companions.${at}.`} />}
         </View>
       ))}
       <Button icon="add" label={door('addCompanion')} onPress={add} />

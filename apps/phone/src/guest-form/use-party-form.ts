@@ -21,7 +21,7 @@ interface PartyFormState {
   leave: (navigate: () => void) => void;
 }
 
-export function usePartyForm(party: () => Partial<Party> & { id: string }): PartyFormState {
+export function usePartyForm(party: () => Partial<Party> & { id: string }, typed?: Partial<PartyForm>): PartyFormState {
   const t = useTexts(phoneGuest);
   const common = useTexts(phoneCommon);
   const event = useEvent();
@@ -30,7 +30,10 @@ export function usePartyForm(party: () => Partial<Party> & { id: string }): Part
   const navigation = useNavigation();
   const [opened] = useState(() => partyFormOf(party(), setup));
   const [seenVersion] = useState(() => event.state.getState().version);
-  const form = useForm<PartyForm>({ resolver: valibotResolver(partyFormSchema(setup.fields)), defaultValues: opened });
+  const form = useForm<PartyForm>({
+    resolver: valibotResolver(partyFormSchema(setup.fields)),
+    defaultValues: { ...opened, ...typed },
+  });
   const isFinished = useRef(false);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {

@@ -11,6 +11,7 @@ import { useSubmit } from '../event/use-submit';
 import { admit } from '../guest-list/door-state';
 import { Button, Choice, Field, goBack, Item, Screen, Text, View } from '../kit';
 import { buzz } from '../platform/feedback';
+import { fromSearch } from './from-search';
 import { Companions, Kind, TableAndPhone, type FormProps } from './party-fields';
 import { usePartyForm } from './use-party-form';
 
@@ -22,8 +23,9 @@ export function WalkInScreen(): ReactElement {
   const path = useEventPath();
   const submit = useSubmit();
   const { platform } = useClient();
-  const { name = '' } = useLocalSearchParams<{ name?: string }>();
-  const { form, onValid, leave } = usePartyForm(() => ({ id: platform.newId(), name: capitalised(name) }));
+  const { typed = '' } = useLocalSearchParams<{ typed?: string }>();
+  const searched = fromSearch(typed);
+  const { form, onValid, leave } = usePartyForm(() => ({ id: platform.newId() }), searched);
 
   const register = onValid(async (values) => {
     const companions = values.companions.map((each) => ({ ...each, authorisedBy: values.authorisedBy }));
@@ -52,7 +54,7 @@ export function WalkInScreen(): ReactElement {
         control={form.control}
         name="name"
         label={words('property.name')}
-        autoFocus={name === ''}
+        autoFocus={searched.name === ''}
         autoCapitalize="words"
       />
       <SimilarNames form={form} onOpen={(partyId) => leave(() => router.replace(`${path}/party/${partyId}`))} />
@@ -68,12 +70,6 @@ export function WalkInScreen(): ReactElement {
       <Companions form={form} />
     </Screen>
   );
-}
-
-/** A search is typed in lower case, and a name is not written so. */
-function capitalised(name: string): string {
-  const isParticle = (word: string): boolean => /^(d[aeo]s?|e)$/.test(word);
-  return name.replace(/\S+/g, (word) => (isParticle(word) ? word : word.charAt(0).toUpperCase() + word.slice(1)));
 }
 
 function SimilarNames({ form: { control }, onOpen }: FormProps & { onOpen: (partyId: string) => void }): ReactNode {

@@ -1,14 +1,31 @@
 import type { GuestSearch, Operation } from '@guestlist/domain';
 import { create } from 'zustand';
 
-/** Those just let in, kept in view until the next name is typed. */
-export interface Admission {
+/** A party, and the one in it whom the search singled out. */
+export interface Found {
   partyId: string;
+  soughtId?: string;
+}
+
+/** What a row stands for. Its control acts on `personId`: the one sought, or else the guest. */
+export interface RowTarget extends Found {
+  personId: string;
+}
+
+/** Those just let in, kept in view until the next name is typed. */
+export interface Admission extends Found {
   operations: Operation[];
 }
 
 export const useSearch = create<GuestSearch>(() => ({}));
 export const useAdmission = create<{ admission?: Admission }>(() => ({}));
+/** The row that the arrow keys have reached. A new search has none. */
+export const useMarkedRow = create<{ marked?: RowTarget & { place: number } }>(() => ({}));
+
+function unmark(): void {
+  if (useMarkedRow.getState().marked) useMarkedRow.setState({ marked: undefined });
+}
+useSearch.subscribe(unmark);
 
 export function setQuery(query: string): void {
   useSearch.setState({ query });
@@ -19,9 +36,14 @@ export function clearFilters(): void {
   useSearch.setState(({ query }) => ({ query }), true);
 }
 
-/** Readies the list for the next name. A table, status or group filter is the receptionist's post, and stays. */
+/**
+ * Readies the list for the next name. Filters other than the letter are the receptionist's post, and stay. With nothing
+ * to clear, the list keeps its place, for someone who is ticking her way down it.
+ */
 export function admit(admission: Admission): void {
-  useSearch.setState({ query: '', letter: undefined });
+  const { query, letter } = useSearch.getState();
+  if (query || letter) useSearch.setState({ query: '', letter: undefined });
+  unmark();
   useAdmission.setState({ admission });
 }
 

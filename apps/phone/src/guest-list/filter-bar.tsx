@@ -1,5 +1,5 @@
 import { useFromList, useTexts } from '@guestlist/client/react';
-import { groupsInUse, lettersInUse, tableKey, tablesOf, type EventList } from '@guestlist/domain';
+import { groupsInUse, lettersInUse, rsvps, tableKey, tablesOf, type EventList } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { memo, useState, type ReactElement } from 'react';
@@ -18,7 +18,7 @@ export function FilterBar(): ReactElement {
   const words = useTexts(vocabulary);
   const styles = useStyles();
   const table = useSearch((search) => search.table);
-  const isNarrowed = useSearch(({ status, group }) => status !== undefined || group !== undefined);
+  const isNarrowed = useSearch(({ status, rsvp, group }) => Boolean(status ?? rsvp ?? group));
   const [open, setOpen] = useState<'table' | 'filters'>();
   const close = (): void => setOpen(undefined);
   return (
@@ -110,6 +110,12 @@ function MoreFilters({ onClose }: { onClose: () => void }): ReactElement {
         options={[all, ...STATUSES.map((value) => ({ value, label: words(`status.${value}`) }))]}
         value={search.status}
         onChange={(status) => useSearch.setState({ status })}
+      />
+      <Choice
+        label={words('property.rsvp')}
+        options={[all, ...rsvps.map((value) => ({ value, label: words(`rsvp.${value}`) }))]}
+        value={search.rsvp}
+        onChange={(rsvp) => useSearch.setState({ rsvp })}
       />
       {groups.length > 0 && (
         <Choice

@@ -3,17 +3,23 @@ import type { TextPart } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { TableNumeral } from '../check-in/table-numeral';
-import { Icon, PlainText, space, Text, themedStyles, Touchable, View } from '../kit';
+import { TickBox } from '../check-in/tick-box';
+import { PlainText, space, Text, themedStyles, Touchable, View } from '../kit';
+import { isDeliberateTap } from './deliberate-tap';
+import type { RowTarget } from './door-state';
 import type { RowWording } from './row-wording';
 
 interface Props {
   row: RowWording;
   height: number;
-  onOpen: (partyId: string) => void;
+  /** The arrow keys are on it. */
+  isMarked: boolean;
+  onOpen: (target: RowTarget) => void;
+  onCheckIn: (target: RowTarget) => unknown;
 }
 
-function Line({ row, height, onOpen }: Props): ReactElement {
-  const { standing, companions, pending } = row;
+function Line({ row, height, isMarked, onOpen, onCheckIn }: Props): ReactElement {
+  const { target, control, status, companions, pending } = row;
   const styles = useStyles();
   const draw = ({ text, matched }: TextPart, at: number): ReactNode =>
     matched ? (
@@ -24,30 +30,38 @@ function Line({ row, height, onOpen }: Props): ReactElement {
       text
     );
   return (
-    <Touchable testID="guest-row" onPress={() => onOpen(row.partyId)} style={[styles.line, { height }]}>
-      <Icon name={standing.icon} tone={standing.tone} size={20} />
-      <View style={styles.words}>
-        <View style={styles.title}>
-          <Text variant="name" numberOfLines={1} style={styles.name}>
-            {row.name.map(draw)}
-          </Text>
-          {companions > 0 && <Text variant="small" tone="faded" strong style={styles.tag}>{` +${companions} `}</Text>}
-          {row.isVip && <Vip />}
-        </View>
-        <Text variant="small" tone="faded" numberOfLines={1}>
-          {standing.tone === 'faded' ? (
-            standing.text
-          ) : (
-            <Text variant="small" tone={standing.tone}>
-              {standing.text}
+    <View style={[styles.line, isMarked && styles.marked, { height }]}>
+      <Touchable
+        aria-label={control.label}
+        onPress={() => isDeliberateTap() && onCheckIn(target)}
+        style={styles.control}
+      >
+        <TickBox status={control.status} />
+      </Touchable>
+      <Touchable testID="guest-row" onPress={() => onOpen(target)} style={styles.party}>
+        <View style={styles.words}>
+          <View style={styles.title}>
+            <Text variant="name" numberOfLines={1} style={styles.name}>
+              {row.name.map(draw)}
             </Text>
-          )}
-          {pending && <Text variant="small" tone="caution">{` · ${pending}`}</Text>}
-          {row.details.map(draw)}
-        </Text>
-      </View>
-      <TableNumeral table={row.table} numberOfLines={2} />
-    </Touchable>
+            {companions > 0 && <Text variant="small" tone="faded" strong style={styles.tag}>{` +${companions} `}</Text>}
+            {row.isVip && <Vip />}
+          </View>
+          <Text variant="small" tone="faded" numberOfLines={1}>
+            {status.tone === 'faded' ? (
+              status.text
+            ) : (
+              <Text variant="small" tone={status.tone}>
+                {status.text}
+              </Text>
+            )}
+            {pending && <Text variant="small" tone="caution">{` · ${pending}`}</Text>}
+            {row.details.map(draw)}
+          </Text>
+        </View>
+        <TableNumeral table={row.table} numberOfLines={2} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -61,19 +75,23 @@ export const GuestLine = memo(
   Line,
   (before, after) =>
     before.height === after.height &&
+    before.isMarked === after.isMarked &&
+    before.onCheckIn === after.onCheckIn &&
     before.onOpen === after.onOpen &&
     JSON.stringify(before.row) === JSON.stringify(after.row),
 );
 
 const useStyles = themedStyles((colours) => ({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
+  line: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  marked: {
+    backgroundColor: colours.wash,
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineColor: colours.accent,
   },
+  control: { paddingLeft: space.lg, paddingRight: space.md },
+  party: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingRight: space.lg },
   words: { flex: 1 },
   title: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   name: { flexShrink: 1 },

@@ -1,42 +1,62 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AlreadyIn } from '../check-in/already-in';
 import { EventBanners } from '../event/event-banners';
 import { useEventPath, useIsProducer, useSetup } from '../event/use-open-event';
-import { Button, Fill, IconButton, Row, Screen, Touchable, WhileInFront } from '../kit';
+import { Button, Fill, IconButton, Row, Screen, Touchable, View, WhileInFront } from '../kit';
 import { useScreenAwake } from '../platform/feedback';
 import { Readiness } from '../shift/readiness';
 import { Counters } from './counters';
-import { useAdmission, useSearch } from './door-state';
+import { useSearch, type Found } from './door-state';
 import { FilterBar } from './filter-bar';
 import { GuestRows } from './guest-rows';
+import { PartyPane } from './party-pane';
 import { PlaceCard } from './place-card';
+import { RepeatedWalkIn } from './repeated-walk-in';
 import { SearchBox } from './search-box';
-import { useIsCrowded, useIsShort } from './use-is-crowded';
+import { useIsCrowded, useRoomForCard } from './use-is-crowded';
+import { useRowCheckIn } from './use-row-check-in';
 import { useWarmUp } from './use-warm-up';
+
+/** Two phones' widths, which the smallest tablets have when upright. */
+const SIDE_BY_SIDE_WIDTH = 720;
 
 export function GuestListScreen(): ReactElement {
   useScreenAwake();
   useWarmUp();
+  const path = useEventPath();
+  const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const [chosen, setChosen] = useState<Found>();
+  const navigate = useCallback(
+    ({ partyId, soughtId }: Found) =>
+      router.navigate(`${path}/party/${partyId}${soughtId ? `?sought=${soughtId}` : ''}`),
+    [path],
+  );
   return (
     <WhileInFront>
-      <GuestList />
+      <View style={styles.sides}>
+        <GuestList onOpen={isWide ? setChosen : navigate} />
+        {isWide && <PartyPane chosen={chosen} onClose={() => setChosen(undefined)} />}
+      </View>
     </WhileInFront>
   );
 }
 
-function GuestList(): ReactElement {
+function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement {
   const t = useTexts(phoneDoor);
   const path = useEventPath();
   const isProducer = useIsProducer();
   const isCrowded = useIsCrowded();
-  const isShort = useIsShort();
-  const cardNeedsRoom = useAdmission(({ admission }) => isShort && admission !== undefined);
+  const { hidesCounters, hidesFilters } = useRoomForCard();
+  const [refusedId, setRefusedId] = useState<string>();
+  const checkIn = useRowCheckIn(setRefusedId);
 
   function registerWalkIn(): void {
-    const name = useSearch.getState().query?.trim();
-    router.push({ pathname: `${path}/walk-in`, params: name ? { name } : {} });
+    const typed = useSearch.getState().query?.trim();
+    router.push({ pathname: `${path}/walk-in`, params: typed ? { typed } : {} });
   }
 
   const footer = (
@@ -58,14 +78,18 @@ function GuestList(): ReactElement {
       actions={
         isProducer && <IconButton icon="add" label={t('addGuest')} onPress={() => router.push(`${path}/guest/new`)} />
       }
-      masthead={!isCrowded && <Counters />}
+      masthead={!isCrowded && !hidesCounters && <Counters />}
       footer={footer}
     >
-      <SearchBox />
-      {!isCrowded && !cardNeedsRoom && <FilterBar />}
+      <SearchBox onCheckIn={checkIn} />
+      {!isCrowded && !hidesFilters && <FilterBar />}
       <EventBanners />
+      <RepeatedWalkIn />
       <PlaceCard />
-      <GuestRows onWalkIn={registerWalkIn} />
+      <GuestRows onOpen={onOpen} onCheckIn={checkIn} onWalkIn={registerWalkIn} />
+      {refusedId && <AlreadyIn personId={refusedId} onClose={() => setRefusedId(undefined)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sides: { flex: 1, flexDirection: 'row' } });

@@ -1,25 +1,30 @@
 import { useEvent, useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import { findGuests, SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
-import { router } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useEventPath, useIsProducer, useList } from '../event/use-open-event';
+import { useIsProducer, useList } from '../event/use-open-event';
 import { usePullToRefresh } from '../events/use-pull-to-refresh';
 import { Banner, Button, Empty, space, Text, typeScale, View } from '../kit';
-import { clearFilters, useSearch } from './door-state';
+import { clearFilters, useMarkedRow, useSearch, type RowTarget } from './door-state';
 import { GuestLine } from './guest-line';
 import type { Slot } from './row-layout';
 import { wordRow } from './row-wording';
 import { SlotList } from './slot-list';
 
-export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement {
+interface Props {
+  onOpen: (target: RowTarget) => void;
+  onCheckIn: (target: RowTarget) => unknown;
+  onWalkIn: () => void;
+}
+
+export function GuestRows({ onWalkIn, ...actions }: Props): ReactElement {
   const t = useTexts(phoneDoor);
   const language = useLanguage();
   const event = useEvent();
-  const path = useEventPath();
   const list = useList();
   const search = useSearch();
+  const { marked } = useMarkedRow();
   const found = useFromList(useCallback((current: EventList) => findGuests(current, search), [search]));
   const pendingParties = useEventState((state) => state.pendingParties);
   const refresh = usePullToRefresh(() => event.sync());
@@ -27,12 +32,12 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.ceil((typeScale.name.line + typeScale.small.line) * fontScale) + space.lg + 1;
   const headingHeight = Math.ceil(typeScale.label.line * fontScale) + space.lg;
-  const open = useCallback((partyId: string) => router.navigate(`${path}/party/${partyId}`), [path]);
 
+  // No keys here: on a phone the list reuses a row's views for the next row, which a key would prevent.
   function renderSlot(item: Slot): ReactNode {
     if (typeof item === 'string') {
       return (
-        <View key={item} style={{ height: headingHeight, justifyContent: 'flex-end', paddingHorizontal: space.lg }}>
+        <View style={{ height: headingHeight, justifyContent: 'flex-end', paddingHorizontal: space.lg }}>
           <Text role="heading" aria-level={2} variant="label" tone="accent">
             {t(item)}
           </Text>
@@ -42,7 +47,7 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
     const row = found.rowAt(item);
     if (!row) return null;
     const wording = wordRow(row, list, pendingParties.has(row.party.id), language);
-    return <GuestLine key={item} row={wording} height={rowHeight} onOpen={open} />;
+    return <GuestLine row={wording} height={rowHeight} isMarked={marked?.partyId === row.party.id} {...actions} />;
   }
 
   return (
@@ -55,6 +60,7 @@ export function GuestRows({ onWalkIn }: { onWalkIn: () => void }): ReactElement 
       <SlotList
         found={found}
         subject={search}
+        markedRow={marked?.place}
         heights={{ row: rowHeight, heading: headingHeight }}
         renderSlot={renderSlot}
         refresh={refresh}

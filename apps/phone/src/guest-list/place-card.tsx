@@ -1,14 +1,18 @@
-import { useEvent, useFromList, useTexts } from '@guestlist/client/react';
-import { findPerson, undoIntents, withdrawWalkInIntents, type EventList } from '@guestlist/domain';
+import { useEvent, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { checkInIntents, expectedTogether, hasAttended, type EventList, type Person } from '@guestlist/domain';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { isPresent } from '../check-in/standing';
+import { ScrollView } from 'react-native';
+import { wordNames } from '../check-in/status-wording';
 import { isNumeral } from '../check-in/table-numeral';
+import { useUndo } from '../check-in/use-undo';
 import { useSubmit } from '../event/use-submit';
-import { Button, Fill, space, Text, themedStyles, toast, View } from '../kit';
-import { useAdmission, type Admission } from './door-state';
+import { Button, Fill, space, Text, themedStyles, View } from '../kit';
+import { buzz } from '../platform/feedback';
+import { admittedBy, undoAdmissionIntents } from './admission';
+import { admit, useAdmission, type Admission } from './door-state';
 
 /** What the receptionist says aloud. It lies under the search box, where the keyboard cannot cover it. */
 export function PlaceCard(): ReactNode {
@@ -16,86 +20,96 @@ export function PlaceCard(): ReactNode {
   return admission && <Card {...admission} />;
 }
 
-function Card({ partyId, operations }: Admission): ReactElement | null {
+function Card({ partyId, soughtId = partyId, operations }: Admission): ReactElement | null {
   const t = useTexts(phoneDoor);
   const common = useTexts(phoneCommon);
   const words = useTexts(vocabulary);
+  const language = useLanguage();
   const styles = useStyles();
   const submit = useSubmit();
+  const { undo } = useUndo();
   const { user } = useEvent();
   const party = useFromList(useCallback((list: EventList) => list.partyOf(partyId), [partyId]));
-  const admitted = operations.flatMap((operation) => {
-    const person = party && operation.kind === 'attendance' && findPerson(party, operation.personId);
-    return person && isPresent(person) ? [{ person, entryId: operation.deviceOpId }] : [];
-  });
-  const first = admitted.find(({ person }) => person.id === partyId) ?? admitted[0];
+  const admitted = party ? admittedBy(party, operations) : [];
+  const first = admitted.find(({ id }) => id === soughtId) ?? admitted[0];
   if (!party || !first) return null;
-  const { table } = first.person;
-  const apart = admitted.filter(({ person }) => person.table !== table);
-  const addedIds = operations.flatMap((made) =>
-    made.kind === 'party.add' ? made.party.id : made.kind === 'companion.add' ? made.companion.id : [],
-  );
-  const intents = addedIds.includes(party.id)
-    ? withdrawWalkInIntents(party, party, user.id)
-    : admitted.flatMap(({ person, entryId }) =>
-        addedIds.includes(person.id) ? withdrawWalkInIntents(party, person, user.id) : undoIntents(person, entryId),
-      );
+  const { table } = first;
+  const otherTables = [...new Set(admitted.map((person) => person.table))].filter((other) => other !== table);
+  const awaited = expectedTogether(party, first.id).filter((person) => !hasAttended(person));
+  const seatedAt = (other: string | undefined): Person[] => admitted.filter((person) => person.table === other);
 
-  async function undo(): Promise<void> {
-    if (!(await submit(intents))) return;
-    useAdmission.setState({ admission: undefined });
-    toast({ text: t('undone') });
+  const takeBack = async (): Promise<void> => {
+    if (await undo(undoAdmissionIntents(party, operations, user.id), admitted))
+      useAdmission.setState({ admission: undefined });
+  };
+
+  async function checkInAwaited(): Promise<void> {
+    const more = await submit(checkInIntents(awaited));
+    if (!more) return;
+    buzz('accepted');
+    admit({ partyId, soughtId, operations: [...operations, ...more] });
   }
 
   return (
     <View role="status" testID="place-card" style={styles.card}>
-      <Fill>
-        <Text variant="label" tone="good">
-          {t('checkedIn', { count: admitted.length })}
-        </Text>
-        <Text variant="name" numberOfLines={2}>
-          {first.person.name ?? party.name}
-        </Text>
-        {apart.length > 0 && (
-          <Text variant="small" strong numberOfLines={3}>
-            {apart
-              .map(
-                ({ person }) =>
-                  `${person.name ?? words('unnamedSeat')}: ${person.table ? words('tableNumber', { table: person.table }) : words('noTable')}`,
-              )
-              .join('\n')}
-          </Text>
-        )}
-        <View style={styles.undo}>
-          <Button kind="plain" label={common('undo')} onPress={undo} />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.face}>
+          <Fill>
+            <Text variant="label" tone="good">
+              {t('checkedIn', { count: admitted.length })}
+            </Text>
+            <Text variant="name" numberOfLines={2}>
+              {first.name ?? t('companionOf', { name: party.name })}
+            </Text>
+            {otherTables.map((other) => (
+              <Text key={other ?? ''} variant="small">
+                {`${wordNames(seatedAt(other), language)}: `}
+                <Text variant="small" strong>
+                  {other ? words('tableNumber', { table: other }) : words('noTable')}
+                </Text>
+              </Text>
+            ))}
+            <View style={styles.undo}>
+              <Button kind="plain" label={common('undo')} onPress={takeBack} />
+            </View>
+          </Fill>
+          <View style={styles.table}>
+            <Text variant="label" tone="faded">
+              {words(table ? 'property.table' : 'noTable')}
+            </Text>
+            {table && (
+              <Text variant={isNumeral(table) ? 'placeCard' : 'title'} tone="accent" centred>
+                {table}
+              </Text>
+            )}
+          </View>
         </View>
-      </Fill>
-      <View style={styles.table}>
-        <Text variant="label" tone="faded">
-          {words(table ? 'property.table' : 'noTable')}
-        </Text>
-        {table && (
-          <Text variant={isNumeral(table) ? 'placeCard' : 'title'} tone="accent" centred>
-            {table}
-          </Text>
+        {awaited.length > 0 && (
+          <View style={styles.awaited}>
+            <Button
+              kind="plain"
+              icon="add"
+              label={t('checkInToo', { names: wordNames(awaited, language) })}
+              onPress={checkInAwaited}
+            />
+          </View>
         )}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   card: {
-    flexDirection: 'row',
-    gap: space.md,
+    flexShrink: 1,
     marginHorizontal: space.lg,
     marginVertical: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
     backgroundColor: colours.sheet,
     borderWidth: 2,
     borderColor: colours.ink,
   },
+  face: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
   undo: { alignSelf: 'flex-start', marginLeft: -space.sm },
-  table: { alignItems: 'center', maxWidth: '55%', paddingBottom: space.xs },
+  table: { alignItems: 'center', maxWidth: '55%' },
+  awaited: { borderTopWidth: 1, borderColor: colours.rule },
 }));

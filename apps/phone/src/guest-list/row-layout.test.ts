@@ -1,5 +1,5 @@
 import type { SectionSpan } from '@guestlist/domain';
-import { windowOf } from './row-layout';
+import { topOfRow, windowOf } from './row-layout';
 
 const heights = { row: 60, heading: 30 };
 const sections: SectionSpan[] = [
@@ -16,4 +16,10 @@ test.each([
   [height - 100, height + 500, height - 150, [50_001, 'staff', 50_002]],
 ])('from %i to %i, the window starts at %i and holds only what shows', (from, to, top, slots) => {
   expect(windowOf(sections, heights, from, to)).toEqual({ slots, top, height });
+});
+
+test('names and similar names that come a second time have headings of their own', () => {
+  const twice = ['name', 'similar', 'name', 'similar'].map((section, start) => ({ section, start, length: 1 }));
+  expect(windowOf(twice, heights, 0, 1000).slots).toEqual([0, 'similar', 1, 'partOfName', 2, 'otherSimilar', 3]);
+  expect(topOfRow(twice, heights, 2)).toBe(2 * 60 + 2 * 30);
 });

@@ -1,28 +1,38 @@
 import {
+  answers,
+  hasAttended,
   hasNamesake,
   highlightParts,
   listedIn,
+  presenceOf,
+  rsvpOf,
   type EventList,
   type GuestRow,
   type Language,
+  type Person,
   type SearchMatch,
+  type Status,
   type TextPart,
 } from '@guestlist/domain';
 import { translator } from '@guestlist/messages';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { fieldLabel } from '@guestlist/messages/refusals';
-import { standingOf, type Standing } from '../check-in/standing';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import { wordNames, wordStatus, type StatusWording } from '../check-in/status-wording';
+import type { RowTarget } from './door-state';
 
 /** All that a row says. */
 export interface RowWording {
-  partyId: string;
+  target: RowTarget;
+  /** The check-in control, which is about one person. */
+  control: { label: string; status: Status };
   name: TextPart[];
   companions: number;
   isVip: boolean;
-  standing: Standing;
+  status: StatusWording;
   /** Set while a change to the party has yet to reach the server. */
   pending: string | undefined;
-  /** What matched outside the name, what tells namesakes apart, and who comes along. */
+  /** What matched outside the name, what tells namesakes apart, the RSVP, and who comes along. */
   details: TextPart[];
   table: string | undefined;
 }
@@ -30,12 +40,24 @@ export interface RowWording {
 const plain = (text: string): TextPart => ({ text, matched: false });
 const marked = ({ text, ranges }: SearchMatch): TextPart[] => highlightParts(text, ranges);
 
-export function wordRow(
-  { party, people, matches }: GuestRow,
-  list: EventList,
-  isPending: boolean,
-  language: Language,
-): RowWording {
+export function targetOf({ party, sought }: GuestRow): RowTarget {
+  return { partyId: party.id, soughtId: sought?.id, personId: (sought ?? party).id };
+}
+
+/** The answers of those yet to arrive. Where all declined, the status has said so. */
+function wordAnswers(people: readonly Person[], language: Language): string {
+  const said = answers.flatMap((answer) => {
+    const count = people.filter((person) => rsvpOf(person, false) === answer && !hasAttended(person)).length;
+    if (count === people.length)
+      return answer === 'confirmed' ? translator(vocabulary, language)('rsvp.confirmed') : [];
+    return count > 0 ? translator(phoneDoor, language)(answer, { count }) : [];
+  });
+  return said.join(', ');
+}
+
+export function wordRow(row: GuestRow, list: EventList, isPending: boolean, language: Language): RowWording {
+  const t = translator(phoneDoor, language);
+  const { party, people, matches, sought = party } = row;
   const inName = matches.find(({ field, personId }) => field === 'name' && personId === party.id);
   const elsewhere = matches.find((match) => match !== inName);
   const companions = people.filter(({ id }) => id !== party.id);
@@ -49,16 +71,18 @@ export function wordRow(
   const others = [
     isNamesake && party.phone && `…${party.phone.slice(-4)}`,
     isNamesake && (party.label ?? party.group),
+    wordAnswers(people, language),
     !elsewhere && (isPartOfParty ? people : companions).flatMap(({ name }) => name ?? []).join(', '),
   ].filter(Boolean);
   if (others.length > 0) details.push(plain(` · ${others.join(' · ')}`));
   return {
-    partyId: party.id,
+    target: targetOf(row),
+    control: { label: `${t('checkInNamed')} ${wordNames([sought], language)}`, status: presenceOf(sought).status },
     name: inName ? marked(inName) : [plain(party.name)],
     companions: companions.length,
     isVip: Boolean(party.vip),
-    standing: standingOf(people, list.setup.timeZone, language),
-    pending: isPending ? translator(phoneDoor, language)('pendingSync') : undefined,
+    status: wordStatus(people, list.setup.timeZone, language),
+    pending: isPending ? t('pendingSync') : undefined,
     details,
     table: (people.find(({ id }) => id === matches[0]?.personId) ?? people[0])?.table,
   };

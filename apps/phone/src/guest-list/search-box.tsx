@@ -4,13 +4,15 @@ import { useIsFocused } from 'expo-router';
 import { memo, useEffect, useRef, type RefObject, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Icon, IconButton, Input, space, touchTarget, View } from '../kit';
-import { setQuery, useAdmission, useSearch } from './door-state';
+import { setQuery, useAdmission, useSearch, type RowTarget } from './door-state';
+import { useRowKeys } from './use-row-keys';
 
-export function SearchBox(): ReactElement {
+export function SearchBox({ onCheckIn }: { onCheckIn: (target: RowTarget) => unknown }): ReactElement {
   const t = useTexts(phoneDoor);
   const query = useSearch((search) => search.query ?? '');
   const input = useRef<TextInput>(null);
   const { admission } = useAdmission();
+  const onKeyPress = useRowKeys(onCheckIn);
   const isInFront = useIsFocused();
   useEffect(() => {
     if (admission && isInFront) input.current?.focus();
@@ -25,6 +27,7 @@ export function SearchBox(): ReactElement {
         placeholder={t('searchHint')}
         value={query}
         onChangeText={setQuery}
+        onKeyPress={onKeyPress}
         autoCapitalize="none"
         spellCheck={false}
         enterKeyHint="search"

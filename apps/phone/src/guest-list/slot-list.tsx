@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { noteScroll, touchWatchers } from './deliberate-tap';
 import { windowOf, type Slot, type SlotListProps } from './row-layout';
 
 /** The list is given this many rows, and more as it scrolls, so a keystroke's cost does not grow with the event. */
@@ -26,14 +27,18 @@ export function SlotList({ found, subject, heights, renderSlot, refresh, empty }
       ref={scroller}
       style={{ flex: 1 }}
       data={slots}
-      extraData={found}
+      extraData={renderSlot}
       keyExtractor={String}
       renderItem={({ item }) => renderSlot(item)}
       recycleItems
       estimatedItemSize={row}
       getFixedItemSize={(slot) => (typeof slot === 'string' ? heading : row)}
       maintainVisibleContentPosition={false}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => {
+        isScrolled.current = nativeEvent.contentOffset.y > 0;
+        noteScroll();
+      }}
+      {...touchWatchers}
       onEndReached={() => slots.at(-1) !== found.length - 1 && setGrown({ subject, rows: rows * GROWTH })}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -2,9 +2,10 @@ import { useLeaving, useTexts, type TypedWork } from '@guestlist/client/react';
 import { editingTexts } from '@guestlist/messages/editing';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { AboveKeyboard } from './above-keyboard';
 import { Button, IconButton } from './button';
 import { Pressable, View } from './elements';
 import { Text } from './text';
@@ -33,7 +34,7 @@ export function Dialog({ title, onClose, holdsInput, draft, children }: Props): 
   return (
     <Modal transparent aria-label={title} onRequestClose={leave} supportedOrientations={['portrait', 'landscape']}>
       <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: useColours().paper }]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      <AboveKeyboard style={styles.stage}>
         {!holdsInput && (
           <Pressable
             aria-hidden
@@ -61,7 +62,7 @@ export function Dialog({ title, onClose, holdsInput, draft, children }: Props): 
             <TypingContext value={noteTyping}>{children}</TypingContext>
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

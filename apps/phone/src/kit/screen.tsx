@@ -2,8 +2,9 @@ import { useTexts } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { View } from './elements';
 import { DoubleRule } from './layout';
@@ -38,7 +39,7 @@ export function Screen({ title, onBack, actions, masthead, footer, fixed, aboveT
   const clear = { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
     <View role="main" style={[styles.screen, clear]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <AboveKeyboard style={styles.column}>
         {title !== undefined && (
           <>
             <View style={[styles.header, !onBack && styles.indented]}>
@@ -66,7 +67,7 @@ export function Screen({ title, onBack, actions, masthead, footer, fixed, aboveT
           </ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

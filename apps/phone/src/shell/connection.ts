@@ -12,6 +12,8 @@ interface Preferences {
   /** The link that this user joined by, to hand on to an installed copy of the app. */
   doorLink?: string;
   lastEventId?: string;
+  /** Ids of walk-ins who were said at this door to be someone other than their namesake. */
+  distinctWalkIns?: string[];
 }
 
 const KEY = 'app-preferences';

@@ -17,11 +17,16 @@ export function compareEntries(a: Entry, b: Entry): number {
   return a.at - b.at || compareText(a.id, b.id);
 }
 
+/** The check-ins and check-outs that nobody has undone, whether they count or not. */
+export function liveEntries(entries: readonly Entry[]): Entry[] {
+  const undone = new Set(entries.map((entry) => entry.undoes));
+  return entries.filter((entry) => entry.action !== 'undo' && !undone.has(entry.id));
+}
+
 /** Folds a person's log. The result depends only on which entries exist, not on the order they arrived in. */
 export function presenceOf({ entries }: Pick<Person, 'entries'>): Presence {
   if (entries.length === 0) return NOT_ARRIVED;
-  const undone = new Set(entries.map((entry) => entry.undoes));
-  const live = entries.filter((entry) => entry.action !== 'undo' && !undone.has(entry.id));
+  const live = liveEntries(entries);
   const cameByDoor = live.some((entry) => entry.action === 'in' && !entry.paper);
   const standing: Entry[] = [];
   const repeated: Entry[] = [];
@@ -44,6 +49,14 @@ export function hasAttended(person: Person): boolean {
 export function checkInBefore(person: Pick<Person, 'entries'>, repeat: Entry): Entry | undefined {
   const checkIns = presenceOf(person).standing.filter((entry) => entry.action === 'in');
   return checkIns.filter((entry) => compareEntries(entry, repeat) < 0).pop() ?? checkIns[0];
+}
+
+/** Of someone inside: the check-in that counts, then those that repeated it. */
+export function checkInsOfStay(person: Person): Entry[] {
+  const { status, standing, repeated } = presenceOf(person);
+  const counted = standing[standing.length - 1];
+  if (status !== 'present' || !counted) return [];
+  return [counted, ...repeated.filter((repeat) => checkInBefore(person, repeat) === counted)];
 }
 
 /** On a seat that held two people, whether `entry` is about the same one as `earlier`: its undo, or its door's next step. */

@@ -1,3 +1,4 @@
 export { likelyDuplicates, type LikelyDuplicate } from './likely-duplicates';
-export * from './look-alike-walk-ins';
+export { lookAlikeWalkIns, type LookAlikeWalkIn } from './look-alike-walk-ins';
+export * from './repeated-walk-ins';
 export * from './review';

@@ -17,19 +17,21 @@ export interface LookAlikeWalkIn {
 const CANDIDATES = 20;
 
 const isWalkIn = (person: Person): boolean => person.origin === 'walk_in';
-const byArrival = (a: Person, b: Person): number => a.createdAt - b.createdAt || compareText(a.id, b.id);
+export const byArrival = (a: Person, b: Person): number => a.createdAt - b.createdAt || compareText(a.id, b.id);
+
+export function walkInsIn(party: Party): NamedPerson[] {
+  return listedIn(party)
+    .filter(isWalkIn)
+    .map((person) => ({ party, person }));
+}
 
 function walkInIndex(parties: Iterable<Party>): ListIndex & { byPartyId: Map<string, NamedPerson[]> } {
   const byPartyId = new Map<string, NamedPerson[]>();
   function update(before: Party | undefined, party: Party | undefined): void {
     if (before) byPartyId.delete(before.id);
     if (!party) return;
-    const walkIns = listedIn(party).filter(isWalkIn);
-    if (walkIns.length > 0)
-      byPartyId.set(
-        party.id,
-        walkIns.map((person) => ({ party, person })),
-      );
+    const walkIns = walkInsIn(party);
+    if (walkIns.length > 0) byPartyId.set(party.id, walkIns);
   }
   for (const party of parties) update(undefined, party);
   return { byPartyId, update };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { EventList } from '../list/event-list';
 import { limits } from '../model/limits';
-import { bands, charges, isListed, type Origin, type Party, type Person } from '../model/party';
+import { bands, charges, isListed, rsvps, type Origin, type Party, type Person } from '../model/party';
 import type { Field, Setup } from '../model/setup';
 import { tableLabel } from '../model/tables';
 import { nameSchema, textSchema } from '../model/values';
@@ -15,6 +15,8 @@ export const personFormSchema = v.object({
   id: v.string(),
   name: textSchema(limits.nameLength),
   table: textSchema(limits.tableLength),
+  /** Not given for someone new until it is chosen. */
+  rsvp: v.optional(v.picklist(rsvps)),
   band: v.picklist(bands),
   charge: v.optional(v.picklist(charges)),
   authorisedBy: textSchema(limits.nameLength),
@@ -53,7 +55,8 @@ export function partyFormSchema(fields: readonly Field[]): v.GenericSchema<Party
 
 export function personFormOf(person: Partial<Person> & { id: string }): PersonForm {
   const { id, name = '', table = '', band = 'adult', charge, authorisedBy = '', values = {} } = person;
-  return { id, name, table, band, charge, authorisedBy, values };
+  const rsvp = person.rehearsal ? 'none' : person.rsvp;
+  return { id, name, table, rsvp, band, charge, authorisedBy, values };
 }
 
 export function partyFormOf(party: Partial<Party> & { id: string }, setup: Setup): PartyForm {

@@ -1,5 +1,5 @@
 import { freeSeatsLike, type SeatQuestion } from '../attendance/door-questions';
-import { presenceOf } from '../attendance/presence';
+import { checkInsOfStay, liveEntries, presenceOf } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
 import { limits } from '../model/limits';
 import { everyoneIn, listedIn, type Entry, type Party, type Person } from '../model/party';
@@ -33,6 +33,20 @@ export function checkOutIntents(people: readonly Person[]): Intent[] {
 /** Takes back one entry: by default the last that stands. */
 export function undoIntents(person: Person, entryId = [...presenceOf(person).standing].pop()?.id): Intent[] {
   return entryId === undefined ? [] : [{ ...attendance(person, 'undo'), undoes: entryId }];
+}
+
+/** Takes back one check-in of someone inside. Where several doors made one, it is the author's own. */
+export function undoCheckInIntents(person: Person, authorId: string): Intent[] {
+  const checkIns = checkInsOfStay(person);
+  const entry = checkIns.find(({ by }) => by === authorId) ?? checkIns[0];
+  return entry ? undoIntents(person, entry.id) : [];
+}
+
+/** Takes back all that any door recorded of a person. Newest first, so that no repeat counts for a moment. */
+export function notArrivedIntents(person: Person): Intent[] {
+  return liveEntries(person.entries)
+    .reverse()
+    .flatMap(({ id }) => undoIntents(person, id));
 }
 
 export function paperMarkIntents(people: readonly Person[]): Intent[] {
@@ -70,7 +84,8 @@ export function twoPeopleIntents(questions: readonly SeatQuestion[], newId: () =
   });
 }
 
-function leavingWith(party: Party, person: Person): Person[] {
+/** A guest takes their companions off the list with them. */
+export function leavingWith(party: Party, person: Person): Person[] {
   return person.id === party.id ? listedIn(party) : [person];
 }
 

@@ -1,0 +1,35 @@
+import { useTexts } from '@guestlist/client/react';
+import { formatPhone, type Party } from '@guestlist/domain';
+import { vocabulary } from '@guestlist/messages/vocabulary';
+import type { ReactElement } from 'react';
+import { useSetup } from '../event/use-open-event';
+import { space, Text, View } from '../kit';
+
+export function PartyHeading({ party }: { party: Party }): ReactElement {
+  const words = useTexts(vocabulary);
+  const { country } = useSetup();
+  const about = [party.label, party.group, party.phone && formatPhone(party.phone, country)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={{ gap: space.xs }}>
+      {party.vip && <Text variant="label" tone="caution">{`◆ ${words('property.vip')}`}</Text>}
+      <Text role="heading" aria-level={2} variant="title">
+        {party.name}
+      </Text>
+      {about !== '' && (
+        <Text variant="small" tone="faded">
+          {about}
+        </Text>
+      )}
+      {party.notes && (
+        <View style={{ paddingTop: space.sm }}>
+          <Text variant="label" tone="faded">
+            {words('property.notes')}
+          </Text>
+          <Text>{party.notes}</Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLanguage, useTexts } from '@guestlist/client/react';
+import { isListed, notArrivedIntents, type Intent, type Person } from '@guestlist/domain';
+import { phoneDoor } from '@guestlist/messages/phone-door';
+import { useList } from '../event/use-open-event';
+import { useSubmit } from '../event/use-submit';
+import { confirm, toast } from '../kit';
+import { isPresent, wordNames, wordPersonStatus } from './status-wording';
+
+interface Undo {
+  undo: (intents: readonly Intent[], people: readonly Person[]) => Promise<boolean>;
+  /** Asks first, since it takes back other doors' records too, and an undo cannot be undone. */
+  backToNotArrived: (person: Person) => Promise<void>;
+}
+
+/** Takes check-ins back. What it then says is read from the list, since another door's check-in may still count. */
+export function useUndo(): Undo {
+  const t = useTexts(phoneDoor);
+  const language = useLanguage();
+  const list = useList();
+  const submit = useSubmit();
+
+  function outcomeFor(people: readonly Person[]): string {
+    const now = people.flatMap(({ id }) => list.person(id) ?? []);
+    const [stillIn, undone] = [now.filter(isPresent), now.filter((person) => !isPresent(person))];
+    const removed = now.filter((person) => !isListed(person));
+    return [
+      undone.length > 0 && t('undone', { names: wordNames(undone, language) }),
+      removed.length > 0 && t('takenOff', { names: wordNames(removed, language) }),
+      ...stillIn.map((person) =>
+        t('stillIn', {
+          name: wordNames([person], language),
+          status: wordPersonStatus(person, list.setup, language).text,
+        }),
+      ),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  const undo: Undo['undo'] = async (intents, people) => {
+    if (!(await submit(intents))) return false;
+    toast({ text: outcomeFor(people) });
+    return true;
+  };
+
+  async function backToNotArrived(person: Person): Promise<void> {
+    const question = { title: wordNames([person], language), detail: t('notArrivedDetail'), action: t('notArrived') };
+    if (await confirm(question)) await undo(notArrivedIntents(person), [person]);
+  }
+
+  return { undo, backToNotArrived };
+}

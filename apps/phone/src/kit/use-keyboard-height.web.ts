@@ -1,0 +1,5 @@
+import { useVisualViewport } from './visual-viewport';
+
+export function useKeyboardHeight(): number {
+  return useVisualViewport(({ keyboard }) => keyboard);
+}
