@@ -47,3 +47,14 @@ test('an idle device is heard from with no write to the database', async () => {
   expect(timeline.now - heardAt).toBeLessThanOrEqual(15_000);
   expect(await rowVersions()).toEqual(before);
 });
+
+test("the producer's own phone, put away with nothing to send, holds back only another producer's report", async () => {
+  const { staff, pass, world } = await openVenue();
+  const { wire, user } = await staff('Bruno', 'producer');
+  wire.state = 'offline';
+  await pass(MINUTE);
+  expect(await world.server.services.devices.list(world.eventId, user.id)).toMatchObject([
+    { silent: true, mayHoldWork: false },
+  ]);
+  expect((await world.ask('GET', '/devices')).devices).toMatchObject([{ mayHoldWork: true }]);
+});

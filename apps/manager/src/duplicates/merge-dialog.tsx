@@ -32,7 +32,7 @@ function detailsOf({ party, person }: NamedPerson, setup: Setup, words: Translat
     [words('property.name'), person.name],
     [words('property.table'), person.table],
     [words('property.band'), words(`band.${person.band}`)],
-    [words('property.charge'), words(`charge.${chargeOf(person, setup)}`)],
+    [words('property.charge'), words(`charge.${chargeOf(person, setup, party)}`)],
     [words('property.label'), own?.label],
     [words('property.group'), own?.group],
     ...setup.fields.map(({ id, label }): [string, string | undefined] => [label, person.values[id]]),

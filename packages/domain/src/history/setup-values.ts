@@ -73,9 +73,10 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
       intents.push({ kind: from ? 'occasion.restore' : 'occasion.delete', occasionId: which });
     else if (from) intents.push({ kind: 'contract.edit', contract: from });
   }
-  // A new start alone would carry the end along with it.
-  if (changes.startsAt !== undefined) changes.endsAt ??= setup.endsAt;
-  if (Object.keys(changes).length > 0) intents.push({ kind: 'event.edit', changes });
+  // A new start alone would carry the end and the deadlines along with it.
+  const { endsAt, rsvpClosesAt, clientClosesAt } = setup;
+  const pinned = changes.startsAt !== undefined && { endsAt, rsvpClosesAt, clientClosesAt };
+  if (Object.keys(changes).length > 0) intents.push({ kind: 'event.edit', changes: { ...pinned, ...changes } });
   if (tables.set.length + tables.remove.length > 0) intents.push({ kind: 'tables.edit', ...tables });
   return { intents: intentsAt(own[0]?.occasionId, intents), kept: own.length - returning.length };
 }

@@ -122,8 +122,13 @@ export function newSetup(event: NewEvent): Setup {
   };
 }
 
-export function chargeOf(person: Person, setup: Setup): Charge {
-  return person.charge ?? setup.chargeRule[person.band];
+/** The charge that overrides the rule for their band: their own, or that of the supplier whom they came with. */
+export function fixedChargeOf(person: Person, guest: Person): Charge | undefined {
+  return person.charge ?? (guest.charge === 'staff' && person.band !== 'infant' ? 'staff' : undefined);
+}
+
+export function chargeOf(person: Person, setup: Setup, guest = person): Charge {
+  return fixedChargeOf(person, guest) ?? setup.chargeRule[person.band];
 }
 
 export function staffName(setup: Setup, userId: string): string {

@@ -7,6 +7,7 @@ import { tableLabel } from '../model/tables';
 import { countSchema, idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
 import { withEachLog } from '../occasions/places';
+import { forgetOldPhone } from '../rsvp/phone-change';
 import { checkPersonInput, checkRoomFor, personChangesSchema, type PersonChanges } from './person-input';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
@@ -50,10 +51,12 @@ function applyChanges(edit: Edit, party: Party, person: Person, changes: PersonC
   // A name does not tell whether two doors used the seat.
   if (changes.name && person.name === undefined && withEachLog(person).some(({ entries }) => entries.length > 0))
     person.doorNames ??= [];
+  const oldPhone = party.phone;
+  for (const field of partyProperties) write(edit, party, party, field, tidy[field]);
+  if (party.phone !== oldPhone) forgetOldPhone(party, oldPhone);
   for (const field of personProperties) {
     if (write(edit, person, person, field, tidy[field]) && field === 'rsvp') delete person.rehearsal;
   }
-  for (const field of partyProperties) write(edit, party, party, field, tidy[field]);
   for (const [fieldId, value] of Object.entries(tidy.values ?? {})) write(edit, person, person.values, fieldId, value);
 }
 

@@ -48,7 +48,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     vip: party.vip ?? false,
     rsvp: rsvpOf(person),
     band: person.band,
-    charge: chargeOf(person, setup),
+    charge: chargeOf(person, setup, party),
     origin: isWalkIn(party, person) ? 'walk_in' : person.origin,
     deleted: !isListed(person),
     attended: arrival !== undefined,

@@ -4,6 +4,7 @@ import type { EventList, ListIndex } from '../list/event-list';
 import type { PeopleByCharge } from '../model/billing';
 import { bands, charges, everyoneIn, isListed, type Band, type Charge, type Party, type Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
+import { fixedChargeOf } from '../model/setup';
 
 export const QUARTER_MS = 15 * 60_000;
 
@@ -79,7 +80,7 @@ export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
       if (isWalkIn(party, person)) tallies.walkIns += sign;
       if (!isListed(person)) tallies.deleted += sign;
       if (answer === 'declined') tallies.cameAfterDeclining += sign;
-      addTo(billed, person.charge ?? person.band, sign);
+      addTo(billed, fixedChargeOf(person, party) ?? person.band, sign);
       if (arrival.paper) tallies.onPaper += sign;
       else addTo(quarters, arrival.at - (arrival.at % QUARTER_MS), sign);
     }

@@ -27,7 +27,10 @@ export function isAnswer(rsvp: Rsvp): rsvp is Answer {
   return rsvp === 'confirmed' || rsvp === 'declined';
 }
 
-/** A companion who is pending beside an unanswered invitation waits for its reminder, and one whose whole party declined is not asked. */
+/**
+ * A pending guest is asked. So is a pending companion, unless the party has an invitation still unanswered, whose
+ * reminder will do, or has declined whole.
+ */
 export function hasSomeoneToAsk(party: Party, rehearsing: boolean): boolean {
   const people = invitedIn(party);
   const has = (rsvp: Rsvp): boolean => people.some((person) => rsvpOf(person, rehearsing) === rsvp);

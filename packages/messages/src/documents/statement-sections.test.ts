@@ -111,3 +111,21 @@ test('the printed lines of a bill and of its amendment add up to their totals, w
   });
   fc.assert(property, { seed: 15, numRuns: 300 });
 });
+
+test("a supplier's companions eat at the supplier's price, unless they are babies or have a charge of their own", () => {
+  const bench = new ListBench();
+  const companions = ([{}, { band: 'infant' }, { charge: 'half' }] as const).map((each) => ({
+    ...each,
+    id: bench.newId(),
+  }));
+  bench.apply([
+    { kind: 'contract.edit', contract },
+    ...walkInIntents({ id: bench.newId(), name: 'DJ', charge: 'staff', companions }),
+  ]);
+  expect(printed(bench, 'bill')).toContain("Suppliers' meals | 2 | R$60.00 | R$120.00");
+  expect(
+    statementOf(bench.list)!
+      .walkIns.map(({ charge }) => charge)
+      .sort(),
+  ).toEqual(['free', 'half', 'staff', 'staff']);
+});

@@ -103,10 +103,15 @@ test('the deadline follows a postponed event by whole days', async () => {
 
 test('a corrected phone is invited once, whatever the old number did', async () => {
   const desk = await RsvpDesk.open(paula);
-  const confirmed = await desk.invite('Caio');
+  const guests = await Promise.all(['Ana', 'Bia', 'Caio', 'Davi'].map((name) => desk.invite(name, [undefined])));
+  const [, declined, confirmed, toldProducer] = guests;
   await invite(desk);
-  await reply(confirmed, 'sim');
-  await edit(desk, confirmed, { phone: freshPhone() });
-  expect(await desk.answers(confirmed)).toEqual(['confirmed']);
-  expect([await invite(desk), await invite(desk)]).toEqual([1, 0]);
+  await Promise.all([reply(declined, 'não'), reply(confirmed, 'sim')]);
+  await desk.call('PUT', `/contacts/${toldProducer.id}`, { holderId: randomUUID(), outcome: 'declined' });
+  for (const guest of guests) await edit(desk, guest, { phone: (guest.phone = freshPhone()) });
+  const states = async () => (await Promise.all(guests.map((guest) => desk.answers(guest)))).join(' ');
+  expect(await states()).toBe('none,none none,none confirmed,confirmed declined,declined');
+  expect([await invite(desk), await invite(desk)]).toEqual([3, 0]);
+  await reply(declined, 'sim');
+  expect(await states()).toBe('sent,sent confirmed,confirmed confirmed,confirmed declined,declined');
 });
