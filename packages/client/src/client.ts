@@ -1,13 +1,23 @@
-import { signIn, signOut, type Endpoint, type Language, type SessionGrant, type User } from '@guestlist/domain';
-import { EventDirectory } from './account/event-directory';
+import {
+  joinByLink,
+  signIn,
+  signOut,
+  type Endpoint,
+  type Language,
+  type SessionGrant,
+  type User,
+} from '@guestlist/domain';
+import type { EventDirectory } from './account/event-directory';
 import { Session } from './account/session';
+import { SignedIn } from './account/signed-in';
 import { Http, type Answer, type Call } from './api/http';
 import { pendingByEvent } from './outbox/stored-operations';
 import type { Platform, TabNews } from './platform';
-import { keys } from './replica/keys';
+import { wiping } from './retention/endings';
+import { StoredListCheck } from './retention/stored-list-check';
 import { loadDeviceId } from './sync/device-id';
 import { DoorClock } from './sync/door-clock';
-import { EventSync } from './sync/event-sync';
+import type { EventSync } from './sync/event-sync';
 import { handInLeftBehind } from './sync/hand-in';
 import { RetryingTask } from './sync/retrying-task';
 
@@ -18,12 +28,6 @@ export interface ClientOptions {
   language: () => Language;
   /** Lists this device for the producer as a door's whoever holds it. A receptionist's is always listed. */
   atDoor?: boolean;
-}
-
-interface SignedIn {
-  user: User;
-  directory: EventDirectory;
-  events: Map<string, EventSync>;
 }
 
 /** All that a device does with one server. Both front ends, the tests and the simulation use this same code. */
@@ -39,6 +43,7 @@ export class Client {
   private loadedDeviceId: Promise<string> | undefined;
   private wiped = Promise.resolve();
   private readonly handingIn: RetryingTask;
+  private readonly storedLists: StoredListCheck;
   private readonly unsubscribes: ((() => void) | undefined)[];
 
   constructor({ platform, serverUrl, language, atDoor = false }: ClientOptions) {
@@ -48,6 +53,7 @@ export class Client {
     this.session = new Session(new Http(platform, serverUrl, language), platform);
     this.doorClock = new DoorClock(platform.clock, platform.storage);
     this.handingIn = new RetryingTask(platform.clock, () => this.ready.then(() => handInLeftBehind(this)));
+    this.storedLists = new StoredListCheck(this, () => this.signedIn, this.handingIn);
     this.unsubscribes = [
       platform.tabs?.listen((news) => this.followTab(news)),
       platform.network.onReconnect(() => void this.reconnect()),
@@ -57,7 +63,8 @@ export class Client {
       }),
     ];
     this.ready = this.doorClock.load().then(() => this.session.load());
-    void this.handingIn.run();
+    // Loading a sign-in resumes by itself.
+    void this.ready.then(() => (this.signedIn ? undefined : this.resume()));
   }
 
   /** Calls any endpoint as the signed-in user. It needs a connection, and throws `ApiError`. */
@@ -69,6 +76,18 @@ export class Client {
     const grant = await this.call(signIn, { body: { login, password } });
     await this.session.begin(grant);
     return grant;
+  }
+
+  /** Signs in by a door or client link. `again` asks to stay the user who is signed in, and so to keep their work. */
+  async join(secret: string, { displayName, again }: { displayName?: string; again: boolean }): Promise<string> {
+    const user = this.signedIn?.user;
+    const earlierToken = again && user ? this.session.tokenOf(user.id) : undefined;
+    const grant = await this.call(joinByLink, { body: { secret, displayName, earlierToken } });
+    if (grant.eventId === undefined) throw new Error('A link that admits someone names its event');
+    if (user && user.id !== grant.user.id) await this.signOut();
+    await this.session.begin(grant);
+    if (user?.id === grant.user.id) void this.event(grant.eventId).sync();
+    return grant.eventId;
   }
 
   /**
@@ -87,10 +106,7 @@ export class Client {
   }
 
   event(eventId: string): EventSync {
-    const { user, events } = this.current();
-    const event = events.get(eventId) ?? new EventSync(this, user, eventId);
-    events.set(eventId, event);
-    return event;
+    return this.current().event(eventId);
   }
 
   /** How many operations on this device have not reached the server, by event id. */
@@ -106,6 +122,7 @@ export class Client {
   close(): void {
     for (const unsubscribe of this.unsubscribes) unsubscribe?.();
     this.handingIn.stop();
+    this.storedLists.stop();
     this.closeEvents();
   }
 
@@ -125,34 +142,23 @@ export class Client {
     await this.resume();
   }
 
-  /** Work from an earlier visit or a closed tab goes out without being looked for, as does any that a restore lost. */
   private async resume(): Promise<void> {
-    const { signedIn } = this;
     void this.handingIn.run();
-    if (!signedIn) return;
-    for (const event of signedIn.events.values()) void event.resume();
-    for (const eventId of (await pendingByEvent(this.platform.storage, signedIn.user.id)).keys()) {
-      if (this.signedIn === signedIn && !signedIn.events.has(eventId)) void this.event(eventId).resume();
-    }
+    await this.signedIn?.resume();
+    void this.storedLists.run();
   }
 
   private switchTo(user: User | undefined): void {
     const leaver = this.signedIn?.user.id;
     this.closeEvents();
-    if (leaver !== undefined) {
-      const clear = [keys.list(leaver), keys.notices(leaver), keys.events(leaver)];
-      this.wiped = this.platform.storage.write({ clear }).catch(() => undefined);
-    }
-    if (user) {
-      const directory = new EventDirectory(user.id, this.session, this.platform.storage);
-      this.signedIn = { user, directory, events: new Map() };
-    }
+    if (leaver !== undefined)
+      this.wiped = this.platform.storage.write(wiping('signed_out', leaver)).catch(() => undefined);
+    if (user) this.signedIn = new SignedIn(this, user, () => void this.storedLists.run());
     void this.resume();
   }
 
   private closeEvents(): void {
-    this.signedIn?.directory.close();
-    for (const event of this.signedIn?.events.values() ?? []) event.close();
+    this.signedIn?.close();
     this.signedIn = undefined;
   }
 }

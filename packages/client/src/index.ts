@@ -7,7 +7,7 @@ export * from './platform';
 export * from './reopening-storage';
 export { noticeText, type Notice } from './replica/notices';
 export type { Submission } from './replica/replica';
-export type { ReplicaState } from './replica/replica-state';
+export { stuckChanges, type ReplicaState } from './replica/replica-state';
 export * from './replica/submission-text';
 export * from './standard-platform';
 export type { EventSync, ShiftEnd } from './sync/event-sync';

@@ -35,10 +35,11 @@ export class App {
     return this.running && this.client.session.state.getState().user !== undefined;
   }
 
-  /** Opens the event's screen, anew if it was open. */
+  /** Opens the event's screen, anew if it was open, and starts a shift if the last has ended. */
   show(): void {
     this.unwatch?.();
     this.unwatch = this.event.watch();
+    void this.event.startShift();
     this.event.state.subscribe(({ notices }) => {
       for (const { id } of notices) this.device.noticesShown.add(id);
     });

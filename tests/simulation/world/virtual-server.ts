@@ -16,6 +16,8 @@ import { createServices, type Services } from '../../../apps/server/src/core/ser
 import { accountRoutes } from '../../../apps/server/src/features/accounts/routes';
 import { writeBackup } from '../../../apps/server/src/features/backups/write-backup';
 import { deviceRoutes } from '../../../apps/server/src/features/devices/routes';
+import { erasureRoutes } from '../../../apps/server/src/features/erasure/routes';
+import { eventRoutes } from '../../../apps/server/src/features/events/routes';
 import { staffRoutes } from '../../../apps/server/src/features/events/staff-routes';
 import { handInRoutes } from '../../../apps/server/src/features/hand-ins/routes';
 import { listRoutes } from '../../../apps/server/src/features/list/routes';
@@ -75,7 +77,15 @@ export class VirtualServer {
     const app: FastifyInstance = Fastify({ loggerInstance: process.log });
     app.setErrorHandler(handleError);
     const router = new Router(app, this.services.access);
-    for (const feature of [accountRoutes, staffRoutes, listRoutes, deviceRoutes, handInRoutes]) {
+    for (const feature of [
+      accountRoutes,
+      eventRoutes,
+      erasureRoutes,
+      staffRoutes,
+      listRoutes,
+      deviceRoutes,
+      handInRoutes,
+    ]) {
       feature(router, this.services);
     }
     await app.ready();

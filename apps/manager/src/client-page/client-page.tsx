@@ -1,4 +1,4 @@
-import { EventContext, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
+import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { errors } from '@guestlist/messages/errors';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import styles from './buttons.module.css';
 import { ClientList } from './client-list';
 import type { LinkSession } from './link-session';
+import noteStyles from './notes.module.css';
 import { Sheet } from './sheet';
 
 /** The couple's list, at /manager/client#secret. */
@@ -34,14 +35,41 @@ function WhenListed({ onRetry, children }: { onRetry: () => void; children: Reac
   const accessEnded = useEventState((state) => state.accessEnded);
   const hasList = useEventState((state) => state.list !== undefined);
   const isPaused = useEventState((state) => state.connection === 'paused');
-  if (accessEnded) return <DeadLink />;
+  if (accessEnded)
+    return (
+      <DeadLink>
+        <NeverSent />
+      </DeadLink>
+    );
   if (hasList) return children;
   return isPaused ? <Unreachable reason={error('unreachable')} onRetry={onRetry} /> : <Sheet title={t('opening')} />;
 }
 
-function DeadLink(): ReactElement {
+function DeadLink({ children }: { children?: ReactNode }): ReactElement {
   const t = useTexts(clientPageTexts);
-  return <Sheet title={t('dead')} subtitle={t('deadHelp')} />;
+  return (
+    <Sheet title={t('dead')} subtitle={t('deadHelp')}>
+      {children}
+    </Sheet>
+  );
+}
+
+/** What was saved here with no connection, and can no longer be sent. */
+function NeverSent(): ReactNode {
+  const t = useTexts(clientPageTexts);
+  const count = useEventState((state) => state.pending);
+  const names = useEvent()
+    .pendingOperations()
+    .flatMap((operation) => {
+      if (operation.kind === 'party.add') return operation.party.name;
+      return (operation.kind === 'companion.add' && operation.companion.name) || [];
+    });
+  if (count === 0) return null;
+  return (
+    <p role="alert" className={noteStyles.note}>
+      <b>{t('neverSent', { count })}</b> {names.length > 0 && t('neverAdded', { names: names.join(', ') })}
+    </p>
+  );
 }
 
 function Unreachable({ reason, onRetry }: { reason: string; onRetry: () => void }): ReactElement {

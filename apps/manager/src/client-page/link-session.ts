@@ -1,7 +1,6 @@
-import { Client, type ApiError } from '@guestlist/client';
+import { Client, failedWith, type ApiError } from '@guestlist/client';
 import { browserPlatform } from '@guestlist/client/browser';
 import { currentLanguage } from '@guestlist/client/react';
-import { joinByLink } from '@guestlist/domain';
 import { createStore } from 'zustand/vanilla';
 
 const EVENT_KEY = 'linked-event';
@@ -16,38 +15,39 @@ export class LinkSession {
     // Each link has storage of its own, so it touches neither a producer's sign-in in this browser nor another link's.
     const platform = browserPlatform(`guestlist-client-${secret}`);
     this.client = new Client({ platform, serverUrl: location.origin, language: currentLanguage });
-    this.client.session.state.subscribe(({ expired }) => {
-      if (expired && this.entry.getState().eventId !== undefined) void this.enter();
+    this.client.session.state.subscribe(({ expired, revoked }, before) => {
+      const hasEnded = revoked || (expired && !before.expired);
+      if (hasEnded && this.entry.getState().eventId !== undefined) void this.enter();
     });
     void this.enter();
   }
 
   async enter(): Promise<void> {
     this.entry.setState({}, true);
+    const { client } = this;
+    const earlier = await this.earlierEvent();
     try {
-      const eventId = (await this.earlierEvent()) ?? (await this.join());
-      this.entry.setState({ eventId });
+      const isIn = earlier !== undefined && !client.session.state.getState().expired;
+      this.entry.setState({ eventId: isIn ? earlier : await this.join() });
     } catch (error) {
-      this.entry.setState({ error: error as ApiError });
+      if (earlier === undefined || !failedWith(error, 404)) return this.entry.setState({ error: error as ApiError });
+      await client.event(earlier).wipe('removed');
+      this.entry.setState({ eventId: earlier });
     }
   }
 
-  /** A later visit carries on as the same user, and so needs no connection and keeps its queue. */
+  /** A later visit carries on as the same user, and so needs no connection and keeps its unsent changes. */
   private async earlierEvent(): Promise<string | undefined> {
     const { ready, platform, session } = this.client;
     const [[stored]] = await Promise.all([platform.storage.read(EVENT_KEY).catch(() => []), ready]);
-    const { user, expired } = session.state.getState();
-    return user && !expired ? stored?.[1] : undefined;
+    return session.state.getState().user && stored?.[1];
   }
 
   private async join(): Promise<string> {
     const { client, secret } = this;
-    const grant = await client.call(joinByLink, { body: { secret } });
-    const { eventId } = grant;
-    if (eventId === undefined) throw new Error('A link that admits someone names its event');
+    const eventId = await client.join(secret, { again: true });
     // Without storage the list still opens, and says that it cannot save.
-    const remembering = client.platform.storage.write({ put: [[EVENT_KEY, eventId]] }).catch(() => undefined);
-    await Promise.all([remembering, client.session.begin(grant)]);
+    client.platform.storage.write({ put: [[EVENT_KEY, eventId]] }).catch(() => undefined);
     return eventId;
   }
 }

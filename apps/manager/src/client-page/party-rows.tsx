@@ -1,3 +1,4 @@
+import { stuckChanges } from '@guestlist/client';
 import { useEventState, useFromList, useTexts } from '@guestlist/client/react';
 import { findGuests, listedIn, SHORTEST_QUERY, type EventList, type Party, type Person } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
@@ -96,7 +97,7 @@ const PartyRow = memo(function PartyRow({ party, onOpen }: { party: Party } & Pi
 
 function PartyLines({ party }: { party: Party }): ReactElement {
   const t = useTexts(clientPageTexts);
-  const isUnsent = useEventState((state) => state.connection !== 'live' && state.pendingParties.has(party.id));
+  const isUnsent = useEventState((state) => stuckChanges(state) > 0 && state.pendingParties.has(party.id));
   return (
     <>
       {listedIn(party).map((person) => (

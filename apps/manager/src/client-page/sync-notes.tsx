@@ -1,4 +1,4 @@
-import { noticeText } from '@guestlist/client';
+import { noticeText, stuckChanges } from '@guestlist/client';
 import { useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import type { ReactElement } from 'react';
@@ -10,12 +10,14 @@ export function SyncNotes(): ReactElement {
   const t = useTexts(clientPageTexts);
   const language = useLanguage();
   const event = useEvent();
-  const { connection, pending, notices, setup } = useEventState((state) => state);
+  const { connection, notices, setup } = useEventState((state) => state);
+  const stuck = useEventState(stuckChanges);
+  const isPaused = connection === 'paused';
   return (
     <div className={noteStyles.notes} aria-live="polite">
-      {connection === 'paused' && (
+      {(isPaused || stuck > 0) && (
         <p className={noteStyles.note}>
-          {t('offline')} {pending > 0 && <b>{t('unsent', { count: pending })}</b>}
+          {isPaused && t('offline')} {stuck > 0 && <b>{t('unsent', { count: stuck })}</b>}
         </p>
       )}
       {notices.map((notice) => (

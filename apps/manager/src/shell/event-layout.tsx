@@ -1,4 +1,4 @@
-import { EventContext, useEventState, useLanguage, useTexts, useWatchedEvent } from '@guestlist/client/react';
+import { EventContext, useEvent, useEventState, useLanguage, useTexts, useWatchedEvent } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
@@ -63,11 +63,20 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
   const t = useTexts(shellTexts);
   const role = useEventState((state) => state.role);
   const accessEnded = useEventState((state) => state.accessEnded);
+  const shiftEnded = useEventState((state) => state.shiftEnded);
+  const event = useEvent();
   const isPaused = useEventState((state) => state.connection === 'paused');
   const { Page } = eventPages[page];
   // While the list is on its way.
   useEffect(() => Page.preload(), [Page]);
   if (accessEnded) return <Empty title={t('noAccess')}>{t('noAccessHint')}</Empty>;
+  if (shiftEnded) {
+    return (
+      <Empty title={t('shiftEnded')}>
+        <Button onClick={() => void event.startShift()}>{t('loadAgain')}</Button>
+      </Empty>
+    );
+  }
   if (!role) return isPaused ? <Empty title={t('notHereYet')}>{t('notHereYetHint')}</Empty> : <Loading />;
   if (role === 'producer') return <Page />;
   return (

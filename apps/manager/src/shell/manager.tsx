@@ -44,7 +44,7 @@ function SignedInRoutes(): ReactElement {
 }
 
 function Routes(): ReactElement {
-  if (!useSession().restored) return <Loading />;
+  if (!useSession().loaded) return <Loading />;
   return (
     <Switch>
       <Route path="/join" component={JoinPage} />

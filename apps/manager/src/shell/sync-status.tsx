@@ -1,4 +1,4 @@
-import { noticeText, type ReplicaState } from '@guestlist/client';
+import { noticeText, stuckChanges, type ReplicaState } from '@guestlist/client';
 import { useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { refusals } from '@guestlist/messages/refusals';
@@ -17,14 +17,14 @@ function standingOf({ connection, complete, pending }: ReplicaState): 'paused' |
 export function SyncStatus(): ReactElement {
   const t = useTexts(shellTexts);
   const standing = useEventState(standingOf);
-  const pending = useEventState((state) => state.pending);
+  const stuck = useEventState(stuckChanges);
   const Icon = { paused: CloudOff, loading: RefreshCw, saving: RefreshCw, live: Check }[standing];
   return (
     <output className={styles.status} data-standing={standing}>
       <Icon size={15} />
       <span>
         {t(`sync.${standing}`)}
-        {standing === 'paused' && pending > 0 && ` · ${t('sync.waiting', { count: pending })}`}
+        {stuck > 0 && ` · ${t('sync.waiting', { count: stuck })}`}
       </span>
     </output>
   );

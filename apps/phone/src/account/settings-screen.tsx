@@ -3,8 +3,9 @@ import { languages } from '@guestlist/domain';
 import { phoneAccount } from '@guestlist/messages/phone-account';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
-import { Button, Choice, confirm, goBack, Item, Screen } from '../kit';
+import { Button, Choice, goBack, Item, Screen } from '../kit';
 import { remember } from '../shell/connection';
+import { mayLeave } from './may-leave';
 
 export function SettingsScreen(): ReactElement {
   const t = useTexts(phoneAccount);
@@ -13,9 +14,7 @@ export function SettingsScreen(): ReactElement {
   const { user } = useSession();
 
   async function signOut(): Promise<void> {
-    const count = [...(await client.unsentWork()).values()].reduce((sum, each) => sum + each, 0);
-    const detail = t(user?.kind === 'door' ? 'unsentDoor' : 'unsentAccount');
-    if (count > 0 && !(await confirm({ title: t('unsent', { count }), detail, action: t('signOutAnyway') }))) return;
+    if (!(await mayLeave(client))) return;
     remember({ doorLink: undefined });
     await client.signOut();
   }

@@ -8,11 +8,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { Button, Field, hideToast, toast } from '../kit';
+import { Banner, Button, Field, hideToast, toast } from '../kit';
 import { canChooseServer } from '../platform/device';
-import { clientFor } from '../shell/connection';
+import { clientFor, remember } from '../shell/connection';
 import { startAt } from '../shell/start-at';
 import { serverUrlIn } from './addresses';
+import { ContinueButton } from './continue-button';
+import { mayLeave } from './may-leave';
 import { Welcome } from './welcome';
 
 const formSchema = v.object({
@@ -23,15 +25,19 @@ const formSchema = v.object({
 export function SignInScreen(): ReactElement {
   const t = useTexts(phoneAccount);
   const common = useTexts(phoneCommon);
+  const client = useClient();
+  const { user, revoked } = useSession();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: valibotResolver(formSchema),
-    defaultValues: { server: useClient().serverUrl, login: useSession().user?.login ?? '', password: '' },
+    defaultValues: { server: client.serverUrl, login: user?.login ?? '', password: '' },
   });
 
   const submit: () => Promise<void> = handleSubmit(async ({ server, login, password }) => {
     hideToast();
+    if (login !== user?.login && !(await mayLeave(client))) return;
     try {
       await (await clientFor(server)).signIn(login, password);
+      remember({ doorLink: undefined });
       startAt('/events');
     } catch (error) {
       const text = failedWith(error, 0, 502, 503) ? t('unavailable') : (error as Error).message;
@@ -41,6 +47,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Welcome detail={t('tagline')}>
+      {revoked && <Banner text={t('revoked')} />}
       {canChooseServer && (
         <Field
           control={control}
@@ -74,6 +81,7 @@ export function SignInScreen(): ReactElement {
       />
       <Button kind="main" label={t('signIn')} busy={formState.isSubmitting} onPress={submit} />
       <Button label={t('joinByLink')} onPress={() => router.push('/join')} />
+      <ContinueButton />
     </Welcome>
   );
 }

@@ -1,6 +1,7 @@
 import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
+import { phoneShift } from '@guestlist/messages/phone-shift';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { resetDoor } from '../guest-list/door-state';
@@ -41,9 +42,10 @@ function Gate({ children }: { children: ReactNode }): ReactElement {
 
 function WithoutList(): ReactElement {
   const t = useTexts(phoneDoor);
+  const shift = useTexts(phoneShift);
   const common = useTexts(phoneCommon);
   const event = useEvent();
-  const { accessEnded, shiftEnded, connection, pending, handedIn } = useEventState((state) => state);
+  const { ending, accessEnded, shiftEnded, connection, pending, handedIn } = useEventState((state) => state);
   const isOver = accessEnded || shiftEnded;
   const isLoading = !isOver && connection !== 'paused';
   const reason = shiftEnded ? 'shiftEnded' : accessEnded ? 'accessEnded' : 'notHere';
@@ -52,8 +54,8 @@ function WithoutList(): ReactElement {
       <AppBanners />
       <Empty
         loading={isLoading}
-        title={isLoading ? common('loading') : t(reason)}
-        detail={isLoading ? undefined : t(`${reason}Detail`)}
+        title={isLoading ? common('loading') : ending === 'deleted' ? shift('eventDeleted') : t(reason)}
+        detail={isLoading ? undefined : ending === 'deleted' ? shift('eventDeletedDetail') : t(`${reason}Detail`)}
       >
         {handedIn > 0 && (
           <Text centred tone="good">
@@ -68,6 +70,7 @@ function WithoutList(): ReactElement {
         {!isLoading && (!isOver || pending > 0) && (
           <Button kind="main" label={common('retry')} onPress={() => event.sync()} />
         )}
+        {shiftEnded && <Button label={shift('startShift')} onPress={() => event.startShift()} />}
         <Button label={t('toEvents')} onPress={() => router.dismissTo('/events')} />
       </Empty>
     </Screen>

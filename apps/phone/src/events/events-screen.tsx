@@ -1,5 +1,5 @@
 import { useClient, useEvents, useLanguage, useSession, useTexts } from '@guestlist/client/react';
-import type { EventSummary } from '@guestlist/domain';
+import { zoneIfKnown, type EventSummary } from '@guestlist/domain';
 import { phoneAccount } from '@guestlist/messages/phone-account';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -79,7 +79,7 @@ function EventLine({ event, isStale }: { event: EventSummary; isStale: boolean }
   const when = new Date(startsAt).toLocaleString(language, {
     dateStyle: 'medium',
     timeStyle: 'short',
-    timeZone,
+    timeZone: zoneIfKnown(timeZone),
     hourCycle: 'h23',
   });
   return (

@@ -17,11 +17,13 @@ export class EventDirectory {
   readonly state = createStore<DirectoryState>(() => ({}));
   private readonly loaded: Promise<void>;
   private closed = false;
+  private storedText: string | undefined;
 
   constructor(
     private readonly userId: string,
     private readonly session: Session,
     private readonly storage: DeviceStorage,
+    private readonly onEventsGone: () => void,
   ) {
     this.loaded = this.load();
   }
@@ -31,17 +33,43 @@ export class EventDirectory {
     try {
       const { events } = await this.session.callAs(this.userId, listEvents, {});
       if (this.closed) return;
-      const gone = (this.state.getState().events ?? []).filter((old) => !events.some(({ id }) => id === old.id));
-      this.state.setState({ events, error: undefined });
-      const clear = gone.flatMap(({ id }) => [keys.list(this.userId, id), keys.notices(this.userId, id)]);
-      await this.storage.write({ clear, put: [[keys.events(this.userId), JSON.stringify(events)]] });
+      const isAnyGone = this.events.some((old) => !events.some(({ id }) => id === old.id));
+      this.state.setState({ error: undefined });
+      await this.keep(events);
+      if (isAnyGone) this.onEventsGone();
     } catch (error) {
       if (error instanceof ApiError) this.state.setState({ error });
     }
   }
 
+  async has(eventId: string): Promise<boolean> {
+    await this.loaded;
+    return this.events.some(({ id }) => id === eventId);
+  }
+
+  /** For an event that was opened by its link or address. One that is here already stays as the server last told it. */
+  async add(event: EventSummary): Promise<void> {
+    if (!(await this.has(event.id))) await this.keep([...this.events, event].sort((a, b) => a.startsAt - b.startsAt));
+  }
+
+  async remove(eventId: string): Promise<void> {
+    if (await this.has(eventId)) await this.keep(this.events.filter(({ id }) => id !== eventId));
+  }
+
   close(): void {
     this.closed = true;
+  }
+
+  private get events(): EventSummary[] {
+    return this.state.getState().events ?? [];
+  }
+
+  private async keep(events: EventSummary[]): Promise<void> {
+    const text = JSON.stringify(events);
+    if (this.closed || text === this.storedText) return;
+    this.state.setState({ events });
+    this.storedText = text;
+    await this.storage.write({ put: [[keys.events(this.userId), text]] }).catch(() => (this.storedText = undefined));
   }
 
   private async load(): Promise<void> {

@@ -6,15 +6,17 @@ import type { Platform } from '../platform';
 
 export interface SessionState {
   /** False until the vault has been read. */
-  restored: boolean;
+  loaded: boolean;
   user?: User;
-  /** The server wants a new sign-in. The device's lists stay usable, and its outboxes wait. */
+  /** The sign-in has lapsed, and the server wants a new one. The device's lists stay usable, and its outboxes wait. */
   expired: boolean;
+  /** Nobody is signed in because the server revoked the session, as a change of password does. */
+  revoked: boolean;
 }
 
 /** Who is signed in on this device, and their tokens. */
 export class Session {
-  readonly state = createStore<SessionState>(() => ({ restored: false, expired: false }));
+  readonly state = createStore<SessionState>(() => ({ loaded: false, expired: false, revoked: false }));
   private grant: SessionGrant | undefined;
   /** False while the vault lacks this tab's sign-in. */
   private isStored = true;
@@ -90,9 +92,21 @@ export class Session {
       if (isOurs) await this.store(JSON.stringify(grant));
       return grant.token;
     } catch (error) {
-      if (failedWith(error, 401) && this.grant === held) this.state.setState({ expired: true });
+      if (failedWith(error, 401) && this.grant === held) {
+        if (error.body.reason === 'revoked') await this.dropRevoked(held, refreshToken);
+        else this.state.setState({ expired: true });
+      }
       throw error;
     }
+  }
+
+  private async dropRevoked(held: SessionGrant, refreshToken: string): Promise<void> {
+    const stored = await this.stored();
+    if (this.grant !== held) return;
+    // Another tab has signed in since, as a password reset does.
+    if (stored && stored.refreshToken !== refreshToken) return this.hold(stored);
+    this.hold(undefined, true);
+    await this.store(null);
   }
 
   private grantOf(userId: string | undefined): SessionGrant {
@@ -120,8 +134,8 @@ export class Session {
     return text === null ? undefined : (JSON.parse(text) as SessionGrant);
   }
 
-  private hold(grant: SessionGrant | undefined): void {
+  private hold(grant: SessionGrant | undefined, revoked = false): void {
     this.grant = grant;
-    this.state.setState({ restored: true, user: grant?.user, expired: false });
+    this.state.setState({ loaded: true, user: grant?.user, expired: false, revoked });
   }
 }

@@ -1,4 +1,4 @@
-import { withoutErased, type EventList } from '@guestlist/domain';
+import { withoutErased, type ErasureSource, type EventList } from '@guestlist/domain';
 import type { StorageWrite } from '../platform';
 import { doorTimeIn, isMissingFrom } from './effects';
 import type { Outbox, OutboxItem } from './outbox';
@@ -87,7 +87,7 @@ export class KeptWork {
   }
 
   /** Clears erased people's data, here and in the outbox. */
-  forgetErased(list: EventList): StorageWrite {
+  forgetErased(list: ErasureSource): StorageWrite {
     const changed: OutboxItem[] = [];
     for (const item of [...this.byId.values(), ...this.outbox.items()]) {
       const operation = withoutErased(list, item.operation);

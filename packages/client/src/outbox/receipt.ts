@@ -8,9 +8,15 @@ export interface Receipt {
   eventId: string;
   secret: string;
   role: Role;
+  /** `Setup.reloads` of the list that it came with. */
+  reloads?: number;
 }
 
-export function savingReceipt(userId: string, eventId: string, proof: Pick<Receipt, 'secret' | 'role'>): StorageWrite {
+export function savingReceipt(
+  userId: string,
+  eventId: string,
+  proof: Pick<Receipt, 'secret' | 'role' | 'reloads'>,
+): StorageWrite {
   const receipt: Receipt = { userId, eventId, ...proof };
   return { put: [[keys.receipt(userId, eventId), JSON.stringify(receipt)]] };
 }

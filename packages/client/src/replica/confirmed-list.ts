@@ -52,10 +52,9 @@ export class ConfirmedList {
     return this.log.append({ cursor, role, version, now, ...rows, more: false, reset: true }, undefined);
   }
 
-  wipe(): StorageWrite {
+  forget(): void {
     this.layers = undefined;
     this.position = undefined;
-    return { clear: [this.prefix] };
   }
 
   private lay(changes: Changes): void {

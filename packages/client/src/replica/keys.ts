@@ -7,6 +7,8 @@ export const keys = {
   events: (userId: string): string => `${userId}/events`,
   list: (userId: string, eventId?: string): string => prefixOf(userId, 'list', eventId),
   operations: (userId: string, eventId?: string): string => prefixOf(userId, 'queue', eventId),
+  drafts: (userId: string, eventId?: string): string => prefixOf(userId, 'drafts', eventId),
+  ending: (userId: string, eventId?: string): string => prefixOf(userId, 'ending', eventId),
   notices: (userId: string, eventId?: string): string => prefixOf(userId, 'notices', eventId),
 };
 

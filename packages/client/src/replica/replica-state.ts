@@ -1,6 +1,7 @@
 import { countsOf, noCounts, type Counts, type EventList, type Role, type Setup } from '@guestlist/domain';
 import type { Outbox } from '../outbox/outbox';
 import { isPending } from '../outbox/stored-operations';
+import type { Ending } from '../retention/endings';
 import type { ConfirmedList } from './confirmed-list';
 import type { Notice } from './notices';
 
@@ -34,9 +35,13 @@ export interface ReplicaState {
   serverOutdated: boolean;
   /** `paused`: the live channel is down, and the device polls. */
   connection: 'connecting' | 'live' | 'paused';
-  /** The server says that this user is no longer on the event. */
+  /** The last try to send the outbox failed. */
+  sendFailed: boolean;
+  /** Why the list was wiped. */
+  ending?: Ending;
+  /** The user is no longer on the event, or it was deleted. */
   accessEnded: boolean;
-  /** The user ended their shift, so the list was wiped. Watching the event anew loads it again. */
+  /** The user ended their shift, so the list was wiped. Only `startShift` loads it again. */
   shiftEnded: boolean;
 }
 
@@ -55,15 +60,28 @@ export function initialState(): ReplicaState {
     storageFailed: false,
     serverOutdated: false,
     connection: 'connecting',
+    sendFailed: false,
     accessEnded: false,
     shiftEnded: false,
   };
 }
 
-export function stateOf({ layers, position }: ConfirmedList, outbox: Outbox): Partial<ReplicaState> {
+/** How many changes are not getting through. One that is merely on its way does not count. */
+export function stuckChanges({ pending, sendFailed, connection }: ReplicaState): number {
+  return sendFailed || connection === 'paused' ? pending : 0;
+}
+
+export function stateOf(
+  { layers, position }: ConfirmedList,
+  outbox: Outbox,
+  ending: Ending | undefined,
+): Partial<ReplicaState> {
   const items = outbox.items();
   const pending = items.filter(isPending);
   return {
+    ending,
+    accessEnded: ending === 'removed' || ending === 'deleted',
+    shiftEnded: ending === 'shift_ended',
     list: layers?.list,
     setup: layers?.list.setup,
     counts: layers ? countsOf(layers.list) : noCounts,

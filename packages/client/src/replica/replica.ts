@@ -18,6 +18,7 @@ import { Outbox, type OutboxItem } from '../outbox/outbox';
 import { savingReceipt } from '../outbox/receipt';
 import { saving } from '../outbox/stored-operations';
 import type { Platform, StorageWrite } from '../platform';
+import { endingIn, erasedEvent, keptAfter, savingEnding, wiping, type Ending } from '../retention/endings';
 import type { DoorClock } from '../sync/door-clock';
 import { ConfirmedList } from './confirmed-list';
 import { keys } from './keys';
@@ -35,12 +36,15 @@ export class Replica {
   readonly outbox: Outbox;
   readonly kept: KeptWork;
   readonly confirmed: ConfirmedList;
+  /** Storage could not be read when this was opened. */
+  isUnread = false;
   private readonly board: NoticeBoard;
   private readonly disk: ReplicaDisk;
   private receipt: StorageWrite | undefined;
+  private ending: Ending | undefined;
 
   constructor(
-    private readonly user: User,
+    private readonly user: Pick<User, 'id' | 'displayName'>,
     private readonly eventId: string,
     platform: Platform,
     private readonly clock: DoorClock,
@@ -54,9 +58,23 @@ export class Replica {
 
   async open(): Promise<void> {
     const { confirmed, outbox, board } = this;
-    const [pages = [], stored = [], notices = []] = await this.disk.read(confirmed.prefix, outbox.prefix, board.prefix);
-    board.load(notices);
-    this.saveAndShow([confirmed.load(pages), this.loadOperations(stored)], { opened: true });
+    const records = await this.disk.read(
+      confirmed.prefix,
+      outbox.prefix,
+      board.prefix,
+      keys.ending(this.user.id, this.eventId),
+    );
+    const [pages = [], stored = [], notices = [], ending = []] = records;
+    this.isUnread = records.length === 0;
+    // On a second try, the server may have answered first.
+    const isFirstWord = !confirmed.position && !this.ending;
+    if (isFirstWord) {
+      this.ending = endingIn(ending);
+      board.load(notices);
+    }
+    const loading = isFirstWord && !this.ending ? confirmed.load(pages) : {};
+    const leftovers = this.ending && pages.length > 0 ? wiping(this.ending, this.user.id, this.eventId) : {};
+    this.saveAndShow([loading, leftovers, this.loadOperations(stored)], { opened: true });
   }
 
   /** Takes up what another tab has put in the outbox. */
@@ -94,22 +112,31 @@ export class Replica {
   receive({ receipt, ...changes }: Changes, follows: readonly (string | undefined)[]): boolean {
     const { confirmed, outbox, kept } = this;
     if (!confirmed.fits(changes, follows)) return false;
+    const reloadsBefore = confirmed.layers?.confirmedSetup.reloads ?? Infinity;
     const writes = [changes.reset ? kept.resendAfterReset() : {}, confirmed.take(changes)];
+    const list = confirmed.layers?.list;
+    if (changes.reset) writes.push(this.setEnding(undefined));
     if (receipt !== undefined && (changes.reset || !this.receipt)) {
-      this.receipt = savingReceipt(this.user.id, this.eventId, { secret: receipt, role: changes.role });
+      this.receipt = savingReceipt(this.user.id, this.eventId, {
+        secret: receipt,
+        role: changes.role,
+        reloads: list?.setup.reloads,
+      });
       writes.push(this.receipt);
     }
-    const list = confirmed.layers?.list;
     const bringsErasure =
       changes.setup?.erasure ?? changes.guests.some((party) => everyoneIn(party).some(({ erased }) => erased));
     if (list && bringsErasure) writes.push(kept.forgetErased(list), this.board.forgetErased(list));
+    // A draft holds what its form showed, which may be someone who has just been erased.
+    if (list && bringsErasure && list.setup.reloads > reloadsBefore)
+      writes.push({ clear: [keys.drafts(this.user.id, this.eventId)] });
     const findOwn = (id: string): OutboxItem | undefined => outbox.find(id) ?? kept.find(id);
     const repeats = list && outbox.size + kept.size > 0 ? newRepeatsIn(changes.guests, list, findOwn) : [];
     for (const { item, notice } of repeats) {
       item.recovery.told = true;
       writes.push(saving([item]), this.board.add(notice));
     }
-    this.saveAndShow(writes, { accessEnded: false });
+    this.saveAndShow(writes);
     this.repairDisk();
     return true;
   }
@@ -164,11 +191,33 @@ export class Replica {
     this.publish();
   }
 
-  /** Removes the list from the device. The outbox stays, and so do refusals: they are work that did not land. */
-  async wipe(also: Partial<ReplicaState>): Promise<void> {
-    const writes = [this.confirmed.wipe(), this.board.remove((notice) => 'remark' in notice), this.rebase()];
-    this.publish(also);
-    await this.disk.save(...writes);
+  /** Removes the list from the device, and whatever else does not outlast this ending. */
+  async wipe(ending: Ending): Promise<void> {
+    const { work, refusals, reason } = keptAfter[ending];
+    this.confirmed.forget();
+    if (work === 'none') this.outbox.remove(this.kept.resend());
+    const wiped = this.disk.save(
+      wiping(ending, this.user.id, this.eventId),
+      this.board.remove((notice) => !refusals || 'remark' in notice),
+    );
+    // Apart from the removals, which must go through on a full disk too.
+    const noted = this.disk.save(
+      work === 'nameless' ? this.kept.forgetErased(erasedEvent()) : {},
+      reason ? this.setEnding(ending) : {},
+      this.rebase(),
+    );
+    this.publish();
+    await Promise.all([wiped, noted]);
+  }
+
+  /** Lets the list be loaded again. */
+  clearEnding(): void {
+    this.saveAndShow([this.setEnding(undefined)]);
+  }
+
+  private setEnding(ending: Ending | undefined): StorageWrite {
+    this.ending = ending;
+    return savingEnding(ending, this.user.id, this.eventId);
   }
 
   private repairDisk(): void {
@@ -204,6 +253,11 @@ export class Replica {
 
   private publish(also: Partial<ReplicaState> = {}): void {
     const revision = this.state.getState().revision + 1;
-    this.state.setState({ ...stateOf(this.confirmed, this.outbox), notices: this.board.notices, revision, ...also });
+    this.state.setState({
+      ...stateOf(this.confirmed, this.outbox, this.ending),
+      notices: this.board.notices,
+      revision,
+      ...also,
+    });
   }
 }

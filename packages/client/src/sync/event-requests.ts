@@ -52,7 +52,8 @@ export class EventRequests {
       if (this.closed) throw error;
       if (this.isLockout(error)) {
         this.replica.outbox.forgetAcknowledgements();
-        if (failedWith(error, 404)) await this.replica.wipe({ accessEnded: true });
+        const wasDeleted = this.replica.state.getState().ending === 'deleted';
+        if (failedWith(error, 404)) await this.replica.wipe(wasDeleted ? 'deleted' : 'removed');
         void this.handingIn.run();
       } else this.noteBreakInContact();
       throw error;

@@ -10,6 +10,7 @@ import {
 import { isPending } from '../outbox/stored-operations';
 import type { EventNews } from '../platform';
 import { Replica, type Submission } from '../replica/replica';
+import type { Ending } from '../retention/endings';
 import { DeviceReporter } from './device-reporter';
 import type { DeviceStatus } from './device-status';
 import { EventRequests } from './event-requests';
@@ -51,18 +52,24 @@ export class EventSync {
       pull: () => this.puller.run(),
       pulled: () => this.puller.idle(),
       sendUnsent: () => this.sendUnsent(),
+      reportStatus: () => this.reporter.report(),
     });
     this.reporter = new DeviceReporter(context, requests, () => this.isDoorDevice());
-    this.state.subscribe(() => this.reporter.reportIfNews());
+    this.state.subscribe(({ shiftEnded }, before) => {
+      if (shiftEnded && !before.shiftEnded) this.stopLive();
+      this.reporter.reportIfNews();
+    });
     void this.pusher.run();
+  }
+
+  /** Its own requests will show it if the list must go. */
+  get hearsFromServer(): boolean {
+    return this.watchers > 0 && !this.state.getState().ending && !this.context.session.state.getState().expired;
   }
 
   /** Keeps the list live until the returned function is called. The outbox is sent whether or not anyone watches. */
   watch(): () => void {
-    if (++this.watchers === 1) {
-      this.state.setState({ shiftEnded: false });
-      void this.sync();
-    }
+    if (++this.watchers === 1) void this.sync();
     return () => {
       if (--this.watchers === 0) this.stopLive();
     };
@@ -88,7 +95,7 @@ export class EventSync {
 
   /** Sends and pulls now. It resolves after one try; `state` tells how that went. */
   sync(): Promise<void> {
-    this.wasAskedFor = !this.state.getState().shiftEnded;
+    this.wasAskedFor = true;
     return this.resume();
   }
 
@@ -118,10 +125,30 @@ export class EventSync {
     if (accessEnded || blocked > 0 || this.context.session.state.getState().expired) await requests.handingIn.run();
     const unsent = replica.outbox.items().filter((item) => isPending(item) && typeof item.progress === 'string').length;
     if (unsent > 0) return { status: 'unsent', unsent };
-    await this.wipeList();
+    await this.replica.wipe('shift_ended');
     this.announce({ type: 'shift-ended' });
     void this.reporter.report();
     return { status: 'ended' };
+  }
+
+  /** Loads the list again after `endShift`. */
+  async startShift(): Promise<void> {
+    await this.opened;
+    if (!this.state.getState().shiftEnded) return;
+    this.replica.clearEnding();
+    await this.sync();
+  }
+
+  /** For an ending that the device learned of otherwise than by this event's requests. */
+  async wipe(ending: Ending): Promise<void> {
+    await this.reloadOutbox();
+    await this.replica.wipe(ending);
+    if (ending === 'removed') void this.requests.handingIn.run();
+  }
+
+  /** The user's changes that have not reached the server. */
+  pendingOperations(): Operation[] {
+    return this.replica.outbox.items().flatMap((item) => (isPending(item) ? [item.operation] : []));
   }
 
   dismiss(noticeId: string): void {
@@ -133,7 +160,7 @@ export class EventSync {
   async followTab(news: EventNews): Promise<void> {
     await this.reloadOutbox();
     if (news.type === 'dismissed') this.replica.dismiss(news.noticeId);
-    if (news.type === 'shift-ended') await this.wipeList();
+    if (news.type === 'shift-ended') await this.replica.wipe('shift_ended');
     this.sendUnsent();
   }
 
@@ -166,7 +193,10 @@ export class EventSync {
       doorClock.observe(changes.now, sentAt);
       return changes;
     };
-    await pullList(this.replica, fetchPage, () => this.wasAskedFor || this.state.getState().list !== undefined);
+    await pullList(this.replica, fetchPage, () => {
+      const { list, shiftEnded } = this.state.getState();
+      return list !== undefined || (this.wasAskedFor && !shiftEnded);
+    });
     this.sendUnsent();
   }
 
@@ -176,7 +206,8 @@ export class EventSync {
 
   private async reloadOutbox(): Promise<void> {
     await this.opened;
-    if (this.context.platform.tabs) await this.replica.reloadOutbox();
+    if (this.replica.isUnread) await this.replica.open();
+    else if (this.context.platform.tabs) await this.replica.reloadOutbox();
   }
 
   private announce(news: EventNews): void {
@@ -190,8 +221,8 @@ export class EventSync {
   }
 
   private deviceStatus(): DeviceStatus {
-    const { list, complete, storageFailed, pending, accessEnded } = this.state.getState();
-    const isOnShift = list !== undefined || pending > 0 || (this.wasAskedFor && !accessEnded);
+    const { list, complete, storageFailed, pending, ending } = this.state.getState();
+    const isOnShift = list !== undefined || pending > 0 || (this.wasAskedFor && !ending);
     return {
       readyOffline: complete && !storageFailed,
       waiting: pending,
@@ -207,11 +238,5 @@ export class EventSync {
   private stopLive(): void {
     this.live.stop();
     this.reporter.stop();
-  }
-
-  private wipeList(): Promise<void> {
-    this.wasAskedFor = false;
-    this.stopLive();
-    return this.replica.wipe({ shiftEnded: true });
   }
 }

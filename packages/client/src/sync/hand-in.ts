@@ -6,6 +6,7 @@ import { readReceipts, type Receipt } from '../outbox/receipt';
 import { isPending, saving } from '../outbox/stored-operations';
 import type { StorageWrite } from '../platform';
 import { keys } from '../replica/keys';
+import { readEnding, wiping } from '../retention/endings';
 import type { DeviceStatus } from './device-status';
 import { nextBatch } from './push';
 import type { SyncContext } from './sync-context';
@@ -46,7 +47,7 @@ export async function handInWork(context: SyncContext, work: HandIn): Promise<bo
 
 /**
  * Hands in what people who have signed out left on this device: someone who came by a door link can never sign in
- * again. A producer's work needs a producer's rights, so it waits for them.
+ * again. A producer's work needs a producer's rights, so it waits for them, unless they are off the event.
  */
 export async function handInLeftBehind(context: SyncContext): Promise<void> {
   const { session, doorClock } = context;
@@ -54,12 +55,15 @@ export async function handInLeftBehind(context: SyncContext): Promise<void> {
   for (const receipt of await readReceipts(storage)) {
     const { userId, eventId, role } = receipt;
     if (await session.isSignedIn(userId)) continue;
+    // In case storage failed at the sign-out.
+    await storage.write(wiping('signed_out', userId, eventId));
+    const mayReturn = role === 'producer' && (await readEnding(storage, userId, eventId)) !== 'removed';
     const outbox = new Outbox(keys.operations(userId, eventId));
     await storage.write(new KeptWork(outbox).load(await storage.read(outbox.prefix), 0, doorClock.now()));
     const items = outbox.items();
     await handInWork(context, {
       receipt,
-      items: role === 'producer' ? [] : items,
+      items: mayReturn ? [] : items,
       record: (write) => storage.write(write),
       deviceStatus() {
         const waiting = items.filter(isPending).length;

@@ -11,6 +11,7 @@ interface SyncSteps {
   /** Resolves when no pull is under way. */
   pulled(): Promise<void>;
   sendUnsent(): void;
+  reportStatus(): unknown;
 }
 
 /** Keeps a watched replica current: by the stream while that works, and by polling while it does not. */
@@ -54,6 +55,7 @@ export class LiveUpdates {
       this.context.doorClock.observe(message.now, pingedAt);
       this.compare(message);
     } else if (message.type === 'pull') steps.pull();
+    else if (message.type === 'roll_call') steps.reportStatus();
     else if (message.changes) {
       const { follows, ...changes } = message.changes;
       if (opened && !replica.outbox.isLong && replica.receive(changes, follows)) steps.sendUnsent();

@@ -20,6 +20,10 @@ export function nextBatch(items: readonly OutboxItem[]): OutboxItem[] {
   return batch;
 }
 
+function noteSendFailed({ state }: Replica, sendFailed: boolean): void {
+  if (state.getState().sendFailed !== sendFailed) state.setState({ sendFailed });
+}
+
 /** Sends the outbox in order until nothing is unsent. */
 export async function pushOutbox(
   replica: Replica,
@@ -27,11 +31,12 @@ export async function pushOutbox(
 ): Promise<void> {
   for (;;) {
     const batch = nextBatch(replica.outbox.withProgress('unsent'));
-    if (batch.length === 0) return;
+    if (batch.length === 0) return noteSendFailed(replica, false);
     for (const item of batch) item.sentFrom = replica.confirmed.position?.cursor;
     const outcomes = await send(batch.map(({ operation }) => operation)).catch((error: unknown): Outcome[] => {
-      if (!failedWith(error, 413) || batch.length > 1) throw error;
-      return [{ status: 'refused', refusal: { code: 'too_large' } }];
+      if (failedWith(error, 413) && batch.length === 1) return [{ status: 'refused', refusal: { code: 'too_large' } }];
+      noteSendFailed(replica, true);
+      throw error;
     });
     replica.takeOutcomes(
       batch.map((item, index) => {

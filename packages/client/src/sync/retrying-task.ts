@@ -10,9 +10,9 @@ export function backoffMs(failures: number): number {
 
 /** Work that runs one at a time, and is tried again for ever when it fails. */
 export class RetryingTask {
+  stopped = false;
   private running: Promise<void> | undefined;
   private wanted = false;
-  private stopped = false;
   private failures = 0;
   private cancelRetry: (() => void) | undefined;
 
