@@ -17,12 +17,16 @@ const ROUTES = {
   ],
   signedIn: ['GET /events', 'DELETE /session'],
   account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
-  administrator: ['GET /backup', 'GET /accounts', 'POST /password-resets', 'POST /invitations', 'GET /rsvp/inbound-secret'],
+  administrator: [
+    'GET /backup', 'GET /accounts', 'PATCH /accounts/:userId', 'DELETE /accounts/:userId', 'POST /password-resets',
+    'GET /invitations', 'POST /invitations', 'DELETE /invitations/:invitationId', 'GET /rsvp/inbound-secret',
+  ],
   member: [`GET ${E}/guests`, `POST ${E}/operations`],
   editor: [`POST ${E}/readings`],
   door: ['POST /attendance', `GET ${E}/attendance`, `GET ${E}/counts`, `GET ${E}/search`, `POST ${E}/devices`],
   producer: [
     `DELETE ${E}`, `GET ${E}/staff`, `POST ${E}/staff`, `DELETE ${E}/staff/:userId`, `POST ${E}/invitations`,
+    `PATCH ${E}/staff/:userId`, `GET ${E}/invitations`, `DELETE ${E}/invitations/:invitationId`,
     `GET ${E}/links/:kind`, `PUT ${E}/links/:kind`, `DELETE ${E}/links/:kind`, `GET ${E}/history`, `GET ${E}/client-removals`,
     `POST ${E}/imports`, `GET ${E}/imports`, `POST ${E}/imports/:importId/undo`, `POST ${E}/uploads`,
     `POST ${E}/uploads/:uploadId/preview`, `POST ${E}/uploads/:uploadId/import`, `GET ${E}/uploads/:uploadId`,
@@ -33,6 +37,7 @@ const ROUTES = {
     `GET ${E}/hand-ins`, `POST ${E}/hand-ins/:userId`, `POST ${E}/erasure`, `POST ${E}/people/:personId/erasure`,
     'POST /rsvp/send', `GET ${E}/rsvp`, `GET ${E}/rsvp/preview`, `POST ${E}/rsvp/retry`, `DELETE ${E}/rsvp/queue`,
     `POST ${E}/rsvp/rehearsal`, `DELETE ${E}/rsvp/rehearsal`, `POST ${E}/rsvp/inbox/:replyId`, `POST ${E}/rsvp/contacts`,
+    `POST ${E}/rsvp/inbox/:replyId/undo`, `POST ${E}/rsvp/contacts/:partyId/undo`,
     `PUT ${E}/rsvp/contacts/:partyId`, `GET ${E}/rsvp/pages/:partyId`, `GET ${E}/rsvp/pending`,
   ],
 };

@@ -21,14 +21,18 @@ export function AccountPage(): ReactNode {
   const { user } = useSession();
   const signOut = useEndpointAction(signOutOthers);
   if (!user) return null;
+  const { login, displayName: name } = user;
+  const hasAccount = user.kind === 'account';
   return (
     <HomeFrame>
-      <PageHeader title={t('title')} hint={t('signedInAs', { login: user.login })} />
-      <Section title={word('property.name')} hint={t('nameHelp')}>
-        <Stack align="start" maw="44rem">
-          <NameForm user={user} />
-        </Stack>
-      </Section>
+      <PageHeader title={t('title')} hint={hasAccount ? t('signedInAs', { login }) : t('joinedAs', { name })} />
+      {hasAccount && (
+        <Section title={word('property.name')} hint={t('nameHelp')}>
+          <Stack align="start" maw="44rem">
+            <NameForm user={user} />
+          </Stack>
+        </Section>
+      )}
       <Section title={t('language')} hint={t('languageHelp')}>
         <Stack align="start" maw="44rem">
           <Chips
@@ -40,23 +44,28 @@ export function AccountPage(): ReactNode {
           />
         </Stack>
       </Section>
-      <Section title={t('password')} hint={t('passwordHelp')}>
-        <Stack align="start" maw="44rem">
-          <PasswordForm user={user} />
-        </Stack>
-      </Section>
-      <Section title={t('devices')} hint={t('devicesHelp')}>
-        <Stack align="start" maw="44rem">
-          <Button
-            variant="default"
-            onClick={() => signOut.mutate({}, { onSuccess: ({ ended }) => toast(t('signedOut', { count: ended })) })}
-          >
-            {t('signOutOthers')}
-          </Button>
-          <Problem message={signOut.error?.message} />
-        </Stack>
-      </Section>
-
+      {hasAccount && (
+        <>
+          <Section title={t('password')} hint={t('passwordHelp')}>
+            <Stack align="start" maw="44rem">
+              <PasswordForm user={user} />
+            </Stack>
+          </Section>
+          <Section title={t('devices')} hint={t('devicesHelp')}>
+            <Stack align="start" maw="44rem">
+              <Button
+                variant="default"
+                onClick={() =>
+                  signOut.mutate({}, { onSuccess: ({ ended }) => toast(t('signedOut', { count: ended })) })
+                }
+              >
+                {t('signOutOthers')}
+              </Button>
+              <Problem message={signOut.error?.message} />
+            </Stack>
+          </Section>
+        </>
+      )}
       {user.administrator && <Administration selfId={user.id} />}
     </HomeFrame>
   );

@@ -9,16 +9,18 @@ import { Form } from '../kit/form';
 import { Awaiting } from '../kit/lines';
 import { FrontPage } from '../kit/page';
 import { Problem } from '../kit/states';
+import { withLinkSecret } from '../links/with-link-secret';
 import { NewPasswordField } from './new-password-field';
 
 const HOME = '/manager/';
 
 /** At /manager/reset#secret, signed in or not. */
-export function ResetPage(): ReactElement {
+export const ResetPage = withLinkSecret(Reset);
+
+function Reset({ secret = '' }: { secret: string | undefined }): ReactElement {
   const t = useTexts(accountTexts);
   const error = useTexts(errors);
   const { session } = useClient();
-  const secret = location.hash.slice(1);
   const [password, setPassword] = useState('');
   const reset = useEndpointAction(resetPassword);
   const link = useEndpoint(describeLink, { body: { secret } }, { enabled: reset.isIdle });

@@ -1,4 +1,4 @@
-import { ApiError } from '@guestlist/client';
+import { ApiError, failedWith } from '@guestlist/client';
 import { useClient, useEndpointAction, useSession, useTexts } from '@guestlist/client/react';
 import { acceptInvitation, createAccount, describeLink, limits, MIN_PASSWORD_LENGTH } from '@guestlist/domain';
 import { shellTexts } from '@guestlist/messages/manager-shell';
@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { Link, useLocation } from 'wouter';
 import { FrontPage } from '../kit/page';
 import { Loading, Problem } from '../kit/states';
+import { withLinkSecret } from '../links/with-link-secret';
 import { SignInForm } from './sign-in-page';
 
 interface Joining {
@@ -78,13 +79,23 @@ function NewAccountForm({ secret, onJoined }: Joining): ReactElement {
   );
 }
 
-function Acceptance({ secret = '', onJoined }: Joining): ReactElement {
+function OwnAccount({ secret = '', onJoined }: Joining): ReactElement {
   const t = useTexts(shellTexts);
-  const { user } = useSession();
+  const { user, expired } = useSession();
   const { mutate, isPending, error } = useEndpointAction(acceptInvitation);
+  const problem = error?.message;
+  const hasEnded = failedWith(error, 401);
+  if (user?.kind !== 'account' || expired) {
+    return (
+      <Stack>
+        {hasEnded && <Problem message={problem} />}
+        <SignInForm login={user?.login} />
+      </Stack>
+    );
+  }
   return (
     <Stack>
-      <Problem message={error?.message} />
+      <Problem message={hasEnded ? undefined : problem} />
       <Button loading={isPending} onClick={() => mutate({ body: { secret } }, { onSuccess: onJoined })}>
         {t('acceptAs', { name: user?.displayName })}
       </Button>
@@ -93,12 +104,13 @@ function Acceptance({ secret = '', onJoined }: Joining): ReactElement {
 }
 
 /** Where the administrator's link and invitations lead. */
-export function JoinPage(): ReactElement {
+export const JoinPage = withLinkSecret(Join);
+
+function Join({ secret }: Pick<Joining, 'secret'>): ReactElement {
   const t = useTexts(shellTexts);
   const word = useTexts(vocabulary);
   const [, navigate] = useLocation();
   const hasAccount = useSession().user?.kind === 'account';
-  const [secret] = useState(location.hash.slice(1) || undefined);
   const [usesOwnAccount, setUsesOwnAccount] = useState(hasAccount);
   const client = useClient();
   // Read once: after it is used the link is spent, and asking again would flash an error on the way out.
@@ -128,7 +140,6 @@ export function JoinPage(): ReactElement {
   const role = word(link?.role === 'producer' ? 'role.producer' : 'role.receptionist');
   const hint = link?.kind === 'setup' ? t('setupHint') : link?.eventName && t('invitedAs', { role });
   const mayUseOwnAccount = link?.kind === 'invite';
-  const OwnAccount = hasAccount ? Acceptance : SignInForm;
   const Form = mayUseOwnAccount && usesOwnAccount ? OwnAccount : NewAccountForm;
   return (
     <FrontPage title={link?.eventName ?? t('welcome')} hint={hint}>

@@ -6,8 +6,9 @@
 
   & > li {
     display: flex;
+    flex-wrap: wrap;
     align-items: baseline;
-    gap: var(--space-md);
+    gap: 0 var(--space-md);
     padding: var(--space-sm) 0;
     overflow-wrap: anywhere;
   }
@@ -16,8 +17,12 @@
     border-top: 1px solid var(--rule);
   }
 
+  & > li > div {
+    margin-left: auto;
+  }
+
   & > li > span {
-    flex: 1;
+    flex: 1 1 10rem;
     color: var(--faded);
     font-size: var(--text-small);
   }

@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import styles from './lines.module.css';
 import { Loading, Problem } from './states';
@@ -34,7 +34,24 @@ interface LineProps {
 export function Line({ name, details, children }: LineProps): ReactElement {
   return (
     <li>
-      <b className="serif">{name}</b> <span>{details.filter(Boolean).join(' · ')}</span> {children}
+      <b className="serif">{name}</b> <span>{details.filter(Boolean).join(' · ')}</span> <div>{children}</div>
     </li>
+  );
+}
+
+/** `label` says whom it acts on, for those who do not see the line. */
+export function LineButton({
+  label,
+  onClick,
+  children,
+}: {
+  label: string;
+  onClick: () => void;
+  children: string;
+}): ReactElement {
+  return (
+    <Button variant="subtle" size="compact-sm" aria-label={label} onClick={onClick}>
+      {children}
+    </Button>
   );
 }

@@ -1,44 +1,31 @@
-import { useEndpoint, useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
-import { listStaff, removeStaff, type StaffMember } from '@guestlist/domain';
+import { useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
+import type { StaffOnScreen } from '@guestlist/client/react/staff';
+import { removeStaff, type StaffMember } from '@guestlist/domain';
 import { staffTexts } from '@guestlist/messages/staff-page';
-import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { Confirm } from '../kit/confirm';
-import { Awaiting, Help, Line, Lines } from '../kit/lines';
+import { Awaiting, Help, Line, LineButton, Lines } from '../kit/lines';
 
-/** People join by link while the producer watches. */
-const LOOK_EVERY_MS = 3000;
-
-export function StaffList(): ReactElement {
+export function StaffList({ staff: { query, lines } }: { staff: StaffOnScreen }): ReactElement {
   const t = useTexts(staffTexts);
-  const word = useTexts(vocabulary);
-  const { eventId, user } = useEvent();
-  const query = useEndpoint(listStaff, { params: { eventId } }, { refetchInterval: LOOK_EVERY_MS });
   const [leaving, setLeaving] = useState<StaffMember>();
   if (!query.data) return <Awaiting query={query} />;
-  const { staff } = query.data;
-  const hasOneProducer = staff.filter(({ role }) => role === 'producer').length === 1;
   return (
     <>
       <Lines>
-        {staff.map((member) => {
-          const { userId, displayName: name, login, role } = member;
+        {lines.map((line) => {
+          const { userId, displayName: name, details, roleSwitch, mayRemove } = line;
           return (
-            <Line
-              key={userId}
-              name={name}
-              details={[word(`role.${role}`), login ?? t('byDoorLink'), userId === user.id && t('you')]}
-            >
-              {!(role === 'producer' && hasOneProducer) && (
-                <Button
-                  variant="subtle"
-                  size="compact-sm"
-                  aria-label={t('removeOne', { name })}
-                  onClick={() => setLeaving(member)}
-                >
+            <Line key={userId} name={name} details={details}>
+              {roleSwitch && (
+                <LineButton label={`${roleSwitch.label}: ${name}`} onClick={roleSwitch.run}>
+                  {roleSwitch.label}
+                </LineButton>
+              )}
+              {mayRemove && (
+                <LineButton label={t('removeOne', { name })} onClick={() => setLeaving(line)}>
                   {t('remove')}
-                </Button>
+                </LineButton>
               )}
             </Line>
           );

@@ -1,5 +1,6 @@
 import { useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
-import { addStaff, inviteToEvent, type StaffMember } from '@guestlist/domain';
+import { useStaff, type StaffOnScreen } from '@guestlist/client/react/staff';
+import { addStaff, cancelEventInvitation, inviteToEvent, type Link, type StaffMember } from '@guestlist/domain';
 import { staffTexts } from '@guestlist/messages/staff-page';
 import { Button, Stack } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { Help } from '../kit/lines';
 import { PageHeader, Section } from '../kit/page';
 import { Problem } from '../kit/states';
 import { toast } from '../kit/toast';
-import { LinkField } from '../links/link-field';
+import { InvitationList } from '../links/invitation-list';
 import { StandingLink } from '../links/standing-link';
 import { DoorPoster } from './door-poster';
 import { StaffList } from './staff-list';
@@ -18,6 +19,7 @@ const ROLES = ['receptionist', 'producer'] as const;
 
 export function StaffPage(): ReactElement {
   const t = useTexts(staffTexts);
+  const staff = useStaff();
   const door = {
     label: t('door.title'),
     make: t('door.make'),
@@ -29,12 +31,12 @@ export function StaffPage(): ReactElement {
       <PageHeader title={t('title')} />
       <Section title={t('team')} hint={t('teamHelp')}>
         <Stack align="start" maw="44rem">
-          <StaffList />
+          <StaffList staff={staff} />
         </Stack>
       </Section>
       <Section title={t('add')} hint={t('addHelp')}>
         <Stack align="start" maw="44rem">
-          <AddStaff />
+          <AddStaff staff={staff} />
         </Stack>
       </Section>
       <Section title={t('door.title')} hint={t('door.help')}>
@@ -48,7 +50,7 @@ export function StaffPage(): ReactElement {
   );
 }
 
-function AddStaff(): ReactElement {
+function AddStaff({ staff }: { staff: StaffOnScreen }): ReactElement {
   const t = useTexts(staffTexts);
   const params = { eventId: useEvent().eventId };
   const [role, setRole] = useState<StaffMember['role']>('receptionist');
@@ -56,10 +58,12 @@ function AddStaff(): ReactElement {
   const [isBlank, setBlank] = useState(false);
   const add = useEndpointAction(addStaff);
   const invite = useEndpointAction(inviteToEvent);
+  const cancel = useEndpointAction(cancelEventInvitation);
+  const [shown, setShown] = useState<Link>();
 
-  function onAdded({ displayName: name }: StaffMember): void {
+  function onAdded(member: StaffMember): void {
     setLogin('');
-    toast(t('added', { name }));
+    toast(staff.describeAddition(member));
   }
   function addByLogin(): void {
     setBlank(login.trim() === '');
@@ -68,16 +72,21 @@ function AddStaff(): ReactElement {
   function choose(chosen: StaffMember['role']): void {
     setRole(chosen);
     // The link on screen gives the other role.
-    invite.reset();
+    setShown(undefined);
   }
 
   return (
     <>
       <Chips label={t('role')} value={role} options={ROLES} describe={(each) => t(`as.${each}`)} onChange={choose} />
-      <Button onClick={() => invite.mutate({ params, body: { role } })}>{t('invite')}</Button>
+      <Button onClick={() => invite.mutate({ params, body: { role } }, { onSuccess: setShown })}>{t('invite')}</Button>
       <Problem message={invite.error?.message} />
-      {invite.data && <LinkField label={t('invitation')} link={invite.data} />}
       <Help>{t('inviteHelp')}</Help>
+      <InvitationList
+        invitations={staff.invitations}
+        shown={shown}
+        onShow={setShown}
+        onCancel={(invitationId) => cancel.mutateAsync({ params: { ...params, invitationId } })}
+      />
       <Form onSubmit={addByLogin}>
         <Field
           label={t('login')}

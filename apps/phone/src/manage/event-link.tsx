@@ -1,5 +1,6 @@
 import { useEndpoint, useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
 import { disableEventLink, enableEventLink, readEventLink } from '@guestlist/domain';
+import { errors } from '@guestlist/messages/errors';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneManage } from '@guestlist/messages/phone-manage';
 import type { ReactElement } from 'react';
@@ -11,12 +12,13 @@ import { ShownLink, useShareLink } from './shown-link';
 export function EventLink({ kind }: { kind: 'door' | 'client' }): ReactElement {
   const t = useTexts(phoneManage);
   const common = useTexts(phoneCommon);
+  const error = useTexts(errors);
   const share = useShareLink();
   const call = { params: { eventId: useEvent().eventId, kind } };
   const current = useEndpoint(readEventLink, call);
   const enable = useEndpointAction(enableEventLink);
   const disable = useEndpointAction(disableEventLink);
-  const link = current.data?.link;
+  const { link, ended } = current.data ?? {};
   const problem = current.error ?? (link ? disable.error : enable.error);
   const isForClient = kind === 'client';
 
@@ -35,13 +37,15 @@ export function EventLink({ kind }: { kind: 'door' | 'client' }): ReactElement {
           {current.error && <Button kind="plain" label={common('retry')} onPress={current.refetch} />}
         </Banner>
       )}
-      {link ? (
+      {ended && <Banner text={error('event_ended')} />}
+      {link && (
         <>
-          {!isForClient && <QrCode text={link.url} />}
-          <ShownLink link={link} />
+          {!ended && !isForClient && <QrCode text={link.url} />}
+          {!ended && <ShownLink link={link} />}
           <Button kind="plain" label={t('turnOff')} busy={disable.isPending} onPress={turnOff} />
         </>
-      ) : (
+      )}
+      {!link && !ended && (
         <Button
           kind={isForClient ? 'main' : 'outline'}
           icon="share"

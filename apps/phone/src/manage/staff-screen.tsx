@@ -1,81 +1,58 @@
-import { useEndpoint, useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
-import { addStaff, doorStaff, inviteToEvent, listStaff, removeStaff, type StaffMember } from '@guestlist/domain';
+import { useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
+import { useStaff, type StaffOnScreen } from '@guestlist/client/react/staff';
+import { addStaff, doorStaff, inviteToEvent } from '@guestlist/domain';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneManage } from '@guestlist/messages/phone-manage';
+import { staffTexts } from '@guestlist/messages/staff-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useEventPath } from '../event/use-open-event';
-import {
-  Banner,
-  Button,
-  Choice,
-  confirm,
-  Empty,
-  Field,
-  goBack,
-  IconButton,
-  Item,
-  Screen,
-  Section,
-  Text,
-  toast,
-  View,
-} from '../kit';
+import { Banner, Button, Choice, Empty, Field, goBack, Screen, Section, Text, toast, View } from '../kit';
 import { EventLink } from './event-link';
+import { InvitationItem } from './invitation-item';
 import { ShownLink } from './shown-link';
-
-const REFRESH_MS = 10_000;
-const onError = ({ message }: Error): void => toast({ text: message, failed: true });
+import { StaffItem } from './staff-item';
+import { toastOnError } from './toast-on-error';
 
 export function StaffScreen(): ReactElement {
-  const t = useTexts(phoneManage);
+  const t = useTexts(staffTexts);
   const common = useTexts(phoneCommon);
-  const words = useTexts(vocabulary);
   const path = useEventPath();
-  const { eventId, user } = useEvent();
-  const { data, error, isPending } = useEndpoint(listStaff, { params: { eventId } }, { refetchInterval: REFRESH_MS });
-  const removal = useEndpointAction(removeStaff);
-
-  async function remove({ userId, displayName: name }: StaffMember): Promise<void> {
-    const question = { title: `${t('removeName', { name })}?`, detail: t('removeDetail'), action: t('remove') };
-    if (await confirm(question)) removal.mutate({ params: { eventId, userId } }, { onError });
-  }
-
+  const staff = useStaff();
+  const { query, lines, invitations } = staff;
   return (
-    <Screen title={t('staff')} onBack={() => goBack(`${path}/manage`)}>
-      {isPending && <Empty loading title={common('loading')} />}
-      {error && <Banner tone="danger" text={error.message} />}
+    <Screen title={t('title')} onBack={() => goBack(`${path}/manage`)}>
+      {query.isPending && <Empty loading title={common('loading')} />}
+      {query.error && <Banner tone="danger" text={query.error.message} />}
       <View>
-        {data?.staff.map((member) => (
-          <Item
-            key={member.userId}
-            title={member.displayName}
-            detail={`${words(`role.${member.role}`)} · ${member.login ?? t('byLink')}`}
-          >
-            {member.userId !== user.id && (
-              <IconButton
-                icon="delete"
-                label={t('removeName', { name: member.displayName })}
-                onPress={() => remove(member)}
-              />
-            )}
-          </Item>
+        {lines.map((line) => (
+          <StaffItem key={line.userId} line={line} />
         ))}
       </View>
-      <AddStaff />
+      <AddStaff staff={staff} />
+      {invitations.length > 0 && (
+        <Section title={t('open.title')}>
+          <View>
+            {invitations.map((invitation) => (
+              <InvitationItem key={invitation.id} invitation={invitation} />
+            ))}
+          </View>
+        </Section>
+      )}
       <EventLink kind="door" />
     </Screen>
   );
 }
 
-function AddStaff(): ReactElement {
+function AddStaff({ staff }: { staff: StaffOnScreen }): ReactElement {
   const t = useTexts(phoneManage);
   const words = useTexts(vocabulary);
   const params = { eventId: useEvent().eventId };
   const addition = useEndpointAction(addStaff);
   const invitation = useEndpointAction(inviteToEvent);
+  const made = staff.invitations.find(({ link }) => link?.secret === invitation.data?.secret)?.link;
   const { control, handleSubmit, reset, setError } = useForm({
     resolver: valibotResolver(addStaff.body),
     defaultValues: { login: '', role: 'receptionist' },
@@ -85,9 +62,9 @@ function AddStaff(): ReactElement {
     addition.mutate(
       { params, body },
       {
-        onSuccess({ displayName: name }) {
+        onSuccess(member) {
           reset();
-          toast({ text: t('added', { name }) });
+          toast({ text: staff.describeAddition(member) });
         },
         onError: () => setError('login', { type: 'refused' }),
       },
@@ -114,12 +91,12 @@ function AddStaff(): ReactElement {
       <Button
         label={t('invitation')}
         busy={invitation.isPending}
-        onPress={() => invitation.mutate({ params, body: { role: role.value } }, { onError })}
+        onPress={() => invitation.mutate({ params, body: { role: role.value } }, toastOnError)}
       />
       <Text variant="small" tone="faded">
         {t('invitationDetail')}
       </Text>
-      {invitation.data && <ShownLink link={invitation.data} />}
+      {made && <ShownLink link={made} />}
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import type { Router } from '../core/router';
 import type { Services } from '../core/services';
 import { accountRoutes } from '../features/accounts/routes';
+import { administrationRoutes } from '../features/administration/routes';
 import { backupRoutes } from '../features/backups/routes';
 import { deviceRoutes } from '../features/devices/routes';
 import { erasureRoutes } from '../features/erasure/routes';
@@ -9,6 +10,7 @@ import { staffRoutes } from '../features/events/staff-routes';
 import { handInRoutes } from '../features/hand-ins/routes';
 import { healthRoutes } from '../features/health/routes';
 import { historyRoutes } from '../features/history/routes';
+import { invitationRoutes } from '../features/links/invitation-routes';
 import { linkRoutes } from '../features/links/routes';
 import { listRoutes } from '../features/list/routes';
 import { profileRoutes } from '../features/profile/routes';
@@ -30,8 +32,10 @@ export const features: Feature[] = [
   healthRoutes,
   accountRoutes,
   profileRoutes,
+  administrationRoutes,
   backupRoutes,
   linkRoutes,
+  invitationRoutes,
   eventRoutes,
   staffRoutes,
   listRoutes,

@@ -56,6 +56,10 @@ const staffMemberSchema = v.object({
   /** Missing for someone who joined by the door link. */
   login: v.optional(v.string()),
   role: v.picklist(doorStaff),
+  /** They made the event and still produce it, so nobody else may remove them or change their role. */
+  creator: v.boolean(),
+  /** The administrator has disabled their account. */
+  disabled: v.boolean(),
 });
 export type StaffMember = v.InferOutput<typeof staffMemberSchema>;
 
@@ -70,9 +74,18 @@ export const listStaff = endpoint({
 export const addStaff = endpoint({
   method: 'POST',
   path: '/events/:eventId/staff',
-  summary: 'Add an account as a receptionist or co-producer',
+  summary: 'Add an account as a receptionist or co-producer. For someone on the staff, a `role` changes theirs',
   access: producers,
   body: v.object({ login: loginSchema, role: v.optional(v.picklist(doorStaff)) }),
+  response: staffMemberSchema,
+});
+
+export const changeRole = endpoint({
+  method: 'PATCH',
+  path: '/events/:eventId/staff/:userId',
+  summary: "Change another person's role",
+  access: producers,
+  body: v.object({ role: v.picklist(doorStaff) }),
   response: staffMemberSchema,
 });
 

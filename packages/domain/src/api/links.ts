@@ -33,7 +33,11 @@ export const readEventLink = endpoint({
   path: standingLinkPath,
   summary: "The event's `door` or `client` link, if it is on",
   access: producers,
-  response: v.object({ link: v.optional(linkSchema) }),
+  response: v.object({
+    link: v.optional(linkSchema),
+    /** For a door link: the event has ended, so none works or can be made. */
+    ended: v.optional(v.literal(true)),
+  }),
 });
 
 export const enableEventLink = endpoint({
@@ -66,6 +70,48 @@ export const inviteToServer = endpoint({
   summary: 'Make a one-time link that creates an account with no event',
   access: 'administrator',
   response: linkSchema,
+});
+
+const invitationSchema = v.object({
+  id: v.string(),
+  /** Missing for an invitation to no event. */
+  role: v.optional(v.picklist(doorStaff)),
+  madeBy: v.optional(v.string()),
+  expiresAt: v.number(),
+  /** Only for whoever made it. Anyone else could keep a copy, and come back by it after being removed. */
+  link: v.optional(linkSchema),
+});
+export type OpenInvitation = v.InferOutput<typeof invitationSchema>;
+const invitationsSchema = v.object({ invitations: v.array(invitationSchema) });
+
+export const listEventInvitations = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/invitations',
+  summary: "The invitations to this event's staff that can still be used, newest first",
+  access: producers,
+  response: invitationsSchema,
+});
+
+export const cancelEventInvitation = endpoint({
+  method: 'DELETE',
+  path: '/events/:eventId/invitations/:invitationId',
+  summary: "Cancel an invitation to this event's staff",
+  access: producers,
+});
+
+export const listServerInvitations = endpoint({
+  method: 'GET',
+  path: '/invitations',
+  summary: 'The invitations to no event that can still be used, newest first',
+  access: 'administrator',
+  response: invitationsSchema,
+});
+
+export const cancelServerInvitation = endpoint({
+  method: 'DELETE',
+  path: '/invitations/:invitationId',
+  summary: 'Cancel an invitation to no event',
+  access: 'administrator',
 });
 
 export const describeLink = endpoint({

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { nameSchema, textSchema } from '../model/values';
+import { nameSchema } from '../model/values';
 import { loginSchema, newPasswordSchema, secretSchema, sessionSchema, userSchema } from './accounts';
 import { endpoint } from './endpoint';
 import { linkSchema } from './links';
@@ -27,23 +27,6 @@ export const signOutOthers = endpoint({
   summary: 'End every session of the caller but this one',
   access: 'account',
   response: v.object({ ended: v.number() }),
-});
-
-const accountSchema = v.object({
-  id: v.string(),
-  login: v.string(),
-  displayName: v.string(),
-  administrator: v.boolean(),
-});
-export type Account = v.InferOutput<typeof accountSchema>;
-
-export const listAccounts = endpoint({
-  method: 'GET',
-  path: '/accounts',
-  summary: 'The first 100 accounts, by login, whose name or login holds `q`',
-  access: 'administrator',
-  query: v.object({ q: v.optional(textSchema(254), '') }),
-  response: v.object({ accounts: v.array(accountSchema), more: v.boolean() }),
 });
 
 export const makeResetLink = endpoint({

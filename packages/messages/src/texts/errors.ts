@@ -19,6 +19,14 @@ export const errors = defineTexts(
     invitation_required: 'You need an invitation link to create an account. Ask your producer for one.',
     link_invalid: 'This link no longer works. Ask for a new one.',
     unknown_login: 'No account has this login. Send them an invitation link instead.',
+    account_disabled: 'This account is disabled. The administrator can enable it again.',
+    own_account: 'You cannot disable or delete your own account.',
+    own_role: 'You cannot change your own role.',
+    event_creator: 'Whoever created the event stays its producer until they choose to leave.',
+    needs_account: 'A producer needs an account. Send them an invitation link.',
+    invitation_gone: 'This invitation has already been used or cancelled. Check who has joined.',
+    event_ended:
+      'This event has ended, so its door link admits nobody. To use one, move the event’s end to a later time.',
     last_producer: 'An event needs at least one producer.',
   },
   {
@@ -38,6 +46,13 @@ export const errors = defineTexts(
     invitation_required: 'Para criar uma conta é preciso um link de convite. Peça um à produção.',
     link_invalid: 'Este link não funciona mais. Peça um novo.',
     unknown_login: 'Nenhuma conta usa este login. Envie um link de convite.',
+    account_disabled: 'Esta conta está desativada. A administração pode reativá-la.',
+    own_account: 'Você não pode desativar nem excluir a própria conta.',
+    own_role: 'Você não pode mudar a própria função.',
+    event_creator: 'Quem criou o evento continua na produção até decidir sair.',
+    needs_account: 'Para ser da produção é preciso ter conta. Envie um link de convite.',
+    invitation_gone: 'Este convite já foi usado ou cancelado. Confira quem entrou.',
+    event_ended: 'O evento já terminou, e o link da recepção não vale mais. Para usá-lo, adie o término do evento.',
     last_producer: 'O evento precisa de pelo menos uma pessoa na produção.',
   },
 );

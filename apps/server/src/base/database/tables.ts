@@ -1,5 +1,5 @@
 import type { Counts, LinkKind, Operation, Outcome, Party, ReplacedValue, Role, Setup, User } from '@guestlist/domain';
-import type { ColumnType, Kysely } from 'kysely';
+import type { ColumnType, Generated, Kysely } from 'kysely';
 
 /** Read as a value and written as JSON text, which both drivers take alike. */
 export type Json<Value> = ColumnType<Value, string, string>;
@@ -10,19 +10,22 @@ export interface Tables {
   users: {
     id: string;
     kind: User['kind'];
+    /** Null for those who came by a link, and for a deleted account. */
     login: string | null;
     passwordHash: string | null;
     displayName: string;
     administrator: boolean;
     createdAt: Date;
+    disabledAt: Date | null;
   };
   sessions: { id: string; userId: string; generation: number; expiresAt: Date };
   links: {
+    id: Generated<string>;
     secret: string;
     kind: LinkKind;
     eventId: string | null;
     role: Role | null;
-    /** Whose password it resets, or who made the invitation to an event. */
+    /** Whose password it resets, or who made the invitation. */
     userId: string | null;
     expiresAt: Date | null;
   };

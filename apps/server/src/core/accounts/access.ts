@@ -67,7 +67,7 @@ export class Access {
            and ${membershipStands(this.now())}) as role
       from unnest(${sessionIds}::uuid[], ${eventIds}::uuid[]) with ordinality as asked (session_id, event_id, place)
       join sessions on sessions.id = asked.session_id
-      join users on users.id = sessions.user_id`.execute(this.db);
+      join users on users.id = sessions.user_id and users.disabled_at is null`.execute(this.db);
     const byPlace = new Map(rows.map((row) => [row.place, row]));
     return questions.map((_, index) => byPlace.get(index + 1));
   }

@@ -26,6 +26,7 @@ export class Sessions {
   ) {}
 
   async start(user: UserRow): Promise<SessionGrant> {
+    if (user.disabledAt) throw failure(403, 'account_disabled');
     const id = randomUUID();
     await this.db
       .deleteFrom('sessions')

@@ -3,8 +3,13 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../base/database/tables';
 
 /** For a query over `memberships`, `events` and `users`. Those who came by door link stay until the event ends. */
-export function membershipStands(now: number): RawBuilder<boolean> {
+export function membershipLasts(now: number): RawBuilder<boolean> {
   return sql`(memberships.ended_at is null and (users.kind <> 'door' or events.ends_at > ${new Date(now)}))`;
+}
+
+/** The same, and it gives access now. A disabled account keeps its memberships, and cannot use them. */
+export function membershipStands(now: number): RawBuilder<boolean> {
+  return sql`(${membershipLasts(now)} and users.disabled_at is null)`;
 }
 
 /** Gives a user a role on an event. It never demotes a producer, and returns the role that they now have. */

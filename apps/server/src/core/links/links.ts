@@ -1,9 +1,10 @@
 import { linkPaths, type Link, type LinkKind } from '@guestlist/domain';
+import type { Selectable } from 'kysely';
 import { newSecret } from '../../base/database/secrets';
 import type { Db, Tables } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
 
-export type LinkRow = Tables['links'];
+export type LinkRow = Selectable<Tables['links']>;
 
 const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|$)/;
 

@@ -1,16 +1,14 @@
 import {
-  acceptInvitation,
   describeLink,
   disableEventLink,
   enableEventLink,
-  inviteToEvent,
-  inviteToServer,
   joinByLink,
   linkKinds,
   readEventLink,
   spanOf,
   standingLinkKindSchema,
   type Link,
+  type Setup,
 } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { FastifyRequest } from 'fastify';
@@ -19,13 +17,11 @@ import { newSecret } from '../../base/database/secrets';
 import { failure } from '../../base/http/http-error';
 import { readSetup } from '../../core/events/event-store';
 import { admit } from '../../core/events/memberships';
-import { linkUser } from './link-user';
-import { insertLink, presentLink, readLink, useUpLink, type LinkRow } from '../../core/links/links';
+import { presentLink, readLink, type LinkRow } from '../../core/links/links';
 import { originFor } from '../../core/links/origin';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
-
-const INVITATION_LIFE_MS = 14 * 24 * 60 * 60 * 1000;
+import { linkUser } from './link-user';
 
 function standingKind(kind: string): 'door' | 'client' {
   if (!v.is(standingLinkKindSchema, kind)) throw failure(404, 'not_found');
@@ -34,29 +30,22 @@ function standingKind(kind: string): 'door' | 'client' {
 
 export function linkRoutes(router: Router, { db, sessions, settings, signals, tokens, now }: Services): void {
   const present = (link: LinkRow, request: FastifyRequest): Link => presentLink(link, originFor(request, settings));
-
-  async function invite(request: FastifyRequest, terms: Partial<LinkRow>): Promise<Link> {
-    const expiresAt = new Date(now() + INVITATION_LIFE_MS);
-    return present(await insertLink(db, { ...terms, kind: 'invite', expiresAt }), request);
-  }
+  const isOver = (kind: string, setup: Setup): boolean => kind === 'door' && now() >= spanOf(setup).endsAt;
 
   function standingLink(eventId: string, kind: string): Promise<LinkRow | undefined> {
     const links = db.selectFrom('links').selectAll().where('eventId', '=', eventId);
     return links.where('kind', '=', standingKind(kind)).executeTakeFirst();
   }
 
-  router.serve(inviteToServer, ({ request }) => invite(request, {}));
-  router.serve(inviteToEvent, ({ request, eventId, caller, body }) =>
-    invite(request, { eventId, role: body.role, userId: caller.id }),
-  );
-
   router.serve(readEventLink, async ({ request, eventId, params }) => {
     const link = await standingLink(eventId, params.kind);
-    return { link: link && present(link, request) };
+    const ended = isOver(params.kind, await readSetup(db, eventId)) || undefined;
+    return { link: link && present(link, request), ended };
   });
 
   router.serve(enableEventLink, async ({ request, eventId, params }) => {
     const kind = standingKind(params.kind);
+    if (isOver(kind, await readSetup(db, eventId))) throw failure(409, 'event_ended');
     await db
       .insertInto('links')
       .values({ secret: newSecret(), kind, eventId, role: kind === 'door' ? 'receptionist' : 'client' })
@@ -87,7 +76,7 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
     if (eventId === null) return { kind };
     const setup = await readSetup(db, eventId);
     const { name } = setup;
-    if (kind === 'door' && now() >= spanOf(setup).endsAt) throw failure(404, 'link_invalid');
+    if (isOver(kind, setup)) throw failure(404, 'link_invalid');
     return { kind, eventId, eventName: name, role: role ?? undefined };
   });
 
@@ -99,7 +88,7 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
       if (!link.eventId || !link.role) throw failure(404, 'link_invalid');
       const setup = await readSetup(transaction, link.eventId);
       const { language } = setup;
-      if (kind === 'door' && now() >= spanOf(setup).endsAt) throw failure(404, 'link_invalid');
+      if (isOver(kind, setup)) throw failure(404, 'link_invalid');
       const displayName = kind === 'client' ? vocabulary[language].role.client : body.displayName;
       if (displayName === undefined)
         throw failure(400, 'invalid', { field: 'displayName', detail: 'A door link needs a name' });
@@ -109,15 +98,5 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
       return { user: joined, eventId: link.eventId };
     });
     return { ...(await sessions.start(user)), eventId };
-  });
-
-  router.serve(acceptInvitation, async ({ caller, body }) => {
-    const eventId = await db.transaction().execute(async (transaction) => {
-      const link = await useUpLink(transaction, body.secret, ['invite'], now());
-      if (link.eventId && link.role) await admit(transaction, link.eventId, caller.id, link.role);
-      return link.eventId ?? undefined;
-    });
-    signals.send('access');
-    return { eventId };
   });
 }

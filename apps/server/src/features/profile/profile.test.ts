@@ -66,7 +66,16 @@ test('the administrator finds accounts, and nobody who came by a link', async ()
   const [alda, user] = [await administrator(), await server.signUp('Zélia 100%')];
   await user.admitByLink(await user.createEvent(), 'door', 'Door 100%');
   expect(await alda.must('GET', '/accounts?q=%25')).toEqual({
-    accounts: [{ id: user.id, login: user.login, displayName: 'Zélia 100%', administrator: false }],
+    accounts: [
+      {
+        id: user.id,
+        login: user.login,
+        displayName: 'Zélia 100%',
+        administrator: false,
+        disabled: false,
+        soleEvents: 1,
+      },
+    ],
     more: false,
   });
   expect((await user.send('GET', '/accounts')).status).toBe(403);

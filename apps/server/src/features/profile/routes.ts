@@ -1,12 +1,4 @@
-import {
-  changeName,
-  changePassword,
-  listAccounts,
-  makeResetLink,
-  resetPassword,
-  signOutOthers,
-} from '@guestlist/domain';
-import { sql } from 'kysely';
+import { changeName, changePassword, makeResetLink, resetPassword, signOutOthers } from '@guestlist/domain';
 import { failure } from '../../base/http/http-error';
 import { Throttle } from '../../base/http/throttle';
 import { hashPassword, passwordMatches } from '../../core/accounts/passwords';
@@ -20,7 +12,6 @@ import { replacePassword } from './credentials';
 import { renameUser } from './rename';
 import { createResetLink } from './reset-links';
 
-const ACCOUNTS_PER_PAGE = 100;
 const WRONG_PASSWORDS = 10;
 const WRONG_PASSWORDS_PERIOD_SECONDS = 5 * 60;
 
@@ -53,22 +44,11 @@ export function profileRoutes(router: Router, services: Services): void {
     return { ended: expiries.filter((expiry) => expiry.getTime() > now()).length };
   });
 
-  router.serve(listAccounts, async ({ query }) => {
-    const accounts = await db
-      .selectFrom('users')
-      .select(['id', 'login', 'displayName', 'administrator'])
-      .$narrowType<{ login: string }>()
-      .where('kind', '=', 'account')
-      .where(sql<boolean>`strpos(lower(login || ' ' || display_name), lower(${query.q})) > 0`)
-      .orderBy('login')
-      .limit(ACCOUNTS_PER_PAGE + 1)
-      .execute();
-    return { accounts: accounts.slice(0, ACCOUNTS_PER_PAGE), more: accounts.length > ACCOUNTS_PER_PAGE };
-  });
-
   router.serve(makeResetLink, async ({ caller, request, body: { login } }) => {
     // A borrowed session must not be enough to take the account: one's own password changes only with the current one.
-    if ((await userWithLogin(db, login))?.id === caller.id) throw failure(403, 'forbidden');
+    const account = await userWithLogin(db, login);
+    if (account?.id === caller.id) throw failure(403, 'forbidden');
+    if (account?.disabledAt) throw failure(409, 'account_disabled');
     const link = await createResetLink(db, login, originFor(request, settings), now());
     if (!link) throw failure(404, 'not_found');
     return link;

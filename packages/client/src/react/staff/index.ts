@@ -1,0 +1,2 @@
+export * from './use-invitation-wording';
+export * from './use-staff';
