@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { readGrids } from './files/read-grids';
+import { openFile } from './files/read-grids';
 import { outline, read } from './lists/outline';
 
 const fixture = (name) => readFileSync(new URL(`../fixtures/${name}`, import.meta.url));
@@ -12,7 +12,7 @@ const samples = JSON.parse(fixture('expected.json').toString()).filter(
 const names = (reading) => outline(reading).map((party) => party.toLowerCase().split(' / ').sort());
 
 test.each(samples)('$file reads the same in another column order, case and separator', async ({ file, country }) => {
-  const [{ rows }] = await readGrids(fixture(file));
+  const [{ rows }] = (await openFile(fixture(file)))();
   const expected = names(await read(fixture(file), country));
   const width = Math.max(...rows.map((row) => row.length));
   const order = fc.shuffledSubarray([...Array(width).keys()], { minLength: width });

@@ -51,6 +51,8 @@ export type Wording = v.InferOutput<typeof wordingSchema>;
 /** An answer to a question, with the list that it gives. */
 export const questionOptionSchema = v.object({
   corrections: correctionsSchema,
+  /** The header of its column, where the options are about different ones. */
+  column: v.optional(v.string()),
   people: v.number(),
   parties: v.number(),
   confirmed: v.number(),

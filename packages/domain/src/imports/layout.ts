@@ -29,6 +29,7 @@ export const columnMeanings = [
   'companionOf',
   'group',
   'band',
+  'isChild',
   'charge',
   'vip',
   'notes',
@@ -119,6 +120,10 @@ export const rowLayoutSchema = v.object({
   row: countSchema,
   role: v.optional(v.picklist(rowRoles)),
   section: v.optional(sectionSchema),
+  /** The later row about the same person, for one that is repeated. */
+  againAt: v.optional(countSchema),
+  /** The head count that a row of totals states. */
+  total: v.optional(countSchema),
   /** Whether its name cell holds several people. */
   split: v.optional(v.boolean()),
 });
@@ -126,6 +131,7 @@ export type RowLayout = v.InferOutput<typeof rowLayoutSchema>;
 
 /** One list of guests. A sheet has several where they stand side by side. */
 export const tableLayoutSchema = v.object({
+  /** Of two phones, the earlier here is preferred. */
   columns: v.array(columnLayoutSchema),
   parties: partyRuleSchema,
   seats: v.picklist(seatRules),
@@ -133,6 +139,8 @@ export const tableLayoutSchema = v.object({
   comma: v.optional(v.picklist(['surnameFirst', 'list'])),
   /** Whether name cells hold several people. Missing, each cell decides. */
   split: v.optional(v.boolean()),
+  /** A name cell that could be one person or two is one. */
+  oneEach: v.optional(v.boolean()),
   /** What holds for its rows until the first heading. */
   section: sectionSchema,
   rows: v.array(rowLayoutSchema),

@@ -1,16 +1,16 @@
 import * as v from 'valibot';
 import { fieldSchema } from '../model/setup';
-import { countSchema, idSchema } from '../model/values';
+import { idSchema } from '../model/values';
 import { newPartySchema, newPersonSchema } from '../operations/person-input';
 import { correctionsSchema, rememberedSchema } from './corrections';
 import { accountLineSchema, questionOptionSchema, wordingSchema } from './explanation';
-import { columnLayoutSchema, columnMeanings, partyRuleSchema, seatRules, separators } from './layout';
+import { columnLayoutSchema, partyRuleSchema, seatRules, separators } from './layout';
 
 export const readingWarningCodes = [
   'sheet_skipped',
   'sheet_hidden',
   'no_header',
-  'column_doubtful',
+  'names_doubtful',
   'text_skipped',
   'heading_skipped',
   'maybe_heading',
@@ -22,6 +22,7 @@ export const readingWarningCodes = [
   'joined_above',
   'name_split',
   'name_repeated',
+  'repeat_skipped',
   'size_unknown',
   'bad_phone',
   'phone_ruined',
@@ -46,17 +47,24 @@ export const readingWarningSchema = v.object({
 export type ReadingWarning = v.InferOutput<typeof readingWarningSchema>;
 
 export const readingQuestionCodes = [
-  'count_includes_guest',
-  'count_includes_children',
-  'shared_value_is_party',
-  'blank_continues_party',
-  'blank_repeats_above',
-  'first_row_is_header',
-  'phones_lack_ninth_digit',
+  'sheet',
+  'header_row',
+  'name_column',
+  'column_meaning',
+  'fill_down',
+  'parties',
+  'seats',
+  'rows_are_guests',
+  'struck_rows',
+  'hidden_rows',
+  'repeated_rows',
+  'one_or_two',
+  'answer',
+  'ninth_digit',
 ] as const;
 export type ReadingQuestionCode = (typeof readingQuestionCodes)[number];
 
-/** A yes-or-no question about an ambiguous file, with the answer that this reading used. */
+/** A close call about a file, on which the list depends. */
 export const readingQuestionSchema = v.object({
   id: v.string(),
   code: v.picklist(readingQuestionCodes),
@@ -146,12 +154,8 @@ export type Reading = v.InferOutput<typeof readingSchema>;
 /** The producer's corrections to a reading. Whatever is left out stays as the reader proposed. */
 export const readingChoicesSchema = v.object({
   corrections: v.optional(correctionsSchema),
-  /** Names of all the sheets to use. */
   sheets: v.optional(v.array(v.string())),
-  columns: v.optional(
-    v.array(v.object({ sheet: v.string(), index: countSchema, meaning: v.picklist(columnMeanings) })),
-  ),
-  /** By `ReadingQuestion.id`. */
+  columns: v.optional(v.array(v.object({ sheet: v.string(), ...v.pick(columnLayoutSchema, ['index', 'meaning']).entries }))),
   answers: v.optional(v.record(v.string(), v.boolean())),
 });
 export type ReadingChoices = v.InferOutput<typeof readingChoicesSchema>;

@@ -1,5 +1,4 @@
-import type {
-  AccountLine,
+import type { AccountLine, Correction,
   Language,
   QuestionOption,
   ReadingFailure,
@@ -28,8 +27,8 @@ export const sheetTexts = defineTexts(
       sheet_skipped: 'The sheet "{{sheet}}" was left out: it does not look like more guests.',
       sheet_hidden: 'The sheet "{{sheet}}" was left out because it is hidden.',
       no_header: 'There is no header, so columns were recognised by what they hold.',
-      column_doubtful:
-        'The column {{column}} became a custom field, but may hold companions, a head count, a party or an RSVP. Check its meaning.',
+      names_doubtful: 'The column {{column}} was taken for the names, but does not look like names of people.',
+      repeat_skipped: '"{{value}}" was skipped: a later row is about the same person.',
       text_skipped: '"{{value}}" was skipped: it reads as a title or a remark.',
       heading_skipped: '"{{value}}" was read as a section heading, not as a guest.',
       maybe_heading: '"{{value}}" was read as a guest, but may be a heading.',
@@ -52,13 +51,20 @@ export const sheetTexts = defineTexts(
       too_long: '"{{value}}" is too long and was shortened. The notes keep as much of it as fits.',
     },
     question: {
-      count_includes_guest: 'Does {{column}} include the guest?',
-      count_includes_children: 'Does {{column}} include the children?',
-      shared_value_is_party: 'Are people with the same {{column}} one party?',
-      blank_continues_party: 'Does an empty {{column}} mean "same party as above"?',
-      blank_repeats_above: 'Does an empty {{column}} mean "same as above"?',
-      first_row_is_header: 'Is the first row a header?',
-      phones_lack_ninth_digit: 'Are the ten-digit mobiles old Brazilian numbers that only lack the ninth digit?',
+      sheet: 'Is the sheet "{{value}}" part of the guest list?',
+      header_row: 'Is "{{value}}" the header of the list?',
+      name_column: "Which column has the guests' names?",
+      column_meaning: 'What does the column {{column}} hold, as in "{{value}}"?',
+      fill_down: 'What does an empty cell under {{column}} mean?',
+      parties: 'Which rows are one party?',
+      seats: 'Who is counted under {{column}}?',
+      rows_are_guests: 'Is a row such as "{{value}}" a guest?',
+      struck_rows: 'Some rows are struck through, such as "{{value}}". Do they stay on the list?',
+      hidden_rows: 'Some rows are hidden, such as "{{value}}". Do they stay on the list?',
+      repeated_rows: 'Some names come again further down, such as "{{value}}". Do the earlier rows stay?',
+      one_or_two: 'Is a name such as "{{value}}" one person?',
+      answer: 'What does the answer "{{value}}" mean?',
+      ninth_digit: 'Are ten-digit mobiles such as {{value}} old Brazilian numbers that only lack the ninth digit?',
     },
     meaning: {
       name: 'Name',
@@ -85,6 +91,7 @@ export const sheetTexts = defineTexts(
       companionOf: 'Companion of',
       group: 'Group',
       band: 'Age or age band',
+      isChild: 'A mark means a child',
       charge: 'Charge',
       vip: 'VIP',
       notes: 'Notes',
@@ -194,8 +201,8 @@ export const sheetTexts = defineTexts(
       sheet_skipped: 'A aba "{{sheet}}" ficou de fora: não parece trazer outros convidados.',
       sheet_hidden: 'A aba "{{sheet}}" ficou de fora porque está oculta.',
       no_header: 'Não há cabeçalho, então as colunas foram reconhecidas pelo conteúdo.',
-      column_doubtful:
-        'A coluna {{column}} virou campo personalizado, mas pode trazer acompanhantes, o número de pessoas, o convite ou o RSVP. Confira.',
+      names_doubtful: 'A coluna {{column}} foi lida como a dos nomes, mas não parece trazer nomes de pessoas.',
+      repeat_skipped: '"{{value}}" foi ignorado: uma linha mais abaixo é da mesma pessoa.',
       text_skipped: '"{{value}}" foi ignorado: parece um título ou um recado.',
       heading_skipped: '"{{value}}" foi lido como título de seção, e não como convidado.',
       maybe_heading: '"{{value}}" foi lido como convidado, mas pode ser um título.',
@@ -218,13 +225,20 @@ export const sheetTexts = defineTexts(
       too_long: '"{{value}}" é longo demais e foi encurtado. As observações guardam o que couber.',
     },
     question: {
-      count_includes_guest: '{{column}} já inclui o convidado?',
-      count_includes_children: '{{column}} já inclui as crianças?',
-      shared_value_is_party: 'Quem tem o mesmo valor em {{column}} está no mesmo convite?',
-      blank_continues_party: '{{column}} em branco quer dizer "mesmo convite da linha de cima"?',
-      blank_repeats_above: '{{column}} em branco quer dizer "igual à linha de cima"?',
-      first_row_is_header: 'A primeira linha é o cabeçalho?',
-      phones_lack_ninth_digit: 'Os celulares de dez dígitos são números antigos, em que só falta o nono dígito?',
+      sheet: 'A aba "{{value}}" faz parte da lista de convidados?',
+      header_row: '"{{value}}" é o cabeçalho da lista?',
+      name_column: 'Qual coluna traz os nomes dos convidados?',
+      column_meaning: 'O que a coluna {{column}} traz, como em "{{value}}"?',
+      fill_down: 'O que quer dizer {{column}} em branco?',
+      parties: 'Quais linhas são do mesmo convite?',
+      seats: 'Quem está contado em {{column}}?',
+      rows_are_guests: 'Uma linha como "{{value}}" é um convidado?',
+      struck_rows: 'Há linhas riscadas, como "{{value}}". Elas ficam na lista?',
+      hidden_rows: 'Há linhas ocultas, como "{{value}}". Elas ficam na lista?',
+      repeated_rows: 'Há nomes que aparecem de novo mais abaixo, como "{{value}}". As primeiras linhas ficam?',
+      one_or_two: 'Um nome como "{{value}}" é uma pessoa só?',
+      answer: 'O que quer dizer a resposta "{{value}}"?',
+      ninth_digit: 'Celulares de dez dígitos, como {{value}}, são números antigos, em que só falta o nono dígito?',
     },
     meaning: {
       name: 'Nome',
@@ -251,6 +265,7 @@ export const sheetTexts = defineTexts(
       companionOf: 'Acompanhante de',
       group: 'Grupo',
       band: 'Idade ou faixa etária',
+      isChild: 'Marcado quer dizer criança',
       charge: 'Cobrança',
       vip: 'VIP',
       notes: 'Observações',
@@ -350,12 +365,17 @@ export function describeWarning({ code, ...values }: ReadingWarning, language: L
   return translator(sheetTexts, language)(`warning.${code}`, values);
 }
 
-export function describeQuestion({ code, column }: ReadingQuestion, language: Language): string {
-  return translator(sheetTexts, language)(`question.${code}`, { column });
+export function describeQuestion({ code, column, value }: ReadingQuestion, language: Language): string {
+  return translator(sheetTexts, language)(`question.${code}`, { column, value });
 }
 
 /** What an answer says, without its counts. */
-export function describeOption({ corrections: [said] }: QuestionOption, language: Language): string {
+export function describeOption({ corrections: [said], column }: QuestionOption, language: Language): string {
+  const text = describeCorrection(said, language);
+  return column ? `${column}: ${text}` : text;
+}
+
+function describeCorrection(said: Correction | undefined, language: Language): string {
   const t = translator(sheetTexts, language);
   switch (said?.kind) {
     case 'separator':

@@ -1,4 +1,4 @@
-import type { Band, Charge, Rsvp } from '@guestlist/domain';
+import type { AnswerMeaning, Band, Charge } from '@guestlist/domain';
 import { PARTNER_WORDS } from '../words/people-words';
 import { containing, exactly, remembering, splitCamelCase, startingWith, wordsOf } from '../words/words';
 
@@ -13,7 +13,7 @@ const TICK = /[✓✔✅☑👍]/u;
 const CROSS = /[✗✘❌✖🚫👎]/u;
 const YES = exactly('s, y, x, 1, ok, true, verdadeiro, verdadero, sim, si, yes, yep, yeah, claro, com certeza');
 const NO =
-  exactly(`n, 0, false, falso, nao, no, nope, na, none, nenhum, nenhuma, ninguem, ninguno, ninguna, nadie, nobody,
+  exactly(`n, 0, false, falso, nao, no, nope?, na, none, nenhum, nenhuma, ninguem, ninguno, ninguna, nadie, nobody,
   no one, nao tem, nao possui, sem, sem acompanhantes?, sin acompanantes?, (?:vou |irei |voy )?(?:sozinh[ao]|sol[ao]), alone,
   so eu, somente eu, apenas eu, solo yo, just me, only me, individual, not allowed, solteir[ao], solter[ao], single, viuv[ao], viud[ao], widow(?:ed|er)?`);
 
@@ -35,17 +35,23 @@ export function isYesNo(text: string): boolean {
 const UNDECIDED =
   containing(`pend, pendente, pendiente, pending, aguardando, aguarda, esperando, espera, awaiting, waiting,
   waitlist(?:ed)?, talvez, tal vez, quizas?, maybe, tentative, duvida, duda, indecis[ao], undecided, unsure, not sure, unknown,
-  tbd, tbc, nao sei, nao sabe, no se, no sabe, ainda nao, aun no, todavia no, not yet, confirmar[ae]?, to (?:be )?confirm\\w*,
+  tbd, tbc, definir, nao sei, nao sabe, no se, no sabe, ainda nao, aun no, todavia no, not yet, confirmar[ae]?, to (?:be )?confirm\\w*,
   will confirm, vai ver, (?:sem|sin) (?:resposta|respuesta|retorno|confirmacao|responder|contato), no (?:response|reply|answer|rsvp),
   (?:nao|no|not|n t|\\w+n t) (?:ha )?(?:respond\\w*|repl\\w+|confirm(?:ad[ao]|ou|ed|o)|atende\\w*|visualiz\\w+|contest\\w+|heard),
   unconfirmed, enviad[ao], sent, entregue, invited, convidad[ao], invitad[ao], em aberto, em analise, opened, viewed, visualizado,
   needs action, nao pago, unpaid, provavel\\w*, probabl\\w+, (?:un)?likely`);
-const COMING = `attend(?:ing|ed)?, going, coming, come, join(?:ing)?, be there, make it, vou, vai, vamos, vao, vem, virao?, ir, irei,
-  irao?, iremos, estarei, estaremos, estare, comparec\\w+, particip\\w+, asist\\w+, voy, van?, vienen?, vendran?, presente`;
-const NEGATION = containing('nao, no, not, cannot, can t, cant, won t, wont, unable');
-const ABOUT_COMING = containing(
-  COMING,
-  'posso, pode\\w*, puedo, podre\\w*, puede, available, this time, dessa vez, desta vez, thanks?, obrigad[ao], gracias',
+const COMING = `attend(?:ing|ed)?, join(?:ing)?, be there, make it, comparec\\w+, particip\\w+, asist\\w+, presente`;
+const GOING =
+  '(?:going|coming|come|vou|vai|vamos|vao|vem|virao?|ir|irei|irao?|iremos|estarei|estaremos|estare|voy|van?|vienen?|vendran?)';
+/** "Vai" and "vou com a Lia" are about the event. "Vai viajar" is not. */
+const GOES_THERE = containing(`${GOING}(?:$| (?:\\d|com|con|with|la|ai|ahi|alli|todos|sozinh[ao]|sol[ao]|alone))`);
+const NO_WORD = '(?:nao|no|not|cannot|can t|cant|won t|wont|unable)';
+const NEGATION = containing(NO_WORD);
+const CAN = '(?:posso|pod\\w+|pued\\w+|consegu\\w+)';
+/** The no must be about coming: "não vou", "won't be able to make it", but not "não vejo a hora de ir". */
+const NOT_COMING = containing(
+  `${NO_WORD} (?:(?:be|able|to|longer|mais|a|${CAN}) )*(?:${GOING}|${containing(COMING).source}|available)`,
+  `${NO_WORD} (?:posso|pod\\w+|pued\\w+)$, this time, dessa vez, desta vez, thanks?, obrigad[ao], gracias`,
 );
 const DECLINED =
   containing(`regrets?, regretfully, declin\\w+, recus\\w+, rechaz\\w+, cancel\\w+, ausente, ausencia, absent,
@@ -60,7 +66,7 @@ const CONFIRMED = containing(
 );
 
 /** 'none' for an answer that is still open, and undefined for text that is not an answer. */
-export const readRsvp = remembering((text): Rsvp | undefined => {
+export const readRsvp = remembering((text): AnswerMeaning | undefined => {
   const words = wordsOf(splitCamelCase(text));
   if (words === 'none' || words === 'na' || words === 'p') return 'none';
   const plain = readYesNo(text);
@@ -72,8 +78,8 @@ export const readRsvp = remembering((text): Rsvp | undefined => {
   if (UNDECIDED.test(words)) return 'none';
   if (DECLINED.test(words) || /^(?:n[aã]o|no) ?[,.!(–-]/i.test(text)) return 'declined';
   // "Não vai" is a refusal, but "não consegui falar" is no answer at all.
-  if (NEGATION.test(words)) return ABOUT_COMING.test(words) ? 'declined' : undefined;
-  return CONFIRMED.test(words) || words === 'c' ? 'confirmed' : undefined;
+  if (NEGATION.test(words)) return NOT_COMING.test(words) ? 'declined' : undefined;
+  return CONFIRMED.test(words) || GOES_THERE.test(words) || words === 'c' ? 'confirmed' : undefined;
 });
 
 const BANDS: [Band, RegExp][] = [
@@ -85,7 +91,7 @@ const BANDS: [Band, RegExp][] = [
 
 /** A band in words, or an age in years. */
 export function readBand(text: string): Band | undefined {
-  const words = wordsOf(text);
+  const words = wordsOf(text.replace(/^(\d+)[.,]\d+$/, '$1'));
   const named = BANDS.find(([, pattern]) => pattern.test(words));
   if (named) return named[0];
   const years = /^(?:aged? |\d+ (?:a |to )?)?(\d{1,3}) ?(?:anos?|years?(?: old)?|yrs?|yo)?$/.exec(words)?.[1];

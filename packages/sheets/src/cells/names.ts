@@ -1,7 +1,8 @@
-import type { Band } from '@guestlist/domain';
+import type { Band, TableLayout } from '@guestlist/domain';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
-import { TITLE } from '../words/people-words';
-import { containing, exactly, shareOf, wordsOf } from '../words/words';
+import { startsLikeAPerson } from '../words/people-words';
+import { containing, wordsOf } from '../words/words';
+import { lacksSurname, ownWords, shareSurname, SUFFIX } from './couples';
 import { takeAside } from './remarks';
 import { MAX_SEATS, seatsIn, withoutRelation } from './seats';
 
@@ -10,17 +11,17 @@ export interface Mention {
   name?: string;
   band?: Band;
   aside?: string;
+  /** With the relation that was taken off the name: "esposa Maria". */
+  typed?: string;
   /** A guess at "e família" or "and kids", which a stated head count replaces. */
   vague?: true;
 }
 
-export interface NameHints {
+export interface NameHints extends Pick<TableLayout, 'comma' | 'split' | 'oneEach'> {
   /** The head count that the row states. */
   size?: number;
   /** The cell is known to be a list, as in a companions column. */
   list?: boolean;
-  /** The column writes names as "Prado, Lia". */
-  surnameFirst?: boolean;
   /** Companions have columns of their own, so a doubtful cell is more likely one person. */
   companionsApart?: boolean;
 }
@@ -34,12 +35,9 @@ export interface SplitNames {
 const JOINT =
   /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]{0,200}\))/;
 const AND = /^ ?(?:e|y|and|&) ?$/i;
-const SUFFIX =
-  exactly(`jr, sr, jnr, snr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds, cpa, rn, mba, ret,
-  (?:(?:[cdkmo]be|[kq]c|dl|jp|mp|fr[cs]\\w?) ?)+`);
 const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates, llp, plc, co$');
 const MAY_HOLD_MORE =
-  /[^\p{L}\p{M} .'’-]| (?:e|y|and|com|con|with|mais|más|plus|ok|confirm\S+|vai|x) | - | (?:ok|confirm\S+|vai)$|^-/iu;
+  /[^\p{L}\p{M} .'’-]| (?:e|y|and|com|con|with|mais|más|plus|ok|confirm\S+|vai|x|mesa|table) | - | (?:ok|confirm\S+|vai)$|^-/iu;
 
 /** True for most names, which need none of the work below. */
 export function isOnePlainName(text: string): boolean {
@@ -48,33 +46,37 @@ export function isOnePlainName(text: string): boolean {
 
 /** The people in "Lia e Rui Prado", "Carla + 2", "Dr. Téo e esposa" or "Nino; Bel". "Costa e Silva" stays whole. */
 export function splitNames(text: string, hints: NameHints = {}): SplitNames {
-  if (COMPANY.test(wordsOf(text))) return { people: [{ name: text }], doubtful: false };
+  if (!hints.split && COMPANY.test(wordsOf(text))) return { people: [{ name: text }], doubtful: false };
   const [first = '', ...rest] = text.split(JOINT);
   if (rest.length > 2 * MAX_SEATS) return { people: [{ name: text }], doubtful: true };
   const filed = filedCouple(first.trim(), rest, hints);
   if (filed) return { people: filed, doubtful: false };
   const parts = [first.trim()];
-  const jointHints = rest.length > 2 && !hints.list ? { ...hints, list: true } : hints;
+  const jointHints = rest.length > 2 && !hints.list && !hints.oneEach ? { ...hints, list: true } : hints;
   let doubtful = false;
-  let couple = false;
+  let couple: string | undefined;
   for (let index = 0; index < rest.length; index += 2) {
     const joint = rest[index] ?? '';
     const right = rest[index + 1]?.trim() ?? '';
     const left = parts.at(-1) ?? '';
     if (right === '') continue;
-    const verdict = judgeJoint(left, joint.trim(), right, jointHints);
+    const guess = judgeJoint(left, joint.trim(), right, jointHints);
+    const verdict = hints.oneEach && !guess.sure ? { split: false, sure: true } : guess;
     doubtful ||= !verdict.sure;
-    if (verdict.split && parts.length === 1) couple = AND.test(joint);
+    if (verdict.split && parts.length === 1) couple = AND.exec(joint)?.[0];
     if (verdict.split) parts.push(right);
     else parts[parts.length - 1] = left + joint.replace(/ ?\n ?/, ' ') + right;
   }
   const people = parts.flatMap((part, index) => mentionsIn(part, index > 0 || hints.list === true));
-  if (couple && !people[2]?.name) shareSurname(people);
+  if (couple && !people[2]?.name) shareSurname(people, couple);
   return { people, doubtful };
 }
 
 /** "Alden, Vic & Joy" is two Aldens, given a sign that it is not three people. */
-function filedCouple(surname: string, rest: string[], { list, size, surnameFirst }: NameHints): Mention[] | undefined {
+function filedCouple(surname: string, rest: string[], hints: NameHints): Mention[] | undefined {
+  const { size } = hints;
+  const list = hints.list ?? hints.comma === 'list';
+  const surnameFirst = hints.comma === 'surnameFirst';
   const [comma = '', one = '', joint = '', other = ''] = rest;
   if (list || rest.length !== 4 || comma.trim() !== ',' || !AND.test(joint) || seatsIn(other)) return undefined;
   const counted = size === 2 && ownWords(surname).length === 1 && !SUFFIX.test(wordsOf(one));
@@ -86,35 +88,25 @@ function filedCouple(surname: string, rest: string[], { list, size, surnameFirst
   });
 }
 
-export function isFiledBySurname(names: string[]): boolean {
-  return (
-    shareOf(names, (name) => name.split(',').length === 2) >= 0.8 &&
-    shareOf(names, startsWithGivenName) < 0.2 &&
-    names.length > 1
-  );
-}
-
-export function lacksSurname(name: string): boolean {
-  return ownWords(name).slice(1).every(startsWithGivenName);
-}
-
-function ownWords(name: string): string[] {
-  return takeAside(name)
-    .name.split(' ')
-    .filter((word) => word && !TITLE.test(wordsOf(word)));
-}
-
 function judgeJoint(left: string, joint: string, right: string, hints: NameHints): { split: boolean; sure: boolean } {
   const surely = (split: boolean): { split: boolean; sure: boolean } => ({ split, sure: true });
-  if (joint === ',' && (SUFFIX.test(wordsOf(right)) || /^\d+ ?(?:anos?|años?|years?|meses)/.test(right))) {
+  if (joint === ',' && (SUFFIX.test(wordsOf(right)) || isHonour(left, right) || /^\d+ ?(?:anos?|años?|years?|meses)/.test(right))) {
     return surely(false);
   }
-  if (/^[;+&|/]/.test(joint) || seatsIn(right)) return surely(true);
+  if (hints.split || seatsIn(right)) return surely(true);
   const { size } = hints;
+  if (/^[;+&|/]/.test(joint)) {
+    // These marks also set a post or a firm beside a name: "Ivo Luz / Diretor".
+    if (hints.list || startsLikeAPerson(right)) return surely(true);
+    return size === undefined ? { split: true, sure: /^[;+&]/.test(joint) } : surely(size !== 1);
+  }
   const [leftWords, rightWords] = [ownWords(left).length, ownWords(right).length];
   if (joint === ',') {
-    if (hints.surnameFirst && !left.includes(',')) return surely(false);
-    if (hints.list || (size ?? 0) > 1 || (startsWithGivenName(left) && !startsWithSurname(right))) return surely(true);
+    if (hints.comma === 'surnameFirst' && !left.includes(',')) return surely(false);
+    if (hints.list || hints.comma === 'list' || (size ?? 0) > 1) return surely(true);
+    if (size !== 1 && startsWithGivenName(left) && !startsWithSurname(right)) {
+      return { split: true, sure: startsLikeAPerson(right) };
+    }
     // "Prado, Lia" is one person, filed by surname.
     if (leftWords === 1 || size === 1 || startsWithSurname(left) || /^d[aeo]s? /i.test(left)) {
       return { split: false, sure: size === 1 || startsWithSurname(left) || startsWithGivenName(right) };
@@ -133,9 +125,15 @@ function judgeJoint(left: string, joint: string, right: string, hints: NameHints
   if (isFamilyName(left) && rightWords === 1) return surely(false);
   // Portuguese and Spanish surnames can be joined by "e" or "y".
   if (leftWords < 2 || startsWithGivenName(right)) return surely(true);
+  if (rightWords > 1 && (size ?? 0) > 1) return surely(true);
   if (startsWithSurname(right) || /^d[aeo]s? /i.test(right)) return surely(false);
   if (rightWords > 1) return surely(true);
-  return { split: size === undefined ? !hints.companionsApart : size > 1, sure: size === 1 };
+  return { split: size === undefined ? !hints.companionsApart : size > 1, sure: size !== undefined };
+}
+
+/** Letters after a whole name, such as a degree: "Gwen Ashby, CFRE". */
+function isHonour(name: string, letters: string): boolean {
+  return /^(?:\p{Lu}\.?){2,5}$/u.test(letters) && /\p{Ll} /u.test(name) && !startsWithGivenName(letters);
 }
 
 function isFamilyName(text: string): boolean {
@@ -146,23 +144,8 @@ function mentionsIn(text: string, isCompanion: boolean): Mention[] {
   if (text === '') return [];
   const { name, aside, band } = takeAside(text);
   const seats = isCompanion && !/^(?:sra|mrs)\.? \p{L}/iu.test(name) ? seatsIn(name) : undefined;
-  if (!seats) return [{ name: isCompanion ? withoutRelation(name) : name, aside, band }];
+  if (!seats) return [{ name: isCompanion ? withoutRelation(name) : name, typed: name, aside, band }];
   // "esposa (Maria)"
   if (aside && seats.length === 1 && !band && /^\p{Lu}/u.test(aside)) return [{ name: aside }];
   return seats.map((seat) => ({ ...seat, band: band ?? seat.band }));
-}
-
-/** "Tess and Owen Alder" are both Alders, and "Mr. and Mrs. Owen Alder" are Mr. Owen Alder and Mrs. Alder. */
-function shareSurname([first, second]: Mention[]): void {
-  if (!first?.name || !second?.name) return;
-  const own = ownWords(second.name);
-  if (ownWords(first.name).length === 0 && own.length > 0) {
-    const title = second.name.split(' ', 1)[0] ?? '';
-    if (!TITLE.test(wordsOf(title))) return;
-    first.name = `${first.name} ${own.join(' ')}`;
-    second.name = `${title} ${own.at(-1)}`;
-  } else if (ownWords(first.name).length === 1) {
-    const start = own.findIndex((word, index) => index > 0 && !startsWithGivenName(word));
-    if (start > 0) first.name = `${first.name} ${own.slice(start).join(' ')}`;
-  }
 }

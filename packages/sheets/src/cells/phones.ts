@@ -1,4 +1,4 @@
-import { normalizePhone } from '@guestlist/domain';
+import { isMobile, normalizePhone } from '@guestlist/domain';
 
 export interface PhoneCell {
   phone?: string;
@@ -12,9 +12,9 @@ export interface PhoneContext {
   areaCode?: string;
 }
 
-const BETWEEN_PHONES = /\s*(?:[/;,|\n]|:::)\s*| (?:ou|or|o|e|y|and|-) (?=[+(\d])/;
+const BETWEEN_PHONES = /\s*(?:[/;,|\n]|:::)\s*| (?:ou|or|o|e|y|and|-) (?=[+(]|\d{2}\D|\d{5})|(?<=\d{4}) (?=\()/;
 
-/** The first valid phone in a cell, completed from the row's country and area code columns. */
+/** The cell's valid phone, a mobile if there is a choice, completed from the row's country and area code columns. */
 export function readPhone(text: string, context: PhoneContext): PhoneCell {
   const [, digit, decimals = '', exponent] = /^(\d)[.,](\d+)e\+?(\d+)$/i.exec(text) ?? [];
   // Scientific notation that still has every digit.
@@ -23,8 +23,8 @@ export function readPhone(text: string, context: PhoneContext): PhoneCell {
   const whole = complete(text, context);
   if (whole) return { phone: whole, leftOver: /\p{L}{3}/u.test(text) };
   const parts = text.split(BETWEEN_PHONES);
-  const phones = parts.length > 1 ? parts.map((part) => complete(part, context)) : [];
-  return { phone: phones.find(Boolean), leftOver: true };
+  const phones = parts.length > 1 ? parts.flatMap((part) => complete(part, context) ?? []) : [];
+  return { phone: phones.find(isMobile) ?? phones[0], leftOver: true };
 }
 
 /**

@@ -1,5 +1,5 @@
-import type { Band, Rsvp } from '@guestlist/domain';
-import { startsWithGivenName } from '../words/known-names';
+import { limits, type AnswerMeaning, type Band } from '@guestlist/domain';
+import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { isCircle, isListHeading, isNamedFamily } from '../words/people-words';
 import { exactly, wordsOf } from '../words/words';
 import { readBand, readMark, readRsvp } from './answers';
@@ -11,8 +11,10 @@ export interface Remarks {
   table?: string;
   group?: string;
   family?: string;
-  rsvp?: Rsvp;
+  rsvp?: AnswerMeaning;
   count?: Count;
+  /** More seats than a party can have. */
+  badCount?: string;
   notes: string[];
 }
 
@@ -23,7 +25,13 @@ const BULLET =
 const PHONE =
   /\b(?:(?:tel|cel|fone|whats|whatsapp|zap|phone|cell)\b[.: ]*)[+(]*\d[\d ().-]{6,20}\d|[+(]{0,2}\d[\d ().-]{6,20}\d/i;
 const EMAIL = /<?[\w.+-]{1,64}@[\w.-]{1,64}>?/;
-const TABLE = /\b(?:mesa|table)[ :#]*\d+\b/i;
+const TABLE = /\b(?:mesa|table)[ :#]*\d+[a-z]?\b/i;
+/** Mesa is also a surname, so a table with a name needs a sign: a number, a mark before it, or its lower case. */
+const NAMED_TABLES = [
+  /(?<= )(?:mesa|table):? \p{L}+ ?\d{1,3}\b/iu,
+  /(?<=[\d,;(–-] {0,2})(?:mesa|table):? \p{L}[\p{L} ]*/iu,
+  /(?<=^\p{Lu}.{0,200} )(?:mesa|table):? \p{L}[\p{L} ]*/u,
+];
 const PICTURES = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D|[✓✗✘]/gu;
 const TRAILING_COUNT =
   /[ ,](?:x ?\d{1,2}|\d{1,2} ?x|\d{1,3} (?:pessoas?|personas?|people|pax|adultos?|adults?|convites?|lugares|pases?|boletos?|senhas?)(?: (?:e|y|and) \d+ \p{L}+)?|party of \d+)$/iu;
@@ -81,17 +89,28 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   // "+2 51 99999-0000" is two companions and a phone. A long dash parts them, since a phone may hold a hyphen.
   rest = rest.replace(/\+([2-68]|1(?= \(?\d\d\)? )) (?=[(\d])/, '+$1 – ');
   remarks.phone = take(PHONE)?.replace(/^[^+(\d]+|^\((?!\d+\))/, '');
-  remarks.table = take(TABLE)?.replace(/\D+/, '');
+  const table = [TABLE, ...NAMED_TABLES].find((pattern) => pattern.test(rest));
+  remarks.table = table && take(table)?.replace(/^\p{L}{4,5}[ :#]*/u, '').trim();
+  const seats = /\+ ?(\d{3,})/.exec(rest);
+  if (seats && Number(seats[1]) > limits.companionsPerGuest) {
+    remarks.notes.push((remarks.badCount = seats[0]));
+    rest = rest.replace(seats[0], ' ');
+  }
   rest = rest.replace(/\([ -]*(?:\([ -]*)?\)/g, ' ');
   rest = rest.replace(/[([]([^()[\]]*)[)\]]/g, (whole, inside: string) => {
     if (/^(?:\+|&|(?:e|y|and|com|con|with) )/i.test(inside)) return ` ${inside} `;
     return readRemark(inside.replace(/^[ ,-]+|[ ,-]+$/g, ''), remarks) ? ' ' : whole;
   });
 
-  const [names = '', ...comments] = rest
+  const parts = rest
     .split(/ [-–—|=](?= |$)|[–—:]|-(?= ?\d+$)/)
     .map((part) => part.replace(/^[ ,;]+|(?<![ ,;])[ ,;]+$/g, ''))
     .filter(Boolean);
+  // A firm may come before its people: "Campo Alto - Mauro Lemos".
+  const [first = '', second = ''] = parts;
+  const isKnown = (word: string): boolean => startsWithGivenName(word) || startsWithSurname(word);
+  const swap = /^\p{Lu}\S+ \p{Lu}/u.test(second) && startsWithGivenName(second) && !first.split(' ', 6).some(isKnown);
+  const [names = '', ...comments] = swap ? [second, first, ...parts.slice(2)] : parts;
   const more: string[] = [];
   for (const comment of comments) {
     if (/^(?:\+|&|(?:e|y|and) )/.test(comment)) more.push(comment);

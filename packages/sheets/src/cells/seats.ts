@@ -5,7 +5,7 @@ import {
   MANY_SEATS,
   NAME_TO_COME,
   ONE_SEAT,
-  TITLE,
+  isTitle,
 } from '../words/people-words';
 import { wordsOf } from '../words/words';
 import { readCount, readNumber } from './counts';
@@ -40,7 +40,14 @@ export function seatsIn(text: string): Mention[] | undefined {
 export function withoutRelation(text: string): string {
   const [, relation = '', name] = /^((?:\p{Ll}+ )?\p{L}+):? (\p{Lu}.*)$/u.exec(text) ?? [];
   const words = wordsOf(relation);
-  return name && ONE_SEAT.test(words) && !TITLE.test(words) && words !== 'padre' && !ALSO_A_NAME.test(relation)
+  return name && ONE_SEAT.test(words) && !isTitle(words) && words !== 'padre' && !ALSO_A_NAME.test(relation)
     ? name
     : text;
+}
+
+/** Whom "Guest of Tess Alder", "Tess's plus one" or "Acompanhante da Lia" comes with. */
+export function hostIn(name: string): string | undefined {
+  if (name.length > 120 || !/guest|plus|comp|date/i.test(name)) return undefined;
+  const before = /^(?:guest|plus[ -]one|companion|acompanhante|acomp\.?|acompa[nñ]ante) (?:of |d[aeo] )?(.+)/i;
+  return (before.exec(name) ?? /^(.+?)(?:['’]s?)? (?:guest|plus[ -]one|date)(?: \d)?$/i.exec(name))?.[1];
 }

@@ -1,4 +1,4 @@
-import { limits, type ReadingFailure } from '@guestlist/domain';
+import { limits, type ReadingFailure, type Separator } from '@guestlist/domain';
 
 export interface Merge {
   top: number;
@@ -13,8 +13,25 @@ export interface Grid {
   hidden: boolean;
   rows: string[][];
   merges: Merge[];
-  /** From a text file, where an export guards cells with an apostrophe. */
-  plainText: boolean;
+  formatting: Formatting;
+  /** Only for a text file. */
+  separator?: Separator;
+}
+
+/** By row number, from 1. A look has the columns of the cells that show it. */
+export interface Formatting {
+  hidden: Set<number>;
+  bold: Map<number, Set<number>>;
+  struck: Map<number, Set<number>>;
+}
+
+export function noFormatting(): Formatting {
+  return { hidden: new Set(), bold: new Map(), struck: new Map() };
+}
+
+export function columnLetter(index: number): string {
+  const letter = String.fromCharCode(65 + (index % 26));
+  return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
 }
 
 /** Unwinds a reading. `readGuestList` returns it as a result. */

@@ -1,16 +1,29 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { limits } from '@guestlist/domain';
+import { limits, type Separator } from '@guestlist/domain';
 import { checkSize, Unreadable, type Grid } from './grid';
 import { splitText } from './read-text';
 import { readOtherWorkbook, readZippedWorkbook } from './read-workbook';
 
+/** A file's sheets. Text is cut at the given separator, or else at the one that fits it best. */
+export type OpenedFile = (separator?: Separator) => Grid[];
+
 /** Opens a file by what its bytes are, since lists often come with the wrong extension. */
-export async function readGrids(bytes: Uint8Array): Promise<Grid[]> {
+export async function openFile(bytes: Uint8Array): Promise<OpenedFile> {
   if (bytes.length > limits.uploadBytes) {
     throw new Unreadable({ code: 'file_too_large', limit: limits.uploadBytes / 2 ** 20 });
   }
-  const grids = await open(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  const content = await open(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  let last: { separator?: Separator; grids: Grid[] } | undefined;
+  return (separator) => {
+    if (!last || last.separator !== separator) {
+      last = { separator, grids: checked(typeof content === 'string' ? [splitText(content, separator)] : content) };
+    }
+    return last.grids;
+  };
+}
+
+function checked(grids: Grid[]): Grid[] {
   const filled = grids.flatMap(({ rows }) => rows.filter((row) => row.length > 0));
   if (filled.length === 0) throw new Unreadable({ code: 'empty_file' });
   // The header is not counted, so that the export of a full event can be imported.
@@ -18,10 +31,10 @@ export async function readGrids(bytes: Uint8Array): Promise<Grid[]> {
     filled.length - 1,
     filled.reduce((widest, row) => Math.max(widest, row.length), 0),
   );
-  return grids;
+  return grids.filter(({ rows }) => rows.some((row) => row.length > 0));
 }
 
-async function open(file: Buffer): Promise<Grid[]> {
+async function open(file: Buffer): Promise<Grid[] | string> {
   const start = file.toString('latin1', 0, 16);
   if (start.trimStart().startsWith('%PDF')) throw new Unreadable({ code: 'pdf_file' });
   if (start.startsWith('PK\x03\x04')) return namingFaults(() => readZippedWorkbook(file));
@@ -37,7 +50,7 @@ async function open(file: Buffer): Promise<Grid[]> {
   if (isBinary(head) || /^(?:<(?:[?!]|html|svg)|\{\s*["\\]|\[\s*\{|BEGIN:VCARD)/i.test(head)) {
     throw new Unreadable({ code: 'not_a_spreadsheet' });
   }
-  return [{ name: '', hidden: false, rows: splitText(text), merges: [], plainText: true }];
+  return text;
 }
 
 function isBinary(head: string): boolean {

@@ -1,9 +1,11 @@
+import { separators, type Separator } from '@guestlist/domain';
 import Papa from 'papaparse';
+import { SUFFIX } from '../cells/couples';
 import { hasBullet, withoutChatStamps } from '../cells/remarks';
-import { findHeaderRow, scoreHeader } from '../rows/find-header';
+import { headerCandidates, scoreHeader } from '../propose/headers/header-row';
 import { isNameLike } from '../words/people-words';
-import { shareOf } from '../words/words';
-import { checkSize, rowText } from './grid';
+import { shareOf, wordsOf } from '../words/words';
+import { checkSize, noFormatting, rowText, type Grid } from './grid';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 100_000;
@@ -11,13 +13,23 @@ const SAMPLE_LENGTH = 100_000;
 const MAX_LINES = 2 ** 20 + 1;
 
 /** The cells of a delimited file, or one cell a line for a list that someone typed. */
-export function splitText(source: string): string[][] {
+export function splitText(source: string, chosen?: Separator): Grid {
   checkLineCount(source);
   const declared = /^"?sep=(.)"?[,;\t]*\r?\n?/i.exec(source);
   // Excel does not show the sep= line, so it is not counted as a row.
   const text = withoutChatStamps(source.slice(declared?.[0].length));
-  const delimiter = declared?.[1] ?? chooseDelimiter(text.slice(0, SAMPLE_LENGTH));
-  if (delimiter) return parse(text, delimiter);
+  const delimiter = chosen ?? declared?.[1] ?? chooseDelimiter(text.slice(0, SAMPLE_LENGTH)) ?? 'none';
+  const rows = delimiter === 'none' ? typedLines(text) : parse(text, delimiter);
+  const formatting = noFormatting();
+  // A chat strikes a name through with tildes.
+  rows.forEach(([first = ''], index) => {
+    if (/^[^\p{L}~]{0,8}~[^~]+~/u.test(first)) formatting.struck.set(index + 1, new Set([0]));
+  });
+  const separator = separators.find((each) => each === delimiter) ?? 'none';
+  return { name: '', hidden: false, rows, merges: [], formatting, separator };
+}
+
+function typedLines(text: string): string[][] {
   const lines = text.split(/\r\n|[\r\n]/).map((line) => unquoted(line.trim()));
   const filled = lines.filter(Boolean);
   const names = filled.length === 1 ? (filled[0]?.split(/[,;]/) ?? []) : [];
@@ -47,12 +59,27 @@ function parse(text: string, delimiter: string): string[][] {
     found[0] === '"' ? found : '\n',
   );
   const { data, errors } = Papa.parse<string[]>(even, { delimiter, newline: '\n' });
+  const width = data.find((cells) => cells.length > 1)?.length ?? 1;
+  if (delimiter === ',') for (const cells of data) if (cells.length > width) rejoinSuffix(cells);
   if (!errors.some(({ type }) => type === 'Quotes')) return data.map(rowText);
-  // A stray quote would swallow the rows below it, so each line is read by itself.
-  return text.split(/\r\n|[\r\n]/).map((line) => {
+  // A stray quote may swallow the rows below it. Reading each line by itself then gives more whole rows.
+  const lines = text.split(/\r\n|[\r\n]/).map((line) => {
     const row = Papa.parse<string[]>(line, { delimiter });
-    return rowText(row.errors.length > 0 ? line.split(delimiter) : (row.data[0] ?? []));
+    return row.errors.some(({ code }) => code === 'MissingQuotes') ? line.split(delimiter) : (row.data[0] ?? []);
   });
+  // A program that does not double the quotes inside a cell still ends the cell with a quote and a separator.
+  const mark = delimiter === '\t' ? delimiter : `\\${delimiter}`;
+  const cell = new RegExp(`(?<=^|[${mark}\\n])"((?:[^"]|"(?!${mark}|\\n"|\\n?$)){0,5000})"`, 'g');
+  const doubled = even.replace(cell, (_, inside: string) => `"${inside.replaceAll('"', '""')}"`);
+  const mended = Papa.parse<string[]>(doubled, { delimiter, newline: '\n' }).data;
+  const whole = (rows: string[][]): number => rows.filter((cells) => cells.length === width).length;
+  return (whole(mended) >= whole(lines) ? mended : lines).map(rowText);
+}
+
+/** "Victor Jessop, Jr." without quotes would push the rest of its row one column along. */
+function rejoinSuffix(cells: string[]): void {
+  const at = cells.findIndex((cell) => cell.startsWith(' ') && SUFFIX.test(wordsOf(cell)));
+  if (at > 0) cells.splice(at - 1, 2, `${cells[at - 1]},${cells[at]}`);
 }
 
 /** Papaparse's own guess is thrown by title rows, and by the commas between names in a typed list. */
@@ -65,18 +92,23 @@ function chooseDelimiter(sample: string): string | undefined {
   return best?.delimiter;
 }
 
+/** Above 0 where the mark cuts the lines into a table. */
 function scoreDelimiter(sample: string, delimiter: string): number {
   const raw = Papa.parse<string[]>(sample, { delimiter, preview: 200, skipEmptyLines: true }).data;
   const rows = raw.map(rowText);
-  const top = findHeaderRow(rows) ?? -1;
+  const top = (headerCandidates(rows)[0]?.row ?? 0) - 1;
   const headerWidth = rows[top]?.filter(Boolean).length ?? 0;
   const split = shareOf(raw, (cells) => cells.length > 1);
   // A row of guests cut at the wrong mark can pass for a header, but the rows around it are then not cut at all.
   const isHeader = (raw[top]?.length ?? 0) > 1 && (split >= 0.5 || scoreHeader(rows[top] ?? []).namesGuests);
   if (isHeader) return 1 + headerWidth * split;
-  if (delimiter === '\t') return split >= 0.3 ? 1 : 0;
+  // Marks that only trail the lines are worth less than those with something after them.
+  const worth = (split + shareOf(rows, (cells) => cells.length > 1)) / 2;
+  if (delimiter === '\t') return split >= 0.3 ? 0.3 + worth : 0;
   if (split < 0.6 || shareOf(raw, ([first = '']) => hasBullet(first)) > 0.5) return 0;
   // People put a space after a comma, and programs do not.
-  const typed = raw.every((cells) => cells.slice(1).every((cell) => cell.startsWith(' ') && isTypedName(cell)));
-  return typed && delimiter !== '|' ? 0 : split;
+  const typed = raw.every(
+    ([first = '', ...others]) => /\p{L}/u.test(first) && others.every((cell) => cell.startsWith(' ') && isTypedName(cell)),
+  );
+  return typed && delimiter !== '|' ? 0 : worth;
 }

@@ -1,13 +1,13 @@
 import { utils, write, type BookType } from '@e965/xlsx';
-import type { Reading, ReadingChoices, ReadPerson } from '@guestlist/domain';
+import type { Correction, Reading, ReadPerson } from '@guestlist/domain';
 import { readGuestList } from '../read-guest-list';
 
 // Shared by the tests in this folder, whose lists are made up and model-labelled.
 
 /** Reads bytes, or text from which the indentation of the test is removed. */
-export async function read(list: string | Uint8Array, country = 'BR', choices?: ReadingChoices): Promise<Reading> {
+export async function read(list: string | Uint8Array, country = 'BR', ...corrections: Correction[]): Promise<Reading> {
   const bytes = typeof list === 'string' ? Buffer.from(list.replace(/^\n/, '').replace(/^ +/gm, '')) : list;
-  const result = await readGuestList(bytes, { country, choices });
+  const result = await readGuestList(bytes, { country, choices: { corrections } });
   if (!result.ok) throw new Error(result.failure.code);
   return result.reading;
 }

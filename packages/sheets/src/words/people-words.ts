@@ -33,9 +33,20 @@ export const SEAT_ROW = exactly(
   'filh[ao](?: \\d)?, hij[ao](?: \\d)?, child(?: \\d)?, crianca(?: \\d)?, bebe, baby',
 );
 
-export const TITLE = exactly(`sr, sra, srta, srs, sres, senhor, senhora, senor, senora, dr, dra, drs, prof, profa, mr,
-  mrs, ms, miss, mx, sir, dame, lord, lady, cllr, rev, pr, pra, pastor, pastora, don, dona, seu, lic, ing, ti[ao], vov?[ao], vo, uncle, aunt, grandma,
+const TITLE = exactly(`sr, sra, srta, srs, sres, senhor, senhora, senor, senora, dr, dra, drs, prof, profa, mr,
+  mrs, ms, miss, mx, sir, dame, lord, lady, cllr, rev, pr, pra, pastor, pastora, don, dona, seu, lic, ing, ti[ao], vov?[ao], vo, uncle, aunt(?:ie|y)?, grandma,
   grandpa, abuel[ao], prim[ao], dind[ao], padrinho, madrinha`);
+
+/** One of the usual titles, in the singular or the plural, or any short form with a full stop: "Hon.", "Presb.". */
+export function isTitle(word: string): boolean {
+  const plain = wordsOf(word);
+  return TITLE.test(plain) || (plain.length > 6 && TITLE.test(plain.replace(/e?s$/, ''))) || /^\p{L}{2,6}\.$/u.test(word);
+}
+
+/** Starts with a title or a common first name. */
+export function startsLikeAPerson(text: string): boolean {
+  return startsWithGivenName(text) || TITLE.test(wordsOf(text).split(' ', 1)[0] ?? '');
+}
 
 const SIDE_WORDS = `noiv[ao]s?, novi[ao]s?, brides?, grooms?, casal, couple, ambos, both, mutual, comum, dele, dela, his,
   hers, patern[ao]s?, matern[ao]s?, paternal, maternal, pai, mae, papa, mama, mom, dad, mother, father, aniversariante,
@@ -91,17 +102,9 @@ export function isSide(text: string): boolean {
 
 /** "Família Prado", "The Alders". */
 export function isNamedFamily(text: string): boolean {
+  if (!/fam|flia|household|^\W*the /i.test(text)) return false;
   const words = wordsOf(text);
   return NAMED_FAMILY.test(words) && !/(?:[&+]|\b(?:and|e|y)) ?fam/i.test(text) && !isSide(text);
-}
-
-/** Whom "Guest of Tess Alder", "Tess's plus one" or "Acompanhante da Lia" comes with. */
-export function hostIn(name: string): string | undefined {
-  const found =
-    /^(?:guest|plus one|companion|acompanhante|acomp\.?|acompa[nñ]ante) (?:of|d[aeo]) (.+)|^(.+)['’]s (?:guest|plus one|date)$/i.exec(
-      name,
-    );
-  return found?.[1] ?? found?.[2];
 }
 
 /** Could be one or more people's names: mostly letters, and not an address or a sentence. */

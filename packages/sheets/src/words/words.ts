@@ -15,7 +15,7 @@ export const wordsOf = remembering((text): string => {
 
 /** "guestName" and "notAttending", as programs write them, with a space between the words. */
 export function splitCamelCase(text: string): string {
-  return text.slice(0, MAX_LENGTH).replace(/(\p{Ll}{2})(\p{Lu}\p{Ll}|ID)/gu, '$1 $2');
+  return text.slice(0, MAX_LENGTH).replace(/(\p{L}\p{Ll})(\p{Lu}\p{Ll}|ID)/gu, '$1 $2');
 }
 
 function either(lists: string[]): string {

@@ -1,0 +1,93 @@
+import { formatPhone, type ReadParty, type ReadPerson } from '@guestlist/domain';
+import { isNamedFamily, isNameLike } from '../words/people-words';
+import type { Entry, EntryPerson, RowReader } from './entry';
+import { addSeats, statedSize } from './party-seats';
+import { rowSummary } from './source-rows';
+
+export interface BuiltParty {
+  party: ReadParty;
+  /** With the cell and the rule that gave each. */
+  people: EntryPerson[];
+}
+
+/** The party that some rows make up, or undefined, with a warning, if they name nobody. */
+export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | undefined {
+  const [first] = entries;
+  if (!first) return undefined;
+  const { log } = reader;
+  const exported = first.partyId !== undefined;
+  const size = statedSize(entries, reader);
+  const family = reader.text(first.source, 'household');
+  const label =
+    entries.find((entry) => entry.label)?.label ??
+    (family && isNameLike(family) && !/[\d_]/.test(family) ? family : undefined);
+  const isNamed = entries.some((entry) => entry.people.length > 0);
+  const people = entries.flatMap((entry) => {
+    if (!entry.seat) return size ? entry.people.filter(({ vague }) => !vague) : entry.people;
+    if (isSeat(entry, entry === first, reader) && (isNamed || label)) return [entry.seat];
+    if (isNamed) log.warn('no_name', entry.source.number, rowSummary(entry.source.cells));
+    return [];
+  });
+
+  let guest =
+    (exported ? people.find(({ personId, name }) => name && personId === first.partyId) : undefined) ??
+    (family ? people.find(({ name }) => name === family) : undefined) ??
+    people.find(({ name }) => name);
+  if (!guest) {
+    const name = exported ? nameOfSeat(first, reader) : (label ?? (isNamed ? first.source.cells[reader.nameColumn?.index ?? -1] : undefined));
+    for (const { source } of name ? [first] : entries)
+      log.warn(name ? 'name_borrowed' : 'no_name', source.number, name || rowSummary(source.cells));
+    if (!name) return undefined;
+    guest = people[0] ?? first.seat ?? { row: first.source.number, rule: 'rows' };
+    guest.name = name;
+    if (people.length === 0) people.push(guest);
+  }
+  if (!exported) {
+    addSeats({ entries, people, guest, size }, reader);
+    inherit(people, guest, entries);
+  }
+
+  const phone = entries.find((entry) => entry.phone)?.phone;
+  const notes = entries.flatMap((entry) =>
+    entry.phone && entry.phone !== phone
+      ? [...entry.notes, [entry.people[0]?.name ?? [], formatPhone(entry.phone, reader.settings.country)].flat().join(': ')]
+      : entry.notes,
+  );
+  const party = Object.assign(plain(guest), {
+    sheet: log.sheet,
+    name: guest.name ?? '',
+    partyId: first.partyId,
+    phone,
+    label,
+    group: entries.find((entry) => entry.group)?.group,
+    vip: entries.find((entry) => entry.vip)?.vip,
+    notes: notes.length > 0 ? [...new Set(notes)].join('\n') : undefined,
+    companions: people.filter((person) => person !== guest).map(plain),
+  });
+  return { party, people };
+}
+
+/** A nameless row with its party's key is a seat in it, unless it is the family's own row above its members. */
+function isSeat({ source, size }: Entry, isFirst: boolean, { table }: RowReader): boolean {
+  const { by, column = -1 } = table.parties;
+  const key = source.cells[column];
+  if (source.role === 'companion') return true;
+  if (!key || (by !== 'key' && by !== 'run' && by !== 'follower')) return false;
+  return !isFirst || (!size && !isNamedFamily(key) && /\d/.test(key));
+}
+
+/** For an export that was filtered down to a party's unnamed seats. */
+function nameOfSeat({ source }: Entry, reader: RowReader): string {
+  const host = source.cells[reader.columns('companionOf')[0]?.index ?? -1];
+  return host ? `${host} +1` : '?';
+}
+
+/** Companions sit with the guest unless their row says otherwise. */
+function inherit(people: EntryPerson[], guest: EntryPerson, entries: Entry[]): void {
+  for (const person of people) person.table ??= guest.table;
+  for (const entry of entries) if (entry.dependent) for (const person of entry.people) person.rsvp ??= guest.rsvp;
+}
+
+function plain({ row, personId, name, table, rsvp, band, charge, authorisedBy, values }: EntryPerson): ReadPerson {
+  return { row, personId, name, table, rsvp, band, charge, authorisedBy, values };
+}

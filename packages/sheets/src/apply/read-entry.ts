@@ -1,0 +1,59 @@
+import { isMobile, tableLabel, type ColumnLayout } from '@guestlist/domain';
+import { readYesNo } from '../cells/answers';
+import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
+import { keepInNotes, newEntry, type Entry, type RowReader } from './entry';
+import { readPersonCells } from './person-cells';
+import { readPeople } from './read-people';
+import type { SourceRow } from './source-rows';
+
+/** Everything that one row says. */
+export function readEntry(row: SourceRow, reader: RowReader): Entry {
+  const entry = newEntry(row);
+  const remarks = readPeople(entry, reader);
+  for (const { column, text } of reader.settings.headsOnly ? [] : reader.cells(row, 'notes')) {
+    keepInNotes(entry, reader.columns('notes').length > 1 ? column : undefined, text);
+  }
+  if (remarks) entry.notes.push(...remarks.notes);
+  readPhones(entry, reader, remarks?.phone);
+  entry.label = reader.only(entry, 'label') ?? remarks?.family ?? row.section?.family;
+  entry.group = reader.only(entry, 'group') ?? remarks?.group ?? row.section?.group;
+  for (const { column, text } of reader.cells(row, 'vip')) {
+    const answer = readYesNo(text);
+    if (answer !== false) entry.vip = true;
+    if (answer === undefined && !/^vip$/i.test(text)) keepInNotes(entry, column, text);
+  }
+
+  const table = remarks?.table ?? row.section?.table;
+  const rsvp = remarks?.rsvp ?? row.section?.rsvp;
+  if (entry.people.length === 0) entry.seat = { row: row.number, rule: 'rows' };
+  const people = entry.seat ? [entry.seat] : entry.people;
+  for (const person of people) {
+    person.table = table && tableLabel(table);
+    person.rsvp = rsvp === 'none' ? undefined : rsvp;
+  }
+  readPersonCells(entry, people, reader);
+  return entry;
+}
+
+export function readPhones(entry: Entry, reader: RowReader, besideName?: string): void {
+  const row = entry.source;
+  const { country, ninthDigit, headsOnly } = reader.settings;
+  if (headsOnly) return;
+  const cells: { column?: ColumnLayout; text: string }[] = [...reader.cells(row, 'phone')];
+  if (besideName) cells.push({ text: besideName });
+  if (cells.length === 0) return;
+  const context = { country, countryCode: reader.only(entry, 'countryCode'), areaCode: reader.only(entry, 'areaCode') };
+  const readings = cells.map(({ column, text }) => {
+    const { phone: sure, leftOver } = readPhone(text, context);
+    const phone = sure ?? (ninthDigit ? guessOldMobile(text, context) : undefined);
+    if (!phone) reader.log.warn(isRoundedNumber(text) ? 'phone_ruined' : 'bad_phone', row.number, text, column);
+    else if (!sure) reader.log.warn('ninth_digit_added', row.number, text, column);
+    return { column, text, phone, leftOver };
+  });
+  const phones = readings.flatMap(({ phone }) => phone ?? []);
+  // Invitations go by WhatsApp, so a mobile is worth more than a landline.
+  entry.phone = (phones.length > 1 ? phones.find(isMobile) : undefined) ?? phones[0];
+  for (const { column, text, phone, leftOver } of readings) {
+    if (leftOver || phone !== entry.phone) keepInNotes(entry, column, text);
+  }
+}

@@ -1,0 +1,121 @@
+import { answerMeanings, type Correction, type QuestionOption, type ReadingQuestion, type ReadParty } from '@guestlist/domain';
+import type { Applied } from '../apply/apply-layout';
+import { shorten } from '../apply/fit-limits';
+import { SHOWN_LENGTH } from '../apply/sheet-log';
+import { Unreadable } from '../files/grid';
+import type { Decision } from '../propose/decider';
+import { proposeLayout, type Proposal } from '../propose/propose-layout';
+
+/** A rival within this many points of the chosen option is asked about, if it would give another list. */
+const CLOSE = 1.5;
+/** The same, where it would leave the head count as it is. */
+const CLOSE_WITH_SAME_COUNT = 1;
+const MOST_QUESTIONS = 3;
+const MOST_RIVALS = 2;
+const MOST_WEIGHED = 8;
+
+type Doubt = Decision & { sheet: string };
+
+/** The close calls that would change the list, the weightiest first. */
+export function askQuestions(proposal: Proposal, applied: Applied, corrections: Correction[]): ReadingQuestion[] {
+  const proposers = proposal.sheets.map(({ proposer }) => proposer);
+  const partiesWith = (correction: Correction): ReadParty[] | undefined => {
+    if (correction.kind === 'ninthDigit') return applied.parties;
+    try {
+      const { sheets } = proposeLayout(proposers, [...corrections, correction]);
+      return sheets.flatMap(({ proposer, draft }) => (draft.layout.used ? proposer.tryOut(draft).parties : []));
+    } catch (error) {
+      if (error instanceof Unreadable) return undefined;
+      throw error;
+    }
+  };
+  const doubts = [...proposal.sheets.flatMap(({ draft }) => draft.decisions.map((decision) => ({ ...decision, sheet: draft.layout.name }))), ...doubtsOfCells(applied, corrections)]
+    .map((doubt) => ({ ...doubt, rivals: doubt.rivals.filter(({ score }) => score > -CLOSE).sort((a, b) => b.score - a.score).slice(0, MOST_RIVALS) }))
+    .filter(({ rivals }) => rivals.length > 0);
+
+  const weighed: { question: ReadingQuestion; weight: number }[] = [];
+  for (const { topic, chosen, rivals, sheet } of doubts) {
+    if (weighed.length === MOST_WEIGHED) break;
+    const present = optionOf(chosen, applied.parties);
+    const others = rivals.flatMap(({ correction, score }) => {
+      const parties = partiesWith(correction);
+      if (!parties?.length) return [];
+      const option = optionOf(correction, parties);
+      if (option.people === present.people && score <= -CLOSE_WITH_SAME_COUNT) return [];
+      const weight = correction.kind === 'ninthDigit' ? 1 : difference(present, option) + renamed(applied.parties, parties);
+      return weight > 0 ? { option, weight } : [];
+    });
+    if (others.length === 0) continue;
+    const { code, column, value, rows = [] } = topic;
+    const question = {
+      id: [code, sheet, 'column' in chosen ? chosen.column : (rows[0] ?? weighed.length)].join(':'),
+      code,
+      sheet,
+      column: column && shorten(column, SHOWN_LENGTH),
+      value: value && shorten(value, SHOWN_LENGTH),
+      rows,
+      answer: true,
+      options: [present, ...others.map(({ option }) => option)].map((option) =>
+ code === 'name_column' || code === 'parties' ? { ...option, column: headerOf(option.corrections[0], applied) } : option),
+    };
+    weighed.push({ question, weight: Math.max(...others.map(({ weight }) => weight)) });
+  }
+  return weighed.sort((a, b) => b.weight - a.weight).slice(0, MOST_QUESTIONS).map(({ question }) => question);
+}
+
+function headerOf(said: Correction | undefined, { sheets }: Applied): string | undefined {
+  if (said?.kind !== 'column' && said?.kind !== 'parties') return undefined;
+  const index = said.kind === 'column' ? said.column : said.rule.column;
+  const tables = sheets.find(({ layout }) => layout.name === said.sheet)?.layout.tables ?? [];
+  const header = tables.flatMap(({ columns }) => columns).find((column) => column.index === index)?.header;
+  return header && shorten(header, SHOWN_LENGTH);
+}
+
+function optionOf(correction: Correction, parties: ReadParty[]): QuestionOption {
+  const option = { corrections: [correction], people: 0, parties: parties.length, confirmed: 0, declined: 0, seated: 0 };
+  for (const party of parties) {
+    for (const { rsvp, table } of [party, ...party.companions]) {
+      option.people += 1;
+      if (table) option.seated += 1;
+      if (rsvp === 'confirmed' || rsvp === 'declined') option[rsvp] += 1;
+    }
+  }
+  return option;
+}
+
+/** A person more or less matters most. */
+function difference(one: QuestionOption, other: QuestionOption): number {
+  const apart = (key: Exclude<keyof QuestionOption, 'corrections' | 'column'>): number => Math.abs(one[key] - other[key]);
+  return 100 * apart('people') + apart('parties') + apart('confirmed') + apart('declined') + apart('seated');
+}
+
+/** How many parties have another guest or table. */
+function renamed(parties: ReadParty[], others: ReadParty[]): number {
+  return parties.filter(({ name, table }, place) => name.slice(0, 40) !== others[place]?.name.slice(0, 40) || table?.slice(0, 20) !== others[place]?.table?.slice(0, 20)).length;
+}
+
+/** What only reading the cells brings up: one name or two, an answer that is not understood, and old mobiles. */
+function doubtsOfCells({ sheets, wordings }: Applied, corrections: Correction[]): Doubt[] {
+  const doubts: Doubt[] = [];
+  const add = (sheet: string, topic: Doubt['topic'], chosen: Correction, ...rivals: Correction[]): unknown =>
+    doubts.push({ sheet, topic, chosen, rivals: rivals.map((correction) => ({ correction, score: 0 })) });
+  for (const { log } of sheets) {
+    for (const split of [true, false]) {
+      const cells = log.doubtfulNames.filter((cell) => cell.split === split);
+      const { sheet } = log;
+      const rows = cells.map(({ row }) => row);
+      const said = { kind: 'names', sheet, rows, split } as const;
+      if (cells.length > 0) add(sheet, { code: 'one_or_two', value: cells[0]?.text, rows }, said, { ...said, split: !split });
+    }
+  }
+  const first = sheets.find(({ layout }) => layout.used)?.layout.name ?? '';
+  for (const { wording } of wordings.filter(({ known }) => !known).slice(0, MOST_QUESTIONS)) {
+    const rivals = answerMeanings.filter((meaning) => meaning !== 'none').map((meaning) => ({ kind: 'answer' as const, wording, meaning }));
+    add(first, { code: 'answer', value: wording }, { kind: 'answer', wording, meaning: 'none' }, ...rivals);
+  }
+  const guessed = sheets.flatMap(({ log }) => log.warnings).find(({ code }) => code === 'ninth_digit_added');
+  if (guessed && !corrections.some(({ kind }) => kind === 'ninthDigit')) {
+    add(guessed.sheet, { code: 'ninth_digit', value: guessed.value }, { kind: 'ninthDigit', add: true }, { kind: 'ninthDigit', add: false });
+  }
+  return doubts;
+}

@@ -1,0 +1,57 @@
+import { fold, type ReadingWarning, type ReadingWarningCode, type ReadParty } from '@guestlist/domain';
+import type { Applied } from '../apply/apply-layout';
+import { shorten } from '../apply/fit-limits';
+import { SHOWN_LENGTH } from '../apply/sheet-log';
+import { rowSummary } from '../apply/source-rows';
+import { looksLikePeople } from '../propose/columns/name-column';
+import type { Proposal } from '../propose/propose-layout';
+import type { Draft } from '../propose/sheet-proposer';
+
+/** With one of these the head count may be wrong, and no question would settle it. */
+const UNSETTLING = new Set<ReadingWarningCode>(['total_differs', 'size_unknown', 'bad_count', 'names_doubtful']);
+/** More rows without a name than this share suggest that the names are somewhere else. */
+const FEW_NAMELESS = 0.1;
+
+export function warningsOf({ sheets }: Proposal, applied: Applied): ReadingWarning[] {
+  const ofSheets = applied.sheets.flatMap(({ grid, layout, log }, place): ReadingWarning[] => {
+    const draft = sheets[place]?.draft;
+    if (!draft) return [];
+    if (layout.used) return [...guesses(draft), ...log.warnings].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
+    // A sheet that the producer left out was not decided here.
+    return draft.decisions.length > 0 ? [{ code: grid.hidden ? 'sheet_hidden' : 'sheet_skipped', sheet: grid.name }] : [];
+  });
+  return [...ofSheets, ...repeatedNames(applied.parties)];
+}
+
+/** Whether the reading explains the file well enough to be trusted without a look. */
+export function explainsTheFile({ people }: Applied, warnings: ReadingWarning[]): boolean {
+  const nameless = warnings.filter(({ code, value = '' }) => code === 'no_name' && /\p{L}{3}/u.test(value));
+  return people > 0 && nameless.length <= people * FEW_NAMELESS && !warnings.some(({ code }) => UNSETTLING.has(code));
+}
+
+function guesses({ layout: { name: sheet, headerRow }, surveys, decisions }: Draft): ReadingWarning[] {
+  const asked = new Set(decisions.flatMap(({ topic }) => (topic.code === 'rows_are_guests' ? (topic.rows ?? []) : [])));
+  return surveys.flatMap(({ name, columns, sorted }) => {
+    const warnings = sorted.oddGuests
+      .filter(({ number }) => asked.has(number))
+      .map(({ number, cells }): ReadingWarning => ({ code: 'maybe_heading', sheet, row: number, value: shorten(rowSummary(cells), SHOWN_LENGTH) }));
+    if (headerRow === 0 && columns.length > 1) warnings.push({ code: 'no_header', sheet });
+    const isCalledName = name?.clue.kind === 'name' || name?.clue.kind === 'firstName';
+    if (name?.values.length && (looksLikePeople(name) < (isCalledName ? 0 : 1) || name.clue.kind === 'field')) {
+      warnings.push({ code: 'names_doubtful', sheet, column: shorten(name.title, SHOWN_LENGTH) });
+    }
+    return warnings;
+  });
+}
+
+/** Guests whose whole name and phone come twice. */
+function repeatedNames(parties: ReadParty[]): ReadingWarning[] {
+  const guests = new Set<string>();
+  return parties.flatMap(({ personId, name, phone, sheet, row }): ReadingWarning[] => {
+    if (personId || !name.includes(' ')) return [];
+    const key = `${fold(name)} ${phone ?? ''}`;
+    if (guests.has(key)) return [{ code: 'name_repeated', sheet, row, value: name }];
+    guests.add(key);
+    return [];
+  });
+}
