@@ -21,12 +21,16 @@ export interface ReadOptions {
 export function readList(file: OpenedFile, options: ReadOptions): { reading: Reading; marked: () => MarkedSheet[] } {
   const country = options.country.toUpperCase();
   const given = options.choices?.corrections ?? [];
-  const separatorIn = (corrections: typeof given): Reading['separator'] => corrections.findLast((each) => each.kind === 'separator')?.separator;
+  const separatorIn = (corrections: typeof given): Reading['separator'] =>
+    corrections.findLast((each) => each.kind === 'separator')?.separator;
   const recalled = recall(file(separatorIn(given)), options.remembered ?? []);
   const corrections = [...recalled, ...given];
   const grids = file(separatorIn(corrections));
 
-  const proposal = proposeLayout(grids.map((grid) => new SheetProposer(grid, country)), corrections);
+  const proposal = proposeLayout(
+    grids.map((grid) => new SheetProposer(grid, country)),
+    corrections,
+  );
   const applied = applyLayout(grids, proposal.layout, country);
   const warnings = warningsOf(proposal, applied);
   const questions = askQuestions(proposal, applied, corrections);

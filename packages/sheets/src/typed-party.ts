@@ -34,7 +34,9 @@ export function readTypedParty(line: string, country: string): TypedParty {
   }
   const phone = remarks?.phone && readPhone(remarks.phone, { country }).phone;
   const badPhone = phone ? undefined : remarks?.phone;
-  const asides = people.flatMap(({ name, aside }, place) => (aside ? (place > 0 && name ? `${name}: ${aside}` : aside) : []));
+  const asides = people.flatMap(({ name, aside }, place) =>
+    aside ? (place > 0 && name ? `${name}: ${aside}` : aside) : [],
+  );
   const isName = /^[^+\d]*\p{L}/u.test(guest?.name ?? '') && !/^(?:mesa|table) \d/i.test(guest?.name ?? '');
   return {
     name: (isName && guest?.name) || '',

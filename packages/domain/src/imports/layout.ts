@@ -32,6 +32,7 @@ export const columnMeanings = [
   'isChild',
   'charge',
   'vip',
+  'waiting',
   'notes',
   'authorisedBy',
   'partyId',

@@ -155,7 +155,9 @@ export type Reading = v.InferOutput<typeof readingSchema>;
 export const readingChoicesSchema = v.object({
   corrections: v.optional(correctionsSchema),
   sheets: v.optional(v.array(v.string())),
-  columns: v.optional(v.array(v.object({ sheet: v.string(), ...v.pick(columnLayoutSchema, ['index', 'meaning']).entries }))),
+  columns: v.optional(
+    v.array(v.object({ sheet: v.string(), ...v.pick(columnLayoutSchema, ['index', 'meaning']).entries })),
+  ),
   answers: v.optional(v.record(v.string(), v.boolean())),
 });
 export type ReadingChoices = v.InferOutput<typeof readingChoicesSchema>;

@@ -1,4 +1,6 @@
-import type { AccountLine, Correction,
+import type {
+  AccountLine,
+  Correction,
   Language,
   QuestionOption,
   ReadingFailure,
@@ -94,6 +96,7 @@ export const sheetTexts = defineTexts(
       isChild: 'A mark means a child',
       charge: 'Charge',
       vip: 'VIP',
+      waiting: 'On the waiting list',
       notes: 'Notes',
       authorisedBy: 'Authorised by',
       partyId: 'Party ID',
@@ -268,6 +271,7 @@ export const sheetTexts = defineTexts(
       isChild: 'Marcado quer dizer criança',
       charge: 'Cobrança',
       vip: 'VIP',
+      waiting: 'Na lista de espera',
       notes: 'Observações',
       authorisedBy: 'Autorizado por',
       partyId: 'ID do convite',

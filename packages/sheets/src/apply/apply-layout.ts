@@ -25,13 +25,18 @@ export function applyLayout(grids: Grid[], { sheets: layouts, answers, ninthDigi
   const sheets = layouts.flatMap((layout): ResultSheet[] => {
     const grid = grids.find(({ name }) => name === layout.name);
     if (!grid) return [];
-    const applied = layout.used ? applySheet(grid, layout, { country, wordings, ninthDigit }) : { parties: [], log: new SheetLog(grid.name) };
+    const applied = layout.used
+      ? applySheet(grid, layout, { country, wordings, ninthDigit })
+      : { parties: [], log: new SheetLog(grid.name) };
     return [{ grid, layout, ...applied }];
   });
   const parties = sheets.flatMap((sheet) => sheet.parties);
   const people = headCount(parties);
   checkHeadCount(people);
   const used = layouts.filter((layout) => layout.used);
-  const fields = gatherFields(used.map(({ name, tables }) => ({ name, columns: tables.flatMap(({ columns }) => columns) })), parties);
+  const fields = gatherFields(
+    used.map(({ name, tables }) => ({ name, columns: tables.flatMap(({ columns }) => columns) })),
+    parties,
+  );
   return { people, parties, fields, wordings: wordings.list(), sheets };
 }

@@ -54,7 +54,9 @@ function readTable(rows: SourceRow[], reader: RowReader): ReadParty[] {
     countPeople(group, built?.people ?? [], built?.party.row, log);
     if (!built) return [];
     checkHeadCount((people += built.people.length));
-    return reader.settings.headsOnly && built.people.length <= limits.companionsPerGuest ? built.party : fitLimits(built.party, log);
+    return reader.settings.headsOnly && built.people.length <= limits.companionsPerGuest
+      ? built.party
+      : fitLimits(built.party, log);
   });
   for (const { row, total } of table.rows) {
     if (total !== undefined && ![people, parties.length, people - parties.length].includes(total)) {

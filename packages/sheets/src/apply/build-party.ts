@@ -34,7 +34,9 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     (family ? people.find(({ name }) => name === family) : undefined) ??
     people.find(({ name }) => name);
   if (!guest) {
-    const name = exported ? nameOfSeat(first, reader) : (label ?? (isNamed ? first.source.cells[reader.nameColumn?.index ?? -1] : undefined));
+    const name = exported
+      ? nameOfSeat(first, reader)
+      : (label ?? (isNamed ? first.source.cells[reader.nameColumn?.index ?? -1] : undefined));
     for (const { source } of name ? [first] : entries)
       log.warn(name ? 'name_borrowed' : 'no_name', source.number, name || rowSummary(source.cells));
     if (!name) return undefined;
@@ -50,7 +52,10 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   const phone = entries.find((entry) => entry.phone)?.phone;
   const notes = entries.flatMap((entry) =>
     entry.phone && entry.phone !== phone
-      ? [...entry.notes, [entry.people[0]?.name ?? [], formatPhone(entry.phone, reader.settings.country)].flat().join(': ')]
+      ? [
+          ...entry.notes,
+          [entry.people[0]?.name ?? [], formatPhone(entry.phone, reader.settings.country)].flat().join(': '),
+        ]
       : entry.notes,
   );
   const party = Object.assign(plain(guest), {
@@ -61,6 +66,7 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     label,
     group: entries.find((entry) => entry.group)?.group,
     vip: entries.find((entry) => entry.vip)?.vip,
+    waiting: entries.find((entry) => entry.waiting)?.waiting,
     notes: notes.length > 0 ? [...new Set(notes)].join('\n') : undefined,
     companions: people.filter((person) => person !== guest).map(plain),
   });

@@ -9,7 +9,12 @@ import { MAX_HEAD_COUNT, type ExtraSeats } from './head-count';
 const MEANINGS = ['companions', 'childNames', 'companionCount'] as const;
 
 /** Adds the people of the name's own cell, or of a column of companions. */
-export function addMentions(entry: Entry, people: Mention[], column: ColumnLayout | undefined, place: 'Cell' | 'Column'): void {
+export function addMentions(
+  entry: Entry,
+  people: Mention[],
+  column: ColumnLayout | undefined,
+  place: 'Cell' | 'Column',
+): void {
   for (const { name: bare, typed, band, vague, aside } of people) {
     // Beside Otávio, "Esposa Otávio" is his wife, and not a wife called Otávio.
     const isTheirs = typed && typed !== bare && entry.people.some((other) => isSameName(other.name, bare));
@@ -28,7 +33,8 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
   const ticked: ColumnLayout[] = [];
   for (const meaning of MEANINGS) {
     for (const { column, text } of reader.cells(row, meaning)) {
-      const cell: CompanionCell = text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(tidy(text));
+      const cell: CompanionCell =
+        text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(tidy(text));
       if (cell.doubtful) reader.log.warn('name_split', row.number, text);
       addNamed(entry, reader, column, cell.people, inNameCell);
       if (reader.table.seats === 'names') {
@@ -40,7 +46,12 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
       if (cell.unclear || (count?.people ?? 0) >= MAX_HEAD_COUNT) reader.refuse(entry, 'bad_count', column, text);
       else if (!count) continue;
       else if (meaning === 'childNames') {
-        addMentions(entry, Array.from({ length: count.people }, () => ({ band: 'child' })), column, 'Column');
+        addMentions(
+          entry,
+          Array.from({ length: count.people }, () => ({ band: 'child' })),
+          column,
+          'Column',
+        );
       } else if (meaning === 'companions' ? reader.text(row, 'adults') : column.overlaps) {
         extra.atLeast = { people: count.people + Number(count.includesGuest !== true), column };
       } else {
@@ -55,23 +66,34 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
   }
   // A yes is a seat of its own, unless the row names that companion or counts them.
   for (const column of ticked) {
-    const isNamed = entry.people.slice(1).some((other) => other.column?.person === column.person || inNameCell.includes(other));
+    const isNamed = entry.people
+      .slice(1)
+      .some((other) => other.column?.person === column.person || inNameCell.includes(other));
     const band = column.meaning === 'childNames' ? 'child' : undefined;
     if (!isNamed) addMentions(entry, [{ band }], column, 'Column');
   }
   return extra;
 }
 
-function addNamed(entry: Entry, reader: RowReader, column: ColumnLayout, found: Mention[], inNameCell: EntryPerson[]): void {
+function addNamed(
+  entry: Entry,
+  reader: RowReader,
+  column: ColumnLayout,
+  found: Mention[],
+  inNameCell: EntryPerson[],
+): void {
   if (found.length === 0) return;
   const areChildren = column.meaning === 'childNames';
-  const surnames = reader.cells(entry.source, 'companionLastName').filter((other) => (other.column.person ?? 2) === (column.person ?? 2));
+  const surnames = reader
+    .cells(entry.source, 'companionLastName')
+    .filter((other) => (other.column.person ?? 2) === (column.person ?? 2));
   const surname = tidy(surnames.map(({ text }) => text).join(' '));
-  const isGuest = (name?: string): boolean => inNameCell.some((own) => isSameName(own.name, name) || isSameName(name, own.name));
+  const isGuest = (name?: string): boolean =>
+    inNameCell.some((own) => isSameName(own.name, name) || isSameName(name, own.name));
   const people = found
     .filter(({ name }) => !column.overlaps || !isGuest(name))
     .map(({ name, band, typed, aside, vague }): Mention => ({
- typed: typed === name ? undefined : typed,
+      typed: typed === name ? undefined : typed,
       name: name && withSurname(name, surname),
       band: band ?? (areChildren ? 'child' : undefined),
       aside,

@@ -39,6 +39,7 @@ export interface Entry {
   label?: string;
   group?: string;
   vip?: true;
+  waiting?: true;
   partyId?: string;
   notes: string[];
 }

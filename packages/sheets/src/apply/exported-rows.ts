@@ -1,10 +1,10 @@
 import { idSchema, type ColumnMeaning, type Rsvp } from '@guestlist/domain';
 import * as v from 'valibot';
-import { readBand, readCharge, readYesNo } from '../cells/answers';
+import { readBand, readCharge } from '../cells/answers';
 import { unguardText } from '../export/layout';
 import type { Entry, EntryPerson, RowReader } from './entry';
 import { fieldKey } from './fields';
-import { readPhones } from './read-entry';
+import { readFlags, readPhones } from './read-entry';
 import type { SourceRow } from './source-rows';
 
 export function readId(text: string | undefined): string | undefined {
@@ -30,7 +30,6 @@ export function readExportedEntry(row: SourceRow, reader: RowReader): Entry | un
     partyId: readId(text('partyId')) ?? personId,
     label: text('label'),
     group: text('group'),
-    vip: readYesNo(text('vip') ?? '') ? true : undefined,
     notes: [text('notes') ?? []].flat(),
   };
   const parsed = <T>(meaning: ColumnMeaning, read: (cell: string) => T | undefined): T | undefined => {
@@ -45,7 +44,9 @@ export function readExportedEntry(row: SourceRow, reader: RowReader): Entry | un
     personId,
     name: text('name'),
     table: text('table'),
-    rsvp: parsed('rsvp', (cell): Rsvp | undefined => (/^(?:sent|enviado)$/i.test(cell) ? 'sent' : reader.settings.wordings.read(cell))),
+    rsvp: parsed('rsvp', (cell): Rsvp | undefined =>
+      /^(?:sent|enviado)$/i.test(cell) ? 'sent' : reader.settings.wordings.read(cell),
+    ),
     band: parsed('band', readBand),
     charge: parsed('charge', readCharge),
     authorisedBy: text('authorisedBy'),
@@ -55,6 +56,7 @@ export function readExportedEntry(row: SourceRow, reader: RowReader): Entry | un
     if (value) (person.values ??= {})[fieldKey(reader.log.sheet, column)] = value;
   }
   entry.people.push(person);
+  readFlags(entry, reader);
   readPhones(entry, reader);
   return entry;
 }

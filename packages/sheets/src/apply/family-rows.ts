@@ -31,9 +31,9 @@ export function foldFamilyRows(entries: Entry[], reader: RowReader): Entry[] {
     }
     first.phone ??= entry.phone;
     first.vip ??= entry.vip;
+    first.waiting ??= entry.waiting;
     first.notes.push(...entry.notes);
-    if (entry.size !== undefined)
-      Object.assign(first, { size: entry.size, children: entry.children });
+    if (entry.size !== undefined) Object.assign(first, { size: entry.size, children: entry.children });
     log.warn('heading_skipped', entry.source.number, rowSummary(entry.source.cells));
     log.countRow(entry.source.number, 'heading');
     return false;

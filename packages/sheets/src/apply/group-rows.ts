@@ -12,7 +12,11 @@ const OF_THE_PARTY = ['household', 'label', 'phone', 'partySize', 'adults', 'nam
 /** Gathers the entries of each party, in the order in which the parties first appear. */
 export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   const rule = reader.table.parties;
-  const keys = partyKeys(entries.map(({ source }) => source), entries.map(({ people }) => people[0]?.name ?? ''), rule);
+  const keys = partyKeys(
+    entries.map(({ source }) => source),
+    entries.map(({ people }) => people[0]?.name ?? ''),
+    rule,
+  );
   const shared = OF_THE_PARTY.flatMap((meaning) => reader.columns(meaning));
   const groups: Entry[][] = [];
   const byKey = new Map<unknown, Entry[]>();
@@ -21,9 +25,10 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   for (const [place, entry] of entries.entries()) {
     const { source, people } = entry;
     // A guest's row that was copied within an export, and typed over, is a party of its own.
-    const leads = ({ partyId, people: [first] }: Entry): boolean => partyId !== undefined && first?.personId === partyId;
+    const leads = ({ partyId, people: [first] }: Entry): boolean =>
+      partyId !== undefined && first?.personId === partyId;
     const isCopy = leads(entry) && byKey.get(entry.partyId)?.some(leads);
-    const own = isCopy ? NEW : entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keys[place];
+    const own = isCopy ? NEW : (entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keys[place]);
     const key = own ?? (source.section?.family ? source.section : undefined);
     const keyed = key === ABOVE ? previous : byKey.get(key);
     if (source.role !== 'guest') {
@@ -33,7 +38,8 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     }
     const hasNoGuest = key === undefined && entry.dependent && people.length > 0;
     const isMerged = source.merged !== undefined && shared.some(({ index }) => source.merged?.has(index));
-    let group = source.role === 'guest' ? undefined : source.role === 'companion' || isMerged || hasNoGuest ? previous : keyed;
+    let group =
+      source.role === 'guest' ? undefined : source.role === 'companion' || isMerged || hasNoGuest ? previous : keyed;
     if (group && hasNoGuest && !isMerged && !source.role) {
       reader.log.warn('joined_above', source.number, rowSummary(source.cells));
     }
@@ -53,7 +59,14 @@ function takeSeatIn(group: Entry[] | undefined, { people, partyId, source }: Ent
   if (!group || partyId || !first?.name || people.length > 2 || source.split) return false;
   const isPlusOne = second?.rule === 'seatsInCell' && !second.vague;
   const host = isPlusOne ? first.name : second ? undefined : hostIn(first.name);
-  const isListed = host !== undefined && group.slice(-20).some((entry) => entry.people.length === 1 && isSameName(entry.people[0]?.name, host) && !hostIn(entry.people[0]?.name ?? ''));
+  const isListed =
+    host !== undefined &&
+    group
+      .slice(-20)
+      .some(
+        (entry) =>
+          entry.people.length === 1 && isSameName(entry.people[0]?.name, host) && !hostIn(entry.people[0]?.name ?? ''),
+      );
   if (isListed && isPlusOne) Object.assign(second, { values: people.shift()?.values, band: second.band ?? first.band });
   return isListed;
 }

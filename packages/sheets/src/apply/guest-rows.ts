@@ -77,7 +77,9 @@ function fillDown(rows: SourceRow[], { columns, parties }: TableLayout): void {
       const above = rows[place - 1]?.cells[index];
       if (!above || row.cells[index] || !(always || row.merged?.has(index))) continue;
       if (parties.column === index) row.merged = new Set(row.merged).add(index);
-      row.cells = Array.from({ length: Math.max(row.cells.length, index + 1) }, (_, at) => (at === index ? above : (row.cells[at] ?? '')));
+      row.cells = Array.from({ length: Math.max(row.cells.length, index + 1) }, (_, at) =>
+        at === index ? above : (row.cells[at] ?? ''),
+      );
     }
   }
 }

@@ -32,7 +32,12 @@ export function readCountCells(entry: Entry, reader: RowReader): RowCounts {
 }
 
 /** Sets the row's head count from its counts and the people it names, `inNameCell` of them in the guest's own cell. */
-export function settleSize(entry: Entry, { size: stated, adults, children }: RowCounts, { count, atLeast }: ExtraSeats, inNameCell: number): void {
+export function settleSize(
+  entry: Entry,
+  { size: stated, adults, children }: RowCounts,
+  { count, atLeast }: ExtraSeats,
+  inNameCell: number,
+): void {
   entry.children = children?.people ?? stated?.children ?? 0;
   if (adults && !(stated && stated.people >= adults.people + entry.children)) {
     entry.size = { people: adults.people + entry.children + (count?.people ?? 0), column: adults.column };
@@ -76,7 +81,9 @@ function sumOf(entry: Entry, reader: RowReader, meaning: 'partySize' | 'adults' 
     if (explained || reader.table.seats === 'names') keepInNotes(entry, column, text);
     if (reader.table.seats === 'names') continue;
     const count = readCount(explained ?? text);
-    const answer = count ? undefined : (readYesNo(text) ?? (/^(?:no|n[aã]o|sem|sin) \D+$/i.test(text) ? false : undefined));
+    const answer = count
+      ? undefined
+      : (readYesNo(text) ?? (/^(?:no|n[aã]o|sem|sin) \D+$/i.test(text) ? false : undefined));
     if (answer !== undefined) tick = { people: Number(answer) + (tick?.people ?? 0), children: 0, column };
     else if (!count || count.people > MAX_HEAD_COUNT) reader.refuse(entry, 'bad_count', column, text);
     else if (!sum) sum = { ...count, column };

@@ -27,7 +27,9 @@ export function joinLinked(groups: Entry[][], { table }: RowReader): Entry[][] {
   const column = table.columns.find((each) => each.index === index);
   const entries = groups.flat();
   const groupOf = new Map(groups.flatMap((group) => group.map((entry) => [entry, group])));
-  const find = rowFinder(entries.map(({ source, people }) => (ids === undefined ? people[0]?.name : source.cells[ids]) ?? ''));
+  const find = rowFinder(
+    entries.map(({ source, people }) => (ids === undefined ? people[0]?.name : source.cells[ids]) ?? ''),
+  );
   const textOf = ({ source, partyId }: Entry): string => (partyId || source.role ? '' : (source.cells[index] ?? ''));
   const links = entries.map((entry) => (isBlank(textOf(entry)) ? undefined : rowsNamedIn(textOf(entry), find)));
 
@@ -36,7 +38,9 @@ export function joinLinked(groups: Entry[][], { table }: RowReader): Entry[][] {
     if (!targets) continue;
     if (targets.length === 0 && column?.meaning === 'companionOf') keepInNotes(entry, column, textOf(entry));
     // A companion who has a row of their own is counted there.
-    entry.people = entry.people.filter((person, at) => at === 0 || person.column !== column || find(person.name ?? '') === undefined);
+    entry.people = entry.people.filter(
+      (person, at) => at === 0 || person.column !== column || find(person.name ?? '') === undefined,
+    );
     for (const target of targets) {
       // Of two who name each other, the first leads.
       if (target > place && links[target]?.includes(place)) continue;

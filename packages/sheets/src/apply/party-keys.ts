@@ -21,10 +21,14 @@ export function partyKeys(rows: SourceRow[], names: string[], { by, column = -1 
   if (by === 'row' || by === 'link') return [];
   if (by === 'gap') return rows.map(({ afterBlank }) => (afterBlank ? NEW : ABOVE));
   const texts = rows.map(({ cells }) => cells[column] ?? '');
-  if (by === 'follower') return texts.map((text) => (isBlank(text) || readRoleOrTick(text) === 'guest' ? undefined : ABOVE));
+  if (by === 'follower')
+    return texts.map((text) => (isBlank(text) || readRoleOrTick(text) === 'guest' ? undefined : ABOVE));
   if (by === 'opener') {
     const doubleSpaced = shareOf(rows.slice(1), ({ afterBlank }) => afterBlank) > 0.8;
-    const lastWord = (place: number): string | undefined => wordsOf(names[place] ?? '').split(' ').at(-1);
+    const lastWord = (place: number): string | undefined =>
+      wordsOf(names[place] ?? '')
+        .split(' ')
+        .at(-1);
     return texts.map((text, place) => {
       if (!isBlank(text) && !DITTO.test(text) && readYesNo(text) !== false) return NEW;
       // An empty row ends a party, unless the surname carries on.
@@ -33,7 +37,9 @@ export function partyKeys(rows: SourceRow[], names: string[], { by, column = -1 
   }
   const zeroIsKey = texts[0] === '0' && texts.lastIndexOf('0') < LARGEST_PARTY_ZERO;
   const keys = texts.map((text) => (text === '0' && !zeroIsKey ? undefined : keyIn(text)));
-  return by === 'key' ? keys : keys.map((key, place) => key && (key === ABOVE || key === keys[place - 1] ? ABOVE : NEW));
+  return by === 'key'
+    ? keys
+    : keys.map((key, place) => key && (key === ABOVE || key === keys[place - 1] ? ABOVE : NEW));
 }
 
 function keyIn(text: string): PartyKey {

@@ -23,17 +23,22 @@ export function statedSize(entries: Entry[], { table }: RowReader): PartySize | 
     if (size && size.people > (largest?.people ?? -1)) largest = { ...size, entry };
   }
   if (!largest || entries.length === 1) return largest;
-  const isWhole = table.seats === 'party' || entries[0]?.source.section?.family !== undefined && entries.filter(({ size }) => size).length === 1;
+  const isWhole =
+    table.seats === 'party' ||
+    (entries[0]?.source.section?.family !== undefined && entries.filter(({ size }) => size).length === 1);
   return isWhole && largest.column ? largest : { ...largest, people: sum };
 }
 
 /** Fills the party up to its stated size with unnamed seats, and reports a size that is missing or too small. */
 export function addSeats({ entries, people, guest, size }: Party, reader: RowReader): void {
   const { log } = reader;
-  const vague = entries.find((entry) => entry.people.some((person) => person.vague))?.people.find((person) => person.vague);
+  const vague = entries
+    .find((entry) => entry.people.some((person) => person.vague))
+    ?.people.find((person) => person.vague);
   const isOpen = vague !== undefined || (people.length === 1 && isNamedFamily(guest.name ?? ''));
   if (!size) {
-    if (isOpen) log.warn('size_unknown', guest.row, entries[0]?.source.cells[reader.nameColumn?.index ?? -1] || guest.name);
+    if (isOpen)
+      log.warn('size_unknown', guest.row, entries[0]?.source.cells[reader.nameColumn?.index ?? -1] || guest.name);
   } else {
     const { column, entry } = size;
     const row = entry.source.number;
@@ -44,12 +49,20 @@ export function addSeats({ entries, people, guest, size }: Party, reader: RowRea
       if (gap < 0) log.warn('count_differs', row, entry.source.cells[column.index], column);
     }
     const children = entries.map((each) => each.children);
-    const counted = reader.table.seats === 'party' ? Math.max(...children) : children.reduce((sum, each) => sum + each, 0);
+    const counted =
+      reader.table.seats === 'party' ? Math.max(...children) : children.reduce((sum, each) => sum + each, 0);
     const ofChildren = column?.meaning === 'partySize' ? undefined : reader.cells(entry.source, 'children')[0]?.column;
     for (let left = gap; left > 0; left--) {
       const from = (left <= counted ? ofChildren : undefined) ?? column;
       const rule = from ? 'seatsInColumn' : 'seatsInCell';
-      people.push({ row, table: guest.table, rsvp: guest.rsvp, band: vague?.band, column: from ?? reader.nameColumn, rule });
+      people.push({
+        row,
+        table: guest.table,
+        rsvp: guest.rsvp,
+        band: vague?.band,
+        column: from ?? reader.nameColumn,
+        rule,
+      });
     }
     if (counted > 0) markChildren(people, counted);
   }

@@ -66,15 +66,18 @@ export function readPersonCells(entry: Entry, people: EntryPerson[], reader: Row
   for (const cell of PERSON_CELLS) {
     const cells = reader.cells(row, cell.meaning);
     // Someone's own column comes last, so that it holds.
-    const ordered = cells.length > 1 ? cells.toSorted((a, b) => (a.column.person ?? 0) - (b.column.person ?? 0)) : cells;
+    const ordered =
+      cells.length > 1 ? cells.toSorted((a, b) => (a.column.person ?? 0) - (b.column.person ?? 0)) : cells;
     for (const { column, text } of ordered) {
       // Beside a column of answers, a count of 0 is only the count that nobody has filled in yet.
-      if (cell.meaning === 'confirmedCount' && !entry.coming && reader.columns('rsvp').length > 0 && readCount(text)) continue;
+      if (cell.meaning === 'confirmedCount' && !entry.coming && reader.columns('rsvp').length > 0 && readCount(text))
+        continue;
       const value = cell.read(text, reader.settings.wordings);
       const about = owners(column, cell.everyone);
       if (!value) reader.refuse(entry, 'unknown_value', column, text);
       else if (about.length === 0) keepInNotes(entry, column, text);
-      else if (cell.meaning === 'band' && /\d/.test(text)) entry.notes.push([about[0]?.name ?? [], text].flat().join(': '));
+      else if (cell.meaning === 'band' && /\d/.test(text))
+        entry.notes.push([about[0]?.name ?? [], text].flat().join(': '));
       for (const person of about) Object.assign(person, value);
     }
   }

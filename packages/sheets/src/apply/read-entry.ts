@@ -17,11 +17,7 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   readPhones(entry, reader, remarks?.phone);
   entry.label = reader.only(entry, 'label') ?? remarks?.family ?? row.section?.family;
   entry.group = reader.only(entry, 'group') ?? remarks?.group ?? row.section?.group;
-  for (const { column, text } of reader.cells(row, 'vip')) {
-    const answer = readYesNo(text);
-    if (answer !== false) entry.vip = true;
-    if (answer === undefined && !/^vip$/i.test(text)) keepInNotes(entry, column, text);
-  }
+  readFlags(entry, reader);
 
   const table = remarks?.table ?? row.section?.table;
   const rsvp = remarks?.rsvp ?? row.section?.rsvp;
@@ -33,6 +29,17 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   }
   readPersonCells(entry, people, reader);
   return entry;
+}
+
+/** What is either so or not of a whole party. Any text but a no sets it. */
+export function readFlags(entry: Entry, reader: RowReader): void {
+  for (const flag of ['vip', 'waiting'] as const) {
+    for (const { column, text } of reader.cells(entry.source, flag)) {
+      const answer = readYesNo(text);
+      if (answer !== false) entry[flag] = true;
+      if (answer === undefined && text.toLowerCase() !== flag) keepInNotes(entry, column, text);
+    }
+  }
 }
 
 export function readPhones(entry: Entry, reader: RowReader, besideName?: string): void {

@@ -69,7 +69,11 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
     add((row.split ?? nameHints.split) === false ? seats.slice(0, 1) : seats);
     return undefined;
   }
-  const { people, remarks, doubtful } = readTypedNames(text, { ...nameHints, size, split: row.split ?? nameHints.split });
+  const { people, remarks, doubtful } = readTypedNames(text, {
+    ...nameHints,
+    size,
+    split: row.split ?? nameHints.split,
+  });
   if (doubtful) {
     log.warn('name_split', row.number, text);
     log.doubtfulNames.push({ row: row.number, text, split: people.length > 1 });

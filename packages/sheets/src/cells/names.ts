@@ -90,7 +90,10 @@ function filedCouple(surname: string, rest: string[], hints: NameHints): Mention
 
 function judgeJoint(left: string, joint: string, right: string, hints: NameHints): { split: boolean; sure: boolean } {
   const surely = (split: boolean): { split: boolean; sure: boolean } => ({ split, sure: true });
-  if (joint === ',' && (SUFFIX.test(wordsOf(right)) || isHonour(left, right) || /^\d+ ?(?:anos?|años?|years?|meses)/.test(right))) {
+  if (
+    joint === ',' &&
+    (SUFFIX.test(wordsOf(right)) || isHonour(left, right) || /^\d+ ?(?:anos?|años?|years?|meses)/.test(right))
+  ) {
     return surely(false);
   }
   if (hints.split || seatsIn(right)) return surely(true);

@@ -90,7 +90,11 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   rest = rest.replace(/\+([2-68]|1(?= \(?\d\d\)? )) (?=[(\d])/, '+$1 – ');
   remarks.phone = take(PHONE)?.replace(/^[^+(\d]+|^\((?!\d+\))/, '');
   const table = [TABLE, ...NAMED_TABLES].find((pattern) => pattern.test(rest));
-  remarks.table = table && take(table)?.replace(/^\p{L}{4,5}[ :#]*/u, '').trim();
+  remarks.table =
+    table &&
+    take(table)
+      ?.replace(/^\p{L}{4,5}[ :#]*/u, '')
+      .trim();
   const seats = /\+ ?(\d{3,})/.exec(rest);
   if (seats && Number(seats[1]) > limits.companionsPerGuest) {
     remarks.notes.push((remarks.badCount = seats[0]));

@@ -16,7 +16,9 @@ export function readTypedNames(text: string, hints: NameHints = {}): TypedNames 
   const { names, remarks } = takeRemarks(hints.split ? text.replace(/ [-–] (?=\p{Lu})/gu, '; ') : text);
   if (hints.split === false) {
     if (remarks.count) remarks.notes.push(text);
-    return names ? { people: [takeAside(names)], remarks: { ...remarks, count: undefined }, doubtful: false } : asItStands;
+    return names
+      ? { people: [takeAside(names)], remarks: { ...remarks, count: undefined }, doubtful: false }
+      : asItStands;
   }
   const { people, doubtful } = splitNames(names, { ...hints, size: hints.size ?? remarks.count?.people });
   return /\p{L}/u.test(people[0]?.name ?? '') ? { people, remarks, doubtful } : asItStands;

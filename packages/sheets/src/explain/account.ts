@@ -7,11 +7,21 @@ import { SHOWN_LENGTH, type Tally } from '../apply/sheet-log';
 export function accountOf({ log }: ResultSheet): AccountLine[] {
   const { sheet } = log;
   return log.tallies
-    .toSorted((a, b) => accountCodes.indexOf(a.code) - accountCodes.indexOf(b.code) || (a.column?.index ?? 0) - (b.column?.index ?? 0))
+    .toSorted(
+      (a, b) =>
+        accountCodes.indexOf(a.code) - accountCodes.indexOf(b.code) || (a.column?.index ?? 0) - (b.column?.index ?? 0),
+    )
     .map((tally) => {
       const { code, column, people } = tally;
       const rows = [...new Set(tally.rows)].sort((a, b) => a - b);
-      return { code, sheet, column: column && shorten(column.header, SHOWN_LENGTH), people, rows, off: switchOff({ ...tally, rows }, sheet) };
+      return {
+        code,
+        sheet,
+        column: column && shorten(column.header, SHOWN_LENGTH),
+        people,
+        rows,
+        off: switchOff({ ...tally, rows }, sheet),
+      };
     });
 }
 
@@ -21,5 +31,9 @@ function switchOff({ code, column, rows }: Tally, sheet: string): Correction[] {
   if (code === 'rows') return sheet ? [{ kind: 'sheet', sheet, used: false }] : [];
   if (code === 'nameless') return [];
   if (code === 'namesInCell' || code === 'seatsInCell') return [{ kind: 'names', sheet, rows, split: false }];
-  return [column ? { kind: 'column', sheet, column: column.index, meaning: 'field' } : { kind: 'rows', sheet, rows, role: 'guest' }];
+  return [
+    column
+      ? { kind: 'column', sheet, column: column.index, meaning: 'field' }
+      : { kind: 'rows', sheet, rows, role: 'guest' },
+  ];
 }

@@ -8,7 +8,8 @@ const ROWS_SAMPLED = 100;
 export function describeSheet({ grid, layout, parties }: ResultSheet): ReadSheet {
   const { name, used, headerRow, firstRow, lastRow, tables } = layout;
   const rows = grid.rows.slice(firstRow - 1, firstRow + ROWS_SAMPLED);
-  const samplesAt = (index: number): string[] => [...new Set(rows.flatMap((cells) => cells[index] || []))].slice(0, 3).map((value) => shorten(value, 80));
+  const samplesAt = (index: number): string[] =>
+    [...new Set(rows.flatMap((cells) => cells[index] || []))].slice(0, 3).map((value) => shorten(value, 80));
   return {
     name,
     used,

@@ -16,7 +16,14 @@ function digest(text: string): string {
 
 /** The same whichever separator the line was cut at. */
 function headersDigest(cells: string[]): string {
-  return digest(cells.join().toLowerCase().replace(/[;\t|]/g, ',').replace(/["\s]/g, '').replace(/(?<!,),+$/, ''));
+  return digest(
+    cells
+      .join()
+      .toLowerCase()
+      .replace(/[;\t|]/g, ',')
+      .replace(/["\s]/g, '')
+      .replace(/(?<!,),+$/, ''),
+  );
 }
 
 /** An entry for each sheet with a header. One without corrections says that there is nothing to remember. */
@@ -27,9 +34,11 @@ export function toRemember(sheets: ResultSheet[], corrections: Correction[]): Re
     if (!cells) continue;
     const kept = entries.get(headersDigest(cells)) ?? new Map<string, Correction>();
     for (const correction of corrections.filter(carriesOver)) {
-      if (correction.kind === 'answer') kept.set(subjectOf(correction), { ...correction, wording: digest(wordingKey(correction.wording)) });
+      if (correction.kind === 'answer')
+        kept.set(subjectOf(correction), { ...correction, wording: digest(wordingKey(correction.wording)) });
       else if (!('sheet' in correction)) kept.set(subjectOf(correction), correction);
-      else if (correction.sheet === grid.name) kept.set(`${subjectOf(correction)} ${grid.name}`, { ...correction, sheet: digest(grid.name) });
+      else if (correction.sheet === grid.name)
+        kept.set(`${subjectOf(correction)} ${grid.name}`, { ...correction, sheet: digest(grid.name) });
     }
     if (layout.used || [...kept.values()].some(({ kind }) => kind === 'sheet')) entries.set(headersDigest(cells), kept);
   }
@@ -41,7 +50,9 @@ export function recall(grids: Grid[], remembered: Remembered[]): Correction[] {
   if (remembered.length === 0) return [];
   const byHeaders = new Map(remembered.map(({ headers, corrections }) => [headers, corrections]));
   return grids.flatMap(({ name: sheet, rows }) => {
-    const index = rows.slice(0, 2 * ROWS_SEARCHED).findIndex((cells) => cells.length > 0 && byHeaders.has(headersDigest(cells)));
+    const index = rows
+      .slice(0, 2 * ROWS_SEARCHED)
+      .findIndex((cells) => cells.length > 0 && byHeaders.has(headersDigest(cells)));
     const kept = (index >= 0 && byHeaders.get(headersDigest(rows[index] ?? []))) || [];
     const names = kept.flatMap((correction) => ('sheet' in correction ? correction.sheet : []));
     // Sheets with the same headers may have been corrected in different ways.
@@ -53,7 +64,11 @@ export function recall(grids: Grid[], remembered: Remembered[]): Correction[] {
         return wording === undefined ? [] : [{ ...correction, wording }];
       }
       if (!('sheet' in correction)) return [correction];
-      if (correction.sheet !== source || (correction.kind === 'sheet' && (source !== digest(sheet) || grids.length === 1))) return [];
+      if (
+        correction.sheet !== source ||
+        (correction.kind === 'sheet' && (source !== digest(sheet) || grids.length === 1))
+      )
+        return [];
       return [correction.kind === 'headerRow' ? { ...correction, sheet, row: index + 1 } : { ...correction, sheet }];
     });
   });

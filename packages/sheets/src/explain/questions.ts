@@ -1,4 +1,10 @@
-import { answerMeanings, type Correction, type QuestionOption, type ReadingQuestion, type ReadParty } from '@guestlist/domain';
+import {
+  answerMeanings,
+  type Correction,
+  type QuestionOption,
+  type ReadingQuestion,
+  type ReadParty,
+} from '@guestlist/domain';
 import type { Applied } from '../apply/apply-layout';
 import { shorten } from '../apply/fit-limits';
 import { SHOWN_LENGTH } from '../apply/sheet-log';
@@ -29,8 +35,19 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
       throw error;
     }
   };
-  const doubts = [...proposal.sheets.flatMap(({ draft }) => draft.decisions.map((decision) => ({ ...decision, sheet: draft.layout.name }))), ...doubtsOfCells(applied, corrections)]
-    .map((doubt) => ({ ...doubt, rivals: doubt.rivals.filter(({ score }) => score > -CLOSE).sort((a, b) => b.score - a.score).slice(0, MOST_RIVALS) }))
+  const doubts = [
+    ...proposal.sheets.flatMap(({ draft }) =>
+      draft.decisions.map((decision) => ({ ...decision, sheet: draft.layout.name })),
+    ),
+    ...doubtsOfCells(applied, corrections),
+  ]
+    .map((doubt) => ({
+      ...doubt,
+      rivals: doubt.rivals
+        .filter(({ score }) => score > -CLOSE)
+        .sort((a, b) => b.score - a.score)
+        .slice(0, MOST_RIVALS),
+    }))
     .filter(({ rivals }) => rivals.length > 0);
 
   const weighed: { question: ReadingQuestion; weight: number }[] = [];
@@ -42,7 +59,8 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
       if (!parties?.length) return [];
       const option = optionOf(correction, parties);
       if (option.people === present.people && score <= -CLOSE_WITH_SAME_COUNT) return [];
-      const weight = correction.kind === 'ninthDigit' ? 1 : difference(present, option) + renamed(applied.parties, parties);
+      const weight =
+        correction.kind === 'ninthDigit' ? 1 : difference(present, option) + renamed(applied.parties, parties);
       return weight > 0 ? { option, weight } : [];
     });
     if (others.length === 0) continue;
@@ -56,11 +74,17 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
       rows,
       answer: true,
       options: [present, ...others.map(({ option }) => option)].map((option) =>
- code === 'name_column' || code === 'parties' ? { ...option, column: headerOf(option.corrections[0], applied) } : option),
+        code === 'name_column' || code === 'parties'
+          ? { ...option, column: headerOf(option.corrections[0], applied) }
+          : option,
+      ),
     };
     weighed.push({ question, weight: Math.max(...others.map(({ weight }) => weight)) });
   }
-  return weighed.sort((a, b) => b.weight - a.weight).slice(0, MOST_QUESTIONS).map(({ question }) => question);
+  return weighed
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MOST_QUESTIONS)
+    .map(({ question }) => question);
 }
 
 function headerOf(said: Correction | undefined, { sheets }: Applied): string | undefined {
@@ -72,7 +96,14 @@ function headerOf(said: Correction | undefined, { sheets }: Applied): string | u
 }
 
 function optionOf(correction: Correction, parties: ReadParty[]): QuestionOption {
-  const option = { corrections: [correction], people: 0, parties: parties.length, confirmed: 0, declined: 0, seated: 0 };
+  const option = {
+    corrections: [correction],
+    people: 0,
+    parties: parties.length,
+    confirmed: 0,
+    declined: 0,
+    seated: 0,
+  };
   for (const party of parties) {
     for (const { rsvp, table } of [party, ...party.companions]) {
       option.people += 1;
@@ -85,13 +116,18 @@ function optionOf(correction: Correction, parties: ReadParty[]): QuestionOption 
 
 /** A person more or less matters most. */
 function difference(one: QuestionOption, other: QuestionOption): number {
-  const apart = (key: Exclude<keyof QuestionOption, 'corrections' | 'column'>): number => Math.abs(one[key] - other[key]);
+  const apart = (key: Exclude<keyof QuestionOption, 'corrections' | 'column'>): number =>
+    Math.abs(one[key] - other[key]);
   return 100 * apart('people') + apart('parties') + apart('confirmed') + apart('declined') + apart('seated');
 }
 
 /** How many parties have another guest or table. */
 function renamed(parties: ReadParty[], others: ReadParty[]): number {
-  return parties.filter(({ name, table }, place) => name.slice(0, 40) !== others[place]?.name.slice(0, 40) || table?.slice(0, 20) !== others[place]?.table?.slice(0, 20)).length;
+  return parties.filter(
+    ({ name, table }, place) =>
+      name.slice(0, 40) !== others[place]?.name.slice(0, 40) ||
+      table?.slice(0, 20) !== others[place]?.table?.slice(0, 20),
+  ).length;
 }
 
 /** What only reading the cells brings up: one name or two, an answer that is not understood, and old mobiles. */
@@ -105,17 +141,25 @@ function doubtsOfCells({ sheets, wordings }: Applied, corrections: Correction[])
       const { sheet } = log;
       const rows = cells.map(({ row }) => row);
       const said = { kind: 'names', sheet, rows, split } as const;
-      if (cells.length > 0) add(sheet, { code: 'one_or_two', value: cells[0]?.text, rows }, said, { ...said, split: !split });
+      if (cells.length > 0)
+        add(sheet, { code: 'one_or_two', value: cells[0]?.text, rows }, said, { ...said, split: !split });
     }
   }
   const first = sheets.find(({ layout }) => layout.used)?.layout.name ?? '';
   for (const { wording } of wordings.filter(({ known }) => !known).slice(0, MOST_QUESTIONS)) {
-    const rivals = answerMeanings.filter((meaning) => meaning !== 'none').map((meaning) => ({ kind: 'answer' as const, wording, meaning }));
+    const rivals = answerMeanings
+      .filter((meaning) => meaning !== 'none')
+      .map((meaning) => ({ kind: 'answer' as const, wording, meaning }));
     add(first, { code: 'answer', value: wording }, { kind: 'answer', wording, meaning: 'none' }, ...rivals);
   }
   const guessed = sheets.flatMap(({ log }) => log.warnings).find(({ code }) => code === 'ninth_digit_added');
   if (guessed && !corrections.some(({ kind }) => kind === 'ninthDigit')) {
-    add(guessed.sheet, { code: 'ninth_digit', value: guessed.value }, { kind: 'ninthDigit', add: true }, { kind: 'ninthDigit', add: false });
+    add(
+      guessed.sheet,
+      { code: 'ninth_digit', value: guessed.value },
+      { kind: 'ninthDigit', add: true },
+      { kind: 'ninthDigit', add: false },
+    );
   }
   return doubts;
 }

@@ -18,7 +18,9 @@ export function warningsOf({ sheets }: Proposal, applied: Applied): ReadingWarni
     if (!draft) return [];
     if (layout.used) return [...guesses(draft), ...log.warnings].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
     // A sheet that the producer left out was not decided here.
-    return draft.decisions.length > 0 ? [{ code: grid.hidden ? 'sheet_hidden' : 'sheet_skipped', sheet: grid.name }] : [];
+    return draft.decisions.length > 0
+      ? [{ code: grid.hidden ? 'sheet_hidden' : 'sheet_skipped', sheet: grid.name }]
+      : [];
   });
   return [...ofSheets, ...repeatedNames(applied.parties)];
 }
@@ -34,7 +36,12 @@ function guesses({ layout: { name: sheet, headerRow }, surveys, decisions }: Dra
   return surveys.flatMap(({ name, columns, sorted }) => {
     const warnings = sorted.oddGuests
       .filter(({ number }) => asked.has(number))
-      .map(({ number, cells }): ReadingWarning => ({ code: 'maybe_heading', sheet, row: number, value: shorten(rowSummary(cells), SHOWN_LENGTH) }));
+      .map(({ number, cells }): ReadingWarning => ({
+        code: 'maybe_heading',
+        sheet,
+        row: number,
+        value: shorten(rowSummary(cells), SHOWN_LENGTH),
+      }));
     if (headerRow === 0 && columns.length > 1) warnings.push({ code: 'no_header', sheet });
     const isCalledName = name?.clue.kind === 'name' || name?.clue.kind === 'firstName';
     if (name?.values.length && (looksLikePeople(name) < (isCalledName ? 0 : 1) || name.clue.kind === 'field')) {

@@ -92,7 +92,8 @@ export function odsFormatting(parts: Parts): { formatting: Formatting; hidden: b
       let column = 0;
       for (const cell of looks.bold.size + looks.struck.size > 0 ? elements(row, '(?:covered-)?table-cell') : []) {
         const used = Array.from(cell.matchAll(/style-name="([^"]*)"/g), ([, name]) => name);
-        for (const look of LOOKS) if (used.some((name) => looks[look].has(name))) mark(formatting[look], number, column);
+        for (const look of LOOKS)
+          if (used.some((name) => looks[look].has(name))) mark(formatting[look], number, column);
         column += Number(attribute(cell, 'number-columns-repeated') ?? 1);
       }
       number += Number(attribute(row, 'number-rows-repeated') ?? 1);

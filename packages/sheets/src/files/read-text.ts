@@ -108,7 +108,8 @@ function scoreDelimiter(sample: string, delimiter: string): number {
   if (split < 0.6 || shareOf(raw, ([first = '']) => hasBullet(first)) > 0.5) return 0;
   // People put a space after a comma, and programs do not.
   const typed = raw.every(
-    ([first = '', ...others]) => /\p{L}/u.test(first) && others.every((cell) => cell.startsWith(' ') && isTypedName(cell)),
+    ([first = '', ...others]) =>
+      /\p{L}/u.test(first) && others.every((cell) => cell.startsWith(' ') && isTypedName(cell)),
   );
   return typed && delimiter !== '|' ? 0 : worth;
 }

@@ -31,7 +31,12 @@ export async function readZippedWorkbook(bytes: Uint8Array): Promise<Grid[]> {
 
 /** Any workbook but an .xlsx. */
 export function readOtherWorkbook(source: Uint8Array | string): Grid[] {
-  const book = read(source, { ...OPTIONS, raw: true, cellStyles: true, type: typeof source === 'string' ? 'string' : 'array' });
+  const book = read(source, {
+    ...OPTIONS,
+    raw: true,
+    cellStyles: true,
+    type: typeof source === 'string' ? 'string' : 'array',
+  });
   return book.SheetNames.map((name) => {
     const rows = Array.from(cellsOf(book.Sheets[name]), (cells) =>
       rowText(Array.from(cells ?? [], (cell) => paddedText(cell) ?? (cell?.t === 'e' ? '' : cell?.v))),

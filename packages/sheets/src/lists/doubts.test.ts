@@ -5,20 +5,80 @@ import { outline, read } from './outline';
 const PHONES = 'Nome,Fone\nIara Melo,5199990000\nCiro Vaz,51 88880001\nOtto Weiss,5133334444\nUna Dale,9176550123';
 
 test.each([
-  ['column_meaning', 'Name,Entourage\nIara Melo,Paul Ames\nCiro Vaz,Mary Best', ['Iara Melo', 'Ciro Vaz'], ['Iara Melo / Paul Ames', 'Ciro Vaz / Mary Best']],
-  ['column_meaning', 'Name,Account partner\nIara Melo,Paul Ames\nCiro Vaz,Mary Best', ['Iara Melo', 'Ciro Vaz'], ['Iara Melo / Paul Ames', 'Ciro Vaz / Mary Best']],
-  ['column_meaning', 'Name,Kids chairs\nIara Melo,2\nCiro Vaz,0', ['Iara Melo', 'Ciro Vaz'], ['Iara Melo / ? child / ? child', 'Ciro Vaz']],
-  ['column_meaning', 'Nome,Bocas\nIara Melo,3\nCiro Vaz,2', ['Iara Melo', 'Ciro Vaz'], ['Iara Melo / ? / ?', 'Ciro Vaz / ?']],
-  ['column_meaning', 'Nome,Topa?\nIara Melo,sim\nCiro Vaz,não', ['Iara Melo', 'Ciro Vaz'], ['Iara Melo confirmed', 'Ciro Vaz declined']],
+  [
+    'column_meaning',
+    'Name,Entourage\nIara Melo,Paul Ames\nCiro Vaz,Mary Best',
+    ['Iara Melo', 'Ciro Vaz'],
+    ['Iara Melo / Paul Ames', 'Ciro Vaz / Mary Best'],
+  ],
+  [
+    'column_meaning',
+    'Name,Account partner\nIara Melo,Paul Ames\nCiro Vaz,Mary Best',
+    ['Iara Melo', 'Ciro Vaz'],
+    ['Iara Melo / Paul Ames', 'Ciro Vaz / Mary Best'],
+  ],
+  [
+    'column_meaning',
+    'Name,Kids chairs\nIara Melo,2\nCiro Vaz,0',
+    ['Iara Melo', 'Ciro Vaz'],
+    ['Iara Melo / ? child / ? child', 'Ciro Vaz'],
+  ],
+  [
+    'column_meaning',
+    'Nome,Bocas\nIara Melo,3\nCiro Vaz,2',
+    ['Iara Melo', 'Ciro Vaz'],
+    ['Iara Melo / ? / ?', 'Ciro Vaz / ?'],
+  ],
+  [
+    'column_meaning',
+    'Nome,Topa?\nIara Melo,sim\nCiro Vaz,não',
+    ['Iara Melo', 'Ciro Vaz'],
+    ['Iara Melo confirmed', 'Ciro Vaz declined'],
+  ],
   ['column_meaning', 'Nome,Pessoas,Crianças\nIara Melo,2,1', ['Iara Melo / ? child'], ['Iara Melo / ? / ? child']],
-  ['parties', 'Nome,Protocolo\nIara Melo,K-70\nRui Melo,K-70\nCiro Vaz,K-71', ['Iara Melo / Rui Melo', 'Ciro Vaz'], ['Iara Melo', 'Rui Melo', 'Ciro Vaz']],
-  ['parties', 'Nome,Protocolo\nIara Melo,a7f3\nCiro Vaz,\nRui Melo,a7f3', ['Iara Melo / Rui Melo', 'Ciro Vaz'], ['Iara Melo', 'Ciro Vaz', 'Rui Melo']],
+  [
+    'parties',
+    'Nome,Protocolo\nIara Melo,K-70\nRui Melo,K-70\nCiro Vaz,K-71',
+    ['Iara Melo / Rui Melo', 'Ciro Vaz'],
+    ['Iara Melo', 'Rui Melo', 'Ciro Vaz'],
+  ],
+  [
+    'parties',
+    'Nome,Protocolo\nIara Melo,a7f3\nCiro Vaz,\nRui Melo,a7f3',
+    ['Iara Melo / Rui Melo', 'Ciro Vaz'],
+    ['Iara Melo', 'Ciro Vaz', 'Rui Melo'],
+  ],
   ['header_row', 'Fulano,Ligar\nLia,51999990000', ['Lia +5551999990000'], ['Fulano', 'Lia +5551999990000']],
-  ['one_or_two', 'Nome\nIvo Prado e Zuleica\nAna Luz', ['Ivo Prado / Zuleica', 'Ana Luz'], ['Ivo Prado e Zuleica', 'Ana Luz']],
-  ['answer', 'Nome,RSVP\nLia,sim\nAda,sim\nRui,Vai viajar', ['Lia confirmed', 'Ada confirmed', 'Rui'], ['Lia confirmed', 'Ada confirmed', 'Rui confirmed']],
-  ['repeated_rows', 'Nome\nLia Prado\nRui Vale\nLia Prado', ['Lia Prado', 'Rui Vale', 'Lia Prado'], ['Rui Vale', 'Lia Prado']],
-  ['rows_are_guests', 'Nome,Pessoas\nIara,1\nDavi,1\nMotoclube Asas,\nOtto,1', ['Iara', 'Davi', 'Motoclube Asas', 'Otto'], ['Iara', 'Davi', 'Otto']],
-  ['ninth_digit', PHONES, ['Iara Melo +5551999990000', 'Ciro Vaz +5551988880001', 'Otto Weiss +555133334444', 'Una Dale'], ['Iara Melo', 'Ciro Vaz', 'Otto Weiss +555133334444', 'Una Dale']],
+  [
+    'one_or_two',
+    'Nome\nIvo Prado e Zuleica\nAna Luz',
+    ['Ivo Prado / Zuleica', 'Ana Luz'],
+    ['Ivo Prado e Zuleica', 'Ana Luz'],
+  ],
+  [
+    'answer',
+    'Nome,RSVP\nLia,sim\nAda,sim\nRui,Vai viajar',
+    ['Lia confirmed', 'Ada confirmed', 'Rui'],
+    ['Lia confirmed', 'Ada confirmed', 'Rui confirmed'],
+  ],
+  [
+    'repeated_rows',
+    'Nome\nLia Prado\nRui Vale\nLia Prado',
+    ['Lia Prado', 'Rui Vale', 'Lia Prado'],
+    ['Lia Prado', 'Rui Vale'],
+  ],
+  [
+    'rows_are_guests',
+    'Nome,Pessoas\nIara,1\nDavi,1\nMotoclube Asas,\nOtto,1',
+    ['Iara', 'Davi', 'Motoclube Asas', 'Otto'],
+    ['Iara', 'Davi', 'Otto'],
+  ],
+  [
+    'ninth_digit',
+    PHONES,
+    ['Iara Melo +5551999990000', 'Ciro Vaz +5551988880001', 'Otto Weiss +555133334444', 'Una Dale'],
+    ['Iara Melo', 'Ciro Vaz', 'Otto Weiss +555133334444', 'Una Dale'],
+  ],
 ])('asks %s of %j, and is sure after either answer', async (code, list, ...outcomes) => {
   const reading = await read(list);
   expect(outline(reading)).toEqual(outcomes[0]);

@@ -34,25 +34,46 @@ function guestPoints({ proposer: { grid }, draft }: ProposedSheet): number {
   // A planner's workbook lists its suppliers with names and phones too.
   const listsTrades = columns.some((column) => column.share((value) => TRADE.test(wordsOf(value))) >= 0.5);
   // "Nome" and "Qtd" also head a shopping list, whose counts are too large for parties.
-  const countsThings = columns.some((column) => column.clue.kind === 'partySize' && column.share((value) => (countIn(value) ?? 0) > 12) >= 0.5);
+  const countsThings = columns.some(
+    (column) => column.clue.kind === 'partySize' && column.share((value) => (countIn(value) ?? 0) > 12) >= 0.5,
+  );
   const isOther = NOT_GUESTS.test(title) || SET_ASIDE.test(title) || listsTrades || countsThings;
-  const people = Math.min(1, 2 * name.share(startsLikeAPerson) + name.share(hasKnownName)) * 3.5 - 4 * (1 - name.share(mayBeName));
+  const people =
+    Math.min(1, 2 * name.share(startsLikeAPerson) + name.share(hasKnownName)) * 3.5 - 4 * (1 - name.share(mayBeName));
   const things = scoreHeader(grid.rows[draft.layout.headerRow - 1] ?? []).listsThings;
-  return people - 2 + (hasNameHeader(draft) ? 2.5 : 0) + (isListHeading(grid.name) ? 2.5 : 0) - (isOther ? 7 : 0) - (things ? 3 : 0) - (grid.hidden ? 12 : 0);
+  return (
+    people -
+    2 +
+    (hasNameHeader(draft) ? 2.5 : 0) +
+    (isListHeading(grid.name) ? 2.5 : 0) -
+    (isOther ? 7 : 0) -
+    (things ? 3 : 0) -
+    (grid.hidden ? 12 : 0)
+  );
 }
 
 function namesIn({ proposer, draft }: ProposedSheet): string[] {
-  return proposer.tryOut(draft).parties.flatMap((party) => [party, ...party.companions].flatMap(({ name }) => (name ? wordsOf(name) : [])));
+  return proposer
+    .tryOut(draft)
+    .parties.flatMap((party) => [party, ...party.companions].flatMap(({ name }) => (name ? wordsOf(name) : [])));
 }
 
 /** The sheets that hold guests: not hidden, not about other things, and not the same people arranged another way. */
-export function chooseSheets(sheets: ProposedSheet[], corrections: Correction[]): Map<ProposedSheet, { used: boolean; decisions: Decision[] }> {
+export function chooseSheets(
+  sheets: ProposedSheet[],
+  corrections: Correction[],
+): Map<ProposedSheet, { used: boolean; decisions: Decision[] }> {
   const choices = new Map<ProposedSheet, { used: boolean; decisions: Decision[] }>();
   const seen = new Set<string>();
   const ranked = sheets
     .map((sheet) => {
       const points = sheets.length === 1 ? 9 : guestPoints(sheet);
-      return { sheet, points, names: sheets.length > 1 && points > -9 ? namesIn(sheet) : [], tier: points > 0 ? 1 + Number(hasNameHeader(sheet.draft)) : points };
+      return {
+        sheet,
+        points,
+        names: sheets.length > 1 && points > -9 ? namesIn(sheet) : [],
+        tier: points > 0 ? 1 + Number(hasNameHeader(sheet.draft)) : points,
+      };
     })
     .sort((a, b) => b.tier - a.tier || b.names.length - a.names.length);
   for (const [place, { sheet, points, names }] of ranked.entries()) {
@@ -62,12 +83,17 @@ export function chooseSheets(sheets: ProposedSheet[], corrections: Correction[])
     const enough = shareOf(names, (each) => each.includes(' ')) > 0.5 ? 0.5 : 0.8;
     let score = points;
     if (place === 0 && (sheets.length === 1 || (!hidden && points > -9))) score = 9;
-    else if (known > 0 && known >= enough * Math.min(names.length, seen.size)) score = Math.min(points, known < names.length * 0.8 ? -1 : -4);
+    else if (known > 0 && known >= enough * Math.min(names.length, seen.size))
+      score = Math.min(points, known < names.length * 0.8 ? -1 : -4);
     // More people on another sheet may be more guests, or last year's.
     else if (!isListHeading(name)) score = Math.min(points, 1);
     const decider = new Decider(name, corrections);
     const said = (used: boolean): CorrectionOf<'sheet'> => ({ kind: 'sheet', sheet: name, used });
-    const { used } = decider.choose({ code: 'sheet', value: name }, { correction: said(false), score: 0 }, { correction: said(true), score });
+    const { used } = decider.choose(
+      { code: 'sheet', value: name },
+      { correction: said(false), score: 0 },
+      { correction: said(true), score },
+    );
     if (used) for (const each of names) seen.add(each);
     choices.set(sheet, { used, decisions: decider.decisions });
   }

@@ -25,7 +25,9 @@ export interface Frame extends Pick<SheetLayout, 'headerRow' | 'firstRow' | 'las
 }
 
 export function frameOf(grid: Grid, headerRow: number, lastRow: number | undefined): Frame {
-  const { headers, firstRow } = headerRow ? headersAt(grid.rows, headerRow) : { headers: [], firstRow: findFirstDataRow(grid.rows) };
+  const { headers, firstRow } = headerRow
+    ? headersAt(grid.rows, headerRow)
+    : { headers: [], firstRow: findFirstDataRow(grid.rows) };
   let rows = sourceRows(grid, { firstRow, lastRow, moves: [] });
   const exported = exportedMeanings(headers, rows);
   const { moves, skipped } = exported ? { moves: [], skipped: [] } : findLaterTables(rows, headers);
@@ -35,7 +37,10 @@ export function frameOf(grid: Grid, headerRow: number, lastRow: number | undefin
   }
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), headers.length);
   const exact = exported && grid.separator ? unguardRow(headers) : headers;
-  const titles = Array.from({ length: width }, (_, index) => (exported ? exact[index] : headers[index]?.replace(/\s+/g, ' ')) ?? '');
+  const titles = Array.from(
+    { length: width },
+    (_, index) => (exported ? exact[index] : headers[index]?.replace(/\s+/g, ' ')) ?? '',
+  );
   const columns = readHeaders(titles)
     .map((clue, index) => new Profile(index, titles[index] ?? '', clue, rows, sampleSize(width)))
     .filter(({ header, values }) => header !== '' || values.length > 0);

@@ -20,7 +20,9 @@ function coherence({ parties, log }: AppliedSheet, { surveys }: Draft): number {
   const agreement = gaps.reduce((sum, gap) => sum + (gap === 0 ? 1 : gap > 0 ? -0.15 : -1), 0) / (gaps.length + 0.5);
   const matchesTotal = surveys.some(({ sorted }) => sorted.sums.includes(headCount(parties)));
   const guests = new Set(parties.map(({ name }) => name));
-  const beside = parties.flatMap((party) => party.companions.filter(({ row, name }) => row === party.row && name?.includes(' ')));
+  const beside = parties.flatMap((party) =>
+    party.companions.filter(({ row, name }) => row === party.row && name?.includes(' ')),
+  );
   const countedTwice = shareOf(beside, ({ name = '' }) => guests.has(name));
   return (agreement > 0 ? 3.5 : 1.5) * agreement + (matchesTotal ? 3.5 : 0) - 4 * countedTwice;
 }
@@ -31,12 +33,16 @@ function coherence({ parties, log }: AppliedSheet, { surveys }: Draft): number {
  */
 export function searchLayouts(proposer: SheetProposer, corrections: Correction[]): Draft {
   const steps: Decision[] = [];
-  const draftWith = (...more: Correction[]): Draft => proposer.draft([...steps.map(({ chosen }) => chosen), ...more, ...corrections]);
+  const draftWith = (...more: Correction[]): Draft =>
+    proposer.draft([...steps.map(({ chosen }) => chosen), ...more, ...corrections]);
   const merit = (draft: Draft): number => {
     try {
-      return coherence(proposer.tryOut(draft, sampleSize(draft.layout.tables.flatMap(({ columns }) => columns).length)), draft);
+      return coherence(
+        proposer.tryOut(draft, sampleSize(draft.layout.tables.flatMap(({ columns }) => columns).length)),
+        draft,
+      );
     } catch (error) {
-      if (error instanceof Unreadable) return -9;
+      if (error instanceof Unreadable) return 0;
       throw error;
     }
   };
@@ -50,11 +56,17 @@ export function searchLayouts(proposer: SheetProposer, corrections: Correction[]
     for (const { rival } of trials) rival.score += merit(draftWith(rival.correction)) - merit(draft);
     const top = best(trials.map((trial) => ({ ...trial, score: trial.rival.score })));
     if (!top || top.score <= 0 || steps.length === MOST_STEPS) {
-      const open = draft.decisions.filter(({ chosen }) => !steps.some((step) => subjectOf(step.chosen) === subjectOf(chosen)));
+      const open = draft.decisions.filter(
+        ({ chosen }) => !steps.some((step) => subjectOf(step.chosen) === subjectOf(chosen)),
+      );
       return { ...draft, decisions: [...steps, ...open] };
     }
     const { decision, rival, score } = top;
     const losers = [{ correction: decision.chosen, score: 0 }, ...decision.rivals.filter((other) => other !== rival)];
-    steps.push({ topic: decision.topic, chosen: rival.correction, rivals: losers.map((loser) => ({ ...loser, score: loser.score - score })) });
+    steps.push({
+      topic: decision.topic,
+      chosen: rival.correction,
+      rivals: losers.map((loser) => ({ ...loser, score: loser.score - score })),
+    });
   }
 }

@@ -49,13 +49,20 @@ export class SheetProposer {
       const table = draftTable(survey, decider);
       const title = survey.name?.header ?? '';
       if (surveys.length > 1) table.section = sectionNamed(/\((.+)\)$/.exec(title)?.[1] ?? title);
-      table.rows = [...frame.skipped, ...table.rows, ...chooseFormatted(survey.sorted.guests, survey.name?.index ?? 0, formatting, decider)];
+      table.rows = [
+        ...frame.skipped,
+        ...table.rows,
+        ...chooseFormatted(survey.sorted.guests, survey.name?.index ?? 0, formatting, decider),
+      ];
       answers.push(...chooseAnswers(survey, table, decider));
       return table;
     });
-    const tables = (frame.exported ? [exportedTable(frame, this.grid, decider)] : drafted).map((table) => correctRows(table, cells, decider));
+    const tables = (frame.exported ? [exportedTable(frame, this.grid, decider)] : drafted).map((table) =>
+      correctRows(table, cells, decider),
+    );
     const placed = new Set(tables.flatMap(({ columns }) => columns.map(({ index }) => index)));
-    for (const { index, title } of frame.columns) if (!placed.has(index)) tables.at(-1)?.columns.push({ index, header: title, meaning: 'ignore' });
+    for (const { index, title } of frame.columns)
+      if (!placed.has(index)) tables.at(-1)?.columns.push({ index, header: title, meaning: 'ignore' });
     const { firstRow, moves } = frame;
     return {
       layout: { name, used: true, headerRow, firstRow, lastRow, exported: frame.exported !== undefined, moves, tables },
@@ -69,7 +76,9 @@ export class SheetProposer {
   tryOut({ layout, answers }: Draft, rows = Infinity): AppliedSheet {
     const lastRow = Math.min(layout.lastRow ?? Infinity, layout.firstRow + rows, this.grid.rows.length);
     const settings = { country: this.#country, wordings: new Wordings(answers), ninthDigit: false, headsOnly: true };
-    return cached(this.#trials, JSON.stringify([lastRow, layout, answers]), () => applySheet(this.grid, { ...layout, lastRow }, settings));
+    return cached(this.#trials, JSON.stringify([lastRow, layout, answers]), () =>
+      applySheet(this.grid, { ...layout, lastRow }, settings),
+    );
   }
 
   #chooseHeader(decider: Decider): number {
@@ -84,7 +93,10 @@ export class SheetProposer {
 
   #survey(frame: Frame, decider: Decider): Survey[] {
     const corrected = new Set(decider.pinned('column').map(({ column }) => column));
-    const scores = new Map([...frame.nameScores, ...frame.sideNotes.filter(({ index }) => corrected.has(index)).map((column) => [column, 0] as const)]);
+    const scores = new Map([
+      ...frame.nameScores,
+      ...frame.sideNotes.filter(({ index }) => corrected.has(index)).map((column) => [column, 0] as const),
+    ]);
     const names = chooseNameColumns(scores, decider);
     const lists = splitLists([...scores.keys()], names);
     return lists.map((columns, place) => {
@@ -103,7 +115,8 @@ function exportedTable({ columns: found, exported, rows }: Frame, { formatting }
     const pin = pins.get(index);
     return { index, header: title, meaning: pin?.meaning ?? exported?.[index] ?? 'field', person: pin?.person };
   });
-  const indexOf = (meaning: ColumnLayout['meaning']): number | undefined => columns.find((column) => column.meaning === meaning)?.index;
+  const indexOf = (meaning: ColumnLayout['meaning']): number | undefined =>
+    columns.find((column) => column.meaning === meaning)?.index;
   return {
     columns,
     // These apply only to the rows that were added by hand.

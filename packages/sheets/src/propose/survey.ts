@@ -23,7 +23,13 @@ export class Survey {
   readonly surname: Profile | undefined;
   readonly #found = new Map<unknown, unknown>();
 
-  constructor(rows: SourceRow[], columns: Profile[], name: Profile | undefined, formatting: Formatting, country: string) {
+  constructor(
+    rows: SourceRow[],
+    columns: Profile[],
+    name: Profile | undefined,
+    formatting: Formatting,
+    country: string,
+  ) {
     this.country = country;
     this.sorted = sortRows(rows, columns, name, formatting);
     const size = sampleSize(columns.length);
@@ -51,7 +57,10 @@ export class Survey {
 
   /** Whether a header that is nobody's own suggests one of these, over some values. */
   has(...kinds: Profile['clue']['kind'][]): boolean {
-    const found = this.once('kinds', () => new Set(this.columns.flatMap(({ clue, values }) => (!clue.slot && values.length > 0 ? clue.kind : []))));
+    const found = this.once(
+      'kinds',
+      () => new Set(this.columns.flatMap(({ clue, values }) => (!clue.slot && values.length > 0 ? clue.kind : []))),
+    );
     return kinds.some((kind) => found.has(kind));
   }
 

@@ -40,7 +40,9 @@ const TITLE = exactly(`sr, sra, srta, srs, sres, senhor, senhora, senor, senora,
 /** One of the usual titles, in the singular or the plural, or any short form with a full stop: "Hon.", "Presb.". */
 export function isTitle(word: string): boolean {
   const plain = wordsOf(word);
-  return TITLE.test(plain) || (plain.length > 6 && TITLE.test(plain.replace(/e?s$/, ''))) || /^\p{L}{2,6}\.$/u.test(word);
+  return (
+    TITLE.test(plain) || (plain.length > 6 && TITLE.test(plain.replace(/e?s$/, ''))) || /^\p{L}{2,6}\.$/u.test(word)
+  );
 }
 
 /** Starts with a title or a common first name. */

@@ -33,10 +33,14 @@ export interface Beside {
 }
 
 export function besideNames(column: Profile, names: string[]): Beside {
-  const pairs = spread(column.cells.flatMap((text, place) => (text && names[place] ? { text, own: names[place], place } : []))).filter(({ text }) => mayBeName(text));
+  const pairs = spread(
+    column.cells.flatMap((text, place) => (text && names[place] ? { text, own: names[place], place } : [])),
+  ).filter(({ text }) => mayBeName(text));
   if (pairs.length === 0) return { again: 0, kin: 0, listed: 0, namesTheLead: false };
   const isAgain = ({ text, own }: { text: string; own: string }): boolean =>
-    isSameName(own, text) || ` ${wordsOf(text)} `.includes(` ${wordsOf(own)} `) || wordsOf(text).split(' ', 1)[0] === wordsOf(own).split(' ', 1)[0] && areKin(own, text) && !/^\S+\./.test(own);
+    isSameName(own, text) ||
+    ` ${wordsOf(text)} `.includes(` ${wordsOf(own)} `) ||
+    (wordsOf(text).split(' ', 1)[0] === wordsOf(own).split(' ', 1)[0] && areKin(own, text) && !/^\S+\./.test(own));
   const others = pairs.filter((pair) => !isAgain(pair));
   const leads = new Set(pairs.filter(isAgain).map(({ text }) => wordsOf(text)));
   const find = finderOf(names);
@@ -47,7 +51,8 @@ export function besideNames(column: Profile, names: string[]): Beside {
     kin: shareOf(pairs, (pair) => !isAgain(pair) && areKin(pair.own, pair.text)),
     listed: listed.length / pairs.length,
     // The few hosts who invite everyone are no households, and neither is a copy of the name with a slip in it.
-    namesTheLead: leads.size >= pairs.length * 0.15 && others.length >= pairs.length * 0.1 && ledRows.length > others.length / 2,
+    namesTheLead:
+      leads.size >= pairs.length * 0.15 && others.length >= pairs.length * 0.1 && ledRows.length > others.length / 2,
   };
 }
 

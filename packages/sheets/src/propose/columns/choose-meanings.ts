@@ -12,9 +12,30 @@ import type { Profile } from './profile';
 const EVIDENCE: Evidence = { ...nameEvidence, ...peopleEvidence, ...countEvidence, ...detailEvidence };
 
 /** Only the best column gets one of these. The others become custom fields, so that nothing is lost. */
-const ONE_COLUMN_EACH = new Set<ColumnMeaning>(['name', 'firstName', 'rsvp', 'confirmedCount', 'table', 'partySize', 'label', 'group', 'band', 'charge']);
+const ONE_COLUMN_EACH = new Set<ColumnMeaning>([
+  'name',
+  'firstName',
+  'rsvp',
+  'confirmedCount',
+  'table',
+  'partySize',
+  'label',
+  'group',
+  'band',
+  'charge',
+]);
 /** These bear on who comes and where they sit, so a close call is worth a question. */
-const WEIGHTY = new Set<ColumnMeaning>(['lastName', 'companions', 'childNames', 'partySize', 'companionCount', 'adults', 'children', 'rsvp', 'table']);
+const WEIGHTY = new Set<ColumnMeaning>([
+  'lastName',
+  'companions',
+  'childNames',
+  'partySize',
+  'companionCount',
+  'adults',
+  'children',
+  'rsvp',
+  'table',
+]);
 const COUNTS = new Set<ColumnMeaning>(['partySize', 'companionCount', 'adults']);
 /** No check of the result makes up for less. */
 const HOPELESS = -5;
@@ -27,7 +48,13 @@ interface Candidate {
 function candidatesFor(column: Profile, table: Survey): Candidate[] {
   if (column.values.length === 0) {
     // An empty template still shows what its columns are for.
-    const meaning = columnMeanings.find((each) => each === column.clue.kind && each !== 'field' && !(column.clue.slot && column.clue.loose) && !/name$/i.test(each));
+    const meaning = columnMeanings.find(
+      (each) =>
+        each === column.clue.kind &&
+        each !== 'field' &&
+        !(column.clue.slot && column.clue.loose) &&
+        !/name$/i.test(each),
+    );
     return [...(meaning ? [{ meaning, score: 0.2 }] : []), { meaning: 'ignore', score: 0.1 }];
   }
   return columnMeanings
@@ -60,7 +87,8 @@ export function chooseMeanings(table: Survey, decider: Decider): ColumnLayout[] 
       .map(({ meaning, score }): Option<CorrectionOf<'column'>> => {
         const holder = ONE_COLUMN_EACH.has(meaning) && !column.clue.slot ? taken.get(meaning) : undefined;
         // A second count that is only a guess, or that lost to a better one, would count the same people again.
-        const isSpare = COUNTS.has(meaning) && holder === undefined && isCounted && !/^(?:companion|adults)/.test(column.clue.kind);
+        const isSpare =
+          COUNTS.has(meaning) && holder === undefined && isCounted && !/^(?:companion|adults)/.test(column.clue.kind);
         return {
           correction: { kind: 'column', sheet: decider.sheet, column: column.index, meaning },
           score: isSpare ? HOPELESS : holder === undefined ? score : Math.min(score - holder, 0) - 0.01,
@@ -68,24 +96,36 @@ export function chooseMeanings(table: Survey, decider: Decider): ColumnLayout[] 
       })
       .sort((a, b) => b.score - a.score);
     if (!first) continue;
-    const isWeighty = ({ correction }: Option<CorrectionOf<'column'>>): boolean => WEIGHTY.has(correction.meaning) && column.values.length > 0;
+    const isWeighty = ({ correction }: Option<CorrectionOf<'column'>>): boolean =>
+      WEIGHTY.has(correction.meaning) && column.values.length > 0;
     const harmless = others.find((option) => !isWeighty(option));
     const rivals = others.filter((option) => isWeighty(option) || (option === harmless && isWeighty(first)));
-    const { meaning } = decider.choose({ code: 'column_meaning', column: column.title, value: column.values[0] }, first, ...rivals);
+    const { meaning } = decider.choose(
+      { code: 'column_meaning', column: column.title, value: column.values[0] },
+      first,
+      ...rivals,
+    );
     meanings.set(column, meaning);
     if ((!column.clue.slot || COUNTS.has(meaning)) && !taken.has(meaning)) taken.set(meaning, first.score);
   }
 
-  const counts = table.columns.filter((column) => ['adults', 'children', 'companionCount'].includes(meanings.get(column) ?? ''));
+  const counts = table.columns.filter((column) =>
+    ['adults', 'children', 'companionCount'].includes(meanings.get(column) ?? ''),
+  );
   const columns = table.columns.map((column): ColumnLayout => {
     const meaning = meanings.get(column) ?? 'field';
     const overlaps =
       meaning === 'companions'
         ? table.once(`lists the guest ${column.index}`, () => listsTheGuest(column, table))
-        : meaning === 'companionCount' && sumsOthers(column, counts.filter((other) => other !== column));
+        : meaning === 'companionCount' &&
+          sumsOthers(
+            column,
+            counts.filter((other) => other !== column),
+          );
     return { index: column.index, header: column.title, meaning, ...(overlaps && { overlaps }) };
   });
   assignOwners(columns, table, pins);
-  const isMobile = ({ index, meaning }: ColumnLayout): number => Number(meaning === 'phone' && table.at(index)?.clue.rank === 2);
+  const isMobile = ({ index, meaning }: ColumnLayout): number =>
+    Number(meaning === 'phone' && table.at(index)?.clue.rank === 2);
   return columns.sort((a, b) => isMobile(b) - isMobile(a));
 }

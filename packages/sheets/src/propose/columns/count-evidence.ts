@@ -17,13 +17,18 @@ function numbersIn({ values }: Profile): number[] {
 function shapePoints(column: Profile): number {
   const numbers = numbersIn(column);
   const isSerial = numbers.length > 4 && (column.variety > 0.9 || countingUp(column) > 0.85);
-  return (isSerial ? -6 : 0) - 3.5 * shareOf(numbers, (number) => number > 15);
+  return (isSerial ? -6 : 0) - 3 * shareOf(numbers, (number) => number > 15);
 }
 
 /** For numbers under a header that says nothing. */
 function barePoints(column: Profile): number {
   const numbers = numbersIn(column);
-  if (column.share(isWholeNumber) < 0.9 || H.SERIAL.test(column.clue.words) || (numbers.length > 2 && countingUp(column) === 1)) return NEVER;
+  if (
+    column.share(isWholeNumber) < 0.9 ||
+    H.SERIAL.test(column.clue.words) ||
+    (numbers.length > 2 && countingUp(column) === 1)
+  )
+    return NEVER;
   const small = shareOf(numbers, (number) => number <= 4);
   const isSorted = numbers.length > 4 && numbers.every((number, place) => number >= (numbers[place - 1] ?? 0));
   return -1 - 5 * Math.max(0, 0.8 - small) - (isSorted ? 1.5 : 0);
@@ -37,17 +42,32 @@ function countPoints(column: Profile): number {
   if (column.share((value) => isCount(value) || /^(?:x$|\d\d? \D)/i.test(value)) < 0.5) return NEVER;
   const shape = shapePoints(column);
   const namesSeats = H.SEATS.test(words);
-  if (kind === 'partySize') return shape + (loose && !namesSeats && !/\b(?:party|guest)\b/.test(words) ? -1 : rank === 0 ? 1.8 : 3 + rank / 2 - (loose ? 1.5 : 0));
-  if (kind === 'family' || kind === 'invitation') return shape + barePoints(column) + (H.INVITATION.test(words) || /party/.test(words) ? 3 : 0);
+  if (kind === 'partySize')
+    return (
+      shape +
+      (loose && !namesSeats && !/\b(?:party|guest)\b/.test(words)
+        ? -1
+        : rank === 0
+          ? 1.8
+          : 3 + rank / 2 - (loose ? 1.5 : 0))
+    );
+  if (kind === 'family' || kind === 'invitation')
+    return shape + barePoints(column) + (H.INVITATION.test(words) || /party/.test(words) ? 3 : 0);
   if (!['unknown', 'none', 'rowNumber', 'maybePhone', 'name'].includes(kind)) return NEVER;
-  return shape + (column.share((value) => /\d \p{L}{3}/u.test(value) && isCount(value)) >= 0.8 ? 3 : barePoints(column));
+  return (
+    shape + (column.share((value) => /\d \p{L}{3}/u.test(value) && isCount(value)) >= 0.8 ? 3 : barePoints(column))
+  );
 }
 
 /** Above 0 where the values suggest that the guest is not counted: nobody is invited as a party of none. */
 function leavesGuestOut(column: Profile, table: Survey): number {
   const answers = table.columns.filter(({ clue }) => clue.kind === 'rsvp' || clue.kind === 'status');
   // Someone who has not said yes may well be counted as none.
-  const cells = column.cells.filter((_, place) => table.names[place] && (answers.length === 0 || answers.some((each) => readRsvp(each.cells[place] ?? '') === 'confirmed')));
+  const cells = column.cells.filter(
+    (_, place) =>
+      table.names[place] &&
+      (answers.length === 0 || answers.some((each) => readRsvp(each.cells[place] ?? '') === 'confirmed')),
+  );
   const zeros = shareOf(cells, (cell) => countIn(cell) === 0);
   const blanks = shareOf(cells, (cell) => cell === '');
   const ones = shareOf(numbersIn(column), (number) => number === 1);
@@ -68,7 +88,12 @@ function partySize(column: Profile, table: Survey): number {
   // A count of "companions" in which nobody comes alone may be of the whole party.
   if (kind === 'companions' || kind === 'companionCount') {
     const least = Math.min(...numbersIn(column));
-    return companionCount(column, table) - (column.fill > 0.95 && column.values.length > 7 && least === 1 && numbersIn(column).some((number) => number > 1) ? 1 : 3.5);
+    return (
+      companionCount(column, table) -
+      (column.fill > 0.95 && column.values.length > 7 && least === 1 && numbersIn(column).some((number) => number > 1)
+        ? 1
+        : 3.5)
+    );
   }
   const points = countPoints(column);
   return points < -9 ? NEVER : points - Math.max(0, leavesGuestOut(column, table) - withGuest(column));
@@ -94,7 +119,7 @@ function adults(column: Profile, table: Survey): number {
     if (column.share((value) => isCount(value) || isYesNo(value)) < 0.6) return NEVER;
     return (rank === 0 && table.has('partySize', 'companionCount') ? -2 : 4) + shapePoints(column);
   }
-  const children = table.columns.find((other) => /^child/.test(other.clue.kind) && childCount(other) > 0);
+  const children = table.columns.find((other) => other.clue.kind.startsWith('child') && childCount(other) > 0);
   if (kind !== 'partySize' || !children || table.has('adults') || /\btotal\b/.test(words)) return NEVER;
   const hasNoRoom = column.cells.some((cell, place) => {
     const [all = 0, young = 0] = [countIn(cell), countIn(children.cells[place] ?? '')];
@@ -105,11 +130,14 @@ function adults(column: Profile, table: Survey): number {
 
 /** "Child?" says what the row's person is. "Children" counts whom they bring. */
 function asksIfChild({ clue }: Profile): boolean {
-  return /^(?:(?:e|eh|is|es)(?: a)? )?(?:crianca|child|kid|nin[ao]|menor|bebe|baby|infant)(?: (?:under|menor de|ate) \d+.*)?$/.test(clue.words);
+  return /^(?:(?:e|eh|is|es)(?: a)? )?(?:crianca|child|kid|nin[ao]|menor|bebe|baby|infant)(?: (?:under|menor de|ate) \d+.*)?$/.test(
+    clue.words,
+  );
 }
 
 function childCount(column: Profile): number {
-  if (!/^child/.test(column.clue.kind) || column.share((value) => isCount(value) || isYesNo(value)) < 0.6) return NEVER;
+  if (!column.clue.kind.startsWith('child') || column.share((value) => isCount(value) || isYesNo(value)) < 0.6)
+    return NEVER;
   if (asksIfChild(column) && column.share(isYesNo) === 1) return NEVER;
   // A yes does not say how many.
   return companionPoints(column) + shapePoints(column) - (column.share(isTick) > 0.8 && !column.clue.loose ? 3 : 0);
@@ -127,7 +155,8 @@ export const countEvidence: Evidence = {
 export function sumsOthers(total: Profile, parts: Profile[]): boolean {
   const countAt = ({ cells }: Profile, place: number): number => countIn(cells[place] ?? '') ?? 0;
   const filled = [...total.cells.keys()].filter((place) => countAt(total, place) > 0);
-  const excess = (place: number): number => parts.reduce((sum, part) => sum + countAt(part, place), -countAt(total, place));
+  const excess = (place: number): number =>
+    parts.reduce((sum, part) => sum + countAt(part, place), -countAt(total, place));
   const agreeing = parts.some(({ clue }) => clue.kind === 'adults') ? [0, 1] : [0];
   return parts.length > 1 && agreeing.some((guest) => shareOf(filled, (place) => excess(place) === guest) >= 0.8);
 }

@@ -13,7 +13,14 @@ export function looksLikePeople(column: Profile): number {
   const known = Math.min(1, 2 * column.share(startsLikeAPerson)) + Math.min(1, 2 * column.share(hasKnownName));
   // First names repeat in a long list, but not as often as a host's or a town's.
   const variety = Math.min(1, column.variety / (column.values.length > 60 ? 0.6 : 0.9));
-  return known + column.share(hasShapeOfFullName) / 2 + 3 * variety - 1.5 - 8 * Math.max(0, 0.85 - column.share(mayBeName)) - column.share(isNamedFamily);
+  return (
+    known +
+    column.share(hasShapeOfFullName) / 2 +
+    3 * variety -
+    1.5 -
+    8 * Math.max(0, 0.85 - column.share(mayBeName)) -
+    column.share(isNamedFamily)
+  );
 }
 
 function headerPoints(column: Profile, halves: Profile[]): number {
@@ -23,7 +30,24 @@ function headerPoints(column: Profile, halves: Profile[]): number {
   if (clue.slot) return -3;
   const name = clue.rank < 2 ? 1.5 : 4 + clue.rank / 4;
   const otherwise = NAME.test(clue.words) ? -1.5 : -3;
-  return column.hint({ name, firstName: 4.4 + clue.rank / 4, none: 0, unknown: 0, maybePhone: 0, label: 0.5, invitation: 0, family: 0, partySize: 0, adults: 0.5, lastName: -0.5, group: -1, rsvp: -1 }, otherwise);
+  return column.hint(
+    {
+      name,
+      firstName: 4.4 + clue.rank / 4,
+      none: 0,
+      unknown: 0,
+      maybePhone: 0,
+      label: 0.5,
+      invitation: 0,
+      family: 0,
+      partySize: 0,
+      adults: 0.5,
+      lastName: -0.5,
+      group: -1,
+      rsvp: -1,
+    },
+    otherwise,
+  );
 }
 
 export function nameScores(columns: Profile[]): Map<Profile, number> {
@@ -46,9 +70,22 @@ export function nameScores(columns: Profile[]): Map<Profile, number> {
       if (besideNames(left, right.cells).namesTheLead) lower(left, right);
       else if (besideNames(right, left.cells).namesTheLead) lower(right, left);
       // Of two people on a row, the first is the guest.
-      else if (left.variety > 0.6 && left.fill >= right.fill && !left.clue.standIn && (left.clue.kind === right.clue.kind || leftScore > 6)) {
-        const isSurname = left.share(startsWithGivenName) < right.share(startsWithGivenName) / 2 && left.share(hasShapeOfFullName) < 0.5;
-        if (leftScore > 6 || (!isSurname && leftScore > (scores.get(right) ?? 0) - (left.share(hasShapeOfFullName) < right.share(hasShapeOfFullName) / 2 ? 0 : 2))) lower(right, left);
+      else if (
+        left.variety > 0.6 &&
+        left.fill >= right.fill &&
+        !left.clue.standIn &&
+        (left.clue.kind === right.clue.kind || leftScore > 6)
+      ) {
+        const isSurname =
+          left.share(startsWithGivenName) < right.share(startsWithGivenName) / 2 &&
+          left.share(hasShapeOfFullName) < 0.5;
+        if (
+          leftScore > 6 ||
+          (!isSurname &&
+            leftScore >
+              (scores.get(right) ?? 0) - (left.share(hasShapeOfFullName) < right.share(hasShapeOfFullName) / 2 ? 0 : 2))
+        )
+          lower(right, left);
       }
     }
   }
@@ -74,7 +111,9 @@ export function chooseNameColumns(scores: Map<Profile, number>, decider: Decider
     chosen = columns.filter(({ index }) => index === said?.column);
   }
   const [lead] = chosen;
-  return columns.filter((column) => chosen.includes(column) || (lead && free.includes(column) && isSecondList(column, lead)));
+  return columns.filter(
+    (column) => chosen.includes(column) || (lead && free.includes(column) && isSecondList(column, lead)),
+  );
 }
 
 export function nameMeaning({ clue }: Profile): 'name' | 'firstName' {
@@ -86,11 +125,19 @@ function isSecondList(column: Profile, first: Profile): boolean {
   const bare = ({ header }: Profile): string => headerWords(header.replace(/\(.{4,}\)$/, ''));
   if (column.header !== '' && bare(column) === bare(first)) return true;
   if (column.variety < 0.6) return false;
-  if (isListHeading(column.header) && isListHeading(first.header) && (first.clue.kind !== 'name' || first.header.includes(' '))) return true;
+  if (
+    isListHeading(column.header) &&
+    isListHeading(first.header) &&
+    (first.clue.kind !== 'name' || first.header.includes(' '))
+  )
+    return true;
   // Under headers that do not say "name", long lists of people who have nothing to do with those beside them.
-  const areKin = (place: number): boolean => surnameOf(column.cells[place]) !== undefined && surnameOf(column.cells[place]) === surnameOf(first.cells[place]);
+  const areKin = (place: number): boolean =>
+    surnameOf(column.cells[place]) !== undefined && surnameOf(column.cells[place]) === surnameOf(first.cells[place]);
   return (
-    [column, first].every((each) => !/name/i.test(each.clue.kind) && each.header && isPacked(each) && each.share(startsLikeAPerson) > 0.25) &&
+    [column, first].every(
+      (each) => !/name/i.test(each.clue.kind) && each.header && isPacked(each) && each.share(startsLikeAPerson) > 0.25,
+    ) &&
     column.values.length !== first.values.length &&
     column.values.length > 3 &&
     shareOf([...column.values.keys()], areKin) < 0.15
@@ -102,6 +149,8 @@ export function splitLists(columns: Profile[], names: Profile[]): Profile[][] {
   const [first] = names;
   if (!first || names.length === 1) return [columns];
   const before = columns.indexOf(first);
-  const starts = names.map((name, place) => (place === 0 ? 0 : Math.max(columns.indexOf(name) - before, columns.indexOf(names[place - 1] ?? first) + 1)));
+  const starts = names.map((name, place) =>
+    place === 0 ? 0 : Math.max(columns.indexOf(name) - before, columns.indexOf(names[place - 1] ?? first) + 1),
+  );
   return starts.map((start, place) => columns.slice(start, starts[place + 1]));
 }

@@ -12,7 +12,13 @@ import { hasShapeOfFullName, isOneWord, mayBeName } from './shapes';
 function isGuests({ clue }: Profile, { name, columns }: Survey): boolean {
   if (!name || clue.slot) return false;
   if (whose(clue) === whose(name.clue)) return true;
-  return !clue.standIn && !columns.some((other) => /^(?:name|firstName)$/.test(other.clue.kind) && whose(other.clue) === whose(clue) && whose(clue) !== '');
+  return (
+    !clue.standIn &&
+    !columns.some(
+      (other) =>
+        /^(?:name|firstName)$/.test(other.clue.kind) && whose(other.clue) === whose(clue) && whose(clue) !== '',
+    )
+  );
 }
 
 function lastName(column: Profile, table: Survey): number {
@@ -27,8 +33,17 @@ function lastName(column: Profile, table: Survey): number {
   if (name.share(isOneWord) < 0.6 && name.clue.kind !== 'firstName') return NEVER;
   if (clue.words === 'family name' || isFamilySurname(clue)) return 5;
   if (Math.abs(column.index - name.index) > 1 || column.variety < 0.25 || column.fill < 0.7) return NEVER;
-  const capitals = column.share((value) => /^(?:\p{L}{2,3} )?\p{Lu}/u.test(value)) >= name.share((value) => /^\p{Lu}/u.test(value)) - 0.3;
-  return column.hint({ none: 2, unknown: 0.6 }) + 3 * known - 5 * column.share(startsWithGivenName) - (capitals ? 0 : 3) - column.share(hasShapeOfFullName) - (column.index < name.index ? 0.1 : 0);
+  const capitals =
+    column.share((value) => /^(?:\p{L}{2,3} )?\p{Lu}/u.test(value)) >=
+    name.share((value) => /^\p{Lu}/u.test(value)) - 0.3;
+  return (
+    column.hint({ none: 2, unknown: 0.6 }) +
+    3 * known -
+    5 * column.share(startsWithGivenName) -
+    (capitals ? 0 : 3) -
+    column.share(hasShapeOfFullName) -
+    (column.index < name.index ? 0.1 : 0)
+  );
 }
 
 export const nameEvidence = {

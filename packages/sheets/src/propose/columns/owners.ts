@@ -15,7 +15,10 @@ export function assignOwners(columns: ColumnLayout[], table: Survey, pins: Map<n
   const isFlag = ({ index }: ColumnLayout): boolean => (table.at(index)?.share(isTick) ?? 0) > 0.9;
   for (const column of naming) {
     // A column of yes and no is about the companion whom the next one names, unless it has a number of its own.
-    const named = isFlag(column) && !/\d/.test(slotOf(column)) ? naming.find((other) => !isFlag(other) && other.meaning === column.meaning) : undefined;
+    const named =
+      isFlag(column) && !/\d/.test(slotOf(column))
+        ? naming.find((other) => !isFlag(other) && other.meaning === column.meaning)
+        : undefined;
     const slot = slotOf(named ?? column);
     column.person = pins.get(column.index)?.person ?? people.get(slot) ?? Math.max(1, ...people.values()) + 1;
     people.set(slot, column.person).set(slotOf(column), column.person);
@@ -24,7 +27,8 @@ export function assignOwners(columns: ColumnLayout[], table: Survey, pins: Map<n
     const pin = pins.get(column.index);
     const clue = table.at(column.index)?.clue;
     if (naming.includes(column) || !clue) continue;
-    const person = pin && pin.meaning !== 'companionLastName' ? pin.person : (pin?.person ?? people.get(slotOf(column)));
+    const person =
+      pin && pin.meaning !== 'companionLastName' ? pin.person : (pin?.person ?? people.get(slotOf(column)));
     if (pin) Object.assign(column, person && { person });
     else if (column.index === table.name?.index || column.index === table.surname?.index) continue;
     else if (person) {

@@ -29,7 +29,8 @@ function headerPoints(column: Profile, { name }: Survey): number {
   if (kind === 'companions') return companionPoints(column);
   if (H.HALF_OF_A_COUPLE.test(words) && H.HALF_OF_A_COUPLE.test(name?.clue.words ?? '')) return 4;
   // A date who has a name is somebody's companion.
-  if (/^date(?: name| plus one|$)/.test(words)) return column.values.some((value) => /(?<!\+)\d/.test(value)) ? NEVER : 3;
+  if (/^date(?: name| plus one|$)/.test(words))
+    return column.values.some((value) => /(?<!\+)\d/.test(value)) ? NEVER : 3;
   if ((kind === 'name' || kind === 'firstName' || kind === 'partySize' || kind === 'adults') && !standIn) {
     if (H.SEVERAL_PEOPLE.test(words) || (isAfter && GUEST.test(words) && (rank > 1 || kind === 'firstName'))) return 2;
     return words === name?.clue.words ? 1 : -2.5;
@@ -44,10 +45,17 @@ function valuePoints(column: Profile, table: Survey): number {
   const { again, kin } = table.beside(column);
   // One companion does not come with everybody.
   const recurring = Math.max(0, 0.7 - new Set(names).size / names.length);
-  const unlike = Math.max(0, 0.7 - shareOf(names, mayBeName)) + (names.length > 7 && !names.some(hasKnownName) ? 0.2 : 0);
-  const same = listsTheGuest(column, table) && names.length > spread(column.values).length && column.variety > 0.9 ? 0 : again;
+  const unlike =
+    Math.max(0, 0.7 - shareOf(names, mayBeName)) + (names.length > 7 && !names.some(hasKnownName) ? 0.2 : 0);
+  const same =
+    listsTheGuest(column, table) && names.length > spread(column.values).length && column.variety > 0.9 ? 0 : again;
   const weight = Math.min(1, (2 * names.length) / spread(column.values).length);
-  return 1.5 * Math.min(1, 2 * shareOf(names, startsLikeAPerson)) + 3 * kin - 10 * weight * (recurring + unlike) - 8 * Math.max(0, same - 0.2);
+  return (
+    1.5 * Math.min(1, 2 * shareOf(names, startsLikeAPerson)) +
+    3 * kin -
+    10 * weight * (recurring + unlike) -
+    8 * Math.max(0, same - 0.2)
+  );
 }
 
 /** One son may bear his father's name. When most rows repeat it, the column lists the guest too. */
@@ -65,17 +73,20 @@ function companions(column: Profile, table: Survey): number {
   const header = headerPoints(column, table);
   if (header === NEVER || column.share(isWholeNumber) >= 0.8) return NEVER;
   if (kind === 'name' && GUEST.test(words) && column.share(isTick) >= 0.3) return 2.5;
-  if (kind !== 'companions' && header < 3 && column.share((value) => mayBeName(value) || /^\+?\d/.test(value)) < 0.5) return NEVER;
+  if (kind !== 'companions' && header < 3 && column.share((value) => mayBeName(value) || /^\+?\d/.test(value)) < 0.5)
+    return NEVER;
   if (header < 3 && (column.share(isWordAnswer) > 0.5 || column.share(isSide) > 0.5)) return NEVER;
   const values = valuePoints(column, table);
-  if (kind === 'companions' && header < 0) return Math.min(header + (values > 0 ? values - 1 : values), MOST_FROM_VALUES);
+  if (kind === 'companions' && header < 0)
+    return Math.min(header + (values > 0 ? values - 1 : values), MOST_FROM_VALUES);
   return header > -1 ? header + values : Math.min(header + values, MOST_FROM_VALUES);
 }
 
 export const peopleEvidence: Evidence = {
   companions,
   childNames(column, table) {
-    if (column.clue.kind !== 'childNames' || column.share((value) => isCount(value) || isYesNo(value)) >= 0.6) return NEVER;
+    if (column.clue.kind !== 'childNames' || column.share((value) => isCount(value) || isYesNo(value)) >= 0.6)
+      return NEVER;
     return companionPoints(column) + valuePoints(column, table) - (column.clue.loose ? 1 : 0);
   },
 };

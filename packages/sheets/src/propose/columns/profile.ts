@@ -32,7 +32,8 @@ export class Profile {
   readonly #shares = new Map<Test, number>();
 
   constructor(index: number, header: string, clue: HeaderClue, rows: SourceRow[], size: number) {
-    const cellOf = ({ cells }: SourceRow): string => (isBlank(cells[index] ?? '') ? '' : (cells[index] ?? '').slice(0, 300));
+    const cellOf = ({ cells }: SourceRow): string =>
+      isBlank(cells[index] ?? '') ? '' : (cells[index] ?? '').slice(0, 300);
     this.index = index;
     this.header = header;
     this.cells = rows.slice(0, size).map(cellOf);

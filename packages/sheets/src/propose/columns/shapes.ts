@@ -50,7 +50,11 @@ export const mayBeName = remembering(
 
 /** One of its first words is a title, a common first name or a common surname. */
 export const hasKnownName = remembering(
-  (text) => startsLikeAPerson(text) || wordsOf(text).split(' ', 4).some((word) => startsWithGivenName(word) || startsWithSurname(word)),
+  (text) =>
+    startsLikeAPerson(text) ||
+    wordsOf(text)
+      .split(' ', 4)
+      .some((word) => startsWithGivenName(word) || startsWithSurname(word)),
 );
 
 export function hasShapeOfFullName(text: string): boolean {

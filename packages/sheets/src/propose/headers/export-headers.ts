@@ -21,6 +21,7 @@ export function exportedMeanings(headers: string[], rows: SourceRow[]): ColumnMe
   if (personId < 0 || !known.includes('partyId') || !known.includes('name')) return undefined;
   if (rows.length > 0 && !rows.some(({ cells }) => readId(unguardText(cells[personId] ?? '')))) return undefined;
   // A custom field may bear the same label as one of our columns, which come before it, but for the ids.
-  const placeOf = (own: ExportColumn): number => (own === 'partyId' || own === 'personId' ? known.lastIndexOf(own) : known.indexOf(own));
+  const placeOf = (own: ExportColumn): number =>
+    own === 'partyId' || own === 'personId' ? known.lastIndexOf(own) : known.indexOf(own);
   return known.map((own, index) => (own && index === placeOf(own) ? own : 'field'));
 }

@@ -20,7 +20,10 @@ export function readHeaders(headers: string[]): HeaderClue[] {
 
 /** What a header says besides which part of a name it holds: "driver" in "Driver's last name". */
 export function whose({ words }: HeaderClue): string {
-  return words.replace(/\b(?:first|last|middle|given|family|additional|full|[fl]?names?|(?:first|last|full|fore|sur)name|(?:sobre)?nomes?|nombres?|apell?idos?|primeiro|proprio|[pm]aterno|completo)\b| /g, '');
+  return words.replace(
+    /\b(?:first|last|middle|given|family|additional|full|[fl]?names?|(?:first|last|full|fore|sur)name|(?:sobre)?nomes?|nombres?|apell?idos?|primeiro|proprio|[pm]aterno|completo)\b| /g,
+    '',
+  );
 }
 
 /** Name columns that differ only by a number are one person each, and so is whatever else has that number. */
@@ -44,13 +47,15 @@ function followUp(clues: HeaderClue[], headers: string[]): void {
     if (!before || !ABOUT_OTHERS.has(before.kind) || clue.slot) continue;
     const areChildren = before.kind.startsWith('child');
     const isSecondName = clues.slice(0, index).some(({ kind }) => NAME_PARTS.has(kind));
-    const asksName = clue.kind === 'name' && (H.BARE_NAME.test(clue.words) || /\?|^(?:se|if|si) /i.test(headers[index] ?? ''));
+    const asksName =
+      clue.kind === 'name' && (H.BARE_NAME.test(clue.words) || /\?|^(?:se|if|si) /i.test(headers[index] ?? ''));
     if (WHO_THEY_ARE.test(clue.words) || (isSecondName && asksName && !clue.standIn)) {
       clue.kind = areChildren ? 'childNames' : 'companions';
       clue.slot = before.slot ?? (areChildren ? 'child ' : 'companion ');
     } else if (HOW_MANY_OF_THEM.test(clue.words)) clue.kind = areChildren ? 'children' : 'companionCount';
     // One header may span several columns of companions.
-    else if (clue.kind === 'none' && before.kind === 'companions') Object.assign(clue, { kind: 'companions', slot: `companion at ${index}` });
+    else if (clue.kind === 'none' && before.kind === 'companions')
+      Object.assign(clue, { kind: 'companions', slot: `companion at ${index}` });
   }
 }
 

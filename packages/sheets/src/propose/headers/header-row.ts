@@ -11,11 +11,17 @@ export const ROWS_SEARCHED = 60;
 const ROWS_COMPARED = 25;
 
 export const isData = remembering(
-  (cell) => isPhoneLike(cell) || /^[\d.,/: -]+$|\S@\S+\.\w|^https?:|^\d{4}-\d\d-\d\d|^\d\d?\/\d\d?\/\d/.test(cell.slice(0, 200)),
+  (cell) =>
+    isPhoneLike(cell) ||
+    /^[\d.,/: -]+$|\S@\S+\.\w|^https?:|^\d{4}-\d\d-\d\d|^\d\d?\/\d\d?\/\d/.test(cell.slice(0, 200)),
 );
 
 function isSomeone(cell: string): boolean {
-  return startsWithGivenName(cell) && !/[?_]|^will (?:you|attend|be)|^mark (?:if|as)/i.test(cell) && readHeader(cell).kind === 'unknown';
+  return (
+    startsWithGivenName(cell) &&
+    !/[?_]|^will (?:you|attend|be)|^mark (?:if|as)/i.test(cell) &&
+    readHeader(cell).kind === 'unknown'
+  );
 }
 
 export interface HeaderScore {
@@ -45,7 +51,11 @@ export function scoreHeader(row: string[]): HeaderScore {
     namesPeople ||=
       (isName && PERSON.test(words)) || ['firstName', 'lastName', 'companions', 'rsvp', 'table'].includes(kind);
     const isValue =
-      !isName && (/^(?:mesa|table) \d+$/.test(words) || isNamedFamily(cell) || isYesNo(cell) || (isCircle(cell) && words.includes(' ')));
+      !isName &&
+      (/^(?:mesa|table) \d+$/.test(words) ||
+        isNamedFamily(cell) ||
+        isYesNo(cell) ||
+        (isCircle(cell) && words.includes(' ')));
     if ((kind !== 'unknown' || thing || MONEY.test(words)) && !isValue) score += 1;
   }
   return { score, namesGuests, listsThings: things && !(namesPeople && namesGuests) && score > 1 };
@@ -76,7 +86,11 @@ function contrast(cell: string, below: string[]): number {
 }
 
 /** The rows that could name the columns, best first. A score above 0 beats having no header. */
-export function headerCandidates(rows: string[][], bold?: Formatting['bold'], least = 0): { row: number; score: number }[] {
+export function headerCandidates(
+  rows: string[][],
+  bold?: Formatting['bold'],
+  least = 0,
+): { row: number; score: number }[] {
   const filled: { cells: string[]; row: number; width: number }[] = [];
   for (let index = 0; index < rows.length && filled.length < ROWS_SEARCHED; index++) {
     const cells = rows[index] ?? [];
@@ -88,18 +102,30 @@ export function headerCandidates(rows: string[][], bold?: Formatting['bold'], le
     const words = scoreHeader(cells);
     // Once rows of guests have begun, a later header belongs to a second table.
     if (words.score < 1 && candidates.some(({ score }) => score >= 3)) break;
-    const isRepeat = (other: string[]): boolean => words.namesGuests && shareOf(other.filter(Boolean), (cell) => cells.includes(cell)) > 0.7;
+    const isRepeat = (other: string[]): boolean =>
+      words.namesGuests && shareOf(other.filter(Boolean), (cell) => cells.includes(cell)) > 0.7;
     const below = filled.slice(place + 1, place + 1 + ROWS_COMPARED).filter((other) => !isRepeat(other.cells));
     const wide = below.filter((other) => other.width > 1);
     const isNarrow = wide.length * 2 <= below.length;
     const compared = isNarrow ? below : wide;
-    const shape = cells.reduce((sum, cell, index) => sum + (cell ? contrast(cell, compared.flatMap((other) => other.cells[index] || [])) : 0), 0);
+    const shape = cells.reduce(
+      (sum, cell, index) =>
+        sum +
+        (cell
+          ? contrast(
+              cell,
+              compared.flatMap((other) => other.cells[index] || []),
+            )
+          : 0),
+      0,
+    );
     const look = bold?.has(row) && !bold.has(below[0]?.row ?? 0) ? 1 : 0;
     let score = -9;
     if (width > 1) {
       const covered = Math.min(1, cells.length / Math.max(1, wide[0]?.cells.length ?? 0));
       const lists = place < 6 && cells.every((cell) => cell === '' || isListHeading(cell));
-      score = (words.score + shape + look + (lists ? 2 : 0)) * covered + (words.namesGuests && words.score > 0 ? 2 : -1);
+      score =
+        (words.score + shape + look + (lists ? 2 : 0)) * covered + (words.namesGuests && words.score > 0 ? 2 : -1);
       if (words.listsThings) score = Math.min(score, 2.9);
       else if (!words.namesGuests && rows[row]?.length === 0) score = Math.min(score, 2.5);
     } else if (isNarrow && place < 6 && words.namesGuests) score = /^list/i.test(cells.join('')) ? 2 : 2.9;
@@ -107,7 +133,8 @@ export function headerCandidates(rows: string[][], bold?: Formatting['bold'], le
     score -= Math.min(guestsAbove, words.namesGuests ? 2 : 9);
     // A template explains its columns in the row under the header.
     const above = candidates.at(-1);
-    if (above?.row === row - 1 && above.score >= 4 && (filled[place - 1]?.width ?? 0) >= width) score = Math.min(score, above.score - 2);
+    if (above?.row === row - 1 && above.score >= 4 && (filled[place - 1]?.width ?? 0) >= width)
+      score = Math.min(score, above.score - 2);
     if (score > least) candidates.push({ row, score });
     if (width > 1 && score < 0 && width >= (wide[0]?.width ?? 0)) guestsAbove += 1;
   }
@@ -117,7 +144,8 @@ export function headerCandidates(rows: string[][], bold?: Formatting['bold'], le
 /** The headers at a row, completed from a row above that spans them, or one below that divides them. */
 export function headersAt(rows: string[][], row: number): { headers: string[]; firstRow: number } {
   const [above = [], own = [], under = []] = [rows[row - 2], rows[row - 1], rows[row]];
-  if (divides(under, own, rows.slice(row + 1, row + ROWS_COMPARED))) return { headers: joined(own, under), firstRow: row + 2 };
+  if (divides(under, own, rows.slice(row + 1, row + ROWS_COMPARED)))
+    return { headers: joined(own, under), firstRow: row + 2 };
   const isSpanned = above.filter(Boolean).length > 1 && !above.some(isData);
   return { headers: isSpanned ? joined(above, own) : [...own], firstRow: row + 1 };
 }
@@ -128,7 +156,11 @@ function divides(under: string[], header: string[], below: string[][]): boolean 
     under.filter(Boolean).length > 1 &&
     !under[header.findIndex(Boolean)] &&
     under.some((cell, index) => cell && !header[index] && under[index - 1]) &&
-    under.every((cell, index) => !cell || (/\p{L}/u.test(cell) && !isData(cell) && !isSomeone(cell) && !below.some((other) => other[index] === cell)))
+    under.every(
+      (cell, index) =>
+        !cell ||
+        (/\p{L}/u.test(cell) && !isData(cell) && !isSomeone(cell) && !below.some((other) => other[index] === cell)),
+    )
   );
 }
 

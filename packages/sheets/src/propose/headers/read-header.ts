@@ -4,7 +4,16 @@ import * as H from './header-words';
 
 /** What a header alone suggests. The kinds that are not meanings are settled by the column's values. */
 export type HeaderKind =
-  ColumnMeaning | 'family' | 'invitation' | 'status' | 'answered' | 'maybePhone' | 'rowNumber' | 'leadId' | 'unknown' | 'none';
+  | ColumnMeaning
+  | 'family'
+  | 'invitation'
+  | 'status'
+  | 'answered'
+  | 'maybePhone'
+  | 'rowNumber'
+  | 'leadId'
+  | 'unknown'
+  | 'none';
 
 export interface HeaderClue {
   kind: HeaderKind;
@@ -43,7 +52,26 @@ export const readHeader = remembering((header): HeaderClue => {
 });
 
 const ABOUT_GUESTS = new RegExp(
-  [H.COMPANION, H.CHILDREN, H.ADULTS, H.FIRST_NAME, H.LAST_NAME, H.WHOLE_NAME, H.NAME, H.PERSON, H.HOW_MANY, H.SEATS, H.FAMILY, H.INVITATION, H.GROUP, H.IDENTIFIER, H.MAYBE_COMPANION, H.RSVP, H.BAND, /\b(?:allowed|permit\w+|max\w*|anos|years|under)\b/]
+  [
+    H.COMPANION,
+    H.CHILDREN,
+    H.ADULTS,
+    H.FIRST_NAME,
+    H.LAST_NAME,
+    H.WHOLE_NAME,
+    H.NAME,
+    H.PERSON,
+    H.HOW_MANY,
+    H.SEATS,
+    H.FAMILY,
+    H.INVITATION,
+    H.GROUP,
+    H.IDENTIFIER,
+    H.MAYBE_COMPANION,
+    H.RSVP,
+    H.BAND,
+    /\b(?:allowed|permit\w+|max\w*|anos|years|under)\b/,
+  ]
     .map(({ source }) => source)
     .join('|'),
   'g',
@@ -51,7 +79,12 @@ const ABOUT_GUESTS = new RegExp(
 
 /** A short header is loose by one unknown word. A question has many, so it is loose unless it asks who comes. */
 function isLoose(words: string): boolean {
-  if (words.split(' ').length > 3) return ![H.MAYBE_COMPANION, H.RSVP, H.NAME, H.SEATS, H.FAMILY, H.SURELY_COMPANION, /\d/].some((asks) => asks.test(words)) && /\p{L}{4}/u.test(words.replace(ABOUT_GUESTS, ''));
+  if (words.split(' ').length > 3)
+    return (
+      ![H.MAYBE_COMPANION, H.RSVP, H.NAME, H.SEATS, H.FAMILY, H.SURELY_COMPANION, /\d/].some((asks) =>
+        asks.test(words),
+      ) && /\p{L}{4}/u.test(words.replace(ABOUT_GUESTS, ''))
+    );
   return /\p{L}{4}/u.test(words.replace(ABOUT_GUESTS, ''));
 }
 

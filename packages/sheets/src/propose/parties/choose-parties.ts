@@ -15,20 +15,43 @@ export function chooseParties(table: Survey, columns: ColumnLayout[], decider: D
   const pins = new Map(decider.pinned('column').map((pin) => [pin.column, pin.meaning]));
   const layoutOf = (rule: PartyRule): ColumnLayout | undefined => columns.find(({ index }) => index === rule.column);
   const found = table.once(partyRulesFor, () => partyRulesFor(table));
-  const said = columns.find(({ index, meaning }) => pins.has(index) && (meaning === 'household' || meaning === 'companionOf'));
-  const plain: ScoredRule = { rule: said ? { by: said.meaning === 'household' ? 'key' : 'link', column: said.index } : { by: 'row' }, score: 0 };
+  const said = columns.find(
+    ({ index, meaning }) => pins.has(index) && (meaning === 'household' || meaning === 'companionOf'),
+  );
+  const plain: ScoredRule = {
+    rule: said ? { by: said.meaning === 'household' ? 'key' : 'link', column: said.index } : { by: 'row' },
+    score: 0,
+  };
   const rules = found.filter(({ rule }) => {
     if (said) return rule.column === said.index;
     const meaning = layoutOf(rule)?.meaning ?? 'field';
     if (pins.has(rule.column ?? -1) && /^(?:field|ignore|group)$/.test(meaning)) return false;
     return MAY_JOIN.test(meaning) || rule.ids !== undefined || (rule.by === 'opener' && meaning === 'partySize');
   });
-  const option = ({ rule, score }: ScoredRule): Option<CorrectionOf<'parties'>> => ({ correction: { kind: 'parties', sheet: decider.sheet, rule }, score });
+  const option = ({ rule, score }: ScoredRule): Option<CorrectionOf<'parties'>> => ({
+    correction: { kind: 'parties', sheet: decider.sheet, rule },
+    score,
+  });
   const top = rules.toSorted((a, b) => b.score - a.score)[0];
-  const { rule } = decider.choose({ code: 'parties', column: top && layoutOf(top.rule)?.header }, option(plain), ...rules.map(option));
+  const { rule } = decider.choose(
+    { code: 'parties', column: top && layoutOf(top.rule)?.header },
+    option(plain),
+    ...rules.map(option),
+  );
   const column = layoutOf(rule);
-  if (column && !pins.has(column.index) && (/^(?:field|ignore|group)$/.test(column.meaning) || rule.ids !== undefined || (column.meaning === 'companions' && rule.by !== 'link'))) {
-    column.meaning = rule.by === 'link' || rule.by === 'follower' || /^(?:sim|s[ií]|yes|true|[xys])$/i.test(table.at(column.index)?.values[0] ?? '') ? 'companionOf' : 'household';
+  if (
+    column &&
+    !pins.has(column.index) &&
+    (/^(?:field|ignore|group)$/.test(column.meaning) ||
+      rule.ids !== undefined ||
+      (column.meaning === 'companions' && rule.by !== 'link'))
+  ) {
+    column.meaning =
+      rule.by === 'link' ||
+      rule.by === 'follower' ||
+      /^(?:sim|s[ií]|yes|true|[xys])$/i.test(table.at(column.index)?.values[0] ?? '')
+        ? 'companionOf'
+        : 'household';
     delete column.person;
   }
   return rule;
@@ -55,11 +78,18 @@ export function loneRows(table: Survey, columns: ColumnLayout[], { by, column = 
 }
 
 export function chooseSeats(table: Survey, columns: ColumnLayout[], parties: PartyRule, decider: Decider): SeatRule {
-  const count = columns.find(({ meaning }) => meaning === 'partySize') ?? columns.find(({ meaning }) => /^(?:adults|companionCount|children)$/.test(meaning));
-  const option = (rule: SeatRule, score: number): Option<CorrectionOf<'seats'>> => ({ correction: { kind: 'seats', sheet: decider.sheet, rule }, score });
+  const count =
+    columns.find(({ meaning }) => meaning === 'partySize') ??
+    columns.find(({ meaning }) => /^(?:adults|companionCount|children)$/.test(meaning));
+  const option = (rule: SeatRule, score: number): Option<CorrectionOf<'seats'>> => ({
+    correction: { kind: 'seats', sheet: decider.sheet, rule },
+    score,
+  });
   const others = [];
-  if (count && (parties.by !== 'row' || table.rows.some(({ merged }) => merged))) others.push(option('party', count.meaning === 'companionCount' ? -0.5 : 1));
-  else if (count?.meaning === 'partySize' && repeatsOnEachMember(table.at(count.index)?.cells ?? [])) others.push(option('names', 1));
+  if (count && (parties.by !== 'row' || table.rows.some(({ merged }) => merged)))
+    others.push(option('party', count.meaning === 'companionCount' ? -0.5 : 1));
+  else if (count?.meaning === 'partySize' && repeatsOnEachMember(table.at(count.index)?.cells ?? []))
+    others.push(option('names', 1));
   return decider.choose({ code: 'seats', column: count?.header }, option('row', 0), ...others).rule;
 }
 

@@ -30,7 +30,9 @@ export function cohesionOf(rule: PartyRule, { rows, names }: Survey): Cohesion {
     groupOf.push(group);
   }
   const joined = groups.filter((group) => group.length > 1);
-  const members = joined.flatMap((group) => group.slice(1).map((place, at) => ({ place, before: group.slice(Math.max(0, at - 2), at + 1) })));
+  const members = joined.flatMap((group) =>
+    group.slice(1).map((place, at) => ({ place, before: group.slice(Math.max(0, at - 2), at + 1) })),
+  );
   const nameAt = (place: number): string => names[place] ?? '';
   const hasSurname = (place: number): boolean => surnamesIn(nameAt(place)).length > 0;
   const surnamed = members.filter(({ place, before }) => hasSurname(place) && before.some(hasSurname));

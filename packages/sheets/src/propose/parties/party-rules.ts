@@ -38,11 +38,27 @@ export function partyRulesFor(table: Survey): ScoredRule[] {
 
 function headerPoints(column: Profile): number {
   const { kind, words } = column.clue;
-  if (column.clue.slot || (kind === 'invitation' && column.share(describesInvitation) >= 0.6 && column.share(isWholeNumber) < 0.9)) return NEVER;
+  if (
+    column.clue.slot ||
+    (kind === 'invitation' && column.share(describesInvitation) >= 0.6 && column.share(isWholeNumber) < 0.9)
+  )
+    return NEVER;
   if (kind === 'group') return BARE_GROUP.test(words) ? -0.3 : -2;
   // "Wedding party" and "Party bus" are about other things.
   const family = column.clue.loose ? -0.5 : 2.5;
-  return column.hint({ household: 4, family, invitation: family, label: 2.5, leadId: 2.5, rowNumber: -0.5, maybePhone: -2, unknown: -1.8, none: -1.8, name: -2.5, companionOf: -2 });
+  return column.hint({
+    household: 4,
+    family,
+    invitation: family,
+    label: 2.5,
+    leadId: 2.5,
+    rowNumber: -0.5,
+    maybePhone: -2,
+    unknown: -1.8,
+    none: -1.8,
+    name: -2.5,
+    companionOf: -2,
+  });
 }
 
 /** A side of the family or a table holds more people than a party does. At most 0. */
@@ -55,15 +71,28 @@ function sizePoints({ joined, groups }: Cohesion): number {
 function byKey(column: Profile, table: Survey): ScoredRule {
   const rule: PartyRule = { by: 'key', column: column.index };
   const header = column === table.surname && !isFamilySurname(column.clue) ? NEVER : headerPoints(column);
-  if (header === NEVER || column.share((value) => isTick(value) || isWordAnswer(value) || /^\d{1,4}[-/]\d\d?[-/]\d/.test(value)) > 0.6) return { rule, score: NEVER };
+  if (
+    header === NEVER ||
+    column.share((value) => isTick(value) || isWordAnswer(value) || /^\d{1,4}[-/]\d\d?[-/]\d/.test(value)) > 0.6
+  )
+    return { rule, score: NEVER };
   const cohesion = cohesionOf(rule, table);
   const { joined, together, kinship } = cohesion;
   if (joined.length === 0) return { rule, score: header > 2 ? 0.1 : NEVER };
-  if (column.clue.kind === 'household') return { rule, score: header + Math.max(sizePoints(cohesion), H.ORDER.test(column.clue.words) ? -2 : -6) + kinship };
+  if (column.clue.kind === 'household')
+    return {
+      rule,
+      score: header + Math.max(sizePoints(cohesion), H.ORDER.test(column.clue.words) ? -2 : -6) + kinship,
+    };
   const namesItsPeople = shareOf(joined, (group) => {
     const key = column.cells[group[0] ?? 0] ?? '';
     const own = new Set(group.slice(0, 12).flatMap((place) => wordsOf(table.names[place] ?? '').split(' ')));
-    return isNamedFamily(key) || wordsOf(key).split(/[ \d]+/).some((word) => word.length > 2 && (own.has(word) || own.has(word.replace(/s$/, ''))));
+    return (
+      isNamedFamily(key) ||
+      wordsOf(key)
+        .split(/[ \d]+/)
+        .some((word) => word.length > 2 && (own.has(word) || own.has(word.replace(/s$/, ''))))
+    );
   });
   const numbers = column.values.map(Number);
   const countsUp = numbers.every((number, place) => [0, 1].includes(number - (numbers[place - 1] ?? number)));
@@ -72,10 +101,24 @@ function byKey(column: Profile, table: Survey): ScoredRule {
   const wanders = column.share(isWholeNumber) > 0.9 && !countsUp && Math.max(...numbers) <= 10;
   const sides = shareOf(joined, ([place = 0]) => isSide(column.cells[place] ?? ''));
   const trust = joined.length / (joined.length + 1);
-  const values = 2.5 * kinship + (1 + 2 * trust) * namesItsPeople + (together > 0.85 ? trust : header < 0 && together < 0.5 && !isCode ? -1.5 * trust : 0) + (countsUp || isCode ? 1 : 0);
+  const values =
+    2.5 * kinship +
+    (1 + 2 * trust) * namesItsPeople +
+    (together > 0.85 ? trust : header < 0 && together < 0.5 && !isCode ? -1.5 * trust : 0) +
+    (countsUp || isCode ? 1 : 0);
   // A key that is written once heads the rows under it, and may well come again for another family.
   const isWrittenOnce = column.fill < 0.7 && together < 0.3 && byOpener(column, table) > 2;
-  return { rule, score: isWrittenOnce ? 0 : header + values + sizePoints(cohesion) - (wanders ? 3 : 0) - 8 * Math.max(0, sides - 0.5) - ownSeats(joined, table) };
+  return {
+    rule,
+    score: isWrittenOnce
+      ? 0
+      : header +
+        values +
+        sizePoints(cohesion) -
+        (wanders ? 3 : 0) -
+        8 * Math.max(0, sides - 0.5) -
+        ownSeats(joined, table),
+  };
 }
 
 /** Rows that share a key, but each count seats of their own, are parties already. */
@@ -91,7 +134,8 @@ function ownSeats(joined: number[][], table: Survey): number {
 function byOpener(column: Profile, table: Survey): number {
   const { cells, clue, values } = column;
   const isFlag = column.share(isYesNo) === 1 && H.LEAD.test(clue.words);
-  if (!cells[0] || (isFlag ? readYesNo(cells[0]) !== true : column.fill > 0.9 || column.share(isTick) > 0.6)) return NEVER;
+  if (!cells[0] || (isFlag ? readYesNo(cells[0]) !== true : column.fill > 0.9 || column.share(isTick) > 0.6))
+    return NEVER;
   const cohesion = cohesionOf({ by: 'opener', column: column.index }, table);
   const { joined, kinship } = cohesion;
   if (joined.length === 0) return NEVER;
@@ -101,21 +145,48 @@ function byOpener(column: Profile, table: Survey): number {
   const counted = shareOf(joined, (group) => countIn(cells[group[0] ?? 0] ?? '') === group.length);
   if (counted >= 0.7 && joined.length > 1) return 1 + Math.min(joined.length, 4) / 2 + kinship;
   // A list that writes the key on every member's row leaves it blank only for people who come alone.
-  const repeatsNext = shareOf([...cells.keys()].filter((place) => cells[place]), (place) => cells[place] === cells[place - 1]);
-  if (repeatsNext > 0.08 || column.variety < (clue.kind === 'household' || clue.kind === 'leadId' ? 1 : 0.6)) return NEVER;
+  const repeatsNext = shareOf(
+    [...cells.keys()].filter((place) => cells[place]),
+    (place) => cells[place] === cells[place - 1],
+  );
+  if (repeatsNext > 0.08 || column.variety < (clue.kind === 'household' || clue.kind === 'leadId' ? 1 : 0.6))
+    return NEVER;
   const count = table.columns.find((other) => other.clue.kind === 'partySize');
-  const haveOwnCounts = count && count.values.some((value) => (countIn(value) ?? 0) > 1) && shareOf(joined.flatMap((group) => group.slice(1)), (place) => count.cells[place]) > 0.5;
+  const haveOwnCounts =
+    count &&
+    count.values.some((value) => (countIn(value) ?? 0) > 1) &&
+    shareOf(
+      joined.flatMap((group) => group.slice(1)),
+      (place) => count.cells[place],
+    ) > 0.5;
   // Rows that were added at the end without a number say nothing.
-  const isNumbered = values.length > 1 && countingUp(column) > 0.9 && (joined[0]?.[0] ?? 0) < cells.findLastIndex(Boolean);
+  const isNumbered =
+    values.length > 1 && countingUp(column) > 0.9 && (joined[0]?.[0] ?? 0) < cells.findLastIndex(Boolean);
   const isLeft = column.index < (table.name?.index ?? 0);
-  const header = column === table.surname ? (H.FAMILY.test(clue.words) && isLeft ? 4 : NEVER) : Math.min(headerPoints(column), 2.5);
+  const header =
+    column === table.surname ? (H.FAMILY.test(clue.words) && isLeft ? 4 : NEVER) : Math.min(headerPoints(column), 2.5);
   const isFew = joined.length < cohesion.groups.length * 0.15;
-  return header + (isLeft ? 0.5 : -1.5) + (isNumbered ? 2 : 0) + column.share(isNamedFamily) * 2 + 3 * kinship + size - (haveOwnCounts ? 4 : 0) - (isFew ? 2 : 0);
+  return (
+    header +
+    (isLeft ? 0.5 : -1.5) +
+    (isNumbered ? 2 : 0) +
+    column.share(isNamedFamily) * 2 +
+    3 * kinship +
+    size -
+    (haveOwnCounts ? 4 : 0) -
+    (isFew ? 2 : 0)
+  );
 }
 
 function byFollower(column: Profile): number {
   const roles = new Set(column.values.map(readRole));
-  if (!column.clue.slot && roles.has('companion') && roles.has('guest') && column.share((value) => readRole(value) ?? readBand(value)) >= 0.9) return 3;
+  if (
+    !column.clue.slot &&
+    roles.has('companion') &&
+    roles.has('guest') &&
+    column.share((value) => readRole(value) ?? readBand(value)) >= 0.9
+  )
+    return 3;
   return column.clue.kind === 'companionOf' && column.share(isYesNo) > 0.9 ? 3 : NEVER;
 }
 
@@ -130,21 +201,37 @@ function byLink(column: Profile, table: Survey): ScoredRule {
     return { rule: { ...rule, ids: ids?.index }, score: ids ? 6 : NEVER };
   }
   const isAboutLead = H.LEAD.test(words) || H.MAYBE_COMPANION.test(words);
-  const header = H.TABLE.test(words) ? NEVER : column.hint({ companionOf: 1, companions: 1, unknown: -2, none: -2, name: -2, partySize: -2 }, isAboutLead ? -2 : NEVER);
+  const header = H.TABLE.test(words)
+    ? NEVER
+    : column.hint(
+        { companionOf: 1, companions: 1, unknown: -2, none: -2, name: -2, partySize: -2 },
+        isAboutLead ? -2 : NEVER,
+      );
   if (header === NEVER) return { rule, score: NEVER };
   const { listed, kin, again, namesTheLead } = table.beside(column);
   if (namesTheLead) return { rule: { ...rule, by: 'key' }, score: 4 };
   if (listed === 0 || again > 0.5 || column.variety < 0.2) return { rule, score: NEVER };
   // A first name alone may be found in the list by chance.
   const isByChance = listed < 0.6 && column.share((value) => value.includes(' ')) < 0.5;
-  return { rule, score: isByChance ? NEVER : header + (isAboutLead ? 1 : 0) + 3 * listed + 2 * kin - (listed < 0.5 ? 0.8 : 0) };
+  return {
+    rule,
+    score: isByChance ? NEVER : header + (isAboutLead ? 1 : 0) + 3 * listed + 2 * kin - (listed < 0.5 ? 0.8 : 0),
+  };
 }
 
 /** An office's list writes the employee again beside each person whom they bring. */
 function byRepeatedGuest(column: Profile, table: Survey): number {
-  const again = [...table.names.keys()].filter((place) => table.names[place] && table.names[place] === table.names[place - 1]);
+  const again = [...table.names.keys()].filter(
+    (place) => table.names[place] && table.names[place] === table.names[place - 1],
+  );
   const brought = table.columns.find(
-    ({ clue, cells, index }) => index !== column.index && /^(?:companions|name)$/.test(clue.kind) && again.every((place) => /\p{L}{3}/u.test(cells[place] ?? '') && !isYesNo(cells[place] ?? '') && cells[place] !== cells[place - 1]),
+    ({ clue, cells, index }) =>
+      index !== column.index &&
+      /^(?:companions|name)$/.test(clue.kind) &&
+      again.every(
+        (place) =>
+          /\p{L}{3}/u.test(cells[place] ?? '') && !isYesNo(cells[place] ?? '') && cells[place] !== cells[place - 1],
+      ),
   );
   return again.length === 0 || !brought || table.surname ? NEVER : H.HOST.test(column.clue.words) ? 3 : 0.5;
 }

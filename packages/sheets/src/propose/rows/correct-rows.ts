@@ -25,7 +25,11 @@ export function correctRows(table: TableLayout, cells: string[][], decider: Deci
       const proposed = rows.get(row);
       // A remark that is confirmed as no guest still heads nothing.
       const heads = role === 'heading' && proposed?.role !== 'text';
-      set(row, { role, total: undefined, section: heads ? (proposed?.section ?? headingIn(cells[row - 1] ?? [])) : undefined });
+      set(row, {
+        role,
+        total: undefined,
+        section: heads ? (proposed?.section ?? headingIn(cells[row - 1] ?? [])) : undefined,
+      });
     }
   }
   let { split } = table;

@@ -13,7 +13,10 @@ const ABOUT_GOODS = /^(?:size|tamanho|talla|extras?)$/;
  * Finds repeated headers and tables of other things. A second table of guests is kept, with its cells moved under the
  * first one's headers; `headers` gains any that are new.
  */
-export function findLaterTables(rows: SourceRow[], headers: string[]): { moves: SheetLayout['moves']; skipped: RowLayout[] } {
+export function findLaterTables(
+  rows: SourceRow[],
+  headers: string[],
+): { moves: SheetLayout['moves']; skipped: RowLayout[] } {
   const moves: SheetLayout['moves'] = [];
   const skipped: RowLayout[] = [];
   const first = headers.map((header) => header.toLowerCase());

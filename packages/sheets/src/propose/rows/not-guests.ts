@@ -147,7 +147,17 @@ function judgeLoneCell(row: RowSetting, text: string, words: string, personal: b
     if (!heads) return { kind: 'guest' };
     // "Família da Bia" is the bride's side, where "Família da Silva" is a household.
     const owner = /^familia d[ao] (.+)/.exec(words)?.[1] ?? /^(.+)['’]s family$/i.exec(label)?.[1];
-    return owner && !startsWithSurname(owner) ? { kind: 'heading', group: label } : { kind: 'heading', family: label, slight: !marked && !wordsOf(row.next).split(' ').some((word) => words.includes(` ${word}`)) };
+    return owner && !startsWithSurname(owner)
+      ? { kind: 'heading', group: label }
+      : {
+          kind: 'heading',
+          family: label,
+          slight:
+            !marked &&
+            !wordsOf(row.next)
+              .split(' ')
+              .some((word) => words.includes(` ${word}`)),
+        };
   }
   if (marked || (!personal && isSetLikeHeading(row, text, standsOut)))
     return long ? { kind: 'text' } : { kind: 'heading', group: label, slight: !marked };

@@ -18,8 +18,12 @@ export interface Repeats {
 
 /** Rows with the same whole name and nothing to tell them apart: a form answered twice, or a slip. */
 export function findRepeats(table: Survey, { by, column }: PartyRule): Repeats {
-  const contacts = table.columns.filter((each) => each.share(isEmail) > 0.6 || (each.clue.kind === 'phone' && each.share(isPhoneLike) > 0.6));
-  const isForm = table.columns.some((each) => each.variety > 0.7 && each.share((value) => /^\d+[-/]\d+[-/]\d+[ T,]+\d+:\d/.test(value)) > 0.8);
+  const contacts = table.columns.filter(
+    (each) => each.share(isEmail) > 0.6 || (each.clue.kind === 'phone' && each.share(isPhoneLike) > 0.6),
+  );
+  const isForm = table.columns.some(
+    (each) => each.variety > 0.7 && each.share((value) => /^\d+[-/]\d+[-/]\d+[ T,]+\d+:\d/.test(value)) > 0.8,
+  );
   const keyAt = by === 'key' || by === 'run' ? column : undefined;
   const textAt = ({ cells }: SourceRow, index: number): string => wordsOf(cells[index] ?? '').replaceAll(' ', '');
   const last = new Map<string, SourceRow>();
@@ -36,7 +40,8 @@ export function findRepeats(table: Survey, { by, column }: PartyRule): Repeats {
     const repeated = { ...earlier, againAt: row.number };
     const compared = contacts.filter(({ index }) => row.cells[index] && earlier.cells[index]);
     if (compared.some(({ index }) => textAt(row, index) === textAt(earlier, index))) certain.push(repeated);
-    else if (compared.length === 0 && name.includes(' ') && by === 'row' && !isNamedFamily(name)) possible.push(repeated);
+    else if (compared.length === 0 && name.includes(' ') && by === 'row' && !isNamedFamily(name))
+      possible.push(repeated);
   }
   if (certain.length > 0) return { rows: certain, score: isForm && keyAt === undefined ? 1 : -0.5 };
   // In a long list, some names come twice by chance.

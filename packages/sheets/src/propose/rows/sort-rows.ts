@@ -26,13 +26,24 @@ export interface SortedRows {
 }
 
 /** Tells the rows of guests from the others, by how each sits among its neighbours. */
-export function sortRows(rows: SourceRow[], columns: Profile[], name: Profile | undefined, { bold }: Formatting): SortedRows {
-  const parts = columns.filter(({ clue }) => /^(?:name|firstName|lastName)$/.test(clue.kind) && !clue.standIn && clue.kind !== name?.clue.kind);
+export function sortRows(
+  rows: SourceRow[],
+  columns: Profile[],
+  name: Profile | undefined,
+  { bold }: Formatting,
+): SortedRows {
+  const parts = columns.filter(
+    ({ clue }) => /^(?:name|firstName|lastName)$/.test(clue.kind) && !clue.standIn && clue.kind !== name?.clue.kind,
+  );
   const names = name ? [name, ...parts.filter((column) => column.share(isWholeNumber) < 0.5)] : [];
-  const nameAt = (row: SourceRow | undefined): number | undefined => names.find(({ index }) => row?.cells[index])?.index;
+  const nameAt = (row: SourceRow | undefined): number | undefined =>
+    names.find(({ index }) => row?.cells[index])?.index;
   const nameOf = (row: SourceRow | undefined): string => row?.cells[nameAt(row) ?? -1] ?? '';
-  const telling = columns.filter((column) => column.values.length < 3 || column.clue.kind === 'partySize' || countingUp(column) < 0.85);
-  const filledIn = ({ cells }: SourceRow): number[] => telling.flatMap(({ index }) => (isBlank(cells[index] ?? '') ? [] : index));
+  const telling = columns.filter(
+    (column) => column.values.length < 3 || column.clue.kind === 'partySize' || countingUp(column) < 0.85,
+  );
+  const filledIn = ({ cells }: SourceRow): number[] =>
+    telling.flatMap(({ index }) => (isBlank(cells[index] ?? '') ? [] : index));
   const sample = rows.slice(0, ROWS_COMPARED);
   const wideRows = sample.filter((row) => filledIn(row).length > 1);
   const wide = wideRows.length > 0 && wideRows.length >= sample.length / 2;
@@ -40,7 +51,12 @@ export function sortRows(rows: SourceRow[], columns: Profile[], name: Profile | 
     bulleted: shareOf(sample, (row) => hasBullet(nameOf(row))) >= 0.4,
     wide,
     upperCase: shareOf(wide ? wideRows : sample, (row) => !/\p{Ll}/u.test(nameOf(row))) >= 0.5,
-    counted: columns.some(({ clue, index }) => /^(?:partySize|adults)$/.test(clue.kind) && wideRows.length > 0 && wideRows.every((row) => /^\d/.test(row.cells[index] ?? ''))),
+    counted: columns.some(
+      ({ clue, index }) =>
+        /^(?:partySize|adults)$/.test(clue.kind) &&
+        wideRows.length > 0 &&
+        wideRows.every((row) => /^\d/.test(row.cells[index] ?? '')),
+    ),
   };
   const boldStandsOut = shareOf(sample, ({ number }) => bold.has(number)) < 0.3;
   const holdsPeople = new Set(columns.filter(({ clue }) => NAMES_PEOPLE.includes(clue.kind)).map(({ index }) => index));
@@ -53,7 +69,13 @@ export function sortRows(rows: SourceRow[], columns: Profile[], name: Profile | 
     const { number, cells } = row;
     const isBold = boldStandsOut && bold.has(number);
     // Most rows are settled here, which keeps long lists quick.
-    if (!inOtherTable && !row.spans && !isBold && startsWithGivenName(nameOf(row)) && !/[:*]$|famil|friends|side/i.test(nameOf(row))) {
+    if (
+      !inOtherTable &&
+      !row.spans &&
+      !isBold &&
+      startsWithGivenName(nameOf(row)) &&
+      !/[:*]$|famil|friends|side/i.test(nameOf(row))
+    ) {
       guests.push(row);
       continue;
     }
@@ -74,7 +96,11 @@ export function sortRows(rows: SourceRow[], columns: Profile[], name: Profile | 
       bold: isBold,
       next: rows[place + 1]?.afterBlank ? '' : nameOf(rows[place + 1]),
     };
-    const isSum = !setting.inNameColumn && place >= rows.length - 3 && filled.every((index) => isWholeNumber(cells[index] ?? '')) && filled.some((index) => isSumOf(guests, index, Number(cells[index])));
+    const isSum =
+      !setting.inNameColumn &&
+      place >= rows.length - 3 &&
+      filled.every((index) => isWholeNumber(cells[index] ?? '')) &&
+      filled.some((index) => isSumOf(guests, index, Number(cells[index])));
     const verdict = isSum ? { kind: 'total' as const } : judgeRow(setting);
     inOtherTable = verdict.kind === 'otherTable' || (inOtherTable && !(verdict.kind === 'heading' && row.afterBlank));
     if (inOtherTable) skipped.push({ row: number, role: 'otherTable' });
@@ -82,16 +108,25 @@ export function sortRows(rows: SourceRow[], columns: Profile[], name: Profile | 
       skipped.push({ row: number, role: 'total', total: verdict.total });
       sorted.sums.push(...cells.flatMap((cell) => cell.match(/\d+/g)?.map(Number) ?? []));
     } else if (verdict.kind === 'text') skipped.push({ row: number, role: 'text' });
-    else if (verdict.kind === 'heading' && !(verdict.family && !setting.inNameColumn && holdsPeople.has(at) && !row.spans)) {
+    else if (
+      verdict.kind === 'heading' &&
+      !(verdict.family && !setting.inNameColumn && holdsPeople.has(at) && !row.spans)
+    ) {
       const { table, group, family, rsvp } = verdict;
-      skipped.push({ row: number, role: 'heading', section: family ? { family } : table ? { table } : group ? { group } : { rsvp } });
+      skipped.push({
+        row: number,
+        role: 'heading',
+        section: family ? { family } : table ? { table } : group ? { group } : { rsvp },
+      });
       hasHeadings = true;
     } else {
       guests.push(row);
       // Where every other row has its count, one with nothing but a name stands out.
-      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank || usual.counted || !wide)) sorted.oddGuests.push(row);
+      if (verdict.kind === 'maybeHeading' && (hasHeadings || row.afterBlank || usual.counted || !wide))
+        sorted.oddGuests.push(row);
     }
-    if ('slight' in verdict && verdict.slight && setting.inNameColumn && guests.at(-1) !== row) sorted.oddSkips.push(row);
+    if ('slight' in verdict && verdict.slight && setting.inNameColumn && guests.at(-1) !== row)
+      sorted.oddSkips.push(row);
   }
   // Of several totals, none is known to be of the whole list.
   if (skipped.filter(({ total }) => total !== undefined).length > 1) for (const row of skipped) row.total = undefined;
