@@ -1,5 +1,5 @@
 import { useEventState, useTexts } from '@guestlist/client/react';
-import { everyoneIn, presenceOf, type NamedPerson, type Rsvp } from '@guestlist/domain';
+import { everyoneIn, presenceOf, rehearsedRsvpOf, rsvpOf, type NamedPerson, type Rsvp } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Check, Clock, PanelRight } from 'lucide-react';
@@ -71,8 +71,10 @@ export function TextCell({ row, column }: { row: NamedPerson; column: GuestColum
   const fresh = useFreshRow(row);
   const { party, person } = fresh;
   if (column.ofParty && person.id !== party.id) return null;
-  if (column.key === 'rsvp' && person.rehearsal) return <RehearsedRsvp rsvp={person.rsvp} />;
-  const tone = column.key === 'presence' ? presenceOf(person).status : column.key === 'rsvp' ? person.rsvp : undefined;
+  const rehearsed = column.key === 'rsvp' && rehearsedRsvpOf(person);
+  if (rehearsed) return <RehearsedRsvp rsvp={rehearsed} />;
+  const tone =
+    column.key === 'presence' ? presenceOf(person).status : column.key === 'rsvp' ? rsvpOf(person) : undefined;
   return (
     <span data-tone={tone}>
       {tone === 'present' && <Check size={14} />} {column.text(fresh)}

@@ -1,5 +1,5 @@
 import { useEvent, useNaming, useTexts } from '@guestlist/client/react';
-import { deleteIntents, hasAttended, listedIn, type Intent, type NamedPerson } from '@guestlist/domain';
+import { deleteIntents, hasAttendedAnyOccasion, listedIn, type Intent, type NamedPerson } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Confirm } from '../kit/confirm';
@@ -25,7 +25,7 @@ export function useRemoval(): { remove: (rows: readonly NamedPerson[]) => void; 
       list,
       rows.map(({ person }) => person.id),
     );
-    const attended = [...leaving].filter(hasAttended).length;
+    const attended = [...leaving].filter(hasAttendedAnyOccasion).length;
     const unpicked = leaving.size - rows.length;
     const people = [...leaving].map(({ id }) => id);
     if (attended + unpicked > 0) setAsking({ intents, people, unpicked, attended });

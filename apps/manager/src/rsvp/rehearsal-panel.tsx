@@ -1,6 +1,6 @@
 import { useEndpoint, useEndpointAction, useFromList, useSession, useTexts } from '@guestlist/client/react';
 import { firstGuests, useEventParams } from '@guestlist/client/react/rsvp';
-import { playRsvpReply, readRsvpInboundSecret, type EventList, type Party } from '@guestlist/domain';
+import { playRsvpReply, readRsvpInboundSecret, rehearsedRsvpOf, type EventList, type Party } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, NativeSelect, TextInput } from '@mantine/core';
 import { useState, type ReactElement, type SyntheticEvent } from 'react';
@@ -9,7 +9,7 @@ import styles from './rsvp.module.css';
 
 const GUESTS_OFFERED = 300;
 const rehearsedGuests = (list: EventList): Party[] =>
-  firstGuests(list, '', (party) => party.rehearsal === true, GUESTS_OFFERED).map(({ party }) => party);
+  firstGuests(list, '', (party) => rehearsedRsvpOf(party) !== undefined, GUESTS_OFFERED).map(({ party }) => party);
 
 function InboundSecret(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);

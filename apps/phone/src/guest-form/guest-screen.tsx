@@ -1,7 +1,7 @@
 import { useClient, useEvent, useTexts } from '@guestlist/client/react';
 import {
   deleteIntents,
-  hasAttended,
+  hasAttendedAnyOccasion,
   listedIn,
   newPartyFrom,
   partyEditIntents,
@@ -59,7 +59,7 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
   const namesOf = (people: Person[]): string => people.map(({ name }) => name ?? words('unnamedSeat')).join(', ');
 
   function confirmDeletion(name: string, leavers: Person[]): Promise<boolean> {
-    const names = namesOf(leavers.filter(hasAttended));
+    const names = namesOf(leavers.filter(hasAttendedAnyOccasion));
     return confirm({
       title: t('deleteTitle', { name }),
       detail: names ? t('hasAttended', { names }) : t('deleteDetail'),
@@ -74,7 +74,7 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
 
   const save = onValid(async (values) => {
     const removed = opened.companions.filter(({ id }) => !values.companions.some((kept) => kept.id === id));
-    const came = removed.flatMap(({ id }) => list.person(id) ?? []).filter(hasAttended);
+    const came = removed.flatMap(({ id }) => list.person(id) ?? []).filter(hasAttendedAnyOccasion);
     // Built before asking, so that it vouches only for the check-ins that the question names.
     const intents = party
       ? partyEditIntents(list, opened, values, seenVersion)

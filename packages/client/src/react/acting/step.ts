@@ -2,12 +2,15 @@ import {
   applyOperation,
   draftOver,
   everyoneIn,
+  intentsAt,
   joinReversals,
+  occasionIdOf,
   replacedInSetup,
   replacedValues,
   restoreIntents,
   reversalOf,
   undoIntents,
+  withEachLog,
   type Author,
   type EventList,
   type Intent,
@@ -35,7 +38,10 @@ export function rehearse(list: EventList, intents: readonly Intent[], author: Au
     const { setup } = draft;
     const effect = applyOperation(draft, operation, { author, now, version: 0 });
     const restored = intent.kind === 'people.restore' ? intent.personIds.flatMap((id) => list.partyOf(id) ?? []) : [];
-    const entries = [...new Set(restored)].flatMap(everyoneIn).flatMap((person) => person.entries);
+    const entries = [...new Set(restored)]
+      .flatMap(everyoneIn)
+      .flatMap(withEachLog)
+      .flatMap((person) => person.entries);
     return {
       operation,
       replaced: [...replacedValues(effect), ...replacedInSetup(setup, draft.setup)],
@@ -61,7 +67,9 @@ export function reversalOfStep(list: EventList, step: Step, seenVersion: number)
   return joinReversals(
     [...step].reverse().map((change) => {
       const intents = opposite(list, change);
-      return intents ? { intents, kept: 0 } : reversalOf(list, change, seenVersion);
+      return intents
+        ? { intents: intentsAt(occasionIdOf(change.operation), intents), kept: 0 }
+        : reversalOf(list, change, seenVersion);
     }),
   );
 }

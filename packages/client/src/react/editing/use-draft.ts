@@ -34,7 +34,8 @@ export function useDraft<Values extends object>(formName: string, live: Values):
   const { storage } = useClient().platform;
   const userId = useSession().user?.id;
   const drafts = event ? draftsOf(event, storage) : outsideEvents;
-  const name = event ? formName : `${userId}/${formName}`;
+  const owner = event ? event.state.getState().setup?.occasionId : String(userId);
+  const name = owner ? `${owner}/${formName}` : formName;
   const kept = useStore(drafts.state, (all) => all[name]);
   const [wasTouched, setTouched] = useState(false);
   const liveText = JSON.stringify(live);

@@ -1,6 +1,8 @@
 import {
   formatPhone,
   invitedIn,
+  rehearsedRsvpOf,
+  rsvpOf,
   type ContactNote,
   type FailedMessage,
   type InboxItem,
@@ -34,8 +36,8 @@ export function useRsvpWording(): RsvpWording {
   const time = (at: number): string => longTime(at, timeZone, language);
   const words = useTexts(vocabulary);
   const country = useEventState((state) => state.setup?.country);
-  const state = ({ rsvp, rehearsal }: Person): string =>
-    words(`rsvp.${rsvp}`) + (rehearsal ? ` (${t('rehearsalMark')})` : '');
+  const state = (person: Person): string =>
+    words(`rsvp.${rsvpOf(person, true)}`) + (rehearsedRsvpOf(person) ? ` (${t('rehearsalMark')})` : '');
   return {
     time,
     state,
