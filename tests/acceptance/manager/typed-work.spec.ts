@@ -75,6 +75,13 @@ test("the manager's forms follow the event, send what was changed, and keep what
     await button(page, 'Undo').click();
     await expect(table).toContainText('Rui Prado');
     await expect.poll(async () => (await setup()).tables).toEqual([{ label: '4', capacity: 8 }]);
+    await table.getByRole('heading').getByRole('button').click();
+    await page.getByRole('button', { name: 'Remove' }).click();
+    await expect.poll(async () => (await setup()).tables).toEqual([]);
+    await page.getByRole('link', { name: 'History' }).click();
+    await page.getByRole('listitem').first().getByRole('button', { name: 'Undo' }).click();
+    await page.goBack();
+    await expect(table).toContainText(/8.*Rui Prado/);
     await page.setViewportSize(PHONE.viewport);
     await expect.poll(async () => (await table.boundingBox())?.width).toBeGreaterThan(320);
   });
