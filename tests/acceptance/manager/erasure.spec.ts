@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from '../../support/browser';
+import { storedIn } from '../../support/stored';
 
 test("one guest is erased from the drawer, then the event's personal data, and the totals stay", async ({
   server,
@@ -26,4 +27,30 @@ test("one guest is erased from the drawer, then the event's personal data, and t
   await page.getByLabel('Type "Gala" to confirm').press('Enter');
   await expect.poll(stored).not.toContain('Otto');
   expect(await producer.must('GET', `/events/${eventId}/counts`)).toMatchObject({ total: 2 });
+});
+
+test('a deleted companion can be erased, with the label that names her, and those left can have a phone', async ({
+  server,
+  open,
+}) => {
+  const producer = await server.signUp('Paula');
+  const eventId = await producer.createEvent();
+  const party = await producer.addGuest(eventId, 'Zacarias', { label: 'Zacarias e Yolanda' }, ['Yolanda', 'Iara']);
+  await producer.apply(eventId, [{ kind: 'people.delete', personIds: [party.companions[0].id] }]);
+  const stored = async () => JSON.stringify(await producer.guests(eventId));
+  const page = await open(`/manager/events/${eventId}/guests`, { as: producer });
+  const section = (name) => page.getByRole('region', { name, exact: true });
+  await page.getByRole('button', { name: 'Open Zacarias' }).click();
+
+  for (const name of ['Yolanda', 'Zacarias']) {
+    await section(name).getByRole('button', { name: 'Erase personal data' }).click();
+    await page.getByRole('button', { name: 'Erase for good' }).click();
+    await expect.poll(stored).not.toContain(name);
+    await expect.poll(() => storedIn(page)).not.toContain(name);
+    await expect(page.getByText(name)).toHaveCount(0);
+  }
+  const phone = page.getByRole('dialog').getByLabel('Phone');
+  await phone.fill('51 99999-0000');
+  await phone.blur();
+  await expect.poll(stored).toContain('+5551999990000');
 });

@@ -22,6 +22,7 @@ import { useReturnFocus } from '../kit/use-return-focus';
 import { useSubmit } from '../kit/use-submit';
 import { ColumnInput } from './column-input';
 import type { GuestColumn } from './columns';
+import { DeletedPeople } from './deleted-people';
 import styles from './guests.module.css';
 import { useRemoval } from './removal';
 import { useListActions } from './use-list-actions';
@@ -120,13 +121,15 @@ function PartyDetails({ party, columns }: { party: Party; columns: GuestColumn[]
 
   if (!isListed(party)) {
     return (
-      <Group justify="space-between">
-        {t('partyDeleted')}
-        <Button variant="outline" onClick={() => void actions.submit(restoreIntents([party.id]))}>
-          {t('restore')}
-        </Button>
-        <ErasePersonButton person={party} />
-      </Group>
+      <>
+        <Group justify="space-between" mb="sm">
+          {t('partyDeleted')}
+          <Button variant="outline" onClick={() => void actions.submit(restoreIntents([party.id]))}>
+            {t('restore')}
+          </Button>
+        </Group>
+        <DeletedPeople party={party} />
+      </>
     );
   }
   return (
@@ -142,6 +145,7 @@ function PartyDetails({ party, columns }: { party: Party; columns: GuestColumn[]
       <Button variant="default" my="md" onClick={addCompanion}>
         {t('addCompanion')}
       </Button>
+      <DeletedPeople party={party} />
     </>
   );
 }
