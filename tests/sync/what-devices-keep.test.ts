@@ -1,6 +1,7 @@
 import { walkInIntents } from '@guestlist/domain';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { revokeSessions } from '../../apps/server/src/core/accounts/revocations';
+import { admit } from '../../apps/server/src/core/events/memberships';
 import { App, type Device } from '../simulation/world/device';
 import { openVenue } from './venue';
 
@@ -98,4 +99,31 @@ test('unsent work outlasts a restore that loses its event', async () => {
   wire.reconnect();
   await pass(30_000);
   expect(kept()).toEqual(['landed', 'unsent']);
+});
+
+test('someone who is put back on the event is no longer told that their access has ended', async () => {
+  const { app, user, device, wire, world, pass } = await phoneWithWork();
+  app.kill();
+  await world.ask('DELETE', `/staff/${user.id}`);
+  wire.state = 'up';
+  const reopened = new App(device);
+  await pass();
+  expect(reopened.state.ending).toBe('removed');
+  await admit(world.server.services.db, world.eventId, user.id, 'receptionist');
+  await pass(20_000);
+  expect(reopened.state).toMatchObject({ ending: undefined, list: undefined });
+});
+
+test('a stored list opens offline once storage can be read again, and is among the events', async () => {
+  const { app, device, timeline, world } = await phoneWithWork();
+  app.kill();
+  const reopened = new App(device);
+  await timeline.wait(reopened.client.ready);
+  const reading = vi.spyOn(device.disk, 'read').mockRejectedValue(new Error('The connection was lost'));
+  await timeline.wait(reopened.event.sync());
+  expect(reopened.state).toMatchObject({ list: undefined, storageFailed: true });
+  reading.mockRestore();
+  await timeline.wait(reopened.event.sync());
+  expect(reopened.state).toMatchObject({ complete: true, pending: 2, counts: { walkIns: 2 } });
+  expect(reopened.client.directory.state.getState().events).toMatchObject([{ id: world.eventId }]);
 });

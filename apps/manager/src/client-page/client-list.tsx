@@ -1,5 +1,5 @@
 import { useEventState, useFromList, useLanguage, useTexts, useHasPassed } from '@guestlist/client/react';
-import { clientClosingTime, type EventList, type Party, type Setup } from '@guestlist/domain';
+import { clientClosingTime, zoneIfKnown, type EventList, type Party, type Setup } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Toaster } from './toast';
@@ -28,7 +28,8 @@ export function ClientList(): ReactElement {
   // Behind the first rows, and in time for a connection that drops later.
   useEffect(() => void requestAnimationFrame(() => void loadPhoneReader()), []);
 
-  const { name, startsAt, venue, timeZone } = setup;
+  const { name, startsAt, venue } = setup;
+  const timeZone = zoneIfKnown(setup.timeZone);
   const day = new Date(startsAt).toLocaleDateString(language, { timeZone, dateStyle: 'long' });
   const when = new Date(closesAt).toLocaleString(language, { timeZone, dateStyle: 'long', timeStyle: 'short' });
   const finish = (): void => setOpen(undefined);

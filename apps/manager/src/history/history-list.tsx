@@ -9,6 +9,7 @@ import {
   type Language,
   type OperationEntry,
   type Reversal,
+  zoneIfKnown,
 } from '@guestlist/domain';
 import { editingTexts } from '@guestlist/messages/editing';
 import { historyTexts } from '@guestlist/messages/history';
@@ -44,7 +45,7 @@ function tellByDay(
 ): { day: string; told: Told[] }[] {
   const { timeZone } = list.setup;
   const wording = new Wording(list, language);
-  const dates = new Intl.DateTimeFormat(language, { timeZone, dateStyle: 'full' });
+  const dates = new Intl.DateTimeFormat(language, { timeZone: zoneIfKnown(timeZone), dateStyle: 'full' });
   const days: { day: string; told: Told[] }[] = [];
   const operations = entries.filter((entry) => entry.type === 'operation');
   const reversalFor = (entry: OperationEntry): Reversal =>

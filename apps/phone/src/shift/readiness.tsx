@@ -1,7 +1,6 @@
 import { stuckChanges } from '@guestlist/client';
 import { useEventState, useTexts } from '@guestlist/client/react';
 import { clockTime } from '@guestlist/domain';
-import { phoneDoor } from '@guestlist/messages/phone-door';
 import { phoneShift } from '@guestlist/messages/phone-shift';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
@@ -10,8 +9,7 @@ import { Fill, Icon, Row, Text } from '../kit';
 
 /** Whether this phone can go on if the network goes now, unless there is worse news. */
 export function Readiness(): ReactElement {
-  const t = useTexts(phoneDoor);
-  const shift = useTexts(phoneShift);
+  const t = useTexts(phoneShift);
   const words = useTexts(vocabulary);
   const { timeZone } = useSetup();
   const { complete, storageFailed, counts, updatedAt, pending, connection } = useEventState((state) => state);
@@ -29,7 +27,7 @@ export function Readiness(): ReactElement {
       />
       <Fill>
         <Text variant="small" tone={isStuck ? 'caution' : 'faded'} maxFontSizeMultiplier={1.3} numberOfLines={3}>
-          {isStuck ? shift('sendFailed', { count: pending }) : readiness}
+          {isStuck ? t('sendFailed', { count: pending }) : readiness}
         </Text>
       </Fill>
     </Row>

@@ -1,5 +1,6 @@
 import { useEvent, useEventState, useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
+import { phoneShift } from '@guestlist/messages/phone-shift';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -11,7 +12,8 @@ import { usePreferences } from '../shell/connection';
 import { Readiness } from './readiness';
 
 export function ShiftScreen(): ReactElement {
-  const t = useTexts(phoneDoor);
+  const t = useTexts(phoneShift);
+  const door = useTexts(phoneDoor);
   const event = useEvent();
   const path = useEventPath();
   const pending = useEventState((state) => state.pending);
@@ -32,7 +34,7 @@ export function ShiftScreen(): ReactElement {
   return (
     <Screen title={t('shift')} onBack={() => goBack(path)} footer={footer}>
       <EventBanners />
-      <Item title={t('unsent', { count: pending })} detail={event.user.displayName} />
+      <Item title={door('unsent', { count: pending })} detail={event.user.displayName} />
       <Readiness />
       {isInBrowser && !isSecureContext && <Banner text={t('keepOpen')} />}
       <Button label={t('sendNow')} busy={sync.isPending} onPress={() => sync.mutate()} />

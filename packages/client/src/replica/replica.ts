@@ -12,7 +12,6 @@ import {
   type User,
 } from '@guestlist/domain';
 import { createStore } from 'zustand/vanilla';
-import { dependingOn } from '../outbox/effects';
 import { KeptWork } from '../outbox/kept-work';
 import { Outbox, type OutboxItem } from '../outbox/outbox';
 import { savingReceipt } from '../outbox/receipt';
@@ -23,7 +22,8 @@ import type { DoorClock } from '../sync/door-clock';
 import { ConfirmedList } from './confirmed-list';
 import { keys } from './keys';
 import { NoticeBoard } from './notice-board';
-import { newRepeatsIn, refusalNotice, remarkNotice } from './notices';
+import { newRepeatsIn } from './notices';
+import { actOnOutcomes } from './outcomes';
 import { ReplicaDisk } from './replica-disk';
 import { initialState, stateOf, type ReplicaState } from './replica-state';
 
@@ -67,12 +67,13 @@ export class Replica {
     const [pages = [], stored = [], notices = [], ending = []] = records;
     this.isUnread = records.length === 0;
     // On a second try, the server may have answered first.
-    const isFirstWord = !confirmed.position && !this.ending;
-    if (isFirstWord) {
+    const isBlank = !confirmed.position && !this.ending;
+    if (isBlank) {
       this.ending = endingIn(ending);
       board.load(notices);
     }
-    const loading = isFirstWord && !this.ending ? confirmed.load(pages) : {};
+    const loading = isBlank && !this.ending ? confirmed.load(pages) : {};
+    // A tab that missed the ending may have gone on storing pages.
     const leftovers = this.ending && pages.length > 0 ? wiping(this.ending, this.user.id, this.eventId) : {};
     this.saveAndShow([loading, leftovers, this.loadOperations(stored)], { opened: true });
   }
@@ -150,30 +151,7 @@ export class Replica {
 
   /** Takes in the server's answers to operations from the outbox. */
   takeOutcomes(answers: [OutboxItem, Outcome][]): void {
-    const writes: StorageWrite[] = [];
-    const { layers } = this.confirmed;
-    const list = layers?.list;
-    const exists = (personId: string): boolean => layers?.isConfirmed(personId) ?? false;
-    for (const [item, outcome] of answers) {
-      const { operation } = item;
-      if (outcome.status === 'applied') {
-        item.progress = { acknowledged: outcome.version };
-        // A repeated check-in is noticed from the rows instead, and an edit sent again was remarked on the first time.
-        const remarks = item.recovery.delivered ? [] : (outcome.remarks ?? []);
-        for (const remark of remarks.filter(({ code }) => code !== 'already_checked_in')) {
-          writes.push(this.board.add(remarkNotice(list, operation.deviceOpId, remark)));
-        }
-      } else if (mayYetApply(outcome)) item.progress = 'blocked';
-      else {
-        const dependants =
-          outcome.refusal.code === 'id_taken' ? [] : dependingOn(operation, this.outbox.items(), exists);
-        writes.push(this.outbox.remove([item, ...dependants]));
-        writes.push(this.board.add(refusalNotice(list, operation, outcome.refusal)));
-        for (const each of dependants) {
-          writes.push(this.board.add(refusalNotice(list, each.operation, { code: 'unknown_person' })));
-        }
-      }
-    }
+    const writes = actOnOutcomes(answers, this.confirmed.layers, this.outbox, this.board);
     // Laying a long outbox over the list again is costly, and acknowledgements that the list has yet to reach change nothing.
     const { version = Infinity } = this.confirmed.position ?? {};
     const areAhead = answers.every(([, outcome]) => outcome.status === 'applied' && outcome.version > version);

@@ -1,6 +1,7 @@
 import { checkReceipts, RECEIPTS_PER_CHECK, type ReceiptStatus } from '@guestlist/domain';
 import type { SignedIn } from '../account/signed-in';
 import { readReceipts, type Receipt } from '../outbox/receipt';
+import { keys } from '../replica/keys';
 import { Replica } from '../replica/replica';
 import { RetryingTask } from '../sync/retrying-task';
 import type { SyncContext } from '../sync/sync-context';
@@ -63,6 +64,8 @@ export class StoredListCheck {
       ? open.state.getState().ending
       : await readEnding(this.context.platform.storage, userId, eventId);
     if (access !== 'open' && access !== known) await this.wipe(receipt, access);
+    if (access === 'open' && known === 'removed') await this.holder(userId)?.event(eventId).liftEnding(known);
+    if (access === 'removed') await this.dropIfSpent(receipt);
     if (reloads <= (this.followed.get(secret) ?? receipt.reloads ?? 0)) return;
     this.followed.set(secret, reloads);
     if (erased) await this.wipe(receipt, 'erased');
@@ -83,6 +86,13 @@ export class StoredListCheck {
     await leftBehind.open();
     await leftBehind.wipe(ending);
     void this.handingInLeftBehind.run();
+  }
+
+  /** With no list and no work left there is nothing more to ask about. */
+  private async dropIfSpent({ userId, eventId }: Receipt): Promise<void> {
+    const { storage } = this.context.platform;
+    const work = await storage.read(keys.operations(userId, eventId));
+    if (work.length === 0) await storage.write({ remove: [keys.receipt(userId, eventId)] });
   }
 
   private holder(userId: string): SignedIn | undefined {

@@ -133,10 +133,15 @@ export class EventSync {
 
   /** Loads the list again after `endShift`. */
   async startShift(): Promise<void> {
+    if (await this.liftEnding('shift_ended')) await this.sync();
+  }
+
+  /** For an ending that no longer holds. False if the list was not wiped for that one. */
+  async liftEnding(ending: Ending): Promise<boolean> {
     await this.opened;
-    if (!this.state.getState().shiftEnded) return;
+    if (this.state.getState().ending !== ending) return false;
     this.replica.clearEnding();
-    await this.sync();
+    return true;
   }
 
   /** For an ending that the device learned of otherwise than by this event's requests. */

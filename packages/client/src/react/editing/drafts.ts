@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { DeviceStorage } from '../../platform';
+import { keys } from '../../replica/keys';
 import type { EventSync } from '../../sync/event-sync';
 
 /** Unsaved work in one form. */
@@ -42,7 +43,7 @@ const draftsByEvent = new WeakMap<EventSync, Drafts>();
 export function draftsOf(event: EventSync, storage: DeviceStorage): Drafts {
   const known = draftsByEvent.get(event);
   if (known) return known;
-  const drafts = new Drafts({ storage, prefix: `${event.user.id}/drafts/${event.eventId}/` });
+  const drafts = new Drafts({ storage, prefix: keys.drafts(event.user.id, event.eventId) });
   draftsByEvent.set(event, drafts);
   event.state.subscribe(({ list }) => {
     if (!list) for (const name of Object.keys(drafts.state.getState())) drafts.keep(name, undefined);
