@@ -75,6 +75,12 @@ test('a rehearsal says what it is, and its unclear reply is settled person by pe
   await press(inbox, 'Save answers');
   await expect(inbox).toContainText('wait here');
   expect(await desk.answers(marina)).toEqual(['confirmed?', 'declined?']);
+
+  await page.getByRole('textbox', { name: 'Reply' }).fill('Sim, vou');
+  await press(page, 'Play the reply');
+  await expect(inbox).toContainText('those answers were kept');
+  expect(await desk.answers(marina)).toEqual(['confirmed?', 'declined?']);
+  await expect(region(page, 'Still to answer')).toContainText(/Due an invitation: 1.*no phone.*No Phone/);
   await press(page, 'End the rehearsal');
   await expect(count(page, 'Pending')).toContainText(/3\s*people.*2 parties/);
 });

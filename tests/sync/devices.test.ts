@@ -1,3 +1,4 @@
+import { unansweredDevices } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { MINUTE } from '../simulation/world/world';
@@ -57,4 +58,15 @@ test("the producer's own phone, put away with nothing to send, holds back only a
     { silent: true, mayHoldWork: false },
   ]);
   expect((await world.ask('GET', '/devices')).devices).toMatchObject([{ mayHoldWork: true }]);
+});
+
+test('a roll call is answered at once, except by a phone that lost its signal a moment ago', async () => {
+  const { staff, pass, world } = await openVenue();
+  await staff('Rita');
+  (await staff('Beto')).wire.state = 'offline';
+  await pass();
+  const { askedAt } = await world.ask('POST', '/devices/roll-call');
+  await pass(1000);
+  const { devices } = await world.ask('GET', '/devices');
+  expect(unansweredDevices(devices, askedAt)).toMatchObject([{ displayName: 'Beto', silent: false }]);
 });

@@ -194,7 +194,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       label: property.charge,
       width: 90,
       foreseen: Object.values(words.charge),
-      text: ({ person }) => words.charge[chargeOf(person, setup)],
+      text: ({ party, person }) => words.charge[chargeOf(person, setup, party)],
       ...choice(property.charge, [
         ...charges.map((charge): [string, PersonChanges] => [words.charge[charge], { charge }]),
         [t('chargeByAge'), { charge: null }],

@@ -66,7 +66,7 @@ export const rsvpTexts = defineTexts(
     pending: {
       title: 'Still to answer',
       due: 'Due an invitation: {{invitation, number}} · Due a reminder: {{reminder, number}}',
-      notDue: '{{count, number}} with no message due: {{reason}}',
+      notDue: '{{count, number}} left out of the next send: {{reason}}',
       nobody: 'Nobody is waiting to be asked.',
     },
     obstacle: {
@@ -215,7 +215,7 @@ export const rsvpTexts = defineTexts(
     pending: {
       title: 'Ainda sem resposta',
       due: 'Convites a enviar: {{invitation, number}} · Lembretes a enviar: {{reminder, number}}',
-      notDue: '{{count, number}} sem mensagem prevista: {{reason}}',
+      notDue: '{{count, number}} fora do envio: {{reason}}',
       nobody: 'Não falta perguntar a ninguém.',
     },
     obstacle: {

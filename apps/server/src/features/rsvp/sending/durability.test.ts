@@ -8,7 +8,7 @@ import { ApiUser, PASSWORD, startTestServer } from '../../../testing';
 import { MockWhatsApp } from '../../../testing/mock-whatsapp';
 import { RsvpDesk } from '../../../testing/rsvp-desk';
 import { openTestDatabase } from '../../../testing/test-database';
-import { BackupShelf } from '../../backups/backup-files';
+import { BackupShelf } from '../../backups/backup-shelf';
 import { restoreBackup } from '../../../app/restore-backup';
 import { RsvpKeys } from '../keys';
 import { Sender } from './sender';
