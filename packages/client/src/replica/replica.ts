@@ -4,6 +4,7 @@ import {
   everyoneIn,
   isDoorWork,
   mayYetApply,
+  spanOf,
   type Changes,
   type Circumstances,
   type Operation,
@@ -95,7 +96,7 @@ export class Replica {
       if (outcome.status === 'refused') return outcome;
     }
     const items = operations.map((each) =>
-      this.outbox.add(each, isDoorWork(each, list) ? { keptFrom: list.setup.endsAt } : {}),
+      this.outbox.add(each, isDoorWork(each, list) ? { keptFrom: spanOf(list.setup).endsAt } : {}),
     );
     layers.lay(draft);
     const saved = this.disk.save(saving(items));

@@ -2,6 +2,7 @@ import type { EventList } from '../list/event-list';
 import { countsOf } from '../list/list-counts';
 import { limits } from '../model/limits';
 import { isListed, type Person } from '../model/party';
+import { properties, propertyNames } from '../model/properties';
 import type { Refusal } from '../operations/outcome';
 import { checkCompanionCount } from '../operations/person-input';
 import { planAbsences } from './absentees';
@@ -14,7 +15,7 @@ import type { ImportChoices, ImportPreview, PlannedParty } from './preview';
 import type { Reading } from './reading';
 import { incomingParties, knownPeople, type Incoming, type Known } from './sides';
 
-const CLEARED_BY_COLUMN = ['table', 'phone', 'notes', 'label', 'group', 'vip', 'charge', 'authorisedBy'];
+const CLEARED_BY_COLUMN: string[] = propertyNames.filter((name) => name !== 'name' && !('initial' in properties[name]));
 
 /** What earlier imports and exports left to merge against. */
 export interface ImportHistory {

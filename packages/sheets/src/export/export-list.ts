@@ -1,8 +1,17 @@
-import { listedIn, type Field, type Language, type Party, type Person } from '@guestlist/domain';
+import {
+  languages,
+  listedIn,
+  propertyNamed,
+  rsvpOf,
+  type Field,
+  type Language,
+  type Party,
+  type Person,
+} from '@guestlist/domain';
 import { translator } from '@guestlist/messages';
 import { sheetTexts } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { exportHeader, ID_COLUMNS, LEADING_COLUMNS, privateMark, type ExportColumn } from './layout';
+import { exportHeader, ID_COLUMNS, LEADING_COLUMNS, privateMark, USUAL_COLUMNS, type ExportColumn } from './layout';
 import { writeTable, type ExportFormat } from './write-table';
 
 export interface ExportOptions {
@@ -16,14 +25,16 @@ export interface ExportOptions {
 /** One row per person, in the order given, with the ids that make an import read it literally. */
 export function exportList(parties: Iterable<Party>, options: ExportOptions): Promise<Uint8Array> {
   const { fields, language, personIds } = options;
-  const rows = [headerRow(LEADING_COLUMNS, fields, language, ID_COLUMNS)];
-  const cellsOf = cellWriter(language);
-  for (const party of parties) {
+  const all = [...parties];
+  const columns = columnsFor(all, fields);
+  const rows = [headerRow(columns, fields, language, ID_COLUMNS)];
+  const cellOf = cellWriter(language);
+  for (const party of all) {
     const people = listedIn(party).filter(({ id }) => personIds?.has(id) ?? true);
     for (const person of people) {
-      const cells = cellsOf(person, party, person === people[0]);
+      const row = { person, party, isFirst: person === people[0] };
       rows.push([
-        ...LEADING_COLUMNS.map((column) => cells[column] ?? ''),
+        ...columns.map((column) => cellOf(column, row) ?? ''),
         ...fields.map(({ id }) => person.values[id] ?? ''),
         party.id,
         person.id,
@@ -53,27 +64,39 @@ function headerRow(
   ];
 }
 
-type Cells = Partial<Record<ExportColumn, string>>;
+function columnsFor(parties: Party[], fields: readonly Field[]): ExportColumn[] {
+  const people = parties.flatMap(listedIn);
+  const usual = new Set<ExportColumn>(USUAL_COLUMNS);
+  // Without our own column before it, an import would take a custom field of the same label for it.
+  const labels = new Set(fields.map(({ label }) => label.toLowerCase()));
+  return LEADING_COLUMNS.filter(
+    (column) =>
+      usual.has(column) ||
+      people.some((person) => Reflect.get(person, column)) ||
+      languages.some((each) => labels.has(exportHeader(column, each).toLowerCase())),
+  );
+}
 
-function cellWriter(language: Language): (person: Person, party: Party, first: boolean) => Cells {
-  const t = translator(vocabulary, language);
+interface Row {
+  person: Person;
+  party: Party;
+  isFirst: boolean;
+}
+
+/** A party's other properties are on its first row only. */
+const ON_EVERY_ROW = new Set<ExportColumn>(['label', 'group']);
+
+function cellWriter(language: Language): (column: ExportColumn, row: Row) => string | undefined {
+  const words = vocabulary[language];
   const yes = translator(sheetTexts, language)('file.yes');
-  const words = new Map<string, string>();
-  const word = (key: Parameters<typeof t>[0]): string => {
-    if (!words.has(key)) words.set(key, t(key));
-    return words.get(key) ?? '';
+  return (column, { person, party, isFirst }) => {
+    if (column === 'companionOf') return person.id === party.id ? undefined : party.name;
+    if (column === 'rsvp') return words.rsvp[rsvpOf(person)];
+    if (column === 'band') return words.band[person.band];
+    if (column === 'charge') return person.charge && words.charge[person.charge];
+    const isOfParty = propertyNamed(column)?.of === 'party';
+    if (isOfParty && !isFirst && !ON_EVERY_ROW.has(column)) return undefined;
+    const value: string | boolean | undefined = Reflect.get(isOfParty ? party : person, column);
+    return value === true ? yes : value || undefined;
   };
-  return (person, party, first) => ({
-    name: person.name,
-    companionOf: person.id === party.id ? undefined : party.name,
-    table: person.table,
-    // A rehearsal's answer is not the guest's, and an import would make it look real.
-    rsvp: word(`rsvp.${person.rehearsal ? 'none' : person.rsvp}`),
-    band: word(`band.${person.band}`),
-    charge: person.charge && word(`charge.${person.charge}`),
-    authorisedBy: person.authorisedBy,
-    label: party.label,
-    group: party.group,
-    ...(first && { phone: party.phone, notes: party.notes, vip: party.vip && yes }),
-  });
 }

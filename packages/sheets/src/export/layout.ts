@@ -1,10 +1,10 @@
-import type { ColumnMeaning, Language } from '@guestlist/domain';
+import { propertyNames, type ColumnMeaning, type Language } from '@guestlist/domain';
 import { translator } from '@guestlist/messages';
 import { sheetTexts } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 
-/** An export has these columns, then the custom fields, then `ID_COLUMNS`. */
-export const LEADING_COLUMNS = [
+/** Every export has these. Any other property gets a column where someone has it. */
+export const USUAL_COLUMNS = [
   'name',
   'companionOf',
   'phone',
@@ -18,6 +18,8 @@ export const LEADING_COLUMNS = [
   'notes',
   'authorisedBy',
 ] as const satisfies ColumnMeaning[];
+/** An export has these columns, then the custom fields, then `ID_COLUMNS`. An import must know each one's meaning. */
+export const LEADING_COLUMNS = [...new Set([...USUAL_COLUMNS, ...propertyNames])] satisfies ColumnMeaning[];
 export const ID_COLUMNS = ['partyId', 'personId'] as const satisfies ColumnMeaning[];
 export type ExportColumn = (typeof LEADING_COLUMNS)[number] | (typeof ID_COLUMNS)[number];
 

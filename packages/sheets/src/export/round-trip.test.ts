@@ -1,5 +1,5 @@
 import { read as readBook } from '@e965/xlsx';
-import { bands, charges, fold, languages, rsvps, tableLabel } from '@guestlist/domain';
+import { bands, charges, fold, languages, propertyNames, rsvps, tableLabel } from '@guestlist/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { outline, read } from '../lists/outline';
@@ -7,7 +7,7 @@ import { exportList, exportTemplate } from './export-list';
 
 const TRAPS = [
   `=1+1|+5551999990000|-2|@SUM(A1)|'=x|''|'tis|007|1/2|1E5|-|n/a|null|"|a"b|a,"b|sep=;|__proto__`,
-  'Lia e Rui|Carla +2|TOTAL|Nome|Name|Mesa 3:|Person ID|Phone|Acompanhante|x\n[01/02/2027, 10:00] Lia: oi',
+  'Lia e Rui|Carla +2|TOTAL|Nome|Name|Mesa 3:|Person ID|Phone|Lista de espera|Acompanhante|x\n[01/02/2027, 10:00] Lia: oi',
   'a;b,c\td|a\r\nb|a\rb|a\n\nb|a\r\r\nb|a  b|_x000D_|<b>&amp;</b>|a\u0001b|Conceição 🎉',
 ].flatMap((traps) => traps.split('|'));
 const text = (length) =>
@@ -24,7 +24,7 @@ const person = {
   authorisedBy: maybe(text(120)),
   cells: fc.array(maybe(text(2000)), { minLength: 3, maxLength: 3 }),
 };
-const party = fc.record({
+const guest = {
   ...person,
   name: text(120),
   phone: maybe(fc.constantFrom('+5551999990000', '+12015550123', '+51912345678', '+555133334444')),
@@ -32,6 +32,10 @@ const party = fc.record({
   label: maybe(text(120)),
   group: maybe(text(120)),
   vip: maybe(fc.constant(true)),
+  waiting: maybe(fc.constant(true)),
+};
+const party = fc.record({
+  ...guest,
   companions: fc.array(fc.record({ ...person, name: maybe(text(120)) }), { maxLength: 3 }),
 });
 const field = fc.record({ label: text(40), private: maybe(fc.constant(true)) });
@@ -40,6 +44,10 @@ const fields = fc.uniqueArray(field, { maxLength: 3, selector: ({ label }) => fo
 const idOf = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const valuesOf = (cells, keys) =>
   Object.fromEntries(keys.flatMap((key, index) => (cells[index] ? [[key, cells[index]]] : [])));
+
+test('the round trip covers every property', () => {
+  expect(Object.keys(guest)).toEqual(expect.arrayContaining(propertyNames));
+});
 
 describe.each(['xlsx', 'csv'])('.%s', (format) => {
   test('importing an export gives the same list', async () => {
