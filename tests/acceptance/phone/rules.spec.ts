@@ -6,6 +6,7 @@ import { button, checkInParty, radio, row, rows, searchBox, staffedEvent, textbo
 test('a sign-in that fails says why and is tried again, and events come in order of date', async ({ server, open }) => {
   const user = await server.signUp('Helena');
   const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
+  await user.createEvent({ name: 'Past ball', startsAt: inDays(-9) });
   await user.createEvent({ name: 'Later gala', startsAt: inDays(9) });
   await user.createEvent({ name: 'Sooner wedding', startsAt: inDays(2), venue: 'Casa Vetro' });
   const page = await open('/app/events');
@@ -15,7 +16,11 @@ test('a sign-in that fails says why and is tried again, and events come in order
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('Sign-in unavailable, retry');
   await button(page, 'Retry').click();
-  await expect(page.getByRole('button', { name: '0/0' })).toHaveText([/^Sooner wedding.*Casa Vetro/s, /^Later gala/]);
+  await expect(page.getByRole('button', { name: '0/0' })).toHaveText([
+    /^Sooner wedding.*Casa Vetro/s,
+    /^Later gala/,
+    /^Past ball/,
+  ]);
 });
 
 test('a producer edits every part of a guest, and is told when that overwrites someone', async ({ server, open }) => {

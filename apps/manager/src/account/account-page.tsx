@@ -1,4 +1,4 @@
-import { useClient, useEndpointAction, useLanguage, useSession, useTexts } from '@guestlist/client/react';
+import { useClient, useDraft, useEndpointAction, useLanguage, useSession, useTexts } from '@guestlist/client/react';
 import { changeName, changePassword, languages, limits, signOutOthers, type User } from '@guestlist/domain';
 import { accountTexts } from '@guestlist/messages/account-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -74,12 +74,13 @@ export function AccountPage(): ReactNode {
 function NameForm({ user }: { user: User }): ReactElement {
   const t = useTexts(accountTexts);
   const { session } = useClient();
-  const [displayName, setDisplayName] = useState(user.displayName);
+  const draft = useDraft('own-name', { displayName: user.displayName });
+  const { displayName } = draft.values;
   const rename = useEndpointAction(changeName);
   function onSuccess(): void {
     toast(t('nameSaved'));
     // The name comes with the tokens. If this renewal fails, the next one brings it.
-    session.renew(user.id, session.tokenOf(user.id)).catch(() => undefined);
+    session.renew(user.id, session.tokenOf(user.id)).then(draft.discard, draft.discard);
   }
   return (
     <Form onSubmit={() => rename.mutate({ body: { displayName } }, { onSuccess })}>
@@ -89,7 +90,7 @@ function NameForm({ user }: { user: User }): ReactElement {
         maxLength={limits.nameLength}
         error={rename.error?.code === 'invalid' ? t('nameNeeded') : rename.error?.message}
         value={displayName}
-        onChange={setDisplayName}
+        onChange={(typed) => draft.set({ displayName: typed })}
       />
       <Button variant="default" type="submit">
         {t('saveName')}

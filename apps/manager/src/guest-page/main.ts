@@ -4,6 +4,7 @@ import { languageOf, translator } from '@guestlist/messages';
 import { errors } from '@guestlist/messages/errors';
 import { guestPageTexts } from '@guestlist/messages/guest-page';
 import { longTime } from '@guestlist/messages/invitation';
+import { ignoreSecondClicks } from '../kit/second-clicks';
 import '../look/install-look';
 import { answerForm, type Words } from './answer-form';
 import { element } from './element';
@@ -92,5 +93,6 @@ async function load(): Promise<void> {
   }
 }
 
+ignoreSecondClicks();
 addEventListener('hashchange', () => void load());
 void load();

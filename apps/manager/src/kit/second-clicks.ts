@@ -1,4 +1,4 @@
-import { noteTap, repeatsTap } from '@guestlist/client/react';
+import { noteTap, repeatsTap } from '@guestlist/client/double-tap';
 
 /** A button that is meant to be pressed in quick succession, such as Undo, says so with `data-repeats`. */
 function actsOnce({ target }: Event): boolean {

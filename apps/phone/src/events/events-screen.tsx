@@ -1,4 +1,4 @@
-import { useClient, useEvents, useLanguage, useSession, useTexts } from '@guestlist/client/react';
+import { useClient, useEvents, useEventsByDate, useLanguage, useSession, useTexts } from '@guestlist/client/react';
 import { zoneIfKnown, type EventSummary } from '@guestlist/domain';
 import { phoneAccount } from '@guestlist/messages/phone-account';
 import { phoneCommon } from '@guestlist/messages/phone-common';
@@ -6,7 +6,7 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { Linking, ScrollView } from 'react-native';
-import { Banner, Button, Empty, IconButton, Item, RefreshControl, Screen, space, Text } from '../kit';
+import { Banner, Button, Empty, IconButton, Item, RefreshControl, Screen, Section, space, Text, View } from '../kit';
 import { AppBanners } from '../shell/app-banners';
 import { usePullToRefresh } from './use-pull-to-refresh';
 import { useReadAhead } from './use-read-ahead';
@@ -17,7 +17,8 @@ export function EventsScreen(): ReactElement {
   const { serverUrl, directory, platform } = useClient();
   const canCreate = useSession().user?.kind === 'account';
   const { events, error, refresh } = useEvents();
-  const current = events?.filter(({ archivedAt }) => archivedAt === undefined);
+  const { upcoming, past } = useEventsByDate(events);
+  const current = events && [...upcoming, ...past];
   useReadAhead(current);
   useFocusEffect(
     useCallback(() => {
@@ -34,6 +35,9 @@ export function EventsScreen(): ReactElement {
       label={t('createEvent')}
       onPress={() => Linking.openURL(`${serverUrl}/manager/events/new`)}
     />
+  );
+  const lineOf = (event: EventSummary): ReactElement => (
+    <EventLine key={event.id} event={event} isStale={error !== undefined} />
   );
   const retry = <Button kind="plain" label={common('retry')} onPress={refresh} />;
   const empty = current ? (
@@ -63,9 +67,14 @@ export function EventsScreen(): ReactElement {
         contentContainerStyle={{ paddingHorizontal: space.lg }}
         refreshControl={<RefreshControl {...usePullToRefresh(refresh)} />}
       >
-        {current?.length
-          ? current.map((event) => <EventLine key={event.id} event={event} isStale={error !== undefined} />)
-          : empty}
+        {current?.length ? upcoming.map(lineOf) : empty}
+        {past.length > 0 && (
+          <View style={{ paddingTop: space.xl }}>
+            <Section title={t('pastEvents')}>
+              <View>{past.map(lineOf)}</View>
+            </Section>
+          </View>
+        )}
       </ScrollView>
     </Screen>
   );

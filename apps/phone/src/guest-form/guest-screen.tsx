@@ -1,4 +1,4 @@
-import { useClient, useEvent, useTexts } from '@guestlist/client/react';
+import { useAct, useEvent, useTexts } from '@guestlist/client/react';
 import {
   deleteIntents,
   hasAttendedAnyOccasion,
@@ -19,8 +19,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { GuestGone } from '../event/guest-gone';
 import { useEventPath, useIsProducer, useList, useRoutedParty } from '../event/use-open-event';
-import { useSubmit } from '../event/use-submit';
-import { Button, Chip, confirm, Field, goBack, Row, Screen, toast } from '../kit';
+import { Button, Chip, confirm, Field, goBack, Resumed, Row, Screen, toast } from '../kit';
 import { Answer, Companions, CustomValues, Kind, TableAndPhone } from './party-fields';
 import { usePartyForm } from './use-party-form';
 
@@ -49,11 +48,10 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
   const words = useTexts(vocabulary);
   const path = useEventPath();
   const list = useList();
-  const submit = useSubmit();
+  const act = useAct();
   const { user } = useEvent();
-  const { platform } = useClient();
   const isProducer = useIsProducer();
-  const { form, opened, seenVersion, onValid, leave } = usePartyForm(() => party ?? { id: platform.newId() });
+  const { form, draft, live, onValid, leave } = usePartyForm(party);
   const { control } = form;
   const isWalkIn = party?.origin === 'walk_in';
   const namesOf = (people: Person[]): string => people.map(({ name }) => name ?? words('unnamedSeat')).join(', ');
@@ -67,30 +65,30 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
     });
   }
 
+  /** For a guest whom someone else deleted while the form was open. */
   function sayDeleted({ id, name }: Pick<Party, 'id' | 'name'>): void {
-    const undo = { label: common('undo'), run: () => submit(restoreIntents([id])) };
+    const undo = { label: common('undo'), run: () => act(restoreIntents([id])) };
     toast(isProducer ? { text: t('deleted', { name }), action: undo } : { text: door('withdrawn', { name }) });
   }
 
   const save = onValid(async (values) => {
-    const removed = opened.companions.filter(({ id }) => !values.companions.some((kept) => kept.id === id));
+    const removed = live.companions.filter(({ id }) => !values.companions.some((kept) => kept.id === id));
     const came = removed.flatMap(({ id }) => list.person(id) ?? []).filter(hasAttendedAnyOccasion);
     // Built before asking, so that it vouches only for the check-ins that the question names.
     const intents = party
-      ? partyEditIntents(list, opened, values, seenVersion)
+      ? partyEditIntents(list, live, values, draft.seenVersion)
       : [{ kind: 'party.add', party: newPartyFrom(values), origin: 'list' } as const];
     if (came.length > 0 && !(await confirmDeletion(namesOf(came), came))) return;
-    if (!(await submit(intents))) return;
+    if (!(await act(intents, { done: t('saved', { name: values.name }) }))) return;
     if (party && list.person(party.id)?.deletedAt) sayDeleted({ id: party.id, name: values.name });
-    else toast({ text: t('saved', { name: values.name }) });
     leave(() => goBack(path));
   });
 
   async function remove(guest: Party): Promise<void> {
     const intents = isProducer ? deleteIntents(list, [guest.id]) : withdrawWalkInIntents(guest, guest, user.id);
-    if (!(await confirmDeletion(guest.name, isProducer ? listedIn(guest) : [])) || !(await submit(intents))) return;
-    sayDeleted(guest);
-    leave(() => router.dismissTo(path));
+    if (!(await confirmDeletion(guest.name, isProducer ? listedIn(guest) : []))) return;
+    const done = isProducer ? t('deleted', { name: guest.name }) : door('withdrawn', { name: guest.name });
+    if (await act(intents, { done })) leave(() => router.dismissTo(path));
   }
 
   return (
@@ -99,6 +97,7 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
       onBack={() => goBack(path)}
       footer={<Button kind="main" label={common('save')} busy={form.formState.isSubmitting} onPress={save} />}
     >
+      <Resumed draft={draft} />
       <Field control={control} name="name" label={words('property.name')} autoFocus={!party} autoCapitalize="words" />
       <TableAndPhone form={form} />
       <Kind form={form} />

@@ -72,8 +72,8 @@ export function Companions({ form, areInvited }: FormProps & { areInvited?: bool
     append(personFormOf({ id: platform.newId() }), { focusName: `companions.${fields.length}.name` });
   return (
     <Section title={words('property.companions')}>
-      {fields.map(({ key }, at) => (
-        <View key={key} style={{ gap: space.sm, paddingBottom: space.sm }}>
+      {fields.map(({ id }, at) => (
+        <View key={id} style={{ gap: space.sm, paddingBottom: space.sm }}>
           <Row top>
             <Fill share={2}>
               <Field

@@ -1,4 +1,4 @@
-import { useEvent, useTexts } from '@guestlist/client/react';
+import { useClient, useTexts, type FormDraft } from '@guestlist/client/react';
 import { partyFormOf, partyFormSchema, type Party, type PartyForm } from '@guestlist/domain';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneGuest } from '@guestlist/messages/phone-guest';
@@ -6,44 +6,47 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useEventPath, useSetup } from '../event/use-open-event';
-import { confirm, goBack, toast, useBrowserBack } from '../kit';
+import { confirm, goBack, toast, useBrowserBack, useLiveForm } from '../kit';
 import { loadPhoneReader } from './load-phone-reader';
 
 interface PartyFormState {
   form: UseFormReturn<PartyForm>;
-  opened: PartyForm;
-  seenVersion: number;
+  draft: FormDraft<PartyForm>;
+  /** The party as it is on the list now. */
+  live: PartyForm;
   /** Wraps what saves the form. That gets valid values, with a changed phone in E.164. */
   onValid: (save: (values: PartyForm) => Promise<void>) => () => Promise<void>;
   /** Navigates away without asking about what was typed. */
   leave: (navigate: () => void) => void;
 }
 
-export function usePartyForm(party: () => Partial<Party> & { id: string }, typed?: Partial<PartyForm>): PartyFormState {
+/** Without a `party` it is a new one's form, which may start with what was `searched` for. */
+export function usePartyForm(party: Party | undefined, searched?: Partial<PartyForm>): PartyFormState {
   const t = useTexts(phoneGuest);
   const common = useTexts(phoneCommon);
-  const event = useEvent();
+  const { platform } = useClient();
   const setup = useSetup();
   const path = useEventPath();
   const navigation = useNavigation();
-  const [opened] = useState(() => partyFormOf(party(), setup));
-  const [seenVersion] = useState(() => event.state.getState().version);
-  const form = useForm<PartyForm>({
-    resolver: valibotResolver(partyFormSchema(setup.fields)),
-    defaultValues: { ...opened, ...typed },
-  });
+  const [id] = useState(() => platform.newId());
+  const live = partyFormOf(party ?? { id }, setup);
+  // Named by the search too, so that what was typed for one walk-in is not offered for the next.
+  const name = `party/${party?.id ?? JSON.stringify(searched ?? 'new')}`;
+  const { form, draft } = useLiveForm(name, { ...live, ...searched }, valibotResolver(partyFormSchema(setup.fields)));
   const isFinished = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+  usePreventRemove(draft.isDirty, async ({ data }) => {
     const question = { title: common('discardTitle'), detail: common('discardDetail'), action: common('discard') };
-    if (isFinished.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!isFinished.current && !(await confirm(question))) return;
+    draft.discard();
+    navigation.dispatch(data.action);
   });
-  useBrowserBack(form.formState.isDirty ? () => goBack(path) : undefined);
+  useBrowserBack(draft.isDirty ? () => goBack(path) : undefined);
 
   async function readPhone(typed: string): Promise<string | undefined> {
-    if (typed === '' || typed === opened.phone) return typed;
+    if (typed === '' || typed === live.phone) return typed;
     const read = await loadPhoneReader();
     const phone = read?.(typed, setup.country);
     if (!read) toast({ text: t('phoneUnread'), failed: true });
@@ -53,8 +56,8 @@ export function usePartyForm(party: () => Partial<Party> & { id: string }, typed
 
   return {
     form,
-    opened,
-    seenVersion,
+    draft,
+    live,
     onValid: (save) =>
       form.handleSubmit(async (values) => {
         const phone = await readPhone(values.phone);
@@ -63,6 +66,7 @@ export function usePartyForm(party: () => Partial<Party> & { id: string }, typed
     leave(navigate) {
       isFinished.current = true;
       navigate();
+      draft.discard();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useClient, useFromList, useTexts } from '@guestlist/client/react';
+import { useFromList, useTexts } from '@guestlist/client/react';
 import { newPartyFrom, similarNames, tableLabel, tablesOf, walkInIntents, type EventList } from '@guestlist/domain';
 import { phoneGuest } from '@guestlist/messages/phone-guest';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -9,7 +9,7 @@ import { TableNumeral } from '../check-in/table-numeral';
 import { useEventPath } from '../event/use-open-event';
 import { useSubmit } from '../event/use-submit';
 import { admit } from '../guest-list/door-state';
-import { Button, Choice, Field, goBack, Item, Screen, Text, View } from '../kit';
+import { Button, Choice, Field, goBack, Item, Resumed, Screen, Text, View } from '../kit';
 import { buzz } from '../platform/feedback';
 import { fromSearch } from './from-search';
 import { Companions, Kind, TableAndPhone, type FormProps } from './party-fields';
@@ -22,10 +22,9 @@ export function WalkInScreen(): ReactElement {
   const words = useTexts(vocabulary);
   const path = useEventPath();
   const submit = useSubmit();
-  const { platform } = useClient();
   const { typed = '' } = useLocalSearchParams<{ typed?: string }>();
   const searched = fromSearch(typed);
-  const { form, onValid, leave } = usePartyForm(() => ({ id: platform.newId() }), searched);
+  const { form, draft, onValid, leave } = usePartyForm(undefined, searched);
 
   const register = onValid(async (values) => {
     const companions = values.companions.map((each) => ({ ...each, authorisedBy: values.authorisedBy }));
@@ -50,6 +49,7 @@ export function WalkInScreen(): ReactElement {
         />
       }
     >
+      <Resumed draft={draft} />
       <Field
         control={form.control}
         name="name"

@@ -8,6 +8,7 @@ import { create } from 'zustand';
 import { AboveKeyboard } from './above-keyboard';
 import { Button, IconButton } from './button';
 import { Pressable, View } from './elements';
+import { Resumed } from './resumed';
 import { Text } from './text';
 import { column, cornerRadius, space, themedStyles, useColours } from './theme';
 import { TypingContext } from './typing';
@@ -59,6 +60,7 @@ export function Dialog({ title, onClose, holdsInput, draft, children }: Props): 
             </View>
           )}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Resumed draft={isAsking ? undefined : draft} />
             <TypingContext value={noteTyping}>{children}</TypingContext>
           </ScrollView>
         </View>

@@ -7,6 +7,7 @@ export * from './field';
 export * from './icon';
 export * from './layout';
 export * from './refresh-control';
+export * from './resumed';
 export * from './screen';
 export * from './text';
 export * from './theme';

@@ -37,6 +37,7 @@ export const phoneAccount = defineTexts(
     unsentDoor:
       'If {{name}} is signed out now, those guests show as not arrived until the producer accepts the work. Connect to the internet and let it be sent first.',
     events: 'Events',
+    pastEvents: 'Past events',
     createEvent: 'Create event',
     noEvents: 'No events yet',
     noEventsProducer: 'Create one in the web manager, or ask a producer to add you to theirs.',
@@ -80,6 +81,7 @@ export const phoneAccount = defineTexts(
     unsentDoor:
       'Se {{name}} sair agora, esses convidados ficam sem check-in até a produção aceitar o que foi feito. Conecte-se à internet e aguarde o envio antes.',
     events: 'Eventos',
+    pastEvents: 'Eventos passados',
     createEvent: 'Criar evento',
     noEvents: 'Nenhum evento ainda',
     noEventsProducer: 'Crie um no painel web ou peça à produção para incluir você na equipe.',
