@@ -59,7 +59,7 @@ test('the morning after: paper marks, who did not come, and slips on the bill', 
     await page.setViewportSize({ width: 1440, height: 900 });
   });
 
-  await test.step('a double click removes one line of the bill, and Undo brings it back', async () => {
+  await test.step('a double click removes one line of the bill, and Undo brings it back, from History too', async () => {
     await tab("Caterer's statement");
     await button(page, 'Remove Glass').dblclick();
     await expect(page.getByRole('definition')).toHaveText('R$151.00');
@@ -69,6 +69,12 @@ test('the morning after: paper marks, who did not come, and slips on the bill', 
       .getByRole('button', { name: 'Undo' })
       .click();
     await expect(page.getByRole('definition')).toHaveText('R$152.00');
+
+    await button(page, 'Remove Ice').click();
+    await expect.poll(report).toMatchObject({ statement: { bill: { dueCents: 15_100 } } });
+    await page.getByRole('link', { name: 'History' }).click();
+    await page.getByRole('main').getByRole('button', { name: /^Undo/ }).first().click();
+    await expect.poll(report).toMatchObject({ statement: { bill: { dueCents: 15_200 } } });
   });
 });
 
