@@ -11,6 +11,7 @@ import {
   normalizePhone,
   presenceOf,
   readReply,
+  rsvpOf,
   rsvps,
   tableKey,
   type Field,
@@ -154,7 +155,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       key: 'rsvp',
       label: property.rsvp,
       width: 120,
-      text: ({ person }) => words.rsvp[person.rehearsal ? 'none' : person.rsvp],
+      text: ({ person }) => words.rsvp[rsvpOf(person)],
       ...orYesNo(
         choice(
           property.rsvp,
