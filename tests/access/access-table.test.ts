@@ -153,7 +153,7 @@ test('each operation is open only to the roles named here', () => {
       .sort();
   const edits = ['companion.add', 'party.add', 'people.delete', 'people.edit'];
   expect(open('client')).toEqual(edits);
-  expect(open('receptionist')).toEqual(['attendance', ...edits, 'seat.name']);
+  expect(open('receptionist')).toEqual(['attendance', ...edits, 'people.reinstate', 'people.substitute', 'seat.name']);
   expect(open('guest')).toEqual(['people.edit', 'rsvp.record']);
 });
 

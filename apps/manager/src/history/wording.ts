@@ -16,6 +16,7 @@ import {
 import { translator, type Translate } from '@guestlist/messages';
 import { historyTexts } from '@guestlist/messages/history';
 import { fieldLabel } from '@guestlist/messages/refusals';
+import { substituteTexts } from '@guestlist/messages/substitutes';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { dateAndTime } from '../events/event-time';
 import { timeZoneName } from '../events/time-zones';
@@ -76,6 +77,7 @@ export class Wording {
     const { t, list } = this;
     const who = this.people(personIds);
     const guest = list.partyOf(personIds[0] ?? '')?.name;
+    const seats = translator(substituteTexts, this.language);
     switch (operation.kind) {
       case 'attendance':
         return this.attendance(operation, who);
@@ -101,6 +103,17 @@ export class Wording {
       }
       case 'people.merge':
         return { headline: t('did.merge', { who: this.name(operation.keptId) }) };
+      case 'people.substitute': {
+        const holder = replaced.find(({ field }) => field === 'name')?.from;
+        const { name } = operation;
+        return {
+          headline: holder ? seats('gave', { holder: String(holder), name }) : t('did.nameSeat', { name, guest }),
+        };
+      }
+      case 'people.reinstate':
+        return {
+          headline: seats('gaveBack', { name: String(replaced.find(({ field }) => field === 'name')?.to ?? who) }),
+        };
       case 'seat.name':
         return { headline: t('did.nameSeat', { name: operation.name, guest }) };
       case 'seat.settle': {

@@ -1,15 +1,16 @@
 import { useFromList, useLiveNotices, useTexts, useWording, type LiveNotice } from '@guestlist/client/react';
 import { figuresOf } from '@guestlist/domain';
-import { curveSection, headsText } from '@guestlist/messages/documents';
+import { curveSection, entranceSections, headsText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { Button, CloseButton } from '@mantine/core';
 import { useFullscreenElement } from '@mantine/hooks';
 import { Maximize, Minimize } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { PageHeader } from '../kit/page';
+import { PageHeader, Section } from '../kit/page';
 import { Banner } from '../kit/states';
 import { BigFigures } from '../report/big-figures';
 import { CurveChart } from '../report/curve-chart';
+import { SectionTable } from '../report/section-table';
 import { SyncStatus } from '../shell/sync-status';
 import { ArrivalsByTable, LatestArrivals, StillMissing } from './arrivals';
 import { DoorDevices } from './door-devices';
@@ -65,6 +66,11 @@ export function LivePage(): ReactElement {
       <div className={styles.columns}>
         <div>
           <CurveChart section={curveSection(figures, say)} />
+          {entranceSections(figures, say).map((section) => (
+            <Section key={section.key} title={section.title}>
+              <SectionTable section={section} />
+            </Section>
+          ))}
           <DoorDevices />
           <ArrivalsByTable />
         </div>

@@ -1,5 +1,6 @@
 import { useEvent, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import {
+  alreadyCheckedIn,
   checkInsOfStay,
   checkOutIntents,
   letInAnywayIntents,
@@ -7,7 +8,6 @@ import {
   staffName,
   undoCheckInIntents,
   undoIntents,
-  type Entry,
   type EventList,
   type Intent,
 } from '@guestlist/domain';
@@ -37,8 +37,7 @@ export function AlreadyIn({ personId, onClose }: { personId: string; onClose: ()
   const [counted, ...repeats] = person ? checkInsOfStay(person) : [];
   if (!person || !counted) return null;
   const name = person.name ?? words('unnamedSeat');
-  const refusalBy = ({ at, by }: Entry): string =>
-    remarkText({ code: 'already_checked_in', personId, at, by: staffName(setup, by) }, setup, language);
+  const refusal = alreadyCheckedIn(personId, counted, staffName(setup, counted.by));
 
   const record = async (intents: Intent[], text: string): Promise<void> => {
     const [made] = (await submit(intents)) ?? [];
@@ -56,7 +55,7 @@ export function AlreadyIn({ personId, onClose }: { personId: string; onClose: ()
       <Row>
         <Fill>
           <Text role="alert" tone="danger" strong>
-            {refusalBy(counted)}
+            {remarkText(refusal, setup, language)}
           </Text>
           {repeats.length > 0 && (
             <Text variant="small" tone="faded">

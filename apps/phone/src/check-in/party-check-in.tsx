@@ -1,6 +1,16 @@
 import { useEventState, useTexts } from '@guestlist/client/react';
-import { checkInIntents, presenceOf, soughtFirst, type Operation, type Party, type Person } from '@guestlist/domain';
+import {
+  checkInIntents,
+  hasAttendedAnyOccasion,
+  isInvited,
+  presenceOf,
+  soughtFirst,
+  type Operation,
+  type Party,
+  type Person,
+} from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
+import { substituteTexts } from '@guestlist/messages/substitutes';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { EventBanners } from '../event/event-banners';
@@ -11,9 +21,10 @@ import { Banner, Button, hideToast, Screen, View } from '../kit';
 import { buzz } from '../platform/feedback';
 import { AlreadyIn } from './already-in';
 import { CheckInButtons } from './check-in-buttons';
+import { CompanionDialog } from './companion-dialog';
+import { SubstituteDialog } from './name-dialogs';
 import { PartyHeading } from './party-heading';
 import { PersonButtons } from './person-buttons';
-import { CompanionDialog } from './person-dialogs';
 import { PersonLine } from './person-line';
 import { isPresent } from './status-wording';
 import { useSecondTap } from './use-second-tap';
@@ -29,12 +40,13 @@ interface Props {
 
 export function PartyCheckIn({ party, soughtId, isBesideList, onClose }: Props): ReactElement {
   const t = useTexts(phoneDoor);
+  const substitutes = useTexts(substituteTexts);
   const path = useEventPath();
   const submit = useSubmit();
   const isProducer = useIsProducer();
   const isPending = useEventState((state) => state.pendingParties.has(party.id));
   const [refusedId, setRefusedId] = useState<string>();
-  const [isAdding, setAdding] = useState(false);
+  const [adding, setAdding] = useState<'companion' | 'substitute'>();
   const [madeHere, setMadeHere] = useState<Operation[]>([]);
   const hasLeft = useRef(false);
   const isSecondTap = useSecondTap();
@@ -88,6 +100,10 @@ export function PartyCheckIn({ party, soughtId, isBesideList, onClose }: Props):
     if (operations) leave(operations);
   }
 
+  const holders = people.filter(
+    (person) => person.name && !person.erased && isInvited(party, person) && !hasAttendedAnyOccasion(person),
+  );
+  const dialog = { letIn, onClose: () => setAdding(undefined) };
   const onDone = hasAdmitted ? () => leave() : undefined;
   const edit = (): void => router.push(`${path}/guest/${party.id}`);
   return (
@@ -107,10 +123,14 @@ export function PartyCheckIn({ party, soughtId, isBesideList, onClose }: Props):
           </PersonLine>
         ))}
       </View>
-      <Button icon="add" label={t('addCompanion')} onPress={() => setAdding(true)} />
+      <Button icon="add" label={t('addCompanion')} onPress={() => setAdding('companion')} />
+      {holders.length > 0 && <Button label={substitutes('cameInPlaceOf')} onPress={() => setAdding('substitute')} />}
       {isPending && <Banner icon="pending" text={t('pendingSync')} />}
       {refusedId && <AlreadyIn personId={refusedId} onClose={() => setRefusedId(undefined)} />}
-      {isAdding && <CompanionDialog party={party} letIn={letIn} onClose={() => setAdding(false)} />}
+      {adding === 'companion' && <CompanionDialog party={party} {...dialog} />}
+      {adding === 'substitute' && (
+        <SubstituteDialog partyId={party.id} holders={holders} soughtId={soughtId} {...dialog} />
+      )}
     </Screen>
   );
 }

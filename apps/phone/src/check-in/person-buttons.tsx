@@ -1,11 +1,13 @@
 import { useEvent, useTexts } from '@guestlist/client/react';
 import { presenceOf, type Party, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
+import { substituteTexts } from '@guestlist/messages/substitutes';
 import { useState, type ReactElement } from 'react';
 import { useIsProducer } from '../event/use-open-event';
 import type { Submit } from '../event/use-submit';
 import { Button } from '../kit';
-import { CompanionDialog, SeatDialog } from './person-dialogs';
+import { CompanionDialog } from './companion-dialog';
+import { SeatDialog } from './name-dialogs';
 import { useUndo } from './use-undo';
 
 interface Props {
@@ -18,13 +20,14 @@ interface Props {
 /** What can be done about one person besides checking them in. Most people have none of these. */
 export function PersonButtons({ party, person, letIn, onEditGuest }: Props): ReactElement {
   const t = useTexts(phoneDoor);
+  const substitutes = useTexts(substituteTexts);
   const { user } = useEvent();
-  const { backToNotArrived } = useUndo();
+  const { backToNotArrived, giveSeatBack } = useUndo();
   const [opened, setOpened] = useState<'seat' | 'walk-in'>();
   const close = (): void => setOpened(undefined);
   const correctsWalkIn = !useIsProducer() && person.origin === 'walk_in' && person.createdBy === user.id;
-  const correctsName =
-    !correctsWalkIn && person.doorNames?.some(({ name, by }) => name === person.name && by === user.id);
+  const correctsName = !correctsWalkIn && !person.erased && person.doorNames?.some(({ name }) => name === person.name);
+  const holder = !person.erased && person.inPlaceOf?.at(-1);
   return (
     <>
       {(person.name === undefined || correctsName) && (
@@ -40,6 +43,7 @@ export function PersonButtons({ party, person, letIn, onEditGuest }: Props): Rea
       {presenceOf(person).status === 'left' && (
         <Button kind="plain" label={t('notArrived')} onPress={() => backToNotArrived(person)} />
       )}
+      {holder && <Button kind="plain" label={substitutes('giveBack', holder)} onPress={() => giveSeatBack(person)} />}
       {opened === 'seat' && <SeatDialog person={person} letIn={letIn} onClose={close} />}
       {opened === 'walk-in' && <CompanionDialog party={party} person={person} letIn={letIn} onClose={close} />}
     </>

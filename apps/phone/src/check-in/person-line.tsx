@@ -1,5 +1,5 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { presenceOf, rsvpOf, type Person } from '@guestlist/domain';
+import { earlierHolders, presenceOf, rsvpOf, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -31,6 +31,7 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
     person.band !== 'adult' && words(`band.${person.band}`),
     person.charge === 'staff' && words('charge.staff'),
     person.origin === 'walk_in' && words('origin.walk_in'),
+    person.inPlaceOf && `${words('property.inPlaceOf')} ${earlierHolders(person)}`,
     person.authorisedBy && `${words('property.authorisedBy')} ${person.authorisedBy}`,
   ]
     .filter(Boolean)

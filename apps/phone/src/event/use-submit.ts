@@ -4,6 +4,7 @@ import type { Intent, Operation } from '@guestlist/domain';
 import { useCallback } from 'react';
 import { toast } from '../kit';
 import { buzz } from '../platform/feedback';
+import { useEntrance } from './use-entrance';
 
 export type Submit = (
   intents: readonly Intent[],
@@ -13,15 +14,18 @@ export type Submit = (
 /** Makes a change and returns its operations once they are on disk. If it was not made, the user is told why. */
 export function useSubmit(): Submit {
   const event = useEvent();
+  const { entrance } = useEntrance();
   return useCallback<Submit>(
     async (intents, onProblem = (text) => toast({ text, failed: true })) => {
       if (intents.length === 0) return [];
-      const submission = await event.submit(intents);
+      const submission = await event.submit(
+        intents.map((intent) => (entrance && intent.kind === 'attendance' ? { ...intent, entrance } : intent)),
+      );
       if (submission.status === 'saved') return submission.operations;
       buzz('refused');
       onProblem(submissionProblem(submission, currentLanguage()) ?? '');
       return undefined;
     },
-    [event],
+    [event, entrance],
   );
 }

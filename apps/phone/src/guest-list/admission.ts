@@ -1,7 +1,8 @@
-/** An admission is what one visit to a party made at the door: its check-ins, and the walk-ins added for them. */
+/** An admission is what one visit to a party made at the door: its check-ins, and the walk-ins and substitutes added for them. */
 import {
   checkInsOfStay,
   listedIn,
+  reinstateIntents,
   undoIntents,
   withdrawWalkInIntents,
   type Entry,
@@ -24,9 +25,11 @@ export function admittedBy(party: Party, operations: readonly Operation[]): Pers
 export function undoAdmissionIntents(party: Party, operations: readonly Operation[], authorId: string): Intent[] {
   if (operations.some((made) => made.kind === 'party.add' && made.party.id === party.id))
     return withdrawWalkInIntents(party, party, authorId);
-  return admittedBy(party, operations).flatMap((person) =>
-    operations.some((made) => made.kind === 'companion.add' && made.companion.id === person.id)
-      ? withdrawWalkInIntents(party, person, authorId)
-      : checkInsAmong(operations, person).flatMap(({ id }) => undoIntents(person, id)),
-  );
+  return admittedBy(party, operations).flatMap((person) => {
+    if (operations.some((made) => made.kind === 'companion.add' && made.companion.id === person.id))
+      return withdrawWalkInIntents(party, person, authorId);
+    const undos = checkInsAmong(operations, person).flatMap(({ id }) => undoIntents(person, id));
+    const tookSeat = operations.some(({ deviceOpId }) => deviceOpId === person.inPlaceOf?.at(-1)?.id);
+    return tookSeat ? [...undos, ...reinstateIntents(person)] : undos;
+  });
 }

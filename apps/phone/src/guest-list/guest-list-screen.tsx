@@ -11,6 +11,7 @@ import { useScreenAwake } from '../platform/feedback';
 import { Readiness } from '../shift/readiness';
 import { Counters } from './counters';
 import { useSearch, type Found } from './door-state';
+import { EntranceButton, EntranceQuestion } from './entrance';
 import { FilterBar } from './filter-bar';
 import { GuestRows } from './guest-rows';
 import { PartyPane } from './party-pane';
@@ -76,7 +77,12 @@ function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement
       title={useSetup().name}
       onBack={() => router.dismissTo('/events')}
       actions={
-        isProducer && <IconButton icon="add" label={t('addGuest')} onPress={() => router.push(`${path}/guest/new`)} />
+        <>
+          <EntranceButton />
+          {isProducer && (
+            <IconButton icon="add" label={t('addGuest')} onPress={() => router.push(`${path}/guest/new`)} />
+          )}
+        </>
       }
       masthead={!isCrowded && !hidesCounters && <Counters />}
       footer={footer}
@@ -84,6 +90,7 @@ function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement
       <SearchBox onCheckIn={checkIn} />
       {!isCrowded && !hidesFilters && <FilterBar />}
       <EventBanners />
+      {!isProducer && !isCrowded && <EntranceQuestion />}
       <RepeatedWalkIn />
       <PlaceCard />
       <GuestRows onOpen={onOpen} onCheckIn={checkIn} onWalkIn={registerWalkIn} />

@@ -1,6 +1,13 @@
 import { useDoorDevices, useFromList, useTexts, useWording } from '@guestlist/client/react';
 import { figuresOf, linesOf, tablesOf, type DoorDevice, type EventList, type PersonLine } from '@guestlist/domain';
-import { curveSection, deviceWording, headsText, joined, marksText } from '@guestlist/messages/documents';
+import {
+  curveSection,
+  deviceWording,
+  entranceSections,
+  headsText,
+  joined,
+  marksText,
+} from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -8,7 +15,7 @@ import { ScrollView } from 'react-native';
 import { EventBanners } from '../event/event-banners';
 import { Counters } from '../guest-list/counters';
 import { Button, Screen, Section, space, Text, View } from '../kit';
-import { Ledger } from '../report/ledger';
+import { Ledger, LedgerSection } from '../report/ledger';
 import { Curve } from './curve';
 import { useShowMore } from './use-show-more';
 
@@ -34,6 +41,9 @@ function Dashboard(): ReactElement {
   return (
     <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.lg, gap: space.lg }}>
       <Ledger label={t('heads')} value={headsText(figures.heads, say.language)} large />
+      {entranceSections(figures, say).map((section) => (
+        <LedgerSection key={section.key} section={section} />
+      ))}
       <Devices />
       {figures.curve.length > 0 && <Curve section={curveSection(figures, say)} />}
       <Section title={t('latest')}>

@@ -14,6 +14,8 @@ interface Preferences {
   lastEventId?: string;
   /** Ids of walk-ins who were said at this door to be someone other than their namesake. */
   distinctWalkIns?: string[];
+  /** The entrance that this phone is at, by event id. */
+  entrances?: Record<string, string>;
 }
 
 const KEY = 'app-preferences';

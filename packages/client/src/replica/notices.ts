@@ -1,10 +1,12 @@
 import {
+  alreadyCheckedIn,
   checkInBefore,
   everyoneIn,
   isErased,
   peopleNamedBy,
   presenceOf,
   staffName,
+  withEachLog,
   withoutErased,
   type EventList,
   type Language,
@@ -43,17 +45,25 @@ export function newRepeatsIn(
   list: EventList,
   findOwn: (deviceOpId: string) => OutboxItem | undefined,
 ): { item: OutboxItem; notice: Notice }[] {
-  return parties.flatMap(everyoneIn).flatMap((person) =>
-    presenceOf(person).repeated.flatMap((entry) => {
-      const item = findOwn(entry.id);
-      const first = checkInBefore(person, entry);
-      if (item?.operation.kind !== 'attendance' || item.operation.anyway || item.recovery.told || entry.paper || !first)
-        return [];
-      const by = staffName(list.setup, first.by);
-      const remark: Remark = { code: 'already_checked_in', personId: person.id, at: first.at, by };
-      return [{ item, notice: remarkNotice(list, entry.id, remark) }];
-    }),
-  );
+  return parties
+    .flatMap(everyoneIn)
+    .flatMap(withEachLog)
+    .flatMap((person) =>
+      presenceOf(person).repeated.flatMap((entry) => {
+        const item = findOwn(entry.id);
+        const first = checkInBefore(person, entry);
+        if (
+          item?.operation.kind !== 'attendance' ||
+          item.operation.anyway ||
+          item.recovery.told ||
+          entry.paper ||
+          !first
+        )
+          return [];
+        const remark = alreadyCheckedIn(person.id, first, staffName(list.setup, first.by));
+        return [{ item, notice: remarkNotice(list, entry.id, remark) }];
+      }),
+    );
 }
 
 export function noticeWithoutErased(list: EventList, notice: Notice): Notice {

@@ -41,10 +41,19 @@ function erasedPerson<P extends Person>(person: P): P {
   return { ...left, name: person.name && ERASED_NAME };
 }
 
+/** What was set aside when a substitute took the guest's seat may name a companion too. */
+function withoutShared(setAside: NonNullable<Person['setAside']>): Person['setAside'] {
+  const left = Object.entries(setAside).map(([id, aside]) => {
+    const details = Object.entries(aside.details).filter(([field]) => !isLostByParty(field, false));
+    return [id, { ...aside, details: Object.fromEntries(details) }] as const;
+  });
+  return Object.fromEntries(left);
+}
+
 /** The party without the personal data of those chosen. */
 export function erasedParty(party: Party, isChosen: (person: Person) => boolean, now: number): Party {
   const companions = party.companions.map((each) => (isChosen(each) ? erasedPerson(each) : each));
   const left = { ...(isChosen(party) ? erasedPerson(party) : party), companions, lastErasureAt: now };
   for (const name of partyProperties) if (isLostByParty(name, left.erased === true)) Reflect.deleteProperty(left, name);
-  return left;
+  return left.setAside ? { ...left, setAside: withoutShared(left.setAside) } : left;
 }

@@ -44,7 +44,8 @@ export function withoutErased<Op extends Intent & { at?: number }>(list: Erasure
   if (intent.kind === 'companion.add' && isErased(list, intent.companion.id)) {
     return { ...operation, companion: newPersonWithout(list, intent.companion) };
   }
-  if (intent.kind === 'seat.name' && intent.name !== ERASED_NAME && isErased(list, intent.personId)) {
+  const givesName = intent.kind === 'seat.name' || intent.kind === 'people.substitute';
+  if (givesName && intent.name !== ERASED_NAME && isErased(list, intent.personId)) {
     return { ...operation, name: ERASED_NAME };
   }
   if (intent.kind === 'people.edit') {

@@ -1,9 +1,9 @@
 import type { EventList } from '../list/event-list';
 import type { Person } from '../model/party';
 import { propertyNames } from '../model/properties';
-import { findOccasion, intentsAt, inviteIntents, listAt, occasionIdOf } from '../occasions';
-import { editIntents, restoreIntents } from '../operations/intents';
-import type { Intent } from '../operations/operation';
+import { findOccasion, hasAttendedAnyOccasion, intentsAt, inviteIntents, listAt, occasionIdOf } from '../occasions';
+import { editIntents, reinstateIntents, restoreIntents } from '../operations/intents';
+import type { Intent, Operation } from '../operations/operation';
 import type { PersonChanges } from '../operations/person-input';
 import type { OperationEntry } from './history-entry';
 import type { ReplacedValue } from './replaced-values';
@@ -49,12 +49,21 @@ function editsPuttingBack(values: ReplacedValue[], rehearsed: Set<string>, seenV
   return [...alike.values()].flatMap(({ personIds, changes }) => editIntents(personIds, changes, seenVersion));
 }
 
+/** Nothing once the substitute has come, since the holder would get their check-in. */
+function substitutionReversal(list: EventList, operation: Extract<Operation, { kind: 'people.substitute' }>): Intent[] {
+  const person = list.person(operation.personId);
+  if (!person || person.erased || hasAttendedAnyOccasion(person)) return [];
+  const isLatest = person.inPlaceOf?.[person.inPlaceOf.length - 1]?.id === operation.deviceOpId;
+  return isLatest ? intentsAt(operation.occasionId, reinstateIntents(person)) : [];
+}
+
 /** What takes back an operation, without touching anything that was changed after it. */
 export function reversalOf(
   list: EventList,
   { operation, replaced }: Pick<OperationEntry, 'operation' | 'replaced'>,
   seenVersion: number,
 ): Reversal {
+  if (operation.kind === 'people.substitute') return { intents: substitutionReversal(list, operation), kept: 0 };
   if (!REVERSIBLE.has(operation.kind)) return setupReversal(list.setup, replaced);
   const occasionId = occasionIdOf(operation);
   const isKnown = occasionId === undefined || findOccasion(list.setup, occasionId) !== undefined;

@@ -11,6 +11,8 @@ export const limits = {
   uploadBytes: 20 * MB,
   unpackedBytes: 200 * MB,
   uploadRows: 200_000,
+  entrances: 50,
+  entranceLength: 40,
   nameLength: 120,
   tableLength: 40,
   fieldLabelLength: 40,

@@ -22,6 +22,8 @@ export const entrySchema = v.object({
   at: v.number(),
   /** A user's id; `Setup.staffNames` has the name. */
   by: v.string(),
+  /** The name that its entrance had at the time. */
+  entrance: text,
   /** The last entry that the device had seen for this person. */
   seen: text,
   undoes: text,
@@ -74,8 +76,21 @@ export const personSchema = v.object({
   erased: flag,
   /** Ids of people merged into this one. */
   aliases: v.optional(v.array(v.string())),
-  /** The names that doors gave this seat while it was unnamed, first one first. Empty if an edit named it once used. */
+  /** The names that doors gave this seat, unnamed or given up, first one first. Empty if an edit named it once used. */
   doorNames: v.optional(v.array(v.object({ name: v.string(), by: v.string() }))),
+  /** Those who held this seat before, first one first. `id` is that of the substitution that replaced them. */
+  inPlaceOf: v.optional(v.array(v.object({ id: v.string(), name: v.string() }))),
+  /** Their own details, by that id, kept for an undo. `declined` is the occasion that they had declined, or "main". */
+  setAside: v.optional(
+    v.record(
+      v.string(),
+      v.object({
+        details: v.record(v.string(), v.unknown()),
+        values: v.record(v.string(), v.string()),
+        declined: text,
+      }),
+    ),
+  ),
 });
 export type Person = v.InferOutput<typeof personSchema>;
 
@@ -103,6 +118,11 @@ export type Party = v.InferOutput<typeof partySchema>;
 
 export function isListed(person: Person): boolean {
   return person.deletedAt === undefined;
+}
+
+/** Whose seat a substitute took. */
+export function earlierHolders({ inPlaceOf }: Person): string | undefined {
+  return inPlaceOf?.map(({ name }) => name).join(', ');
 }
 
 /** The guest and every companion, deleted or not. */

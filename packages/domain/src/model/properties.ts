@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { bands, charges, rsvps, type Party } from './party';
-import { doorStaff, listEditors, roles, type Author, type Role } from './roles';
+import { doorStaff, listEditors, producers, roles, type Author, type Role } from './roles';
 import { e164Schema, nameSchema, notesSchema, tableSchema } from './values';
 
 /** Stands for a name in every language. It holds no word, so no search or look-alike matches it. */
@@ -73,6 +73,8 @@ export const bookkeeping: { [Key in Exclude<keyof Party, PropertyName>]: Bookkee
   lastErasureAt: { seenBy: doorStaff, erased: 'kept' },
   aliases: { seenBy: doorStaff, erased: 'kept' },
   doorNames: { seenBy: doorStaff, erased: (given) => given.map(({ by }) => ({ name: ERASED_NAME, by })) },
+  inPlaceOf: { seenBy: doorStaff, erased: (holders) => holders.map(({ id }) => ({ id, name: ERASED_NAME })) },
+  setAside: { seenBy: producers, erased: () => undefined },
   settledEntries: { seenBy: doorStaff, erased: 'kept' },
   entries: { seenBy: doorStaff, erased: 'kept' },
   edits: { seenBy: doorStaff, erased: 'kept' },

@@ -15,6 +15,9 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+export const entranceSchema = filledTextSchema(limits.entranceLength);
+export const entrancesSchema = v.pipe(v.array(entranceSchema), v.maxLength(limits.entrances));
+
 export const eventDetailsSchema = v.object({
   name: nameSchema,
   startsAt: instantSchema,
@@ -27,6 +30,8 @@ export const eventDetailsSchema = v.object({
   country: v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{2}$/, 'Expected a two-letter country')),
   /** What guests are written to in. */
   language: v.picklist(languages),
+  /** Their names. Read them through `entrancesOf`. */
+  entrances: v.optional(entrancesSchema),
   archivedAt: v.optional(instantSchema),
   /** The client's link turns read-only at this time, or at `startsAt` if that is earlier. */
   clientClosesAt: v.optional(instantSchema),
@@ -129,6 +134,12 @@ export function fixedChargeOf(person: Person, guest: Person): Charge | undefined
 
 export function chargeOf(person: Person, setup: Setup, guest = person): Charge {
   return fixedChargeOf(person, guest) ?? setup.chargeRule[person.band];
+}
+
+/** None for an event with a single entrance, which then shows nothing about them. */
+export function entrancesOf({ entrances }: Pick<Setup, 'entrances'>): string[] {
+  const names = [...new Set(entrances)];
+  return names.length > 1 ? names : [];
 }
 
 export function staffName(setup: Setup, userId: string): string {

@@ -1,6 +1,6 @@
 import { placeOfPerson, withPlace } from '../occasions/places';
 import { compareText } from '../text/fold';
-import { everyoneIn, isListed, type Party, type Person } from './party';
+import { everyoneIn, isListed, placeSchema, type Party, type Person } from './party';
 import { bookkeeping, properties, type Property } from './properties';
 import type { Viewer } from './roles';
 import { rsvpOf } from './rsvp';
@@ -39,6 +39,7 @@ export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   const setup = setupFor(viewer, whole);
   const fieldIds = new Set(setup.fields.map((field) => field.id));
   const seenKeys = ROWS.flatMap(([key, { seenBy }]) => (seenBy.includes(viewer.role) ? [key] : []));
+  const hiddenKeys = ROWS.map(([key]) => key).filter((key) => !seenKeys.includes(key));
 
   function withSeenValues<P extends Person>(person: P): P {
     if (Object.keys(person.values).every((id) => fieldIds.has(id))) return person;
@@ -54,7 +55,8 @@ export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   }
 
   function shown<P extends Person>(person: P): P {
-    if (seenKeys.length === ROWS.length) return withSeenValues(person);
+    // Most people hold nothing that is kept from the door, and are not copied for it.
+    if (!hiddenKeys.some((key) => key in person || key in placeSchema.entries)) return withSeenValues(person);
     const { occasions, ...seen } = withSeenKeys(withSeenValues(person));
     const places = Object.entries(occasions ?? {})
       .map(([id, place]) => [id, placeOfPerson(withSeenKeys(withPlace(person, place)))] as const)
@@ -106,5 +108,5 @@ export function clientVersionAfter(setup: Setup, before: Party | undefined, afte
 }
 
 export function isKnownToClient(person: Person): boolean {
-  return isListed(person) && person.origin !== 'walk_in';
+  return isListed(person) && person.origin !== 'walk_in' && person.revivedAt === undefined;
 }

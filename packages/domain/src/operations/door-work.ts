@@ -3,15 +3,21 @@ import { occasionsWithLists } from '../occasions/occasions';
 import { peopleNamedBy, type Operation } from './operation';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const DOOR_KINDS = new Set<Operation['kind']>([
+  'attendance',
+  'seat.name',
+  'seat.settle',
+  'people.substitute',
+  'people.reinstate',
+]);
 
 /**
- * What happened at the door: attendance, seats, and anything about a walk-in. Devices hand it in again if the server
+ * What happened at the door: attendance, seats, substitutes and walk-ins. Devices hand it in again if the server
  * loses it. List edits are left out, so that restoring a backup can still take back a bad one. Additions, merges and
  * invitations of an occasion's last day are kept in, since last night's backup lacks them and the door's work rests on them.
  */
 export function isDoorWork(operation: Operation, list: EventList): boolean {
-  if (operation.kind === 'attendance' || operation.kind === 'seat.name' || operation.kind === 'seat.settle')
-    return true;
+  if (DOOR_KINDS.has(operation.kind)) return true;
   const isOfLastDay =
     operation.at >= list.setup.startsAt - DAY_MS ||
     occasionsWithLists(list.setup).some(

@@ -42,6 +42,11 @@ function write({ work, seenVersion }: Edit, person: Person, holder: object, fiel
   return true;
 }
 
+/** Writes one field whatever edits came before. An older edit that arrives later then yields to it. */
+export function overwrite(work: Workspace, person: Person, holder: object, field: string, value: unknown): void {
+  write({ work, seenVersion: Infinity }, person, holder, field, value);
+}
+
 function applyChanges(edit: Edit, party: Party, person: Person, changes: PersonChanges): void {
   const tidy = {
     ...changes,

@@ -16,6 +16,7 @@ const eventChangesSchema = v.object({
   ...v.partial(eventDetailsSchema).entries,
   venue: v.nullish(details.venue.wrapped),
   mainOccasionName: v.nullish(details.mainOccasionName.wrapped),
+  entrances: v.nullish(details.entrances.wrapped),
   archivedAt: v.nullish(details.archivedAt.wrapped),
   clientClosesAt: v.nullish(details.clientClosesAt.wrapped),
   clientHeadCap: v.nullish(details.clientHeadCap.wrapped),

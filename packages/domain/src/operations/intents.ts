@@ -3,6 +3,7 @@ import { checkInsOfStay, liveEntries, presenceOf } from '../attendance/presence'
 import type { EventList } from '../list/event-list';
 import { limits } from '../model/limits';
 import { everyoneIn, listedIn, type Entry, type Party, type Person } from '../model/party';
+import { standingAtAnyOccasion } from '../occasions/places';
 import type { Intent } from './operation';
 import type { NewParty, NewPerson, PersonChanges } from './person-input';
 
@@ -64,6 +65,11 @@ export function walkInCompanionIntents(guestId: string, companion: NewPerson): I
   return [{ kind: 'companion.add', guestId, companion, origin: 'walk_in' }, ...checkIn];
 }
 
+/** Gives a seat back to whoever held it before its latest substitute. */
+export function reinstateIntents({ id: personId, inPlaceOf = [] }: Person): Intent[] {
+  return inPlaceOf.slice(-1).map(({ id }) => ({ kind: 'people.reinstate', personId, substitutionId: id }));
+}
+
 function settling({ person, second }: SeatQuestion, secondPersonId?: string): Intent {
   return { kind: 'seat.settle', personId: person.id, entryId: second.id, secondPersonId };
 }
@@ -105,7 +111,7 @@ export function deleteIntents(list: EventList, personIds: readonly string[]): In
       const [party, person] = [list.partyOf(id), list.person(id)];
       return party && person ? leavingWith(party, person) : [];
     });
-    const seenCheckIns = leavers.flatMap((person) => presenceOf(person).standing.map(({ id }) => id));
+    const seenCheckIns = leavers.flatMap(standingAtAnyOccasion).map(({ id }) => id);
     return { kind: 'people.delete', personIds: batch, seenCheckIns };
   });
 }

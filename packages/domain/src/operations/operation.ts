@@ -15,6 +15,7 @@ import { addField, deleteField, editEvent, editField, editTables } from './edit-
 import { mergePeople } from './merge-people';
 import { recordAttendance } from './record-attendance';
 import { atAnyOccasion, type Behaviour } from './rule';
+import { reinstate, substitute } from './substitutes';
 import { nameSeat, settleSeat } from './unnamed-seats';
 
 export const rules = [
@@ -26,6 +27,8 @@ export const rules = [
   deletePeople,
   restorePeople,
   mergePeople,
+  atAnyOccasion(substitute),
+  atAnyOccasion(reinstate),
   nameSeat,
   atAnyOccasion(settleSeat),
   editEvent,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Entry } from '../model/party';
 
 export const refusalCodes = [
   'invalid',
@@ -14,6 +15,7 @@ export const refusalCodes = [
   'too_many_people',
   'too_many_companions',
   'has_attended',
+  'already_came',
   'guest_deleted',
   'erased',
   'client_closed',
@@ -50,8 +52,16 @@ export const remarkSchema = v.object({
   by: v.string(),
   /** A person's property, or a custom field's id. */
   field: v.optional(v.string()),
+  /** Where the earlier check-in was made. */
+  entrance: v.optional(v.string()),
+  /** The earlier check-in was copied from paper, so `at` is not when the person came. */
+  paper: v.optional(v.literal(true)),
 });
 export type Remark = v.InferOutput<typeof remarkSchema>;
+
+export function alreadyCheckedIn(personId: string, { at, entrance, paper }: Entry, by: string): Remark {
+  return { code: 'already_checked_in', personId, at, by, entrance, paper };
+}
 
 export const outcomeSchema = v.variant('status', [
   v.object({ status: v.literal('applied'), version: v.number(), remarks: v.optional(v.array(remarkSchema)) }),

@@ -2,8 +2,10 @@ import * as v from 'valibot';
 import { checkInBefore, compareEntries, presenceOf } from '../attendance/presence';
 import { findPerson, type Entry, type Person } from '../model/party';
 import { doorStaff } from '../model/roles';
+import { entranceSchema } from '../model/setup';
 import { idSchema } from '../model/values';
 import { holderAfterSeatSplit, isLogged, mayMarkFromPaper, reviveIfCheckedIn } from './attendance-cases';
+import { alreadyCheckedIn } from './outcome';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
@@ -18,7 +20,7 @@ function placedIn(person: Person, given: Entry): Entry {
 
 function remarkIfRepeated(work: Workspace, personId: string, entries: Entry[], checkIn: Entry): void {
   const first = presenceOf({ entries }).standing.includes(checkIn) ? undefined : checkInBefore({ entries }, checkIn);
-  if (first) work.remark({ code: 'already_checked_in', personId, at: first.at, by: first.by });
+  if (first) work.remark(alreadyCheckedIn(personId, first, first.by));
 }
 
 export const recordAttendance = defineRule(
@@ -31,13 +33,15 @@ export const recordAttendance = defineRule(
     /** With `undo`: the entry to take back. Left out, it is the last that stands. */
     undoes: v.optional(idSchema),
     paper: v.optional(v.literal(true)),
+    /** Its name. It need not be one of the event's: an offline door may not have heard that those changed. */
+    entrance: v.optional(entranceSchema),
     /** The author knew that the person was already inside. */
     anyway: v.optional(v.literal(true)),
   },
   {
     roles: doorStaff,
     people: ({ personId }) => [personId],
-    apply(work, { deviceOpId: id, personId, action, seen, undoes, paper }) {
+    apply(work, { deviceOpId: id, personId, action, seen, undoes, paper, entrance }) {
       // Reading through an opened party is several times slower, so it is opened only to be written.
       const party = work.list.partyOf(personId);
       const named = party && findPerson(party, personId);
@@ -46,7 +50,7 @@ export const recordAttendance = defineRule(
       if (paper && !mayMarkFromPaper(work, action)) return { code: 'forbidden' };
 
       const version = action === 'in' ? work.version : undefined;
-      const given: Entry = { id, action, at: work.at, by: work.author.id, paper, seen, undoes, version };
+      const given: Entry = { id, action, at: work.at, by: work.author.id, entrance, paper, seen, undoes, version };
       const person = holderAfterSeatSplit(party, given) ?? named;
       const entry = placedIn(person, given);
       if (action === 'undo' && entry.undoes === undefined) return { code: 'nothing_to_undo' };

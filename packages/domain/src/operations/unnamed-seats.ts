@@ -12,17 +12,24 @@ import { defineRule } from './rule';
 /** The first name given to a seat stays. Another door's name is kept beside it, for the producer to settle. */
 export const nameSeat = defineRule(
   'seat.name',
-  { personId: idSchema, name: nameSchema },
+  {
+    personId: idSchema,
+    name: nameSchema,
+    /** The author saw the name that a door gave, and is mending it. */
+    corrects: v.optional(v.literal(true)),
+  },
   {
     roles: doorStaff,
     people: ({ personId }) => [personId],
-    apply(work, { personId, name }) {
+    apply(work, { personId, name, corrects }) {
       const person = work.open(personId)?.person;
       if (!person) return { code: 'unknown_person' };
       const by = work.author.id;
       const others = person.doorNames?.filter((given) => given.by !== by) ?? [];
       const correctsOwn = person.doorNames?.some((given) => given.by === by && given.name === person.name);
-      if (person.name === undefined || correctsOwn) {
+      const mistyped = corrects && person.doorNames?.find((given) => given.name === person.name);
+      if (mistyped) mistyped.name = person.name = name;
+      else if (person.name === undefined || correctsOwn) {
         person.name = name;
         person.doorNames = [{ name, by }, ...others];
       } else if (person.doorNames) person.doorNames = [...others, { name, by }];

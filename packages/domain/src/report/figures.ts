@@ -3,6 +3,8 @@ import { countsSchema } from '../attendance/counts';
 import type { EventList } from '../list/event-list';
 import { countsOf } from '../list/list-counts';
 import { peopleByChargeSchema } from '../model/billing';
+import { entrancesOf } from '../model/setup';
+import { compareText } from '../text/fold';
 import { personLineSchema } from './person-line';
 import { linesOf } from './rosters';
 import { headsOf, QUARTER_MS, talliesIndex } from './tallies';
@@ -32,6 +34,8 @@ export const figuresSchema = v.object({
   }),
   /** First check-ins by quarter of an hour, at door time. */
   curve: v.array(quarterSchema),
+  /** First check-ins, which add up to `attended`. Those with no entrance come last. Empty with a single entrance. */
+  byEntrance: v.array(v.object({ name: v.optional(v.string()), arrivals: v.number() })),
   /** Newest first. */
   latest: v.array(personLineSchema),
 });
@@ -49,14 +53,24 @@ function curveOf(quarters: ReadonlyMap<number, number>): Quarter[] {
   });
 }
 
+/** An entrance that was renamed or removed keeps the arrivals made under its name. */
+function entranceShares(named: string[], arrivals: ReadonlyMap<string | undefined, number>): Figures['byEntrance'] {
+  const used = [...arrivals.keys()].flatMap((name) => name ?? []).sort(compareText);
+  const names: (string | undefined)[] = [...new Set([...named, ...used])];
+  if (names.length < 2) return [];
+  if (arrivals.has(undefined)) names.push(undefined);
+  return names.map((name) => ({ name, arrivals: arrivals.get(name) ?? 0 }));
+}
+
 /** The source of every total on a dashboard, a report or a statement. After a change it revisits only that party. */
 export function figuresOf(list: EventList): Figures {
-  const { tallies, quarters } = list.index(talliesIndex);
+  const { tallies, quarters, entrances } = list.index(talliesIndex);
   return {
     ...tallies,
     counts: countsOf(list),
     heads: headsOf(list),
     curve: curveOf(quarters),
+    byEntrance: entranceShares(entrancesOf(list.setup), entrances),
     latest: linesOf(list, 'doorArrivals', -LATEST_ARRIVALS).reverse(),
   };
 }

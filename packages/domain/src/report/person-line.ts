@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { isWalkIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
-import { bands, charges, isListed, origins, rsvps, type Party, type Person } from '../model/party';
+import { bands, charges, earlierHolders, isListed, origins, rsvps, type Party, type Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { chargeOf, staffName, type Setup } from '../model/setup';
 import { fold } from '../text/fold';
@@ -16,6 +16,8 @@ export const personLineSchema = v.object({
   name: text,
   /** On a companion: their guest's name. */
   companionOf: text,
+  /** On a substitute: whose seat they took. */
+  inPlaceOf: text,
   table: text,
   group: text,
   vip: v.boolean(),
@@ -43,6 +45,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     partyId: party.id,
     name: person.name,
     companionOf: person.id === party.id ? undefined : party.name,
+    inPlaceOf: earlierHolders(person),
     table: person.table,
     group: party.group,
     vip: party.vip ?? false,

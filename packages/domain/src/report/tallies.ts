@@ -31,6 +31,8 @@ interface TalliesIndex extends ListIndex {
   billed: Map<Band | Charge, number>;
   /** Arrivals by the start of their quarter of an hour. Every zone's offset is a whole number of quarters. */
   quarters: Map<number, number>;
+  /** Arrivals by the name of their entrance. */
+  entrances: Map<string | undefined, number>;
 }
 
 export function isAbsent(party: Party, person: Person): boolean {
@@ -65,6 +67,7 @@ export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
   };
   const billed = new Map<Band | Charge, number>();
   const quarters = new Map<number, number>();
+  const entrances = new Map<string | undefined, number>();
   function count(party: Party | undefined, sign: 1 | -1): void {
     if (!party) return;
     for (const person of everyoneIn(party)) {
@@ -81,6 +84,7 @@ export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
       if (!isListed(person)) tallies.deleted += sign;
       if (answer === 'declined') tallies.cameAfterDeclining += sign;
       addTo(billed, fixedChargeOf(person, party) ?? person.band, sign);
+      addTo(entrances, arrival.entrance, sign);
       if (arrival.paper) tallies.onPaper += sign;
       else addTo(quarters, arrival.at - (arrival.at % QUARTER_MS), sign);
     }
@@ -90,6 +94,7 @@ export function talliesIndex(parties: Iterable<Party>): TalliesIndex {
     tallies,
     billed,
     quarters,
+    entrances,
     update(before, after) {
       count(before, -1);
       count(after, 1);

@@ -1,10 +1,10 @@
 import { presenceOf } from '../attendance/presence';
-import { listedIn, type Party, type Person } from '../model/party';
+import { earlierHolders, listedIn, type Party, type Person } from '../model/party';
 import type { Setup } from '../model/setup';
 
 const PARTY_FIELDS = ['label', 'phone', 'group', 'notes'] as const;
 const PERSON_FIELDS = ['table', 'authorisedBy'] as const;
-export const OWN_FIELDS = [...PARTY_FIELDS, ...PERSON_FIELDS];
+export const OWN_FIELDS = [...PARTY_FIELDS, ...PERSON_FIELDS, 'inPlaceOf'] as const;
 
 export interface Detail {
   personId: string;
@@ -22,6 +22,7 @@ export function detailsOf(party: Party, people: readonly Person[] = listedIn(par
   for (const field of PARTY_FIELDS) add(party, field, party[field]);
   for (const person of people) {
     for (const field of PERSON_FIELDS) add(person, field, person[field]);
+    add(person, 'inPlaceOf', earlierHolders(person));
     for (const field in person.values) add(person, field, person.values[field]);
   }
   return details;

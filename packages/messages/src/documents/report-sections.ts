@@ -7,6 +7,8 @@ import {
   type Share,
   type Totals,
 } from '@guestlist/domain';
+import { entranceTexts } from '../texts/entrances';
+import { translator } from '../translator';
 import { figure, times, words, type Row, type Section } from './section';
 import { joined, type Wording } from './wording';
 
@@ -157,6 +159,16 @@ export function logSection(key: 'log' | 'fallen', log: LogLine[], say: Wording):
   };
 }
 
+/** None for an event with a single entrance. */
+export function entranceSections({ byEntrance }: Figures, say: Wording): Section[] {
+  if (byEntrance.length === 0) return [];
+  const t = translator(entranceTexts, say.language);
+  const columns = [words(t('entrance'), 3), figure(say.t('column.arrivals'))];
+  const rows: Section['rows'] = () =>
+    byEntrance.map(({ name = say.t('unstated'), arrivals }) => ({ cells: [name, arrivals] }));
+  return [{ key: 'byEntrance', title: t('totals'), columns, rows }];
+}
+
 export function breakdownSections(report: Report, say: Wording): Section[] {
   const { t, term } = say;
   const unstated = t('unstated');
@@ -178,6 +190,7 @@ export function breakdownSections(report: Report, say: Wording): Section[] {
       columns: [words(t('column.staff'), 3), figure(t('column.served'), 2), figure(t('total.walkIns'), 2)],
       rows: () => report.byStaff.map(({ name, served, registered }) => ({ cells: [name, served, registered] })),
     },
+    ...entranceSections(report, say),
     ...shares('byGroup', t('section.byGroup'), term('property.group'), report.byGroup, unstated),
     ...report.byField.flatMap(({ id, label, shares: lines }) =>
       shares(id, t('section.byField', { field: label }), label, lines, unstated),

@@ -3,7 +3,7 @@ import { reportTexts } from '../texts/report';
 import { vocabulary } from '../texts/vocabulary';
 import { translator, type Translate } from '../translator';
 
-type Named = Pick<PersonLine, 'name' | 'companionOf'>;
+type Named = Pick<PersonLine, 'name' | 'companionOf' | 'inPlaceOf'>;
 
 /** A report's words for one event, in one language. */
 export class Wording {
@@ -31,9 +31,12 @@ export class Wording {
     return name ?? this.t('seatOf', { name: companionOf });
   }
 
-  /** Nothing for a guest, or for an unnamed seat, whose `name` already says it. */
-  company({ name, companionOf }: Named): string {
-    return name !== undefined && companionOf !== undefined ? this.t('mark.with', { name: companionOf }) : '';
+  /** With whom, and in whose place. An unnamed seat's `name` has already said with whom. */
+  company({ name, companionOf, inPlaceOf }: Named): string {
+    return joined(
+      name !== undefined && companionOf !== undefined && this.t('mark.with', { name: companionOf }),
+      inPlaceOf && `${this.term('property.inPlaceOf')} ${inPlaceOf}`,
+    );
   }
 
   table(label: string | undefined): string {

@@ -11,8 +11,8 @@ export const attentionTexts = defineTexts(
     seat: {
       title_one: 'Same person or two?',
       title_other: 'Same people or more?',
-      text_one: "An unnamed seat in {{guest}}'s party was checked in twice.",
-      text_other: "The unnamed seats in {{guest}}'s party have {{count, number}} repeated check-ins.",
+      text_one: "A seat in {{guest}}'s party was checked in twice.",
+      text_other: "The seats in {{guest}}'s party have {{count, number}} repeated check-ins.",
       line: '{{time}}, by {{by}}',
       namedLine: '{{time}}, by {{by}}, as {{name}}',
       same_one: 'Same person',
@@ -60,8 +60,8 @@ export const attentionTexts = defineTexts(
     seat: {
       title_one: 'Uma pessoa ou duas?',
       title_other: 'As mesmas pessoas ou outras?',
-      text_one: 'Um lugar sem nome no convite de {{guest}} teve dois check-ins.',
-      text_other: 'Os lugares sem nome no convite de {{guest}} tiveram {{count, number}} check-ins repetidos.',
+      text_one: 'Um lugar no convite de {{guest}} teve dois check-ins.',
+      text_other: 'Os lugares no convite de {{guest}} tiveram {{count, number}} check-ins repetidos.',
       line: '{{time}}, por {{by}}',
       namedLine: '{{time}}, por {{by}}, como {{name}}',
       same_one: 'A mesma pessoa',

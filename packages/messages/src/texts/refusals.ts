@@ -19,6 +19,7 @@ export const refusals = defineTexts(
       too_many_people: 'An event holds at most {{limit, number}} people.',
       too_many_companions: 'A guest can have at most {{limit, number}} companions.',
       has_attended: 'This person has checked in, so they were not deleted.',
+      already_came: 'This person has already come, so nobody can take their place.',
       guest_deleted: 'This guest was deleted. Restore them first.',
       erased: 'Personal data was erased here, and cannot be entered again.',
       client_closed: 'The list is closed to changes. Talk to your producer.',
@@ -41,6 +42,7 @@ export const refusals = defineTexts(
       overwrote: '{{field}}: your change replaced the one made at {{time}} by {{by}}',
       superseded: '{{field}}: the later change made at {{time}} by {{by}} was kept',
     },
+    onPaper: 'Already checked in on the paper list, entered by {{by}}',
     notSaved: "Not saved: this device's storage is full or blocked. Free some space, or leave private browsing.",
     serverOutdated:
       'The server runs an older version than this app. Your changes are kept on this device, and will be sent once it is updated.',
@@ -61,6 +63,7 @@ export const refusals = defineTexts(
       too_many_people: 'Um evento comporta no máximo {{limit, number}} pessoas.',
       too_many_companions: 'Um convidado pode ter no máximo {{limit, number}} acompanhantes.',
       has_attended: 'Esta pessoa já fez check-in e por isso não foi excluída.',
+      already_came: 'Esta pessoa já veio, então ninguém pode ficar no lugar dela.',
       guest_deleted: 'Este convidado foi excluído. Restaure-o primeiro.',
       erased: 'Os dados pessoais foram apagados e não podem ser preenchidos de novo.',
       client_closed: 'A lista está fechada para alterações. Fale com a produção.',
@@ -83,6 +86,7 @@ export const refusals = defineTexts(
       overwrote: '{{field}}: sua alteração substituiu a feita às {{time}} por {{by}}',
       superseded: '{{field}}: ficou a alteração mais recente, feita às {{time}} por {{by}}',
     },
+    onPaper: 'Check-in já feito na lista de papel, lançado por {{by}}',
     notSaved: 'Não foi salvo: a memória do aparelho está cheia ou bloqueada. Libere espaço ou saia da aba anônima.',
     serverOutdated:
       'O servidor usa uma versão mais antiga que a deste app. Suas alterações ficam guardadas neste aparelho e serão enviadas quando ele for atualizado.',
@@ -102,9 +106,10 @@ export function fieldLabel(field: string, setup: Pick<Setup, 'fields'>, language
 
 export function remarkText(remark: Remark, setup: Pick<Setup, 'fields' | 'timeZone'>, language: Language): string {
   const t = translator(refusals, language);
-  return t(`remark.${remark.code}`, {
+  const text = t(remark.paper ? 'onPaper' : `remark.${remark.code}`, {
     time: clockTime(remark.at, setup.timeZone),
     by: remark.by || t('someoneElse'),
     field: fieldLabel(remark.field ?? '', setup, language),
   });
+  return remark.entrance ? `${text} (${remark.entrance})` : text;
 }
