@@ -1,58 +1,69 @@
-import { useClient, useEvent, useEventState, useTexts } from '@guestlist/client/react';
+import { useClient, useDraft, useEvent, useEventState, useTexts } from '@guestlist/client/react';
 import { discardUpload, type PastImport } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'wouter';
 import { PageHeader } from '../kit/page';
 import { ExportButtons } from './downloads';
+import type { ImportDraft, Upload } from './draft';
 import styles from './import.module.css';
 import { PastImports } from './past-imports';
 import { Preview } from './preview';
-import { Source, type Upload } from './source';
+import { Source } from './source';
+
+const NOTHING_BEGUN: { pasted: string; draft: ImportDraft | null } = { pasted: '', draft: null };
 
 export function ImportPage(): ReactElement {
   const t = useTexts(importPageTexts);
   const client = useClient();
   const event = useEvent();
   const hasGuests = useEventState((state) => state.counts.total > 0);
-  const [upload, setUpload] = useState<Upload>();
+  const {
+    values: { pasted, draft },
+    set: keep,
+  } = useDraft('import', NOTHING_BEGUN);
   const [done, setDone] = useState<PastImport>();
-  const [pasted, setPasted] = useState('');
 
-  function begin(next: Upload): void {
+  function begin(upload: Upload): void {
     setDone(undefined);
-    setUpload(next);
+    keep({ draft: { upload, steps: [], choices: {} } });
   }
 
   function cancel({ id }: Upload): void {
     // The server drops it within a day in any case.
     client.call(discardUpload, { params: { eventId: event.eventId, uploadId: id } }).catch(() => undefined);
-    setUpload(undefined);
+    keep({ draft: null });
   }
 
   function finish(imported: PastImport): void {
-    if (imported.fileName === '') setPasted('');
-    setUpload(undefined);
+    keep({ draft: null, pasted: imported.fileName === '' ? '' : pasted });
     setDone(imported);
     void event.sync();
   }
 
   return (
     <div className={styles.page}>
-      {!upload && <PageHeader title={t('title')}>{hasGuests && <ExportButtons />}</PageHeader>}
+      {!draft && <PageHeader title={t('title')}>{hasGuests && <ExportButtons />}</PageHeader>}
       <div role="status">
         {done && (
           <p className={styles.done}>
             {t('done', { added: done.added, updated: done.updated, unchanged: done.unchanged })}{' '}
+            {done.removed ? `${t('doneRemoved', { count: done.removed })} ` : ''}
             <Link href={`/events/${event.eventId}/guests`}>{t('seeGuests')}</Link>
           </p>
         )}
       </div>
-      {upload ? (
-        <Preview key={upload.id} upload={upload} onCancel={() => cancel(upload)} onImported={finish} />
+      {draft ? (
+        <Preview
+          key={draft.upload.id}
+          draft={draft}
+          onChange={(changed) => keep({ draft: changed })}
+          onCancel={() => cancel(draft.upload)}
+          onImported={finish}
+        />
       ) : (
         <>
-          <Source pasted={pasted} onPastedChange={setPasted} onUploaded={begin} />
+          <Source pasted={pasted} onPastedChange={(text) => keep({ pasted: text })} onUploaded={begin} />
           <PastImports onUndone={() => setDone(undefined)} />
         </>
       )}

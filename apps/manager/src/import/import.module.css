@@ -68,7 +68,7 @@
 
 .masthead {
   position: sticky;
-  z-index: 1;
+  z-index: 2;
   top: calc(-1 * var(--space-xl));
   display: flex;
   flex-wrap: wrap;
@@ -86,6 +86,12 @@
   h2 {
     font-size: var(--text-display);
   }
+}
+
+.actions {
+  display: flex;
+  gap: var(--space-sm);
+  margin-left: auto;
 }
 
 .failure {
@@ -107,6 +113,7 @@
 }
 
 .body {
+  isolation: isolate;
   min-width: 0;
   margin: 0;
   padding: 0;
@@ -117,112 +124,81 @@
   grid-template-columns: minmax(0, 1fr);
   gap: var(--space-sm);
   margin: var(--space-xl) 0 var(--space-sm);
+}
 
-  > button {
-    justify-self: start;
+.abreast {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(28rem, 100%), 1fr));
+  align-items: start;
+  gap: 0 var(--space-xxl);
+}
+
+.remarks {
+  display: grid;
+  gap: var(--space-sm);
+  margin-top: var(--space-lg);
+
+  &:empty {
+    display: none;
   }
 }
 
-.question {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 0 var(--space-xl);
-  padding-left: var(--space-md);
-  border-left: 3px solid var(--caution);
+/* Scrolled to, it must clear the masthead. */
+.anchor {
+  scroll-margin-top: 9rem;
 }
 
-.choices {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--space-sm) var(--space-lg);
-  padding: var(--space-xs) 0;
-}
-
-.columns {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(16.5rem, 1fr));
-  gap: var(--space-lg) var(--space-md);
+.list {
   margin: 0;
   padding: 0;
+  font-size: var(--text-small);
   list-style: none;
 
-  strong,
-  small {
-    display: block;
-    overflow: hidden;
-    text-overflow: ellipsis;
-    white-space: nowrap;
-  }
-}
-
-.table {
-  width: 100%;
-  border-collapse: collapse;
-  font-size: var(--text-small);
-  font-variant-numeric: tabular-nums;
-
-  th,
-  td {
-    padding: var(--space-xs) var(--space-md) var(--space-xs) 0;
-    text-align: left;
-    vertical-align: top;
-  }
-  th {
-    border-bottom: 1px solid var(--edge);
-    color: var(--faded);
-    font-size: var(--text-label);
-    letter-spacing: 0.08em;
-    text-transform: uppercase;
-    white-space: nowrap;
-  }
-  tr:not([data-companion]) td {
+  > li {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: var(--space-md);
+    min-height: 2.25rem;
+    padding: var(--space-xs) 0;
     border-top: 1px solid var(--rule);
   }
-  [data-fate='added'] {
-    color: var(--good);
+  /* In line with the words beside the other lines' boxes. */
+  .fixedLine,
+  > .total {
+    padding-left: calc(2 * var(--space-lg));
   }
-  [data-fate='updated'] {
-    color: var(--accent);
-    font-weight: 600;
-  }
-  [data-fate='unchanged'],
-  [data-fate='deleted'] {
-    color: var(--faded);
+  > .total {
+    border-top-color: var(--edge);
+    border-bottom: 3px double var(--edge);
+    font: 600 var(--text-name) var(--serif);
   }
 }
 
-.table .choices {
-  align-items: center;
-  padding: 0;
+.grows {
+  flex: 1;
 }
-
-.place {
-  width: 1%;
-  min-width: 3rem;
-  color: var(--faded);
-  white-space: nowrap;
-}
-.short {
-  white-space: nowrap;
-}
-.undo {
-  width: 30%;
+.narrow {
+  max-width: 40rem;
 }
 .name {
-  min-width: 13rem;
-  font-family: var(--serif);
-  font-size: var(--text-body);
-  font-weight: 600;
+  font: 600 var(--text-body) var(--serif);
 }
-.table .companion {
-  padding-left: var(--space-lg);
-}
-.change {
-  color: var(--ink);
-  font-weight: 600;
-}
-.conflict {
+.caution,
+.came {
   color: var(--caution);
-  font-weight: 600;
+}
+.came {
+  white-space: nowrap;
+}
+
+@media (width < 48rem) {
+  .masthead {
+    top: 0;
+    font-size: var(--text-small);
+
+    h2 {
+      font-size: var(--text-title);
+    }
+  }
 }

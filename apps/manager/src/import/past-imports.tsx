@@ -15,9 +15,9 @@ import { Confirm } from '../kit/confirm';
 import { Problem } from '../kit/states';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
-import { LongTable, Section } from './section';
+import { LongList, Section } from './section';
 
-const COUNTED = ['added', 'updated', 'unchanged'] as const;
+const COUNTED = ['added', 'updated', 'unchanged', 'removed'] as const;
 
 function Undo({ past, onUndone }: { past: PastImport; onUndone: () => void }): ReactElement {
   const t = useTexts(importPageTexts);
@@ -30,11 +30,12 @@ function Undo({ past, onUndone }: { past: PastImport; onUndone: () => void }): R
 
   if (undoneAt !== undefined)
     return <span role="status">{spared > 0 ? t('past.spared', { count: spared }) : t('past.undone')}</span>;
-  if (past.added + past.updated === 0) return <span className={styles.faded}>{t('fate.unchanged')}</span>;
+  if (past.added + past.updated === 0 && !past.removed)
+    return <span className={styles.faded}>{t('fate.unchanged')}</span>;
   const title = t('past.undoOf', { file: past.fileName || t('pastedText') });
   return (
     <>
-      <Button variant="default" size="compact-sm" aria-label={title} onClick={() => setAsking(true)}>
+      <Button variant="default" size="compact-sm" flex="none" aria-label={title} onClick={() => setAsking(true)}>
         {t('past.undo')}
       </Button>
       {isAsking && (
@@ -54,29 +55,25 @@ export function PastImports({ onUndone }: { onUndone: () => void }): ReactElemen
   if (!data?.imports.length) return <Problem message={error?.message} onRetry={refetch} />;
   return (
     <Section title={t('past.title')}>
-      <LongTable
-        headers={[
-          t('past.when'),
-          t('past.file'),
-          t('past.by'),
-          ...COUNTED.map((fate) => t(`tally.${fate}`)),
-          t('past.undo'),
-        ]}
-        items={data.imports}
-        rows={(past) => (
-          <tr key={past.id}>
-            <td className={styles.short}>{dateAndTime(past.at, timeZone, language)}</td>
-            <td>{past.fileName || t('pastedText')}</td>
-            <td>{past.by}</td>
-            {COUNTED.map((fate) => (
-              <td key={fate}>{past[fate].toLocaleString(language)}</td>
-            ))}
-            <td className={styles.undo}>
-              <Undo past={past} onUndone={onUndone} />
-            </td>
-          </tr>
+      <LongList items={data.imports}>
+        {(past) => (
+          <>
+            <div className={styles.grows}>
+              <p className={styles.name}>{past.fileName || t('pastedText')}</p>
+              <small>
+                {[
+                  dateAndTime(past.at, timeZone, language),
+                  past.by,
+                  ...COUNTED.flatMap((fate) =>
+                    past[fate] ? `${t(`tally.${fate}`)}: ${past[fate].toLocaleString(language)}` : [],
+                  ),
+                ].join(' · ')}
+              </small>
+            </div>
+            <Undo key={past.id} past={past} onUndone={onUndone} />
+          </>
         )}
-      />
+      </LongList>
     </Section>
   );
 }

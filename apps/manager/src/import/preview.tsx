@@ -1,76 +1,60 @@
 import { failedWith } from '@guestlist/client';
-import { useClient, useEndpoint, useEvent, useTexts } from '@guestlist/client/react';
-import {
-  importUpload,
-  previewUpload,
-  readUploadProgress,
-  type ImportChoices,
-  type PastImport,
-} from '@guestlist/domain';
+import { useClient, useEvent, useLanguage, useTexts } from '@guestlist/client/react';
+import { importUpload, reviewUpload, type ImportReview, type PastImport, type SheetView } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
-import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button } from '@mantine/core';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { describeWarning } from '@guestlist/messages/sheets';
+import { Checkbox } from '@mantine/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useId, useState, type ReactElement } from 'react';
 import { Problem } from '../kit/states';
-import type { Editing } from './choices';
-import { Columns } from './columns';
-import { Missing, Warnings } from './findings';
+import { Missing } from './absentees';
+import { Account } from './account';
+import { correctionsOf, withChoices, type Reviewing } from './draft';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
-import { Parties } from './parties';
-import { Doubts, Questions } from './questions';
-import type { Upload } from './source';
+import { Masthead } from './masthead';
+import { Doubts } from './questions/doubts';
+import { ListQuestions } from './questions/list-questions';
+import { ReadingQuestions } from './questions/reading-questions';
+import { LongList } from './section';
+import { Sheet } from './sheet/sheet';
+import { Wordings } from './wordings';
 
-const PROGRESS_EVERY_MS = 400;
-
-type Params = { eventId: string; uploadId: string };
-
-function Progress({ params }: { params: Params }): ReactElement {
+/** What is worth knowing about the file as a whole. */
+function Remarks({ review, draft, onChange }: Reviewing): ReactElement {
   const t = useTexts(importPageTexts);
-  const { data } = useEndpoint(readUploadProgress, { params }, { refetchInterval: PROGRESS_EVERY_MS });
+  const language = useLanguage();
+  const { afresh = false } = draft.choices;
   return (
-    <label className={styles.progress}>
-      {t('importing')}
-      <progress value={data?.progress || undefined} />
-    </label>
+    <div className={styles.remarks}>
+      {(review.recalled.length > 0 || draft.choices.afresh !== undefined) && (
+        <Checkbox
+          label={t('recalled')}
+          checked={!afresh}
+          onChange={() => onChange(withChoices(draft, { afresh: !afresh, matches: undefined }))}
+        />
+      )}
+      <LongList items={review.warnings}>
+        {(warning) => <span className={styles.caution}>{describeWarning(warning, language)}</span>}
+      </LongList>
+    </div>
   );
 }
 
-function Findings(editing: Editing): ReactElement {
-  const { preview } = editing;
-  // A revised file is checked by what it changes, a first one by how it was read. The order then holds still.
-  const [isRevision] = useState(preview.tally.unchanged + preview.tally.updated > 0);
-  return (
-    <>
-      <Questions {...editing} />
-      <Doubts {...editing} />
-      {isRevision && <Parties preview={preview} />}
-      <Columns {...editing} />
-      <Warnings preview={preview} />
-      {!isRevision && <Parties preview={preview} />}
-      <Missing people={preview.missing} />
-    </>
-  );
-}
-
-interface Props {
-  upload: Upload;
+interface Props extends Pick<Reviewing, 'draft' | 'onChange'> {
   onCancel: () => void;
   onImported: (done: PastImport) => void;
 }
 
-export function Preview({ upload, onCancel, onImported }: Props): ReactElement {
-  const t = useTexts(importPageTexts);
-  const word = useTexts(vocabulary);
+export function Preview({ draft, onChange, onCancel, onImported }: Props): ReactElement {
   const client = useClient();
-  const params = { eventId: useEvent().eventId, uploadId: upload.id };
-  const [choices, setChoices] = useState<ImportChoices>({});
-  const call = { params, body: choices, timeoutMs: LONG_WORK_MS };
+  const params = { eventId: useEvent().eventId, uploadId: draft.upload.id };
+  const [view, setView] = useState<SheetView>({});
+  const sheetId = useId();
+  const choices = { ...draft.choices, corrections: correctionsOf(draft) };
   const reading = useQuery({
-    queryKey: [previewUpload.path, call],
-    queryFn: () => client.call(previewUpload, call),
-    placeholderData: keepPreviousData,
+    queryKey: [reviewUpload.path, params, choices, view],
+    queryFn: () => client.call(reviewUpload, { params, body: { ...choices, view }, timeoutMs: LONG_WORK_MS }),
     networkMode: 'always',
     retry: false,
     staleTime: Infinity,
@@ -78,55 +62,45 @@ export function Preview({ upload, onCancel, onImported }: Props): ReactElement {
   });
   const importing = useMutation({
     networkMode: 'always',
-    mutationFn: () => client.call(importUpload, call),
+    mutationFn: () => client.call(importUpload, { params, body: choices, timeoutMs: LONG_WORK_MS }),
     onSuccess: onImported,
   });
-  const preview = reading.data;
-  const editing = preview && { preview, choices, onChange: setChoices };
-  const people = (count: number): string => word('people', { count });
+  // The last review stays while the next is read, and if that fails, so that the correction can be taken back.
+  const [review, setReview] = useState<ImportReview>();
+  if (reading.data && reading.data !== review) setReview(reading.data);
 
+  function turnTo(next: SheetView): void {
+    setView(next);
+    const sheet = document.getElementById(sheetId);
+    const top = sheet?.getBoundingClientRect().top ?? 0;
+    if (top < 0 || top > innerHeight * 0.7) sheet?.scrollIntoView();
+  }
+
+  const reviewing = review && { review, draft, onChange, onView: turnTo };
+  const stage = importing.isPending ? 'importing' : reading.isFetching ? 'reading' : reading.error ? 'failed' : 'ready';
   return (
     <>
-      <header className={styles.masthead}>
-        <div aria-live="polite">
-          <h1>{upload.name || t('pastedText')}</h1>
-          {preview && (
-            <h2>
-              {t('headCount', {
-                people: people(preview.people),
-                parties: word('parties', { count: preview.parties.length }),
-              })}
-            </h2>
-          )}
-          {reading.isFetching ? (
-            <p>{t('reading')}</p>
-          ) : (
-            preview && <p>{preview.people > 0 ? t('totalAfter', { people: people(preview.total) }) : t('nobody')}</p>
-          )}
-        </div>
-        {importing.isPending ? (
-          <Progress params={params} />
-        ) : (
-          <div className={styles.line}>
-            <Button variant="default" onClick={onCancel}>
-              {t('cancel')}
-            </Button>
-            <Button disabled={!preview?.people || reading.isFetching} onClick={() => importing.mutate()}>
-              {t('import')}
-            </Button>
+      <Masthead {...{ review, draft, stage, onChange, onCancel }} onImport={() => importing.mutate()}>
+        <Problem message={importing.error?.message} />
+        <Problem
+          message={reading.error?.message}
+          onRetry={failedWith(reading.error, 400, 404, 413) ? undefined : reading.refetch}
+        />
+      </Masthead>
+      {reviewing && (
+        <fieldset className={styles.body} disabled={importing.isPending} aria-busy={reading.isFetching}>
+          <ReadingQuestions {...reviewing} />
+          <Doubts {...reviewing} />
+          <ListQuestions {...reviewing} />
+          <div className={styles.abreast}>
+            <Account {...reviewing} />
+            <Wordings {...reviewing} />
           </div>
-        )}
-        <div className={styles.failure}>
-          <Problem message={importing.error?.message} />
-        </div>
-      </header>
-      <Problem
-        message={reading.error?.message}
-        onRetry={failedWith(reading.error, 400, 404, 413) ? undefined : reading.refetch}
-      />
-      {editing && (
-        <fieldset className={styles.body} disabled={importing.isPending}>
-          <Findings {...editing} />
+          <Remarks {...reviewing} />
+          <div id={sheetId} className={styles.anchor}>
+            <Sheet {...reviewing} view={view} />
+          </div>
+          <Missing {...reviewing} />
         </fieldset>
       )}
     </>

@@ -1,76 +1,60 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import type { ImportPreview } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
+import { Button } from '@mantine/core';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useShowMore } from '../kit/use-show-more';
-import { hasSeveralSheets } from './choices';
 import styles from './import.module.css';
 
-export function Section({
-  title,
-  count,
-  children,
-}: {
+interface SectionProps {
   title: string;
   count?: number;
+  hint?: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function Section({ title, count, hint, children }: SectionProps): ReactElement {
   const id = useId();
   const language = useLanguage();
   return (
     <section aria-labelledby={id} className={styles.section}>
-      <h2>
-        <span id={id}>{title}</span> <span className={styles.faded}>{count?.toLocaleString(language)}</span>
-      </h2>
+      <header>
+        <h2>
+          <span id={id}>{title}</span> <span className={styles.faded}>{count?.toLocaleString(language)}</span>
+        </h2>
+        {hint && <small>{hint}</small>}
+      </header>
       {children}
     </section>
   );
 }
 
-interface TableProps<Item> {
-  headers: string[];
+interface ListProps<Item> {
   items: readonly Item[];
-  rows: (item: Item, index: number) => ReactNode;
+  children: (item: Item) => ReactNode;
   /** How many show before "Show more". */
   first?: number;
 }
 
-export function LongTable<Item>({ headers, items, rows, first = 10 }: TableProps<Item>): ReactElement {
+export function LongList<Item>({ items, children, first = 10 }: ListProps<Item>): ReactElement | null {
   const { shown, more } = useShowMore(items.length, first);
+  if (items.length === 0) return null;
   return (
-    <>
-      <table className={styles.table}>
-        <thead>
-          <tr>
-            {headers.map((header) => (
-              <th key={header} scope="col">
-                {header}
-              </th>
-            ))}
-          </tr>
-        </thead>
-        <tbody>{items.slice(0, shown).map(rows)}</tbody>
-      </table>
+    <div>
+      <ul className={styles.list}>
+        {items.slice(0, shown).map((item, at) => (
+          <li key={at}>{children(item)}</li>
+        ))}
+      </ul>
       {more}
-    </>
+    </div>
   );
 }
 
-/** The sheet is named only where several were read. */
-export function RowNumber({
-  preview,
-  sheet,
-  row,
-}: {
-  preview: ImportPreview;
-  sheet?: string;
-  row?: number;
-}): ReactElement {
-  const t = useTexts(importPageTexts);
-  const namesSheet = row !== undefined && sheet !== undefined && hasSeveralSheets(preview);
+export function SeeRows({ of, onClick }: { of: string; onClick: () => void }): ReactElement {
+  const label = useTexts(importPageTexts)('seeRows');
   return (
-    <td className={styles.place}>
-      {row} {namesSheet && <small>{t('ofSheet', { sheet })}</small>}
-    </td>
+    <Button variant="subtle" size="compact-sm" flex="none" aria-label={`${label}: ${of}`} onClick={onClick}>
+      {label}
+    </Button>
   );
 }

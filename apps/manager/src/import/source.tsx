@@ -7,16 +7,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type DragEvent, type ReactElement } from 'react';
 import { Problem } from '../kit/states';
 import { TemplateButton } from './downloads';
+import type { Upload } from './draft';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
 
 const MEGABYTES = limits.uploadBytes / 2 ** 20;
-
-export interface Upload {
-  id: string;
-  /** Empty for pasted text. */
-  name: string;
-}
 
 interface Props {
   pasted: string;

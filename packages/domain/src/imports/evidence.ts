@@ -1,4 +1,4 @@
-import { hasAttended } from '../attendance/presence';
+import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { compareNames, isFullName, type NameLikeness } from './alike-names';
@@ -51,11 +51,13 @@ export function mayBeNamesakes(incoming: Incoming, known: Known): boolean {
 
 /** Taking the row for this person would put another name on their check-in. */
 export function movesCheckIn({ key }: Incoming, { person, keys }: Known): boolean {
-  return key !== '' && person.name !== undefined && !keys.includes(key) && !person.erased && hasAttended(person);
+  return (
+    key !== '' && person.name !== undefined && !keys.includes(key) && !person.erased && hasAttendedAnyOccasion(person)
+  );
 }
 
 /** Whoever takes this place inherits no check-in, no answer and nothing that was typed about someone else. */
 export function isBarePlace(person: Person): boolean {
   const typedAbout = Object.keys(person.values).some((fieldId) => person.edits?.[fieldId]);
-  return !hasAttended(person) && !isAnswer(rsvpOf(person)) && !typedAbout;
+  return !hasAttendedAnyOccasion(person) && !isAnswer(rsvpOf(person)) && !typedAbout;
 }

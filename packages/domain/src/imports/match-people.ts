@@ -1,4 +1,4 @@
-import { hasAttended } from '../attendance/presence';
+import { hasAttendedAnyOccasion } from '../occasions/places';
 import { isListed } from '../model/party';
 import { isFullName, likenessKeys } from './alike-names';
 import type { Cells } from './cells';
@@ -162,7 +162,7 @@ export function matchPeople(parties: Incoming[][], everyone: Known[], answers?: 
   const companions = parties.flatMap((party) => party.slice(1));
   // A name says nothing of someone who was deleted or merged away, unless they were in a file or came to the door.
   const known = everyone.filter(
-    ({ id, person, record }) => record ?? (id === person.id && (isListed(person) || hasAttended(person))),
+    ({ id, person, record }) => record ?? (id === person.id && (isListed(person) || hasAttendedAnyOccasion(person))),
   );
   const leaders = known.filter(({ leads }) => leads);
   const seats = usedFirst(known.filter(({ leads }) => !leads));

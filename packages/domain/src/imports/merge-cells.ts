@@ -1,4 +1,4 @@
-import { hasAttended } from '../attendance/presence';
+import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { cellIn, isAnswer, isPartyProperty, isSameCell, type Cell, type CellChange, type Cells } from './cells';
@@ -26,7 +26,8 @@ export interface Merge {
  * old file again. So may a former name, which must not land on the check-in of whoever has the place now.
  */
 function mayBeStale(field: string, wanted: Cell | undefined, { person, record }: Known): boolean {
-  if (!record || (record.exportedAs !== person.id && !(field === 'name' && hasAttended(person)))) return false;
+  if (!record || (record.exportedAs !== person.id && !(field === 'name' && hasAttendedAnyOccasion(person))))
+    return false;
   const replaced = record.changes?.find((change) => change.field === field);
   return (
     isSameCell(field, wanted, record.said[field]) ||

@@ -1,3 +1,4 @@
+import { countedIn } from '../attendance/invitation';
 import type { EventList } from '../list/event-list';
 import { countsOf } from '../list/list-counts';
 import { limits } from '../model/limits';
@@ -6,6 +7,7 @@ import { properties, propertyNames } from '../model/properties';
 import type { Refusal } from '../operations/outcome';
 import { checkCompanionCount } from '../operations/person-input';
 import { planAbsences } from './absentees';
+import { headCountChange } from './head-count-change';
 import type { ImportedField, ImportRecord } from './import-record';
 import { matchPeople } from './match-people';
 import type { MergeRules } from './merge-cells';
@@ -107,6 +109,11 @@ export function planImport(
   // A file with no companions at all, such as a seating list, says nothing about them.
   const hasCompanions = file.some((party) => party.length > 1);
   let conflicts = 0;
+  let total = countsOf(list).total;
+  for (const [party, absent] of absences.byParty) {
+    const going = new Set(absent.flatMap((each) => (each.removed ? each.id : [])));
+    total -= countedIn(party).filter(({ id }) => going.has(id)).length;
+  }
   const parties = file.map((party): PlannedParty => {
     const { plan, people } = planParty(party, planning);
     for (const person of people) {
@@ -114,14 +121,14 @@ export function planImport(
       conflicts += person.conflicts?.length ?? 0;
     }
     if (plan.records.length > 0) plans.push(plan);
-    const host = hasCompanions && party[0] ? pairs.get(party[0])?.party : undefined;
-    const dropped = host && absences.byParty.get(host);
-    if (host) absences.byParty.delete(host);
+    const host = party[0] && pairs.get(party[0])?.party;
+    total += headCountChange(people, host);
+    const dropped = host && hasCompanions ? absences.byParty.get(host) : undefined;
+    if (host && dropped) absences.byParty.delete(host);
     return { sheet: party[0]?.sheet ?? '', people, dropped };
   });
 
   const { people, sheets, warnings, questions, sure } = reading;
-  const total = countsOf(list).total + tally.added - removed;
   const shownFields = [...fields.targets.values()].map(({ field, isNew }) => ({ ...field, isNew }));
   const missing = [...absences.byParty.values()].flat();
   return {

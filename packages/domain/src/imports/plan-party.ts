@@ -1,6 +1,6 @@
 import { withoutPersonal } from '../erasure/erase-person';
 import { everyoneIn, isListed, type Party, type Person } from '../model/party';
-import { presenceOf } from '../attendance/presence';
+import { standingAtAnyOccasion } from '../occasions/places';
 import type { Intent } from '../operations/operation';
 import type { NewParty } from '../operations/person-input';
 import { cellsOf, changesFrom, personFrom, type Cells } from './cells';
@@ -82,7 +82,7 @@ function restoring({ party, person }: Known, { returning }: Planning): Intent[] 
   const isUnwanted = (each: Person): boolean => each.deletedAt === party.deletedAt && !returning.has(each);
   const unwanted = person === party ? everyoneIn(party).filter(isUnwanted) : [];
   if (unwanted.length === 0) return [restore];
-  const seenCheckIns = unwanted.flatMap((each) => presenceOf(each).standing.map(({ id }) => id));
+  const seenCheckIns = unwanted.flatMap((each) => standingAtAnyOccasion(each).map(({ id }) => id));
   return [restore, { kind: 'people.delete', personIds: unwanted.map(({ id }) => id), seenCheckIns }];
 }
 

@@ -158,7 +158,6 @@ export const readingChoicesSchema = v.object({
   columns: v.optional(
     v.array(v.object({ sheet: v.string(), ...v.pick(columnLayoutSchema, ['index', 'meaning']).entries })),
   ),
-  answers: v.optional(v.record(v.string(), v.boolean())),
 });
 export type ReadingChoices = v.InferOutput<typeof readingChoicesSchema>;
 

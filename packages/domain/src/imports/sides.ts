@@ -1,4 +1,4 @@
-import { hasAttended } from '../attendance/presence';
+import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { EventList } from '../list/event-list';
 import { everyoneIn, findPerson, isListed, type Party, type Person } from '../model/party';
 import { tableLabel } from '../model/tables';
@@ -87,7 +87,7 @@ export function knownPeople(
 }
 
 export function sketchOfKnown({ party, person }: Pick<Known, 'party' | 'person'>): Sketch {
-  const own = { name: person.name, table: person.table, came: hasAttended(person) || undefined };
+  const own = { name: person.name, table: person.table, came: hasAttendedAnyOccasion(person) || undefined };
   return person === party ? { ...own, phone: party.phone } : { ...own, companionOf: party.name };
 }
 
