@@ -43,7 +43,7 @@ test('a change of password wipes the other devices, and earlier work goes out at
   );
   await elsewhere.must('PUT', '/account/password', { currentPassword: PASSWORD, password: `new ${PASSWORD}` });
   await expect(phone.getByText('This phone was signed out')).toBeVisible();
-  await expect(desk.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(desk.getByText('This browser was signed out')).toBeVisible();
   await expectWiped(phone, desk);
 
   await phone.unrouteAll();

@@ -1,5 +1,5 @@
 import { failedWith } from '@guestlist/client';
-import { useClient, useEndpoint, useTexts } from '@guestlist/client/react';
+import { useClient, useEndpoint, useSession, useTexts } from '@guestlist/client/react';
 import { serverInfo } from '@guestlist/domain';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Anchor, Button, Stack, Text, TextInput } from '@mantine/core';
@@ -50,8 +50,10 @@ export function SignInForm({ login = '' }: { login?: string }): ReactElement {
 export function SignInPage(): ReactElement {
   const t = useTexts(shellTexts);
   const server = useEndpoint(serverInfo, {}).data;
+  const { revoked } = useSession();
+  const hint = revoked ? t('revoked') : server?.hasAdministrator === false && t('noAdministrator');
   return (
-    <FrontPage title={t('signIn')} hint={server?.hasAdministrator === false && t('noAdministrator')}>
+    <FrontPage title={t('signIn')} hint={hint}>
       <SignInForm />
       <Text size="sm" c="dimmed" ta="center" mt="lg">
         {t('forgotten')}{' '}

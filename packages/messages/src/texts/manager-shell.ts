@@ -50,6 +50,7 @@ export const shellTexts = defineTexts(
     signIn: 'Sign in',
     signOut: 'Sign out',
     signInUnavailable: 'Sign-in unavailable, retry',
+    revoked: 'This browser was signed out, and its guest lists were removed. Unsent changes go out when you sign in.',
     expired: 'Your sign-in has ended. Your changes are kept here until you sign in again.',
     unsentWork_one:
       '1 change has not reached the server. It stays in this browser, and is sent when you sign in here again.',
@@ -119,6 +120,8 @@ export const shellTexts = defineTexts(
     signIn: 'Entrar',
     signOut: 'Sair',
     signInUnavailable: 'Login indisponível, tente de novo',
+    revoked:
+      'A sessão deste navegador foi encerrada e as listas foram apagadas dele. O que falta enviar segue quando você entrar.',
     expired: 'Sua sessão terminou. Suas alterações ficam guardadas aqui até você entrar de novo.',
     unsentWork_one:
       '1 alteração ainda não chegou ao servidor. Ela fica neste navegador e é enviada quando você entrar aqui de novo.',
