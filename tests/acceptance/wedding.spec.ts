@@ -95,6 +95,7 @@ test('a wedding of 450, in Portuguese', async ({ open }) => {
       [name, phone, name === 'Hugo Reis' ? 3 : table, companions.map((each) => each.name).join(', ')].join(';'),
     );
     const revised = ['Nome;WhatsApp;Mesa;Acompanhantes', ...lines, 'Otto Weber;51 97777-6666;;Greta Weber'];
+    await goTo('Convidados');
     await goTo('Importar');
     await desk
       .locator('input[type=file]')

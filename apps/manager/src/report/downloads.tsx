@@ -31,7 +31,7 @@ export function Downloads({ name, fields = [], main }: Props): ReactElement {
           fetchFile={async () => {
             // The server writes the file, so it must first have what was just changed here.
             await event.sync();
-            const query = { name, format, fields: fields.join(',') };
+            const query = { name, format, fields: fields.join(','), occasion: say.setup.occasionId };
             return client.call(downloadDocument, { params: { eventId: event.eventId }, query, timeoutMs: TIMEOUT_MS });
           }}
         >

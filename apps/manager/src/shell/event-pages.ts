@@ -5,6 +5,7 @@ import {
   Columns3,
   Copy,
   List,
+  LayoutDashboard,
   Armchair,
   FileUp,
   History,
@@ -18,19 +19,41 @@ import { lazyPart, type LazyPart } from '../kit/lazy-part';
 
 export type PageName = keyof typeof shellTexts.en.page;
 
-/** An event's pages. The navigation lists them in the order of their titles in `shellTexts.page`. */
+interface SideBarGroup {
+  phase?: keyof typeof shellTexts.en.phase;
+  /** An entry is a page, and then the pages that unfold under it while one of them is open. */
+  entries: PageName[][];
+}
+
+/** Keep it to twelve entries, so that it can be taken in at a glance. */
+export const sideBar: SideBarGroup[] = [
+  { entries: [['overview']] },
+  { phase: 'before', entries: [['guests', 'import', 'duplicates', 'fields'], ['share'], ['rsvp'], ['seating']] },
+  { phase: 'during', entries: [['staff'], ['live']] },
+  { phase: 'after', entries: [['report']] },
+  { entries: [['history'], ['settings']] },
+];
+
+interface EventPage {
+  icon: LucideIcon;
+  /** Set on a page that shows one occasion at a time. */
+  opensOn?: 'main' | 'underWay';
+  Page: LazyPart;
+}
+
 // prettier-ignore
-export const eventPages: Record<PageName, { icon: LucideIcon; Page: LazyPart }> = {
+export const eventPages: Record<PageName, EventPage> = {
+  overview: { icon: LayoutDashboard, opensOn: 'main', Page: lazyPart(async () => (await import('../overview/overview-page')).OverviewPage) },
   rsvp: { icon: MailCheck, Page: lazyPart(async () => (await import('../rsvp/rsvp-page')).RsvpPage) },
   import: { icon: FileUp, Page: lazyPart(async () => (await import('../import/import-page')).ImportPage) },
-  seating: { icon: Armchair, Page: lazyPart(async () => (await import('../seating/seating-page')).SeatingPage) },
+  seating: { icon: Armchair, opensOn: 'main', Page: lazyPart(async () => (await import('../seating/seating-page')).SeatingPage) },
   staff: { icon: IdCard, Page: lazyPart(async () => (await import('../staff/staff-page')).StaffPage) },
   share: { icon: Share2, Page: lazyPart(async () => (await import('../share/share-page')).SharePage) },
   history: { icon: History, Page: lazyPart(async () => (await import('../history/history-page')).HistoryPage) },
-  guests: { icon: List, Page: lazyPart(async () => (await import('../guests/guests-page')).GuestsPage) },
+  guests: { icon: List, opensOn: 'main', Page: lazyPart(async () => (await import('../guests/guests-page')).GuestsPage) },
   duplicates: { icon: Copy, Page: lazyPart(async () => (await import('../duplicates/duplicates-page')).DuplicatesPage) },
   fields: { icon: Columns3, Page: lazyPart(async () => (await import('../fields/fields-page')).FieldsPage) },
-  live: { icon: Activity, Page: lazyPart(async () => (await import('../live/live-page')).LivePage) },
-  report: { icon: ScrollText, Page: lazyPart(async () => (await import('../report/report-page')).ReportPage) },
+  live: { icon: Activity, opensOn: 'underWay', Page: lazyPart(async () => (await import('../live/live-page')).LivePage) },
+  report: { icon: ScrollText, opensOn: 'main', Page: lazyPart(async () => (await import('../report/report-page')).ReportPage) },
   settings: { icon: Settings, Page: lazyPart(async () => (await import('../events/settings-page')).SettingsPage) },
 };

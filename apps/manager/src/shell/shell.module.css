@@ -50,6 +50,16 @@
   }
 }
 
+.links > div + div {
+  margin-top: var(--space-xs);
+  padding-top: var(--space-xs);
+  border-top: 1px solid var(--rule);
+}
+
+.links p {
+  margin: var(--space-xs) var(--space-sm) 0;
+}
+
 .links a {
   display: flex;
   align-items: center;
@@ -59,6 +69,11 @@
   font-size: var(--text-small);
   text-decoration: none;
   white-space: nowrap;
+
+  &[data-under] {
+    padding-block: var(--space-xs);
+    padding-left: var(--space-xl);
+  }
 
   &:hover,
   &[aria-current] {
@@ -126,5 +141,17 @@
   .links {
     display: flex;
     overflow-x: auto;
+  }
+
+  .links > div {
+    display: contents;
+  }
+
+  .links p {
+    display: none;
+  }
+
+  .links a[data-under] {
+    padding: var(--space-sm);
   }
 }

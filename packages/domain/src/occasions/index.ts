@@ -1,5 +1,7 @@
+export * from './answer-counts';
 export * from './list-at';
 export * from './occasion-intents';
 export * from './occasions';
 export { hasAttendedAnyOccasion, standingAtAnyOccasion, withEachLog } from './places';
 export { partyAt, setupAt } from './projection';
+export * from './waiting-list';

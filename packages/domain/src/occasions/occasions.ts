@@ -1,4 +1,5 @@
 import { DEFAULT_DURATION_MS, type Occasion, type OccasionDetails, type Setup } from '../model/setup';
+import { instantOfWallTime, wallTime } from '../text/time';
 
 const DOORS_OPEN_MS = 2 * 60 * 60 * 1000;
 
@@ -35,6 +36,12 @@ export function occasionUnderWay(setup: Setup, now: number): string | undefined 
   const open = ahead.filter(({ startsAt }) => now >= startsAt - DOORS_OPEN_MS);
   const [nearest = ahead[0]] = open.sort((a, b) => Math.abs(a.startsAt - now) - Math.abs(b.startsAt - now));
   return nearest?.id;
+}
+
+/** When the day of an occasion begins: at midnight, or when its doors open if that is earlier. */
+export function dayStartOf(startsAt: number, timeZone: string): number {
+  const midnight = instantOfWallTime(`${wallTime(startsAt, timeZone).slice(0, 10)}T00:00`, timeZone);
+  return Math.min(midnight, startsAt - DOORS_OPEN_MS);
 }
 
 /** From the first door's opening to the last one's closing. */

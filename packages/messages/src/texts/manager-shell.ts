@@ -3,6 +3,7 @@ import { defineTexts } from '../define-texts';
 export const shellTexts = defineTexts(
   {
     page: {
+      overview: 'Overview',
       guests: 'Guests',
       import: 'Import',
       duplicates: 'Duplicates',
@@ -16,6 +17,7 @@ export const shellTexts = defineTexts(
       history: 'History',
       settings: 'Settings',
     },
+    phase: { before: 'Before', during: 'During', after: 'After' },
     events: 'Events',
     eventPages: 'Pages of this event',
     account: 'Account',
@@ -73,6 +75,7 @@ export const shellTexts = defineTexts(
   },
   {
     page: {
+      overview: 'Visão geral',
       guests: 'Convidados',
       import: 'Importar',
       duplicates: 'Duplicados',
@@ -86,6 +89,7 @@ export const shellTexts = defineTexts(
       history: 'Histórico',
       settings: 'Ajustes',
     },
+    phase: { before: 'Antes', during: 'Durante', after: 'Depois' },
     events: 'Eventos',
     eventPages: 'Páginas deste evento',
     account: 'Conta',

@@ -1,0 +1,34 @@
+import type { EventList } from '../list/event-list';
+import { rsvpOf } from '../model/rsvp';
+import { rsvpTalliesOf } from '../rsvp/rsvp-counts';
+import { invitedIn, isAnswer } from '../rsvp/stages';
+import { fold } from '../text/fold';
+
+export const answerCountNames = ['invited', 'confirmed', 'declined', 'awaited'] as const;
+
+/** People. `confirmed + declined + awaited = invited`. */
+export type AnswerCounts = Record<(typeof answerCountNames)[number], number>;
+
+export function answerCountsOf(list: EventList): AnswerCounts {
+  const { none, sent, confirmed, declined } = rsvpTalliesOf(list).real;
+  const awaited = none.people + sent.people;
+  const invited = awaited + confirmed.people + declined.people;
+  return { invited, confirmed: confirmed.people, declined: declined.people, awaited };
+}
+
+/** By name. Those in no group come last, under an empty name. */
+export function answerCountsByGroup(list: EventList): (AnswerCounts & { name: string })[] {
+  const groups = new Map<string, AnswerCounts & { name: string }>();
+  for (const party of list.parties()) {
+    const name = party.group ?? '';
+    const key = fold(name);
+    for (const person of invitedIn(party)) {
+      const counts = groups.get(key) ?? { name, invited: 0, confirmed: 0, declined: 0, awaited: 0 };
+      const rsvp = rsvpOf(person);
+      counts.invited += 1;
+      counts[isAnswer(rsvp) ? rsvp : 'awaited'] += 1;
+      groups.set(key, counts);
+    }
+  }
+  return [...groups.values()].sort((a, b) => Number(!a.name) - Number(!b.name) || a.name.localeCompare(b.name));
+}

@@ -1,0 +1,21 @@
+import { defineTexts } from '../define-texts';
+
+/** The few words of occasions and invitations that the door needs too. */
+export const occasionWords = defineTexts(
+  {
+    occasion: 'Occasion',
+    notInvited: 'Not invited',
+    onlyInvitedTo: 'Invited only to {{occasions}}',
+    onWaitingList: 'Waiting list',
+    admitAsWalkIn: 'Admit as a walk-in',
+    answers: { invited: 'Invited', confirmed: 'Confirmed', declined: 'Declined', awaited: 'Awaited' },
+  },
+  {
+    occasion: 'Ocasião',
+    notInvited: 'Sem convite',
+    onlyInvitedTo: 'Convite só para {{occasions}}',
+    onWaitingList: 'Lista de espera',
+    admitAsWalkIn: 'Liberar como extra',
+    answers: { invited: 'Convidados', confirmed: 'Confirmados', declined: 'Não vão', awaited: 'Sem resposta' },
+  },
+);
