@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { everyoneIn, type Party, type Person } from '../model/party';
 import { propertyNames } from '../model/properties';
-import type { Effect } from '../operations/apply-operation';
+import type { Effect } from '../operations/effect';
 
 const valueSchema = v.nullable(v.union([v.string(), v.number(), v.boolean()]));
 

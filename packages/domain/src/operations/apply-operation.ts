@@ -1,19 +1,14 @@
 import { withoutErased } from '../erasure/erase-traces';
-import type { Party } from '../model/party';
 import { clientClosingTime } from '../model/setup';
 import { draftAt } from '../occasions/draft-at';
 import { occasionIdOf } from '../occasions/occasion-intents';
 import { findOccasion } from '../occasions/occasions';
 import type { Draft } from './draft';
+import type { Effect } from './effect';
 import { ruleOf, type Operation } from './operation';
-import type { Outcome, Refusal } from './outcome';
+import { timeOf } from './operation-time';
+import type { Refusal } from './outcome';
 import { Workspace, type Circumstances } from './workspace';
-
-export interface Effect {
-  outcome: Outcome;
-  /** As they are shown at the operation's occasion. */
-  parties: { before: Party | undefined; after: Party | undefined }[];
-}
 
 function refused(refusal: Refusal): Effect {
   return { outcome: { status: 'refused', refusal }, parties: [] };
@@ -44,7 +39,8 @@ export function applyOperation(draft: Draft, operation: Operation, circumstances
   if (occasionId && !occasion) return refused({ code: 'unknown_occasion' });
   if (occasion?.informationOnly && operation.kind !== 'occasion.invite') return refused({ code: 'information_only' });
 
-  const work = new Workspace(occasion ? draftAt(draft, occasion) : draft, circumstances, Math.min(operation.at, now));
+  const list = occasion ? draftAt(draft, occasion) : draft;
+  const work = new Workspace(list, circumstances, timeOf(operation, list, now));
   const refusal = rule.apply(work, allowed);
   if (refusal) return refused(refusal);
   const parties = work.keep();

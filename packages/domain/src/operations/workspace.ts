@@ -29,7 +29,7 @@ export class Workspace {
   constructor(
     private readonly draft: WritableList,
     { author, now, version }: Circumstances,
-    /** The operation's door time, capped at `now`. */
+    /** When the operation counts as having happened: see `timeOf`. */
     readonly at: number,
   ) {
     this.author = author;

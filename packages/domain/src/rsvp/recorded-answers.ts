@@ -3,7 +3,8 @@ import type { Party } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import type { Intent } from '../operations/operation';
 import { answerForParty } from './party-answer';
-import { answers, invitedIn, rsvpIntents, type Answer } from './stages';
+import { rsvpIntents } from './rsvp-intents';
+import { answers, invitedIn, type Answer } from './stages';
 
 /** What an outcome of writing from one's own WhatsApp does to the list. The server applies it, and a device undoes it. */
 export function contactIntents(party: Party, outcome: ContactOutcome): Intent[] {

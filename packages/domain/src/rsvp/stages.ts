@@ -1,10 +1,8 @@
 import { isInvited } from '../attendance/invitation';
-import { limits } from '../model/limits';
 import { isListed, listedIn, type Party, type Person, type Rsvp } from '../model/party';
 import type { Author } from '../model/roles';
 import { rehearsedRsvpOf, rsvpOf } from '../model/rsvp';
 import type { Field, Setup } from '../model/setup';
-import type { Intent } from '../operations/operation';
 
 export const answers = ['confirmed', 'declined'] as const;
 export type Answer = (typeof answers)[number];
@@ -65,12 +63,3 @@ export function askedFields(setup: Setup): Field[] {
   return setup.fields.filter((field) => field.asked && !field.private);
 }
 
-export function rsvpIntents(people: readonly Pick<Person, 'id'>[], rsvp: Rsvp, rehearsing = false): Intent[] {
-  const unsent = people.map(({ id }) => id);
-  const intents: Intent[] = [];
-  while (unsent.length > 0) {
-    const personIds = unsent.splice(0, limits.peoplePerEdit);
-    intents.push({ kind: 'rsvp.record', personIds, rsvp, rehearsal: rehearsing || undefined });
-  }
-  return intents;
-}

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../testing';
 
-const server = await startTestServer();
+let clockError = 0;
+const server = await startTestServer({}, { now: () => Date.now() + clockError });
 afterAll(() => server.stop());
 const producer = await server.signUp('Paula');
 const eventId = await producer.createEvent({ timeZone: 'America/Sao_Paulo' });
@@ -66,4 +67,23 @@ describe('POST /attendance', () => {
     const counts = await producer.must('GET', `/events/${gala}/counts`);
     expect(counts).toMatchObject({ total: 3, present: 1, left: 1, notArrived: 1, walkIns: 0 });
   });
+});
+
+test.each([
+  ['is right', 0],
+  ['stepped back with it', -3_600_000],
+])('after the server’s clock steps back, a caller whose clock %s can check out and edit', async (_, callerError) => {
+  const { id } = await producer.addGuest(eventId, 'Marina Costa');
+  const seat = (table, at) => producer.must('POST', `/events/${eventId}/operations`, {
+    operations: [{ kind: 'people.edit', deviceOpId: randomUUID(), at, personIds: [id], changes: { table }, seenVersion: 0 }],
+  });
+  await receptionist.checkIn(eventId, id);
+  await seat('1', Date.now());
+  clockError = -3_600_000;
+  onTestFinished(() => void (clockError = 0));
+
+  await receptionist.checkIn(eventId, id, { action: 'out', at: new Date(Date.now() + callerError).toISOString() });
+  await seat('2', Date.now() + callerError);
+  expect(await logOf(id)).toMatchObject([{ action: 'in', stands: true }, { action: 'out', stands: true }]);
+  expect((await producer.guests(eventId)).find((guest) => guest.id === id).table).toBe('2');
 });
