@@ -21,8 +21,16 @@
     margin-left: auto;
   }
 
-  & > li > span {
-    flex: 1 1 10rem;
+  & > li > p {
+    display: flex;
+    flex: 1 1 15rem;
+    flex-wrap: wrap;
+    align-items: baseline;
+    gap: inherit;
+    margin: 0;
+  }
+
+  & > li > p > span {
     color: var(--faded);
     font-size: var(--text-small);
   }

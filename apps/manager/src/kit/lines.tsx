@@ -34,7 +34,10 @@ interface LineProps {
 export function Line({ name, details, children }: LineProps): ReactElement {
   return (
     <li>
-      <b className="serif">{name}</b> <span>{details.filter(Boolean).join(' · ')}</span> <div>{children}</div>
+      <p>
+        <b className="serif">{name}</b> <span>{details.filter(Boolean).join(' · ')}</span>
+      </p>
+      <div>{children}</div>
     </li>
   );
 }

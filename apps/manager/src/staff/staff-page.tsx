@@ -86,18 +86,19 @@ function AddStaff({ staff }: { staff: StaffOnScreen }): ReactElement {
         shown={shown}
         onShow={setShown}
         onCancel={(invitationId) => cancel.mutateAsync({ params: { ...params, invitationId } })}
-      />
-      <Form onSubmit={addByLogin}>
-        <Field
-          label={t('login')}
-          error={isBlank ? t('loginNeeded') : add.error?.message}
-          value={login}
-          onChange={setLogin}
-        />
-        <Button variant="default" type="submit">
-          {t('addByLogin')}
-        </Button>
-      </Form>
+      >
+        <Form onSubmit={addByLogin}>
+          <Field
+            label={t('login')}
+            error={isBlank ? t('loginNeeded') : add.error?.message}
+            value={login}
+            onChange={setLogin}
+          />
+          <Button variant="default" type="submit">
+            {t('addByLogin')}
+          </Button>
+        </Form>
+      </InvitationList>
     </>
   );
 }

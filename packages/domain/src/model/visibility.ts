@@ -107,6 +107,7 @@ export function clientVersionAfter(setup: Setup, before: Party | undefined, afte
   return looks(before) === looks(after) ? clientVersionOf(before) : undefined;
 }
 
+/** Someone deleted whom a check-in keeps on the list stays hidden until the producer has reviewed it. */
 export function isKnownToClient(person: Person): boolean {
   return isListed(person) && person.origin !== 'walk_in' && person.revivedAt === undefined;
 }

@@ -70,9 +70,10 @@ export const addCompanion = defineRule(
     apply(work, { guestId, companion, origin }) {
       const party = work.open(guestId)?.party;
       if (!party) return { code: 'unknown_person' };
-      if (work.author.role === 'client' && !isKnownToClient(party)) return { code: 'forbidden' };
+      const isClient = work.author.role === 'client';
+      if (isClient && !isKnownToClient(party)) return { code: 'forbidden' };
       const refusal =
-        checkCompanionCount(party.companions.filter(isListed).length + 1) ??
+        checkCompanionCount(party.companions.filter(isClient ? isKnownToClient : isListed).length + 1) ??
         checkNewPeople(work, [companion], { origin, waiting: party.waiting });
       if (refusal) return refusal;
       if (!isListed(party)) {

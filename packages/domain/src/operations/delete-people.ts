@@ -1,11 +1,28 @@
 import * as v from 'valibot';
-import { everyoneIn, isListed, listedIn, type Person } from '../model/party';
+import { everyoneIn, isListed, listedIn, type Party, type Person } from '../model/party';
 import { producers, roles } from '../model/roles';
 import { idSchema } from '../model/values';
-import { standingAtAnyOccasion } from '../occasions/places';
+import { isKnownToClient } from '../model/visibility';
+import { hasAttendedAnyOccasion, standingAtAnyOccasion } from '../occasions/places';
 import { mayChange, personIdsSchema } from './edit-people';
 import { checkRoomFor } from './person-input';
 import { defineRule } from './rule';
+import type { Workspace } from './workspace';
+
+/**
+ * A refusal would tell the client who has come. So whoever they remove leaves their view, and someone who has come
+ * stays for the staff with their party's guest, just as if the check-in had followed the removal.
+ */
+function removeForClient(work: Workspace, party: Party, person: Person): void {
+  if (!isKnownToClient(party) || !isKnownToClient(person)) return;
+  function remove(leaver: Person, mustStay = false): void {
+    if (mustStay || hasAttendedAnyOccasion(leaver)) leaver.revivedAt = work.now;
+    else leaver.deletedAt = work.at;
+  }
+  if (person !== party) return remove(person);
+  for (const companion of party.companions.filter(isKnownToClient)) remove(companion);
+  remove(party, party.companions.some(isListed));
+}
 
 /** Deleting a guest deletes their party. */
 export const deletePeople = defineRule(
@@ -24,11 +41,14 @@ export const deletePeople = defineRule(
         const found = work.open(personId);
         if (!found) return { code: 'unknown_person' };
         const { party, person } = found;
+        if (work.author.role === 'client') {
+          removeForClient(work, party, person);
+          continue;
+        }
         for (const leaver of person === party ? listedIn(party) : [person].filter(isListed)) {
           if (!mayChange(work, leaver)) return { code: 'forbidden' };
           const unseen = standingAtAnyOccasion(leaver).some(({ id, action }) => action === 'in' && !seen.has(id));
-          // The client is not told why, since attendance is not theirs to know.
-          if (unseen) return { code: work.author.role === 'client' ? 'forbidden' : 'has_attended' };
+          if (unseen) return { code: 'has_attended' };
           leaver.deletedAt = work.at;
           delete leaver.revivedAt;
         }

@@ -7,4 +7,3 @@ export interface Effect {
   /** As they are shown at the operation's occasion. */
   parties: { before: Party | undefined; after: Party | undefined }[];
 }
-

@@ -88,7 +88,9 @@ export function checkRoomFor(work: Workspace, listed: number, invited = listed):
   const { counts, sideCounts, setup } = work.list;
   const [limit, cap] = [limits.peoplePerEvent, work.author.role === 'client' ? setup.clientHeadCap : undefined];
   if (counts.total + sideCounts.uncounted + listed > limit) return { code: 'too_many_people', limit };
-  if (cap !== undefined && invited > 0 && counts.total + invited > cap) return { code: 'head_cap', limit: cap };
+  // Walk-ins are left out, or the client could count them by trying the cap.
+  if (cap !== undefined && invited > 0 && counts.total - counts.walkIns + invited > cap)
+    return { code: 'head_cap', limit: cap };
   return undefined;
 }
 

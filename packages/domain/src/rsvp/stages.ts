@@ -62,4 +62,3 @@ export function isRsvpOpen(setup: Setup, now: number): boolean {
 export function askedFields(setup: Setup): Field[] {
   return setup.fields.filter((field) => field.asked && !field.private);
 }
-

@@ -13,7 +13,7 @@ import { failure } from '../../base/http/http-error';
 import { cursorFor, type Place } from './cursor';
 
 const PAGE_PARTIES = 2000;
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export interface PartyRow {
@@ -62,12 +62,26 @@ async function rowsAfter(
   return rows;
 }
 
+/** Picks the next rows for a reader at `known`, and their place after reading those. `head` is the event's own. */
+export type Pager = (
+  db: Db,
+  asked: { eventId: string; head: Place; known: Place | undefined; limit: number },
+) => Promise<Pick<StoredChanges, 'place' | 'held' | 'rows'>>;
+
+const pageByVersion: Pager = async (db, { eventId, head, known, limit }) => {
+  const found = await rowsAfter(db, eventId, known?.after ?? { version: known?.version ?? 0, id: LAST_ID }, limit + 1);
+  const rows = found.slice(0, limit);
+  const last = found.length > limit ? rows.at(-1) : undefined;
+  const place = { ...head, after: last && { version: last.version, id: last.id } };
+  return { place, held: known && !known.after ? known.version : 0, rows };
+};
+
 /** What changed after a place, from one snapshot. It starts afresh if this history does not hold the place. */
 export function readChanges(
   db: Db,
   eventId: string,
   from: Place | undefined,
-  limit = PAGE_PARTIES,
+  { limit = PAGE_PARTIES, pager = pageByVersion }: { limit?: number; pager?: Pager } = {},
 ): Promise<StoredChanges> {
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async (transaction) => {
@@ -83,18 +97,11 @@ export function readChanges(
     const { version, mark, setup } = head;
     const known = from?.mark === head.markAtPlace && from.reloads === setup.reloads ? from : undefined;
     const isCurrent = known?.version === version && !known.after;
-    const start = known?.after ?? { version: known?.version ?? 0, id: LAST_ID };
-    const found = isCurrent ? [] : await rowsAfter(transaction, eventId, start, limit + 1);
-    const rows = found.slice(0, limit);
-    const last = found.length > limit ? rows.at(-1) : undefined;
-    return {
-      place: { version, mark, reloads: setup.reloads, after: last && { version: last.version, id: last.id } },
-      reset: !known,
-      held: known && !known.after ? known.version : 0,
-      setup,
-      setupChanged: head.setupVersion > (known?.version ?? 0),
-      rows,
-    };
+    const place = { version, mark, reloads: setup.reloads };
+    const page = isCurrent
+      ? { place, held: version, rows: [] }
+      : await pager(transaction, { eventId, head: place, known, limit });
+    return { ...page, reset: !known, setup, setupChanged: head.setupVersion > (known?.version ?? 0) };
   });
 }
 
@@ -111,7 +118,7 @@ export function changesFor(viewer: Viewer, stored: StoredChanges, now: number): 
     if (shown) guests.push(shown);
     else if (!reset) removed.push(row.id);
   }
-  // Rows come in order of their last change, which at an event is the order of arrival.
+  // A stream's rows come in order of their last change, which at an event is the order of arrival.
   if (role === 'client') guests.sort((a, b) => compareText(a.id, b.id));
   const setup = stored.setupChanged ? visible.setup : undefined;
   const more = place.after !== undefined;

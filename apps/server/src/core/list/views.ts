@@ -39,7 +39,7 @@ export class ListViews {
   }
 
   private async catchUp(eventId: string, viewer: Viewer, held: Held | undefined): Promise<Held> {
-    const stored = await readChanges(this.db, eventId, held?.place, PAGE_PARTIES);
+    const stored = await readChanges(this.db, eventId, held?.place, { limit: PAGE_PARTIES });
     const changes = changesFor(viewer, stored, 0);
     const setup = changes.setup ?? held?.list.setup ?? stored.setup;
     const list = held && !changes.reset ? held.list : new EventList(setup);

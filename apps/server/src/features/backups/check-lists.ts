@@ -9,7 +9,8 @@ export async function checkListsAreWhole(db: Db): Promise<void> {
   const { rows } = await sql<{ isWhole: boolean }>`
     select exists (select from event_versions where event_id = events.id and version = events.version)
       and (counts->>'parties')::int <= (
-        select count(*) from parties where event_id = events.id and doc->>'id' is not null and doc->>'deletedAt' is null)
+        select count(*) from parties where event_id = events.id and doc->>'id' is not null
+          and (doc->>'deletedAt' is null or json_array_length(doc->'companions') > 0))
       and (counts->>'present')::int + (counts->>'left')::int <= (
         select count(*) from operations where event_id = events.id and operation->>'kind' = 'attendance')
       as is_whole

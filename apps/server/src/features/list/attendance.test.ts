@@ -74,9 +74,12 @@ test.each([
   ['stepped back with it', -3_600_000],
 ])('after the server’s clock steps back, a caller whose clock %s can check out and edit', async (_, callerError) => {
   const { id } = await producer.addGuest(eventId, 'Marina Costa');
-  const seat = (table, at) => producer.must('POST', `/events/${eventId}/operations`, {
-    operations: [{ kind: 'people.edit', deviceOpId: randomUUID(), at, personIds: [id], changes: { table }, seenVersion: 0 }],
-  });
+  const seat = (table, at) =>
+    producer.must('POST', `/events/${eventId}/operations`, {
+      operations: [
+        { kind: 'people.edit', deviceOpId: randomUUID(), at, personIds: [id], changes: { table }, seenVersion: 0 },
+      ],
+    });
   await receptionist.checkIn(eventId, id);
   await seat('1', Date.now());
   clockError = -3_600_000;
@@ -84,6 +87,9 @@ test.each([
 
   await receptionist.checkIn(eventId, id, { action: 'out', at: new Date(Date.now() + callerError).toISOString() });
   await seat('2', Date.now() + callerError);
-  expect(await logOf(id)).toMatchObject([{ action: 'in', stands: true }, { action: 'out', stands: true }]);
+  expect(await logOf(id)).toMatchObject([
+    { action: 'in', stands: true },
+    { action: 'out', stands: true },
+  ]);
   expect((await producer.guests(eventId)).find((guest) => guest.id === id).table).toBe('2');
 });

@@ -24,12 +24,16 @@ import { changesFor, readChanges } from '../../core/list/read-changes';
 import { submitUnchecked } from '../../core/list/submit-unchecked';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
+import { pageForClient } from './page-for-client';
 
 export function listRoutes(router: Router, { db, writer, views, tokens, now }: Services): void {
-  router.serve(pullChanges, async ({ eventId, role, query, author: { id: userId, displayName } }) => ({
-    ...changesFor({ role }, await readChanges(db, eventId, placeOf(query.since, { role })), now()),
-    receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
-  }));
+  router.serve(pullChanges, async ({ eventId, role, query, author: { id: userId, displayName } }) => {
+    const pager = role === 'client' ? pageForClient : undefined;
+    return {
+      ...changesFor({ role }, await readChanges(db, eventId, placeOf(query.since, { role }), { pager }), now()),
+      receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
+    };
+  });
 
   router.serve(pushOperations, async ({ eventId, author, body }) => ({
     outcomes: await submitUnchecked(body.operations, (operations) => writer.submit(eventId, author, operations)),

@@ -44,7 +44,7 @@ export class EventStream {
     const { eventId, place: from } = this;
     const { db, now } = this.services;
     const news = from && (await readNews(db, eventId, from));
-    const { place } = news?.stored ?? (await readChanges(db, eventId, undefined, 0));
+    const { place } = news?.stored ?? (await readChanges(db, eventId, undefined, { limit: 0 }));
     this.place = { ...place, after: undefined };
     if (!news || place.mark === from?.mark) return false;
     const frames = new Map<string, string>();

@@ -49,7 +49,7 @@ async function placesBetween(db: Db, eventId: string, from: Place, to: Place): P
 }
 
 export async function readNews(db: Db, eventId: string, from: Place): Promise<News> {
-  const stored = await readChanges(db, eventId, from, FRAME_LIMIT);
+  const stored = await readChanges(db, eventId, from, { limit: FRAME_LIMIT });
   if (stored.reset || stored.place.after) return { follows: [], stored, messages: undefined };
   const follows = [from, ...(await placesBetween(db, eventId, from, stored.place))];
   const logged = await db
