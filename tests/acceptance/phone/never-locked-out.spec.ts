@@ -100,6 +100,10 @@ test('the door outlasts dead storage, an unknown time zone and a screen that thr
         return new Format(locale, options);
       },
     });
+    // oxlint-disable-next-line no-extend-native -- The built-in method does not go through the constructor above.
+    Date.prototype.toLocaleString = function (locale, options) {
+      return new Intl.DateTimeFormat(locale, options).format(this);
+    };
     globalThis.connections = [];
     // oxlint-disable-next-line typescript/unbound-method -- The proxy passes `this` on.
     IDBFactory.prototype.open = new Proxy(IDBFactory.prototype.open, {

@@ -94,31 +94,37 @@ test('an ended shift stays ended, and an erasure reaches a phone on its Events s
   await expectWiped(page);
 });
 
+/** The client has saved Marina with no connection, and closed the page. */
+async function clientWithUnsentGuest(server, open) {
+  const { producer, eventId, link } = await linkedEvent(server);
+  const address = await link('client');
+  const page = await open(address, PHONE);
+  await expectListed(page);
+  await page.route('**/operations', (route) => route.abort());
+  await button(page, 'Add a guest').click();
+  await page.getByLabel('Name', { exact: true }).fill('Marina Costa');
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  const { db } = server.services;
+  const clients = db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('eventId', '=', eventId)
+    .where('role', '=', 'client');
+  const lapse = () => db.deleteFrom('sessions').where('userId', 'in', clients).execute();
+  return { producer, eventId, page, address, lapse };
+}
+
 for (const signIn of ['good', 'lapsed']) {
   test(`a revoked client link, with a ${signIn} sign-in, names the guest who was never sent`, async ({
     server,
     open,
   }) => {
-    const { producer, eventId, link } = await linkedEvent(server);
-    const page = await open(await link('client'), PHONE);
-    await expectListed(page);
-    await page.route('**/operations', (route) => route.abort());
-    await button(page, 'Add a guest').click();
-    await page.getByLabel('Name', { exact: true }).fill('Marina Costa');
-    await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByText('Not sent yet')).toBeVisible();
-    const address = page.url();
-    await page.goto('about:blank');
-
+    const { producer, eventId, page, address, lapse } = await clientWithUnsentGuest(server, open);
     await producer.must('DELETE', `/events/${eventId}/links/client`);
-    const { db } = server.services;
-    const clients = db
-      .selectFrom('memberships')
-      .select('userId')
-      .where('eventId', '=', eventId)
-      .where('role', '=', 'client');
-    if (signIn === 'lapsed') await db.deleteFrom('sessions').where('userId', 'in', clients).execute();
-    await page.unrouteAll();
+    if (signIn === 'lapsed') await lapse();
     await page.goto(address);
     await expect(page.getByRole('alert')).toHaveText(
       '1 change made here was never sent. Not on the list: Marina Costa.',
@@ -126,3 +132,11 @@ for (const signIn of ['good', 'lapsed']) {
     await expectWiped(page);
   });
 }
+
+test("the client's unsent guest is sent after their sign-in has lapsed", async ({ server, open }) => {
+  const { producer, eventId, page, address, lapse } = await clientWithUnsentGuest(server, open);
+  await lapse();
+  await page.goto(address);
+  await expect.poll(() => producer.guests(eventId)).toHaveLength(2);
+  await expect(page.getByRole('button', { name: '2 People' })).toBeVisible();
+});

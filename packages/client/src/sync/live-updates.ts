@@ -1,4 +1,4 @@
-import { streamClose, type StreamMessage } from '@guestlist/domain';
+import { streamClose, type StreamMessage, type StreamPosition } from '@guestlist/domain';
 import type { Replica } from '../replica/replica';
 import type { EventRequests } from './event-requests';
 import { LiveChannel } from './live-channel';
@@ -63,7 +63,7 @@ export class LiveUpdates {
     }
   }
 
-  private compare({ cursor, now }: Extract<StreamMessage, { type: 'ready' | 'pong' }>): void {
+  private compare({ cursor, now }: StreamPosition): void {
     const { replica } = this;
     const { pending, blocked } = replica.state.getState();
     const isLevel = cursor !== undefined && cursor === replica.confirmed.position?.cursor;

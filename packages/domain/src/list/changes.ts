@@ -54,7 +54,7 @@ export interface ChangeMessage {
 }
 
 /** Where a stream has got to. A device at the same cursor need not pull. */
-export interface StreamStanding {
+export interface StreamPosition {
   now: number;
   cursor?: string;
 }
@@ -63,9 +63,9 @@ export type StreamMessage =
   | ChangeMessage
   /** A producer is closing the statement: each door device should say at once where it stands. */
   | { type: 'roll_call'; changes?: undefined }
-  | ({ type: 'ready' } & StreamStanding)
+  | ({ type: 'ready' } & StreamPosition)
   /** The answer to `{type: 'ping'}`. */
-  | ({ type: 'pong' } & StreamStanding);
+  | ({ type: 'pong' } & StreamPosition);
 
 /** WebSocket close codes: 4000 plus the HTTP status with the same meaning. */
 export const streamClose = { signedOut: 4401, noAccess: 4404 } as const;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { zoneIfKnown } from '../text/time';
 import { billingSchema } from './billing';
 import { limits } from './limits';
 import { charges, type Charge, type Person } from './party';
@@ -8,11 +9,7 @@ export const languages = ['en', 'pt-BR'] as const;
 export type Language = (typeof languages)[number];
 
 function isTimeZone(timeZone: string): boolean {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).format(0) !== '';
-  } catch {
-    return false;
-  }
+  return zoneIfKnown(timeZone) !== undefined;
 }
 
 export const entranceSchema = filledTextSchema(limits.entranceLength);

@@ -1,3 +1,4 @@
+import type { SessionGrant } from '@guestlist/domain';
 import { afterAll, expect, test } from 'vitest';
 import { ApiUser, startTestServer } from '../../testing';
 
@@ -15,7 +16,7 @@ test('an earlier token makes someone the same user only by the same kind of link
     await link(otherEventId, 'door'),
   ];
   const join = (secret: string, earlierToken?: string) =>
-    server.nobody.must('POST', '/links/join', { secret, displayName: 'Dora', earlierToken });
+    server.nobody.must<SessionGrant>('POST', '/links/join', { secret, displayName: 'Dora', earlierToken });
   const isSameUser = async (secret: string, { token, user }) => (await join(secret, token)).user.id === user.id;
 
   const [dora, signedOut] = [await join(door), await join(door)];

@@ -1,4 +1,4 @@
-import { idSchema, roles, streamClose, viewerKey, type StreamMessage, type StreamStanding } from '@guestlist/domain';
+import { idSchema, roles, streamClose, viewerKey, type StreamMessage, type StreamPosition } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
 import * as v from 'valibot';
 import type { Signal } from '../../base/database/signals';
@@ -67,12 +67,12 @@ export class StreamHub {
     stream.subscribers.add(subscriber);
     socket.once('close', () => this.leave(stream, subscriber));
     if (!stream.place) await stream.catchUp();
-    const standing = (): StreamStanding => ({
+    const position = (): StreamPosition => ({
       now: now(),
       cursor: stream.place && cursorFor(subscriber.viewer, stream.place),
     });
-    socket.on('message', () => send(socket, { type: 'pong', ...standing() }));
-    send(socket, { type: 'ready', ...standing() });
+    socket.on('message', () => send(socket, { type: 'pong', ...position() }));
+    send(socket, { type: 'ready', ...position() });
   }
 
   private leave(stream: EventStream, subscriber: Subscriber): void {
