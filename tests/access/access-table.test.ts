@@ -25,7 +25,8 @@ const ROUTES = {
   editor: [`POST ${E}/readings`],
   door: ['POST /attendance', `GET ${E}/attendance`, `GET ${E}/counts`, `GET ${E}/search`, `POST ${E}/devices`],
   producer: [
-    `DELETE ${E}`, `GET ${E}/staff`, `POST ${E}/staff`, `DELETE ${E}/staff/:userId`, `POST ${E}/invitations`,
+    `DELETE ${E}`, `GET ${E}/answers`,
+    `GET ${E}/staff`, `POST ${E}/staff`, `DELETE ${E}/staff/:userId`, `POST ${E}/invitations`,
     `PATCH ${E}/staff/:userId`, `GET ${E}/invitations`, `DELETE ${E}/invitations/:invitationId`,
     `GET ${E}/links/:kind`, `PUT ${E}/links/:kind`, `DELETE ${E}/links/:kind`, `GET ${E}/history`, `GET ${E}/client-removals`,
     `POST ${E}/imports`, `GET ${E}/imports`, `POST ${E}/imports/:importId/undo`, `POST ${E}/uploads`,

@@ -1,6 +1,14 @@
 import { useEventState, useFromList, useLanguage, useTexts, useHasPassed } from '@guestlist/client/react';
-import { clientClosingTime, zoneIfKnown, type EventList, type Party, type Setup } from '@guestlist/domain';
+import {
+  clientClosingTime,
+  waitingListOf,
+  zoneIfKnown,
+  type EventList,
+  type Party,
+  type Setup,
+} from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { waitingTexts } from '@guestlist/messages/waiting-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Toaster } from './toast';
 import { answers, countAnswers, type Answer } from './answers';
@@ -13,6 +21,7 @@ import { PasteSheet } from './paste-sheet';
 import { PartySheet } from './party-sheet';
 import { Sheet } from './sheet';
 import { SyncNotes } from './sync-notes';
+import { WaitingBar } from './waiting-bar';
 
 const setupOf = (list: EventList): Setup => list.setup;
 
@@ -25,6 +34,10 @@ export function ClientList(): ReactElement {
   const closed = useHasPassed(closesAt);
   const [answer, setAnswer] = useState<Answer>();
   const [open, setOpen] = useState<Party | 'new' | 'paste'>();
+  const waitingText = useTexts(waitingTexts);
+  const waiting = useFromList(waitingListOf).people;
+  const [chosen, setTicked] = useState<ReadonlySet<string>>();
+  const ticked = closed ? undefined : chosen;
   // Behind the first rows, and in time for a connection that drops later.
   useEffect(() => void requestAnimationFrame(() => void loadPhoneReader()), []);
 
@@ -34,6 +47,12 @@ export function ClientList(): ReactElement {
   const when = new Date(closesAt).toLocaleString(language, { timeZone, dateStyle: 'long', timeStyle: 'short' });
   const finish = (): void => setOpen(undefined);
 
+  function tick({ id }: Party): void {
+    const next = new Set(ticked);
+    if (!next.delete(id)) next.add(id);
+    setTicked(next);
+  }
+
   return (
     <Sheet eyebrow={t('eyebrow')} title={name} subtitle={venue ? `${day} · ${venue}` : day}>
       <HeadCount total={total} cap={setup.clientHeadCap} chosen={answer} onChoose={setAnswer} />
@@ -41,8 +60,20 @@ export function ClientList(): ReactElement {
         {closed ? t('closed') : t('openUntil', { when })}
       </output>
       <SyncNotes />
-      {total > 0 ? (
-        <SearchedRows answer={answer} onOpen={closed ? undefined : setOpen} />
+      {waiting > 0 && <p className={styles.aside}>{waitingText('waiting', { count: waiting })}</p>}
+      {total + waiting > 0 ? (
+        <SearchedRows answer={answer} ticked={ticked} onOpen={closed ? undefined : ticked ? tick : setOpen}>
+          {!closed && (
+            <button
+              type="button"
+              className={buttonStyles.plain}
+              disabled={Boolean(ticked)}
+              onClick={() => setTicked(new Set())}
+            >
+              {waitingText('choose')}
+            </button>
+          )}
+        </SearchedRows>
       ) : (
         !closed && (
           <div className={styles.empty}>
@@ -51,7 +82,12 @@ export function ClientList(): ReactElement {
           </div>
         )
       )}
-      {!closed && (
+      {ticked && (
+        <div className={`${buttonStyles.actions} ${styles.bar}`}>
+          <WaitingBar ticked={ticked} onDone={() => setTicked(undefined)} />
+        </div>
+      )}
+      {!closed && !ticked && (
         <div className={`${buttonStyles.actions} ${styles.bar}`}>
           <button type="button" className={buttonStyles.button} onClick={() => setOpen('paste')}>
             {t('paste')}

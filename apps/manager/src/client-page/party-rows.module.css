@@ -48,3 +48,17 @@
 .unsent {
   color: var(--caution);
 }
+
+.search,
+.ticking {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+}
+
+.ticking input {
+  flex: none;
+  width: var(--space-xl);
+  height: var(--space-xl);
+  accent-color: var(--accent);
+}

@@ -1,11 +1,19 @@
 import { stuckChanges } from '@guestlist/client';
 import { useEventState, useFromList, useTexts } from '@guestlist/client/react';
-import { findGuests, listedIn, SHORTEST_QUERY, type EventList, type Party, type Person } from '@guestlist/domain';
+import {
+  findGuests,
+  isCounted,
+  listedIn,
+  SHORTEST_QUERY,
+  type EventList,
+  type Party,
+  type Person,
+} from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useWindowVirtualizer } from '@tanstack/react-virtual';
 import { Check, X } from 'lucide-react';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { answerOf, type Answer } from './answers';
 import listStyles from './client-list.module.css';
 import fieldStyles from './fields.module.css';
@@ -15,6 +23,8 @@ const USUAL_ROW_HEIGHT = 76;
 
 interface PartyRowsProps {
   answer: Answer | undefined;
+  /** Given while parties are being ticked, which is then what `onOpen` does. */
+  ticked: ReadonlySet<string> | undefined;
   /** Left out when the list is read-only. */
   onOpen: ((party: Party) => void) | undefined;
 }
@@ -23,31 +33,37 @@ type Parties = Pick<readonly Party[], 'length' | 'at'>;
 
 function partiesFor(list: EventList, query: string, answer: Answer | undefined): Parties {
   const found = findGuests(list, { query });
-  if (answer) return found.parties().filter((party) => listedIn(party).some((person) => answerOf(person) === answer));
+  if (answer)
+    return found
+      .parties()
+      .filter((party) => listedIn(party).some((person) => isCounted(party, person) && answerOf(person) === answer));
   // Row by row, so that only those in view are put in order.
   return { length: found.length, at: (index) => found.rowAt(index)?.party };
 }
 
 /** The search holds its own text, so that typing draws nothing but the rows. */
-export function SearchedRows(props: PartyRowsProps): ReactElement {
+export function SearchedRows({ children, ...props }: PartyRowsProps & { children: ReactNode }): ReactElement {
   const t = useTexts(clientPageTexts);
   const [query, setQuery] = useState('');
   return (
     <>
-      <input
-        type="search"
-        className={fieldStyles.input}
-        aria-label={t('search')}
-        placeholder={t('search')}
-        value={query}
-        onChange={(event) => setQuery(event.target.value)}
-      />
+      <div className={styles.search}>
+        <input
+          type="search"
+          className={fieldStyles.input}
+          aria-label={t('search')}
+          placeholder={t('search')}
+          value={query}
+          onChange={(event) => setQuery(event.target.value)}
+        />
+        {children}
+      </div>
       <PartyRows {...props} query={query.trim().length < SHORTEST_QUERY ? '' : query} />
     </>
   );
 }
 
-function PartyRows({ query, answer, onOpen }: PartyRowsProps & { query: string }): ReactElement {
+function PartyRows({ query, answer, ticked, onOpen }: PartyRowsProps & { query: string }): ReactElement {
   const t = useTexts(clientPageTexts);
   const parties = useFromList(useCallback((list: EventList) => partiesFor(list, query, answer), [query, answer]));
   const [frame, setFrame] = useState<HTMLUListElement | null>(null);
@@ -73,7 +89,7 @@ function PartyRows({ query, answer, onOpen }: PartyRowsProps & { query: string }
           return (
             party && (
               <li key={party.id} ref={rows.measureElement} data-index={index}>
-                <PartyRow party={party} onOpen={onOpen} />
+                <PartyRow party={party} isTicked={ticked?.has(party.id)} onOpen={onOpen} />
               </li>
             )
           );
@@ -83,7 +99,19 @@ function PartyRows({ query, answer, onOpen }: PartyRowsProps & { query: string }
   );
 }
 
-const PartyRow = memo(function PartyRow({ party, onOpen }: { party: Party } & Pick<PartyRowsProps, 'onOpen'>) {
+type PartyRowProps = { party: Party; isTicked: boolean | undefined } & Pick<PartyRowsProps, 'onOpen'>;
+
+const PartyRow = memo(function PartyRow({ party, isTicked, onOpen }: PartyRowProps) {
+  if (isTicked !== undefined) {
+    return (
+      <label className={styles.ticking}>
+        <input type="checkbox" checked={isTicked} onChange={() => onOpen?.(party)} />
+        <span className={styles.row}>
+          <PartyLines party={party} />
+        </span>
+      </label>
+    );
+  }
   return onOpen ? (
     <button type="button" className={styles.row} onClick={() => onOpen(party)}>
       <PartyLines party={party} />
@@ -115,6 +143,7 @@ function PersonLine({ person, party }: { person: Person; party: Party }): ReactE
   const answer = answerOf(person);
   const { band, table } = person;
   const asides = [
+    isGuest && party.waiting && word('property.waiting'),
     band !== 'adult' && word(`band.${band}`),
     table && (isGuest || table !== party.table) && word('tableNumber', { table }),
   ].filter(Boolean);
@@ -124,7 +153,7 @@ function PersonLine({ person, party }: { person: Person; party: Party }): ReactE
         <bdi className={isGuest ? styles.guest : undefined}>{person.name ?? word('unnamedSeat')}</bdi>{' '}
         {asides.length > 0 && <small>{asides.join(' · ')}</small>}
       </span>{' '}
-      {answer !== 'waiting' && (
+      {answer !== 'waiting' && isCounted(party, person) && (
         <small className={styles.answer} data-answer={answer}>
           {answer === 'confirmed' ? <Check /> : <X />} {t(`said.${answer}`)}{' '}
         </small>

@@ -14,10 +14,11 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Group, NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { isNotEmpty } from '@mantine/form';
 import { getCountries } from 'libphonenumber-js/max';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Unsaved } from '../kit/form';
 import { Problem } from '../kit/states';
 import { useLiveForm } from '../kit/use-live-form';
+import { isPlausible } from './event-time';
 import { timeZoneOptions } from './time-zones';
 
 export type FormDetails = Pick<
@@ -32,6 +33,8 @@ interface Props {
   problem?: string;
   /** It resolves to whether they were saved. */
   onSave: (details: FormDetails, changes: EventChanges) => Promise<boolean>;
+  /** Further fields. */
+  children?: ReactNode;
 }
 
 /** The start is two values, so that changing the hour leaves the day following the event. */
@@ -48,9 +51,8 @@ function dayAndHour(wall: string): Omit<Times, 'typedEnd'> {
 }
 
 const startOf = ({ day, hour }: Times): string => (day ? `${day}T${hour}` : '');
-const isPlausible = (wall: string): boolean => wall > '1971' && wall < '2199' && wall[4] === '-';
 
-export function EventForm({ live, action, problem, onSave }: Props): ReactElement {
+export function EventForm({ live, action, problem, onSave, children }: Props): ReactElement {
   const t = useTexts(eventTexts);
   const required = useTexts(shellTexts)('required');
   const language = useLanguage();
@@ -156,6 +158,7 @@ export function EventForm({ live, action, problem, onSave }: Props): ReactElemen
             {...form.getInputProps('language')}
           />
         </SimpleGrid>
+        {children}
         <Problem message={problem} />
         <Group>
           <Button type="submit" loading={form.submitting}>

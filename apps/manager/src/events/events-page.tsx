@@ -1,27 +1,38 @@
 import { useClient, useEvents, useEventsByDate, useLanguage, useTexts } from '@guestlist/client/react';
-import type { EventSummary } from '@guestlist/domain';
+import { fold, type EventSummary } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { Search } from 'lucide-react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
 import { PageHeader, Section } from '../kit/page';
 import { Empty, Loading, Problem } from '../kit/states';
 import { HomeFrame } from '../shell/home-frame';
 import { dateAndTime } from './event-time';
 import styles from './events.module.css';
+import { RsvpProgress } from './rsvp-progress';
 
-function EventRows({ events }: { events: EventSummary[] }): ReactElement {
+function EventRows({ events, areUpcoming }: { events: EventSummary[]; areUpcoming?: boolean }): ReactElement {
   const t = useTexts(eventTexts);
   const word = useTexts(vocabulary);
   const language = useLanguage();
+  function standing({ id, role, counts }: EventSummary): ReactNode {
+    if (counts.present > 0) return t('present', { count: counts.present });
+    const roleName = word(`role.${role}`);
+    return areUpcoming && role === 'producer' && counts.total > 0 ? (
+      <RsvpProgress eventId={id}>{roleName}</RsvpProgress>
+    ) : (
+      roleName
+    );
+  }
   return (
     <ul className={styles.events}>
       {events.map((event) => (
         <li key={event.id}>
-          <Link href={`/events/${event.id}/guests`}>
+          <Link href={`/events/${event.id}/overview`}>
             <span>
               <h2>{event.name}</h2>
               <small>
@@ -30,9 +41,7 @@ function EventRows({ events }: { events: EventSummary[] }): ReactElement {
             </span>
             <span>
               <b className="serif">{word('people', { count: event.counts.total })}</b>
-              <small>
-                {event.counts.present > 0 ? t('present', { count: event.counts.present }) : word(`role.${event.role}`)}
-              </small>
+              <small>{standing(event)}</small>
             </span>
           </Link>
         </li>
@@ -66,8 +75,10 @@ export function EventsPage(): ReactElement {
   const t = useTexts(eventTexts);
   const title = useTexts(shellTexts)('events');
   const { events, error, refresh } = useEvents();
-  const { upcoming, past } = useEventsByDate(events);
-  const archived = events?.filter(({ archivedAt }) => archivedAt !== undefined) ?? [];
+  const [query, setQuery] = useState('');
+  const found = events?.filter(({ name, venue = '' }) => fold(`${name} ${venue}`).includes(fold(query.trim()))) ?? [];
+  const { upcoming, past } = useEventsByDate(found);
+  const archived = found.filter(({ archivedAt }) => archivedAt !== undefined);
   return (
     <HomeFrame>
       <PageHeader title={title}>
@@ -78,7 +89,18 @@ export function EventsPage(): ReactElement {
       <Problem message={error?.message} onRetry={refresh} />
       {!events && !error && <Loading />}
       {events?.length === 0 && <NoEvents />}
-      <EventRows events={upcoming} />
+      {events && events.length > 1 && (
+        <TextInput
+          type="search"
+          aria-label={t('search')}
+          placeholder={t('search')}
+          leftSection={<Search size={16} />}
+          value={query}
+          onChange={({ target }) => setQuery(target.value)}
+        />
+      )}
+      {query && found.length === 0 && <Empty title={t('noMatch')} />}
+      <EventRows events={upcoming} areUpcoming />
       {past.length > 0 && (
         <Section title={t('past')}>
           <EventRows events={past} />

@@ -1,7 +1,8 @@
 import { useEndpointAction, useLanguage, useTexts } from '@guestlist/client/react';
-import { createEvent } from '@guestlist/domain';
+import { copiedParts, createEvent } from '@guestlist/domain';
 import { eventTexts } from '@guestlist/messages/manager-events';
-import type { ReactElement } from 'react';
+import { Checkbox } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
 import { useLocation } from 'wouter';
 import { useHistoryState } from 'wouter/use-browser-location';
 import { PageHeader } from '../kit/page';
@@ -21,6 +22,8 @@ export function NewEventPage(): ReactElement {
   const [, navigate] = useLocation();
   const duplication = useHistoryState<Duplication | null>();
   const { mutateAsync, error } = useEndpointAction(createEvent);
+  const [ticked, setTicked] = useState<string[]>([]);
+  const copy = copiedParts.filter((part) => ticked.includes(part));
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
   async function create({ startsAt, endsAt, ...details }: FormDetails): Promise<boolean> {
@@ -28,7 +31,7 @@ export function NewEventPage(): ReactElement {
       startsAt: new Date(startsAt).toISOString(),
       endsAt: new Date(endsAt).toISOString(),
     };
-    const created = await mutateAsync({ body: { ...details, ...times, copyOf: duplication?.copyOf } }).catch(
+    const created = await mutateAsync({ body: { ...details, ...times, copyOf: duplication?.copyOf, copy } }).catch(
       () => undefined,
     );
     if (created) navigate(`/events/${created.id}/guests`, { replace: true });
@@ -43,7 +46,15 @@ export function NewEventPage(): ReactElement {
         action={t('create')}
         problem={error?.message}
         onSave={create}
-      />
+      >
+        {duplication && (
+          <Checkbox.Group label={t('alsoCopy')} value={ticked} onChange={setTicked}>
+            {copiedParts.map((part) => (
+              <Checkbox key={part} mt="xs" value={part} label={t(`copied.${part}`)} />
+            ))}
+          </Checkbox.Group>
+        )}
+      </EventForm>
     </HomeFrame>
   );
 }

@@ -9,6 +9,7 @@ import { EventErasure } from '../erasure/event-erasure';
 import { ConfirmByName } from '../kit/confirm-by-name';
 import { PageHeader, Section } from '../kit/page';
 import { useSubmit } from '../kit/use-submit';
+import { OccasionSettings } from '../occasions/occasion-settings';
 import { Entrances } from './entrances';
 import { EventForm } from './event-form';
 import type { Duplication } from './new-event-page';
@@ -60,6 +61,7 @@ export function SettingsPage(): ReactElement | null {
           onSave={(_, changes) => submit([{ kind: 'event.edit', changes }])}
         />
       </Section>
+      <OccasionSettings setup={setup} />
       <Entrances entrances={setup.entrances} />
       <Section title={t('duplicate')} hint={t('duplicateHint')}>
         <Button variant="default" onClick={() => navigate('/events/new', { state: duplication })}>

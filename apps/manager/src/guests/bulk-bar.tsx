@@ -5,6 +5,7 @@ import { Button, NativeSelect, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { isEditable, type GuestColumn } from './columns';
 import styles from './guests.module.css';
+import { InvitationButtons } from './invitation-buttons';
 import { useRemoval } from './removal';
 import { useListActions } from './use-list-actions';
 
@@ -37,7 +38,7 @@ function SetForm({ rows, columns }: Pick<Props, 'rows' | 'columns'>): ReactEleme
     // A party's own columns are the guest's, so ticking a companion must not reach them.
     const own = rows.filter((row) => column && isEditable(column, row));
     const parties = new Set(own.map(({ party }) => party.id));
-    const count = rows.filter(({ party }) => !parties.has(party.id)).length;
+    const count = column?.ofParty ? rows.filter(({ party }) => !parties.has(party.id)).length : 0;
     setForm({ key, text, problem: count > 0 ? t('guestsOnly', { field: column?.label, count }) : undefined });
     if (own.length > 0) void actions.edit([{ rows: own, changes }]);
   }
@@ -82,6 +83,7 @@ export function BulkBar({ rows, columns, areDeleted, onClear }: Props): ReactEle
     <section className={styles.bulk} aria-label={t('selection')}>
       <b>{t('selected', { count: rows.length })}</b>
       {!areDeleted && <SetForm rows={rows} columns={columns} />}
+      {!areDeleted && <InvitationButtons rows={rows} />}
       <Button
         variant="outline"
         color={areDeleted ? undefined : 'red'}

@@ -1,5 +1,13 @@
 import { useEventState, useTexts } from '@guestlist/client/react';
-import { everyoneIn, presenceOf, rehearsedRsvpOf, rsvpOf, type NamedPerson, type Rsvp } from '@guestlist/domain';
+import {
+  everyoneIn,
+  isInvited,
+  presenceOf,
+  rehearsedRsvpOf,
+  rsvpOf,
+  type NamedPerson,
+  type Rsvp,
+} from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Check, Clock, PanelRight } from 'lucide-react';
@@ -71,10 +79,11 @@ export function TextCell({ row, column }: { row: NamedPerson; column: GuestColum
   const fresh = useFreshRow(row);
   const { party, person } = fresh;
   if (column.ofParty && person.id !== party.id) return null;
-  const rehearsed = column.key === 'rsvp' && rehearsedRsvpOf(person);
+  const answering = column.answering?.(person);
+  if (answering && !isInvited(party, answering)) return <i data-tone="none">{column.text(fresh)}</i>;
+  const rehearsed = answering && rehearsedRsvpOf(answering);
   if (rehearsed) return <RehearsedRsvp rsvp={rehearsed} />;
-  const tone =
-    column.key === 'presence' ? presenceOf(person).status : column.key === 'rsvp' ? rsvpOf(person) : undefined;
+  const tone = column.key === 'presence' ? presenceOf(person).status : answering && rsvpOf(answering);
   return (
     <span data-tone={tone}>
       {tone === 'present' && <Check size={14} />} {column.text(fresh)}

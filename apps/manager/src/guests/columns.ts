@@ -5,10 +5,13 @@ import {
   clockTime,
   fold,
   formatPhone,
+  isInvited,
   isListed,
   isNumberText,
   limits,
   normalizePhone,
+  otherOccasions,
+  personAt,
   presenceOf,
   readReply,
   rsvpOf,
@@ -17,13 +20,19 @@ import {
   type Field,
   type Language,
   type NamedPerson,
+  type Person,
   type PersonChanges,
+  type Rsvp,
   type Setup,
 } from '@guestlist/domain';
 import { translator } from '@guestlist/messages';
 import { guestTexts } from '@guestlist/messages/manager-guests';
+import { occasionWords } from '@guestlist/messages/occasion-words';
 import { refusalText } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+
+/** An answer's column may also invite, and may be about another occasion than the one shown. */
+export type CellChanges = PersonChanges & { invited?: boolean; occasionId?: string };
 
 /** One property of a person as text: how the grid, the drawer, bulk edits and filters show it and take it back. */
 export interface GuestColumn {
@@ -38,10 +47,12 @@ export interface GuestColumn {
   /** The texts that it can take. */
   options?: string[];
   text(row: NamedPerson): string;
+  /** On a column of answers: the person as they are at its occasion. */
+  answering?: (person: Person) => Person;
   /** By default, the folded text. */
   sortKey?(row: NamedPerson): string | number | undefined;
   /** The change that typed text stands for, or why it cannot be taken. Missing on a column that is only read. */
-  read?: (typed: string) => PersonChanges | string;
+  read?: (typed: string) => CellChanges | string;
 }
 
 type Typing = Pick<GuestColumn, 'options' | 'read'>;
@@ -54,8 +65,8 @@ function numberIn(text: string): number {
 }
 
 /** Lets a choice also take yes, no and an empty cell, as another spreadsheet has them. */
-function orYesNo({ options, read }: Required<Typing>, meant: Record<'yes' | 'no' | 'empty', PersonChanges>): Typing {
-  function readLoosely(typed: string): PersonChanges | string {
+function orYesNo({ options, read }: Required<Typing>, meant: Record<'yes' | 'no' | 'empty', CellChanges>): Typing {
+  function readLoosely(typed: string): CellChanges | string {
     const exact = read(typed);
     // In a guest's reply "2" is no, but in a spreadsheet it is as likely a count of people.
     if (typeof exact !== 'string' || /\d/.test(typed)) return exact;
@@ -71,14 +82,14 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
   const t = translator(guestTexts, language);
   const words = vocabulary[language];
 
-  function free(field: string, limit: number, change: (text: string | null) => PersonChanges | string): Typing {
+  function free(field: string, limit: number, change: (text: string | null) => CellChanges | string): Typing {
     return {
       read: (typed) => (typed.trim().length > limit ? t('tooLong', { field, limit }) : change(typed.trim() || null)),
     };
   }
 
-  function choice(field: string, choices: [string, PersonChanges][]): Required<Typing> {
-    const read = (typed: string): PersonChanges | string =>
+  function choice(field: string, choices: [string, CellChanges][]): Required<Typing> {
+    const read = (typed: string): CellChanges | string =>
       (choices.find(([text]) => text === typed) ?? choices.find(([text]) => fold(text) === fold(typed.trim())))?.[1] ??
       refusalText({ code: 'not_a_choice', field }, language);
     return { options: choices.map(([text]) => text), read };
@@ -97,7 +108,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
   }
 
   function custom({ id, label, kind, options }: Field): GuestColumn {
-    const set = (value: string | null): PersonChanges => ({ values: { [id]: value } });
+    const set = (value: string | null): CellChanges => ({ values: { [id]: value } });
     const column = {
       key: id,
       label,
@@ -120,6 +131,34 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       ...free(label, limits.valueLength, (text) =>
         text === null || isNumberText(text) ? set(text) : refusalText({ code: 'not_a_number', field: label }, language),
       ),
+    };
+  }
+
+  const others = otherOccasions(setup);
+  const hasOccasions = others.length > 0 || setup.occasionId !== undefined;
+  const { notInvited, onWaitingList } = occasionWords[language];
+
+  function answer(key: string, label: string, answering: (person: Person) => Person): GuestColumn {
+    const occasionId = key === 'rsvp' ? undefined : key;
+    const set = (rsvp: Rsvp): CellChanges => ({ rsvp, occasionId, invited: true });
+    const uninvite = { occasionId, invited: false };
+    const choices = rsvps.map((rsvp): [string, CellChanges] => [words.rsvp[rsvp], set(rsvp)]);
+    if (hasOccasions) choices.push([notInvited, uninvite]);
+    return {
+      key,
+      label,
+      width: 120,
+      answering,
+      text({ party, person }) {
+        const shown = answering(person);
+        if (isInvited(party, shown)) return words.rsvp[rsvpOf(shown)];
+        return party.waiting ? onWaitingList : notInvited;
+      },
+      ...orYesNo(choice(label, choices), {
+        yes: set('confirmed'),
+        no: set('declined'),
+        empty: occasionId ? uninvite : { rsvp: 'none' },
+      }),
     };
   }
 
@@ -151,27 +190,17 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
         return phone === undefined ? t('badPhone', { text: text ?? '' }) : { phone };
       }),
     },
-    {
-      key: 'rsvp',
-      label: property.rsvp,
-      width: 120,
-      text: ({ person }) => words.rsvp[rsvpOf(person)],
-      ...orYesNo(
-        choice(
-          property.rsvp,
-          rsvps.map((rsvp) => [words.rsvp[rsvp], { rsvp }]),
-        ),
-        { yes: { rsvp: 'confirmed' }, no: { rsvp: 'declined' }, empty: { rsvp: 'none' } },
-      ),
-    },
+    answer('rsvp', property.rsvp, (person) => person),
+    ...others.map((occasion) => answer(occasion.id, occasion.name, (person) => personAt(person, occasion))),
     {
       key: 'presence',
       label: t('presence'),
       width: 140,
       foreseen: [`${words.status.present} 00:00`],
-      text({ person }) {
+      text({ party, person }) {
         const { status, standing } = presenceOf(person);
         const last = standing.at(-1);
+        if (!last && !isInvited(party, person)) return '';
         return last && !last.paper
           ? `${words.status[status]} ${clockTime(last.at, setup.timeZone)}`
           : words.status[status];
@@ -197,7 +226,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       foreseen: Object.values(words.charge),
       text: ({ party, person }) => words.charge[chargeOf(person, setup, party)],
       ...choice(property.charge, [
-        ...charges.map((charge): [string, PersonChanges] => [words.charge[charge], { charge }]),
+        ...charges.map((charge): [string, CellChanges] => [words.charge[charge], { charge }]),
         [t('chargeByAge'), { charge: null }],
       ]),
     },
@@ -223,5 +252,6 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
 }
 
 export function isEditable(column: GuestColumn, { party, person }: NamedPerson): boolean {
+  if (column.answering && party.waiting) return false;
   return column.read !== undefined && isListed(person) && (!column.ofParty || person.id === party.id);
 }

@@ -11,6 +11,7 @@ import { ExportButtons } from '../import/downloads';
 import { PageHeader } from '../kit/page';
 import { Banner, Empty, Loading } from '../kit/states';
 import { BulkBar } from './bulk-bar';
+import { ColumnMenu } from './column-menu';
 import { Filters } from './filters';
 import { GuestGrid } from './guest-grid';
 import styles from './guests.module.css';
@@ -19,6 +20,7 @@ import { QuickAdd } from './quick-add';
 import { plainView, type View } from './shown-people';
 import { Counters, ShownTotals } from './totals';
 import { UndoButtons } from './undo-buttons';
+import { useColumnLayout } from './use-column-layout';
 import { useColumns } from './use-columns';
 import { useShownPeople } from './use-shown-people';
 
@@ -55,6 +57,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
   const [selected, setSelected] = useState(NOBODY);
   const [openId, setOpenId] = useState<string>();
   const columns = useColumns(setup);
+  const layout = useColumnLayout(columns);
   const { rows, totals, similarCount } = useShownPeople(columns, view);
   const change = useCallback(
     (changes: Partial<View>) => setView((before) => ({ ...before, edited: plainView.edited, ...changes })),
@@ -89,6 +92,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
           onChange={({ target }) => change({ query: target.value, similar: false })}
         />
         <Filters columns={columns} filters={view.filters} onChange={change} />
+        <ColumnMenu layout={layout} />
         {similarCount > 0 && (
           <Checkbox
             label={t('showSimilar', { count: similarCount })}
@@ -113,7 +117,7 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
         ) : (
           <GuestGrid
             rows={rows}
-            columns={columns}
+            columns={layout.shown}
             sort={view.sort}
             selected={selected}
             onSort={change}

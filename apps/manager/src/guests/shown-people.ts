@@ -2,9 +2,14 @@ import {
   everyoneIn,
   findGuests,
   fold,
+  isCounted,
+  isInvited,
   isListed,
   listedIn,
+  otherOccasions,
+  personAt,
   presenceOf,
+  rsvpOf,
   tableKey,
   type Band,
   type EventList,
@@ -32,7 +37,9 @@ export interface ShownPerson extends NamedPerson {
 export const plainView: View = { query: '', filters: {}, deleted: false, similar: false, edited: [] };
 
 function testFor(column: GuestColumn, wanted: string): (row: NamedPerson) => boolean {
-  if (column.key === 'presence') return ({ person }) => presenceOf(person).status === wanted;
+  if (column.key === 'presence')
+    return ({ party, person }) =>
+      presenceOf(person).status === wanted && (wanted !== 'not_arrived' || isInvited(party, person));
   const keyOf = column.key === 'table' ? tableKey : fold;
   const key = keyOf(wanted);
   return (row) => keyOf(column.text(row)) === key;
@@ -102,14 +109,28 @@ export interface Totals {
   people: number;
   parties: number;
   bands: Record<Band, number>;
+  /** Rows that are in none of the above: the waiting list, and those invited only to other occasions. */
+  uncounted: number;
+  occasions: { name: string; invited: number; confirmed: number }[];
 }
 
 export function totalsOf(list: EventList, rows: readonly NamedPerson[]): Totals {
   const bands = { adult: 0, teen: 0, child: 0, infant: 0 };
   const parties = new Set<string>();
+  const occasions = otherOccasions(list.setup).map((occasion) => ({ ...occasion, invited: 0, confirmed: 0 }));
+  let people = 0;
   for (const row of rows) {
-    bands[freshRow(list, row).person.band] += 1;
+    const { party, person } = freshRow(list, row);
+    for (const occasion of occasions) {
+      const there = personAt(person, occasion);
+      if (!isInvited(party, there)) continue;
+      occasion.invited += 1;
+      if (rsvpOf(there) === 'confirmed') occasion.confirmed += 1;
+    }
+    if (isListed(person) && !isCounted(party, person)) continue;
+    people += 1;
+    bands[person.band] += 1;
     parties.add(row.party.id);
   }
-  return { people: rows.length, parties: parties.size, bands };
+  return { people, parties: parties.size, bands, uncounted: rows.length - people, occasions };
 }

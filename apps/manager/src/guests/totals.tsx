@@ -1,21 +1,21 @@
-import { useEventState, useLanguage, useTexts } from '@guestlist/client/react';
+import { useCounters, useLanguage, useTexts } from '@guestlist/client/react';
 import { bands } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
+import { occasionTexts } from '@guestlist/messages/occasions';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import styles from './guests.module.css';
 import type { Totals } from './shown-people';
 
 export const Counters = memo(function Counters(): ReactElement {
-  const word = useTexts(vocabulary);
   const language = useLanguage();
-  const counts = useEventState((state) => state.counts);
+  const counters = useCounters(['total', 'present', 'left', 'notArrived', 'walkIns']);
   return (
     <dl className={styles.counters}>
-      {(['total', 'present', 'left', 'notArrived', 'walkIns'] as const).map((name) => (
+      {counters.map(({ name, label, count }) => (
         <div key={name} data-testid={`count-${name}`}>
-          <dt className="caps">{word(`counts.${name}`)}</dt>
-          <dd className="serif">{counts[name].toLocaleString(language)}</dd>
+          <dt className="caps">{label}</dt>
+          <dd className="serif">{count.toLocaleString(language)}</dd>
         </div>
       ))}
     </dl>
@@ -26,6 +26,7 @@ export const Counters = memo(function Counters(): ReactElement {
 export function ShownTotals({ totals, children }: { totals: Totals; children: ReactNode }): ReactElement {
   const t = useTexts(guestTexts);
   const word = useTexts(vocabulary);
+  const occasions = useTexts(occasionTexts);
   const byBand = bands
     .filter((band) => totals.bands[band] > 0)
     .map((band) => t(`bands.${band}`, { count: totals.bands[band] }));
@@ -36,6 +37,10 @@ export function ShownTotals({ totals, children }: { totals: Totals; children: Re
           {word('people', { count: totals.people })} · {word('parties', { count: totals.parties })}
         </b>{' '}
         <span>{byBand.join(', ')}</span>
+        {totals.uncounted > 0 && <span> {occasions('uncounted', { count: totals.uncounted })}</span>}
+        {totals.occasions.map(({ name, invited, confirmed }, place) => (
+          <span key={place}> {occasions('total', { name, invited, confirmed })}</span>
+        ))}
       </output>
       {children}
     </footer>

@@ -1,11 +1,12 @@
 import { useEventState, useLanguage } from '@guestlist/client/react';
-import type { Setup } from '@guestlist/domain';
+import { otherOccasions, type Setup } from '@guestlist/domain';
 import { useMemo, useState } from 'react';
 import { guestColumns, type GuestColumn } from './columns';
 import { fitColumns } from './fit-columns';
 
-function bearingOnColumns({ fields, country, timeZone, chargeRule }: Setup): string {
-  return JSON.stringify([fields, country, timeZone, chargeRule]);
+function bearingOnColumns(setup: Setup): string {
+  const occasions = otherOccasions(setup).map(({ id, name, everyone }) => [id, name, everyone]);
+  return JSON.stringify([setup.fields, setup.country, setup.timeZone, setup.chargeRule, occasions]);
 }
 
 /** New columns sort the rows again, so they must not follow the rest of the setup: a door's first check-in changes it. */

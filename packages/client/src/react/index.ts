@@ -8,6 +8,6 @@ export * from './language';
 export * from './occasion-context';
 export * from './reports';
 export * from './use-attention';
-export * from './use-before-the-day';
+export * from './use-counters';
 export * from './use-endpoint';
 export * from './use-move-waiting';

@@ -24,6 +24,17 @@ export const listEvents = endpoint({
   response: v.object({ events: v.array(eventSummarySchema) }),
 });
 
+export const readAnswerCounts = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/answers',
+  summary: 'How many people are invited to the main occasion, and what they have answered',
+  access: producers,
+  response: v.object({ invited: v.number(), confirmed: v.number(), declined: v.number(), awaited: v.number() }),
+});
+
+export const copiedParts = ['contract', 'staff'] as const;
+export type CopiedPart = (typeof copiedParts)[number];
+
 export const createEvent = endpoint({
   method: 'POST',
   path: '/events',
@@ -39,6 +50,8 @@ export const createEvent = endpoint({
     language: v.optional(language),
     /** An event of the caller's whose fields, tables and charge rule the new one starts with. */
     copyOf: v.optional(idSchema),
+    /** What else to take from `copyOf`. Of the staff, only those with an account are taken. */
+    copy: v.optional(v.array(v.picklist(copiedParts))),
   }),
   response: v.object({ id: v.string() }),
 });

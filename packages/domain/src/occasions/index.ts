@@ -3,5 +3,5 @@ export * from './list-at';
 export * from './occasion-intents';
 export * from './occasions';
 export { hasAttendedAnyOccasion, standingAtAnyOccasion, withEachLog } from './places';
-export { partyAt, setupAt } from './projection';
+export { partyAt, personAt, setupAt } from './projection';
 export * from './waiting-list';

@@ -30,6 +30,13 @@ export function occasionsWithLists(setup: Setup): ScheduledOccasion[] {
   return occasionsOf(setup).filter(({ informationOnly }) => !informationOnly);
 }
 
+/** Those with a list of their own, but for the main one and the one that `setup` shows. In order of time. */
+export function otherOccasions({ occasions = [], occasionId }: Setup): Occasion[] {
+  return occasions
+    .filter(({ id, deleted, informationOnly }) => !deleted && !informationOnly && id !== occasionId)
+    .sort((a, b) => a.startsAt - b.startsAt);
+}
+
 /** The id of the occasion that a door should open on: of those under way the one that starts nearest, else the next. */
 export function occasionUnderWay(setup: Setup, now: number): string | undefined {
   const ahead = occasionsWithLists(setup).filter(({ endsAt }) => now < endsAt);

@@ -9,7 +9,7 @@ function isInvitedByDefault({ origin }: Person, { everyone = false }: Occasion):
 }
 
 /** The occasion's place comes to the front, and the main one's waits in `occasions.main`, so nothing is lost. */
-function personAt<P extends Person>(person: P, occasion: Occasion): P {
+export function personAt<P extends Person>(person: P, occasion: Occasion): P {
   const place = person.occasions?.[occasion.id];
   const shown = withPlace(person, place);
   shown.invited = (place?.invited ?? isInvitedByDefault(person, occasion)) ? undefined : false;

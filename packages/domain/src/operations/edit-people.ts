@@ -51,7 +51,8 @@ function applyChanges(edit: Edit, party: Party, person: Person, changes: PersonC
   const tidy = {
     ...changes,
     table: changes.table && tableLabel(changes.table),
-    waiting: changes.waiting === false ? null : changes.waiting,
+    // False is kept only on a party that has waited: see `waitingIntents`.
+    waiting: changes.waiting === false && party.waiting === undefined ? null : changes.waiting,
   };
   // A name does not tell whether two doors used the seat.
   if (changes.name && person.name === undefined && withEachLog(person).some(({ entries }) => entries.length > 0))

@@ -16,6 +16,6 @@ export const occasionWords = defineTexts(
     onlyInvitedTo: 'Convite só para {{occasions}}',
     onWaitingList: 'Lista de espera',
     admitAsWalkIn: 'Liberar como extra',
-    answers: { invited: 'Convidados', confirmed: 'Confirmados', declined: 'Não vão', awaited: 'Sem resposta' },
+    answers: { invited: 'Convidados', confirmed: 'Confirmados', declined: 'Recusaram', awaited: 'Sem resposta' },
   },
 );

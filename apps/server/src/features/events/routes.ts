@@ -1,13 +1,26 @@
-import { countsSchema, createEvent, deleteEvent, doorStaff, listEvents, newSetup, producers } from '@guestlist/domain';
+import {
+  answerCountsOf,
+  countsSchema,
+  createEvent,
+  deleteEvent,
+  doorStaff,
+  listEvents,
+  newSetup,
+  producers,
+  readAnswerCounts,
+  spanOf,
+} from '@guestlist/domain';
 import * as v from 'valibot';
 import { isSupportedCountry } from '@guestlist/domain/phones';
 import { refusalFailure } from '../../base/http/refusal-failure';
 import { insertEvent, readSetup, removeEvent } from '../../core/events/event-store';
-import { membershipStands } from '../../core/events/memberships';
+import { admit, membershipStands } from '../../core/events/memberships';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
+import { copiedSetup } from './copy-event';
+import { Staff } from './staff';
 
-export function eventRoutes(router: Router, { db, access, signals, now }: Services): void {
+export function eventRoutes(router: Router, { db, access, signals, views, now }: Services): void {
   router.serve(listEvents, async ({ caller }) => {
     const rows = await db
       .selectFrom('memberships')
@@ -18,13 +31,14 @@ export function eventRoutes(router: Router, { db, access, signals, now }: Servic
       .where('role', 'in', doorStaff)
       .where(membershipStands(now()))
       .execute();
-    const events = rows.map(({ setup: { name, startsAt, endsAt, venue, timeZone, archivedAt }, ...event }) => {
+    const events = rows.map(({ setup, ...event }) => {
+      const { name, startsAt, venue, timeZone, archivedAt } = setup;
       return {
         ...event,
         counts: v.parse(countsSchema, event.counts),
         name,
         startsAt,
-        endsAt,
+        endsAt: spanOf(setup).endsAt,
         venue,
         timeZone,
         archivedAt,
@@ -33,8 +47,11 @@ export function eventRoutes(router: Router, { db, access, signals, now }: Servic
     return { events: events.sort((a, b) => a.startsAt - b.startsAt) };
   });
 
-  router.serve(createEvent, async ({ caller, request, body: { copyOf, venue, timeZone, country, ...details } }) => {
-    let setup = newSetup({
+  router.serve(readAnswerCounts, async ({ eventId }) => answerCountsOf((await views.read(eventId)).list));
+
+  router.serve(createEvent, async ({ caller, request, body }) => {
+    const { copyOf, copy = [], venue, timeZone, country, ...details } = body;
+    const setup = newSetup({
       ...details,
       venue: venue || undefined,
       timeZone: timeZone ?? undefined,
@@ -42,12 +59,12 @@ export function eventRoutes(router: Router, { db, access, signals, now }: Servic
     });
     if (!isSupportedCountry(setup.country)) throw refusalFailure({ code: 'invalid', field: 'country' });
     if (setup.endsAt <= setup.startsAt) throw refusalFailure({ code: 'ends_before_start', field: 'endsAt' });
-    if (copyOf !== undefined && request.bearer) {
-      await access.authorise(request.bearer, producers, copyOf);
-      const { fields, tables, chargeRule } = await readSetup(db, copyOf);
-      setup = { ...setup, fields, tables, chargeRule };
-    }
-    return { id: await insertEvent(db, caller.id, setup, now()) };
+    if (copyOf === undefined || !request.bearer) return { id: await insertEvent(db, caller.id, setup, now()) };
+    await access.authorise(request.bearer, producers, copyOf);
+    const staff = copy.includes('staff') ? await new Staff(db, copyOf, caller.id, now()).list() : [];
+    const id = await insertEvent(db, caller.id, { ...setup, ...copiedSetup(await readSetup(db, copyOf), copy) }, now());
+    for (const { userId, role, login } of staff) if (login !== undefined) await admit(db, id, userId, role);
+    return { id };
   });
 
   router.serve(deleteEvent, async ({ eventId }) => {
