@@ -65,3 +65,38 @@ test("corrections that were imported serve that account's next file, unattended 
   await (await uploaded(paula, next)).import({ afresh: true });
   expect(await evaAfterUnattended(paula)).toEqual([undefined, 'none']);
 });
+
+test('`sheets` and `columns` are obeyed as corrections are', async () => {
+  const sheetOf = (name, guest) => ({
+    name,
+    rows: [
+      ['Nome', 'Extra'],
+      [guest, '4'],
+    ],
+  });
+  const upload = await uploaded(
+    await server.signUp('Paula'),
+    await writeSheets([sheetOf('Noiva', 'Ana Prado'), sheetOf('Noivo', 'Rui Vale')]),
+  );
+  const { people, page } = await upload.review({
+    sheets: ['Noivo'],
+    columns: [{ sheet: 'Noivo', index: 1, meaning: 'table' }],
+  });
+  expect([people, page.rows[0].people[0].cells]).toEqual([1, { name: 'Rui Vale', table: '4' }]);
+});
+
+test('the total that a review promises leaves out the waiting list', async () => {
+  const producer = await server.signUp('Paula');
+  const at = `/events/${await producer.createEvent()}`;
+  const corrections = [{ kind: 'column', sheet: '', column: 1, meaning: 'waiting' }];
+  for (const [ana, bia, total] of [
+    ['sim', '', 3],
+    ['', 'sim', 4],
+  ]) {
+    const file = csv(['Nome;Espera', `Ana Prado +2;${ana}`, `Bia Lemos +1;${bia}`, 'Caio Neves;']);
+    const { id } = await producer.must<{ id: string }>('POST', `${at}/uploads`, file);
+    expect(await producer.must('POST', `${at}/uploads/${id}/review`, { corrections })).toMatchObject({ total });
+    await producer.must('POST', `${at}/uploads/${id}/import`, { corrections });
+    expect(await producer.must('GET', `${at}/counts`)).toMatchObject({ total });
+  }
+});

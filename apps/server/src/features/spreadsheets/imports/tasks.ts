@@ -24,6 +24,7 @@ import type { Failed } from '../../../base/workers/worker-pool';
 import { unpackList, type PackedList } from '../../../core/list/packed-list';
 import { buildChunks, type Chunk } from './build-chunks';
 import { LastResult } from './last-result';
+import { correctionsIn } from './short-choices';
 import { wordImport } from './word-warnings';
 
 export interface PlanInput {
@@ -54,7 +55,8 @@ const lastFile = new LastResult<OpenedList>();
 const lastReview = new LastResult<((view: SheetView) => ImportReview) | Unread>();
 
 async function plan(file: OpenedList, { choices, remembered, list, history }: PlanInput): Promise<Planned | Unread> {
-  const read = file.read({ country: list.setup.country, choices, remembered });
+  const { country } = list.setup;
+  const read = file.read({ country, choices: { corrections: correctionsIn(choices, file, country) }, remembered });
   if (!read.ok) return read;
   const records = await unpack(history.records);
   const target = { list: await unpackList(list), version: list.version, history: { ...history, records } };
