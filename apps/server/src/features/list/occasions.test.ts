@@ -135,7 +135,7 @@ test("the door gets no occasion's prices, and the client none of its attendance"
   await apply(intentsAt(dinner, walkInIntents({ id: randomUUID(), name: 'Davi', companions: [] })), door);
 
   expect((await read('guests', client)).guests).toEqual(before.guests);
-  expect((await read(`guests?since=${before.cursor}`, client)).guests).toEqual([]);
+  expect((await read(`guests?since=${String(before.cursor)}`, client)).guests).toEqual([]);
   expect(before.guests.find(({ id }) => id === ana.id).occasions).toEqual({ [dinner]: { invited: true } });
   for (const user of [door, client]) {
     expect(JSON.stringify(await read('guests', user))).not.toContain('headCents');
