@@ -2,7 +2,7 @@ import { useEndpoint, useTexts } from '@guestlist/client/react';
 import { useAwaitedGuests, useEventParams } from '@guestlist/client/react/rsvp';
 import { answers, readGuestPageLink, type ContactNote } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
-import { Button, Stack, TextInput } from '@mantine/core';
+import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { Section } from '../kit/page';
 import { Problem } from '../kit/states';
@@ -45,24 +45,26 @@ export function AwaitedGuests({ notes }: { notes?: ContactNote[] }): ReactElemen
                 {note && <p className={styles.noted}>{note}</p>}
                 {linkedId === key && <PageLink partyId={partyId} />}
               </div>
-              {byPerson && (
-                <Button variant="subtle" size="xs" onClick={byPerson}>
-                  {t('awaiting.byPerson')}
+              <Group gap="xs" ml="auto">
+                {byPerson && (
+                  <Button variant="subtle" size="compact-xs" onClick={byPerson}>
+                    {t('awaiting.byPerson')}
+                  </Button>
+                )}
+                <Button
+                  variant="subtle"
+                  size="compact-xs"
+                  aria-expanded={linkedId === key}
+                  onClick={() => setLinkedId(linkedId === key ? undefined : key)}
+                >
+                  {t('awaiting.copyLink')}
                 </Button>
-              )}
-              <Button
-                variant="subtle"
-                size="xs"
-                aria-expanded={linkedId === key}
-                onClick={() => setLinkedId(linkedId === key ? undefined : key)}
-              >
-                {t('awaiting.copyLink')}
-              </Button>
-              {answers.map((each) => (
-                <Button variant="default" size="xs" key={each} onClick={() => answer(each)}>
-                  {t(`own.outcome.${each}`)}
-                </Button>
-              ))}
+                {answers.map((each) => (
+                  <Button variant="default" size="xs" key={each} onClick={() => answer(each)}>
+                    {t(`own.outcome.${each}`)}
+                  </Button>
+                ))}
+              </Group>
             </li>
           ))}
         </ul>

@@ -62,7 +62,7 @@ export function CompanionDialog({ party, person, letIn, onClose }: CompanionProp
   }
 
   return (
-    <Dialog holdsInput draft={draft} title={t(person ? 'correct' : 'addCompanion')} onClose={onClose}>
+    <Dialog draft={draft} title={t(person ? 'correct' : 'addCompanion')} onClose={onClose}>
       <Row top>
         <Fill share={3}>
           <Field

@@ -49,7 +49,7 @@ function NameDialog(props: NameProps): ReactElement {
       onClose();
     });
   return (
-    <Dialog holdsInput draft={draft} title={title} onClose={onClose}>
+    <Dialog draft={draft} title={title} onClose={onClose}>
       {children}
       <Field
         control={form.control}

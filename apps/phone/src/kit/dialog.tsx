@@ -17,15 +17,13 @@ import { useBrowserBack } from './use-browser-back';
 interface Props {
   title: string;
   onClose: () => void;
-  /** It holds typed text, so a stray tap outside does not close it. */
-  holdsInput?: boolean;
   /** From `useLiveForm`. Without it, closing asks once anything inside has been typed in. */
   draft?: TypedWork;
   children: ReactNode;
 }
 
 /** Open while it is mounted. It sits at the bottom, in reach of a thumb. */
-export function Dialog({ title, onClose, holdsInput, draft, children }: Props): ReactElement {
+export function Dialog({ title, onClose, draft, children }: Props): ReactElement {
   const t = useTexts(phoneCommon);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -36,7 +34,7 @@ export function Dialog({ title, onClose, holdsInput, draft, children }: Props): 
     <Modal transparent aria-label={title} onRequestClose={leave} supportedOrientations={['portrait', 'landscape']}>
       <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: useColours().paper }]} />
       <AboveKeyboard style={styles.stage}>
-        {!holdsInput && (
+        {!draft && (
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -34,7 +34,7 @@ export function ContractDialog({ onClose }: { onClose: () => void }): ReactEleme
     onClose();
   });
   return (
-    <Dialog holdsInput draft={draft} title={t('contract.title')} onClose={onClose}>
+    <Dialog draft={draft} title={t('contract.title')} onClose={onClose}>
       <Text variant="small" tone="faded">
         {t('contract.hint')}
       </Text>
@@ -95,7 +95,7 @@ export function AdjustmentDialog({ onClose }: { onClose: () => void }): ReactEle
     onClose();
   });
   return (
-    <Dialog holdsInput draft={draft} title={t('adjustments.title')} onClose={onClose}>
+    <Dialog draft={draft} title={t('adjustments.title')} onClose={onClose}>
       <Choice
         label={t('adjustments.kind')}
         options={adjustmentKinds.map((value) => ({ value, label: say.t(`adjustment.${value}`) }))}

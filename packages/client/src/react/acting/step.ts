@@ -62,6 +62,23 @@ function opposite(list: EventList, { operation, replaced, seenCheckIns }: Change
   return arrival ? undoIntents(arrival, operation.deviceOpId) : undefined;
 }
 
+/** These may find their work done already, and then leave nothing to take back. */
+const EDITS = new Set<Intent['kind']>([
+  'people.edit',
+  'people.delete',
+  'rsvp.record',
+  'event.edit',
+  'tables.edit',
+  'contract.edit',
+]);
+
+/** False if part of the step is of a kind that nothing takes back, such as a merge. */
+export function isWhollyReversible(list: EventList, step: Step): boolean {
+  const changedNothing = ({ operation, replaced }: Change): boolean =>
+    EDITS.has(operation.kind) && replaced.length === 0;
+  return step.every((change) => changedNothing(change) || reversalOfStep(list, [change], 0).intents.length > 0);
+}
+
 /** What takes a step back, leaving alone any value that someone has changed since. */
 export function reversalOfStep(list: EventList, step: Step, seenVersion: number): Reversal {
   return joinReversals(

@@ -2,7 +2,7 @@ import type { Intent, Reversal } from '@guestlist/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Submission } from '../../replica/replica';
 import type { EventSync } from '../../sync/event-sync';
-import { rehearse, reversalOfStep, type Step } from './step';
+import { isWhollyReversible, rehearse, reversalOfStep, type Step } from './step';
 
 const DEPTH = 100;
 
@@ -48,7 +48,8 @@ class UndoStack {
       ...change,
       operation: submission.operations[place] ?? change.operation,
     }));
-    if (this.reversalOf(step).intents.length > 0) {
+    const { list } = this.event.state.getState();
+    if (list && isWhollyReversible(list, step) && this.reversalOf(step).intents.length > 0) {
       this.state.setState((state) => ({ [onto]: [...state[onto].slice(-DEPTH), step] }));
     }
     return { submission, step };

@@ -45,10 +45,10 @@ function describe({ state }: EventSync, step: Step): string {
 
 function canTakeBack(event: EventSync, step: Step): boolean {
   const { role } = event.state.getState();
-  const { intents } = undoStackOf(event).reversalOf(step);
+  const stack = undoStackOf(event);
   const isAllowed = ({ kind }: Intent): boolean =>
     rules.some((rule) => rule.kind === kind && rule.roles.some((each) => each === role));
-  return intents.length > 0 && intents.every(isAllowed);
+  return stack.state.getState().undo.includes(step) && stack.reversalOf(step).intents.every(isAllowed);
 }
 
 async function takeBack(
