@@ -78,9 +78,9 @@ test('a producer adds a dinner, invites to it, and its pages follow it', async (
     await expect(page.getByRole('heading', { name: 'Live' })).toBeVisible();
     await expect(page.getByRole('main')).toContainText('Ana Lima');
     await goTo('Report');
-    const request = page.waitForRequest(/document/);
+    const response = page.waitForResponse(/document/);
     await page.getByRole('button', { name: /PDF/ }).click();
-    expect((await request).url()).toContain(`occasion=${await dinnerId()}`);
+    expect((await response).url()).toContain(`occasion=${await dinnerId()}`);
   });
 
   await test.step('it cannot be deleted once someone has come', async () => {

@@ -1,3 +1,4 @@
+export * from './asked-party';
 export * from './audience';
 export * from './party-answer';
 export * from './phone-key';

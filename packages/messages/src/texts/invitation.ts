@@ -1,4 +1,4 @@
-import { zoneIfKnown, type Language, type MessageKind, type Party, type Setup } from '@guestlist/domain';
+import { zoneIfKnown, type AskedParty, type Language, type MessageKind, type Setup } from '@guestlist/domain';
 import { defineTexts } from '../define-texts';
 import { translator } from '../translator';
 
@@ -48,12 +48,19 @@ export interface Wording {
 export function invitationWriter(
   setup: Setup,
   form: 'template' | MessageKind,
-): (party: Pick<Party, 'name' | 'label'>, pageUrl: string | undefined) => Wording {
+): (party: Pick<AskedParty, 'name' | 'label' | 'askedAt'>, pageUrl: string | undefined) => Wording {
   const t = translator(invitationTexts, setup.language);
-  const event = oneLine(setup.name);
-  const when = longTime(setup.startsAt, setup.timeZone, setup.language);
-  const occasion = oneLine(setup.venue ? `${when} (${setup.venue})` : when);
+  function describe(other: AskedParty['askedAt']): { event: string; occasion: string } {
+    const { startsAt, venue } = other ?? setup;
+    const when = longTime(startsAt, setup.timeZone, setup.language);
+    return {
+      event: oneLine(other ? `${setup.name} · ${other.name}` : setup.name),
+      occasion: oneLine(venue ? `${when} (${venue})` : when),
+    };
+  }
+  const main = describe(undefined);
   return (party, url) => {
+    const { event, occasion } = party.askedAt ? describe(party.askedAt) : main;
     const name = oneLine(party.label ?? party.name);
     const page = url ? t('page', { url }) : t('noPage');
     return {

@@ -115,3 +115,34 @@ test('a corrected phone is invited once, whatever the old number did', async () 
   await reply(declined, 'sim');
   expect(await states()).toBe('sent,sent confirmed,confirmed confirmed,confirmed declined,declined');
 });
+
+test('a reply answers for the main occasion, or for the only one that the party is invited to', async () => {
+  const desk = await RsvpDesk.open(paula);
+  const [both, diner, moved] = [await desk.invite('Marina'), await desk.invite('Olga'), await desk.invite('Téo')];
+  const occasionId = randomUUID();
+  await paula.apply(desk.eventId, [
+    {
+      kind: 'occasion.add',
+      occasion: { id: occasionId, name: 'Jantar', venue: 'Cantina', startsAt: Date.now() + 20 * DAY_MS },
+    },
+    { kind: 'occasion.invite', occasionId, personIds: [both.id, diner.id, moved.id], invited: true },
+    { kind: 'occasion.invite', personIds: [diner.id, moved.id], invited: false },
+  ]);
+  const answersOf = async ({ id }) => {
+    const party = (await paula.guests(desk.eventId)).find((each) => each.id === id);
+    return [party?.rsvp, party?.occasions?.[occasionId]?.rsvp ?? 'none'];
+  };
+
+  expect(await invite(desk)).toBe(3);
+  expect(JSON.stringify(meta.sentTo(diner.phone))).toContain('Cantina');
+  expect(JSON.stringify(meta.sentTo(both.phone))).not.toContain('Cantina');
+  await reply(both, 'sim');
+  await reply(diner, 'sim');
+  await expect.poll(() => answersOf(both)).toEqual(['confirmed', 'none']);
+  await expect.poll(() => answersOf(diner)).toEqual(['none', 'confirmed']);
+
+  expect(await answersOf(moved)).toEqual(['none', 'sent']);
+  await edit(desk, moved, { phone: freshPhone() });
+  expect(await answersOf(moved)).toEqual(['none', 'none']);
+  expect(await invite(desk)).toBe(1);
+});

@@ -1,10 +1,26 @@
-import { everyoneIn, rehearsedRsvpOf, rsvpIntents, senderAuthor, type Party, type Person } from '@guestlist/domain';
+import {
+  everyoneIn,
+  intentsAt,
+  otherOccasions,
+  partyAt,
+  rehearsedRsvpOf,
+  rsvpIntents,
+  senderAuthor,
+  type Intent,
+  type Party,
+  type Setup,
+} from '@guestlist/domain';
 import { letOthersIn, slices } from '../../base/long-work';
 import { applyIntents } from '../../core/list/apply-intents';
 import { PARTIES_PER_TRANSACTION, type RsvpContext } from './context';
 import { rehearsalScope } from './stops';
 
-const rehearsedIn = (party: Party): Person[] => everyoneIn(party).filter(rehearsedRsvpOf);
+function clearingIntents(setup: Setup, parties: Party[]): Intent[] {
+  return [undefined, ...otherOccasions(setup)].flatMap((occasion) => {
+    const people = parties.flatMap((party) => everyoneIn(occasion ? partyAt(party, occasion) : party));
+    return intentsAt(occasion?.id, rsvpIntents(people.filter(rehearsedRsvpOf), 'none'));
+  });
+}
 
 /** Forgets the rehearsal, and returns everyone whom it touched to pending. Every real send starts with this. */
 export async function endRehearsal({ db, views, writer }: RsvpContext, eventId: string): Promise<void> {
@@ -15,12 +31,14 @@ export async function endRehearsal({ db, views, writer }: RsvpContext, eventId: 
   await db.deleteFrom('rsvpStops').where('scope', '=', rehearsalScope(eventId)).execute();
 
   const { list } = await views.read(eventId);
-  const partyIds = [...list.parties()].filter((party) => rehearsedIn(party).length > 0).map(({ id }) => id);
+  const partyIds = [...list.parties()]
+    .filter((party) => clearingIntents(list.setup, [party]).length > 0)
+    .map(({ id }) => id);
   for await (const slice of slices(partyIds, PARTIES_PER_TRANSACTION)) {
     await writer.transact(eventId, async (transaction) => {
       await transaction.load(slice);
-      const people = slice.flatMap((id) => transaction.draft.party(id) ?? []).flatMap(rehearsedIn);
-      await applyIntents(transaction, senderAuthor, rsvpIntents(people, 'none'));
+      const parties = slice.flatMap((id) => transaction.draft.party(id) ?? []);
+      await applyIntents(transaction, senderAuthor, clearingIntents(transaction.draft.setup, parties));
     });
   }
 }

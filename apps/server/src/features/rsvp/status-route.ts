@@ -1,4 +1,12 @@
-import { isDue, isListed, isRsvpOpen, readRsvpStatus, type FailedMessage, type RsvpStatus } from '@guestlist/domain';
+import {
+  findAskedParty,
+  isDue,
+  isListed,
+  isRsvpOpen,
+  readRsvpStatus,
+  type FailedMessage,
+  type RsvpStatus,
+} from '@guestlist/domain';
 import { sql } from 'kysely';
 import { readSetup } from '../../core/events/event-store';
 import type { Router } from '../../core/router';
@@ -33,7 +41,7 @@ async function failuresOf({ db, views, keys }: RsvpContext, eventId: string): Pr
   if (rows.length === 0) return [];
   const { list } = await views.read(eventId);
   return rows.flatMap(({ id, partyId, kind, problem, errorCode, phoneHash }) => {
-    const party = list.party(partyId);
+    const party = findAskedParty(list, partyId);
     const matters = party?.phone && isDue(party, kind, false) && keys.phoneHash(party.phone) === phoneHash;
     return matters && problem ? [{ id, partyId, problem, code: errorCode ?? undefined }] : [];
   });

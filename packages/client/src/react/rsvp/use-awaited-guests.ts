@@ -1,10 +1,13 @@
 import {
   answerForParty,
+  askedParty,
   findGuests,
+  intentsAt,
   invitedIn,
   isDue,
   rsvpIntents,
   type Answer,
+  type AskedParty,
   type ContactNote,
   type EventList,
   type GuestRow,
@@ -48,7 +51,8 @@ export function firstGuests(list: EventList, query: string, fits: (party: Party)
   const rows: GuestRow[] = [];
   for (let place = 0; place < found.length && rows.length < most; place++) {
     const row = found.rowAt(place);
-    if (row && fits(row.party)) rows.push(row);
+    const party = row && askedParty(list.setup, row.party);
+    if (party && fits(party)) rows.push({ ...row, party });
   }
   return rows;
 }
@@ -75,9 +79,9 @@ export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
     ),
   );
 
-  function record(people: readonly Person[], answer: Answer): void {
+  function record({ askedAt }: AskedParty, people: readonly Person[], answer: Answer): void {
     const done = `${nameOf(people.map(({ id }) => id))}: ${t(`own.outcome.${answer}`)}`;
-    void act(rsvpIntents(people, answer), { done });
+    void act(intentsAt(askedAt?.id, rsvpIntents(people, answer)), { done });
   }
 
   function personRow(party: Party, person: Person): AwaitedRow {
@@ -87,7 +91,7 @@ export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
       partyId: party.id,
       name: wording.name(person),
       detail: [...guest, wording.state(person)].join(' · '),
-      answer: (answer) => record([person], answer),
+      answer: (answer) => record(party, [person], answer),
     };
   }
 
@@ -102,7 +106,7 @@ export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
       note: note && wording.note(note),
       answer(answer) {
         const { people, doubt } = answerForParty(party, answer);
-        record(people, answer);
+        record(party, people, answer);
         // Those who had said otherwise keep their answer, so each is shown.
         if (doubt === 'by_person') byPerson();
       },

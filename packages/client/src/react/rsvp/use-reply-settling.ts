@@ -1,5 +1,6 @@
 import {
   answerIntents,
+  intentsAt,
   invitedIn,
   reopenRsvpReply,
   settleRsvpReply,
@@ -52,7 +53,7 @@ export function useReplySettling(item: InboxItem): ReplySettling {
   const changesSomething = answered.length > 0 || stop;
 
   async function settle(): Promise<void> {
-    const undoAnswers = undoOfServerEdit(event, answerIntents(answered, item.rehearsal));
+    const undoAnswers = undoOfServerEdit(event, intentsAt(party?.askedAt?.id, answerIntents(answered, item.rehearsal)));
     const isSettled = await act({
       run: () => client.call(settleRsvpReply, { params, body: { people: answered, stop } }),
       done: t(changesSomething ? 'inbox.saved' : 'inbox.dismissed', { name: party?.name }),

@@ -1,11 +1,13 @@
 import {
+  askedParty,
   cancelRsvp,
   endRsvpRehearsal,
   readRsvpStatus,
   retryRsvp,
   rsvpTalliesOf,
+  type AskedParty,
+  type EventList,
   type FailedMessage,
-  type Party,
   type RsvpCounts,
   type RsvpStatus,
 } from '@guestlist/domain';
@@ -33,8 +35,15 @@ export function useRsvpCounts(): { counts: RsvpCounts; rehearsing: boolean } {
   return { counts: rehearsed, rehearsing: peopleInRehearsal > 0 };
 }
 
-export function useRsvpParty(partyId: string | undefined): Party | undefined {
-  return useFromList(useCallback((list) => list.partyOf(partyId ?? ''), [partyId]));
+export function useRsvpParty(partyId: string | undefined): AskedParty | undefined {
+  const find = useCallback(
+    (list: EventList) => {
+      const party = list.partyOf(partyId ?? '');
+      return party && askedParty(list.setup, party);
+    },
+    [partyId],
+  );
+  return useFromList(find);
 }
 
 export interface RsvpControls {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { contactIntents, type recordRsvpContact } from '@guestlist/domain';
+import { askedParty, contactIntents, type recordRsvpContact } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
 import { applyIntents } from '../../../core/list/apply-intents';
 import type { ListTransaction } from '../../../core/list/list-transaction';
@@ -35,7 +35,7 @@ export async function recordContact(
     if (isHeld) await saveContact(transaction, partyId, keepsNote ? free : { ...free, ...result });
   } else await saveContact(transaction, partyId, { ...free, ...result });
 
-  await applyIntents(transaction, author, contactIntents(party, outcome));
+  await applyIntents(transaction, author, contactIntents(askedParty(transaction.draft.setup, party), outcome));
   if (!party.phone) return;
   const phoneHash = keys.phoneHash(party.phone);
   if (outcome === 'stop') await addStops(db, await ownerScope(db, eventId), [phoneHash]);

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   answerDoubts,
   answerForParty,
+  findAskedParty,
   guestAuthor,
+  intentsAt,
   invitedIn,
   isBareNumber,
   readReply,
@@ -40,10 +42,11 @@ async function answerFor(
     .where('at', '>', at);
   if (rehearsing && (await newer.executeTakeFirst())) return undefined;
   await transaction.load([partyId]);
-  const party = transaction.draft.party(partyId);
+  const party = findAskedParty(transaction.draft, partyId);
   if (!party) return undefined;
   const { people, doubt } = answerForParty(party, answer, { at: at.getTime(), rehearsing });
-  await applyIntents(transaction, guestAuthor, rsvpIntents(people, answer, rehearsing), at.getTime());
+  const intents = intentsAt(party.askedAt?.id, rsvpIntents(people, answer, rehearsing));
+  await applyIntents(transaction, guestAuthor, intents, at.getTime());
   return isNumber && people.length > 1 && doubt !== 'by_person' ? 'number' : doubt;
 }
 
@@ -105,7 +108,8 @@ export function fileReply(
 /** A reply proves that the invitation arrived, even if nothing else had said so. */
 async function markReached(transaction: ListTransaction, { partyId, channel }: Invitation): Promise<void> {
   await transaction.load([partyId]);
-  const party = transaction.draft.party(partyId);
+  const party = findAskedParty(transaction.draft, partyId);
   const pending = party ? invitedIn(party).filter(({ rsvp }) => rsvp === 'none') : [];
-  await applyIntents(transaction, guestAuthor, rsvpIntents(pending, 'sent', channel === 'rehearsal'));
+  const intents = rsvpIntents(pending, 'sent', channel === 'rehearsal');
+  await applyIntents(transaction, guestAuthor, intentsAt(party?.askedAt?.id, intents));
 }

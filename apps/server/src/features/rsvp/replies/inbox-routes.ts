@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
   answerIntents,
+  askedParty,
   endRsvpRehearsal,
+  intentsAt,
   invitedIn,
   playRsvpReply,
   reopenRsvpReply,
@@ -27,10 +29,12 @@ export function inboxRoutes(router: Router, context: RsvpContext): void {
       await db.updateTable('rsvpReplies').set({ settled: true }).where('id', '=', reply.id).execute();
 
       await transaction.load([reply.partyId]);
-      const party = draft.partyOf(reply.partyId);
+      const stored = draft.partyOf(reply.partyId);
+      const party = stored && askedParty(draft.setup, stored);
       const members = new Set(party && invitedIn(party).map(({ id }) => id));
       if (body.people.some(({ id }) => !members.has(id))) throw failure(404, 'not_found');
-      await applyIntents(transaction, author, answerIntents(body.people, reply.rehearsal));
+      const intents = answerIntents(body.people, reply.rehearsal);
+      await applyIntents(transaction, author, intentsAt(party?.askedAt?.id, intents));
       if (body.stop && party?.phone) {
         const scope = reply.rehearsal ? rehearsalScope(eventId) : await ownerScope(db, eventId);
         await addStops(db, scope, [context.keys.phoneHash(party.phone)]);

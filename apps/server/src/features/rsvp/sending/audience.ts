@@ -1,7 +1,9 @@
 import {
+  askedParty,
   isDue,
   isRsvpOpen,
   sortAudience,
+  type AskedParty,
   type Audience,
   type Correspondence,
   type Party,
@@ -19,7 +21,7 @@ import type { MessageRow } from '../tables';
 const PARTIES_PER_TURN = 1000;
 const NO_PHONE: Correspondence = { hasAddress: false, askedToStop: false, messages: [] };
 
-export type Reachable = Party & { phone: string };
+export type Reachable = AskedParty & { phone: string };
 export type PhoneAudience = Omit<Audience, 'recipients'> & { recipients: Reachable[] };
 export type Round = Omit<SendRound, 'now' | 'isOpen'> & { eventId: string };
 
@@ -64,13 +66,14 @@ async function loadCorrespondence(
   return [...known];
 }
 
-/** Runs `sortAudience` on what the database knows of `parties`. */
+/** Runs `sortAudience` on what the database knows of some parties. */
 async function audienceAmong(
   context: RsvpContext,
   { db, setup }: { db: Db; setup: Setup },
   round: Round,
-  parties: Party[],
+  stored: Party[],
 ): Promise<PhoneAudience> {
+  const parties = stored.map((party) => askedParty(setup, party));
   const { eventId, kind, channel } = round;
   const rehearsing = channel === 'rehearsal';
   const stopped = await stoppedPhones(db, eventId, rehearsing);

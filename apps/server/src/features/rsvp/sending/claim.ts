@@ -1,4 +1,4 @@
-import { isDue, isRsvpOpen, type Language } from '@guestlist/domain';
+import { findAskedParty, isDue, isRsvpOpen, type Language } from '@guestlist/domain';
 import { invitationWriter } from '@guestlist/messages/invitation';
 import { sql } from 'kysely';
 import type { ListTransaction } from '../../../core/list/list-transaction';
@@ -40,7 +40,7 @@ export async function claim(context: RsvpContext, transaction: ListTransaction):
 
   const guests = new Map<string, Addressee>();
   const messages = rows.map((row): MessageRow => {
-    const party = draft.party(row.partyId);
+    const party = findAskedParty(draft, row.partyId);
     const isWanted = party && isRsvpOpen(draft.setup, now) && isDue(party, row.kind, rehearsing);
     if (!isWanted || !party.phone || guests.has(party.id)) return { ...row, status: 'cancelled' };
     const phoneHash = keys.phoneHash(party.phone);

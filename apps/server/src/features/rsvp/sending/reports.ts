@@ -1,4 +1,14 @@
-import { hasGone, invitedIn, rsvpIntents, rsvpOf, senderAuthor, type Person, type Rsvp } from '@guestlist/domain';
+import {
+  findAskedParty,
+  hasGone,
+  intentsAt,
+  invitedIn,
+  rsvpIntents,
+  rsvpOf,
+  senderAuthor,
+  type Intent,
+  type Rsvp,
+} from '@guestlist/domain';
 import { sql } from 'kysely';
 import { slices } from '../../../base/long-work';
 import { applyIntents } from '../../../core/list/apply-intents';
@@ -35,17 +45,21 @@ export async function applyReports(
   const bounced = failed.filter((row) => row.hadGone && row.kind === 'invitation');
   await transaction.load([...gone, ...bounced].map(({ partyId }) => partyId));
   const rehearsing = stored[0]?.channel === 'rehearsal';
-  const peopleAt = (rsvp: Rsvp, messages: MessageRow[]): Person[] =>
-    messages
-      .flatMap(({ partyId, phoneHash }) => {
-        const party = draft.party(partyId);
-        // What becomes of a message to a number that has since been corrected says nothing of the guest.
-        return party?.phone && context.keys.phoneHash(party.phone) === phoneHash ? invitedIn(party) : [];
-      })
-      .filter((person) => rsvpOf(person, rehearsing) === rsvp);
+  function marking(messages: MessageRow[], from: Rsvp, to: Rsvp): Intent[] {
+    const parties = messages.flatMap(({ partyId, phoneHash }) => {
+      const party = findAskedParty(draft, partyId);
+      // What becomes of a message to a number that has since been corrected says nothing of the guest.
+      return party?.phone && context.keys.phoneHash(party.phone) === phoneHash ? party : [];
+    });
+    return [...new Set(parties.map(({ askedAt }) => askedAt?.id))].flatMap((occasionId) => {
+      const asked = parties.filter(({ askedAt }) => askedAt?.id === occasionId).flatMap(invitedIn);
+      const people = asked.filter((person) => rsvpOf(person, rehearsing) === from);
+      return intentsAt(occasionId, rsvpIntents(people, to, rehearsing && to === 'sent'));
+    });
+  }
   await applyIntents(transaction, senderAuthor, [
-    ...rsvpIntents(peopleAt('none', gone), 'sent', rehearsing),
-    ...rsvpIntents(peopleAt('sent', bounced), 'none'),
+    ...marking(gone, 'none', 'sent'),
+    ...marking(bounced, 'sent', 'none'),
   ]);
 
   const stops = failed.filter(({ problem }) => problem === 'stopped').map(({ phoneHash }) => phoneHash);
