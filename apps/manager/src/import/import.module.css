@@ -193,6 +193,10 @@
 }
 
 @media (width < 48rem) {
+  /* Here the window scrolls, and the masthead would stick to a frame that does not. */
+  main:has(.masthead) {
+    overflow: visible;
+  }
   .masthead {
     top: 0;
     font-size: var(--text-small);

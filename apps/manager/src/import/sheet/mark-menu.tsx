@@ -29,7 +29,14 @@ export function MarkMenu({ subject, mark, items }: Props): ReactElement {
   );
   if (!wasPressed) return button;
   return (
-    <Menu defaultOpened position="bottom-start" middlewares={{ flip: true, shift: true, size: true }} returnFocus>
+    // Fixed, or taking the focus before it is placed would scroll the page to its top.
+    <Menu
+      defaultOpened
+      floatingStrategy="fixed"
+      position="bottom-start"
+      middlewares={{ flip: true, shift: true, size: true }}
+      returnFocus
+    >
       <Menu.Target>{button}</Menu.Target>
       <Menu.Dropdown className={styles.menu}>{items()}</Menu.Dropdown>
     </Menu>

@@ -163,7 +163,7 @@
 }
 
 .groups {
-  width: 52rem;
+  width: min(52rem, 100vw - var(--space-xxl));
   max-width: 100%;
   columns: 12rem;
   column-gap: 0;

@@ -22,10 +22,3 @@ export async function unpack<Item>(packed: Packed<Item>): Promise<Item[]> {
   }
   return items;
 }
-
-/** `map`, letting other requests in between. */
-export async function mapInTurns<Item, Result>(items: readonly Item[], map: (item: Item) => Result): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const item of items) if (results.push(map(item)) % ITEMS_PER_PACK === 0) await nextTurn();
-  return results;
-}
