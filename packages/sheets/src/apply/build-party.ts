@@ -58,7 +58,9 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
         ]
       : entry.notes,
   );
-  const party = Object.assign(plain(guest), {
+  const { row, personId, table, rsvp, band, charge, authorisedBy, values } = guest;
+  // Spelt out, since spreading the guest is several times slower.
+  const party = { row, personId, table, rsvp, band, charge, authorisedBy, values,
     sheet: log.sheet,
     name: guest.name ?? '',
     partyId: first.partyId,
@@ -69,7 +71,7 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     waiting: entries.find((entry) => entry.waiting)?.waiting,
     notes: notes.length > 0 ? [...new Set(notes)].join('\n') : undefined,
     companions: people.filter((person) => person !== guest).map(plain),
-  });
+  };
   return { party, people };
 }
 

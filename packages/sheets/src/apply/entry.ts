@@ -1,6 +1,5 @@
 import type { AccountCode, ColumnLayout, ColumnMeaning, ReadPerson, TableLayout } from '@guestlist/domain';
 import { isBlank } from '../cells/answers';
-import type { NameHints } from '../cells/names';
 import { columnLetter } from '../files/grid';
 import type { SheetLog } from './sheet-log';
 import type { SourceRow } from './source-rows';
@@ -67,7 +66,8 @@ export class RowReader {
   readonly table: TableLayout;
   readonly settings: CellSettings;
   readonly log: SheetLog;
-  readonly nameHints: NameHints;
+  readonly companionsApart: boolean;
+  readonly hasWholeNames: boolean;
   readonly nameColumn: ColumnLayout | undefined;
   readonly #byMeaning = new Map<ColumnMeaning, ColumnLayout[]>();
 
@@ -80,12 +80,9 @@ export class RowReader {
       this.#byMeaning.set(meaning, [...this.columns(meaning), column]);
     }
     this.nameColumn = this.columns('name')[0] ?? this.columns('firstName')[0] ?? this.columns('lastName')[0];
-    this.nameHints = {
-      comma: table.comma,
-      split: table.split,
-      oneEach: table.oneEach,
-      companionsApart: this.columns('companions').length + this.columns('companionCount').length > 0,
-    };
+    const has = (...meanings: ColumnMeaning[]): boolean => meanings.some((meaning) => this.#byMeaning.has(meaning));
+    this.companionsApart = has('companions', 'companionCount');
+    this.hasWholeNames = !has('firstName', 'middleName', 'lastName');
   }
 
   columns(meaning: ColumnMeaning): readonly ColumnLayout[] {

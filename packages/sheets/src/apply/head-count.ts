@@ -86,7 +86,7 @@ function sumOf(entry: Entry, reader: RowReader, meaning: 'partySize' | 'adults' 
       : (readYesNo(text) ?? (/^(?:no|n[aã]o|sem|sin) \D+$/i.test(text) ? false : undefined));
     if (answer !== undefined) tick = { people: Number(answer) + (tick?.people ?? 0), children: 0, column };
     else if (!count || count.people > MAX_HEAD_COUNT) reader.refuse(entry, 'bad_count', column, text);
-    else if (!sum) sum = { ...count, column };
+    else if (!sum) sum = Object.assign(count, { column });
     else sum = { people: sum.people + count.people, children: sum.children + count.children, column: sum.column };
   }
   // A yes beside a number is one of those counted.

@@ -20,13 +20,14 @@ export function statedSize(entries: Entry[], { table }: RowReader): PartySize | 
   for (const entry of entries) {
     const { size, people } = entry;
     sum += Math.max(size?.people ?? 0, people.filter(({ vague }) => !vague).length);
-    if (size && size.people > (largest?.people ?? -1)) largest = { ...size, entry };
+    if (size && size.people > (largest?.people ?? -1)) largest = { people: size.people, column: size.column, partial: size.partial, entry };
   }
   if (!largest || entries.length === 1) return largest;
   const isWhole =
     table.seats === 'party' ||
     (entries[0]?.source.section?.family !== undefined && entries.filter(({ size }) => size).length === 1);
-  return isWhole && largest.column ? largest : { ...largest, people: sum };
+  if (!isWhole || !largest.column) largest.people = sum;
+  return largest;
 }
 
 /** Fills the party up to its stated size with unnamed seats, and reports a size that is missing or too small. */

@@ -10,6 +10,8 @@ import { addMentions, readCompanionCells } from './companion-cells';
 import { keepInNotes, type Entry, type RowReader } from './entry';
 import { readComing, readCountCells, settleSize } from './head-count';
 
+const LONGEST_SEAT = 'guest (name unknown)'.length;
+
 /** Fills in who the row names, and how many it counts. Returns what was written around the names. */
 export function readPeople(entry: Entry, reader: RowReader): Remarks | undefined {
   const counts = readCountCells(entry, reader);
@@ -37,6 +39,7 @@ function nameParts(entry: Entry, reader: RowReader): { given: string; family: st
   const row = entry.source;
   const whole = reader.only(entry, 'name');
   const first = reader.only(entry, 'firstName');
+  if (whole !== undefined && reader.hasWholeNames) return { given: tidy(whole), family: '' };
   const surnames = [...reader.cells(row, 'middleName'), ...reader.cells(row, 'lastName')];
   // A name beside a surname is a first name; beside a first name too, it is the whole name.
   const hasBoth = whole !== undefined && first !== undefined;
@@ -53,27 +56,26 @@ function nameParts(entry: Entry, reader: RowReader): { given: string; family: st
 /** "Guest", "TBD" or "+1" in place of a name. */
 function namesOnlyASeat(text: string): boolean {
   if (/^\+ ?[\p{L}\d]{1,2}(?![\d(+])/u.test(text)) return !/\d{4}/.test(text);
+  if (text.length > LONGEST_SEAT) return false;
   const words = wordsOf(text);
   return SEAT_ROW.test(words) || NAME_TO_COME.test(words);
 }
 
 function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined): Remarks | undefined {
   const row = entry.source;
-  const { log, nameColumn, nameHints } = reader;
+  const { log, nameColumn, companionsApart } = reader;
+  const { comma, oneEach } = reader.table;
+  const split = row.split ?? reader.table.split;
   const { given, family } = nameParts(entry, reader);
   const text = given || family || standInName(entry, reader);
   const add = (people: Mention[]): void => addMentions(entry, people, nameColumn, 'Cell');
   entry.dependent = text === '' || (row.role !== 'guest' && namesOnlyASeat(text));
   if (entry.dependent) {
     const seats = text ? splitNames(text.replace(/^(?:and|e|y) /i, ''), { list: true }).people : [];
-    add((row.split ?? nameHints.split) === false ? seats.slice(0, 1) : seats);
+    add(split === false ? seats.slice(0, 1) : seats);
     return undefined;
   }
-  const { people, remarks, doubtful } = readTypedNames(text, {
-    ...nameHints,
-    size,
-    split: row.split ?? nameHints.split,
-  });
+  const { people, remarks, doubtful } = readTypedNames(text, { comma, oneEach, companionsApart, size, split });
   if (doubtful) {
     log.warn('name_split', row.number, text);
     log.doubtfulNames.push({ row: row.number, text, split: people.length > 1 });
@@ -90,9 +92,9 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
 function withSurnames(people: Mention[], family: string): Mention[] {
   const each = people.length > 1 ? family.split(/ ?[&/] ?| and /) : [];
   return people.map((person, place) => {
-    const { name } = person;
+    const { name, band, aside } = person;
     if (!name || (people.length > 1 && !lacksSurname(name))) return person;
-    return { ...person, name: withSurname(name, (each.length === people.length && each[place]) || family) };
+    return { band, aside, name: withSurname(name, (each.length === people.length && each[place]) || family) };
   });
 }
 

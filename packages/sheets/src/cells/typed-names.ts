@@ -26,6 +26,7 @@ export function readTypedNames(text: string, hints: NameHints = {}): TypedNames 
 
 /** Without the markup and the odd spaces that come with copied text. */
 export function tidy(text: string): string {
+  if (!/[^a-zÀ-ÿ .'-]| {2}|^ | $/i.test(text)) return text;
   const plain = /[<&]/.test(text) ? text.replace(/<\/?[a-z]{1,6}>|&nbsp;/gi, ' ').replaceAll('&amp;', '&') : text;
   return plain
     .replace(/[^\S\n]+/g, ' ')

@@ -19,6 +19,8 @@ const CLOSE_WITH_SAME_COUNT = 1;
 const MOST_QUESTIONS = 3;
 const MOST_RIVALS = 2;
 const MOST_WEIGHED = 8;
+/** Each option is counted by reading the whole list again, so a longer one gets its questions one at a time. */
+const LONG_LIST = 5000;
 
 type Doubt = Decision & { sheet: string };
 
@@ -52,7 +54,7 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
 
   const weighed: { question: ReadingQuestion; weight: number }[] = [];
   for (const { topic, chosen, rivals, sheet } of doubts) {
-    if (weighed.length === MOST_WEIGHED) break;
+    if (weighed.length === (applied.people > LONG_LIST ? 1 : MOST_WEIGHED)) break;
     const present = optionOf(chosen, applied.parties);
     const others = rivals.flatMap(({ correction, score }) => {
       const parties = partiesWith(correction);

@@ -1,4 +1,4 @@
-import { wordsOf } from './words';
+import { firstWord } from './words';
 
 // Common names only settle doubts ("Costa e Silva", "Ana e Maria Clara"). A name that is in neither list is still read.
 
@@ -42,10 +42,6 @@ const SURNAMES = setOf(`abreu aguiar aguilar albuquerque alencar almeida alonso 
   romero ruiz sa sales sampaio sanchez santana santos serra silva silveira simoes siqueira smith soares sousa souza
   tavares teixeira teles toledo torres vale valle vargas vasconcelos vasconcellos vasquez vaz vazquez vega veiga viana
   vieira williams wilson xavier`);
-
-function firstWord(text: string): string {
-  return wordsOf(text).split(' ', 1)[0] ?? '';
-}
 
 export function startsWithGivenName(text: string): boolean {
   return GIVEN_NAMES.has(firstWord(text));

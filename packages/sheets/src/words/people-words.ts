@@ -1,5 +1,5 @@
 import { startsWithGivenName, startsWithSurname } from './known-names';
-import { containing, exactly, LINKING_WORDS, madeOf, wordsOf } from './words';
+import { containing, exactly, firstWord, LINKING_WORDS, madeOf, wordsOf } from './words';
 
 const POSSESSIVE = '(?:(?:[ao]s?|an|la|el|sua?s?|seus?|minhas?|meus?|mis?|my|his|her|their|the) )*';
 
@@ -47,7 +47,7 @@ export function isTitle(word: string): boolean {
 
 /** Starts with a title or a common first name. */
 export function startsLikeAPerson(text: string): boolean {
-  return startsWithGivenName(text) || TITLE.test(wordsOf(text).split(' ', 1)[0] ?? '');
+  return startsWithGivenName(text) || TITLE.test(firstWord(text));
 }
 
 const SIDE_WORDS = `noiv[ao]s?, novi[ao]s?, brides?, grooms?, casal, couple, ambos, both, mutual, comum, dele, dela, his,

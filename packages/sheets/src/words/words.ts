@@ -7,11 +7,20 @@ const REMEMBERED = 2000;
 /** Text as the vocabularies see it: folded words and numbers with one space between them. */
 export const wordsOf = remembering((text): string => {
   const start = text.slice(0, MAX_LENGTH);
+  if (/^[a-z\d]+(?: [a-z\d]+)*$/i.test(start)) return start.toLowerCase();
   return fold(/[\uFF01-\uFF5E]/.test(start) ? start.normalize('NFKC') : start)
     .replace(/\((?:s|as?|os?|es|ren)\)|['’]s\b/g, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 });
+
+const wordAtStart = remembering((start) => wordsOf(start).split(' ', 1)[0] ?? '');
+
+/** Quicker than `wordsOf` on a long list, since first names repeat where whole names do not. */
+export function firstWord(text: string): string {
+  const end = text.indexOf(' ');
+  return wordAtStart(end < 0 ? text : text.slice(0, end)) || wordAtStart(text);
+}
 
 /** "guestName" and "notAttending", as programs write them, with a space between the words. */
 export function splitCamelCase(text: string): string {
@@ -56,7 +65,8 @@ export function shareOf<T>(values: readonly T[], test: (value: T) => unknown): n
 export function remembering<Result>(read: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return (text) => {
-    if (results.has(text)) return results.get(text) as Result;
+    const known = results.get(text);
+    if (known !== undefined || results.has(text)) return known as Result;
     const result = read(text);
     if (results.size >= REMEMBERED) results.clear();
     if (text.length <= MAX_LENGTH) results.set(text, result);

@@ -5,7 +5,7 @@ import { hasBullet, headsNames, undecorated } from '../../cells/remarks';
 import { NAME, NOT_GUESTS } from '../headers/header-words';
 import { startsWithSurname } from '../../words/known-names';
 import { isCircle, isNamedFamily, mentionsCircle, NAME_TO_COME, startsLikeAPerson } from '../../words/people-words';
-import { containing, exactly, LINKING_WORDS, madeOf, startingWith, wordsOf } from '../../words/words';
+import { containing, exactly, firstWord, LINKING_WORDS, madeOf, startingWith, wordsOf } from '../../words/words';
 
 const TOTAL = startingWith(
   '(?:sub ?|grand )?tota(?:l|is|ls|les), soma, suma, sum, somatorio, contagem, head ?count, quantidade, qtd',
@@ -66,6 +66,12 @@ export interface RowSetting {
   usual: { bulleted: boolean; wide: boolean; upperCase: boolean; counted: boolean };
   /** The next row's name cell. */
   next: string;
+}
+
+/** True for most names beside other cells, which need none of the work below. */
+export function isPlainlyAName(text: string): boolean {
+  const first = firstWord(text);
+  return !/total|[:.\d]/i.test(text) && first !== '' && !TOTAL.test(first) && !TALLY.test(first) && !EXAMPLE.test(first);
 }
 
 /** Tells totals, section headings and remarks from guests. */

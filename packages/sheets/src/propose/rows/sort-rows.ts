@@ -9,7 +9,7 @@ import { startsWithGivenName } from '../../words/known-names';
 import { shareOf } from '../../words/words';
 import type { Profile } from '../columns/profile';
 import { countingUp, isWholeNumber } from '../columns/shapes';
-import { judgeRow, type RowSetting } from './not-guests';
+import { isPlainlyAName, judgeRow, type RowSetting } from './not-guests';
 
 const ROWS_COMPARED = 300;
 const NAMES_PEOPLE = ['companions', 'childNames', 'label', 'household', 'family', 'invitation'];
@@ -69,13 +69,10 @@ export function sortRows(
     const { number, cells } = row;
     const isBold = boldStandsOut && bold.has(number);
     // Most rows are settled here, which keeps long lists quick.
-    if (
-      !inOtherTable &&
-      !row.spans &&
-      !isBold &&
-      startsWithGivenName(nameOf(row)) &&
-      !/[:*]$|famil|friends|side/i.test(nameOf(row))
-    ) {
+    const text = cells[name?.index ?? -1] ?? '';
+    const isFull = guests.length > 0 && telling.some((column) => column !== name && !isBlank(cells[column.index] ?? '') && cells[column.index] !== '0');
+    const isGuest = isFull ? isPlainlyAName(text) : !row.spans && !isBold && startsWithGivenName(text) && !/[:*]$|famil|friends|side/i.test(text);
+    if (isGuest && !inOtherTable) {
       guests.push(row);
       continue;
     }
