@@ -2,6 +2,7 @@ import type { ApiError } from '@guestlist/client';
 import { useAct, useClient, useDraft, useEvent, useTexts } from '@guestlist/client/react';
 import { formatPhone, readPastedText, type Setup, type WordedWarning } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useId, useState, type ReactElement } from 'react';
 import buttonStyles from './buttons.module.css';
 import fieldStyles from './fields.module.css';
@@ -19,6 +20,7 @@ interface Preview {
 
 export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void }): ReactElement {
   const t = useTexts(clientPageTexts);
+  const word = useTexts(vocabulary);
   const act = useAct();
   const client = useClient();
   const event = useEvent();
@@ -41,8 +43,8 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void
     const { list } = event.state.getState();
     if (!reading || !list) return;
     if (reading.people === 0) return setProblem(t('nobodyRead'));
-    const rows = pastedParties(reading, list, () => client.platform.newId());
-    show({ rows: rows.map((row) => ({ ...row, isChosen: !row.isListed })), warnings: reading.warnings });
+    const rows = pastedParties(reading, list, () => client.platform.newId(), (answer) => word(`rsvp.${answer}`));
+    show({ rows: rows.map((row) => ({ ...row, isChosen: !row.isListed && !row.isDeclined })), warnings: reading.warnings });
   }
 
   async function add(): Promise<void> {
@@ -119,9 +121,9 @@ function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProp
         </ul>
       )}
       <div>
-        {rows.map(({ party, isListed, isChosen }) => {
+        {rows.map(({ party, isListed, isDeclined, isChosen }) => {
           const companions = party.companions.flatMap(({ name }) => name ?? []);
-          const details = [companions.join(', '), party.phone && formatPhone(party.phone, country)];
+          const details = [companions.join(', '), party.phone && formatPhone(party.phone, country), party.notes && t('remark', { text: party.notes })];
           return (
             <label key={party.id} className={fieldStyles.choice}>
               <input type="checkbox" checked={isChosen} onChange={() => toggle(party.id)} />
@@ -131,7 +133,8 @@ function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProp
                   {party.companions.length > 0 && ` +${party.companions.length}`}
                 </span>{' '}
                 <small>{details.filter(Boolean).join(' · ')}</small>{' '}
-                {isListed && <small className={rowStyles.unsent}>{t('listedAlready')}</small>}
+                {isListed && <small className={rowStyles.unsent}>{t('listedAlready')}</small>}{' '}
+{isDeclined && <small className={rowStyles.unsent}>{t('notComing')}</small>}
               </span>
             </label>
           );

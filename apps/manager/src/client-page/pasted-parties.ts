@@ -1,17 +1,22 @@
 import {
   fold,
+  limits,
   listedIn,
   type EventList,
   type NewParty,
   type NewPerson,
   type Reading,
+  type ReadParty,
   type ReadPerson,
+  type Rsvp,
 } from '@guestlist/domain';
 
 export interface PastedParty {
   party: NewParty;
   /** Someone on the list already has the guest's name. */
   isListed: boolean;
+  /** The line says that they are not coming. Only the guest or the staff can record that as an answer. */
+  isDeclined: boolean;
 }
 
 /** What was read, cut down to what the client may write: columns count only where the event has a field of that name. */
@@ -19,6 +24,7 @@ export function pastedParties(
   { parties, fields }: Pick<Reading, 'parties' | 'fields'>,
   list: EventList,
   newId: () => string,
+  wordAnswer: (answer: Rsvp) => string,
 ): PastedParty[] {
   const names = new Set([...list.parties()].flatMap(listedIn).map(({ name = '' }) => fold(name)));
   const matches = fields.flatMap(({ key, label }) => {
@@ -35,8 +41,12 @@ export function pastedParties(
     return { id: newId(), name, table, band, values: Object.fromEntries(filled) };
   }
 
+  const notesOf = ({ notes, rsvp }: ReadParty): string | undefined =>
+    [rsvp ? wordAnswer(rsvp) : [], notes ?? []].flat().join('\n').slice(0, limits.notesLength) || undefined;
+
   return parties.map((read) => ({
-    party: { ...person(read), name: read.name, phone: read.phone, companions: read.companions.map(person) },
+    party: { ...person(read), name: read.name, phone: read.phone, notes: notesOf(read), companions: read.companions.map(person) },
     isListed: names.has(fold(read.name)),
+    isDeclined: read.rsvp === 'declined',
   }));
 }

@@ -1,11 +1,11 @@
 import { useClient, useDraft, useEventState, useTexts } from '@guestlist/client/react';
-import { formatPhone } from '@guestlist/domain';
+import { formatPhone, limits } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { readTypedParty } from '@guestlist/sheets/typed-party';
 import { Button, TextInput } from '@mantine/core';
 import { memo, useState, type ReactElement } from 'react';
 import styles from './guests.module.css';
-import { readPartyLine } from './party-line';
 import { useListActions } from './use-list-actions';
 
 /** One that is accepted if typed as shown. */
@@ -20,21 +20,25 @@ export const QuickAdd = memo(function QuickAdd(): ReactElement {
   const country = useEventState((state) => state.setup?.country ?? '');
   const draft = useDraft('party-line', { line: '' });
   const { line } = draft.values;
-  const setLine = (typed: string): void => draft.set({ line: typed });
+  const setLine = (text: string): void => draft.set({ line: text });
   const [problem, setProblem] = useState<string>();
-  const { name, companions, table, phone, badPhone } = readPartyLine(line, country);
+  const { badPhone, badCount, ...typed } = readTypedParty(line, country);
+  const { name, companions, table, phone, rsvp, notes } = typed;
   const reading = [
-    name,
+    [name, ...companions.flatMap((each) => each.name ?? [])].join(', '),
     word('people', { count: companions.length + 1 }),
     table && word('tableNumber', { table }),
     phone && formatPhone(phone, country),
+    rsvp && word(`rsvp.${rsvp}`),
+    notes && `${word('property.notes')}: ${notes}`,
   ];
 
   async function add(): Promise<void> {
     if (name === '') return setProblem(t('nameFirst'));
     if (badPhone !== undefined) return setProblem(t('badPhone', { text: badPhone }));
-    const people = companions.map((each) => ({ id: platform.newId(), name: each }));
-    const party = { id: platform.newId(), name, table, phone, companions: people };
+    if (badCount !== undefined) return setProblem(t('badCount', { text: badCount, limit: limits.companionsPerGuest }));
+    const people = companions.map((each) => ({ id: platform.newId(), ...each }));
+    const party = { ...typed, id: platform.newId(), companions: people };
     setLine('');
     if (!(await actions.submit([{ kind: 'party.add', origin: 'list', party }], t('added', { name })))) setLine(line);
   }

@@ -140,8 +140,8 @@ export const tableLayoutSchema = v.object({
   comma: v.optional(v.picklist(['surnameFirst', 'list'])),
   /** Whether name cells hold several people. Missing, each cell decides. */
   split: v.optional(v.boolean()),
-  /** A name cell that could be one person or two is one. */
-  oneEach: v.optional(v.boolean()),
+  /** What a name cell holds when it could be one person or two. Missing, it is asked about. */
+  ifInDoubt: v.optional(v.picklist(['one', 'two'])),
   /** What holds for its rows until the first heading. */
   section: sectionSchema,
   rows: v.array(rowLayoutSchema),

@@ -20,7 +20,7 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   const family = reader.text(first.source, 'household');
   const label =
     entries.find((entry) => entry.label)?.label ??
-    (family && isNameLike(family) && !/[\d_]/.test(family) ? family : undefined);
+    (family && isFamilyName(family, entries) ? family : undefined);
   const isNamed = entries.some((entry) => entry.people.length > 0);
   const people = entries.flatMap((entry) => {
     if (!entry.seat) return size ? entry.people.filter(({ vague }) => !vague) : entry.people;
@@ -73,6 +73,12 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     companions: people.filter((person) => person !== guest).map(plain),
   };
   return { party, people };
+}
+
+/** "Prado" and "FAMÍLIA PRADO" name a party. "VLTDP" is a code, unless someone in the party is called that. */
+function isFamilyName(key: string, entries: Entry[]): boolean {
+  if (/[\d_]/.test(key) || !isNameLike(key)) return false;
+  return / |^\p{Lu}\p{Ll}+$/u.test(key) || entries.some(({ size, people }) => size ?? people[0]?.name?.includes(key));
 }
 
 /** A nameless row with its party's key is a seat in it, unless it is the family's own row above its members. */

@@ -2,7 +2,7 @@ import type { ColumnLayout } from '@guestlist/domain';
 import { readCompanions, type CompanionCell } from '../cells/companions';
 import type { Mention } from '../cells/names';
 import { MAX_LIST_LENGTH, tidy, withSurname } from '../cells/typed-names';
-import { isSameName } from '../words/people-words';
+import { isNamedFamily, isSameName } from '../words/people-words';
 import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
 import { MAX_HEAD_COUNT, type ExtraSeats } from './head-count';
 
@@ -61,6 +61,7 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
       }
     }
   }
+  dropPartyName(entry, inNameCell);
   for (const { column, text } of reader.cells(row, 'companionLastName')) {
     if (!entry.people.some(({ name }) => name?.includes(text))) keepInNotes(entry, column, text);
   }
@@ -73,6 +74,14 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
     if (!isNamed) addMentions(entry, [{ band }], column, 'Column');
   }
   return extra;
+}
+
+/** Beside its members' names, "Família Reis" is what the invitation says, and not one more person. */
+function dropPartyName(entry: Entry, inNameCell: EntryPerson[]): void {
+  const [first, second] = entry.people;
+  if (inNameCell.length !== 1 || !first?.name || !second?.name || !isNamedFamily(first.name)) return;
+  entry.label = first.name;
+  entry.people.shift();
 }
 
 function addNamed(
@@ -90,8 +99,10 @@ function addNamed(
   const surname = tidy(surnames.map(({ text }) => text).join(' '));
   const isGuest = (name?: string): boolean =>
     inNameCell.some((own) => isSameName(own.name, name) || isSameName(name, own.name));
+  // A column that lists the whole party has the guest first, even where it calls them something else.
+  const isRenamed = column.overlaps && inNameCell.length > 0 && !isNamedFamily(inNameCell[0]?.name ?? '') && !found.some(({ name }) => isGuest(name)) && String(found.length) === reader.text(entry.source, 'partySize');
   const people = found
-    .filter(({ name }) => !column.overlaps || !isGuest(name))
+    .filter(({ name }, place) => !column.overlaps || !(isGuest(name) || (isRenamed && place === 0)))
     .map(({ name, band, typed, aside, vague }): Mention => ({
       typed: typed === name ? undefined : typed,
       name: name && withSurname(name, surname),

@@ -1,9 +1,11 @@
 import { isBlank } from '../cells/answers';
-import { wordsOf } from '../words/words';
+import { shareOf, wordsOf } from '../words/words';
 import { keepInNotes, type Entry, type RowReader } from './entry';
 
+export type RowFinder = (text: string) => number | undefined;
+
 /** Finds a row by its whole name, or by a first name that only one row has. */
-export function rowFinder(names: string[]): (text: string) => number | undefined {
+export function rowFinder(names: string[]): RowFinder {
   const whole = new Map<string, number>();
   const first = new Map<string, number | undefined>();
   for (const [place, name] of names.entries()) {
@@ -15,8 +17,12 @@ export function rowFinder(names: string[]): (text: string) => number | undefined
   return (text) => whole.get(wordsOf(text)) ?? first.get(wordsOf(text));
 }
 
+export function inFull(find: RowFinder): RowFinder {
+  return (text) => (text.trim().includes(' ') ? find(text) : undefined);
+}
+
 /** The rows that a cell points to: one, or several with commas between them. */
-export function rowsNamedIn(text: string, find: (text: string) => number | undefined): number[] {
+export function rowsNamedIn(text: string, find: RowFinder): number[] {
   const whole = find(text);
   return whole === undefined ? text.split(/[,;&/]| (?:and|e|y) /, 20).flatMap((part) => find(part) ?? []) : [whole];
 }
@@ -27,9 +33,12 @@ export function joinLinked(groups: Entry[][], { table }: RowReader): Entry[][] {
   const column = table.columns.find((each) => each.index === index);
   const entries = groups.flat();
   const groupOf = new Map(groups.flatMap((group) => group.map((entry) => [entry, group])));
-  const find = rowFinder(
+  const anyName = rowFinder(
     entries.map(({ source, people }) => (ids === undefined ? people[0]?.name : source.cells[ids]) ?? ''),
   );
+  // Among whole names, a companion's first name does not say that they have a row of their own.
+  const isStrict = column?.meaning === 'companions' && shareOf(entries, ({ people }) => people[0]?.name?.includes(' ')) > 0.5;
+  const find = isStrict ? inFull(anyName) : anyName;
   const textOf = ({ source, partyId }: Entry): string => (partyId || source.role ? '' : (source.cells[index] ?? ''));
   const links = entries.map((entry) => (isBlank(textOf(entry)) ? undefined : rowsNamedIn(textOf(entry), find)));
 

@@ -47,7 +47,7 @@ export function addSeats({ entries, people, guest, size }: Party, reader: RowRea
     if (column && guest.rsvp !== 'declined') {
       if (isOpen) log.countGaps.push(Math.min(gap - 1, 0));
       else if (people.length > 1) log.countGaps.push(gap);
-      if (gap < 0) log.warn('count_differs', row, entry.source.cells[column.index], column);
+      if (gap < 0 && size.people > 0) log.warn('count_differs', row, entry.source.cells[column.index], column);
     }
     const children = entries.map((each) => each.children);
     const counted =

@@ -15,7 +15,7 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   }
   if (remarks) entry.notes.push(...remarks.notes);
   readPhones(entry, reader, remarks?.phone);
-  entry.label = reader.only(entry, 'label') ?? remarks?.family ?? row.section?.family;
+  entry.label = reader.only(entry, 'label') ?? entry.label ?? remarks?.family ?? row.section?.family;
   entry.group = reader.only(entry, 'group') ?? remarks?.group ?? row.section?.group;
   readFlags(entry, reader);
 

@@ -64,7 +64,7 @@ function namesOnlyASeat(text: string): boolean {
 function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined): Remarks | undefined {
   const row = entry.source;
   const { log, nameColumn, companionsApart } = reader;
-  const { comma, oneEach } = reader.table;
+  const { comma, ifInDoubt } = reader.table;
   const split = row.split ?? reader.table.split;
   const { given, family } = nameParts(entry, reader);
   const text = given || family || standInName(entry, reader);
@@ -75,7 +75,7 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
     add(split === false ? seats.slice(0, 1) : seats);
     return undefined;
   }
-  const { people, remarks, doubtful } = readTypedNames(text, { comma, oneEach, companionsApart, size, split });
+  const { people, remarks, doubtful } = readTypedNames(text, { comma, ifInDoubt, companionsApart, size, split });
   if (doubtful) {
     log.warn('name_split', row.number, text);
     log.doubtfulNames.push({ row: row.number, text, split: people.length > 1 });

@@ -17,7 +17,7 @@ export interface Mention {
   vague?: true;
 }
 
-export interface NameHints extends Pick<TableLayout, 'comma' | 'split' | 'oneEach'> {
+export interface NameHints extends Pick<TableLayout, 'comma' | 'split' | 'ifInDoubt'> {
   /** The head count that the row states. */
   size?: number;
   /** The cell is known to be a list, as in a companions column. */
@@ -52,7 +52,7 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
   const filed = filedCouple(first.trim(), rest, hints);
   if (filed) return { people: filed, doubtful: false };
   const parts = [first.trim()];
-  const jointHints = rest.length > 2 && !hints.list && !hints.oneEach ? { ...hints, list: true } : hints;
+  const jointHints = rest.length > 2 && !hints.list && hints.ifInDoubt !== 'one' ? { ...hints, list: true } : hints;
   let doubtful = false;
   let couple: string | undefined;
   for (let index = 0; index < rest.length; index += 2) {
@@ -61,7 +61,7 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
     const left = parts.at(-1) ?? '';
     if (right === '') continue;
     const guess = judgeJoint(left, joint.trim(), right, jointHints);
-    const verdict = hints.oneEach && !guess.sure ? { split: false, sure: true } : guess;
+    const verdict = hints.ifInDoubt && !guess.sure ? { split: hints.ifInDoubt === 'two' && guess.split, sure: true } : guess;
     doubtful ||= !verdict.sure;
     if (verdict.split && parts.length === 1) couple = AND.exec(joint)?.[0];
     if (verdict.split) parts.push(right);

@@ -25,7 +25,7 @@ const BULLET =
 const PHONE =
   /\b(?:(?:tel|cel|fone|whats|whatsapp|zap|phone|cell)\b[.: ]*)[+(]*\d[\d ().-]{6,20}\d|[+(]{0,2}\d[\d ().-]{6,20}\d/i;
 const EMAIL = /<?[\w.+-]{1,64}@[\w.-]{1,64}>?/;
-const TABLE = /\b(?:mesa|table)[ :#]*\d+[a-z]?\b/i;
+const TABLE = /\b(?:mesa|table)[ :#]*\d{1,4}[a-z]?\b/i;
 /** Mesa is also a surname, so a table with a name needs a sign: a number, a mark before it, or its lower case. */
 const NAMED_TABLES = [
   /(?<= )(?:mesa|table):? \p{L}+ ?\d{1,3}\b/iu,
@@ -88,12 +88,11 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   if (email) remarks.notes.push(email);
   // "+2 51 99999-0000" is two companions and a phone. A long dash parts them, since a phone may hold a hyphen.
   rest = rest.replace(/\+([2-68]|1(?= \(?\d\d\)? )) (?=[(\d])/, '+$1 – ');
+  const numbered = take(TABLE);
   remarks.phone = take(PHONE)?.replace(/^[^+(\d]+|^\((?!\d+\))/, '');
-  const table = [TABLE, ...NAMED_TABLES].find((pattern) => pattern.test(rest));
+  const named = NAMED_TABLES.find((pattern) => pattern.test(rest));
   remarks.table =
-    table &&
-    take(table)
-      ?.replace(/^\p{L}{4,5}[ :#]*/u, '')
+    (numbered ?? (named && take(named)))?.replace(/^\p{L}{4,5}[ :#]*/u, '')
       .trim();
   const seats = /\+ ?(\d{3,})/.exec(rest);
   if (seats && Number(seats[1]) > limits.companionsPerGuest) {

@@ -37,18 +37,19 @@ export function draftTable(table: Survey, decider: Decider): TableLayout {
     parties,
     seats,
     comma: table.once(commaIn, () => commaIn(table.name?.values ?? [])),
-    oneEach: table.once(hasOneEach, () => hasOneEach(table)),
+    ifInDoubt: table.once(usualCell, () => usualCell(table)),
     section: {},
     rows,
   };
 }
 
-/** Where no cell surely names two people, an odd one such as "Neil Larkin, CEO" does not either. */
-function hasOneEach({ name, surname, columns }: Survey): boolean {
-  const isByPerson =
-    surname !== undefined || columns.some((column) => column.fill > 0.8 && column.share(isEmail) > 0.8);
-  const namesTwo = (text: string): boolean => readTypedNames(text, { oneEach: true }).people.length > 1;
-  return name !== undefined && name.values.length >= (isByPerson ? 8 : 40) && !name.values.some(namesTwo);
+/** Among couples, "Ana Belén y Esaú" is one more. Where no cell surely names two, "Neil Larkin, Chair" does not. */
+function usualCell({ name, surname, columns }: Survey): TableLayout['ifInDoubt'] {
+  const names = name?.values ?? [];
+  const couples = names.filter((text) => readTypedNames(text, { ifInDoubt: 'one' }).people.length > 1).length;
+  if (couples >= Math.max(3, names.length * 0.15)) return 'two';
+  const isByPerson = surname !== undefined || columns.some((column) => column.fill > 0.8 && column.share(isEmail) > 0.8);
+  return couples === 0 && names.length >= (isByPerson ? 8 : 40) ? 'one' : undefined;
 }
 
 /** A table or a group that is written once, left of the names it heads, reads like a merged cell. */

@@ -1,4 +1,4 @@
-import { rowFinder, rowsNamedIn } from '../../apply/linked-rows';
+import { inFull, rowFinder, rowsNamedIn } from '../../apply/linked-rows';
 import { SUFFIX } from '../../cells/couples';
 import { isSameName } from '../../words/people-words';
 import { remembering, shareOf, wordsOf } from '../../words/words';
@@ -49,7 +49,8 @@ export function besideNames(column: Profile, names: string[]): Beside {
   return {
     again: 1 - others.length / pairs.length,
     kin: shareOf(pairs, (pair) => !isAgain(pair) && areKin(pair.own, pair.text)),
-    listed: listed.length / pairs.length,
+    // A few first names may be found in the list by chance.
+    listed: (listed.length >= pairs.length * 0.6 ? listed : listed.filter(({ text }) => rowsNamedIn(text, inFull(find)).length > 0)).length / pairs.length,
     // The few hosts who invite everyone are no households, and neither is a copy of the name with a slip in it.
     namesTheLead:
       leads.size >= pairs.length * 0.15 && others.length >= pairs.length * 0.1 && ledRows.length > others.length / 2,

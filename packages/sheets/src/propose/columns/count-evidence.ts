@@ -38,7 +38,7 @@ function barePoints(column: Profile): number {
 function countPoints(column: Profile): number {
   const { kind, words, rank, loose } = column.clue;
   // "Tipo de convite": casal or individual.
-  if (column.share((value) => readCount(value)?.includesGuest) >= 0.6 && column.share(isYesNo) < 1) return 2;
+  if (column.share((value) => readCount(value)?.includesGuest) >= 0.9 && column.share(isYesNo) < 1) return 2;
   if (column.share((value) => isCount(value) || /^(?:x$|\d\d? \D)/i.test(value)) < 0.5) return NEVER;
   const shape = shapePoints(column);
   const namesSeats = H.SEATS.test(words);
@@ -143,11 +143,18 @@ function childCount(column: Profile): number {
   return companionPoints(column) + shapePoints(column) - (column.share(isTick) > 0.8 && !column.clue.loose ? 3 : 0);
 }
 
+function isSecondCount(column: Profile, { columns }: Survey): boolean {
+  if (column.values.length < 3) return false;
+  const counts = (each: Profile): boolean => each.clue.kind === 'partySize' && each.clue.rank > 0 && countPoints(each) > 1;
+  return column.fill < 0.5 && counts(column) && columns.some((other) => other.fill > 0.8 && counts(other));
+}
+
 export const countEvidence: Evidence = {
   partySize,
   companionCount,
   adults,
-  children: childCount,
+  // A second count that only some rows have may be of their children.
+  children: (column, table) => (isSecondCount(column, table) ? -1 : childCount(column)),
   isChild: (column) => (asksIfChild(column) && column.share(isYesNo) === 1 ? 4 : NEVER),
 };
 

@@ -69,6 +69,11 @@ export function nameScores(columns: Profile[]): Map<Profile, number> {
       // The lead guest's name on each member's row is a key.
       if (besideNames(left, right.cells).namesTheLead) lower(left, right);
       else if (besideNames(right, left.cells).namesTheLead) lower(right, left);
+      else if (besideNames(right, left.cells).again > 0.9 && leftScore > 6 && (scores.get(right) ?? 0) > 6) {
+        // Two columns that name the same people are no rivals.
+        if (leftScore >= (scores.get(right) ?? 0)) lower(right, left);
+        else lower(left, right);
+      }
       // Of two people on a row, the first is the guest.
       else if (
         left.variety > 0.6 &&
@@ -122,6 +127,7 @@ export function nameMeaning({ clue }: Profile): 'name' | 'firstName' {
 
 function isSecondList(column: Profile, first: Profile): boolean {
   if (column.clue.slot || column.share(mayBeName) < 0.6 || nameMeaning(first) !== 'name') return false;
+  if (besideNames(column, first.cells).again > 0.5) return false;
   const bare = ({ header }: Profile): string => headerWords(header.replace(/\(.{4,}\)$/, ''));
   if (column.header !== '' && bare(column) === bare(first)) return true;
   if (column.variety < 0.6) return false;

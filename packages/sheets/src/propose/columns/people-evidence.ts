@@ -35,6 +35,7 @@ function headerPoints(column: Profile, { name }: Survey): number {
     if (H.SEVERAL_PEOPLE.test(words) || (isAfter && GUEST.test(words) && (rank > 1 || kind === 'firstName'))) return 2;
     return words === name?.clue.words ? 1 : -2.5;
   }
+  if (H.SEVERAL_PEOPLE.test(words) && kind === 'group') return 0.5;
   if (H.MAYBE_COMPANION.test(words) && kind !== 'field' && kind !== 'table') return H.COMES_WITH.test(words) ? 2 : -0.7;
   return column.hint({ none: isAfter ? -1.2 : -3, unknown: -2.5 });
 }
@@ -48,7 +49,7 @@ function valuePoints(column: Profile, table: Survey): number {
   const unlike =
     Math.max(0, 0.7 - shareOf(names, mayBeName)) + (names.length > 7 && !names.some(hasKnownName) ? 0.2 : 0);
   const same =
-    listsTheGuest(column, table) && names.length > spread(column.values).length && column.variety > 0.9 ? 0 : again;
+    listsTheGuest(column, table) && names.length > spread(column.values).length && column.variety > 0.9 && column.share((value) => /[,;&]| (?:e|y|and) /.test(value)) > 0.25 ? 0 : again;
   const weight = Math.min(1, (2 * names.length) / spread(column.values).length);
   return (
     1.5 * Math.min(1, 2 * shareOf(names, startsLikeAPerson)) +

@@ -54,8 +54,8 @@ function followUp(clues: HeaderClue[], headers: string[]): void {
       clue.slot = before.slot ?? (areChildren ? 'child ' : 'companion ');
     } else if (HOW_MANY_OF_THEM.test(clue.words)) clue.kind = areChildren ? 'children' : 'companionCount';
     // One header may span several columns of companions.
-    else if (clue.kind === 'none' && before.kind === 'companions')
-      Object.assign(clue, { kind: 'companions', slot: `companion at ${index}` });
+    else if (clue.kind === 'none' && before.slot)
+      Object.assign(clue, { kind: before.kind, slot: `companion at ${index}` });
   }
 }
 

@@ -104,7 +104,7 @@ function byKey(column: Profile, table: Survey): ScoredRule {
   const values =
     2.5 * kinship +
     (1 + 2 * trust) * namesItsPeople +
-    (together > 0.85 ? trust : header < 0 && together < 0.5 && !isCode ? -1.5 * trust : 0) +
+    (together > 0.85 ? trust + Math.min(2, joined.length / 12) : header < 0 && together < 0.5 && !isCode ? -1.5 * trust : 0) +
     (countsUp || isCode ? 1 : 0);
   // A key that is written once heads the rows under it, and may well come again for another family.
   const isWrittenOnce = column.fill < 0.7 && together < 0.3 && byOpener(column, table) > 2;
@@ -159,13 +159,13 @@ function byOpener(column: Profile, table: Survey): number {
       joined.flatMap((group) => group.slice(1)),
       (place) => count.cells[place],
     ) > 0.5;
-  // Rows that were added at the end without a number say nothing.
-  const isNumbered =
-    values.length > 1 && countingUp(column) > 0.9 && (joined[0]?.[0] ?? 0) < cells.findLastIndex(Boolean);
+  // Rows that were added at the end without a key say nothing.
+  const isOnlyAtEnd = values.length > 1 && joined[0]?.[0] === cells.findLastIndex(Boolean);
+  const isNumbered = countingUp(column) > 0.9 && !isOnlyAtEnd;
   const isLeft = column.index < (table.name?.index ?? 0);
   const header =
     column === table.surname ? (H.FAMILY.test(clue.words) && isLeft ? 4 : NEVER) : Math.min(headerPoints(column), 2.5);
-  const isFew = joined.length < cohesion.groups.length * 0.15;
+  const isFew = isOnlyAtEnd || joined.length < cohesion.groups.length * 0.15;
   return (
     header +
     (isLeft ? 0.5 : -1.5) +
@@ -211,11 +211,9 @@ function byLink(column: Profile, table: Survey): ScoredRule {
   const { listed, kin, again, namesTheLead } = table.beside(column);
   if (namesTheLead) return { rule: { ...rule, by: 'key' }, score: 4 };
   if (listed === 0 || again > 0.5 || column.variety < 0.2) return { rule, score: NEVER };
-  // A first name alone may be found in the list by chance.
-  const isByChance = listed < 0.6 && column.share((value) => value.includes(' ')) < 0.5;
   return {
     rule,
-    score: isByChance ? NEVER : header + (isAboutLead ? 1 : 0) + 3 * listed + 2 * kin - (listed < 0.5 ? 0.8 : 0),
+    score: header + (isAboutLead ? 1 : 0) + 3 * listed + 2 * kin - (listed < 0.5 ? 0.8 : 0),
   };
 }
 
