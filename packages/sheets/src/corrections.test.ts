@@ -67,7 +67,8 @@ test('accounts for the head count, marks each row, and lists each wording once',
 });
 
 test('whatever its column is said to mean, the text of a cell is somewhere in the result', async () => {
-  const kept = columnMeanings.filter((meaning) => meaning !== 'ignore' && meaning !== 'name');
+  // A second name column is a second list, and a key is used up by making the party.
+  const kept = columnMeanings.filter((meaning) => !['ignore', 'name', 'household'].includes(meaning));
   const words = ['Kravel', 'Moktir', 'Blywex', 'Quofen'];
   const said = fc.record({ meaning: fc.constantFrom(...kept), person: fc.constantFrom(undefined, undefined, 2) });
   const property = fc.asyncProperty(fc.array(said, { minLength: 4, maxLength: 4 }), async (columns) => {

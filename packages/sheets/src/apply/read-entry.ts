@@ -1,10 +1,13 @@
-import { isMobile, tableLabel, type ColumnLayout } from '@guestlist/domain';
+import { idSchema, isMobile, tableLabel, type ColumnLayout } from '@guestlist/domain';
+import * as v from 'valibot';
 import { readYesNo } from '../cells/answers';
 import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
 import { keepInNotes, newEntry, type Entry, type RowReader } from './entry';
 import { readPersonCells } from './person-cells';
 import { readPeople } from './read-people';
 import type { SourceRow } from './source-rows';
+
+const KEYS = ['household', 'companionOf', 'partyId', 'personId'] as const;
 
 /** Everything that one row says. */
 export function readEntry(row: SourceRow, reader: RowReader): Entry {
@@ -18,6 +21,7 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   entry.label = reader.only(entry, 'label') ?? entry.label ?? remarks?.family ?? row.section?.family;
   entry.group = reader.only(entry, 'group') ?? remarks?.group ?? row.section?.group;
   readFlags(entry, reader);
+  keepUnusedKeys(entry, reader);
 
   const table = remarks?.table ?? row.section?.table;
   const rsvp = remarks?.rsvp ?? row.section?.rsvp;
@@ -29,6 +33,16 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   }
   readPersonCells(entry, people, reader);
   return entry;
+}
+
+/** Keys and ids that the table's rule for parties does not use. */
+function keepUnusedKeys(entry: Entry, reader: RowReader): void {
+  for (const meaning of KEYS) {
+    for (const { column, text } of reader.cells(entry.source, meaning)) {
+      const isUsed = column.index === reader.table.parties.column || (meaning === 'partyId' && v.is(idSchema, text));
+      if (!isUsed) keepInNotes(entry, column, text);
+    }
+  }
 }
 
 /** What is either so or not of a whole party. Any text but a no sets it. */
@@ -48,6 +62,9 @@ export function readPhones(entry: Entry, reader: RowReader, besideName?: string)
   if (headsOnly) return;
   const cells: { column?: ColumnLayout; text: string }[] = [...reader.cells(row, 'phone')];
   if (besideName) cells.push({ text: besideName });
+  for (const { column, text } of [...reader.cells(row, 'countryCode'), ...reader.cells(row, 'areaCode')]) {
+    if (!/\d|^[A-Z]{2}$/.test(text)) keepInNotes(entry, column, text);
+  }
   if (cells.length === 0) return;
   const context = { country, countryCode: reader.only(entry, 'countryCode'), areaCode: reader.only(entry, 'areaCode') };
   const readings = cells.map(({ column, text }) => {

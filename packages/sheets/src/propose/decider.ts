@@ -33,7 +33,7 @@ export function best<Scored extends { score: number }>(options: Scored[]): Score
 /** Settles each point of one sheet's layout: as corrected, or else by the evidence, noting what came second. */
 export class Decider {
   readonly sheet: string;
-  readonly decisions: Decision[] = [];
+  decisions: Decision[] = [];
   readonly #pins = new Map<string, Correction>();
 
   constructor(sheet: string, corrections: Correction[]) {
@@ -48,6 +48,11 @@ export class Decider {
   /** In the order made. */
   pinned<Kind extends Correction['kind']>(kind: Kind): CorrectionOf<Kind>[] {
     return [...this.#pins.values()].filter((each): each is CorrectionOf<Kind> => each.kind === kind);
+  }
+
+  /** Drops a column's decision, once a later one has given the column another use. */
+  overrule(column: number): void {
+    this.decisions = this.decisions.filter(({ chosen }) => chosen.kind !== 'column' || chosen.column !== column);
   }
 
   /** The first option wins a tie, so it should be the literal one. */

@@ -81,7 +81,7 @@ function rsvp(column: Profile, table: Survey): number {
   const plainly = column.share((value) => value.length < 40 && ABOUT_COMING.test(value) && readRsvp(value));
   const side = H.SIDE_EVENT.test(words) ? 1.6 : 0;
   if (kind === 'rsvp' || (kind === 'phone' && H.RSVP.test(words))) {
-    const isFewWordings = column.share(isNameLike) > 0.8 && new Set(column.values).size <= 5 && column.variety < 0.5;
+    const isFewWordings = column.share(isNameLike) > 0.8 && new Set(column.values).size <= 5 && (column.variety < 0.5 || rank === 3);
     if (understood < 0.5 && !(isFewWordings && rank > 1)) return NEVER;
     // The same mark on every row says little beside a column whose answers differ.
     const isOutdone =

@@ -53,6 +53,7 @@ export function chooseParties(table: Survey, columns: ColumnLayout[], decider: D
         ? 'companionOf'
         : 'household';
     delete column.person;
+    if (rule.by === 'link') decider.overrule(column.index);
   }
   return rule;
 }

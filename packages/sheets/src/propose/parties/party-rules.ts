@@ -210,10 +210,11 @@ function byLink(column: Profile, table: Survey): ScoredRule {
   if (header === NEVER) return { rule, score: NEVER };
   const { listed, kin, again, namesTheLead } = table.beside(column);
   if (namesTheLead) return { rule: { ...rule, by: 'key' }, score: 4 };
-  if (listed === 0 || again > 0.5 || column.variety < 0.2) return { rule, score: NEVER };
+  // A few companions may just have namesakes among the guests, the more surely where each row is counted.
+  if (listed < (table.has('partySize', 'adults') ? 0.5 : 0.05) || again > 0.5 || column.variety < 0.2) return { rule, score: NEVER };
   return {
     rule,
-    score: header + (isAboutLead ? 1 : 0) + 3 * listed + 2 * kin - (listed < 0.5 ? 0.8 : 0),
+    score: header + (isAboutLead ? 1 : 0) + listed * (5 + 2 * kin) - 2,
   };
 }
 
