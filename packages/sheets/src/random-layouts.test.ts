@@ -5,10 +5,16 @@ import { read, workbook } from './lists/outline';
 
 // Known parties are written through random layouts, under headers in no language, and read back.
 
-const GIVEN = 'Ana Bruno Carla Diego Elena Felipe Grace Hugo Irene Jorge Laura Mario Nina Oscar Paula Zuleica Ilka Wendel Odair Tainá'.split(' ');
+const GIVEN =
+  'Ana Bruno Carla Diego Elena Felipe Grace Hugo Irene Jorge Laura Mario Nina Oscar Paula Zuleica Ilka Wendel Odair Tainá'.split(
+    ' ',
+  );
 const syllables = (least) =>
   fc
-    .array(fc.constantFrom(...'zu kra vel mok tir bly wex quo fen jad pru'.split(' ')), { minLength: least, maxLength: least + 1 })
+    .array(fc.constantFrom(...'zu kra vel mok tir bly wex quo fen jad pru'.split(' ')), {
+      minLength: least,
+      maxLength: least + 1,
+    })
     .map((parts) => parts.join('').replace(/^./, (letter) => letter.toUpperCase()));
 const party = fc.record({
   surname: syllables(3),
@@ -33,7 +39,11 @@ const LAYOUTS = {
   'a family written once': eachMember(({ surname }, name, at) => [at === 0 ? `Família ${surname}` : '', name]),
   "the guest's name on each row": eachMember(({ names }, name) => [names[0], name]),
   "the guest's name beside companions": eachMember(({ names }, name, at) => [name, at === 0 ? '' : names[0]]),
-  "a code, and the party's size on its first row": eachMember(({ place, names }, name, at) => [name, `K${700 + place}`, at === 0 ? names.length : '']),
+  "a code, and the party's size on its first row": eachMember(({ place, names }, name, at) => [
+    name,
+    `K${700 + place}`,
+    at === 0 ? names.length : '',
+  ]),
   'everyone in one cell': ({ names }) => [[names.join(' & ')]],
   'everyone in one cell, and counted': ({ names }) => [[names.join(', '), names.length]],
   'companions in one column': ({ names }) => [[names[0], names.slice(1).join(', ')]],
@@ -79,7 +89,8 @@ test('under unknown headers, a list is read right, or the answers to its questio
     const file = write(each);
     const expected = each.parties.map(({ names }) => `${names[0]} ${names.length}`).join();
     const people = each.parties.flatMap(({ names }) => names).length;
-    const isRight = ({ parties }) => parties.map(({ name, companions }) => `${name} ${companions.length + 1}`).join() === expected;
+    const isRight = ({ parties }) =>
+      parties.map(({ name, companions }) => `${name} ${companions.length + 1}`).join() === expected;
     const distance = (option) => Math.abs(option.people - people) + Math.abs(option.parties - each.parties.length);
     let reading = await read(file);
     if (isRight(reading)) unaided += 1;
@@ -88,7 +99,12 @@ test('under unknown headers, a list is read right, or the answers to its questio
       answers.push(...reading.questions[0].options.toSorted((a, b) => distance(a) - distance(b))[0].corrections);
       reading = await read(file, 'BR', ...answers);
     }
-    if (!isRight(reading)) failures.push(`${each.layout}: ${write({ ...each, format: ';' }).toString().slice(0, 300)}`);
+    if (!isRight(reading))
+      failures.push(
+        `${each.layout}: ${write({ ...each, format: ';' })
+          .toString()
+          .slice(0, 300)}`,
+      );
   }
   expect(failures).toEqual([]);
   // A bare count, in two layouts of the twelve, cannot be known without asking.

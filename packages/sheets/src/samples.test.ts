@@ -10,7 +10,8 @@ const samples = ['', 'real-lists/'].flatMap((folder) =>
 );
 const withDefaults = (person) => ({ ...person, phone: person.phone ?? null, rsvp: person.rsvp ?? 'none' });
 const withoutOpenName = ({ name, ...rest }) => (name === null ? rest : { name, ...rest });
-const eachPerson = (parties, change) => parties.map((party) => ({ ...change(party), companions: party.companions.map(change) }));
+const eachPerson = (parties, change) =>
+  parties.map((party) => ({ ...change(party), companions: party.companions.map(change) }));
 
 function expectRight(reading, sample) {
   expect(eachPerson(reading.parties, withDefaults)).toMatchObject(eachPerson(sample.parties, withoutOpenName));
@@ -31,16 +32,22 @@ test.each(samples)('reads $file unaided, and has nothing left to ask after three
   expect(answered.questions).toEqual([]);
 });
 
-test.each(samples)('each answer about $file gives the count that it promised, and each line can be switched off', async ({ file, country }) => {
-  const { questions, account } = await read(fixture(file), country);
-  for (const { corrections, people, parties } of questions.flatMap(({ options }) => options)) {
-    expect(await read(fixture(file), country, ...corrections)).toMatchObject({ people, parties: { length: parties } });
-  }
-  for (const { code, sheet, column, off } of account.filter((line) => line.off.length > 0)) {
-    const after = await read(fixture(file), country, ...off);
-    expect(after.account).not.toContainEqual(expect.objectContaining({ code, sheet, column }));
-  }
-});
+test.each(samples)(
+  'each answer about $file gives the count that it promised, and each line can be switched off',
+  async ({ file, country }) => {
+    const { questions, account } = await read(fixture(file), country);
+    for (const { corrections, people, parties } of questions.flatMap(({ options }) => options)) {
+      expect(await read(fixture(file), country, ...corrections)).toMatchObject({
+        people,
+        parties: { length: parties },
+      });
+    }
+    for (const { code, sheet, column, off } of account.filter((line) => line.off.length > 0)) {
+      const after = await read(fixture(file), country, ...off);
+      expect(after.account).not.toContainEqual(expect.objectContaining({ code, sheet, column }));
+    }
+  },
+);
 
 test('is sure of most lists, since a reader that always asks is ignored', async () => {
   const readings = await Promise.all(samples.map(({ file, country }) => read(fixture(file), country)));

@@ -40,5 +40,10 @@ test.each([
 test('says what a form should refuse', () => {
   expect(readTypedParty('Carla 99999-0000', 'BR').badPhone).toBe('99999-0000');
   expect(readTypedParty('Carla +501', 'BR').badCount).toBe('+501');
-  expect(['', '+2', 'mesa 4', '51 99999-0000'].map((line) => readTypedParty(line, 'BR').name)).toEqual(['', '', '', '']);
+  expect(['', '+2', 'mesa 4', '51 99999-0000'].map((line) => readTypedParty(line, 'BR').name)).toEqual([
+    '',
+    '',
+    '',
+    '',
+  ]);
 });

@@ -64,12 +64,19 @@ test('two people fill in the list at once from their phones', async ({ server, o
     .toMatchObject({ origin: 'client', table: '4', values: { [menu]: 'Beef' } });
 
   await button(groom, 'Paste a list').click();
-  await groom.getByLabel('Your list').fill('Marina Prado\nOtto Lima +2\nVera Dias (51) 98888-7777');
+  await groom
+    .getByLabel('Your list')
+    .fill('Marina Prado\nOtto Lima +2 9999-1234\nVera Dias (cadeirante) (51) 98888-7777\nFábio Nunes - não vai');
   await button(groom, 'Continue').click();
   await expect(groom.getByRole('checkbox', { name: /Marina Prado.*Already on the list/ })).not.toBeChecked();
+  await expect(groom.getByRole('checkbox', { name: /Fábio Nunes.*Not coming/ })).not.toBeChecked();
   await expectAccessible(groom);
   await button(groom, 'Add 4 people').click();
   await expect(button(bride, '6 People')).toBeVisible();
+  expect((await producer.guests(eventId)).flatMap(({ notes }) => notes ?? []).sort()).toEqual([
+    '9999-1234',
+    'cadeirante',
+  ]);
 
   await producer.apply(eventId, editIntents([marina.id], { rsvp: 'confirmed' }, marina.version));
   await button(bride, '1 Confirmed').click();

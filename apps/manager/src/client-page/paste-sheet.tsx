@@ -43,8 +43,16 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void
     const { list } = event.state.getState();
     if (!reading || !list) return;
     if (reading.people === 0) return setProblem(t('nobodyRead'));
-    const rows = pastedParties(reading, list, () => client.platform.newId(), (answer) => word(`rsvp.${answer}`));
-    show({ rows: rows.map((row) => ({ ...row, isChosen: !row.isListed && !row.isDeclined })), warnings: reading.warnings });
+    const rows = pastedParties(
+      reading,
+      list,
+      () => client.platform.newId(),
+      (answer) => word(`rsvp.${answer}`),
+    );
+    show({
+      rows: rows.map((row) => ({ ...row, isChosen: !row.isListed && !row.isDeclined })),
+      warnings: reading.warnings,
+    });
   }
 
   async function add(): Promise<void> {
@@ -123,7 +131,11 @@ function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProp
       <div>
         {rows.map(({ party, isListed, isDeclined, isChosen }) => {
           const companions = party.companions.flatMap(({ name }) => name ?? []);
-          const details = [companions.join(', '), party.phone && formatPhone(party.phone, country), party.notes && t('remark', { text: party.notes })];
+          const details = [
+            companions.join(', '),
+            party.phone && formatPhone(party.phone, country),
+            party.notes && t('remark', { text: party.notes }),
+          ];
           return (
             <label key={party.id} className={fieldStyles.choice}>
               <input type="checkbox" checked={isChosen} onChange={() => toggle(party.id)} />
@@ -134,7 +146,7 @@ function Choices({ preview: { rows, warnings }, country, onChange }: ChoicesProp
                 </span>{' '}
                 <small>{details.filter(Boolean).join(' · ')}</small>{' '}
                 {isListed && <small className={rowStyles.unsent}>{t('listedAlready')}</small>}{' '}
-{isDeclined && <small className={rowStyles.unsent}>{t('notComing')}</small>}
+                {isDeclined && <small className={rowStyles.unsent}>{t('notComing')}</small>}
               </span>
             </label>
           );

@@ -45,7 +45,13 @@ export function pastedParties(
     [rsvp ? wordAnswer(rsvp) : [], notes ?? []].flat().join('\n').slice(0, limits.notesLength) || undefined;
 
   return parties.map((read) => ({
-    party: { ...person(read), name: read.name, phone: read.phone, notes: notesOf(read), companions: read.companions.map(person) },
+    party: {
+      ...person(read),
+      name: read.name,
+      phone: read.phone,
+      notes: notesOf(read),
+      companions: read.companions.map(person),
+    },
     isListed: names.has(fold(read.name)),
     isDeclined: read.rsvp === 'declined',
   }));

@@ -44,9 +44,11 @@ export const addParty = defineRule(
     roles,
     people: ({ party }) => [party.id, ...party.companions.map(({ id }) => id)],
     apply(work, { party, origin }) {
+      // A client may leave a remark with a new party. They can neither read nor change the notes afterwards.
+      const guest = work.author.role === 'client' ? { ...party, notes: undefined } : party;
       const refusal =
         checkCompanionCount(party.companions.length) ??
-        checkNewPeople(work, [party, ...party.companions], { origin, waiting: party.waiting });
+        checkNewPeople(work, [guest, ...party.companions], { origin, waiting: party.waiting });
       if (refusal) return refusal;
       work.addParty({
         ...createPerson(work, party, origin),

@@ -19,8 +19,7 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   const size = statedSize(entries, reader);
   const family = reader.text(first.source, 'household');
   const label =
-    entries.find((entry) => entry.label)?.label ??
-    (family && isFamilyName(family, entries) ? family : undefined);
+    entries.find((entry) => entry.label)?.label ?? (family && isFamilyName(family, entries) ? family : undefined);
   const isNamed = entries.some((entry) => entry.people.length > 0);
   const people = entries.flatMap((entry) => {
     if (!entry.seat) return size ? entry.people.filter(({ vague }) => !vague) : entry.people;
@@ -60,7 +59,15 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   );
   const { row, personId, table, rsvp, band, charge, authorisedBy, values } = guest;
   // Spelt out, since spreading the guest is several times slower.
-  const party = { row, personId, table, rsvp, band, charge, authorisedBy, values,
+  const party = {
+    row,
+    personId,
+    table,
+    rsvp,
+    band,
+    charge,
+    authorisedBy,
+    values,
     sheet: log.sheet,
     name: guest.name ?? '',
     partyId: first.partyId,

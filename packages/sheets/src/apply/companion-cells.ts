@@ -1,10 +1,10 @@
 import type { ColumnLayout } from '@guestlist/domain';
 import { readCompanions, type CompanionCell } from '../cells/companions';
-import type { Mention } from '../cells/names';
 import { MAX_LIST_LENGTH, tidy, withSurname } from '../cells/typed-names';
 import { isNamedFamily, isSameName } from '../words/people-words';
 import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
 import { MAX_HEAD_COUNT, type ExtraSeats } from './head-count';
+import type { Mention } from '../cells/mention';
 
 const MEANINGS = ['companions', 'childNames', 'companionCount'] as const;
 
@@ -100,7 +100,12 @@ function addNamed(
   const isGuest = (name?: string): boolean =>
     inNameCell.some((own) => isSameName(own.name, name) || isSameName(name, own.name));
   // A column that lists the whole party has the guest first, even where it calls them something else.
-  const isRenamed = column.overlaps && inNameCell.length > 0 && !isNamedFamily(inNameCell[0]?.name ?? '') && !found.some(({ name }) => isGuest(name)) && String(found.length) === reader.text(entry.source, 'partySize');
+  const isRenamed =
+    column.overlaps &&
+    inNameCell.length > 0 &&
+    !isNamedFamily(inNameCell[0]?.name ?? '') &&
+    !found.some(({ name }) => isGuest(name)) &&
+    String(found.length) === reader.text(entry.source, 'partySize');
   const people = found
     .filter(({ name }, place) => !column.overlaps || !(isGuest(name) || (isRenamed && place === 0)))
     .map(({ name, band, typed, aside, vague }): Mention => ({

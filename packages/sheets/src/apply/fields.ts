@@ -1,6 +1,6 @@
 import { fold, languages, limits, type ColumnLayout, type ReadField, type ReadParty } from '@guestlist/domain';
 import { privateMark } from '../export/layout';
-import { shorten } from './fit-limits';
+import { shorten } from '../words/shorten';
 
 const MAX_OPTIONS = 12;
 /** Digits with a leading zero, or too many to be an amount, are a code and stay text. */

@@ -1,11 +1,6 @@
 import { limits, type ReadParty, type ReadPerson } from '@guestlist/domain';
 import type { SheetLog } from './sheet-log';
-
-/** At most `length` units, and storable: no half of a surrogate pair. */
-export function shorten(text: string, length: number): string {
-  const cut = text.length > length ? `${text.slice(0, length - 1).replace(/[\uD800-\uDBFF]$/, '')}…` : text;
-  return /[\uD800-\uDFFF]/.test(cut) ? cut.replace(/\p{Surrogate}/gu, '\uFFFD') : cut;
-}
+import { shorten } from '../words/shorten';
 
 /** Shortens what is too long to store, keeping the whole text in the notes, and splits a party that is too large. */
 export function fitLimits(party: ReadParty, log: SheetLog): ReadParty[] {

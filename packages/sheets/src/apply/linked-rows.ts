@@ -37,7 +37,8 @@ export function joinLinked(groups: Entry[][], { table }: RowReader): Entry[][] {
     entries.map(({ source, people }) => (ids === undefined ? people[0]?.name : source.cells[ids]) ?? ''),
   );
   // Among whole names, a companion's first name does not say that they have a row of their own.
-  const isStrict = column?.meaning === 'companions' && shareOf(entries, ({ people }) => people[0]?.name?.includes(' ')) > 0.5;
+  const isStrict =
+    column?.meaning === 'companions' && shareOf(entries, ({ people }) => people[0]?.name?.includes(' ')) > 0.5;
   const find = isStrict ? inFull(anyName) : anyName;
   const textOf = ({ source, partyId }: Entry): string => (partyId || source.role ? '' : (source.cells[index] ?? ''));
   const links = entries.map((entry) => (isBlank(textOf(entry)) ? undefined : rowsNamedIn(textOf(entry), find)));

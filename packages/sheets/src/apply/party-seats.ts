@@ -20,7 +20,8 @@ export function statedSize(entries: Entry[], { table }: RowReader): PartySize | 
   for (const entry of entries) {
     const { size, people } = entry;
     sum += Math.max(size?.people ?? 0, people.filter(({ vague }) => !vague).length);
-    if (size && size.people > (largest?.people ?? -1)) largest = { people: size.people, column: size.column, partial: size.partial, entry };
+    if (size && size.people > (largest?.people ?? -1))
+      largest = { people: size.people, column: size.column, partial: size.partial, entry };
   }
   if (!largest || entries.length === 1) return largest;
   const isWhole =

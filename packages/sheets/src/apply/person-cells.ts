@@ -75,7 +75,11 @@ export function readPersonCells(entry: Entry, people: EntryPerson[], reader: Row
       const value = cell.read(text, reader.settings.wordings);
       const about = owners(column, cell.everyone);
       if (!value) reader.refuse(entry, 'unknown_value', column, text);
-      else if (about.length === 0) keepInNotes(entry, column, text);
+      else if (
+        about.length === 0 ||
+        cells.some((other) => other.column.index > column.index && other.column.person === column.person)
+      )
+        keepInNotes(entry, column, text);
       else if (cell.meaning === 'band' && /\d/.test(text))
         entry.notes.push([about[0]?.name ?? [], text].flat().join(': '));
       for (const person of about) Object.assign(person, value);

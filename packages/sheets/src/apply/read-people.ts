@@ -1,7 +1,7 @@
 import type { ColumnLayout } from '@guestlist/domain';
 import { readRole } from '../cells/answers';
 import { lacksSurname } from '../cells/couples';
-import { splitNames, type Mention } from '../cells/names';
+import { splitNames } from '../cells/names';
 import type { Remarks } from '../cells/remarks';
 import { readTypedNames, tidy, withSurname } from '../cells/typed-names';
 import { NAME_TO_COME, SEAT_ROW } from '../words/people-words';
@@ -9,6 +9,7 @@ import { wordsOf } from '../words/words';
 import { addMentions, readCompanionCells } from './companion-cells';
 import { keepInNotes, type Entry, type RowReader } from './entry';
 import { readComing, readCountCells, settleSize } from './head-count';
+import type { Mention } from '../cells/mention';
 
 const LONGEST_SEAT = 'guest (name unknown)'.length;
 

@@ -1,7 +1,5 @@
 import type { AccountCode, ColumnLayout, ReadingWarning, ReadingWarningCode, RowRole } from '@guestlist/domain';
-import { shorten } from './fit-limits';
-
-export const SHOWN_LENGTH = 160;
+import { shorten, SHOWN_LENGTH } from '../words/shorten';
 
 /** People who were added, or rows that were taken away, for one reason. */
 export interface Tally {

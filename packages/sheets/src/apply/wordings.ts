@@ -1,8 +1,7 @@
 import type { AnswerMeaning, Layout, Wording } from '@guestlist/domain';
 import { readRsvp } from '../cells/answers';
 import { wordsOf } from '../words/words';
-import { shorten } from './fit-limits';
-import { SHOWN_LENGTH } from './sheet-log';
+import { shorten, SHOWN_LENGTH } from '../words/shorten';
 
 /** More than this is free text, not a set of answers. */
 const MOST_LISTED = 100;

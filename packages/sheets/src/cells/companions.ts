@@ -1,7 +1,8 @@
 import { exactly, startingWith, wordsOf } from '../words/words';
 import { readYesNo } from './answers';
 import { readCount, type Count } from './counts';
-import { isOnePlainName, splitNames, type Mention } from './names';
+import { isOnePlainName, splitNames } from './names';
+import type { Mention } from './mention';
 
 /** What a companions cell says: names, a number or a plain yes. Nothing is set for a no. */
 export interface CompanionCell {

@@ -1,8 +1,8 @@
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { isTitle } from '../words/people-words';
 import { exactly, wordsOf } from '../words/words';
-import type { Mention } from './names';
 import { takeAside } from './remarks';
+import type { Mention } from './mention';
 
 export const SUFFIX =
   exactly(`jr, sr, jnr, snr, junior, filho, neto, ii, iii, iv, phd, ph d, md, m d, esq, dds, cpa, rn, mba, ret,

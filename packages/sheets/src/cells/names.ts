@@ -1,21 +1,11 @@
-import type { Band, TableLayout } from '@guestlist/domain';
+import type { TableLayout } from '@guestlist/domain';
 import { startsWithGivenName, startsWithSurname } from '../words/known-names';
 import { startsLikeAPerson } from '../words/people-words';
 import { containing, wordsOf } from '../words/words';
 import { lacksSurname, ownWords, shareSurname, SUFFIX } from './couples';
 import { takeAside } from './remarks';
 import { MAX_SEATS, seatsIn, withoutRelation } from './seats';
-
-/** Someone in a cell: named, or a seat. */
-export interface Mention {
-  name?: string;
-  band?: Band;
-  aside?: string;
-  /** With the relation that was taken off the name: "esposa Maria". */
-  typed?: string;
-  /** A guess at "e família" or "and kids", which a stated head count replaces. */
-  vague?: true;
-}
+import type { Mention } from './mention';
 
 export interface NameHints extends Pick<TableLayout, 'comma' | 'split' | 'ifInDoubt'> {
   /** The head count that the row states. */
@@ -61,7 +51,8 @@ export function splitNames(text: string, hints: NameHints = {}): SplitNames {
     const left = parts.at(-1) ?? '';
     if (right === '') continue;
     const guess = judgeJoint(left, joint.trim(), right, jointHints);
-    const verdict = hints.ifInDoubt && !guess.sure ? { split: hints.ifInDoubt === 'two' && guess.split, sure: true } : guess;
+    const verdict =
+      hints.ifInDoubt && !guess.sure ? { split: hints.ifInDoubt === 'two' && guess.split, sure: true } : guess;
     doubtful ||= !verdict.sure;
     if (verdict.split && parts.length === 1) couple = AND.exec(joint)?.[0];
     if (verdict.split) parts.push(right);

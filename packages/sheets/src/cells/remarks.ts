@@ -91,9 +91,7 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
   const numbered = take(TABLE);
   remarks.phone = take(PHONE)?.replace(/^[^+(\d]+|^\((?!\d+\))/, '');
   const named = NAMED_TABLES.find((pattern) => pattern.test(rest));
-  remarks.table =
-    (numbered ?? (named && take(named)))?.replace(/^\p{L}{4,5}[ :#]*/u, '')
-      .trim();
+  remarks.table = (numbered ?? (named && take(named)))?.replace(/^\p{L}{4,5}[ :#]*/u, '').trim();
   const seats = /\+ ?(\d{3,})/.exec(rest);
   if (seats && Number(seats[1]) > limits.companionsPerGuest) {
     remarks.notes.push((remarks.badCount = seats[0]));

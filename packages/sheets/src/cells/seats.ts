@@ -9,7 +9,7 @@ import {
 } from '../words/people-words';
 import { wordsOf } from '../words/words';
 import { readCount, readNumber } from './counts';
-import type { Mention } from './names';
+import type { Mention } from './mention';
 
 export const MAX_SEATS = 500;
 /** Without their accents, or with a capital, these words for relatives are names. */

@@ -1,7 +1,7 @@
 import { accountCodes, rowMarks, type AccountLine, type Correction } from '@guestlist/domain';
 import type { ResultSheet } from '../apply/apply-layout';
-import { shorten } from '../apply/fit-limits';
-import { SHOWN_LENGTH, type Tally } from '../apply/sheet-log';
+import type { Tally } from '../apply/sheet-log';
+import { shorten, SHOWN_LENGTH } from '../words/shorten';
 
 /** Where a sheet's head count comes from. The lines add up to it. */
 export function accountOf({ log }: ResultSheet): AccountLine[] {

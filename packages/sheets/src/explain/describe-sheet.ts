@@ -1,7 +1,7 @@
 import type { MarkedRow, MarkedSheet, ReadSheet } from '@guestlist/domain';
 import type { ResultSheet } from '../apply/apply-layout';
 import { headCount } from '../apply/apply-sheet';
-import { shorten } from '../apply/fit-limits';
+import { shorten } from '../words/shorten';
 
 const ROWS_SAMPLED = 100;
 

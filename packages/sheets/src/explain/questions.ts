@@ -6,11 +6,10 @@ import {
   type ReadParty,
 } from '@guestlist/domain';
 import type { Applied } from '../apply/apply-layout';
-import { shorten } from '../apply/fit-limits';
-import { SHOWN_LENGTH } from '../apply/sheet-log';
 import { Unreadable } from '../files/grid';
 import type { Decision } from '../propose/decider';
 import { proposeLayout, type Proposal } from '../propose/propose-layout';
+import { shorten, SHOWN_LENGTH } from '../words/shorten';
 
 /** A rival within this many points of the chosen option is asked about, if it would give another list. */
 const CLOSE = 1.5;

@@ -48,7 +48,8 @@ function usualCell({ name, surname, columns }: Survey): TableLayout['ifInDoubt']
   const names = name?.values ?? [];
   const couples = names.filter((text) => readTypedNames(text, { ifInDoubt: 'one' }).people.length > 1).length;
   if (couples >= Math.max(3, names.length * 0.15)) return 'two';
-  const isByPerson = surname !== undefined || columns.some((column) => column.fill > 0.8 && column.share(isEmail) > 0.8);
+  const isByPerson =
+    surname !== undefined || columns.some((column) => column.fill > 0.8 && column.share(isEmail) > 0.8);
   return couples === 0 && names.length >= (isByPerson ? 8 : 40) ? 'one' : undefined;
 }
 

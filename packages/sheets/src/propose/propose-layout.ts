@@ -1,10 +1,10 @@
 import type { Correction, Layout } from '@guestlist/domain';
-import { shorten } from '../apply/fit-limits';
 import { chooseSheets, type ProposedSheet } from './choose-sheets';
 import { Decider } from './decider';
 import { sectionNamed } from './rows/correct-rows';
 import { searchLayouts } from './search';
 import type { SheetProposer } from './sheet-proposer';
+import { shorten } from '../words/shorten';
 
 export interface Proposal {
   layout: Layout;

@@ -2,8 +2,8 @@ import type { ColumnMeaning } from '@guestlist/domain';
 import type { SourceRow } from '../apply/source-rows';
 import type { Formatting } from '../files/grid';
 import { besideNames, type Beside } from './columns/beside-names';
-import { nameEvidence } from './columns/name-evidence';
 import { Profile, sampleSize } from './columns/profile';
+import { surnamePoints } from './columns/surname-column';
 import { best } from './decider';
 import { sortRows, type SortedRows } from './rows/sort-rows';
 
@@ -37,7 +37,7 @@ export class Survey {
     this.columns = columns.map(({ index, header, clue }) => new Profile(index, header, clue, this.sorted.guests, size));
     this.name = this.columns.find(({ index }) => index === name?.index);
     const others = this.columns.filter((column) => column !== this.name && column.values.length > 0);
-    const surname = best(others.map((column) => ({ column, score: nameEvidence.lastName(column, this) })));
+    const surname = best(others.map((column) => ({ column, score: surnamePoints(column, this) })));
     this.surname = surname && surname.score > 0 ? surname.column : undefined;
     this.names = this.rows.map((row) => this.nameIn(row));
   }

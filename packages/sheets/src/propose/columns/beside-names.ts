@@ -50,7 +50,11 @@ export function besideNames(column: Profile, names: string[]): Beside {
     again: 1 - others.length / pairs.length,
     kin: shareOf(pairs, (pair) => !isAgain(pair) && areKin(pair.own, pair.text)),
     // A few first names may be found in the list by chance.
-    listed: (listed.length >= pairs.length * 0.6 ? listed : listed.filter(({ text }) => rowsNamedIn(text, inFull(find)).length > 0)).length / pairs.length,
+    listed:
+      (listed.length >= pairs.length * 0.6
+        ? listed
+        : listed.filter(({ text }) => rowsNamedIn(text, inFull(find)).length > 0)
+      ).length / pairs.length,
     // The few hosts who invite everyone are no households, and neither is a copy of the name with a slip in it.
     namesTheLead:
       leads.size >= pairs.length * 0.15 && others.length >= pairs.length * 0.1 && ledRows.length > others.length / 2,

@@ -145,7 +145,8 @@ function childCount(column: Profile): number {
 
 function isSecondCount(column: Profile, { columns }: Survey): boolean {
   if (column.values.length < 3) return false;
-  const counts = (each: Profile): boolean => each.clue.kind === 'partySize' && each.clue.rank > 0 && countPoints(each) > 1;
+  const counts = (each: Profile): boolean =>
+    each.clue.kind === 'partySize' && each.clue.rank > 0 && countPoints(each) > 1;
   return column.fill < 0.5 && counts(column) && columns.some((other) => other.fill > 0.8 && counts(other));
 }
 

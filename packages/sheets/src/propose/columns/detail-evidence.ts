@@ -81,7 +81,8 @@ function rsvp(column: Profile, table: Survey): number {
   const plainly = column.share((value) => value.length < 40 && ABOUT_COMING.test(value) && readRsvp(value));
   const side = H.SIDE_EVENT.test(words) ? 1.6 : 0;
   if (kind === 'rsvp' || (kind === 'phone' && H.RSVP.test(words))) {
-    const isFewWordings = column.share(isNameLike) > 0.8 && new Set(column.values).size <= 5 && (column.variety < 0.5 || rank === 3);
+    const isFewWordings =
+      column.share(isNameLike) > 0.8 && new Set(column.values).size <= 5 && (column.variety < 0.5 || rank === 3);
     if (understood < 0.5 && !(isFewWordings && rank > 1)) return NEVER;
     // The same mark on every row says little beside a column whose answers differ.
     const isOutdone =
@@ -101,7 +102,8 @@ function rsvp(column: Profile, table: Survey): number {
       ? 1.2 + rank + Math.min(1.2, 3 * plainly) - side
       : NEVER;
   if (kind === 'answered' || kind === 'charge') return column.share(isWordAnswer) >= 0.6 ? 1.5 : NEVER;
-  if (understood < 0.8 || (kind === 'none' && column.fill < 0.25) || (column.values.length > 8 && column.variety > 0.6)) return NEVER;
+  if (understood < 0.8 || (kind === 'none' && column.fill < 0.25) || (column.values.length > 8 && column.variety > 0.6))
+    return NEVER;
   if (plainly >= 0.25)
     return column.hint({ none: 3, unknown: 2.8, name: 2.8, partySize: 2.8, invitation: 2 }, -0.5) - side;
   // Of two bare columns of yes and no, the answers are likelier the one in which most say yes.

@@ -49,7 +49,12 @@ function valuePoints(column: Profile, table: Survey): number {
   const unlike =
     Math.max(0, 0.7 - shareOf(names, mayBeName)) + (names.length > 7 && !names.some(hasKnownName) ? 0.2 : 0);
   const same =
-    listsTheGuest(column, table) && names.length > spread(column.values).length && column.variety > 0.9 && column.share((value) => /[,;&]| (?:e|y|and) /.test(value)) > 0.25 ? 0 : again;
+    listsTheGuest(column, table) &&
+    names.length > spread(column.values).length &&
+    column.variety > 0.9 &&
+    column.share((value) => /[,;&]| (?:e|y|and) /.test(value)) > 0.25
+      ? 0
+      : again;
   const weight = Math.min(1, (2 * names.length) / spread(column.values).length);
   return (
     1.5 * Math.min(1, 2 * shareOf(names, startsLikeAPerson)) +

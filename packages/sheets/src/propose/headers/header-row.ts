@@ -129,7 +129,12 @@ export function headerCandidates(
       if (words.listsThings) score = Math.min(score, 2.9);
       else if (!words.namesGuests && rows[row]?.length === 0) score = Math.min(score, 2.5);
     } else if (isNarrow && place < 6 && words.namesGuests) score = /^list/i.test(cells.join('')) ? 2 : 2.9;
-    else if (isNarrow && (place === 0 || (place === 1 && rows[row - 2]?.length === 0)) && !isListHeading(cells.join(''))) score = 2 * (shape + look) - 2.2;
+    else if (
+      isNarrow &&
+      (place === 0 || (place === 1 && rows[row - 2]?.length === 0)) &&
+      !isListHeading(cells.join(''))
+    )
+      score = 2 * (shape + look) - 2.2;
     score -= Math.min(guestsAbove, words.namesGuests ? 2 : 9);
     // A template explains its columns in the row under the header.
     const above = candidates.at(-1);

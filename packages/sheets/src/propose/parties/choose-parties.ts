@@ -39,12 +39,15 @@ export function chooseParties(table: Survey, columns: ColumnLayout[], decider: D
     ...rules.map(option),
   );
   const column = layoutOf(rule);
+  const profile = table.at(rule.column ?? -1);
+  const namesOnlyRows =
+    rule.by === 'link' && profile && table.beside(profile).listed === 1 && profile.clue.kind !== 'companions';
   if (
     column &&
     !pins.has(column.index) &&
     (/^(?:field|ignore|group)$/.test(column.meaning) ||
       rule.ids !== undefined ||
-      (column.meaning === 'companions' && rule.by !== 'link'))
+      (column.meaning === 'companions' && (rule.by !== 'link' || namesOnlyRows)))
   ) {
     column.meaning =
       rule.by === 'link' ||

@@ -76,6 +76,8 @@ function byKey(column: Profile, table: Survey): ScoredRule {
     column.share((value) => isTick(value) || isWordAnswer(value) || /^\d{1,4}[-/]\d\d?[-/]\d/.test(value)) > 0.6
   )
     return { rule, score: NEVER };
+  // A guest's name beside their companions only is a link: as a key, it would leave the guest out.
+  if (table.beside(column).listed > 0.9) return { rule, score: NEVER };
   const cohesion = cohesionOf(rule, table);
   const { joined, together, kinship } = cohesion;
   if (joined.length === 0) return { rule, score: header > 2 ? 0.1 : NEVER };
@@ -104,7 +106,11 @@ function byKey(column: Profile, table: Survey): ScoredRule {
   const values =
     2.5 * kinship +
     (1 + 2 * trust) * namesItsPeople +
-    (together > 0.85 ? trust + Math.min(2, joined.length / 12) : header < 0 && together < 0.5 && !isCode ? -1.5 * trust : 0) +
+    (together > 0.85
+      ? trust + Math.min(2, joined.length / 12)
+      : header < 0 && together < 0.5 && !isCode
+        ? -1.5 * trust
+        : 0) +
     (countsUp || isCode ? 1 : 0);
   // A key that is written once heads the rows under it, and may well come again for another family.
   const isWrittenOnce = column.fill < 0.7 && together < 0.3 && byOpener(column, table) > 2;
@@ -211,7 +217,8 @@ function byLink(column: Profile, table: Survey): ScoredRule {
   const { listed, kin, again, namesTheLead } = table.beside(column);
   if (namesTheLead) return { rule: { ...rule, by: 'key' }, score: 4 };
   // A few companions may just have namesakes among the guests, the more surely where each row is counted.
-  if (listed < (table.has('partySize', 'adults') ? 0.5 : 0.05) || again > 0.5 || column.variety < 0.2) return { rule, score: NEVER };
+  if (listed < (table.has('partySize', 'adults') ? 0.5 : 0.05) || again > 0.5 || column.variety < 0.2)
+    return { rule, score: NEVER };
   return {
     rule,
     score: header + (isAboutLead ? 1 : 0) + listed * (5 + 2 * kin) - 2,

@@ -71,7 +71,13 @@ export interface RowSetting {
 /** True for most names beside other cells, which need none of the work below. */
 export function isPlainlyAName(text: string): boolean {
   const first = firstWord(text);
-  return !/total|count|[:.\d]/i.test(text) && first !== '' && !TOTAL.test(first) && !TALLY.test(first) && !EXAMPLE.test(first);
+  return (
+    !/total|count|[:.\d]/i.test(text) &&
+    first !== '' &&
+    !TOTAL.test(first) &&
+    !TALLY.test(first) &&
+    !EXAMPLE.test(first)
+  );
 }
 
 /** Tells totals, section headings and remarks from guests. */

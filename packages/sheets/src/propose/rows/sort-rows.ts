@@ -70,8 +70,12 @@ export function sortRows(
     const isBold = boldStandsOut && bold.has(number);
     // Most rows are settled here, which keeps long lists quick.
     const text = cells[name?.index ?? -1] ?? '';
-    const isFull = guests.length > 0 && telling.some((column) => column !== name && !isBlank(cells[column.index] ?? '') && cells[column.index] !== '0');
-    const isGuest = isFull ? isPlainlyAName(text) : !row.spans && !isBold && startsWithGivenName(text) && !/[:*]$|famil|friends|side/i.test(text);
+    const isFull =
+      guests.length > 0 &&
+      telling.some((column) => column !== name && !isBlank(cells[column.index] ?? '') && cells[column.index] !== '0');
+    const isGuest = isFull
+      ? isPlainlyAName(text)
+      : !row.spans && !isBold && startsWithGivenName(text) && !/[:*]$|famil|friends|side/i.test(text);
     if (isGuest && !inOtherTable) {
       guests.push(row);
       continue;
