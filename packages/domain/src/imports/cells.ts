@@ -1,12 +1,8 @@
 import type { Party, Person } from '../model/party';
 import { tableKey } from '../model/tables';
-import {
-  partyProperties,
-  personProperties,
-  type NewParty,
-  type NewPerson,
-  type PersonChanges,
-} from '../operations/person-input';
+import type { Intent } from '../operations/operation';
+import { partyProperties, personProperties, type NewParty, type NewPerson } from '../operations/person-input';
+import { placeCellIn, placeColumnOf, placeIntents } from './place-cells';
 
 export type Cell = string | true;
 /** What is said of one person, by property or by custom field id. */
@@ -25,6 +21,8 @@ export function cellsOf(person: Partial<Omit<NewParty, 'companions'>>): Cells {
 }
 
 export function cellIn(person: Person | Party, field: string): Cell | undefined {
+  const place = placeColumnOf(field);
+  if (place) return placeCellIn(person, place);
   return PROPERTIES.includes(field) ? (Reflect.get(person, field) as Cell | undefined) : person.values[field];
 }
 
@@ -43,7 +41,7 @@ export function isPartyProperty(field: string): boolean {
 }
 
 function nested(entries: [field: string, value: Cell | null][]): object {
-  const custom = entries.filter(([field]) => !PROPERTIES.includes(field));
+  const custom = entries.filter(([field]) => !PROPERTIES.includes(field) && !placeColumnOf(field));
   const own = Object.fromEntries(entries.filter(([field]) => PROPERTIES.includes(field)));
   return custom.length > 0 ? { ...own, values: Object.fromEntries(custom) } : own;
 }
@@ -52,6 +50,15 @@ export function personFrom(id: string, cells: Cells): NewPerson {
   return { id, ...nested(Object.entries(cells)) };
 }
 
-export function changesFrom(changes: readonly CellChange[], side: 'from' | 'to'): PersonChanges {
-  return nested(changes.map((change) => [change.field, change[side]]));
+/** Gives a person one side of these changes. */
+export function changeIntents(
+  personId: string,
+  changes: readonly CellChange[],
+  side: 'from' | 'to',
+  seenVersion: number,
+): Intent[] {
+  const cells = changes.map((change): [string, Cell | null] => [change.field, change[side]]);
+  const edit: Intent = { kind: 'people.edit', personIds: [personId], changes: nested(cells), seenVersion };
+  const places = placeIntents(personId, cells, seenVersion);
+  return cells.every(([field]) => placeColumnOf(field)) ? places : [edit, ...places];
 }

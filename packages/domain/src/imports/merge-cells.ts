@@ -2,6 +2,7 @@ import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { cellIn, isAnswer, isPartyProperty, isSameCell, type Cell, type CellChange, type Cells } from './cells';
+import { placeColumnOf } from './place-cells';
 import { nameKey, type Incoming, type Known } from './sides';
 
 /** These always have a value, so an empty cell cannot clear them. */
@@ -52,6 +53,8 @@ function decide(
     if (stamp && !isAsImported) return isNews && isAnswer(wanted) ? 'conflict' : 'keep';
   }
   if (exportedVersion !== undefined) {
+    // An invitation carries no stamp, so any later change to the party may have been one.
+    if (placeColumnOf(field)) return known.party.version > exportedVersion ? 'conflict' : 'apply';
     return stamp && (stamp.version > exportedVersion || mayBeStale(field, wanted, known)) ? 'conflict' : 'apply';
   }
   if (!isNews) return 'keep';

@@ -12,6 +12,7 @@ import type { ImportedField, ImportRecord } from './import-record';
 import { matchPeople } from './match-people';
 import type { MergeRules } from './merge-cells';
 import { planFields, type FieldPlan } from './plan-fields';
+import { planOccasions, type OccasionColumn } from './plan-occasions';
 import { planParty, type PartyPlan, type Planning } from './plan-party';
 import type { ImportChoices, ImportPreview, PlannedParty } from './preview';
 import type { Reading } from './reading';
@@ -78,14 +79,16 @@ function refusalOf(list: EventList, total: number, parties: PartyPlan[]): Refusa
 
 /** Works out what importing a reading would do to a list. Nothing is changed. */
 export function planImport(
-  reading: Reading,
+  reading: Reading & { occasions?: readonly OccasionColumn[] },
   target: { list: EventList; version: number; history: ImportHistory },
   choices: ImportChoices,
   newId: () => string,
 ): ImportPlan {
   const { list, version, history } = target;
-  const fields = planFields(reading, list.setup.fields, history.fields, newId);
-  const file = incomingParties(reading, fields);
+  const occasions = planOccasions(reading.occasions ?? [], list.setup, choices, newId);
+  const custom = reading.fields.filter(({ key }) => !occasions.targets.has(key));
+  const fields = planFields({ ...reading, fields: custom }, list.setup.fields, history.fields, newId);
+  const file = incomingParties(reading, fields, occasions);
   // Whomever an import or its undo deleted, a file adds like anyone new.
   const wasDeletedByHand = ({ person, record }: Known): boolean =>
     !record?.removed && !history.undoTimes.includes(person.deletedAt ?? 0);
@@ -142,11 +145,12 @@ export function planImport(
       conflicts,
       total,
       fields: shownFields,
+      occasions: occasions.offers,
       parties,
       doubts,
       missing,
     },
-    fields: { imported: fields.imported, intents: fields.intents },
+    fields: { imported: fields.imported, intents: [...occasions.intents, ...fields.intents] },
     parties: plans,
     isOwnExport: [...pairs].some(([{ exportedAs }, { id }]) => exportedAs === id),
     refusal: refusalOf(list, total, plans),

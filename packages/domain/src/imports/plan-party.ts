@@ -3,9 +3,10 @@ import { everyoneIn, isListed, type Party, type Person } from '../model/party';
 import { standingAtAnyOccasion } from '../occasions/places';
 import type { Intent } from '../operations/operation';
 import type { NewParty } from '../operations/person-input';
-import { cellsOf, changesFrom, personFrom, type Cells } from './cells';
+import { cellsOf, changeIntents, personFrom, type Cells } from './cells';
 import type { ImportRecord } from './import-record';
 import { mergeCells, type MergeRules } from './merge-cells';
+import { MAIN_PLACE, placeIntents, placesFrom } from './place-cells';
 import type { PlannedPerson } from './preview';
 import type { Incoming, Known } from './sides';
 
@@ -13,6 +14,8 @@ import type { Incoming, Known } from './sides';
 export interface PartyPlan {
   /** Every table in it is stated: a companion without one has none. */
   newParty?: NewParty;
+  /** By id, those of the new party who have a place at other occasions, or none at the main one. */
+  newPlaces?: Record<string, Pick<Person, 'occasions' | 'invited'>>;
   intents: Intent[];
   records: ImportRecord[];
 }
@@ -47,10 +50,7 @@ function planKnown(incoming: Incoming, known: Known, plan: PartyPlan, planning: 
   if (returns) plan.records.push({ ...record, added: true });
   else if (isChanged || gist(record) !== gist(known.record)) plan.records.push(record);
   const cells = cellsOf(known.person);
-  if (isChanged) {
-    const edit = { personIds: [known.id], changes: changesFrom(changes, 'to'), seenVersion: planning.version };
-    plan.intents.push({ kind: 'people.edit', ...edit });
-  }
+  plan.intents.push(...changeIntents(known.id, changes, 'to', planning.version));
   for (const { field, to } of changes) {
     if (to === null) delete cells[field];
     else cells[field] = to;
@@ -65,8 +65,11 @@ function planNew(incoming: Incoming, host: Party | undefined, plan: PartyPlan, p
   const person = personFrom(planning.newId(), cells);
   const exportedAs = planning.takenIds.has(incoming.exportedAs) ? undefined : incoming.exportedAs;
   plan.records.push({ ...recordOf(person.id, incoming, cells), exportedAs, added: true });
+  const places = { occasions: placesFrom(cells), invited: cells[MAIN_PLACE] !== 'uninvited' };
+  if (!host && (places.occasions ?? !places.invited)) (plan.newPlaces ??= {})[person.id] = places;
   if (host) {
     plan.intents.push({ kind: 'companion.add', guestId: host.id, companion: person, origin: 'import' });
+    plan.intents.push(...placeIntents(person.id, Object.entries(cells), planning.version));
     if (incoming.exportedAs && person.table === undefined) {
       const edit = { personIds: [person.id], changes: { table: null }, seenVersion: planning.version };
       plan.intents.push({ kind: 'people.edit', ...edit });

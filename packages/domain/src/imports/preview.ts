@@ -13,6 +13,8 @@ export const importChoicesSchema = v.object({
   preferFile: v.optional(v.boolean()),
   /** Brings back the people who were deleted from the list. */
   addDeleted: v.optional(v.boolean()),
+  /** Whether each column among the preview's `occasions` is taken as one, or stays a custom field. */
+  occasions: v.optional(v.array(v.object({ column: v.string(), used: v.boolean() }))),
   /** Those to delete among the people whom the file does not have, by id. */
   remove: v.optional(v.array(idSchema)),
 });
@@ -110,6 +112,10 @@ export const importPreviewSchema = v.object({
   total: v.number(),
   /** The custom fields that the file fills. */
   fields: v.array(v.object({ ...fieldSchema.entries, isNew: v.boolean() })),
+  /** The columns that could be occasions. People's `cells` have the `used` ones under `cellKey`. */
+  occasions: v.array(
+    v.object({ column: v.string(), name: v.string(), cellKey: v.string(), isNew: v.boolean(), used: v.boolean() }),
+  ),
   parties: v.array(plannedPartySchema),
   doubts: v.array(doubtSchema),
   /** On the list and not in the file. They stay, unless they are among `remove`. */

@@ -6,6 +6,7 @@ import { keyOf } from '../search/words';
 import { cellsOf, type Cells } from './cells';
 import type { ImportRecord } from './import-record';
 import type { FieldPlan } from './plan-fields';
+import type { OccasionPlan } from './plan-occasions';
 import type { Sketch } from './preview';
 import type { Reading } from './reading';
 
@@ -38,7 +39,7 @@ export function nameKey(name: unknown): string {
   return typeof name === 'string' ? keyOf(name) || name : '';
 }
 
-export function incomingParties({ parties }: Reading, { targets }: FieldPlan): Incoming[][] {
+export function incomingParties({ parties }: Reading, { targets }: FieldPlan, occasions: OccasionPlan): Incoming[][] {
   let index = 0;
   return parties.map((read) => {
     const party: Incoming[] = [];
@@ -49,6 +50,11 @@ export function incomingParties({ parties }: Reading, { targets }: FieldPlan): I
       for (const [key, value] of Object.entries(person.values ?? {})) {
         const target = targets.get(key);
         if (target) cells[target.field.id] = target.spell(value);
+      }
+      for (const [key, { cellKey, read: meaningOf }] of occasions.targets) {
+        // A row that holds several people speaks for them all.
+        const cell = meaningOf(person.values?.[key] ?? (person.row === read.row ? read.values?.[key] : '') ?? '');
+        if (cell) cells[cellKey] = cell;
       }
       const { row, personId: exportedAs, name } = person;
       party.push({ index: index++, sheet: read.sheet, row, cells, key: nameKey(name), exportedAs, party });

@@ -3,7 +3,7 @@ import { hasAttendedAnyOccasion } from '../occasions/places';
 import type { ListSource } from '../operations/draft';
 import { inBatches, restoreIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
-import { cellIn, changesFrom, isSameCell } from './cells';
+import { cellIn, changeIntents, isSameCell } from './cells';
 import type { ImportRecord } from './import-record';
 
 export interface Undoing {
@@ -30,10 +30,7 @@ export function undoImportIntents(list: ListSource, records: readonly ImportReco
     const standing = (record.changes ?? []).filter(({ field, to }) =>
       isSameCell(field, cellIn(person, field), to ?? undefined),
     );
-    if (standing.length > 0) {
-      const changes = changesFrom(standing, 'from');
-      undoing.intents.push({ kind: 'people.edit', personIds: [person.id], changes, seenVersion });
-    }
+    undoing.intents.push(...changeIntents(person.id, standing, 'from', seenVersion));
     if (!record.added || person.id !== record.personId) continue;
     if ((person === party ? listedIn(party) : [person]).every(mayGo)) leaving.push(person.id);
     else undoing.spared += 1;

@@ -26,6 +26,14 @@ export const occasionTexts = defineTexts(
     invited: 'Invited to {{name}}: {{who}}',
     uninvited: 'Taken out of {{name}}: {{who}}',
     total: '{{name}}: {{invited, number}} invited, {{confirmed, number}} confirmed',
+    mark: { main: 'main', other: 'occasion' },
+    import: {
+      question: 'What is the column "{{column}}"?',
+      make: 'A new occasion: {{name}}',
+      fill: 'The occasion {{name}}',
+      field: 'A custom field',
+      times: 'A new occasion starts when the event does. Give it its own time and place in Settings.',
+    },
     uncounted: 'and {{count, number}} not invited',
   },
   {
@@ -53,6 +61,14 @@ export const occasionTexts = defineTexts(
     invited: 'Com convite para {{name}}: {{who}}',
     uninvited: 'Sem convite para {{name}}: {{who}}',
     total: '{{name}}: {{invited, number}} com convite, {{confirmed, number}} com presença confirmada',
+    mark: { main: 'principal', other: 'ocasião' },
+    import: {
+      question: 'O que é a coluna "{{column}}"?',
+      make: 'Uma nova ocasião: {{name}}',
+      fill: 'A ocasião {{name}}',
+      field: 'Um campo personalizado',
+      times: 'Uma nova ocasião começa junto com o evento. Defina o horário e o local dela em Ajustes.',
+    },
     uncounted: 'e {{count, number}} sem convite',
   },
 );

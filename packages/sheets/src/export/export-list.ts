@@ -7,17 +7,21 @@ import {
   type Language,
   type Party,
   type Person,
+  type Setup,
 } from '@guestlist/domain';
 import { translator } from '@guestlist/messages';
 import { sheetTexts } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { exportHeader, ID_COLUMNS, LEADING_COLUMNS, privateMark, USUAL_COLUMNS, type ExportColumn } from './layout';
+import { occasionColumns } from './occasion-columns';
 import { writeTable, type ExportFormat } from './write-table';
 
 export interface ExportOptions {
   format: ExportFormat;
   language: Language;
   fields: readonly Field[];
+  /** The event whose occasions get a column each. */
+  setup?: Setup;
   /** Only these people. Without it, everyone who is not deleted. */
   personIds?: ReadonlySet<string>;
 }
@@ -27,7 +31,9 @@ export function exportList(parties: Iterable<Party>, options: ExportOptions): Pr
   const { fields, language, personIds } = options;
   const all = [...parties];
   const columns = columnsFor(all, fields);
-  const rows = [headerRow(columns, fields, language, ID_COLUMNS)];
+  const occasions = options.setup ? occasionColumns(options.setup, all.flatMap(listedIn), language) : [];
+  const labelled = [...occasions.map(({ header }) => ({ label: header })), ...fields];
+  const rows = [headerRow(columns, labelled, language, ID_COLUMNS)];
   const cellOf = cellWriter(language);
   for (const party of all) {
     const people = listedIn(party).filter(({ id }) => personIds?.has(id) ?? true);
@@ -35,6 +41,7 @@ export function exportList(parties: Iterable<Party>, options: ExportOptions): Pr
       const row = { person, party, isFirst: person === people[0] };
       rows.push([
         ...columns.map((column) => cellOf(column, row) ?? ''),
+        ...occasions.map(({ cell }) => cell(person)),
         ...fields.map(({ id }) => person.values[id] ?? ''),
         party.id,
         person.id,
@@ -53,7 +60,7 @@ export function exportTemplate(options: Omit<ExportOptions, 'personIds'>): Promi
 
 function headerRow(
   before: readonly ExportColumn[],
-  fields: readonly Field[],
+  fields: readonly Pick<Field, 'label' | 'private'>[],
   language: Language,
   after: readonly ExportColumn[],
 ): string[] {

@@ -18,7 +18,8 @@ export const exportTasks = {
     const { format, language, personIds } = input;
     const list = await unpackList(input.list);
     const parties = personIds ? new Set(personIds.flatMap((id) => list.partyOf(id) ?? [])) : byName(list);
-    const options = { format, language, fields: list.setup.fields, personIds: personIds && new Set(personIds) };
+    const { setup } = list;
+    const options = { format, language, setup, fields: setup.fields, personIds: personIds && new Set(personIds) };
     return { bytes: await exportList(parties, options), contentType: contentTypes[format] };
   },
 

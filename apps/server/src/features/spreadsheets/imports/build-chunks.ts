@@ -2,6 +2,7 @@ import {
   applyOperation,
   draftOver,
   EventList,
+  everyoneIn,
   type Circumstances,
   type Counts,
   type ImportPlan,
@@ -52,8 +53,12 @@ export function buildChunks(
     if (outcome.status === 'refused') refusal ??= outcome.refusal;
     return parties[0]?.after;
   }
-  function build({ newParty }: PartyPlan): Party[] {
-    const party = newParty && apply({ kind: 'party.add', party: newParty, origin: 'import' });
+  function build({ newParty, newPlaces = {} }: PartyPlan): Party[] {
+    if (!newParty) return [];
+    const added = apply({ kind: 'party.add', party: newParty, origin: 'import' });
+    const personIds = Object.keys(newPlaces).filter((id) => !newPlaces[id]?.invited);
+    const party = personIds.length > 0 ? apply({ kind: 'occasion.invite', personIds, invited: false }) : added;
+    for (const person of party ? everyoneIn(party) : []) person.occasions = newPlaces[person.id]?.occasions;
     // The operation seats companions with their guest, but the plan has settled every table already.
     party?.companions.forEach((companion, at) => {
       if (newParty?.companions[at]?.table === undefined) delete companion.table;

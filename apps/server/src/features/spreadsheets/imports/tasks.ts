@@ -18,7 +18,7 @@ import {
   type SheetView,
   type WordedWarning,
 } from '@guestlist/domain';
-import { openGuestList, readGuestList, type OpenedList, type ReadResult } from '@guestlist/sheets';
+import { findOccasions, openGuestList, readGuestList, type OpenedList, type ReadResult } from '@guestlist/sheets';
 import { pack, unpack, type Packed } from '../../../base/workers/packing';
 import type { Failed } from '../../../base/workers/worker-pool';
 import { unpackList, type PackedList } from '../../../core/list/packed-list';
@@ -60,7 +60,8 @@ async function plan(file: OpenedList, { choices, remembered, list, history }: Pl
   if (!read.ok) return read;
   const records = await unpack(history.records);
   const target = { list: await unpackList(list), version: list.version, history: { ...history, records } };
-  return { ...read, ...planImport(read.reading, target, choices, randomUUID) };
+  const reading = { ...read.reading, occasions: findOccasions(read.reading) };
+  return { ...read, ...planImport(reading, target, choices, randomUUID) };
 }
 
 /** For work that is not followed by more on the same file. */
