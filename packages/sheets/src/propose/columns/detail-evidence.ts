@@ -71,7 +71,7 @@ function seating(column: Profile, table: Survey): number {
   const fullest = Math.max(
     ...[...new Set(column.values)].map((value) => column.values.filter((other) => other === value).length),
   );
-  return column.hint({ none: 0.6, unknown: -0.6 }) - (fullest > 2 * seatsEach ? 2 : 0);
+  return column.hint({ none: 0.6, unknown: -0.6 }) - (fullest > 2 * seatsEach || column.values.includes('0') ? 2 : 0);
 }
 
 function rsvp(column: Profile, table: Survey): number {
