@@ -83,6 +83,11 @@ body:has(.totals) :global(.mantine-Notifications-root) {
   block-size: 100%;
   accent-color: var(--accent);
 
+  /* The page's focus ring lies outside its element, where the next cells would cover it. */
+  & [role='gridcell'] {
+    outline-offset: -2px;
+  }
+
   & :global(.rdg-cell-dragged-over),
   & .inRange {
     background: var(--wash);
