@@ -15,6 +15,7 @@ import { LONG_WORK_MS } from './long-work';
 import { Masthead } from './masthead';
 import { Doubts } from './questions/doubts';
 import { ListQuestions } from './questions/list-questions';
+import { OccasionQuestions } from './questions/occasion-questions';
 import { ReadingQuestions } from './questions/reading-questions';
 import { LongList } from './section';
 import { Sheet } from './sheet/sheet';
@@ -90,6 +91,7 @@ export function Preview({ draft, onChange, onCancel, onImported }: Props): React
       {reviewing && (
         <fieldset className={styles.body} disabled={importing.isPending} aria-busy={reading.isFetching}>
           <ReadingQuestions {...reviewing} />
+          <OccasionQuestions {...reviewing} />
           <Doubts {...reviewing} />
           <ListQuestions {...reviewing} />
           <div className={styles.abreast}>

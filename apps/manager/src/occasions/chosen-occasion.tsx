@@ -4,6 +4,7 @@ import { occasionWords } from '@guestlist/messages/occasion-words';
 import { Box } from '@mantine/core';
 import { useSessionStorage } from '@mantine/hooks';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSearchParams } from 'wouter';
 import { Chips } from '../kit/chips';
 
 const MAIN = 'main';
@@ -20,9 +21,10 @@ export function ChosenOccasion({ opensOn, children }: Props): ReactElement {
   const { doorClock } = useClient();
   const { eventId, state } = useEvent();
   const occasions = useOccasions().occasions.filter(({ informationOnly }) => !informationOnly);
+  const [search] = useSearchParams();
   const [first] = useState(() => {
     const { setup } = state.getState();
-    return setup && opensOn === 'underWay' ? occasionUnderWay(setup, doorClock.now()) : undefined;
+    return setup && opensOn === 'underWay' ? occasionUnderWay(setup, doorClock.now()) : search.get('occasion');
   });
   const [chosen, choose] = useSessionStorage<string | undefined>({
     key: `occasion/${eventId}`,

@@ -5,6 +5,7 @@ import { resetDoor } from '../guest-list/door-state';
 import { LiveNotices } from '../live/warnings';
 import { remember } from '../shell/connection';
 import { BareStack } from '../shell/root-layout';
+import { DoorOccasion } from './door-occasion';
 import { useProducerScreens } from './for-producers';
 import { useIsProducer } from './use-open-event';
 import { WithoutList } from './without-list';
@@ -30,9 +31,9 @@ function Gate({ children }: { children: ReactNode }): ReactElement {
   }, [isOpen, eventId]);
   if (!isOpen) return <WithoutList />;
   return (
-    <>
+    <DoorOccasion>
       {children}
       {isProducer && <LiveNotices />}
-    </>
+    </DoorOccasion>
   );
 }

@@ -2,7 +2,8 @@ import { submissionProblem } from '@guestlist/client';
 import { currentLanguage, useEvent } from '@guestlist/client/react';
 import type { Intent, Operation } from '@guestlist/domain';
 import { useCallback } from 'react';
-import { toast } from '../kit';
+import { walkInQuestion } from '../check-in/uninvited';
+import { confirm, toast } from '../kit';
 import { buzz } from '../platform/feedback';
 import { useEntrance } from './use-entrance';
 
@@ -18,6 +19,9 @@ export function useSubmit(): Submit {
   return useCallback<Submit>(
     async (intents, onProblem = (text) => toast({ text, failed: true })) => {
       if (intents.length === 0) return [];
+      const { list } = event.state.getState();
+      const question = list && walkInQuestion(list, intents, currentLanguage());
+      if (question && !(await confirm(question))) return undefined;
       const submission = await event.submit(
         intents.map((intent) => (entrance && intent.kind === 'attendance' ? { ...intent, entrance } : intent)),
       );

@@ -1,31 +1,23 @@
 import { useTexts } from '@guestlist/client/react';
 import { entranceTexts } from '@guestlist/messages/entrances';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { HeaderPicker } from '../event/header-picker';
 import { useEntrance } from '../event/use-entrance';
-import { Banner, Chip, Choice, Dialog, View } from '../kit';
+import { Banner } from '../kit';
 
 function Picker({ label }: { label: string }): ReactElement {
   const t = useTexts(entranceTexts);
   const { entrances, entrance = '', pick } = useEntrance();
-  const [isOpen, setOpen] = useState(false);
-  function choose(name: string): void {
-    setOpen(false);
-    pick(name);
-  }
+  const options = entrances.map((name) => ({ value: name, label: name }));
   return (
-    <View style={{ maxWidth: '45%' }}>
-      <Chip bare role="button" icon="open" selected={false} label={label} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Dialog title={t('which')} onClose={() => setOpen(false)}>
-          <Choice
-            label={t('entrance')}
-            options={entrances.map((name) => ({ value: name, label: name }))}
-            value={entrance}
-            onChange={choose}
-          />
-        </Dialog>
-      )}
-    </View>
+    <HeaderPicker
+      shown={label}
+      title={t('which')}
+      label={t('entrance')}
+      options={options}
+      value={entrance}
+      onChange={pick}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AlreadyIn } from '../check-in/already-in';
+import { OccasionButton } from '../event/door-occasion';
 import { EventBanners } from '../event/event-banners';
 import { useEventPath, useIsProducer, useSetup } from '../event/use-open-event';
 import { Button, Fill, IconButton, Row, Screen, Touchable, View, WhileInFront } from '../kit';
@@ -78,6 +79,7 @@ function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement
       onBack={() => router.dismissTo('/events')}
       actions={
         <>
+          <OccasionButton />
           <EntranceButton />
           {isProducer && (
             <IconButton icon="add" label={t('addGuest')} onPress={() => router.push(`${path}/guest/new`)} />

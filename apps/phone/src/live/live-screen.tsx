@@ -12,6 +12,7 @@ import { liveTexts } from '@guestlist/messages/live';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { OccasionButton } from '../event/door-occasion';
 import { EventBanners } from '../event/event-banners';
 import { Counters } from '../guest-list/counters';
 import { Button, Screen, Section, space, Text, View } from '../kit';
@@ -27,7 +28,13 @@ export function LiveScreen(): ReactElement {
   // A tab stays mounted behind the guest list, where a check-in must not pay for drawing it.
   const isFocused = useIsFocused();
   return (
-    <Screen aboveTabs title={t('title')} masthead={isFocused && <Counters />} fixed>
+    <Screen
+      aboveTabs
+      title={t('title')}
+      actions={isFocused && <OccasionButton />}
+      masthead={isFocused && <Counters />}
+      fixed
+    >
       {isFocused && <EventBanners />}
       {isFocused && <Dashboard />}
     </Screen>

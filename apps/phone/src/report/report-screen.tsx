@@ -20,6 +20,7 @@ import {
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { OccasionButton } from '../event/door-occasion';
 import { useEventPath } from '../event/use-open-event';
 import { Banner, Button, confirm, Dialog, goBack, Screen, Text } from '../kit';
 import { AdjustmentDialog, Adjustments, ContractDialog } from './contract-dialogs';
@@ -35,10 +36,12 @@ export function ReportScreen(): ReactElement {
   const { caveats, lookAlikes } = useCaveats();
   const started = useHasPassed(say.setup.startsAt);
   const totals = useFromList(useCallback((list) => totalsOf(list, { started }), [started]));
-  const openFull = (): Promise<unknown> => Linking.openURL(`${serverUrl}/manager${path}/report`);
+  const query = say.setup.occasionId ? `?occasion=${say.setup.occasionId}` : '';
+  const openFull = (): Promise<unknown> => Linking.openURL(`${serverUrl}/manager${path}/report${query}`);
   return (
     <Screen
       title={t('title')}
+      actions={<OccasionButton />}
       onBack={() => goBack(`${path}/manage`)}
       footer={<Button kind="main" label={t('openFull')} onPress={openFull} />}
     >

@@ -16,6 +16,8 @@ interface Preferences {
   distinctWalkIns?: string[];
   /** The entrance that this phone is at, by event id. */
   entrances?: Record<string, string>;
+  /** The occasion that was picked in place of the one under way. The main one has no id. */
+  occasion?: { eventId: string; id?: string; until: number };
 }
 
 const KEY = 'app-preferences';

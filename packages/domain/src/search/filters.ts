@@ -1,3 +1,4 @@
+import { isCounted } from '../attendance/invitation';
 import { presenceOf, type Status } from '../attendance/presence';
 import { listedIn, type Party, type Person, type Rsvp } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
@@ -15,7 +16,9 @@ const BITS: Record<Status | Rsvp, number> = {
   declined: 64,
 };
 
-function bitsOf(person: Person): number {
+/** Someone who is not invited has no status and no answer. */
+function bitsOf(party: Party, person: Person): number {
+  if (!isCounted(party, person)) return 0;
   return BITS[presenceOf(person).status] | BITS[rsvpOf(person, false)];
 }
 
@@ -43,7 +46,8 @@ export function sieveFor({ letter, table, status, rsvp, group }: GuestFilter): S
   function peopleOf(party: Party): Person[] {
     return listedIn(party).filter(
       (person) =>
-        (!table || seatOf(person) === wantedTable) && (!wantedBits || (bitsOf(person) & wantedBits) === wantedBits),
+        (!table || seatOf(person) === wantedTable) &&
+        (!wantedBits || (bitsOf(party, person) & wantedBits) === wantedBits),
     );
   }
 
@@ -55,7 +59,7 @@ export function sieveFor({ letter, table, status, rsvp, group }: GuestFilter): S
       return listing.tableKeys.includes(wantedTable) && peopleOf(listing.party).length > 0;
     }
     if (!wantedBits) return true;
-    listing.statuses ??= listedIn(listing.party).reduce((bits, each) => bits | bitsOf(each), 0);
+    listing.statuses ??= listedIn(listing.party).reduce((bits, each) => bits | bitsOf(listing.party, each), 0);
     return (listing.statuses & wantedBits) === wantedBits && (!status || !rsvp || peopleOf(listing.party).length > 0);
   }
 

@@ -4,6 +4,8 @@ import { defineTexts } from '../define-texts';
 export const occasionWords = defineTexts(
   {
     occasion: 'Occasion',
+    which: 'Which occasion is this?',
+    notExpected: 'Not expected here',
     notInvited: 'Not invited',
     onlyInvitedTo: 'Invited only to {{occasions}}',
     onWaitingList: 'Waiting list',
@@ -12,6 +14,8 @@ export const occasionWords = defineTexts(
   },
   {
     occasion: 'Ocasião',
+    which: 'Qual é a ocasião?',
+    notExpected: 'Entrada não prevista',
     notInvited: 'Sem convite',
     onlyInvitedTo: 'Convite só para {{occasions}}',
     onWaitingList: 'Lista de espera',

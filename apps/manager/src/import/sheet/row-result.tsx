@@ -8,6 +8,7 @@ import {
   type ReviewedRow,
 } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
+import { occasionWords } from '@guestlist/messages/occasion-words';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { describeWarning } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -41,10 +42,12 @@ function PersonLine({ person, count, review }: Alike & { review: ImportReview })
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const country = useEventState((state) => state.setup?.country ?? '');
-  const labelOf = (field: string): string => fieldLabel(field, review, language);
+  const occasions = new Map(review.occasions.map(({ cellKey, name }) => [cellKey, name]));
+  const labelOf = (field: string): string => occasions.get(field) ?? fieldLabel(field, review, language);
 
   function textOf(field: string, cell: Cell | null): string {
     if (typeof cell !== 'string') return t(cell ? 'yes' : 'empty');
+    if (occasions.has(field)) return cell === 'uninvited' ? occasionWords[language].notInvited : textOf('rsvp', cell);
     if (field === 'phone') return formatPhone(cell, country);
     const isWorded = field === 'rsvp' || field === 'band' || field === 'charge';
     return isWorded ? word(`${field}.${cell}` as Parameters<typeof word>[0]) : cell;
