@@ -214,6 +214,8 @@ test('each kind of operation is forbidden to the roles that may not send it', as
     { kind: 'tables.edit', remove: ['1'] },
     { kind: 'people.restore', personIds },
     { kind: 'people.merge', keptId: guest.id, mergedId: id },
+    { kind: 'people.unmerge', mergeId: id, keptId: guest.id, mergedId: id },
+    { kind: 'seat.unsettle', settlementId: id, personId: guest.id, entryId: id },
     { kind: 'rsvp.record', personIds, rsvp: 'confirmed' },
     { kind: 'seat.settle', personId: guest.id, entryId: id },
     { kind: 'party.add', origin: 'list', party: { id, name: 'Mine', companions: [] } },

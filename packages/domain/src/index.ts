@@ -37,6 +37,7 @@ export * from './operations/operation';
 export * from './operations/outcome';
 export * from './operations/person-input';
 export * from './operations/protocol';
+export { isUndone } from './operations/undone-rulings';
 export * from './phones/format-phone';
 export * from './phones/normalize-phone';
 export * from './report';

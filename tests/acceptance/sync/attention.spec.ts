@@ -56,6 +56,12 @@ for (const [frontEnd, pathOf] of Object.entries({
     const button = (name: string) => page.getByRole('button', { name, exact: true });
     await button('Review').click();
     await button('10 more people').click();
+    await expect(page.getByText("Acme's party: 10 more people")).toBeVisible();
+    await button('Undo').click();
+    await expect
+      .poll(() => producer.must('GET', `/events/${eventId}/counts`))
+      .toMatchObject({ total: 14, present: 10 });
+    await button('10 more people').click();
     await expect(page.getByText('Nothing to decide.')).toBeVisible();
 
     await admitTwice('Bravo', 2, 2);

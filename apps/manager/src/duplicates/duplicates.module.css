@@ -26,6 +26,11 @@
   }
 }
 
+.lines {
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
 .result {
   padding: var(--space-md) 0;
   border-top: 1px solid var(--rule);

@@ -1,22 +1,14 @@
-import { useFromList, useTexts } from '@guestlist/client/react';
-import {
-  chargeOf,
-  mergeIntents,
-  previewMerge,
-  stillListed,
-  type EventList,
-  type NamedPerson,
-  type Setup,
-} from '@guestlist/domain';
-import type { Translate } from '@guestlist/messages';
+import { useAct, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
+import { mergeIntents, type EventList, type NamedPerson } from '@guestlist/domain';
 import { duplicateTexts } from '@guestlist/messages/manager-duplicates';
+import { refusalText } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Checkbox, Stack, Text } from '@mantine/core';
 import { Fragment, useCallback, useState, type ReactElement } from 'react';
 import { Confirm } from '../kit/confirm';
-import { toast } from '../kit/toast';
-import { useSubmitOrThrow } from '../kit/use-submit-or-throw';
+import { Problem } from '../kit/states';
 import styles from './duplicates.module.css';
+import { mergeEffects } from './merge-effects';
 import { columns, useParticulars } from './use-particulars';
 
 interface Props {
@@ -25,55 +17,46 @@ interface Props {
   onClose: () => void;
 }
 
-/** The details of which a merge keeps only one side, each as "Label: value". */
-function detailsOf({ party, person }: NamedPerson, setup: Setup, words: Translate<typeof vocabulary>): string[] {
-  const own = person.id === party.id ? party : undefined;
-  const details: [string, string | undefined][] = [
-    [words('property.name'), person.name],
-    [words('property.table'), person.table],
-    [words('property.band'), words(`band.${person.band}`)],
-    [words('property.charge'), words(`charge.${chargeOf(person, setup, party)}`)],
-    [words('property.label'), own?.label],
-    [words('property.group'), own?.group],
-    ...setup.fields.map(({ id, label }): [string, string | undefined] => [label, person.values[id]]),
-  ];
-  return details.flatMap(([label, value]) => (value === undefined ? [] : [`${label}: ${value}`]));
+function Lines({ title, lines = [] }: { title: string; lines?: string[] }): ReactElement | null {
+  if (lines.length === 0) return null;
+  return (
+    <section aria-label={title} className={styles.lines}>
+      <div className="caps">{title}</div>
+      {lines.map((line, place) => (
+        <Text key={place} size="sm">
+          {line}
+        </Text>
+      ))}
+    </section>
+  );
 }
 
 export function MergeDialog({ people, keptId, onClose }: Props): ReactElement {
   const t = useTexts(duplicateTexts);
   const words = useTexts(vocabulary);
-  const submit = useSubmitOrThrow();
+  const [act, language] = [useAct(), useLanguage()];
   const { labelOf, describe } = useParticulars();
   const others = people.filter(({ person }) => person.id !== keptId);
   // A family may share one phone, so in a larger group nobody is merged unless ticked.
   const [mergedIds, setMergedIds] = useState(others.length === 1 ? others.map(({ person }) => person.id) : []);
-  const { result, dropped } = useFromList(
-    useCallback(
-      (list: EventList) => {
-        const merged = previewMerge(list, keptId, mergedIds);
-        if (!merged) return { dropped: [] };
-        const involved = people.filter(({ person }) => person.id === keptId || mergedIds.includes(person.id));
-        const lost = new Set(stillListed(list, involved).flatMap((who) => detailsOf(who, list.setup, words)));
-        for (const detail of detailsOf(merged, list.setup, words)) lost.delete(detail);
-        return { result: merged, dropped: [...lost] };
-      },
-      [people, keptId, mergedIds, words],
-    ),
+  const outcome = useFromList(
+    useCallback((list: EventList) => mergeEffects(list, keptId, mergedIds, language), [keptId, mergedIds, language]),
   );
-  const after = result && describe(result);
+  const effects = 'code' in outcome ? undefined : outcome;
+  const after = effects && describe(effects.result);
   const name = after?.name ?? people.find(({ person }) => person.id === keptId)?.person.name;
 
   async function merge(): Promise<void> {
-    await submit(() => mergeIntents(keptId, mergedIds));
-    toast(t('merged', { name }));
+    // Closed first, or it would go on to try the merge on people who are one already.
+    onClose();
+    await act(mergeIntents(keptId, mergedIds), { done: t('merged', { name }) });
   }
 
   return (
     <Confirm
       title={t('mergeTitle', { name })}
       action={t('merge')}
-      disabled={mergedIds.length === 0}
+      disabled={mergedIds.length === 0 || !effects}
       onConfirm={merge}
       onClose={onClose}
     >
@@ -104,13 +87,12 @@ export function MergeDialog({ people, keptId, onClose }: Props): ReactElement {
           </dl>
         </section>
       )}
-      {dropped.length > 0 && (
-        <section aria-label={t('dropped')}>
-          <div className="caps">{t('dropped')}</div>
-          <Text size="sm">{dropped.join(' · ')}</Text>
-        </section>
+      <Lines title={t('gained')} lines={effects?.gained} />
+      <Lines title={t('dropped')} lines={effects?.dropped} />
+      {effects && mergedIds.length > 0 && (
+        <Text size="sm">{t('headCount', { before: effects.totalBefore, after: effects.result.total })}</Text>
       )}
-      <Text size="sm">{t('permanent')}</Text>
+      <Problem message={'code' in outcome ? refusalText(outcome, language) : undefined} />
     </Confirm>
   );
 }

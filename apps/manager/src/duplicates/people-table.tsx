@@ -17,7 +17,7 @@ export function PeopleTable({ people, onKeep }: Props): ReactElement {
   const words = useTexts(vocabulary);
   const { labelOf, describe } = useParticulars();
   return (
-    <Table.ScrollContainer minWidth={860} type="native">
+    <Table.ScrollContainer minWidth={1040} type="native">
       <Table layout="fixed" className={styles.people}>
         <Table.Thead>
           <Table.Tr>

@@ -102,7 +102,13 @@ export class Wording {
         return { headline: t(operation.kind === 'people.delete' ? 'did.delete' : 'did.restore', { who: touched }) };
       }
       case 'people.merge':
-        return { headline: t('did.merge', { who: this.name(operation.keptId) }) };
+        return { headline: this.merge(operation, replaced) };
+      case 'people.unmerge':
+        return {
+          headline: t('did.unmerge', { who: this.name(operation.keptId), merged: this.name(operation.mergedId) }),
+        };
+      case 'seat.unsettle':
+        return { headline: t('did.unsettle', { who }) };
       case 'people.substitute': {
         const holder = replaced.find(({ field }) => field === 'name')?.from;
         const { name } = operation;
@@ -158,6 +164,15 @@ export class Wording {
       case 'tables.edit':
         return { headline: t('did.editTables'), details: this.tables(operation) };
     }
+  }
+
+  private merge({ keptId, mergedId }: Of<'people.merge'>, replaced: ReplacedValue[]): string {
+    const { t } = this;
+    const who = this.name(keptId);
+    const gone = replaced.filter(({ field, to }) => field === 'name' && to === null);
+    const name = gone.find(({ personId }) => personId === mergedId || personId === keptId)?.from;
+    if (typeof name !== 'string') return t('did.merge', { who });
+    return t('did.mergeNamed', { who, merged: gone.length > 1 ? `${name} +${gone.length - 1}` : name });
   }
 
   private attendance(

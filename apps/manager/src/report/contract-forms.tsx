@@ -29,7 +29,7 @@ export function ContractEditor(): ReactElement {
     validate: schemaResolver(schema),
   });
   const save = form.onSubmit(async (values) => {
-    if (await submit(changedContractIntents(v.parse(schema, values), draft.changes), t('contract.saved')))
+    if (await submit(changedContractIntents(v.parse(schema, values), draft.changes, setup), t('contract.saved')))
       draft.discard();
   });
   const newCurrency = setup.billing?.contract && draft.changes.currency;

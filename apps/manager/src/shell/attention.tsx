@@ -46,6 +46,11 @@ function Decisions(): ReactElement {
       )}
       <Modal opened={isOpen} onClose={() => setOpen(false)} title={t('title')} size="lg">
         {result?.failed ? <Problem message={result.text} /> : <output>{result?.text}</output>}
+        {result?.undo && (
+          <Button size="compact-sm" variant="subtle" ml="xs" onClick={result.undo.run}>
+            {result.undo.label}
+          </Button>
+        )}
         {handInsUnknown && <Banner tone="caution">{t('handInsUnknown')}</Banner>}
         {items.map((item) => (
           <Decision key={item.key} item={item} busy={busy} />

@@ -38,6 +38,7 @@ function Decisions(): ReactElement {
               {result.text}
             </Text>
           ) : null}
+          {result?.undo && <Button kind="plain" label={result.undo.label} onPress={result.undo.run} />}
           {handInsUnknown && <Banner text={t('handInsUnknown')} />}
           {items.map((item) => (
             <Decision key={item.key} item={item} busy={busy} />

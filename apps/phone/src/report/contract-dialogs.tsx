@@ -28,7 +28,7 @@ export function ContractDialog({ onClose }: { onClose: () => void }): ReactEleme
   const { control, handleSubmit, setValue, formState } = form;
   const [currency, chargeRule] = useWatch({ control, name: ['currency', 'chargeRule'] });
   const save = handleSubmit(async (intents) => {
-    const changed = changedContractIntents(intents, draft.changes);
+    const changed = changedContractIntents(intents, draft.changes, setup);
     if (!(await act(changed, { done: t('contract.saved'), onProblem: setProblem }))) return;
     draft.discard();
     onClose();

@@ -1,6 +1,7 @@
 import {
   everyoneIn,
   findOccasion,
+  isUndone,
   peopleNamedBy,
   withEachLog,
   type EventList,
@@ -28,7 +29,12 @@ export function doorTimeIn(list: EventList, operation: Operation): number | unde
 /** False for an edit too, since a later one may have replaced it. */
 export function isMissingFrom(list: EventList, operation: Operation): boolean {
   if (operation.kind === 'attendance') return doorTimeIn(list, operation) === undefined;
-  if (operation.kind === 'people.merge') return list.person(operation.keptId) !== list.person(operation.mergedId);
+  if (operation.kind === 'people.merge') {
+    const kept = list.person(operation.keptId);
+    return kept !== list.person(operation.mergedId) && !isUndone(kept, operation.deviceOpId);
+  }
+  if (operation.kind === 'people.unmerge') return !isUndone(list.person(operation.keptId), operation.mergeId);
+  if (operation.kind === 'seat.unsettle') return !isUndone(list.person(operation.personId), operation.settlementId);
   if (operation.kind === 'occasion.add') return !findOccasion(list.setup, operation.occasion.id);
   return peopleAddedBy(operation).some((id) => !list.partyOf(id));
 }

@@ -19,10 +19,10 @@ import {
 } from '@guestlist/domain';
 import { attentionTexts } from '@guestlist/messages/attention';
 import { useState } from 'react';
-import { submissionProblem } from '../replica/submission-text';
+import { useAct } from './acting/use-act';
 import { useClient } from './client-context';
 import { useEvent, useEventState, useFromList } from './event-context';
-import { useLanguage, useTexts } from './language';
+import { useTexts } from './language';
 import { useEndpoint, useEndpointAction } from './use-endpoint';
 
 const CHECK_HAND_INS_EVERY_MS = 15_000;
@@ -48,7 +48,7 @@ export interface AttentionItem {
 export interface Attention {
   items: AttentionItem[];
   /** What came of the last choice, when the item going away does not say it all. */
-  result?: { text: string; failed: boolean };
+  result?: { text: string; failed: boolean; undo?: { label: string; run: () => void } };
   handInsUnknown: boolean;
   busy: boolean;
 }
@@ -65,20 +65,25 @@ function questionsOn(list: EventList): { list: EventList; seats: Map<Party, Seat
 
 /** All that awaits the producer's decision, worded and ready to act on. Empty for any other role. */
 export function useAttention(): Attention {
-  const [t, language, event, { platform }] = [useTexts(attentionTexts), useLanguage(), useEvent(), useClient()];
+  const [t, event, { platform }] = [useTexts(attentionTexts), useEvent(), useClient()];
   const params = { eventId: event.eventId };
   const enabled = useEventState((state) => state.role === 'producer');
   const { list, seats, revived } = useFromList(questionsOn);
   const held = useEndpoint(listHandIns, { params }, { enabled, refetchInterval: CHECK_HAND_INS_EVERY_MS });
   const deciding = useEndpointAction(decideHandIn);
   const [result, setResult] = useState<Attention['result']>();
+  // The questions are in a dialog, which would cover a toast.
+  const act = useAct({
+    done: (text, undo) => setResult({ text, failed: false, undo }),
+    failed: (text) => setResult({ text, failed: true }),
+  });
   const [doubtedKey, setDoubtedKey] = useState<string>();
   const [singlyAsked, setSinglyAsked] = useState<string[]>([]);
   const time = (at: number): string => clockTime(at, list.setup.timeZone);
 
-  async function submit(intents: Intent[]): Promise<void> {
-    const text = submissionProblem(await event.submit(intents), language);
-    setResult(text === undefined ? undefined : { text, failed: true });
+  async function submit(intents: Intent[], done: string | null = null): Promise<void> {
+    setResult(undefined);
+    await act(intents, { done });
   }
 
   function revivedItem({ key, party, person }: DoorQuestion): AttentionItem {
@@ -93,9 +98,13 @@ export function useAttention(): Attention {
 
   function seatChoices(asked: SeatQuestion[]): AttentionChoice[] {
     const count = asked.length;
+    const choice = (answer: string, intents: () => Intent[]): AttentionChoice => ({
+      label: answer,
+      choose: () => void submit(intents(), t('seat.answered', { guest: asked[0]?.party.name, answer })),
+    });
     return [
-      { label: t('seat.same', { count }), choose: () => void submit(onePersonIntents(asked)) },
-      { label: t('seat.more', { count }), choose: () => void submit(twoPeopleIntents(asked, () => platform.newId())) },
+      choice(t('seat.same', { count }), () => onePersonIntents(asked)),
+      choice(t('seat.more', { count }), () => twoPeopleIntents(asked, () => platform.newId())),
     ];
   }
 

@@ -11,6 +11,9 @@ export interface Presence {
   repeated: readonly Entry[];
 }
 
+/** How long a door that is offline is taken to go on seeing a seat as unnamed, after an edit has named it. */
+const UNHEARD_FOR_MS = 48 * 60 * 60 * 1000;
+
 const NOT_ARRIVED: Presence = { status: 'not_arrived', standing: [], repeated: [] };
 
 export function compareEntries(a: Entry, b: Entry): number {
@@ -67,7 +70,9 @@ export function followsOn(entry: Entry, earlier: Entry): boolean {
 
 /** Repeated check-ins of an unnamed seat, about each of which the producer is asked "same person or two?". */
 export function disputedEntries(person: Person): Entry[] {
-  if (person.name !== undefined && !person.doorNames) return [];
+  const { name, doorNames, namedAt, entries } = person;
+  const mayHaveSeemedUnnamed = namedAt !== undefined && entries.some(({ at }) => at < namedAt + UNHEARD_FOR_MS);
+  if (name !== undefined && !doorNames && !mayHaveSeemedUnnamed) return [];
   const { standing, repeated } = presenceOf(person);
   // What stands as a return may be a newcomer, if its door took the seat for unused.
   const unaware = standing.slice(1).filter(({ action, seen }) => action === 'in' && seen === undefined);

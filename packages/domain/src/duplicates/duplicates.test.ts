@@ -71,3 +71,12 @@ test('walk-ins are matched with invited people and with earlier walk-ins, once',
     ['Bento da Luz', 'Bento Luz'],
   ]);
 });
+
+test('rows that are the same in every cell are listed, however common the name', () => {
+  const bench = new ListBench();
+  bench.addAll(generateGuests(2000, 5));
+  for (let count = 0; count < 40; count++) bench.add(`Ana ${count} Silva`);
+  const copies = [{}, {}, { notes: 'Tia do noivo' }].map((details) => bench.add('Ana Silva', details).id);
+  const groups = likelyDuplicates(bench.list).map(({ people }) => people.map(({ person }) => person.id));
+  expect(groups).toContainEqual(copies.slice(0, 2));
+});

@@ -1,8 +1,9 @@
 import type { EventList } from '../list/event-list';
-import { isListed } from '../model/party';
+import { isListed, listedIn, type Party } from '../model/party';
+import { propertyNames } from '../model/properties';
 import type { NamedPerson } from '../search/found-guests';
 import { compareText } from '../text/fold';
-import { Census, file } from './census';
+import { Census, file, type Name } from './census';
 
 const REASONS = ['same_phone', 'same_name', 'similar_name'] as const;
 export type DuplicateReason = (typeof REASONS)[number];
@@ -41,6 +42,23 @@ function haveOwnPhones(people: readonly NamedPerson[]): boolean {
   return !phones.has(undefined) && phones.size === people.length;
 }
 
+/** All that a party's row says. Its answers are left out, since only one of two copies may have been asked. */
+function cellsOf(party: Party): string {
+  const cells = propertyNames.filter((name) => name !== 'rsvp');
+  const rows = listedIn(party).map((person) => [
+    cells.map((name): unknown => Reflect.get(person, name)),
+    Object.entries(person.values).sort(([a], [b]) => compareText(a, b)),
+  ]);
+  return JSON.stringify(rows);
+}
+
+/** Rows that are the same in every cell, however common the name. A first name with nothing beside it says too little. */
+function identicalRows({ words, bearers }: Name): NamedPerson[][] {
+  const saysEnough = ({ table, notes, label, companions }: Party): boolean =>
+    words.length > 1 || (table ?? notes ?? label ?? companions[0]?.name) !== undefined;
+  return sharing(bearers, ({ party, person }) => (person === party && saysEnough(party) ? cellsOf(party) : undefined));
+}
+
 /** People who may be listed twice, likeliest first. It reads the whole list, so call it on demand. */
 export function likelyDuplicates(list: EventList): LikelyDuplicate[] {
   const census = new Census(list);
@@ -74,7 +92,10 @@ export function likelyDuplicates(list: EventList): LikelyDuplicate[] {
       words.length > 1
         ? unlikelyGroups(bearers, chance, MOST_BY_CHANCE.same_name)
         : sharing(bearers, ({ party }) => party.id);
-    for (const group of groups) report('same_name', group, chance);
+    const isAmongGroups = (rows: NamedPerson[]): boolean =>
+      groups.some((group) => rows.every((row) => group.includes(row)));
+    const copies = identicalRows({ words, bearers }).filter((rows) => !isAmongGroups(rows));
+    for (const group of [...groups, ...copies]) report('same_name', group, chance);
   }
 
   for (const [shorter, longer] of census.similarPairs()) {

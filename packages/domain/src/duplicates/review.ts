@@ -4,6 +4,7 @@ import { findPerson, isListed } from '../model/party';
 import { applyOperation } from '../operations/apply-operation';
 import { MOST_LOOK_ALIKES } from '../operations/edit-billing';
 import type { Intent } from '../operations/operation';
+import type { Refusal } from '../operations/outcome';
 import type { NamedPerson } from '../search/found-guests';
 
 /** These people as `list` has them now: the merged appear once, and the deleted not at all. */
@@ -39,17 +40,20 @@ export function mergeIntents(keptId: string, mergedIds: readonly string[]): Inte
   return mergedIds.map((mergedId) => ({ kind: 'people.merge', keptId, mergedId }));
 }
 
-/** The person that a merge would leave, worked out by the merge itself. Undefined if it would be refused. */
-export function previewMerge(list: EventList, keptId: string, mergedIds: readonly string[]): NamedPerson | undefined {
+export interface MergePreview extends NamedPerson {
+  /** How many people the list would count. */
+  total: number;
+}
+
+/** What a merge would leave, or why it would be refused, worked out by the merge itself. */
+export function previewMerge(list: EventList, keptId: string, mergedIds: readonly string[]): MergePreview | Refusal {
   const draft = draftOver(list);
   const circumstances = { author: { id: '', displayName: '', role: 'producer' as const }, now: 0, version: 0 };
   for (const intent of mergeIntents(keptId, mergedIds)) {
     const { outcome } = applyOperation(draft, { ...intent, deviceOpId: keptId, at: 0 }, circumstances);
-    if (outcome.status === 'refused') return undefined;
+    if (outcome.status === 'refused') return outcome.refusal;
   }
-  for (const party of draft.changed.values()) {
-    const person = party && findPerson(party, keptId);
-    if (person) return { party, person };
-  }
-  return undefined;
+  const party = draft.partyOf(keptId);
+  const person = party && findPerson(party, keptId);
+  return person ? { party, person, total: draft.counts.total } : { code: 'unknown_person' };
 }

@@ -52,8 +52,12 @@ function withoutShared(setAside: NonNullable<Person['setAside']>): Person['setAs
 
 /** The party without the personal data of those chosen. */
 export function erasedParty(party: Party, isChosen: (person: Person) => boolean, now: number): Party {
-  const companions = party.companions.map((each) => (isChosen(each) ? erasedPerson(each) : each));
-  const left = { ...(isChosen(party) ? erasedPerson(party) : party), companions, lastErasureAt: now };
+  function leftOf<P extends Person>(person: P): P {
+    if (isChosen(person)) return erasedPerson(person);
+    // The record of anyone's merge holds the party's earlier notes and label, which may name those chosen.
+    return person.merges ? { ...person, merges: undefined } : person;
+  }
+  const left = { ...leftOf(party), companions: party.companions.map(leftOf), lastErasureAt: now };
   for (const name of partyProperties) if (isLostByParty(name, left.erased === true)) Reflect.deleteProperty(left, name);
   return left.setAside ? { ...left, setAside: withoutShared(left.setAside) } : left;
 }

@@ -28,8 +28,33 @@ function replacedIn(before: Person & Partial<Party>, after: Person & Partial<Par
     .map((change) => ({ personId: after.id, ...change }));
 }
 
+function peopleOn(parties: Effect['parties'], side: 'before' | 'after'): Person[] {
+  return parties.flatMap(({ [side]: party }) => (party ? everyoneIn(party) : []));
+}
+
+/** By each alias, the id that it stands for. */
+function aliasesOf(people: Person[]): Map<string, string> {
+  return new Map(people.flatMap(({ id, aliases = [] }) => aliases.map((alias) => [alias, id])));
+}
+
+/**
+ * For a merge or its undo, who went into whom, by name, and no more. Their other values would be logged under the
+ * kept person's id, where erasing them after an undo would not reach.
+ */
+function replacedByMerge(parties: Effect['parties']): ReplacedValue[] | undefined {
+  const aliases = aliasesOf(peopleOn(parties, 'after'));
+  if (aliases.size === aliasesOf(peopleOn(parties, 'before')).size) return undefined;
+  const gone = peopleOn(parties, 'before').filter(({ id }) => aliases.has(id));
+  return gone.flatMap(({ id, name = null }) => [
+    { personId: id, field: 'name', from: name, to: null },
+    { personId: id, field: 'id', from: id, to: aliases.get(id) ?? null },
+  ]);
+}
+
 /** What an operation replaced in people who existed before it: the history, and the way to undo. */
 export function replacedValues({ parties }: Effect): ReplacedValue[] {
+  const merged = replacedByMerge(parties);
+  if (merged) return merged;
   return parties.flatMap(({ before, after }) => {
     if (!before || !after) return [];
     const earlier = new Map(everyoneIn(before).map((person) => [person.id, person]));

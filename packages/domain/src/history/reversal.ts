@@ -7,6 +7,7 @@ import type { Intent, Operation } from '../operations/operation';
 import type { PersonChanges } from '../operations/person-input';
 import type { OperationEntry } from './history-entry';
 import type { ReplacedValue } from './replaced-values';
+import { mergeReversal, settlementReversal } from './ruling-reversal';
 import { setupReversal } from './setup-values';
 
 export interface Reversal {
@@ -64,6 +65,8 @@ export function reversalOf(
   seenVersion: number,
 ): Reversal {
   if (operation.kind === 'people.substitute') return { intents: substitutionReversal(list, operation), kept: 0 };
+  if (operation.kind === 'people.merge') return { intents: mergeReversal(list, operation), kept: 0 };
+  if (operation.kind === 'seat.settle') return { intents: settlementReversal(list, operation), kept: 0 };
   if (!REVERSIBLE.has(operation.kind)) return setupReversal(list.setup, replaced);
   const occasionId = occasionIdOf(operation);
   const isKnown = occasionId === undefined || findOccasion(list.setup, occasionId) !== undefined;

@@ -21,7 +21,7 @@ function partsOf(setup: Setup): Map<string, string> {
     ...DETAILS.map((name) => [`detail/${name}`, Reflect.get(setup, name)] as const),
     ...setup.tables.map((table) => [`table/${tableKey(table.label)}`, table] as const),
     ...adjustments.map((adjustment) => [`adjustment/${adjustment.id}`, adjustment] as const),
-    ['contract/', contract],
+    ...Object.entries(contract ?? {}).map(([term, value]) => [`contract/${term}`, value] as const),
     ...(setup.occasions ?? []).map(
       (each) => [`occasion/${each.id}`, each.deleted ? undefined : detailsOf(each)] as const,
     ),
@@ -58,6 +58,7 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
   const returning = own.filter(({ field, to }) => (parts.get(field) ?? null) === to);
   const intents: Intent[] = [];
   const changes: Extract<Intent, { kind: 'event.edit' }>['changes'] = {};
+  const contract: Extract<Intent, { kind: 'contract.edit' }>['contract'] = {};
   const tables = { set: [] as Setup['tables'], remove: [] as string[] };
   for (const { field, ...texts } of returning) {
     const [kind, which = ''] = field.split('/');
@@ -71,8 +72,9 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
       intents.push({ kind: 'occasion.edit', occasionId: which, changes: from });
     else if (kind === 'occasion')
       intents.push({ kind: from ? 'occasion.restore' : 'occasion.delete', occasionId: which });
-    else if (from) intents.push({ kind: 'contract.edit', contract: from });
+    else if (from !== null) Reflect.set(contract, which, from);
   }
+  if (Object.keys(contract).length > 0) intents.push({ kind: 'contract.edit', contract });
   // A new start alone would carry the end and the deadlines along with it.
   const { endsAt, rsvpClosesAt, clientClosesAt } = setup;
   const pinned = changes.startsAt !== undefined && { endsAt, rsvpClosesAt, clientClosesAt };

@@ -27,6 +27,8 @@ export const entrySchema = v.object({
   /** The last entry that the device had seen for this person. */
   seen: text,
   undoes: text,
+  /** The id that it was addressed to, if that is a merged person's. It goes with them should the merge be undone. */
+  alias: text,
   /** Copied from a paper list, so `at` is not a door time. */
   paper: flag,
   /** On a check-in: the list version that wrote it, which tells whether a closed statement counted it. */
@@ -52,8 +54,7 @@ const placeEntries = {
 export const placeSchema = v.partial(v.object(placeEntries));
 export type Place = v.InferOutput<typeof placeSchema>;
 
-/** Each key of a person or a party has its row in `properties.ts`. */
-export const personSchema = v.object({
+const personEntries = {
   id: v.string(),
   /** Missing on an unnamed seat. */
   name: text,
@@ -76,8 +77,12 @@ export const personSchema = v.object({
   erased: flag,
   /** Ids of people merged into this one. */
   aliases: v.optional(v.array(v.string())),
-  /** The names that doors gave this seat, unnamed or given up, first one first. Empty if an edit named it once used. */
+  /** The names that doors gave this seat, unnamed or given up, first one first. */
   doorNames: v.optional(v.array(v.object({ name: v.string(), by: v.string() }))),
+  /** When an edit gave a name to this seat, which had none. */
+  namedAt: v.optional(v.number()),
+  /** Ids of merges, and of answers about this seat, that were undone. Read them through `isUndone`. */
+  undoneRulings: v.optional(v.array(v.string())),
   /** Those who held this seat before, first one first. `id` is that of the substitution that replaced them. */
   inPlaceOf: v.optional(v.array(v.object({ id: v.string(), name: v.string() }))),
   /** Their own details, by that id, kept for an undo. `declined` is the occasion that they had declined, or "main". */
@@ -91,13 +96,9 @@ export const personSchema = v.object({
       }),
     ),
   ),
-});
-export type Person = v.InferOutput<typeof personSchema>;
+};
 
-/** A guest with their companions: the unit that is stored, locked and synced. Its id is the guest's. */
-export const partySchema = v.object({
-  ...personSchema.entries,
-  name: v.string(),
+const partyEntries = {
   phone: text,
   notes: text,
   /** As on the invitation: "Família Prado". */
@@ -106,9 +107,39 @@ export const partySchema = v.object({
   vip: flag,
   /** On the waiting list: invited to nothing yet. Read it through `isInvited`. */
   waiting: v.optional(v.boolean()),
-  companions: v.array(personSchema),
   /** When one of its people was last erased. */
   lastErasureAt: v.optional(v.number()),
+};
+
+const mergeChanges = v.array(
+  v.object({ path: v.array(v.string()), from: v.optional(v.unknown()), to: v.optional(v.unknown()) }),
+);
+
+/** What it takes to undo one person's merge into another. */
+const mergeSchema = v.object({
+  /** The `deviceOpId` of the merge. */
+  id: v.string(),
+  /** The merged person as they were. */
+  was: v.object({ ...personEntries, ...partyEntries }),
+  /** What it changed in the kept person. */
+  changes: mergeChanges,
+  /** If they were a companion: their guest's id. */
+  companionOf: text,
+  /** If they were a guest: their companions, and the party that they joined, with what changed in it. */
+  asGuest: v.optional(v.object({ companionIds: v.array(v.string()), partyId: v.string(), changes: mergeChanges })),
+});
+export type Merge = v.InferOutput<typeof mergeSchema>;
+
+/** Each key of a person or a party has its row in `properties.ts`. */
+export const personSchema = v.object({ ...personEntries, merges: v.optional(v.array(mergeSchema)) });
+export type Person = v.InferOutput<typeof personSchema>;
+
+/** A guest with their companions: the unit that is stored, locked and synced. Its id is the guest's. */
+export const partySchema = v.object({
+  ...personSchema.entries,
+  name: v.string(),
+  ...partyEntries,
+  companions: v.array(personSchema),
   /** The list version that last changed it. */
   version: v.number(),
   /** The last version at which the client could see it change, where that is not `version`. */

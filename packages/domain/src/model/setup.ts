@@ -129,7 +129,7 @@ export function fixedChargeOf(person: Person, guest: Person): Charge | undefined
   return person.charge ?? (guest.charge === 'staff' && person.band !== 'infant' ? 'staff' : undefined);
 }
 
-export function chargeOf(person: Person, setup: Setup, guest = person): Charge {
+export function chargeOf(person: Person, setup: Setup, guest: Person): Charge {
   return fixedChargeOf(person, guest) ?? setup.chargeRule[person.band];
 }
 

@@ -43,7 +43,7 @@ const step = fc.oneof(
 function shapeOf(list) {
   const people = [...list.parties()]
     .flatMap(everyoneIn)
-    .map((each) => ({ ...each, occasions: 0, companions: 0, version: 0, clientVersion: 0 }));
+    .map((each) => ({ ...each, occasions: 0, merges: 0, companions: 0, version: 0, clientVersion: 0 }));
   return { people, counts: countsOf(list), tables: tablesOf(list) };
 }
 

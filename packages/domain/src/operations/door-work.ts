@@ -7,6 +7,9 @@ const DOOR_KINDS = new Set<Operation['kind']>([
   'attendance',
   'seat.name',
   'seat.settle',
+  'seat.unsettle',
+  // Whenever it was made, since some device may send its merge again.
+  'people.unmerge',
   'people.substitute',
   'people.reinstate',
 ]);

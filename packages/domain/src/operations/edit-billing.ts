@@ -9,6 +9,7 @@ import {
 } from '../model/billing';
 import { producers } from '../model/roles';
 import { countSchema, idSchema } from '../model/values';
+import { assignChanges } from './assign-changes';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
@@ -22,10 +23,16 @@ function openBilling(work: Workspace): Billing {
 
 export const editContract = defineRule(
   'contract.edit',
-  { contract: contractSchema },
+  {
+    /** Only the terms that changed. The first edit must give them all. */
+    contract: v.partial(contractSchema),
+  },
   {
     roles: producers,
-    apply(work, { contract }) {
+    apply(work, { contract: changes }) {
+      const contract = { ...work.list.setup.billing?.contract };
+      assignChanges(contract, changes);
+      if (!v.is(contractSchema, contract)) return { code: 'invalid', field: 'contract' };
       openBilling(work).contract = contract;
       work.openSetup().headsContracted = contract.heads;
       return undefined;

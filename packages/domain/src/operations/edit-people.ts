@@ -6,7 +6,6 @@ import { roles } from '../model/roles';
 import { tableLabel } from '../model/tables';
 import { countSchema, idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
-import { withEachLog } from '../occasions/places';
 import { forgetOldPhone } from '../rsvp/phone-change';
 import { checkPersonInput, checkRoomFor, personChangesSchema, type PersonChanges } from './person-input';
 import { defineRule } from './rule';
@@ -55,8 +54,7 @@ function applyChanges(edit: Edit, party: Party, person: Person, changes: PersonC
     waiting: changes.waiting === false && party.waiting === undefined ? null : changes.waiting,
   };
   // A name does not tell whether two doors used the seat.
-  if (changes.name && person.name === undefined && withEachLog(person).some(({ entries }) => entries.length > 0))
-    person.doorNames ??= [];
+  if (changes.name && person.name === undefined) person.namedAt = edit.work.now;
   const oldPhone = party.phone;
   for (const field of partyProperties) write(edit, party, party, field, tidy[field]);
   if (party.phone !== oldPhone) forgetOldPhone(party, oldPhone);

@@ -43,6 +43,17 @@ export function mergePersonProperties(kept: Person, merged: Person): void {
   for (const name of personProperties) WAYS[properties[name].merge](kept, merged, name);
 }
 
+/** A guest who proves to be someone's companion. That party stays its guest's, so what was said of them is noted by name. */
+export function mergeIntoOthersParty(kept: Party, merged: Party): void {
+  const said = partyProperties.flatMap((name) => {
+    const { merge } = properties[name];
+    if (merge === 'both') WAYS.both(kept, merged, name);
+    const isNoted = (merge === 'join' || merge === 'fill-or-note') && merged[name] !== kept[name];
+    return isNoted ? (merged[name] ?? []) : [];
+  });
+  if (said.length > 0) addLine(kept, 'notes', `${merged.name}: ${said.join(', ')}`);
+}
+
 export function mergePartyProperties(kept: Party, merged: Party): void {
   // The notes come first, since others add lines to them.
   for (const name of new Set(['notes', ...partyProperties] as const)) WAYS[properties[name].merge](kept, merged, name);

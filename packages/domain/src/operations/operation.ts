@@ -16,7 +16,9 @@ import { mergePeople } from './merge-people';
 import { recordAttendance } from './record-attendance';
 import { atAnyOccasion, type Behaviour } from './rule';
 import { reinstate, substitute } from './substitutes';
+import { unmergePeople } from './unmerge-people';
 import { nameSeat, settleSeat } from './unnamed-seats';
+import { unsettleSeat } from './unsettle-seat';
 
 export const rules = [
   atAnyOccasion(recordAttendance),
@@ -27,10 +29,12 @@ export const rules = [
   deletePeople,
   restorePeople,
   mergePeople,
+  unmergePeople,
   atAnyOccasion(substitute),
   atAnyOccasion(reinstate),
   nameSeat,
   atAnyOccasion(settleSeat),
+  atAnyOccasion(unsettleSeat),
   editEvent,
   addField,
   editField,

@@ -52,7 +52,7 @@ export const recordAttendance = defineRule(
       const version = action === 'in' ? work.version : undefined;
       const given: Entry = { id, action, at: work.at, by: work.author.id, entrance, paper, seen, undoes, version };
       const person = holderAfterSeatSplit(party, given) ?? named;
-      const entry = placedIn(person, given);
+      const entry = placedIn(person, named.id === personId ? given : { ...given, alias: personId });
       if (action === 'undo' && entry.undoes === undefined) return { code: 'nothing_to_undo' };
 
       const opened = work.open(person.id);

@@ -8,6 +8,7 @@ import { idSchema, nameSchema } from '../model/values';
 import { fold } from '../text/fold';
 import { createPerson } from './person-input';
 import { defineRule } from './rule';
+import { isUndone } from './undone-rulings';
 
 /** The first name given to a seat stays. Another door's name is kept beside it, for the producer to settle. */
 export const nameSeat = defineRule(
@@ -51,10 +52,15 @@ export const settleSeat = defineRule(
   {
     roles: producers,
     people: ({ personId, secondPersonId }) => (secondPersonId ? [personId, secondPersonId] : [personId]),
-    apply(work, { personId, entryId, secondPersonId }) {
+    apply(work, { deviceOpId, personId, entryId, secondPersonId }) {
       const found = work.open(personId);
       if (!found) return { code: 'unknown_person' };
       const { party, person } = found;
+      if (isUndone(person, deviceOpId)) {
+        // What doors recorded of the second person meanwhile must still find the seat.
+        if (secondPersonId && !work.list.partyOf(secondPersonId)) (person.aliases ??= []).push(secondPersonId);
+        return undefined;
+      }
       const seat = current(person);
       // It need not be in dispute yet: after a restore, the other door's check-in may come back later.
       const isDisputed = ({ id, action }: Entry): boolean => id === entryId && action === 'in';

@@ -68,7 +68,16 @@ export function contractFormOf({ billing, chargeRule, country }: Setup, language
   };
 }
 
-/** Of what the contract's form makes, only what its user changed: the terms, the rule by age band, or both. */
-export function changedContractIntents(intents: Intent[], { chargeRule, ...terms }: Partial<ContractForm>): Intent[] {
-  return intents.filter(({ kind }) => (kind === 'event.edit' ? chargeRule : Object.keys(terms).length > 0));
+/** Of what the contract's form makes, only what its user changed. A first contract is sent whole. */
+export function changedContractIntents(
+  intents: Intent[],
+  changes: Partial<ContractForm>,
+  { billing }: Setup,
+): Intent[] {
+  return intents.flatMap((intent): Intent[] => {
+    if (intent.kind !== 'contract.edit') return changes.chargeRule ? [intent] : [];
+    if (!billing?.contract) return [intent];
+    const terms = Object.entries(intent.contract).filter(([term]) => term.replace('Cents', '') in changes);
+    return terms.length > 0 ? [{ ...intent, contract: Object.fromEntries(terms) }] : [];
+  });
 }

@@ -20,6 +20,7 @@ export const attentionTexts = defineTexts(
       more_one: 'Two people',
       more_other: '{{count, number}} more people',
       singly: 'One by one',
+      answered: "{{guest}}'s party: {{answer}}",
     },
     revived: {
       title: '{{name}} is back on the list',
@@ -69,6 +70,7 @@ export const attentionTexts = defineTexts(
       more_one: 'Duas pessoas',
       more_other: 'Mais {{count, number}} pessoas',
       singly: 'Uma por uma',
+      answered: 'Convite de {{guest}}: {{answer}}',
     },
     revived: {
       title: '{{name}} voltou para a lista',

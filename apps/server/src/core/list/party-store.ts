@@ -33,7 +33,7 @@ export function storingParties(
   const parties = [...changed].map(([id, doc]) => ({ id, doc }));
   const moved = parties.flatMap(({ id: partyId, doc }) =>
     (doc ? personIdsIn(doc) : [])
-      .filter((id) => id !== partyId && partyIdBefore(id) !== partyId)
+      .filter((id) => (partyIdBefore(id) ?? id) !== partyId)
       .map((id) => ({ id, party_id: partyId })),
   );
   return sql`

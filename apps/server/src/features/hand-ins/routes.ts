@@ -22,7 +22,12 @@ import { receiptStatuses } from './receipt-statuses';
 
 const CHECKS_PER_MINUTE = 600;
 const HAND_IN_FOR_MS = 30 * 24 * 60 * 60 * 1000;
-const PRODUCERS_DOOR_WORK = new Set<Operation['kind']>(['seat.settle', 'people.merge']);
+const PRODUCERS_DOOR_WORK = new Set<Operation['kind']>([
+  'seat.settle',
+  'seat.unsettle',
+  'people.merge',
+  'people.unmerge',
+]);
 
 export function handInRoutes(router: Router, { db, tokens, writer, devices, now }: Services): void {
   /** Counted from the author's removal, or else from the event's end. */

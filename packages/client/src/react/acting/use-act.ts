@@ -63,9 +63,10 @@ async function takeBack(
 }
 
 /** The way for a screen to change the list: it says whom it changed and offers Undo, or says why it could not. */
-export function useAct(): Act {
+export function useAct(inPlaceOfToasts?: Feedback): Act {
   const event = useEvent();
-  const feedback = useFeedback();
+  const toasts = useFeedback();
+  const feedback = inPlaceOfToasts ?? toasts;
   return useCallback(
     async (intents, { done, onProblem = feedback.failed } = {}) => {
       const { submission, step } = await undoStackOf(event).submit(intents);
