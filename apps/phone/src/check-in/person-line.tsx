@@ -1,5 +1,5 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { earlierHolders, presenceOf, rsvpOf, type Person } from '@guestlist/domain';
+import { earlierHolders, presenceOf, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -27,7 +27,6 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
   const { text, tone } = wordPersonStatus(person, setup, useLanguage());
   const { status } = presenceOf(person);
   const tags = [
-    status === 'not_arrived' && rsvpOf(person, false) === 'confirmed' && words('rsvp.confirmed'),
     person.band !== 'adult' && words(`band.${person.band}`),
     person.charge === 'staff' && words('charge.staff'),
     person.origin === 'walk_in' && words('origin.walk_in'),

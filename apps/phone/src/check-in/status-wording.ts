@@ -2,6 +2,7 @@ import {
   clockTime,
   hasDeclined,
   presenceOf,
+  rsvpOf,
   staffName,
   type Entry,
   type Language,
@@ -55,7 +56,9 @@ export function wordPersonStatus(person: Person, setup: Setup, language: Languag
   const t = translator(phoneDoor, language);
   const { tone, text } = wordStatus([person], setup.timeZone, language);
   const last = lastEntryOf(person);
-  if (!last) return { tone, text: hasDeclined(person) ? t('hadDeclined') : text };
+  if (!last && hasDeclined(person)) return { tone, text: t('hadDeclined') };
+  const confirmed = translator(vocabulary, language)('rsvp.confirmed');
+  if (!last) return { tone, text: rsvpOf(person) === 'confirmed' ? `${text} · ${confirmed}` : text };
   const name = staffName(setup, last.by);
   return { tone, text: name ? `${text} ${t(last.paper ? 'onPaperBy' : 'by', { name })}` : text };
 }

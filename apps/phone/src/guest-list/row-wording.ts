@@ -29,6 +29,8 @@ export interface RowWording {
   name: TextPart[];
   companions: number;
   isVip: boolean;
+  /** The name of a companion who was sought by it. The status and the table are then theirs alone. */
+  companion: TextPart[] | undefined;
   status: StatusWording;
   /** Set while a change to the party has yet to reach the server. */
   pending: string | undefined;
@@ -44,10 +46,10 @@ export function targetOf({ party, sought }: GuestRow): RowTarget {
   return { partyId: party.id, soughtId: sought?.id, personId: (sought ?? party).id };
 }
 
-/** The answers of those yet to arrive. Where all declined, the status has said so. */
+/** Once some have come, only who declined still matters. Where all declined, the status has said so. */
 function wordAnswers(people: readonly Person[], language: Language): string {
-  const said = answers.flatMap((answer) => {
-    const count = people.filter((person) => rsvpOf(person, false) === answer && !hasAttended(person)).length;
+  const said = (people.some(hasAttended) ? (['declined'] as const) : answers).flatMap((answer) => {
+    const count = people.filter((person) => rsvpOf(person) === answer && !hasAttended(person)).length;
     if (count === people.length)
       return answer === 'confirmed' ? translator(vocabulary, language)('rsvp.confirmed') : [];
     return count > 0 ? translator(phoneDoor, language)(answer, { count }) : [];
@@ -63,15 +65,17 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
   const companions = people.filter(({ id }) => id !== party.id);
   const isPartOfParty = people.length < listedIn(party).length;
   const isNamesake = hasNamesake(list, party);
+  const isCompanionSought = sought !== party && elsewhere?.field === 'name' && elsewhere.personId === sought.id;
+  const spokenOf = isCompanionSought ? [sought] : people;
   const details: TextPart[] = [];
-  if (elsewhere) {
+  if (elsewhere && !isCompanionSought) {
     const label = elsewhere.field !== 'name' && fieldLabel(elsewhere.fieldId ?? elsewhere.field, list.setup, language);
     details.push(plain(label ? ` · ${label}: ` : ' · '), ...marked(elsewhere));
   }
   const others = [
     isNamesake && party.phone && `…${party.phone.slice(-4)}`,
     isNamesake && (party.label ?? party.group),
-    wordAnswers(people, language),
+    wordAnswers(spokenOf, language),
     !elsewhere && (isPartOfParty ? people : companions).flatMap(({ name }) => name ?? []).join(', '),
   ].filter(Boolean);
   if (others.length > 0) details.push(plain(` · ${others.join(' · ')}`));
@@ -81,9 +85,10 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
     name: inName ? marked(inName) : [plain(party.name)],
     companions: companions.length,
     isVip: Boolean(party.vip),
-    status: wordStatus(people, list.setup.timeZone, language),
+    companion: isCompanionSought ? [...marked(elsewhere), plain(' · ')] : undefined,
+    status: wordStatus(spokenOf, list.setup.timeZone, language),
     pending: isPending ? t('pendingSync') : undefined,
     details,
-    table: (people.find(({ id }) => id === matches[0]?.personId) ?? people[0])?.table,
+    table: sought.table,
   };
 }
