@@ -2,6 +2,7 @@ import { useTexts } from '@guestlist/client/react';
 import type { TextPart } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { TableNumeral } from '../check-in/table-numeral';
 import { TickBox } from '../check-in/tick-box';
 import { PlainText, space, Text, themedStyles, Touchable, View } from '../kit';
@@ -11,14 +12,15 @@ import type { RowWording } from './row-wording';
 
 interface Props {
   row: RowWording;
-  height: number;
+  /** Its height, from a style sheet: a browser works an inline style out again at every keystroke. */
+  size: ViewStyle;
   /** The arrow keys are on it. */
   isMarked: boolean;
   onOpen: (target: RowTarget) => void;
   onCheckIn: (target: RowTarget) => unknown;
 }
 
-function Line({ row, height, isMarked, onOpen, onCheckIn }: Props): ReactElement {
+function Line({ row, size, isMarked, onOpen, onCheckIn }: Props): ReactElement {
   const { target, control, status, companions, pending } = row;
   const styles = useStyles();
   const draw = ({ text, matched }: TextPart, at: number): ReactNode =>
@@ -30,7 +32,7 @@ function Line({ row, height, isMarked, onOpen, onCheckIn }: Props): ReactElement
       text
     );
   return (
-    <View style={[styles.line, isMarked && styles.marked, { height }]}>
+    <View style={[styles.line, isMarked && styles.marked, size]}>
       <Touchable
         aria-label={control.label}
         onPress={() => isDeliberateTap() && onCheckIn(target)}
@@ -75,7 +77,8 @@ function Vip(): ReactElement {
 export const GuestLine = memo(
   Line,
   (before, after) =>
-    before.height === after.height &&
+    before.row.target.personId === after.row.target.personId &&
+    before.size === after.size &&
     before.isMarked === after.isMarked &&
     before.onCheckIn === after.onCheckIn &&
     before.onOpen === after.onOpen &&

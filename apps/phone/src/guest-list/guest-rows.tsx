@@ -1,8 +1,8 @@
 import { useEvent, useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import { findGuests, SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsProducer, useList } from '../event/use-open-event';
 import { usePullToRefresh } from '../events/use-pull-to-refresh';
 import { Banner, Button, Empty, space, Text, typeScale, View } from '../kit';
@@ -31,6 +31,7 @@ export function GuestRows({ onWalkIn, ...actions }: Props): ReactElement {
 
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.ceil((typeScale.name.line + typeScale.small.line) * fontScale) + space.lg + 1;
+  const { size } = useMemo(() => StyleSheet.create({ size: { height: rowHeight } }), [rowHeight]);
   const headingHeight = Math.ceil(typeScale.label.line * fontScale) + space.lg;
 
   // No keys here: on a phone the list reuses a row's views for the next row, which a key would prevent.
@@ -47,7 +48,7 @@ export function GuestRows({ onWalkIn, ...actions }: Props): ReactElement {
     const row = found.rowAt(item);
     if (!row) return null;
     const wording = wordRow(row, list, pendingParties.has(row.party.id), language);
-    return <GuestLine row={wording} height={rowHeight} isMarked={marked?.partyId === row.party.id} {...actions} />;
+    return <GuestLine row={wording} size={size} isMarked={marked?.partyId === row.party.id} {...actions} />;
   }
 
   return (
