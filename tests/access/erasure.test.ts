@@ -118,6 +118,16 @@ test('erasing a companion leaves their guest as they were', async () => {
   ]);
 });
 
+test('erasing a substitute leaves nothing of whoever held the seat before', async () => {
+  const eventId = await producer.createEvent();
+  const { id: personId } = await producer.addGuest(eventId, 'Tito Cedeu', { phone: '+5551991117777', notes: 'Cedeu' });
+  await producer.apply(eventId, [{ kind: 'people.substitute', personId, name: 'Vera Assumiu' }]);
+  const traces = ['Cedeu', 'Assumiu', '991117777'];
+  expect(foundIn(await everythingStored(), traces)).toEqual(traces);
+  await producer.must('POST', `/events/${eventId}/people/${personId}/erasure`);
+  expect(foundIn(await everythingStored(), traces)).toEqual([]);
+});
+
 test("erasing a companion takes the party's notes, where imports and merges put their details", async () => {
   const eventId = await producer.createEvent();
   const csv = 'Convite;Nome;Telefone;Obs\nOs Reis;Paulo Reis;51991113333;\nOs Reis;Yara Sumiu;51991114444;celíaca\n';

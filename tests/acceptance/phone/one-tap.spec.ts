@@ -161,4 +161,10 @@ test('rows keep their room on small phones, and a form keeps its button above th
   });
   const register = button(page, 'Cadastrar e fazer check-in');
   await expect.poll(() => register.evaluate((each) => each.getBoundingClientRect().bottom)).toBeLessThanOrEqual(340);
+  await page.context().setOffline(false);
+  await textbox(page, 'Nome').fill('Zeca');
+  await register.click();
+  await expect
+    .poll(() => producer.guests(eventId))
+    .toContainEqual(expect.objectContaining({ name: 'Zeca', phone: '+5521998765432' }));
 });

@@ -39,12 +39,22 @@ test('a producer edits every part of a guest, and is told when that overwrites s
   await textbox(page, 'Notes').fill('Wheelchair');
   await textbox(page, 'Table of companion 1').fill('9');
   await radio(page, 'Red').click();
+  await radio(page, 'Confirmed').first().click();
+  await radio(page, 'Declined').last().click();
   await button(page, 'Save').click();
 
   await expect(page.getByRole('alert').filter({ hasText: 'Carla' })).toBeVisible();
   const values = { [field.id]: 'Red' };
   expect(await producer.guests(eventId)).toMatchObject([
-    { name: 'Ana Lima Reis', table: '4', phone: '+5521998765432', notes: 'Wheelchair', values },
+    {
+      name: 'Ana Lima Reis',
+      table: '4',
+      phone: '+5521998765432',
+      notes: 'Wheelchair',
+      values,
+      rsvp: 'confirmed',
+      companions: [{ rsvp: 'declined' }],
+    },
   ]);
   await expect(page.getByRole('checkbox', { name: 'Lia Lima' }).getByRole('img')).toHaveText('9');
 });

@@ -50,8 +50,12 @@ function Line({ row, size, isMarked, onOpen, onCheckIn }: Props): ReactElement {
             {row.isVip && <Vip />}
           </View>
           <Text variant="small" tone="faded" numberOfLines={1}>
-            {row.companion && <Text variant="small" strong>{row.companion.map(draw)}</Text>}
-          {status.tone === 'faded' ? (
+            {row.companion && (
+              <Text variant="small" strong>
+                {row.companion.map(draw)}
+              </Text>
+            )}
+            {status.tone === 'faded' ? (
               status.text
             ) : (
               <Text variant="small" tone={status.tone}>

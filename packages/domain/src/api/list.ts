@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { countsSchema } from '../attendance/counts';
 import { changesSchema } from '../list/changes';
 import { doorStaff, roles } from '../model/roles';
+import { entranceSchema } from '../model/setup';
 import { idSchema, isoInstantSchema } from '../model/values';
 import { outcomeSchema } from '../operations/outcome';
 import { endpoint } from './endpoint';
@@ -40,6 +41,7 @@ export const postAttendance = endpoint({
     deviceOpId: idSchema,
     at: v.nullish(isoInstantSchema),
     undoes: v.optional(idSchema),
+    entrance: v.optional(entranceSchema),
     occasionId: v.optional(idSchema),
   }),
   response: v.object({ version: v.number() }),
@@ -61,6 +63,7 @@ export const listAttendance = endpoint({
         by: v.string(),
         stands: v.boolean(),
         undoes: v.optional(v.string()),
+        entrance: v.optional(v.string()),
         paper: v.optional(v.boolean()),
       }),
     ),

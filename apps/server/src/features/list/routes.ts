@@ -40,10 +40,10 @@ export function listRoutes(router: Router, { db, writer, views, tokens, now }: S
   }));
 
   router.serve(postAttendance, async ({ eventId, author, body }) => {
-    const { deviceOpId, personId, action, undoes, occasionId, at } = body;
+    const { eventId: _, at, ...given } = body;
     // With no door time it is happening now, and so after everything in the log.
     const timing = typeof at === 'number' ? { at } : { at: now(), seen: 'latest' };
-    const operation: Operation = { kind: 'attendance', deviceOpId, personId, action, undoes, occasionId, ...timing };
+    const operation: Operation = { kind: 'attendance', ...given, ...timing };
     const [outcome] = await writer.submit(eventId, author, [operation]);
     if (outcome?.status !== 'applied') throw refusalFailure(outcome?.refusal ?? { code: 'invalid' });
     const [remark] = outcome.remarks ?? [];
@@ -65,9 +65,9 @@ export function listRoutes(router: Router, { db, writer, views, tokens, now }: S
     });
     const entries = log
       .sort((a, b) => compareEntries(a.entry, b.entry))
-      .map(({ entry: { id, action, at, by, undoes, paper }, ...rest }) => {
+      .map(({ entry: { id, action, at, by, undoes, entrance, paper }, ...rest }) => {
         const when = new Date(at).toISOString();
-        return { deviceOpId: id, action, at: when, by: staffName(list.setup, by), undoes, paper, ...rest };
+        return { deviceOpId: id, action, at: when, by: staffName(list.setup, by), undoes, entrance, paper, ...rest };
       });
     return { entries };
   });
