@@ -91,6 +91,19 @@ test('a producer adds a dinner, invites to it, and its pages follow it', async (
   });
 });
 
+test('an import offers to make an occasion of a column of answers', async ({ server, open }) => {
+  const producer = await server.signUp('Paula');
+  const page = await open(`/manager/events/${await producer.createEvent({ startsAt })}/import`, { as: producer });
+  await page
+    .locator('[type=file]')
+    .setInputFiles('packages/sheets/fixtures/real-lists/74-an-answer-for-each-occasion.csv');
+  await page.getByRole('radio', { name: 'A new occasion: Welcome Dinner' }).check();
+  await expect(page.getByText('Welcome Dinner: Declined')).toBeVisible();
+  await page.getByRole('button', { name: /^Import/ }).click();
+  await page.getByRole('link', { name: 'Guests', exact: true }).click();
+  await expect(new GuestSheet(page).totals).toContainText('Welcome Dinner: 3 invited, 1 confirmed');
+});
+
 test('parties wait for a place, and take those that are freed', async ({ server, open }) => {
   const producer = await server.signUp('Paula');
   const eventId = await producer.createEvent({ startsAt });

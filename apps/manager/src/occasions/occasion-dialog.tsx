@@ -3,6 +3,7 @@ import { instantOfWallTime, limits, wallTime, type Intent, type Occasion, type S
 import { eventTexts } from '@guestlist/messages/manager-events';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { occasionTexts } from '@guestlist/messages/occasions';
+import { Input } from '@mantine/core';
 import { isNotEmpty } from '@mantine/form';
 import { useState, type ReactElement } from 'react';
 import { isPlausible } from '../events/event-time';
@@ -89,13 +90,15 @@ export function OccasionDialog({ setup: { timeZone }, occasion, onClose }: Props
         {...form.getInputProps('end')}
       />
       <Field label={events('venue')} maxLength={200} {...form.getInputProps('venue')} />
-      <Chips
-        label={t('who')}
-        value={form.values.audience}
-        options={AUDIENCES}
-        describe={(audience) => t(`audience.${audience}`)}
-        onChange={(audience) => form.setValues({ audience })}
-      />
+      <Input.Wrapper label={t('who')} labelElement="div">
+        <Chips
+          label={t('who')}
+          value={form.values.audience}
+          options={AUDIENCES}
+          describe={(audience) => t(`audience.${audience}`)}
+          onChange={(audience) => form.setValues({ audience })}
+        />
+      </Input.Wrapper>
       <Help>{t(`audienceHint.${form.values.audience}`)}</Help>
       <Problem message={problem} />
     </FormDialog>

@@ -20,7 +20,7 @@ export function WaitingList(): ReactNode {
   if (parties.length === 0) return null;
   return (
     <Section title={t('title')} hint={t('waiting', { count: people })}>
-      <Group justify="space-between" w="100%">
+      <Group justify="space-between" w="100%" mb="sm">
         <div>
           <b className="serif">{t('free', { count: freePlaces })}</b>
           <Help>

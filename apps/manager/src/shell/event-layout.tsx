@@ -1,7 +1,7 @@
 import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button } from '@mantine/core';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Redirect } from 'wouter';
 import { Empty, Loading } from '../kit/states';
 import { ChosenOccasion } from '../occasions/chosen-occasion';
@@ -22,7 +22,7 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
   const shiftEnded = useEventState((state) => state.shiftEnded);
   const event = useEvent();
   const isPaused = useEventState((state) => state.connection === 'paused');
-  const { Page, opensOn } = eventPages[page];
+  const { Page } = eventPages[page];
   // While the list is on its way.
   useEffect(() => Page.preload(), [Page]);
   if (accessEnded) return <Empty title={t('noAccess')}>{t('noAccessHint')}</Empty>;
@@ -34,12 +34,6 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
     );
   }
   if (!role) return isPaused ? <Empty title={t('notHereYet')}>{t('notHereYetHint')}</Empty> : <Loading />;
-  if (role === 'producer' && opensOn)
-    return (
-      <ChosenOccasion opensOn={opensOn}>
-        <Page />
-      </ChosenOccasion>
-    );
   if (role === 'producer') return <Page />;
   return (
     <Empty title={t('producersOnly')}>
@@ -48,6 +42,12 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
       </Button>
     </Empty>
   );
+}
+
+function AtItsOccasion({ page, children }: { page: PageName; children: ReactNode }): ReactNode {
+  const { opensOn } = eventPages[page];
+  const isProducer = useEventState((state) => state.role === 'producer');
+  return opensOn && isProducer ? <ChosenOccasion opensOn={opensOn}>{children}</ChosenOccasion> : children;
 }
 
 /** Pages inside it can count on the list being there, and on the user being a producer. */
@@ -62,10 +62,12 @@ export function EventLayout({ eventId, page }: { eventId: string; page: string |
         <main className={styles.main}>
           <ExpiredBanner />
           <Notices />
-          <Attention />
-          <PageBoundary key={current}>
-            <Content eventId={eventId} page={current} />
-          </PageBoundary>
+          <AtItsOccasion key={current} page={current}>
+            <Attention />
+            <PageBoundary>
+              <Content eventId={eventId} page={current} />
+            </PageBoundary>
+          </AtItsOccasion>
         </main>
       </div>
     </EventContext>
