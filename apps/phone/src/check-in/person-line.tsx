@@ -3,11 +3,12 @@ import { earlierHolders, presenceOf, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useSetup } from '../event/use-open-event';
+import { useList, useSetup } from '../event/use-open-event';
 import { Button, Fill, space, Text, themedStyles, Touchable, View } from '../kit';
 import { wordPersonStatus } from './status-wording';
 import { TableNumeral } from './table-numeral';
 import { BOX, TickBox } from './tick-box';
+import { wordUninvited } from './uninvited';
 
 /** More would push the rest of the party off the screen. */
 const VALUES_AT_FIRST = 4;
@@ -24,7 +25,11 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
   const words = useTexts(vocabulary);
   const styles = useStyles();
   const setup = useSetup();
-  const { text, tone } = wordPersonStatus(person, setup, useLanguage());
+  const list = useList();
+  const language = useLanguage();
+  const party = list.partyOf(person.id);
+  const { text, tone } =
+    (party && wordUninvited(list, party, person, language)) ?? wordPersonStatus(person, setup, language);
   const { status } = presenceOf(person);
   const tags = [
     person.band !== 'adult' && words(`band.${person.band}`),

@@ -3,6 +3,7 @@ import {
   hasAttended,
   hasNamesake,
   highlightParts,
+  isCounted,
   listedIn,
   presenceOf,
   rsvpOf,
@@ -19,6 +20,7 @@ import { phoneDoor } from '@guestlist/messages/phone-door';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { wordNames, wordStatus, type StatusWording } from '../check-in/status-wording';
+import { wordUninvited } from '../check-in/uninvited';
 import type { RowTarget } from './door-state';
 
 /** All that a row says. */
@@ -64,9 +66,11 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
   const elsewhere = matches.find((match) => match !== inName);
   const companions = people.filter(({ id }) => id !== party.id);
   const isPartOfParty = people.length < listedIn(party).length;
+  const counted = people.filter((person) => isCounted(party, person));
   const isNamesake = hasNamesake(list, party);
   const isCompanionSought = sought !== party && elsewhere?.field === 'name' && elsewhere.personId === sought.id;
-  const spokenOf = isCompanionSought ? [sought] : people;
+  const spokenOf = isCompanionSought || counted.length === 0 ? [sought] : counted;
+  const uninvited = wordUninvited(list, party, sought, language);
   const details: TextPart[] = [];
   if (elsewhere && !isCompanionSought) {
     const label = elsewhere.field !== 'name' && fieldLabel(elsewhere.fieldId ?? elsewhere.field, list.setup, language);
@@ -75,7 +79,7 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
   const others = [
     isNamesake && party.phone && `…${party.phone.slice(-4)}`,
     isNamesake && (party.label ?? party.group),
-    wordAnswers(spokenOf, language),
+    !uninvited && wordAnswers(spokenOf, language),
     !elsewhere && (isPartOfParty ? people : companions).flatMap(({ name }) => name ?? []).join(', '),
   ].filter(Boolean);
   if (others.length > 0) details.push(plain(` · ${others.join(' · ')}`));
@@ -86,7 +90,7 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
     companions: companions.length,
     isVip: Boolean(party.vip),
     companion: isCompanionSought ? [...marked(elsewhere), plain(' · ')] : undefined,
-    status: wordStatus(spokenOf, list.setup.timeZone, language),
+    status: uninvited ?? wordStatus(spokenOf, list.setup.timeZone, language),
     pending: isPending ? t('pendingSync') : undefined,
     details,
     table: sought.table,
