@@ -21,12 +21,13 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   const label =
     entries.find((entry) => entry.label)?.label ?? (family && isFamilyName(family, entries) ? family : undefined);
   const isNamed = entries.some((entry) => entry.people.length > 0);
-  const people = entries.flatMap((entry) => {
-    if (!entry.seat) return size ? entry.people.filter(({ vague }) => !vague) : entry.people;
-    if (isSeat(entry, entry === first, reader) && (isNamed || label)) return [entry.seat];
-    if (isNamed) log.warn('no_name', entry.source.number, rowSummary(entry.source.cells));
-    return [];
-  });
+  const people: EntryPerson[] = [];
+  for (const entry of entries) {
+    for (const person of entry.people) if (!size || !person.vague) people.push(person);
+    if (!entry.seat) continue;
+    if (isSeat(entry, entry === first, reader) && (isNamed || label)) people.push(entry.seat);
+    else if (isNamed) log.warn('no_name', entry.source.number, rowSummary(entry.source.cells));
+  }
 
   let guest =
     (exported ? people.find(({ personId, name }) => name && personId === first.partyId) : undefined) ??
@@ -49,14 +50,6 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   }
 
   const phone = entries.find((entry) => entry.phone)?.phone;
-  const notes = entries.flatMap((entry) =>
-    entry.phone && entry.phone !== phone
-      ? [
-          ...entry.notes,
-          [entry.people[0]?.name ?? [], formatPhone(entry.phone, reader.settings.country)].flat().join(': '),
-        ]
-      : entry.notes,
-  );
   const { row, personId, table, rsvp, band, charge, authorisedBy, values } = guest;
   // Spelt out, since spreading the guest is several times slower.
   const party = {
@@ -76,10 +69,21 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     group: entries.find((entry) => entry.group)?.group,
     vip: entries.find((entry) => entry.vip)?.vip,
     waiting: entries.find((entry) => entry.waiting)?.waiting,
-    notes: notes.length > 0 ? [...new Set(notes)].join('\n') : undefined,
+    notes: notesOf(entries, phone, reader),
     companions: people.filter((person) => person !== guest).map(plain),
   };
   return { party, people };
+}
+
+/** A party has one phone, so its members' others go here too. */
+function notesOf(entries: Entry[], phone: string | undefined, { settings }: RowReader): string | undefined {
+  const notes: string[] = [];
+  for (const entry of entries) {
+    notes.push(...entry.notes);
+    if (!entry.phone || entry.phone === phone) continue;
+    notes.push([entry.people[0]?.name ?? [], formatPhone(entry.phone, settings.country)].flat().join(': '));
+  }
+  return notes.length > 0 ? [...new Set(notes)].join('\n') : undefined;
 }
 
 /** "Prado" and "FAMÍLIA PRADO" name a party. "VLTDP" is a code, unless someone in the party is called that. */

@@ -33,8 +33,7 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
   const ticked: ColumnLayout[] = [];
   for (const meaning of MEANINGS) {
     for (const { column, text } of reader.cells(row, meaning)) {
-      const cell: CompanionCell =
-        text.length > MAX_LIST_LENGTH ? { people: [], unclear: true } : readCompanions(tidy(text));
+      const cell = readCell(text, meaning === 'companionCount');
       if (cell.doubtful) reader.log.warn('name_split', row.number, text);
       addNamed(entry, reader, column, cell.people, inNameCell);
       if (reader.table.seats === 'names') {
@@ -74,6 +73,13 @@ export function readCompanionCells(entry: Entry, reader: RowReader): ExtraSeats 
     if (!isNamed) addMentions(entry, [{ band }], column, 'Column');
   }
   return extra;
+}
+
+/** Among numbers, "Bia" is a companion, but "about 2" is nobody's name. */
+function readCell(text: string, amongNumbers: boolean): CompanionCell {
+  const cell = text.length > MAX_LIST_LENGTH ? undefined : readCompanions(tidy(text));
+  const isRemark = amongNumbers && cell?.people.some(({ name = '' }) => /\d|^\p{Ll}/u.test(name));
+  return cell && !isRemark ? cell : { people: [], unclear: true };
 }
 
 /** Beside its members' names, "Família Reis" is what the invitation says, and not one more person. */

@@ -80,9 +80,12 @@ export class RowReader {
       this.#byMeaning.set(meaning, [...this.columns(meaning), column]);
     }
     this.nameColumn = this.columns('name')[0] ?? this.columns('firstName')[0] ?? this.columns('lastName')[0];
-    const has = (...meanings: ColumnMeaning[]): boolean => meanings.some((meaning) => this.#byMeaning.has(meaning));
-    this.companionsApart = has('companions', 'companionCount');
-    this.hasWholeNames = !has('firstName', 'middleName', 'lastName');
+    this.companionsApart = this.has('companions') || this.has('companionCount');
+    this.hasWholeNames = !this.has('firstName') && !this.has('middleName') && !this.has('lastName');
+  }
+
+  has(meaning: ColumnMeaning): boolean {
+    return this.#byMeaning.has(meaning);
   }
 
   columns(meaning: ColumnMeaning): readonly ColumnLayout[] {
@@ -102,13 +105,18 @@ export class RowReader {
   }
 
   text(row: SourceRow, meaning: ColumnMeaning): string | undefined {
-    return this.cells(row, meaning)[0]?.text;
+    for (const { index } of this.columns(meaning)) {
+      const text = row.cells[index];
+      if (text && !isBlank(text)) return text;
+    }
+    return undefined;
   }
 
   /** For what a row has only one of: the first cell. Any others are kept in the notes. */
   only(entry: Entry, meaning: ColumnMeaning): string | undefined {
+    if (this.columns(meaning).length < 2) return this.text(entry.source, meaning);
     const cells = this.cells(entry.source, meaning);
-    if (cells.length > 1) for (const { column, text } of cells.slice(1)) keepInNotes(entry, column, text);
+    for (const { column, text } of cells.slice(1)) keepInNotes(entry, column, text);
     return cells[0]?.text;
   }
 

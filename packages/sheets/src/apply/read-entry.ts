@@ -59,7 +59,8 @@ export function readFlags(entry: Entry, reader: RowReader): void {
 export function readPhones(entry: Entry, reader: RowReader, besideName?: string): void {
   const row = entry.source;
   const { country, ninthDigit, headsOnly } = reader.settings;
-  if (headsOnly) return;
+  if (headsOnly || (!besideName && !reader.has('phone') && !reader.has('countryCode') && !reader.has('areaCode')))
+    return;
   const cells: { column?: ColumnLayout; text: string }[] = [...reader.cells(row, 'phone')];
   if (besideName) cells.push({ text: besideName });
   for (const { column, text } of [...reader.cells(row, 'countryCode'), ...reader.cells(row, 'areaCode')]) {
@@ -74,7 +75,7 @@ export function readPhones(entry: Entry, reader: RowReader, besideName?: string)
     else if (!sure) reader.log.warn('ninth_digit_added', row.number, text, column);
     return { column, text, phone, leftOver };
   });
-  const phones = readings.flatMap(({ phone }) => phone ?? []);
+  const phones = readings.map(({ phone }) => phone).filter((phone) => phone !== undefined);
   // Invitations go by WhatsApp, so a mobile is worth more than a landline.
   entry.phone = (phones.length > 1 ? phones.find(isMobile) : undefined) ?? phones[0];
   for (const { column, text, phone, leftOver } of readings) {

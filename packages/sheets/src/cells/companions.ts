@@ -1,3 +1,4 @@
+import { startsWithGivenName } from '../words/known-names';
 import { exactly, startingWith, wordsOf } from '../words/words';
 import { readYesNo } from './answers';
 import { readCount, type Count } from './counts';
@@ -26,6 +27,15 @@ const UNSURE = startingWith(`talvez, maybe, quizas?, tal vez, ainda nao, nao sei
 const SENTENCE = /\b(?:vou|irei|levarei|levar|levo|voy|llevo|llevare|will|am|bringing|bring|plus one)\b/;
 
 export function readCompanions(text: string): CompanionCell {
+  // Most cells are one whole name.
+  if (
+    startsWithGivenName(text) &&
+    /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)+$/u.test(text) &&
+    isOnePlainName(text) &&
+    !text.startsWith('Will ')
+  ) {
+    return { people: [{ name: text }] };
+  }
   const count = readCount(text);
   if (count) return { people: [], count };
   const words = wordsOf(text);

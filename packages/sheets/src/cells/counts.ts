@@ -45,6 +45,8 @@ export interface Count {
 /** "3", "2,0", "três", "2 adultos e 1 criança", "+1", "casal". */
 export function readCount(text: string): Count | undefined {
   if (/^\d{1,6}(?:[.,]00?)?$/.test(text)) return { people: parseInt(text, 10), children: 0 };
+  // A program may write 2 as 2.0E+00.
+  if (/^\d(?:[.,]0+)?e\+00?$/i.test(text)) return { people: parseInt(text, 10), children: 0 };
   if (/\d\s?[-.,/:]\s?\d+(?!\d| \p{L})|^-\d|\d[eE][+-]?\d|\d (?:a|to) \d/u.test(text)) return undefined;
   const words = wordsOf(text).replace(/(\d)(?=[a-z])|(x)(?=\d)/g, '$& ');
   if (NUMBERED_THING.test(words) || words.startsWith('no ')) return undefined;

@@ -78,7 +78,8 @@ function leavesGuestOut(column: Profile, table: Survey): number {
 }
 
 /** How much likelier the header makes it that the count includes the guest. */
-function withGuest({ clue: { words } }: Profile): number {
+function withGuest({ clue: { kind, words } }: Profile): number {
+  if (kind === 'unknown' || kind === 'none') return 0.4;
   if (H.INCLUDING_YOU.test(words)) return 9;
   return H.SURELY_WITH_GUEST.test(words) ? 4 : 2;
 }
