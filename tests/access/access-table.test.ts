@@ -25,6 +25,8 @@ const ROUTES = {
   editor: [`POST ${E}/readings`],
   door: ['POST /attendance', `GET ${E}/attendance`, `GET ${E}/counts`, `GET ${E}/search`, `POST ${E}/devices`],
   producer: [
+    `PUT ${E}/hosts/:hostId/link`, `DELETE ${E}/hosts/:hostId/link`,
+    `GET ${E}/host-links`, `POST ${E}/host-links`, `GET ${E}/host-links.xlsx`,
     `DELETE ${E}`, `GET ${E}/answers`,
     `GET ${E}/staff`, `POST ${E}/staff`, `DELETE ${E}/staff/:userId`, `POST ${E}/invitations`,
     `PATCH ${E}/staff/:userId`, `GET ${E}/invitations`, `DELETE ${E}/invitations/:invitationId`,
@@ -44,11 +46,11 @@ const ROUTES = {
 };
 const ACCOUNTS = ['stranger', 'receptionist', 'removed', 'producer'];
 const ADMITTED: Record<string, string[]> = {
-  signedIn: [...ACCOUNTS, 'door', 'client', 'disabled'],
+  signedIn: [...ACCOUNTS, 'door', 'client', 'host', 'otherHost', 'disabled'],
   account: ACCOUNTS,
   administrator: [],
-  member: ['producer', 'receptionist', 'door', 'client'],
-  editor: ['producer', 'client'],
+  member: ['producer', 'receptionist', 'door', 'client', 'host', 'otherHost'],
+  editor: ['producer', 'client', 'host', 'otherHost'],
   door: ['producer', 'receptionist', 'door'],
   producer: ['producer'],
 };
@@ -75,7 +77,12 @@ async function openEvent() {
   const [eventId, otherEventId] = [await producer.createEvent(), await stranger.createEvent()];
   const field = { id: randomUUID(), label: 'Fee', kind: 'text' as const, options: [], private: true };
   await producer.apply(eventId, [{ kind: 'field.add', field }]);
-  const guest = await producer.addGuest(eventId, 'Lia Prado', { values: { [field.id]: PRIVATE } });
+  const [hostId, otherHostId] = [randomUUID(), randomUUID()];
+  await producer.apply(eventId, [
+    { kind: 'host.add', host: { id: hostId, name: 'Casa Prado' } },
+    { kind: 'host.add', host: { id: otherHostId, name: 'Casa Lima' } },
+  ]);
+  const guest = await producer.addGuest(eventId, 'Lia Prado', { hostId, values: { [field.id]: PRIVATE } });
   const removed = await producer.hire(eventId, 'Rita');
   await producer.must('DELETE', `/events/${eventId}/staff/${removed.id}`);
   const disabled = await producer.admitByLink(eventId, 'client');
@@ -96,6 +103,8 @@ async function openEvent() {
     receptionist,
     door,
     client,
+    host: await producer.admitByLink(eventId, { hostId }),
+    otherHost: await producer.admitByLink(eventId, { hostId: otherHostId }),
     producer,
   };
   return { eventId, otherEventId, guest, callers };
@@ -141,6 +150,8 @@ test('each route admits only those whom the table names, and shows private value
       const isRight = isAdmitted ? !isRefused || isUnknownId || mayBeGone : isRefused;
       if (!isRight || status >= 500) faults.push(`${route} as ${name}: ${status}`);
       if (name !== 'producer' && text.includes(PRIVATE)) faults.push(`${route} shows ${name} a private value`);
+      if (name === 'otherHost' && ['Prado', guest.id, String(guest.hostId)].some((each) => text.includes(each)))
+        faults.push(`${route} shows a host another's guest`);
     }
   }
   expect(faults).toEqual([]);
@@ -153,7 +164,7 @@ test('each operation is open only to the roles named here', () => {
       .map(({ kind }) => kind)
       .sort();
   const edits = ['companion.add', 'party.add', 'people.delete', 'people.edit'];
-  expect(open('client')).toEqual(edits);
+  expect(open('client')).toEqual([...edits, 'people.substitute']);
   expect(open('receptionist')).toEqual(['attendance', ...edits, 'people.reinstate', 'people.substitute', 'seat.name']);
   expect(open('guest')).toEqual(['people.edit', 'rsvp.record']);
 });
@@ -170,12 +181,13 @@ test('streams admit only members, carry no private value, and close when access 
   ]);
   await expect
     .poll(() => those(({ heard }) => heard().includes('Lia Nova')))
-    .toEqual(['receptionist', 'door', 'client', 'producer']);
+    .toEqual(['receptionist', 'door', 'client', 'host', 'producer']);
+  expect(those(({ heard }) => heard().includes(guest.id))).not.toContain('otherHost');
   expect(those(({ heard }) => heard().includes(PRIVATE))).toEqual(['producer']);
 
   await producer.must('DELETE', `/events/${eventId}/staff/${receptionist.id}`);
   await producer.must('DELETE', `/events/${eventId}/links/client`);
-  await expect.poll(() => those(({ isOpen }) => isOpen())).toEqual(['door', 'producer']);
+  await expect.poll(() => those(({ isOpen }) => isOpen())).toEqual(['door', 'host', 'otherHost', 'producer']);
 });
 
 test("another event's ids reach nothing from inside a permitted request", async () => {
@@ -233,6 +245,8 @@ test('each kind of operation is forbidden to the roles that may not send it', as
     receptionist: notAtTheDoor,
     door: notAtTheDoor,
     client: notForTheClient,
+    host: notForTheClient,
+    otherHost: [...notForTheClient, ...notAtTheDoor],
   })) {
     const outcomes = await callers[name].apply(eventId, [...producerOnly, ...barred]);
     expect(new Set(outcomes.map(({ refusal }) => refusal?.code)), name).toEqual(new Set(['forbidden']));

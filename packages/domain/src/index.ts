@@ -12,6 +12,7 @@ export * from './history/history-entry';
 export * from './history/replaced-values';
 export * from './history/reversal';
 export * from './history/setup-values';
+export * from './hosts';
 export * from './imports';
 export * from './list/changes';
 export * from './list/draft-over';

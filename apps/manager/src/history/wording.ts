@@ -1,6 +1,7 @@
 import {
   bands,
   everyoneIn,
+  findHost,
   findOccasion,
   formatPhone,
   occasionIdOf,
@@ -159,6 +160,16 @@ export class Wording {
         return { headline: t('did.restoreOccasion', { occasion: this.occasion(operation.occasionId) }) };
       case 'occasion.invite':
         return { headline: t(operation.invited ? 'did.invite' : 'did.uninvite', { who }) };
+      case 'host.add': {
+        const { name: host, quota, phone } = operation.host;
+        return { headline: t('did.host.add', { host }), details: this.settings({ quota, phone }) };
+      }
+      case 'host.edit':
+      case 'host.delete':
+      case 'host.restore': {
+        const details = 'changes' in operation ? this.settings(operation.changes) : [];
+        return { headline: t(`did.${operation.kind}`, { host: this.value('hostId', operation.hostId) }), details };
+      }
       case 'field.delete':
         return { headline: t('did.deleteField') };
       case 'tables.edit':
@@ -235,6 +246,7 @@ export class Wording {
     }
     if (typeof value !== 'string') return t('blank');
     if (field === 'phone') return formatPhone(value, country);
+    if (field === 'hostId') return findHost(this.list.setup, value)?.name ?? t('blank');
     if (field === 'timeZone') return timeZoneName(value, language);
     const isCoded = field === 'rsvp' || field === 'band' || field === 'charge' || field === 'language';
     return isCoded ? Reflect.get(words[field], value) : value;

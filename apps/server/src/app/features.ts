@@ -10,6 +10,7 @@ import { staffRoutes } from '../features/events/staff-routes';
 import { handInRoutes } from '../features/hand-ins/routes';
 import { healthRoutes } from '../features/health/routes';
 import { historyRoutes } from '../features/history/routes';
+import { hostRoutes } from '../features/hosts/routes';
 import { invitationRoutes } from '../features/links/invitation-routes';
 import { linkRoutes } from '../features/links/routes';
 import { listRoutes } from '../features/list/routes';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   administrationRoutes,
   backupRoutes,
   linkRoutes,
+  hostRoutes,
   invitationRoutes,
   eventRoutes,
   staffRoutes,

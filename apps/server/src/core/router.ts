@@ -7,6 +7,7 @@ import {
   type OutputOf,
   type ParamsOf,
   type Role,
+  type Viewer,
 } from '@guestlist/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import * as v from 'valibot';
@@ -29,7 +30,7 @@ declare module 'fastify' {
 type Authorised<E extends Endpoint> = E['access'] extends 'anyone'
   ? unknown
   : E['access'] extends readonly Role[]
-    ? { caller: Caller; eventId: string; role: Role; author: Author }
+    ? { caller: Caller; eventId: string; role: Role; author: Author; viewer: Viewer }
     : { caller: Caller };
 
 export type RouteContext<E extends Endpoint> = Authorised<E> & {

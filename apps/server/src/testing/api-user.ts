@@ -72,9 +72,14 @@ export class ApiUser {
     return ApiUser.signUp(this.url, displayName, secret);
   }
 
-  /** Turns the event's link on, and returns someone who came in by it. */
-  async admitByLink(eventId: string, kind: 'door' | 'client', displayName?: string): Promise<ApiUser> {
-    const { secret } = await this.must('PUT', `/events/${eventId}/links/${kind}`);
+  /** Turns the event's link or a host's on, and returns someone who came in by it. */
+  async admitByLink(
+    eventId: string,
+    kind: 'door' | 'client' | { hostId: string },
+    displayName?: string,
+  ): Promise<ApiUser> {
+    const path = typeof kind === 'string' ? `links/${kind}` : `hosts/${kind.hostId}/link`;
+    const { secret } = await this.must('PUT', `/events/${eventId}/${path}`);
     return new ApiUser(
       this.url,
       await new ApiUser(this.url).must<SessionGrant>('POST', '/links/join', { secret, displayName }),

@@ -227,7 +227,8 @@ export class Replica {
   private circumstances(): Circumstances {
     const { role = 'client', version = 0 } = this.confirmed.position ?? {};
     const { id, displayName } = this.user;
-    return { author: { id, displayName, role }, now: this.clock.now(), version: version + 1 };
+    const hostId = this.confirmed.layers?.confirmedSetup.hostId;
+    return { author: { id, displayName, role, hostId }, now: this.clock.now(), version: version + 1 };
   }
 
   private publish(also: Partial<ReplicaState> = {}): void {

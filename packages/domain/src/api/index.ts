@@ -3,6 +3,7 @@ export * from './administration';
 export * from './erasure';
 export * from './events';
 export * from './history';
+export * from './hosts';
 export * from './imports';
 export * from './links';
 export * from './list';

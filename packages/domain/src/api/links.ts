@@ -4,7 +4,7 @@ import { nameSchema } from '../model/values';
 import { secretSchema, sessionSchema } from './accounts';
 import { endpoint } from './endpoint';
 
-export const linkKinds = ['setup', 'invite', 'reset', 'door', 'client'] as const;
+export const linkKinds = ['setup', 'invite', 'reset', 'door', 'client', 'host'] as const;
 export type LinkKind = (typeof linkKinds)[number];
 
 /** Where each kind of link opens. Its secret follows as the URL's fragment. */
@@ -14,6 +14,7 @@ export const linkPaths: Record<LinkKind, string> = {
   reset: '/manager/reset',
   door: '/app/join',
   client: '/manager/client',
+  host: '/manager/client',
 };
 
 export const linkSchema = v.object({
@@ -131,7 +132,7 @@ export const describeLink = endpoint({
 export const joinByLink = endpoint({
   method: 'POST',
   path: '/links/join',
-  summary: 'Start a session from a door link (with a name) or a client link',
+  summary: "Start a session from a door link (with a name), the client's link or a host's",
   access: 'anyone',
   body: v.object({
     secret: secretSchema,

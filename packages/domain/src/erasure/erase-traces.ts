@@ -31,6 +31,11 @@ function newPersonWithout(list: ErasureSource, person: NewPerson): NewPerson {
   return { ...kept, id: person.id, name: kept.name ?? (person.name && ERASED_NAME) };
 }
 
+/** Hosts are erased with the whole event. */
+export function erasedHost<Details extends object>(host: Details): Details {
+  return { ...host, name: ERASED_NAME, phone: undefined };
+}
+
 /** An operation without what it says of erased people. It is the same object if it names none. */
 export function withoutErased<Op extends Intent & { at?: number }>(list: ErasureSource, operation: Op): Op {
   const intent: Intent = operation;
@@ -43,6 +48,10 @@ export function withoutErased<Op extends Intent & { at?: number }>(list: Erasure
   }
   if (intent.kind === 'companion.add' && isErased(list, intent.companion.id)) {
     return { ...operation, companion: newPersonWithout(list, intent.companion) };
+  }
+  if (list.setup.erasure && intent.kind === 'host.add') return { ...operation, host: erasedHost(intent.host) };
+  if (list.setup.erasure && intent.kind === 'host.edit' && (intent.changes.name ?? intent.changes.phone)) {
+    return { ...operation, changes: erasedHost(intent.changes) };
   }
   const givesName = intent.kind === 'seat.name' || intent.kind === 'people.substitute';
   if (givesName && intent.name !== ERASED_NAME && isErased(list, intent.personId)) {

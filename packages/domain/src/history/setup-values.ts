@@ -1,6 +1,8 @@
+import { hostsOf, type Host } from '../model/host';
 import { eventDetailsSchema, type Occasion, type Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import { findOccasion, intentsAt, setupAt } from '../occasions';
+import type { HostChanges } from '../operations/edit-hosts';
 import type { Intent } from '../operations/operation';
 import type { ReplacedValue } from './replaced-values';
 
@@ -14,6 +16,10 @@ function detailsOf(occasion: Occasion): Extract<Intent, { kind: 'occasion.edit' 
   return { name, startsAt, endsAt, venue, everyone, informationOnly };
 }
 
+function hostChangesOf({ name, phone, quota, closesAt, seesArrivals = false }: Host): HostChanges {
+  return { name, phone: phone ?? null, quota: quota ?? null, closesAt: closesAt ?? null, seesArrivals };
+}
+
 /** The parts of a setup that can each be put back without touching the others, as JSON, by "kind/which". */
 function partsOf(setup: Setup): Map<string, string> {
   const { contract, adjustments = [] } = setup.billing ?? {};
@@ -22,6 +28,7 @@ function partsOf(setup: Setup): Map<string, string> {
     ...setup.tables.map((table) => [`table/${tableKey(table.label)}`, table] as const),
     ...adjustments.map((adjustment) => [`adjustment/${adjustment.id}`, adjustment] as const),
     ...Object.entries(contract ?? {}).map(([term, value]) => [`contract/${term}`, value] as const),
+    ...hostsOf(setup).map((host) => [`host/${host.id}`, hostChangesOf(host)] as const),
     ...(setup.occasions ?? []).map(
       (each) => [`occasion/${each.id}`, each.deleted ? undefined : detailsOf(each)] as const,
     ),
@@ -29,8 +36,14 @@ function partsOf(setup: Setup): Map<string, string> {
   return new Map(parts.flatMap(([name, part]) => (part === undefined ? [] : [[name, JSON.stringify(part)]])));
 }
 
+/** Hosts come by the hundred, and an operation changes one. */
+function withoutHostsOf(other: Setup, setup: Setup): Setup {
+  const shared = new Set(other.hosts);
+  return { ...setup, hosts: setup.hosts?.filter((host) => !shared.has(host)) };
+}
+
 function replacedParts(before: Setup, after: Setup): ReplacedValue[] {
-  const [earlier, later] = [partsOf(before), partsOf(after)];
+  const [earlier, later] = [partsOf(withoutHostsOf(after, before)), partsOf(withoutHostsOf(before, after))];
   return [...new Set([...earlier.keys(), ...later.keys()])]
     .map((field) => ({ personId: THE_EVENT, field, from: earlier.get(field) ?? null, to: later.get(field) ?? null }))
     .filter(({ from, to }) => from !== to);
@@ -68,6 +81,8 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
     else if (kind === 'table') tables.remove.push(to.label);
     else if (kind === 'adjustment' && from) intents.push({ kind: 'adjustment.add', adjustment: from });
     else if (kind === 'adjustment') intents.push({ kind: 'adjustment.remove', adjustmentId: which });
+    else if (kind === 'host' && from && to) intents.push({ kind: 'host.edit', hostId: which, changes: from });
+    else if (kind === 'host') intents.push({ kind: from ? 'host.restore' : 'host.delete', hostId: which });
     else if (kind === 'occasion' && from && to)
       intents.push({ kind: 'occasion.edit', occasionId: which, changes: from });
     else if (kind === 'occasion')
@@ -78,7 +93,7 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
   // A new start alone would carry the end and the deadlines along with it.
   const { endsAt, rsvpClosesAt, clientClosesAt } = setup;
   const pinned = changes.startsAt !== undefined && { endsAt, rsvpClosesAt, clientClosesAt };
-  if (Object.keys(changes).length > 0) intents.push({ kind: 'event.edit', changes: { ...pinned, ...changes } });
+  if (Object.keys(changes).length > 0) intents.unshift({ kind: 'event.edit', changes: { ...pinned, ...changes } });
   if (tables.set.length + tables.remove.length > 0) intents.push({ kind: 'tables.edit', ...tables });
   return { intents: intentsAt(own[0]?.occasionId, intents), kept: own.length - returning.length };
 }

@@ -28,6 +28,7 @@ export const columnMeanings = [
   'label',
   'companionOf',
   'group',
+  'hostId',
   'band',
   'isChild',
   'charge',

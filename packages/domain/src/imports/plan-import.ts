@@ -12,6 +12,7 @@ import type { ImportedField, ImportRecord } from './import-record';
 import { matchPeople } from './match-people';
 import type { MergeRules } from './merge-cells';
 import { planFields, type FieldPlan } from './plan-fields';
+import { planHosts } from './plan-hosts';
 import { planOccasions, type OccasionColumn } from './plan-occasions';
 import { planParty, type PartyPlan, type Planning } from './plan-party';
 import type { ImportChoices, ImportPreview, PlannedParty } from './preview';
@@ -88,7 +89,8 @@ export function planImport(
   const occasions = planOccasions(reading.occasions ?? [], list.setup, choices, newId);
   const custom = reading.fields.filter(({ key }) => !occasions.targets.has(key));
   const fields = planFields({ ...reading, fields: custom }, list.setup.fields, history.fields, newId);
-  const file = incomingParties(reading, fields, occasions);
+  const hosts = planHosts(reading, list.setup, newId);
+  const file = incomingParties(hosts.reading, fields, occasions);
   // Whomever an import or its undo deleted, a file adds like anyone new.
   const wasDeletedByHand = ({ person, record }: Known): boolean =>
     !record?.removed && !history.undoTimes.includes(person.deletedAt ?? 0);
@@ -128,7 +130,7 @@ export function planImport(
     total += headCountChange(people, host);
     const dropped = host && hasCompanions ? absences.byParty.get(host) : undefined;
     if (host && dropped) absences.byParty.delete(host);
-    return { sheet: party[0]?.sheet ?? '', people, dropped };
+    return { sheet: party[0]?.sheet ?? '', people: people.map(hosts.withNames), dropped };
   });
 
   const { people, sheets, warnings, questions, sure } = reading;
@@ -150,7 +152,7 @@ export function planImport(
       doubts,
       missing,
     },
-    fields: { imported: fields.imported, intents: [...occasions.intents, ...fields.intents] },
+    fields: { imported: fields.imported, intents: [...occasions.intents, ...fields.intents, ...hosts.intents] },
     parties: plans,
     isOwnExport: [...pairs].some(([{ exportedAs }, { id }]) => exportedAs === id),
     refusal: refusalOf(list, total, plans),

@@ -122,6 +122,7 @@ export const readPartySchema = v.object({
   ...v.omit(newPartySchema, ['id', 'values', 'companions']).entries,
   ...readEntries,
   sheet: v.string(),
+  hostName: v.optional(v.string()),
   /** Only in one of our own exports. It differs from `personId` when a filter left the party's guest out. */
   partyId: v.optional(idSchema),
   companions: v.array(readPersonSchema),

@@ -10,5 +10,6 @@ export function draftOver(list: EventList): Draft {
     sideCounts,
     party: (id) => list.party(id),
     partyOf: (id) => list.partyOf(id),
+    hostedBy: (id) => list.hostedBy(id),
   });
 }

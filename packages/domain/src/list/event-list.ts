@@ -39,6 +39,11 @@ export class EventList {
     return party && findPerson(party, personId);
   }
 
+  /** Deleted parties included. It is the same array until one of them changes. */
+  hostedBy(hostId: string): readonly Party[] {
+    return this.index(hostIndex).parties.get(hostId) ?? [];
+  }
+
   index<Index extends ListIndex>(build: IndexBuilder<Index>): Index {
     if (!this.indexes.has(build)) this.indexes.set(build, build(this.parties(), this));
     return this.indexes.get(build) as Index;
@@ -55,6 +60,21 @@ export class EventList {
       for (const index of this.indexes.values()) index.update(before, after);
     }
   }
+}
+
+function hostIndex(all: Iterable<Party>): ListIndex & { parties: Map<string, Party[]> } {
+  const parties = new Map<string, Party[]>();
+  for (const party of all) {
+    if (party.hostId === undefined) continue;
+    if (!parties.has(party.hostId)) parties.set(party.hostId, []);
+    parties.get(party.hostId)?.push(party);
+  }
+  function update(before: Party | undefined, after: Party | undefined): void {
+    if (before?.hostId)
+      parties.set(before.hostId, parties.get(before.hostId)?.filter(({ id }) => id !== before.id) ?? []);
+    if (after?.hostId) parties.set(after.hostId, [...(parties.get(after.hostId) ?? []), after]);
+  }
+  return { parties, update };
 }
 
 function memberIndex(parties: Iterable<Party>): ListIndex & { partyIds: Map<string, string> } {

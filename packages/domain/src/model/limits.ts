@@ -3,6 +3,7 @@ const MB = 1024 * 1024;
 export const limits = {
   peoplePerEvent: 200_000,
   occasionsPerEvent: 20,
+  hostsPerEvent: 2000,
   companionsPerGuest: 500,
   operationsPerRequest: 500,
   peoplePerEdit: 500,

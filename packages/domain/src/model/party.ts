@@ -65,6 +65,8 @@ const personEntries = {
   /** Set only to override the event's rule for the band: see `chargeOf`. */
   charge: v.optional(v.picklist(charges)),
   origin: v.picklist(origins),
+  /** Registered at the door on one of their host's free places, and so no walk-in. */
+  onFreePlace: flag,
   authorisedBy: text,
   /** Custom values by field id. */
   values: v.record(v.string(), v.string()),
@@ -139,6 +141,10 @@ export const partySchema = v.object({
   ...personSchema.entries,
   name: v.string(),
   ...partyEntries,
+  /** Who brings them. Read it through `hostOf`. */
+  hostId: text,
+  /** The version at which it left each earlier host, whose devices must then drop it. */
+  formerHosts: v.optional(v.record(v.string(), v.number())),
   companions: v.array(personSchema),
   /** The list version that last changed it. */
   version: v.number(),
@@ -149,6 +155,10 @@ export type Party = v.InferOutput<typeof partySchema>;
 
 export function isListed(person: Person): boolean {
   return person.deletedAt === undefined;
+}
+
+export function wasAddedAtDoor({ origin, onFreePlace }: Person): boolean {
+  return origin === 'walk_in' || onFreePlace === true;
 }
 
 /** Whose seat a substitute took. */

@@ -11,7 +11,24 @@ import { ERASED_NAME, partyProperties, personProperties, properties, propertyNam
 import { roles } from './roles';
 import { visibilityFor } from './visibility';
 
-const CANDIDATES = ['Yolanda', 'Zacarias', '+5551999990001', '+5551999990002', 'a@b.example', 'c@d.example', true];
+const HOST_IDS = ['abcdef00-0000-4000-8000-00000000000a', 'abcdef00-0000-4000-8000-00000000000b'];
+
+function hostedBench() {
+  const bench = new ListBench();
+  bench.apply(HOST_IDS.map((id) => ({ kind: 'host.add', host: { id, name: id } })));
+  return bench;
+}
+
+const CANDIDATES = [
+  'Yolanda',
+  'Zacarias',
+  '+5551999990001',
+  '+5551999990002',
+  'a@b.example',
+  'c@d.example',
+  true,
+  ...HOST_IDS,
+];
 
 /** Values that the row's own schema takes, so that a new property is tested as soon as it has a row. */
 function samplesOf(name) {
@@ -27,7 +44,7 @@ const check = (...given) => fc.assert(fc.property(...given), { seed: 15, numRuns
 
 test('every property survives a merge', () => {
   check(some(propertyNames), some(propertyNames), (ofKept, ofMerged) => {
-    const bench = new ListBench();
+    const bench = hostedBench();
     const [kept, merged] = [bench.add('Ana', ofKept), bench.add('Ana', { ...ofMerged, name: 'Ana' })];
     bench.apply([{ kind: 'people.merge', keptId: kept.id, mergedId: merged.id }]);
     const one = bench.list.party(kept.id);
@@ -47,7 +64,7 @@ test('every property survives a merge', () => {
 
 test('erasure takes every personal property from the party and its history, and leaves the others', () => {
   check(some(propertyNames), (given) => {
-    const bench = new ListBench();
+    const bench = hostedBench();
     const party = bench.add('Ana', given);
     const left = erasedParty(party, () => true, bench.now);
     const list = { setup: bench.list.setup, partyOf: () => left, idsInParty: [party.id] };
@@ -69,7 +86,7 @@ test('erasure takes every personal property from the party and its history, and 
 
 test("erasing a companion takes what may name them from their party, and leaves the guest's own", () => {
   check(some(partyProperties), some(personProperties), (ofParty, ofCompanion) => {
-    const party = new ListBench().add('Ana', ofParty, [ofCompanion]);
+    const party = hostedBench().add('Ana', ofParty, [ofCompanion]);
     const left = erasedParty(party, (person) => person !== party, 0);
     for (const name of propertyNames)
       expect(left[name]).toBe(properties[name].personal === 'shared' ? undefined : party[name]);
@@ -79,7 +96,7 @@ test("erasing a companion takes what may name them from their party, and leaves 
 test.each(propertyNames)('%s is seen and set by those whom its row names, and an edit of it can be undone', (name) => {
   const [value] = samplesOf(name);
   for (const role of roles) {
-    const bench = new ListBench();
+    const bench = hostedBench();
     bench.now = EVENT_START - 60_000;
     const author = { id: role, displayName: role, role };
     const id = bench.newId();

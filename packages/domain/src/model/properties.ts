@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { bands, charges, rsvps, type Party } from './party';
 import { doorStaff, listEditors, producers, roles, type Author, type Role } from './roles';
-import { e164Schema, nameSchema, notesSchema, tableSchema } from './values';
+import { e164Schema, idSchema, nameSchema, notesSchema, tableSchema } from './values';
 
 /** Stands for a name in every language. It holds no word, so no search or look-alike matches it. */
 export const ERASED_NAME = '•••';
@@ -38,9 +38,10 @@ export const properties = {
   phone:        { of: 'party',  seenBy: roles,     setBy: roles,     personal: 'own',    merge: 'fill-or-note', schema: e164Schema },
   notes:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'shared', merge: 'join',         schema: notesSchema },
   label:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'shared', merge: 'fill',         schema: nameSchema },
-  group:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: nameSchema },
+  group:        { of: 'party',  seenBy: roles,     setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: nameSchema },
   vip:          { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: v.literal(true) },
   waiting:      { of: 'party',  seenBy: roles,     setBy: listEditors, personal: 'no',   merge: 'both',         schema: v.boolean() },
+  hostId:       { of: 'party',  seenBy: roles,     setBy: roles,     personal: 'no',     merge: 'fill',         schema: idSchema },
 } as const satisfies { [Name in keyof Party]?: Property<NonNullable<Party[Name]>> };
 
 export type PropertyName = keyof typeof properties;
@@ -62,10 +63,12 @@ export const bookkeeping: { [Key in Exclude<keyof Party, PropertyName>]: Bookkee
   invited: { seenBy: roles, erased: 'kept' },
   occasions: { seenBy: roles, erased: 'kept' },
   origin: { seenBy: roles, erased: 'kept' },
+  onFreePlace: { seenBy: roles, erased: 'kept' },
   createdAt: { seenBy: roles, erased: 'kept' },
   erased: { seenBy: roles, erased: 'kept' },
   version: { seenBy: roles, erased: 'kept' },
   clientVersion: { seenBy: doorStaff, erased: 'kept' },
+  formerHosts: { seenBy: doorStaff, erased: 'kept' },
   rehearsal: { seenBy: doorStaff, erased: 'kept' },
   createdBy: { seenBy: doorStaff, erased: 'kept' },
   deletedAt: { seenBy: doorStaff, erased: 'kept' },

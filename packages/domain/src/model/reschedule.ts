@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import type { EventDetails } from './setup';
+import type { Setup } from './setup';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -7,16 +7,19 @@ const DAY_MS = 24 * 60 * 60_000;
  * The times that follow an event's start. The end keeps its distance. A deadline moves by as many days and keeps its
  * hour, unless that would put it behind `now` and so close at once what was still open.
  */
-export function movedWithStart(event: EventDetails, startsAt: number, now: number): Partial<EventDetails> {
+export function movedWithStart(event: Setup, startsAt: number, now: number): Partial<Setup> {
   const offsetAt = (at: number): number => tzOffset(event.timeZone, new Date(at)) * 60_000;
   const dayOf = (at: number): number => Math.floor((at + offsetAt(at)) / DAY_MS);
   const shift = (dayOf(startsAt) - dayOf(event.startsAt)) * DAY_MS;
-  const moved: Partial<EventDetails> = { endsAt: event.endsAt + startsAt - event.startsAt };
-  for (const name of ['rsvpClosesAt', 'clientClosesAt'] as const) {
-    const deadline = event[name];
-    if (deadline === undefined) continue;
+  function moved(deadline: number | undefined): number | undefined {
+    if (deadline === undefined) return undefined;
     const next = Math.round(deadline + shift + offsetAt(deadline) - offsetAt(deadline + shift));
-    if (next > now) moved[name] = next;
+    return next > now ? next : deadline;
   }
-  return moved;
+  return {
+    endsAt: event.endsAt + startsAt - event.startsAt,
+    rsvpClosesAt: moved(event.rsvpClosesAt),
+    clientClosesAt: moved(event.clientClosesAt),
+    hosts: event.hosts?.map((host) => ({ ...host, closesAt: moved(host.closesAt) })),
+  };
 }

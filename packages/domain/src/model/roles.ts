@@ -1,15 +1,17 @@
-/** A membership's role. The client (the couple) is a member through the share link. */
+/** A membership's role. The client (the couple) is a member through the share link. A host is a client with a `hostId`. */
 export const roles = ['producer', 'receptionist', 'client'] as const;
 export type Role = (typeof roles)[number];
 
 /** Whoever reads a list: all that decides what they may see of it. */
 export interface Viewer {
   role: Role;
+  /** Narrows a client to this host's parties. */
+  hostId?: string;
 }
 
 /** Equal for viewers who see the same. Cursors, cached views and stream frames are kept apart by it. */
-export function viewerKey({ role }: Viewer): string {
-  return role;
+export function viewerKey({ role, hostId }: Viewer): string {
+  return hostId ?? role;
 }
 
 /** Who an operation is written as. An invited guest writes only through an RSVP answer. */
@@ -17,6 +19,8 @@ export interface Author {
   id: string;
   displayName: string;
   role: Role | 'guest';
+  /** Narrows a client to this host's parties. */
+  hostId?: string;
 }
 
 export const producers = ['producer'] as const;

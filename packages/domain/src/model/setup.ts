@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { zoneIfKnown } from '../text/time';
 import { billingSchema } from './billing';
+import { findHost, hostOf, hostSchema } from './host';
 import { limits } from './limits';
 import { charges, type Charge, type Person } from './party';
 import { countSchema, filledTextSchema, idSchema, instantSchema, nameSchema, tableSchema } from './values';
@@ -34,6 +35,8 @@ export const eventDetailsSchema = v.object({
   clientClosesAt: v.optional(instantSchema),
   /** The client cannot take the list past this many people. */
   clientHeadCap: v.optional(countSchema),
+  /** The client's link shows who has come. */
+  clientSeesArrivals: v.optional(v.boolean()),
   /** Guests can change their answer until this time, or until `startsAt` if that is earlier. */
   rsvpClosesAt: v.optional(instantSchema),
 });
@@ -95,7 +98,11 @@ export const setupSchema = v.object({
   occasions: v.optional(v.array(occasionSchema)),
   /** Never stored: on the setup that `listAt` gives, the occasion that it shows. */
   occasionId: v.optional(v.string()),
-  /** Display names of all who have written to the list, by id. */
+  /** Deleted ones included. Read them through `hostsOf` and `hostOf`. */
+  hosts: v.optional(v.array(hostSchema)),
+  /** Never stored: on the setup that a host is sent, that host. */
+  hostId: v.optional(v.string()),
+  /** Display names of all who have written to the list, hosts aside, by id. */
   staffNames: v.record(v.string(), v.string()),
   /** Set once everyone's personal data is being erased. The event takes none after that. */
   erasure: v.optional(v.picklist(['begun', 'done'])),
@@ -140,9 +147,15 @@ export function entrancesOf({ entrances }: Pick<Setup, 'entrances'>): string[] {
 }
 
 export function staffName(setup: Setup, userId: string): string {
-  return setup.staffNames[userId] ?? '';
+  return setup.staffNames[userId] ?? findHost(setup, userId)?.name ?? '';
 }
 
-export function clientClosingTime(setup: Setup): number {
-  return Math.min(setup.startsAt, setup.clientClosesAt ?? Infinity);
+/** When the client's link, or a host's, turns read-only. */
+export function clientClosingTime(setup: Setup, link: { hostId?: string } = {}): number {
+  return Math.min(setup.startsAt, hostOf(setup, link)?.closesAt ?? setup.clientClosesAt ?? Infinity);
+}
+
+/** Whether the client's link, or a host's, shows who has come. */
+export function showsArrivals(setup: Setup, link: { hostId?: string }): boolean {
+  return (link.hostId === undefined ? setup.clientSeesArrivals : hostOf(setup, link)?.seesArrivals) === true;
 }

@@ -1,10 +1,12 @@
+import { presenceOf } from '../attendance/presence';
 import { placeOfPerson, withPlace } from '../occasions/places';
 import { compareText } from '../text/fold';
-import { everyoneIn, isListed, placeSchema, type Party, type Person } from './party';
+import { hostOf, hostsOf } from './host';
+import { everyoneIn, isListed, placeSchema, wasAddedAtDoor, type Entry, type Party, type Person } from './party';
 import { bookkeeping, properties, type Property } from './properties';
 import type { Viewer } from './roles';
 import { rsvpOf } from './rsvp';
-import { newSetup, type Occasion, type Setup } from './setup';
+import { newSetup, showsArrivals, type Occasion, type Setup } from './setup';
 
 /** What a viewer may see of an event. Everything that leaves the server passes through it. */
 export interface Visibility {
@@ -20,7 +22,7 @@ function occasionForClient(occasion: Occasion): Occasion {
   return { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, deleted };
 }
 
-function setupFor({ role }: Viewer, setup: Setup): Setup {
+function setupFor({ role, hostId }: Viewer, setup: Setup): Setup {
   if (role === 'producer') return setup;
   const fields = setup.fields.filter((field) => !field.private);
   if (role === 'receptionist') {
@@ -31,14 +33,36 @@ function setupFor({ role }: Viewer, setup: Setup): Setup {
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
   const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
   const { mainOccasionName, tables, reloads, erasure } = setup;
-  const occasions = setup.occasions?.map(occasionForClient);
+  const occasions = setup.occasions?.map((each) => occasionForClient(hostId ? { ...each, tables: [] } : each));
   return { ...newSetup(details), mainOccasionName, fields, tables, occasions, reloads, erasure };
 }
 
+/** The client knows each host's name and quota. A host knows of no other, nor of tables, which may bear their names. */
+function hostsFor(viewer: Viewer, setup: Setup): Partial<Setup> {
+  const { hostId } = viewer;
+  if (hostId === undefined) {
+    const hosts = setup.hosts && hostsOf(setup).map(({ id, name, quota }) => ({ id, name, quota }));
+    return { hosts, clientSeesArrivals: setup.clientSeesArrivals };
+  }
+  const host = hostOf(setup, viewer);
+  const clientClosesAt = host?.closesAt ?? setup.clientClosesAt;
+  return { hostId, hosts: host ? [host] : [], clientClosesAt, clientHeadCap: undefined, tables: [] };
+}
+
+/** When someone came and left, without who served them or where. */
+function arrivalsOf(person: Person): Entry[] {
+  return presenceOf(person).standing.map(({ id, action, at, paper }) => ({ id, action, at, paper, by: '' }));
+}
+
 export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
-  const setup = setupFor(viewer, whole);
+  const isLink = viewer.role === 'client';
+  const setup = isLink ? { ...setupFor(viewer, whole), ...hostsFor(viewer, whole) } : setupFor(viewer, whole);
+  const isLive = isLink && showsArrivals(whole, viewer);
   const fieldIds = new Set(setup.fields.map((field) => field.id));
   const seenKeys = ROWS.flatMap(([key, { seenBy }]) => (seenBy.includes(viewer.role) ? [key] : []));
+  if (isLive) seenKeys.push('vip');
+  // Groups cut across hosts, and are there for the client's totals.
+  if (viewer.hostId !== undefined) seenKeys.splice(seenKeys.indexOf('group'), 1);
   const hiddenKeys = ROWS.map(([key]) => key).filter((key) => !seenKeys.includes(key));
 
   function withSeenValues<P extends Person>(person: P): P {
@@ -48,7 +72,7 @@ export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   }
 
   function withSeenKeys<P extends Person>(person: P): P {
-    const seen: Partial<Person> = { createdBy: '', entries: [] };
+    const seen: Partial<Person> = { createdBy: '', entries: isLive ? arrivalsOf(person) : [] };
     for (const key of seenKeys) if (key in person) Reflect.set(seen, key, Reflect.get(person, key));
     if (!seen.rehearsal) seen.rsvp = rsvpOf(person);
     return seen as P;
@@ -71,16 +95,29 @@ export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   }
 
   function forClient(party: Party): Party | undefined {
-    if (!isKnownToClient(party)) return undefined;
-    const companions = party.companions.filter(isKnownToClient).map(shown);
-    return { ...shown(party), version: clientVersionOf(party), companions };
+    const isShown = (person: Person): boolean =>
+      isKnownToClient(person) || (isLive && person.onFreePlace === true && isListed(person));
+    if (!isWithinReach(viewer, party) || !isShown(party)) return undefined;
+    const companions = party.companions.filter(isShown).map(shown);
+    return { ...shown(party), version: versionForLink(whole, viewer, party), companions };
   }
 
-  return { setup, party: viewer.role === 'client' ? forClient : forStaff };
+  return { setup, party: isLink ? forClient : forStaff };
+}
+
+/** A host reads and writes only their own parties. */
+export function isWithinReach({ hostId }: Pick<Viewer, 'hostId'>, party: Party): boolean {
+  return hostId === undefined || party.hostId === hostId;
 }
 
 export function clientVersionOf(party: Party): number {
   return party.clientVersion ?? party.version;
+}
+
+/** The last version at which the client's link, or a host's, could see a party change or go. */
+export function versionForLink(setup: Setup, viewer: Viewer, party: Party): number {
+  if (!isWithinReach(viewer, party)) return party.formerHosts?.[viewer.hostId ?? ''] ?? 0;
+  return showsArrivals(setup, viewer) ? party.version : clientVersionOf(party);
 }
 
 /** A quick test by identity, for the commonest change of all. */
@@ -109,5 +146,5 @@ export function clientVersionAfter(setup: Setup, before: Party | undefined, afte
 
 /** Someone deleted whom a check-in keeps on the list stays hidden until the producer has reviewed it. */
 export function isKnownToClient(person: Person): boolean {
-  return isListed(person) && person.origin !== 'walk_in' && person.revivedAt === undefined;
+  return isListed(person) && !wasAddedAtDoor(person) && person.revivedAt === undefined;
 }

@@ -24,6 +24,7 @@ export function draftAt(draft: Draft, occasion: Occasion): WritableList {
     sideCounts: draft.sideCounts,
     party: (id) => show(draft.party(id)),
     partyOf: (id) => show(draft.partyOf(id)),
+    hostedBy: (id) => draft.hostedBy(id).map((party) => partyAt(party, occasion)),
     put: (id, party) => draft.put(id, party && storedParty(party, occasion)),
   };
 }

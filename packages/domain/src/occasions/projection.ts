@@ -1,11 +1,11 @@
-import type { Party, Person } from '../model/party';
+import { wasAddedAtDoor, type Party, type Person } from '../model/party';
 import type { Occasion, Setup } from '../model/setup';
 import { endOf } from './occasions';
 import { placeOfPerson, withPlace } from './places';
 
 /** Someone who walked in to one occasion was invited to none. */
-function isInvitedByDefault({ origin }: Person, { everyone = false }: Occasion): boolean {
-  return everyone && origin !== 'walk_in';
+function isInvitedByDefault(person: Person, { everyone = false }: Occasion): boolean {
+  return everyone && !wasAddedAtDoor(person);
 }
 
 /** The occasion's place comes to the front, and the main one's waits in `occasions.main`, so nothing is lost. */
@@ -18,7 +18,7 @@ export function personAt<P extends Person>(person: P, occasion: Occasion): P {
 }
 
 function storedPerson<P extends Person>(shown: P, occasion: Occasion): P {
-  const newcomersPlace = shown.origin === 'walk_in' ? { invited: false } : {};
+  const newcomersPlace = wasAddedAtDoor(shown) ? { invited: false } : {};
   const { main = newcomersPlace, [occasion.id]: before, ...places } = shown.occasions ?? {};
   const [isInvited, byDefault] = [shown.invited !== false, isInvitedByDefault(shown, occasion)];
   // Only a departure from the default is stored, so that the others follow when the producer changes it.

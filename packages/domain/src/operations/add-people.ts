@@ -1,11 +1,14 @@
 import * as v from 'valibot';
-import { isListed, origins, type Origin, type Party } from '../model/party';
+import { freePlaces } from '../hosts/quota';
+import { hostOf } from '../model/host';
+import { everyoneIn, isListed, origins, type Origin, type Party } from '../model/party';
 import { roles } from '../model/roles';
 import { idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
 import type { Refusal } from './outcome';
 import {
   checkCompanionCount,
+  checkHost,
   checkPersonInput,
   checkRoomFor,
   createPerson,
@@ -37,6 +40,14 @@ function checkNewPeople(
   return checkRoomFor(work, people.length, waiting ? 0 : people.length);
 }
 
+/** A host's walk-ins take that host's free places. Those past them stay walk-ins, since they are in already. */
+function seatOnFreePlaces(work: Workspace, party: Party): void {
+  for (const person of everyoneIn(party).slice(0, freePlaces(work.list, hostOf(work.list.setup, party)))) {
+    person.origin = 'list';
+    person.onFreePlace = true;
+  }
+}
+
 export const addParty = defineRule(
   'party.add',
   { party: newPartySchema, origin: v.picklist(origins) },
@@ -48,16 +59,21 @@ export const addParty = defineRule(
       const guest = work.author.role === 'client' ? { ...party, notes: undefined } : party;
       const refusal =
         checkCompanionCount(party.companions.length) ??
-        checkNewPeople(work, [guest, ...party.companions], { origin, waiting: party.waiting });
+        checkNewPeople(work, [guest, ...party.companions], { origin, waiting: party.waiting }) ??
+        // A walk-in counts even if a restore has lost their host.
+        (origin === 'walk_in' ? undefined : checkHost(work, party.hostId));
       if (refusal) return refusal;
-      work.addParty({
+      const added: Party = {
         ...createPerson(work, party, origin),
         name: party.name,
         companions: party.companions.map((companion) =>
           createPerson(work, { ...companion, table: companion.table ?? party.table }, origin),
         ),
         version: work.version,
-      });
+      };
+      if (work.author.hostId !== undefined) added.hostId = work.author.hostId;
+      if (origin === 'walk_in') seatOnFreePlaces(work, added);
+      work.addParty(added);
       return undefined;
     },
   },

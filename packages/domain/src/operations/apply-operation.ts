@@ -1,13 +1,15 @@
 import { withoutErased } from '../erasure/erase-traces';
+import { checkQuotas, isBoundByQuotas } from '../hosts/quota';
+import { hostOf } from '../model/host';
 import { clientClosingTime } from '../model/setup';
 import { draftAt } from '../occasions/draft-at';
 import { occasionIdOf } from '../occasions/occasion-intents';
 import { findOccasion } from '../occasions/occasions';
-import type { Draft } from './draft';
+import { Draft } from './draft';
 import type { Effect } from './effect';
 import { ruleOf, type Operation } from './operation';
 import { timeOf } from './operation-time';
-import type { Refusal } from './outcome';
+import { NOT_THEIR_GUEST, type Refusal } from './outcome';
 import { Workspace, type Circumstances } from './workspace';
 
 function refused(refusal: Refusal): Effect {
@@ -23,12 +25,14 @@ function restoreIfAttended(draft: Draft, occasionId: string): void {
   draft.setup = { ...draft.setup, occasions };
 }
 
-/** The one way a list changes. A device runs it to show a change at once, and the server to decide. */
-export function applyOperation(draft: Draft, operation: Operation, circumstances: Circumstances): Effect {
+function applyRule(draft: Draft, operation: Operation, circumstances: Circumstances): Effect {
   const { author, now, version } = circumstances;
   const rule = ruleOf(operation);
   if (!rule.roles.includes(author.role)) return refused({ code: 'forbidden' });
-  if (author.role === 'client' && now >= clientClosingTime(draft.setup)) return refused({ code: 'client_closed' });
+  const isHost = author.hostId !== undefined;
+  if (isHost && !hostOf(draft.setup, author)) return refused({ code: 'forbidden' });
+  if (author.role === 'client' && now >= clientClosingTime(draft.setup, author))
+    return refused({ code: 'client_closed' });
 
   // A late walk-in to an erased event still counts, with no name. A late edit has nothing left to say.
   const allowed = withoutErased(draft, operation);
@@ -42,13 +46,26 @@ export function applyOperation(draft: Draft, operation: Operation, circumstances
   const list = occasion ? draftAt(draft, occasion) : draft;
   const work = new Workspace(list, circumstances, timeOf(operation, list, now));
   const refusal = rule.apply(work, allowed);
-  if (refusal) return refused(refusal);
+  if (refusal) return refused(isHost && refusal.code === 'unknown_person' ? NOT_THEIR_GUEST : refusal);
   const parties = work.keep();
   if (occasion?.deleted) restoreIfAttended(draft, occasion.id);
   const { setup } = draft;
-  if (author.role !== 'guest' && setup.staffNames[author.id] !== author.displayName) {
+  if (author.role !== 'guest' && !isHost && setup.staffNames[author.id] !== author.displayName) {
     draft.setup = { ...setup, staffNames: { ...setup.staffNames, [author.id]: author.displayName } };
   }
   const remarks = work.remarks.length > 0 ? work.remarks : undefined;
   return { outcome: { status: 'applied', version, remarks }, parties };
+}
+
+/** The one way a list changes. A device runs it to show a change at once, and the server to decide. */
+export function applyOperation(draft: Draft, operation: Operation, circumstances: Circumstances): Effect {
+  if (!isBoundByQuotas(draft.setup, circumstances.author)) return applyRule(draft, operation, circumstances);
+  // Quotas are checked on the result, so that no rule can forget them.
+  const trial = new Draft(draft);
+  const effect = applyRule(trial, operation, circumstances);
+  const refusal = checkQuotas(draft, trial);
+  if (refusal) return refused(refusal);
+  draft.setup = trial.setup;
+  for (const [partyId, party] of trial.changed) draft.put(partyId, party);
+  return effect;
 }

@@ -1,4 +1,5 @@
 import type { EventList } from '../list/event-list';
+import { wasAddedAtDoor } from '../model/party';
 import { occasionsWithLists } from '../occasions/occasions';
 import { peopleNamedBy, type Operation } from './operation';
 
@@ -29,5 +30,7 @@ export function isDoorWork(operation: Operation, list: EventList): boolean {
   if (operation.kind === 'occasion.add') return isOfLastDay || operation.at >= operation.occasion.startsAt - DAY_MS;
   if ('origin' in operation) return operation.origin === 'walk_in' || (operation.origin === 'list' && isOfLastDay);
   if ((operation.kind === 'people.merge' || operation.kind === 'occasion.invite') && isOfLastDay) return true;
-  return peopleNamedBy(operation).some((id) => list.person(id)?.origin === 'walk_in');
+  return peopleNamedBy(operation)
+    .flatMap((id) => list.person(id) ?? [])
+    .some(wasAddedAtDoor);
 }

@@ -10,6 +10,8 @@ export interface ListSource {
   readonly sideCounts: SideCounts;
   party(partyId: string): Party | undefined;
   partyOf(personId: string): Party | undefined;
+  /** On the server it is whole only for the hosts that `quotasReadBy` names. */
+  hostedBy(hostId: string): readonly Party[];
 }
 
 export interface WritableList extends ListSource {
@@ -39,6 +41,11 @@ export class Draft implements WritableList {
   partyOf(personId: string): Party | undefined {
     const partyId = this.partyIds.get(personId) ?? this.base.partyOf(personId)?.id;
     return partyId === undefined ? undefined : this.party(partyId);
+  }
+
+  hostedBy(hostId: string): readonly Party[] {
+    const untouched = this.base.hostedBy(hostId).filter(({ id }) => !this.changed.has(id));
+    return [...untouched, ...[...this.changed.values()].flatMap((party) => (party?.hostId === hostId ? [party] : []))];
   }
 
   put(partyId: string, party: Party | undefined): void {

@@ -1,20 +1,20 @@
 import * as v from 'valibot';
 import { limits } from '../model/limits';
-import { listedIn, rsvps, type Party, type Person } from '../model/party';
+import { listedIn, rsvps, wasAddedAtDoor, type Party, type Person } from '../model/party';
 import { partyProperties, personProperties } from '../model/properties';
 import { roles } from '../model/roles';
 import { tableLabel } from '../model/tables';
 import { countSchema, idSchema } from '../model/values';
 import { isKnownToClient } from '../model/visibility';
 import { forgetOldPhone } from '../rsvp/phone-change';
-import { checkPersonInput, checkRoomFor, personChangesSchema, type PersonChanges } from './person-input';
+import { checkHost, checkPersonInput, checkRoomFor, personChangesSchema, type PersonChanges } from './person-input';
 import { defineRule } from './rule';
 import type { Workspace } from './workspace';
 
 export const personIdsSchema = v.pipe(v.array(idSchema), v.nonEmpty(), v.maxLength(limits.peoplePerEdit));
 
 export function mayChange({ author }: Workspace, person: Person): boolean {
-  if (author.role === 'receptionist') return person.origin === 'walk_in' && person.createdBy === author.id;
+  if (author.role === 'receptionist') return wasAddedAtDoor(person) && person.createdBy === author.id;
   return author.role !== 'client' || isKnownToClient(person);
 }
 
@@ -76,7 +76,7 @@ export const editPeople = defineRule(
     roles: [...roles, 'guest'],
     people: ({ personIds }) => personIds,
     apply(work, { personIds, changes, seenVersion }) {
-      const refusal = checkPersonInput(work, changes);
+      const refusal = checkPersonInput(work, changes) ?? checkHost(work, changes.hostId);
       if (refusal) return refusal;
       const changesParty = partyProperties.some((field) => changes[field] !== undefined);
       let invited = 0;

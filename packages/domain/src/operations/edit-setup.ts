@@ -34,6 +34,7 @@ export const editEvent = defineRule(
       const setup = work.openSetup();
       if (changes.startsAt !== undefined) Object.assign(setup, movedWithStart(setup, changes.startsAt, work.at));
       assignChanges(setup, changes);
+      if (!setup.clientSeesArrivals !== !work.list.setup.clientSeesArrivals) setup.reloads += 1;
       return setup.endsAt > setup.startsAt ? undefined : { code: 'ends_before_start' };
     },
   },

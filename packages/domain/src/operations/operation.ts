@@ -9,6 +9,7 @@ import {
   removeAdjustment,
   reopenStatement,
 } from './edit-billing';
+import { addHost, deleteHost, editHost, restoreHost } from './edit-hosts';
 import { addOccasion, deleteOccasion, editOccasion, invite, restoreOccasion } from './edit-occasions';
 import { editPeople, recordRsvp } from './edit-people';
 import { addField, deleteField, editEvent, editField, editTables } from './edit-setup';
@@ -51,6 +52,10 @@ export const rules = [
   deleteOccasion,
   restoreOccasion,
   atAnyOccasion(invite),
+  addHost,
+  editHost,
+  deleteHost,
+  restoreHost,
 ] as const;
 
 export const operationSchema = v.variant(

@@ -32,6 +32,8 @@ export const refusalCodes = [
   'information_only',
   'occasion_attended',
   'too_many_occasions',
+  'unknown_host',
+  'too_many_hosts',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];
 
@@ -42,6 +44,9 @@ export const refusalSchema = v.object({
   limit: v.optional(v.number()),
 });
 export type Refusal = v.InferOutput<typeof refusalSchema>;
+
+/** What a host is told of anyone who is not theirs, whether or not there is such a person. */
+export const NOT_THEIR_GUEST: Refusal = { code: 'forbidden', field: 'hostId' };
 
 /** Something the author should know about an operation that went through. `by` is a display name. */
 export const remarkSchema = v.object({

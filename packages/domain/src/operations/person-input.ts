@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { findHost } from '../model/host';
 import { limits } from '../model/limits';
 import type { Origin, Person } from '../model/party';
 import {
@@ -12,7 +13,7 @@ import {
 } from '../model/properties';
 import { tableLabel } from '../model/tables';
 import { filledTextSchema, idSchema } from '../model/values';
-import type { Refusal } from './outcome';
+import { NOT_THEIR_GUEST, type Refusal } from './outcome';
 import type { Workspace } from './workspace';
 
 const valueSchema = filledTextSchema(limits.valueLength);
@@ -83,10 +84,19 @@ export function checkPersonInput(work: Workspace, input: NewPerson | PersonChang
   return undefined;
 }
 
+/** A host can neither give a party away nor learn which other hosts there are. */
+export function checkHost({ author, list }: Workspace, hostId: string | null | undefined): Refusal | undefined {
+  if (hostId === undefined) return undefined;
+  if (author.hostId !== undefined) return hostId === author.hostId ? undefined : NOT_THEIR_GUEST;
+  return hostId === null || findHost(list.setup, hostId) ? undefined : { code: 'unknown_host' };
+}
+
 /** `invited` is how many more will be invited, since the waiting list takes up none of the client's cap. */
 export function checkRoomFor(work: Workspace, listed: number, invited = listed): Refusal | undefined {
   const { counts, sideCounts, setup } = work.list;
-  const [limit, cap] = [limits.peoplePerEvent, work.author.role === 'client' ? setup.clientHeadCap : undefined];
+  // A host who met the client's cap could count the other hosts' guests by it.
+  const isCapped = work.author.role === 'client' && work.author.hostId === undefined;
+  const [limit, cap] = [limits.peoplePerEvent, isCapped ? setup.clientHeadCap : undefined];
   if (counts.total + sideCounts.uncounted + listed > limit) return { code: 'too_many_people', limit };
   // Walk-ins are left out, or the client could count them by trying the cap.
   if (cap !== undefined && invited > 0 && counts.total - counts.walkIns + invited > cap)

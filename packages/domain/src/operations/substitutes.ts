@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { isListed, type Party, type Person } from '../model/party';
 import { properties, propertyNames, type PropertyName } from '../model/properties';
-import { doorStaff } from '../model/roles';
+import { doorStaff, roles } from '../model/roles';
 import { hasDeclined } from '../model/rsvp';
+import { showsArrivals } from '../model/setup';
 import { idSchema, nameSchema } from '../model/values';
 import { hasAttendedAnyOccasion } from '../occasions/places';
 import { fold } from '../text/fold';
-import { overwrite } from './edit-people';
+import { mayChange, overwrite } from './edit-people';
 import { defineRule } from './rule';
 import { nameSeat } from './unnamed-seats';
 import type { Workspace } from './workspace';
@@ -48,18 +49,22 @@ export const substitute = defineRule(
     atDoor: v.optional(v.literal(true)),
   },
   {
-    roles: doorStaff,
+    roles,
     people: ({ personId }) => [personId],
     apply(work, operation) {
       const { deviceOpId: id, personId, name, atDoor } = operation;
       const found = work.open(personId);
       if (!found) return { code: 'unknown_person' };
       const { party, person } = found;
+      const isLink = work.author.role === 'client';
+      if (isLink && (atDoor || !mayChange(work, person))) return { code: 'forbidden' };
       if (!isListed(person) && !atDoor) return { code: 'guest_deleted' };
       // A device replays its queue over rows that may already hold this change.
       const isDone = person.inPlaceOf?.some((earlier) => earlier.id === id) || fold(person.name ?? '') === fold(name);
       if (isDone) return undefined;
-      if (person.name === undefined || hasAttendedAnyOccasion(person)) {
+      // A refusal would tell a link who has come, and it could rename them anyway.
+      const mayKnow = !isLink || showsArrivals(work.list.setup, work.author);
+      if (person.name === undefined || (mayKnow && hasAttendedAnyOccasion(person))) {
         if (person.name !== undefined && !atDoor) return { code: 'already_came' };
         person.doorNames ??= [];
         return nameSeat.apply(work, { ...operation, kind: 'seat.name' });

@@ -2,7 +2,7 @@ import { Immer, original } from 'immer';
 import { findPerson, type Party, type Person } from '../model/party';
 import type { Author } from '../model/roles';
 import { staffName, type Setup } from '../model/setup';
-import { clientVersionAfter } from '../model/visibility';
+import { clientVersionAfter, isWithinReach } from '../model/visibility';
 import type { ListSource, WritableList } from './draft';
 import type { Remark } from './outcome';
 
@@ -45,7 +45,7 @@ export class Workspace {
   /** A person and their party, open for change. For a guest the two are one object. */
   open(personId: string): { party: Party; person: Person } | undefined {
     const stored = this.draft.partyOf(personId);
-    if (!stored) return undefined;
+    if (!stored || !isWithinReach(this.author, stored)) return undefined;
     const party = this.opened.get(stored.id) ?? immer.createDraft(stored);
     this.opened.set(stored.id, party);
     const person = findPerson(party, personId);
@@ -84,6 +84,8 @@ export class Workspace {
       const before = this.draft.party(id);
       const clientVersion = party && clientVersionAfter(this.draft.setup, before, party);
       const after = party && { ...party, version: this.version, clientVersion };
+      if (after && before?.hostId && before.hostId !== after.hostId)
+        after.formerHosts = { ...after.formerHosts, [before.hostId]: this.version };
       this.draft.put(id, after);
       return { before, after };
     });

@@ -35,6 +35,8 @@ export const refusals = defineTexts(
       information_only: 'This occasion is for information only. It has no answers, tables or check-in.',
       occasion_attended: 'People have checked in at this occasion, so it must keep its list.',
       too_many_occasions: 'An event has at most {{limit, number}} occasions.',
+      unknown_host: 'This event has no such host.',
+      too_many_hosts: 'An event has at most {{limit, number}} hosts.',
       already_settled: 'This question was already settled.',
     },
     remark: {
@@ -46,6 +48,7 @@ export const refusals = defineTexts(
     notSaved: "Not saved: this device's storage is full or blocked. Free some space, or leave private browsing.",
     serverOutdated:
       'The server runs an older version than this app. Your changes are kept on this device, and will be sent once it is updated.',
+    notTheirGuest: 'This person is not on your list. Talk to your producer.',
     someoneElse: 'someone else',
   },
   {
@@ -79,6 +82,8 @@ export const refusals = defineTexts(
       information_only: 'Esta ocasião é apenas informativa. Não tem respostas, mesas nem check-in.',
       occasion_attended: 'Já houve check-in nesta ocasião, por isso ela precisa manter sua lista.',
       too_many_occasions: 'Um evento tem no máximo {{limit, number}} ocasiões.',
+      unknown_host: 'Este evento não tem esse anfitrião.',
+      too_many_hosts: 'Um evento tem no máximo {{limit, number}} anfitriões.',
       already_settled: 'Esta dúvida já foi resolvida.',
     },
     remark: {
@@ -90,12 +95,14 @@ export const refusals = defineTexts(
     notSaved: 'Não foi salvo: a memória do aparelho está cheia ou bloqueada. Libere espaço ou saia da aba anônima.',
     serverOutdated:
       'O servidor usa uma versão mais antiga que a deste app. Suas alterações ficam guardadas neste aparelho e serão enviadas quando ele for atualizado.',
+    notTheirGuest: 'Esta pessoa não está na sua lista. Fale com a produção.',
     someoneElse: 'outra pessoa',
   },
 );
 
 export function refusalText({ code, field, limit }: Refusal, language: Language): string {
-  return translator(refusals, language)(`refusal.${code}`, { field, limit });
+  const key = code === 'forbidden' && field === 'hostId' ? 'notTheirGuest' : (`refusal.${code}` as const);
+  return translator(refusals, language)(key, { field, limit });
 }
 
 /** The label of a person's property, or of a custom field given by id. */

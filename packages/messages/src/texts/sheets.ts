@@ -92,6 +92,7 @@ export const sheetTexts = defineTexts(
       label: 'Name on the invitation',
       companionOf: 'Companion of',
       group: 'Group',
+      hostId: 'Host',
       band: 'Age or age band',
       isChild: 'A mark means a child',
       charge: 'Charge',
@@ -185,7 +186,7 @@ export const sheetTexts = defineTexts(
       cells: 'Columns separated by {{separator}}',
       tab: 'tabs',
     },
-    file: { sheet: 'Guests', yes: 'Yes', private: 'private' },
+    file: { hostsList: "Host's list", sheet: 'Guests', yes: 'Yes', private: 'private' },
   },
   {
     failure: {
@@ -267,6 +268,7 @@ export const sheetTexts = defineTexts(
       label: 'Nome no convite',
       companionOf: 'Acompanhante de',
       group: 'Grupo',
+      hostId: 'Anfitrião',
       band: 'Idade ou faixa etária',
       isChild: 'Marcado quer dizer criança',
       charge: 'Cobrança',
@@ -360,7 +362,7 @@ export const sheetTexts = defineTexts(
       cells: 'Colunas separadas por {{separator}}',
       tab: 'tabulação',
     },
-    file: { sheet: 'Convidados', yes: 'Sim', private: 'privado' },
+    file: { hostsList: 'Lista do anfitrião', sheet: 'Convidados', yes: 'Sim', private: 'privado' },
   },
 );
 

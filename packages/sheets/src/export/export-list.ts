@@ -1,9 +1,11 @@
 import {
+  hostLabels,
   languages,
   listedIn,
   propertyNamed,
   rsvpOf,
   type Field,
+  type Host,
   type Language,
   type Party,
   type Person,
@@ -20,6 +22,7 @@ export interface ExportOptions {
   format: ExportFormat;
   language: Language;
   fields: readonly Field[];
+  hosts?: Host[];
   /** The event whose occasions get a column each. */
   setup?: Setup;
   /** Only these people. Without it, everyone who is not deleted. */
@@ -34,7 +37,7 @@ export function exportList(parties: Iterable<Party>, options: ExportOptions): Pr
   const occasions = options.setup ? occasionColumns(options.setup, all.flatMap(listedIn), language) : [];
   const labelled = [...occasions.map(({ header }) => ({ label: header })), ...fields];
   const rows = [headerRow(columns, labelled, language, ID_COLUMNS)];
-  const cellOf = cellWriter(language);
+  const cellOf = cellWriter(language, hostLabels(options));
   for (const party of all) {
     const people = listedIn(party).filter(({ id }) => personIds?.has(id) ?? true);
     for (const person of people) {
@@ -93,11 +96,15 @@ interface Row {
 /** A party's other properties are on its first row only. */
 const ON_EVERY_ROW = new Set<ExportColumn>(['label', 'group']);
 
-function cellWriter(language: Language): (column: ExportColumn, row: Row) => string | undefined {
+function cellWriter(
+  language: Language,
+  hosts: ReadonlyMap<string, string>,
+): (column: ExportColumn, row: Row) => string | undefined {
   const words = vocabulary[language];
   const yes = translator(sheetTexts, language)('file.yes');
   return (column, { person, party, isFirst }) => {
     if (column === 'companionOf') return person.id === party.id ? undefined : party.name;
+    if (column === 'hostId') return hosts.get(party.hostId ?? '');
     if (column === 'rsvp') return words.rsvp[rsvpOf(person)];
     if (column === 'band') return words.band[person.band];
     if (column === 'charge') return person.charge && words.charge[person.charge];

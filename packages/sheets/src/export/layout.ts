@@ -24,6 +24,8 @@ export const ID_COLUMNS = ['partyId', 'personId'] as const satisfies ColumnMeani
 export type ExportColumn = (typeof LEADING_COLUMNS)[number] | (typeof ID_COLUMNS)[number];
 
 export function exportHeader(column: ExportColumn, language: Language): string {
+  // Plain "Host" is a likely label for a custom field, which an earlier export must bring back as one.
+  if (column === 'hostId') return translator(sheetTexts, language)('file.hostsList');
   return column === 'companionOf' || column === 'partyId' || column === 'personId'
     ? translator(sheetTexts, language)(`meaning.${column}`)
     : translator(vocabulary, language)(`property.${column}`);

@@ -12,7 +12,7 @@ const GROUPS = ['names', 'companions', 'party', 'details', 'other'] as const;
 const GROUPED: Partial<Record<(typeof GROUPS)[number], ColumnMeaning[]>> = {
   names: ['name', 'firstName', 'middleName', 'lastName', 'standInName'],
   companions: ['companions', 'companionLastName', 'childNames', 'companionCount', 'partySize', 'adults', 'children'],
-  party: ['household', 'label', 'companionOf', 'group'],
+  party: ['household', 'label', 'companionOf', 'group', 'hostId'],
   other: ['field', 'ignore'],
 };
 /** Only our own exports have these, and there they are found unaided. */

@@ -25,6 +25,7 @@ export interface Tables {
     kind: LinkKind;
     eventId: string | null;
     role: Role | null;
+    hostId: string | null;
     /** Whose password it resets, or who made the invitation. */
     userId: string | null;
     expiresAt: Date | null;
@@ -39,11 +40,11 @@ export interface Tables {
     endsAt: Date;
     createdAt: Date;
   };
-  memberships: { eventId: string; userId: string; role: Role; endedAt: Date | null };
+  memberships: { eventId: string; userId: string; role: Role; hostId: string | null; endedAt: Date | null };
   /** A random mark for each commit. A cursor whose mark is missing comes from a history that a restore replaced. */
   eventVersions: { eventId: string; version: number; mark: string };
   /** A null `doc` is a party that was merged away. A negative `version` is a staged batch's placeholder. */
-  parties: { eventId: string; id: string; version: number; doc: Json<Party | null> };
+  parties: { eventId: string; id: string; version: number; doc: Json<Party | null>; hostIds: string[] | null };
   /** The party of each companion and alias. A guest's id is their party's. */
   people: { eventId: string; id: string; partyId: string };
   /** `version` is null while the batch is hidden. */

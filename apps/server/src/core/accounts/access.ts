@@ -1,4 +1,4 @@
-import type { Access as Requirement, Author, Role, User } from '@guestlist/domain';
+import type { Access as Requirement, Author, Role, User, Viewer } from '@guestlist/domain';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { prepared } from '../../base/database/prepared';
@@ -11,6 +11,8 @@ export interface Caller extends Omit<User, 'login'> {
   sessionId: string;
   /** Their role on the event asked about, if they have one now. */
   role: Role | null;
+  /** The host by whose link they came. */
+  hostId: string | null;
 }
 
 interface Question {
@@ -43,7 +45,7 @@ export class Access {
     { sessionId, expiresAt }: Bearer,
     requirement: Requirement,
     eventId?: string,
-  ): Promise<{ caller: Caller; eventId?: string; role?: Role; author?: Author }> {
+  ): Promise<{ caller: Caller; eventId?: string; role?: Role; author?: Author; viewer?: Viewer }> {
     const caller = await this.callers.load({ sessionId, eventId });
     if (!caller || expiresAt <= this.now()) throw failure(401, 'not_signed_in');
     const { id, displayName, role } = caller;
@@ -54,7 +56,9 @@ export class Access {
     }
     if (!role) throw failure(404, 'not_found');
     if (!requirement.includes(role)) throw failure(403, 'forbidden');
-    return { caller, eventId, role, author: { id, displayName, role } };
+    const viewer = { role, hostId: caller.hostId ?? undefined };
+    // Whoever holds a host's link writes as that host.
+    return { caller, eventId, role, viewer, author: { id: viewer.hostId ?? id, displayName, ...viewer } };
   }
 
   private async lookUp(questions: readonly Question[]): Promise<(Caller | undefined)[]> {
@@ -62,12 +66,15 @@ export class Access {
     const eventIds = questions.map(({ eventId }) => eventId ?? null);
     const { rows } = await sql<Caller & { place: number }>`${prepared}
       select asked.place::int, asked.session_id, users.id, users.display_name, users.kind, users.administrator,
-        (select memberships.role from memberships join events on events.id = memberships.event_id
-         where memberships.event_id = asked.event_id and memberships.user_id = users.id
-           and ${membershipStands(this.now())}) as role
+        membership.role, membership.host_id
       from unnest(${sessionIds}::uuid[], ${eventIds}::uuid[]) with ordinality as asked (session_id, event_id, place)
       join sessions on sessions.id = asked.session_id
-      join users on users.id = sessions.user_id and users.disabled_at is null`.execute(this.db);
+      join users on users.id = sessions.user_id and users.disabled_at is null
+      left join lateral (
+        select memberships.role, memberships.host_id from memberships join events on events.id = memberships.event_id
+        where memberships.event_id = asked.event_id and memberships.user_id = users.id
+          and ${membershipStands(this.now())} offset 0
+      ) as membership on true`.execute(this.db);
     const byPlace = new Map(rows.map((row) => [row.place, row]));
     return questions.map((_, index) => byPlace.get(index + 1));
   }

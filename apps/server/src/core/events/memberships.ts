@@ -13,11 +13,17 @@ export function membershipStands(now: number): RawBuilder<boolean> {
 }
 
 /** Gives a user a role on an event. It never demotes a producer, and returns the role that they now have. */
-export async function admit(db: Db, eventId: string, userId: string, role: Role): Promise<Role> {
+export async function admit(
+  db: Db,
+  eventId: string,
+  userId: string,
+  role: Role,
+  hostId: string | null = null,
+): Promise<Role> {
   const isProducer = sql`memberships.role = 'producer' and memberships.ended_at is null`;
   const membership = await db
     .insertInto('memberships')
-    .values({ eventId, userId, role })
+    .values({ eventId, userId, role, hostId })
     .onConflict((conflict) =>
       conflict
         .columns(['eventId', 'userId'])

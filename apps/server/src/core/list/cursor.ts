@@ -19,19 +19,19 @@ export function newMark(): string {
   return randomBytes(6).toString('hex');
 }
 
-/** Release 0.1.0 paged for the client in another order, so a load that it left half done has to start afresh. */
-function audienceOf(viewer: Viewer, after: Place['after']): string {
-  return viewer.role === 'client' && after ? `${viewerKey(viewer)}-by-id` : viewerKey(viewer);
+/** Release 0.1.0 paged for the client in another order and sent no groups, so what it loaded is loaded afresh. */
+function audienceOf(viewer: Viewer): string {
+  return viewer.role === 'client' ? `${viewerKey(viewer)}-by-id` : viewerKey(viewer);
 }
 
 export function cursorFor(viewer: Viewer, { reloads, version, mark, after }: Place): string {
-  return [audienceOf(viewer, after), reloads, version, mark, ...(after ? [after.version, after.id] : [])].join('.');
+  return [audienceOf(viewer), reloads, version, mark, ...(after ? [after.version, after.id] : [])].join('.');
 }
 
 /** Undefined, so that the list starts afresh, for a cursor made for another viewer or not by us. */
 export function placeOf(cursor: string | undefined, viewer: Viewer): Place | undefined {
   const [, madeFor, reloads, version, mark, afterVersion, id] = CURSOR.exec(cursor ?? '') ?? [];
   const after = id === undefined ? undefined : { version: Number(afterVersion), id };
-  if (madeFor !== audienceOf(viewer, after) || mark === undefined) return undefined;
+  if (madeFor !== audienceOf(viewer) || mark === undefined) return undefined;
   return { reloads: Number(reloads), version: Number(version), mark, after };
 }

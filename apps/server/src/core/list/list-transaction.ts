@@ -5,6 +5,7 @@ import {
   noSideCounts,
   peopleNamedBy,
   personIdsIn,
+  quotasReadBy,
   replacedInSetup,
   replacedValues,
   spanOf,
@@ -24,7 +25,7 @@ import { prepared } from '../../base/database/prepared';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
 import { newMark } from './cursor';
-import { loadPartiesOf, selectingPartiesOf, storingParties } from './party-store';
+import { loadPartiesHostedBy, loadPartiesOf, selectingPartiesOf, storingParties } from './party-store';
 import { partyIn, type PartyRow } from './read-changes';
 
 export interface AuthoredOperation {
@@ -49,6 +50,7 @@ export class ListTransaction {
   /** The version that this commit will have. */
   readonly version: number;
   private readonly loaded = new Map<string, Party>();
+  private readonly hosted = new Map<string, Party[]>();
   private readonly outcomes = new Map<string, Outcome>();
   private readonly log: LoggedOperation[] = [];
   private hasChanged = false;
@@ -62,8 +64,9 @@ export class ListTransaction {
     this.version = head.version + 1;
     const partyOf = (personId: string): Party | undefined => this.loaded.get(personId);
     const party = (id: string): Party | undefined => (partyOf(id)?.id === id ? partyOf(id) : undefined);
+    const hostedBy = (hostId: string): Party[] => this.hosted.get(hostId) ?? [];
     const { side: sideCounts = noSideCounts, ...counts } = head.counts;
-    this.draft = new Draft({ setup: head.setup, counts, sideCounts, party, partyOf });
+    this.draft = new Draft({ setup: head.setup, counts, sideCounts, party, partyOf, hostedBy });
   }
 
   static async begin(db: Db, eventId: string, now: () => number): Promise<ListTransaction> {
@@ -81,7 +84,12 @@ export class ListTransaction {
   /** Applies operations in order. One that was applied or refused before gets its first outcome again. */
   async apply(operations: readonly AuthoredOperation[]): Promise<Outcome[]> {
     await this.prepare(operations);
-    return operations.map((each) => this.outcomes.get(each.operation.deviceOpId) ?? this.decide(each));
+    const outcomes: Outcome[] = [];
+    for (const each of operations) {
+      for (const hostId of quotasReadBy(this.draft, each.author, each.operation)) await this.loadHosted(hostId);
+      outcomes.push(this.outcomes.get(each.operation.deviceOpId) ?? this.decide(each));
+    }
+    return outcomes;
   }
 
   /** Refuses operations for good, unless they have an outcome already. */
@@ -121,6 +129,15 @@ export class ListTransaction {
       update events set version = ${version}, counts = ${counts}::text::json ${newSetup}
       where id = ${eventId}`.execute(this.db);
     return true;
+  }
+
+  private async loadHosted(hostId: string): Promise<void> {
+    if (this.hosted.has(hostId)) return;
+    const parties = await loadPartiesHostedBy(this.db, this.eventId, hostId);
+    this.hosted.set(
+      hostId,
+      parties.filter((party) => party.hostId === hostId),
+    );
   }
 
   private missing(personIds: readonly string[]): string[] {

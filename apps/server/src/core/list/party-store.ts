@@ -1,6 +1,7 @@
 import { personIdsIn, type Party } from '@guestlist/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../base/database/tables';
+import { selectingPublished } from './page-for-link';
 import { partyIn, type PartyRow } from './read-changes';
 
 /** A query for the parties that hold any of these people. Staged parties stay hidden until their batch is published. */
@@ -23,6 +24,16 @@ export async function loadPartiesOf(db: Db, eventId: string, personIds: readonly
   return rows.flatMap((row) => partyIn(row) ?? []);
 }
 
+export async function loadPartiesHostedBy(db: Db, eventId: string, hostId: string): Promise<Party[]> {
+  const { rows } = await selectingPublished(eventId, hostId).execute(db);
+  return rows.flatMap((row) => partyIn(row) ?? []);
+}
+
+function hostIdsOf({ hostId, formerHosts }: Partial<Party> = {}): string[] | undefined {
+  const ids = [...Object.keys(formerHosts ?? {}), ...(hostId ? [hostId] : [])];
+  return ids.length > 0 ? ids : undefined;
+}
+
 /** Two `with` clauses that store parties at a version. `partyIdBefore` spares rewriting people who have not moved. */
 export function storingParties(
   eventId: string,
@@ -30,7 +41,7 @@ export function storingParties(
   changed: ReadonlyMap<string, Party | undefined>,
   partyIdBefore: (personId: string) => string | undefined,
 ): RawBuilder<unknown> {
-  const parties = [...changed].map(([id, doc]) => ({ id, doc }));
+  const parties = [...changed].map(([id, doc]) => ({ id, doc, host_ids: hostIdsOf(doc) }));
   const moved = parties.flatMap(({ id: partyId, doc }) =>
     (doc ? personIdsIn(doc) : [])
       .filter((id) => (partyIdBefore(id) ?? id) !== partyId)
@@ -38,9 +49,11 @@ export function storingParties(
   );
   return sql`
     stored_parties as (
-      insert into parties (event_id, id, version, doc)
-      select ${eventId}, id, ${version}, doc from json_to_recordset(${JSON.stringify(parties)}::text::json) as given (id uuid, doc json)
-      on conflict (event_id, id) do update set version = excluded.version, doc = excluded.doc
+      insert into parties (event_id, id, version, doc, host_ids)
+      select ${eventId}, id, ${version}, doc, host_ids
+      from json_to_recordset(${JSON.stringify(parties)}::text::json) as given (id uuid, doc json, host_ids uuid[])
+      on conflict (event_id, id) do update
+      set version = excluded.version, doc = excluded.doc, host_ids = coalesce(excluded.host_ids, parties.host_ids)
     ), stored_people as (
       insert into people (event_id, id, party_id)
       select ${eventId}, id, party_id from json_to_recordset(${JSON.stringify(moved)}::text::json) as given (id uuid, party_id uuid)

@@ -1,6 +1,7 @@
 import {
-  clientVersionOf,
   compareText,
+  hostOf,
+  versionForLink,
   visibilityFor,
   type Changes,
   type Party,
@@ -20,6 +21,8 @@ export interface PartyRow {
   id: string;
   version: number;
   doc: Party | null;
+  /** Every host that it has had. */
+  hostIds?: string[] | null;
 }
 
 /** A page of changes before it is cut down to what a viewer may see. */
@@ -47,12 +50,12 @@ async function rowsAfter(
   limit: number,
 ): Promise<PartyRow[]> {
   const { rows } = await sql<PartyRow>`
-    (select id, version, doc from parties
+    (select id, version, doc, host_ids from parties
      where event_id = ${eventId} and (version, id) > (${version}::int, ${id}::uuid)
      order by version, id limit ${limit})
     union all
-    (select staged.id, batch.version, staged.doc from staged_batches as batch, lateral (
-       select id, doc from parties
+    (select staged.id, batch.version, staged.doc, staged.host_ids from staged_batches as batch, lateral (
+       select id, doc, host_ids from parties
        where event_id = batch.event_id and version = batch.placeholder
          and id > case when batch.version = ${version} then ${id}::uuid else ${FIRST_ID}::uuid end
        order by id limit ${limit}
@@ -65,7 +68,7 @@ async function rowsAfter(
 /** Picks the next rows for a reader at `known`, and their place after reading those. `head` is the event's own. */
 export type Pager = (
   db: Db,
-  asked: { eventId: string; head: Place; known: Place | undefined; limit: number },
+  asked: { eventId: string; setup: Setup; head: Place; known: Place | undefined; limit: number },
 ) => Promise<Pick<StoredChanges, 'place' | 'held' | 'rows'>>;
 
 const pageByVersion: Pager = async (db, { eventId, head, known, limit }) => {
@@ -100,20 +103,33 @@ export function readChanges(
     const place = { version, mark, reloads: setup.reloads };
     const page = isCurrent
       ? { place, held: version, rows: [] }
-      : await pager(transaction, { eventId, head: place, known, limit });
+      : await pager(transaction, { eventId, setup, head: place, known, limit });
     return { ...page, reset: !known, setup, setupChanged: head.setupVersion > (known?.version ?? 0) };
   });
+}
+
+/** Whether a changed row is any news to a viewer. Even the id of one that is not stays on the server. */
+export function isNewsTo(viewer: Viewer, { setup, held }: StoredChanges, row: PartyRow): boolean {
+  if (viewer.role !== 'client') return true;
+  if (viewer.hostId !== undefined && !row.hostIds?.includes(viewer.hostId)) return false;
+  const party = partyIn(row);
+  return !party || versionForLink(setup, viewer, party) > held;
+}
+
+export function isDeletedHost(viewer: Viewer, setup: Setup): boolean {
+  return viewer.hostId !== undefined && !hostOf(setup, viewer);
 }
 
 export function changesFor(viewer: Viewer, stored: StoredChanges, now: number): Changes {
   const { place, reset, rows } = stored;
   const { role } = viewer;
+  if (isDeletedHost(viewer, stored.setup)) throw failure(404, 'not_found');
   const visible = visibilityFor(viewer, stored.setup);
   const guests: Party[] = [];
   const removed: string[] = [];
   for (const row of rows) {
+    if (!isNewsTo(viewer, stored, row)) continue;
     const party = partyIn(row);
-    if (role === 'client' && party && clientVersionOf(party) <= stored.held) continue;
     const shown = party && visible.party(party);
     if (shown) guests.push(shown);
     else if (!reset) removed.push(row.id);

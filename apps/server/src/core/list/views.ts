@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../../base/database/tables';
 import { letOthersIn } from '../../base/long-work';
 import type { Place } from './cursor';
+import { pagerFor } from './page-for-link';
 import { changesFor, readChanges } from './read-changes';
 
 /** The door waits for one page at most. */
@@ -28,6 +29,8 @@ export class ListViews {
 
   /** The list as this viewer may see it. */
   read(eventId: string, viewer: Viewer = { role: 'producer' }): Promise<ListView> {
+    // Hosts are many and their lists short: keeping them would push out the views that are costly to build.
+    if (viewer.hostId !== undefined) return this.catchUp(eventId, viewer, undefined);
     const key = `${eventId} ${viewerKey(viewer)}`;
     const previous = this.held.get(key) ?? Promise.resolve(undefined);
     const current = previous.then((held) => this.catchUp(eventId, viewer, held));
@@ -39,7 +42,7 @@ export class ListViews {
   }
 
   private async catchUp(eventId: string, viewer: Viewer, held: Held | undefined): Promise<Held> {
-    const stored = await readChanges(this.db, eventId, held?.place, { limit: PAGE_PARTIES });
+    const stored = await readChanges(this.db, eventId, held?.place, { limit: PAGE_PARTIES, pager: pagerFor(viewer) });
     const changes = changesFor(viewer, stored, 0);
     const setup = changes.setup ?? held?.list.setup ?? stored.setup;
     const list = held && !changes.reset ? held.list : new EventList(setup);

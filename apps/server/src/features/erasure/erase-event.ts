@@ -1,4 +1,4 @@
-import { ERASED_NAME } from '@guestlist/domain';
+import { ERASED_NAME, erasedHost } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { slices } from '../../base/long-work';
 import type { ListTransaction } from '../../core/list/list-transaction';
@@ -35,7 +35,7 @@ export async function eraseWholeEvent({ db, writer }: Services, eventId: string)
   }
 
   await writer.transact(eventId, async (step) => {
-    step.draft.setup = { ...step.draft.setup, erasure: 'begun' };
+    step.draft.setup = { ...step.draft.setup, hosts: step.draft.setup.hosts?.map(erasedHost), erasure: 'begun' };
     step.markChanged();
     await eraseFromHandIns(erasingIn(step));
   });

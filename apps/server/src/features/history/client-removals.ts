@@ -11,7 +11,7 @@ export async function clientRemovals(
   const { rows } = await sql<{ replaced: ReplacedValue[] }>`
     select replaced from operations
     where event_id = ${eventId} and ${SCOPES.deletions}
-      and author_id in (select user_id::text from memberships where event_id = ${eventId} and role = 'client')
+      and author_id in (select coalesce(host_id, user_id)::text from memberships where event_id = ${eventId} and role = 'client')
     order by version desc, position desc`.execute(db);
   const { list } = await views.read(eventId);
   return rows

@@ -2,6 +2,7 @@ import {
   describeLink,
   disableEventLink,
   enableEventLink,
+  hostOf,
   joinByLink,
   linkKinds,
   readEventLink,
@@ -65,6 +66,7 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
         .set({ endedAt: new Date(now()) })
         .where('eventId', '=', eventId)
         .where('endedAt', 'is', null)
+        .where('hostId', 'is', null)
         .where('userId', 'in', transaction.selectFrom('users').select('id').where('kind', '=', kind))
         .execute();
     });
@@ -83,18 +85,21 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
   router.serve(joinByLink, async ({ body }) => {
     const earlier = body.earlierToken === undefined ? undefined : await tokens.formerBearer(body.earlierToken);
     const { user, eventId } = await db.transaction().execute(async (transaction) => {
-      const link = await readLink(transaction, body.secret, ['door', 'client'], now());
-      const kind = standingKind(link.kind);
+      const link = await readLink(transaction, body.secret, ['door', 'client', 'host'], now());
+      const kind = link.kind === 'host' ? 'client' : standingKind(link.kind);
       if (!link.eventId || !link.role) throw failure(404, 'link_invalid');
       const setup = await readSetup(transaction, link.eventId);
       const { language } = setup;
       if (isOver(kind, setup)) throw failure(404, 'link_invalid');
-      const displayName = kind === 'client' ? vocabulary[language].role.client : body.displayName;
+      if (link.hostId && !hostOf(setup, { hostId: link.hostId })) throw failure(404, 'link_invalid');
+      // A host's own name stays in the setup alone, where it is corrected and erased.
+      const { role, property } = vocabulary[language];
+      const displayName = kind === 'client' ? (link.hostId ? property.hostId : role.client) : body.displayName;
       if (displayName === undefined)
         throw failure(400, 'invalid', { field: 'displayName', detail: 'A door link needs a name' });
       const joiner = { kind, displayName, createdAt: new Date(now()) };
-      const joined = await linkUser(transaction, link.eventId, joiner, earlier);
-      await admit(transaction, link.eventId, joined.id, link.role);
+      const joined = await linkUser(transaction, link, joiner, earlier);
+      await admit(transaction, link.eventId, joined.id, link.role, link.hostId);
       return { user: joined, eventId: link.eventId };
     });
     return { ...(await sessions.start(user)), eventId };

@@ -20,17 +20,17 @@ import { sealReceipt } from '../../core/doors/receipts';
 import { readSetup } from '../../core/events/event-store';
 import { atAskedOccasion } from '../../core/list/asked-occasion';
 import { placeOf } from '../../core/list/cursor';
+import { pagerFor } from '../../core/list/page-for-link';
 import { changesFor, readChanges } from '../../core/list/read-changes';
 import { submitUnchecked } from '../../core/list/submit-unchecked';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
-import { pageForClient } from './page-for-client';
 
 export function listRoutes(router: Router, { db, writer, views, tokens, now }: Services): void {
-  router.serve(pullChanges, async ({ eventId, role, query, author: { id: userId, displayName } }) => {
-    const pager = role === 'client' ? pageForClient : undefined;
+  router.serve(pullChanges, async ({ eventId, role, viewer, query, author: { id: userId, displayName } }) => {
+    const pager = pagerFor(viewer);
     return {
-      ...changesFor({ role }, await readChanges(db, eventId, placeOf(query.since, { role }), { pager }), now()),
+      ...changesFor(viewer, await readChanges(db, eventId, placeOf(query.since, viewer), { pager }), now()),
       receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
     };
   });

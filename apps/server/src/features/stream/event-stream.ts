@@ -4,7 +4,7 @@ import type { Bearer } from '../../core/accounts/tokens';
 import type { Place } from '../../core/list/cursor';
 import { readChanges } from '../../core/list/read-changes';
 import type { Services } from '../../core/services';
-import { frameFor, readNews } from './frames';
+import { canWait, frameFor, readNews, type News } from './frames';
 
 /** A reader this far behind is cut off, and catches up by cursor when it returns. */
 const MOST_UNSENT_BYTES = 8 * 1024 * 1024;
@@ -13,6 +13,13 @@ export interface Subscriber {
   socket: WebSocket;
   bearer: Bearer;
   viewer: Viewer;
+  /** News with nothing in it for them, kept for their next frame or heartbeat. */
+  withheld?: News;
+}
+
+function sendFrame(socket: WebSocket, frame: string): void {
+  if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+  else socket.send(frame);
 }
 
 /** Follows one event by cursor, as a device would, and passes what it reads to this process's sockets. */
@@ -39,6 +46,12 @@ export class EventStream {
     await this.nextRead;
   }
 
+  sendWithheld(subscriber: Subscriber): void {
+    const { socket, viewer, withheld } = subscriber;
+    subscriber.withheld = undefined;
+    if (withheld) sendFrame(socket, JSON.stringify(frameFor(viewer, this.eventId, withheld, this.services.now())));
+  }
+
   /** True if there was a frame to send. */
   private async read(): Promise<boolean> {
     const { eventId, place: from } = this;
@@ -48,12 +61,17 @@ export class EventStream {
     this.place = { ...place, after: undefined };
     if (!news || place.mark === from?.mark) return false;
     const frames = new Map<string, string>();
-    for (const { socket, viewer } of this.subscribers) {
+    for (const subscriber of this.subscribers) {
+      const { socket, viewer, withheld } = subscriber;
+      if (viewer.hostId !== undefined) {
+        subscriber.withheld = { ...news, follows: [...(withheld?.follows ?? []), ...news.follows] };
+        if (!canWait(viewer, subscriber.withheld)) this.sendWithheld(subscriber);
+        continue;
+      }
       const key = viewerKey(viewer);
       const frame = frames.get(key) ?? JSON.stringify(frameFor(viewer, eventId, news, now()));
       frames.set(key, frame);
-      if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
-      else socket.send(frame);
+      sendFrame(socket, frame);
     }
     return true;
   }

@@ -8,7 +8,7 @@ import {
 } from '@guestlist/domain';
 import type { Db } from '../../base/database/tables';
 import { cursorFor, type Place } from '../../core/list/cursor';
-import { changesFor, readChanges, type StoredChanges } from '../../core/list/read-changes';
+import { changesFor, isDeletedHost, isNewsTo, readChanges, type StoredChanges } from '../../core/list/read-changes';
 
 /** Past this many parties or operations, devices are told to pull. */
 const FRAME_LIMIT = 500;
@@ -77,13 +77,19 @@ export function pullFrame(eventId: string, now: number): ChangeMessage[] {
   return [{ type: 'pull', id: eventId, at: new Date(now).toISOString(), by: '' }];
 }
 
+/** For a host, most news is of other hosts' guests, and would only move their cursor. */
+export function canWait(viewer: Viewer, { follows, stored, messages }: News): boolean {
+  if (!messages || stored.setupChanged || follows.length > FRAME_LIMIT) return false;
+  return !stored.rows.some((row) => isNewsTo(viewer, stored, row));
+}
+
 export function frameFor(
   viewer: Viewer,
   eventId: string,
   { follows, stored, messages }: News,
   now: number,
 ): ChangeMessage[] {
-  if (!messages) return pullFrame(eventId, now);
+  if (!messages || isDeletedHost(viewer, stored.setup)) return pullFrame(eventId, now);
   // The client learns neither who did something nor that it was a check-in.
   const told = viewer.role === 'client' ? [] : messages;
   const last = told.at(-1) ?? { type: 'guest', id: eventId, at: new Date(now).toISOString(), by: '' };

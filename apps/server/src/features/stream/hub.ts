@@ -59,10 +59,10 @@ export class StreamHub {
   private async subscribe(socket: WebSocket, eventId: string, token: string): Promise<void> {
     const { access, now } = this.services;
     const bearer = await access.bearerOf(token);
-    const { role } = await access.authorise(bearer, roles, eventId);
-    if (!role || socket.readyState !== socket.OPEN) return;
+    const { viewer } = await access.authorise(bearer, roles, eventId);
+    if (!viewer || socket.readyState !== socket.OPEN) return;
     const stream = this.streams.get(eventId) ?? new EventStream(eventId, this.services, this.restAfterFrame);
-    const subscriber = { socket, bearer, viewer: { role } };
+    const subscriber = { socket, bearer, viewer };
     this.streams.set(eventId, stream);
     stream.subscribers.add(subscriber);
     socket.once('close', () => this.leave(stream, subscriber));
@@ -71,7 +71,10 @@ export class StreamHub {
       now: now(),
       cursor: stream.place && cursorFor(subscriber.viewer, stream.place),
     });
-    socket.on('message', () => send(socket, { type: 'pong', ...position() }));
+    socket.on('message', () => {
+      stream.sendWithheld(subscriber);
+      send(socket, { type: 'pong', ...position() });
+    });
     send(socket, { type: 'ready', ...position() });
   }
 
@@ -120,8 +123,7 @@ export class StreamHub {
   private async check(stream: EventStream, subscriber: Subscriber): Promise<void> {
     const { access, now } = this.services;
     try {
-      const { role = subscriber.viewer.role } = await access.authorise(subscriber.bearer, roles, stream.eventId);
-      const viewer = { role };
+      const { viewer = subscriber.viewer } = await access.authorise(subscriber.bearer, roles, stream.eventId);
       if (viewerKey(viewer) !== viewerKey(subscriber.viewer)) send(subscriber.socket, pullFrame(stream.eventId, now()));
       subscriber.viewer = viewer;
     } catch (error) {

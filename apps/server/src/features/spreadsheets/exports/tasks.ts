@@ -19,7 +19,14 @@ export const exportTasks = {
     const list = await unpackList(input.list);
     const parties = personIds ? new Set(personIds.flatMap((id) => list.partyOf(id) ?? [])) : byName(list);
     const { setup } = list;
-    const options = { format, language, setup, fields: setup.fields, personIds: personIds && new Set(personIds) };
+    const options = {
+      format,
+      language,
+      setup,
+      fields: setup.fields,
+      hosts: list.setup.hosts,
+      personIds: personIds && new Set(personIds),
+    };
     return { bytes: await exportList(parties, options), contentType: contentTypes[format] };
   },
 
