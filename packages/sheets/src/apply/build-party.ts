@@ -66,6 +66,7 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     partyId: first.partyId,
     phone,
     label,
+    hostName: entries.find((entry) => entry.hostName)?.hostName,
     group: entries.find((entry) => entry.group)?.group,
     vip: entries.find((entry) => entry.vip)?.vip,
     waiting: entries.find((entry) => entry.waiting)?.waiting,

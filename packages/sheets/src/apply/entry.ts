@@ -37,6 +37,7 @@ export interface Entry {
   phone?: string;
   label?: string;
   group?: string;
+  hostName?: string;
   vip?: true;
   waiting?: true;
   partyId?: string;

@@ -30,6 +30,7 @@ export function readExportedEntry(row: SourceRow, reader: RowReader): Entry | un
     partyId: readId(text('partyId')) ?? personId,
     label: text('label'),
     group: text('group'),
+    hostName: text('hostId')?.trim(),
     notes: [text('notes') ?? []].flat(),
   };
   const parsed = <T>(meaning: ColumnMeaning, read: (cell: string) => T | undefined): T | undefined => {

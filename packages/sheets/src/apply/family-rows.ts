@@ -22,6 +22,7 @@ export function foldFamilyRows(entries: Entry[], reader: RowReader): Entry[] {
       member.source.section = section;
       member.label ??= family;
       member.group ??= entry.group;
+      member.hostName ??= entry.hostName;
       for (const person of member.people) person.rsvp ??= entry.people[0]?.rsvp;
     }
     const [lead] = first.people;

@@ -22,18 +22,19 @@ export function fitLimits(party: ReadParty, log: SheetLog): ReadParty[] {
   fitPerson(party);
   party.companions.forEach(fitPerson);
   party.label &&= fit(party.label, limits.nameLength, party.row);
+  party.hostName &&= fit(party.hostName, limits.nameLength, party.row);
   party.group &&= fit(party.group, limits.nameLength, party.row);
   const notes = [party.notes ?? [], [...new Set(overflow)]].flat().join('\n');
   if (notes) party.notes = fit(notes, limits.notesLength, party.row);
 
-  const { companions, sheet, label, group, row, name } = party;
+  const { companions, sheet, label, group, hostName, row, name } = party;
   if (companions.length <= limits.companionsPerGuest) return [party];
   log.warn('party_split', party.row, party.name);
   const parties = [{ ...party, companions: companions.slice(0, limits.companionsPerGuest) }];
   for (let start = limits.companionsPerGuest; start < companions.length; start += limits.companionsPerGuest + 1) {
     const [lead, ...others] = companions.slice(start, start + limits.companionsPerGuest + 1);
 
-    parties.push({ sheet, label, group, row, ...lead, name: lead?.name ?? name, companions: others });
+    parties.push({ sheet, label, group, hostName, row, ...lead, name: lead?.name ?? name, companions: others });
   }
   return parties;
 }

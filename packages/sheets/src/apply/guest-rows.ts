@@ -7,7 +7,17 @@ import { rowSummary, type SourceRow } from './source-rows';
 /** What formulas and checkboxes show in a template's spare rows. */
 const UNUSED_CELL = /^(?:0|false|falso)$/i;
 /** A merged cell of one of these holds for each of its rows. */
-const OF_EACH_ROW = new Set<ColumnMeaning>(['table', 'group', 'rsvp', 'band', 'charge', 'field', 'lastName', 'vip']);
+const OF_EACH_ROW = new Set<ColumnMeaning>([
+  'table',
+  'group',
+  'hostId',
+  'rsvp',
+  'band',
+  'charge',
+  'field',
+  'lastName',
+  'vip',
+]);
 
 const WARNINGS: Partial<Record<RowRole, ReadingWarningCode>> = {
   header: 'text_skipped',

@@ -20,6 +20,7 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   readPhones(entry, reader, remarks?.phone);
   entry.label = reader.only(entry, 'label') ?? entry.label ?? remarks?.family ?? row.section?.family;
   entry.group = reader.only(entry, 'group') ?? remarks?.group ?? row.section?.group;
+  entry.hostName = reader.only(entry, 'hostId');
   readFlags(entry, reader);
   keepUnusedKeys(entry, reader);
 

@@ -1,5 +1,5 @@
 import { read as readBook } from '@e965/xlsx';
-import { bands, charges, fold, languages, propertyNames, rsvps, tableLabel } from '@guestlist/domain';
+import { bands, charges, fold, HostFinder, languages, propertyNames, rsvps, tableLabel } from '@guestlist/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { outline, read } from '../lists/outline';
@@ -24,6 +24,7 @@ const person = {
   authorisedBy: maybe(text(120)),
   cells: fc.array(maybe(text(2000)), { minLength: 3, maxLength: 3 }),
 };
+const hosts = ['=1+1', 'Ana Lima', 'ana lima'].map((name, index) => ({ id: `host ${index}`, name }));
 const guest = {
   ...person,
   name: text(120),
@@ -31,6 +32,7 @@ const guest = {
   notes: maybe(text(5000)),
   label: maybe(text(120)),
   group: maybe(text(120)),
+  hostId: maybe(fc.constantFrom(...hosts.map(({ id }) => id))),
   vip: maybe(fc.constant(true)),
   waiting: maybe(fc.constant(true)),
 };
@@ -60,13 +62,15 @@ describe.each(['xlsx', 'csv'])('.%s', (format) => {
       const file = await exportList(parties, {
         format,
         language,
+        hosts,
         fields: labels.map((each, index) => ({ ...each, id: ids[index] })),
       });
 
       const reading = await read(file);
       expect(reading.fields.map(({ label, private: hidden }) => ({ label, private: hidden }))).toEqual(labels);
-      const back = ({ personId, values = {}, row: _row, sheet: _sheet, partyId: _partyId, ...rest }) => ({
+      const back = ({ personId, values = {}, row: _row, sheet: _sheet, partyId: _partyId, hostName, ...rest }) => ({
         ...rest,
+        hostId: hostName && new HostFinder({ hosts }).find(hostName),
         id: personId,
         values: valuesOf(
           reading.fields.map(({ key }) => values[key]),

@@ -53,10 +53,14 @@ function usualCell({ name, surname, columns }: Survey): TableLayout['ifInDoubt']
   return couples === 0 && names.length >= (isByPerson ? 8 : 40) ? 'one' : undefined;
 }
 
-/** A table or a group that is written once, left of the names it heads, reads like a merged cell. */
+/** A table, group or host that is written once, left of the names it heads, reads like a merged cell. */
 function isWrittenOnce({ index, meaning }: ColumnLayout, table: Survey): boolean {
   const column = table.at(index);
-  if (!column?.cells[0] || index > (table.name?.index ?? 0) || (meaning !== 'table' && meaning !== 'group'))
+  if (
+    !column?.cells[0] ||
+    index > (table.name?.index ?? 0) ||
+    (meaning !== 'table' && meaning !== 'group' && meaning !== 'hostId')
+  )
     return false;
   const { values, fill } = column;
   return (
