@@ -14,6 +14,7 @@ const ROUTES = {
     'GET /health', 'GET /server', 'GET /openapi.json', 'POST /accounts', 'POST /session', 'POST /session/refresh',
     'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
     'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
+    'GET /pictures/:pictureId',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
   account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
@@ -27,7 +28,7 @@ const ROUTES = {
   producer: [
     `PUT ${E}/hosts/:hostId/link`, `DELETE ${E}/hosts/:hostId/link`,
     `GET ${E}/host-links`, `POST ${E}/host-links`, `GET ${E}/host-links.xlsx`,
-    `DELETE ${E}`, `GET ${E}/answers`,
+    `DELETE ${E}`, `GET ${E}/answers`, `POST ${E}/pictures`,
     `GET ${E}/staff`, `POST ${E}/staff`, `DELETE ${E}/staff/:userId`, `POST ${E}/invitations`,
     `PATCH ${E}/staff/:userId`, `GET ${E}/invitations`, `DELETE ${E}/invitations/:invitationId`,
     `GET ${E}/links/:kind`, `PUT ${E}/links/:kind`, `DELETE ${E}/links/:kind`, `GET ${E}/history`, `GET ${E}/client-removals`,

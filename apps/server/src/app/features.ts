@@ -14,6 +14,7 @@ import { hostRoutes } from '../features/hosts/routes';
 import { invitationRoutes } from '../features/links/invitation-routes';
 import { linkRoutes } from '../features/links/routes';
 import { listRoutes } from '../features/list/routes';
+import { pictureRoutes } from '../features/pictures/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { reportRoutes } from '../features/reports/routes';
 import { rsvpRoutes } from '../features/rsvp/routes';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   invitationRoutes,
   eventRoutes,
   staffRoutes,
+  pictureRoutes,
   listRoutes,
   searchRoutes,
   spreadsheetRoutes,

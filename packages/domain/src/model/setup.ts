@@ -3,6 +3,7 @@ import { zoneIfKnown } from '../text/time';
 import { billingSchema } from './billing';
 import { findHost, hostOf, hostSchema } from './host';
 import { limits } from './limits';
+import { lookSchema } from './look';
 import { charges, type Charge, type Person } from './party';
 import { countSchema, filledTextSchema, idSchema, instantSchema, nameSchema, tableSchema } from './values';
 
@@ -39,6 +40,9 @@ export const eventDetailsSchema = v.object({
   clientSeesArrivals: v.optional(v.boolean()),
   /** Guests can change their answer until this time, or until `startsAt` if that is earlier. */
   rsvpClosesAt: v.optional(instantSchema),
+  look: v.optional(lookSchema),
+  /** Guests are told their tables. */
+  seatingPublished: v.optional(v.boolean()),
 });
 export type EventDetails = v.InferOutput<typeof eventDetailsSchema>;
 

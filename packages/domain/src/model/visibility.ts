@@ -32,9 +32,9 @@ function setupFor({ role, hostId }: Viewer, setup: Setup): Setup {
   // Named one by one, so that whatever the setup gains later stays hidden from the client.
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
   const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
-  const { mainOccasionName, tables, reloads, erasure } = setup;
+  const { look, mainOccasionName, tables, reloads, erasure } = setup;
   const occasions = setup.occasions?.map((each) => occasionForClient(hostId ? { ...each, tables: [] } : each));
-  return { ...newSetup(details), mainOccasionName, fields, tables, occasions, reloads, erasure };
+  return { ...newSetup(details), look, mainOccasionName, fields, tables, occasions, reloads, erasure };
 }
 
 /** The client knows each host's name and quota. A host knows of no other, nor of tables, which may bear their names. */

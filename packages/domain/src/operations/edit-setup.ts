@@ -21,6 +21,8 @@ const eventChangesSchema = v.object({
   clientClosesAt: v.nullish(details.clientClosesAt.wrapped),
   clientHeadCap: v.nullish(details.clientHeadCap.wrapped),
   rsvpClosesAt: v.nullish(details.rsvpClosesAt.wrapped),
+  look: v.nullish(details.look.wrapped),
+  seatingPublished: v.nullish(details.seatingPublished.wrapped),
   chargeRule: v.optional(chargeRuleSchema),
 });
 export type EventChanges = v.InferOutput<typeof eventChangesSchema>;

@@ -27,6 +27,19 @@ async function* rowsOf(db: Db, copy: string): AsyncGenerator<string[]> {
   }
 }
 
+/** A page holds dozens of pictures, since their bytes are stored apart. So they are read one by one. */
+async function* picturesOf(db: Db, copy: string): AsyncGenerator<string[]> {
+  const places = await sql<{ place: string }>`select ctid::text as place from ${sql.id(copy)}`.execute(db);
+  for (const { place } of places.rows) {
+    const { rows } = await sql<{ line: string }>`
+      select row_to_json(stored)::text as line from ${sql.id(copy)} as stored where ctid = ${place}::text::tid`.execute(
+      db,
+    );
+    yield rows.map(({ line }) => line);
+    await nextTurn();
+  }
+}
+
 /**
  * One snapshot is copied to temporary tables, which is quick. So the embedded database's only connection is free for
  * the door while the rows are written out.
@@ -48,7 +61,8 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
     const seal = new Seal();
     yield seal.cover(`${JSON.stringify(header)}\n`);
     for (const table of tables) {
-      for await (const rows of rowsOf(db, copyOf(table))) {
+      const read = table === 'pictures' ? picturesOf : rowsOf;
+      for await (const rows of read(db, copyOf(table))) {
         yield seal.cover(rows.map((row) => `${table}\t${row}\n`).join(''));
       }
     }

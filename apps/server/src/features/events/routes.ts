@@ -15,6 +15,7 @@ import { isSupportedCountry } from '@guestlist/domain/phones';
 import { refusalFailure } from '../../base/http/refusal-failure';
 import { insertEvent, readSetup, removeEvent } from '../../core/events/event-store';
 import { admit, membershipStands } from '../../core/events/memberships';
+import { copyPictures } from '../../core/pictures/picture-store';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
 import { copiedSetup } from './copy-event';
@@ -63,6 +64,7 @@ export function eventRoutes(router: Router, { db, access, signals, views, now }:
     await access.authorise(request.bearer, producers, copyOf);
     const staff = copy.includes('staff') ? await new Staff(db, copyOf, caller.id, now()).list() : [];
     const id = await insertEvent(db, caller.id, { ...setup, ...copiedSetup(await readSetup(db, copyOf), copy) }, now());
+    await copyPictures(db, copyOf, id);
     for (const { userId, role, login } of staff) if (login !== undefined) await admit(db, id, userId, role);
     return { id };
   });
