@@ -71,7 +71,6 @@ export const readingQuestionSchema = v.object({
   sheet: v.string(),
   /** The column's header. */
   column: v.optional(v.string()),
-  answer: v.boolean(),
   /** An example from the file. */
   value: v.optional(v.string()),
   /** The rows that it is about, if it is about rows. */

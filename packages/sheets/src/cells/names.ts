@@ -25,7 +25,7 @@ export interface SplitNames {
 const JOINT =
   /( ?[+&;/\n|,] ?(?:(?:e|y|and) )?| (?:e|y|and|E|Y|AND|And|com|con|with|mais|más|plus|Plus|[cw]\/) )(?![^()]{0,200}\))/;
 const AND = /^ ?(?:e|y|and|&) ?$/i;
-const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates, llp, plc, co$');
+const COMPANY = containing('ltda, eireli, inc, llc, ltd, associados, advogados, associates, llp, plc, co$, s a$');
 const MAY_HOLD_MORE =
   /[^\p{L}\p{M} .'’-]| (?:e|y|and|com|con|with|mais|más|plus|ok|confirm\S+|vai|x|mesa|table) | - | (?:ok|confirm\S+|vai)$|^-/iu;
 

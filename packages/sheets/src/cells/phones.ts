@@ -12,7 +12,7 @@ export interface PhoneContext {
   areaCode?: string;
 }
 
-const BETWEEN_PHONES = /\s*(?:[/;,|\n]|:::)\s*| (?:ou|or|o|e|y|and|-) (?=[+(]|\d{2}\D|\d{5})|(?<=\d{4}) (?=\()/;
+const BETWEEN_PHONES = /\s*(?:[/;,|\n]|:::)\s*| (?:ou|or|o|e|y|and|-) (?=[+(]|\d{2}\D|\d{5})| (?=\(\d\d\) ?\d{4})/;
 
 /** The cell's valid phone, a mobile if there is a choice, completed from the row's country and area code columns. */
 export function readPhone(text: string, context: PhoneContext): PhoneCell {

@@ -28,9 +28,9 @@ const EMAIL = /<?[\w.+-]{1,64}@[\w.-]{1,64}>?/;
 const TABLE = /\b(?:mesa|table)[ :#]*\d{1,4}[a-z]?\b/i;
 /** Mesa is also a surname, so a table with a name needs a sign: a number, a mark before it, or its lower case. */
 const NAMED_TABLES = [
-  /(?<= )(?:mesa|table):? \p{L}+ ?\d{1,3}\b/iu,
-  /(?<=[\d,;(–-] {0,2})(?:mesa|table):? \p{L}[\p{L} ]*/iu,
-  /(?<=^\p{Lu}.{0,200} )(?:mesa|table):? \p{L}[\p{L} ]*/u,
+  / ((?:mesa|table):? \p{L}+ ?\d{1,3})\b/iu,
+  /[\d,;(–-] {0,2}((?:mesa|table):? \p{L}[\p{L} ]*)/iu,
+  /^\p{Lu}.{0,200}? ((?:mesa|table):? \p{L}[\p{L} ]*)/u,
 ];
 const PICTURES = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\uFE0F|\u200D|[✓✗✘]/gu;
 const TRAILING_COUNT =
@@ -57,7 +57,7 @@ export function undecorated(text: string): string {
     .replace(/[\u200b\u200e\u200f\u2060\u202a-\u202e]/g, '')
     .trim()
     .replace(BULLET, '')
-    .replace(/^[*_~=# ]+|(?<![*_~= ])[*_~= ]+$/g, '');
+    .replace(/^[*_~=# ]+|[*_~= ]{1,80}$/g, '');
 }
 
 /** "Mesa 1: Lia, Rui", "Padrinhos: Lia e Rui", "Família Prado: Lia, Rui": a heading with its people on one line. */
@@ -80,7 +80,7 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
     if (!TABLE.test(heading)) rest = rest.slice(heading.length + 1).trim();
   }
   const take = (pattern: RegExp): string | undefined => {
-    const found = pattern.exec(rest)?.[0];
+    const found = pattern.exec(rest)?.at(-1);
     if (found) rest = rest.replace(found, /^\(\d+\)/.test(found) || !found.startsWith('(') ? ' - ' : ' - (');
     return found;
   };
@@ -105,7 +105,7 @@ export function takeRemarks(text: string): { names: string; remarks: Remarks } {
 
   const parts = rest
     .split(/ [-–—|=](?= |$)|[–—:]|-(?= ?\d+$)/)
-    .map((part) => part.replace(/^[ ,;]+|(?<![ ,;])[ ,;]+$/g, ''))
+    .map((part) => part.replace(/^[ ,;]+|[ ,;]{1,80}$/g, ''))
     .filter(Boolean);
   // A firm may come before its people: "Campo Alto - Mauro Lemos".
   const [first = '', second = ''] = parts;

@@ -73,7 +73,6 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
       column: column && shorten(column, SHOWN_LENGTH),
       value: value && shorten(value, SHOWN_LENGTH),
       rows,
-      answer: true,
       options: [present, ...others.map(({ option }) => option)].map((option) =>
         code === 'name_column' || code === 'parties'
           ? { ...option, column: headerOf(option.corrections[0], applied) }
@@ -122,13 +121,11 @@ function difference(one: QuestionOption, other: QuestionOption): number {
   return 100 * apart('people') + apart('parties') + apart('confirmed') + apart('declined') + apart('seated');
 }
 
-/** How many parties have another guest or table. */
+/** How many parties have another guest, and how many tables more or fewer there are. */
 function renamed(parties: ReadParty[], others: ReadParty[]): number {
-  return parties.filter(
-    ({ name, table }, place) =>
-      name.slice(0, 40) !== others[place]?.name.slice(0, 40) ||
-      table?.slice(0, 20) !== others[place]?.table?.slice(0, 20),
-  ).length;
+  const tables = (some: ReadParty[]): number => new Set(some.map(({ table }) => table)).size;
+  const guests = parties.filter(({ name }, place) => name.slice(0, 40) !== others[place]?.name.slice(0, 40));
+  return guests.length + Math.abs(tables(parties) - tables(others));
 }
 
 /** What only reading the cells brings up: one name or two, an answer that is not understood, and old mobiles. */

@@ -20,6 +20,20 @@ function shapePoints(column: Profile): number {
   return (isSerial ? -6 : 0) - 3 * shareOf(numbers, (number) => number > 15);
 }
 
+/** Many rows, nearly all filled: mostly ones and twos, and fewer of each larger number. Tables and grades are not so. */
+function isShapedLikeParties(column: Profile): boolean {
+  const numbers = numbersIn(column);
+  const [zeros = 0, ones = 0, twos = 0] = [0, 1, 2].map((size) => shareOf(numbers, (number) => number === size));
+  return (
+    numbers.length >= 25 &&
+    column.fill > 0.9 &&
+    zeros === 0 &&
+    twos >= 0.2 &&
+    ones + twos >= 0.6 &&
+    new Set(numbers).size > 3
+  );
+}
+
 /** For numbers under a header that says nothing. */
 function barePoints(column: Profile): number {
   const numbers = numbersIn(column);
@@ -31,7 +45,7 @@ function barePoints(column: Profile): number {
     return NEVER;
   const small = shareOf(numbers, (number) => number <= 4);
   const isSorted = numbers.length > 4 && numbers.every((number, place) => number >= (numbers[place - 1] ?? 0));
-  return -1 - 5 * Math.max(0, 0.8 - small) - (isSorted ? 1.5 : 0);
+  return (isShapedLikeParties(column) ? 0.3 : -1) - 5 * Math.max(0, 0.8 - small) - (isSorted ? 1.5 : 0);
 }
 
 /** That the column counts a row's people, with or without the guest. */

@@ -36,6 +36,11 @@ export function partyRulesFor(table: Survey): ScoredRule[] {
   ].filter(({ score }) => score > -4);
 }
 
+function isNumberedParty(text: string): boolean {
+  const words = wordsOf(text);
+  return /^\p{L}+ \d+$/u.test(words) && (H.FAMILY.test(words) || H.COMPANION.test(words));
+}
+
 function headerPoints(column: Profile): number {
   const { kind, words } = column.clue;
   if (
@@ -43,6 +48,8 @@ function headerPoints(column: Profile): number {
     (kind === 'invitation' && column.share(describesInvitation) >= 0.6 && column.share(isWholeNumber) < 0.9)
   )
     return NEVER;
+  // "Pareja 3" says what it is, whatever stands above it.
+  if (kind === 'field' && column.share(isNumberedParty) > 0.8) return 0;
   if (kind === 'group') return BARE_GROUP.test(words) ? -0.3 : -2;
   // "Wedding party" and "Party bus" are about other things.
   const family = column.clue.loose ? -0.5 : 2.5;

@@ -44,7 +44,6 @@ export function findRepeats(table: Survey, { by, column }: PartyRule): Repeats {
       possible.push(repeated);
   }
   if (certain.length > 0) return { rows: certain, score: isForm && keyAt === undefined ? 1 : -0.5 };
-  // In a long list, some names come twice by chance.
-  const byChance = table.sorted.guests.length ** 2 / 200_000;
-  return { rows: possible, score: possible.length > byChance ? -1 : -3 };
+  // Relatives share names, so a few that come twice only get a warning.
+  return { rows: possible, score: possible.length > table.sorted.guests.length * 0.02 ? -1 : -3 };
 }
