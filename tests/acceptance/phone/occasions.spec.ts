@@ -29,6 +29,7 @@ test('the door opens on the occasion under way, marks the uninvited, and can swi
   await expectCounter(page, 'Present', 1);
 
   await page.getByRole('searchbox').fill('caio');
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
   await button(page, 'Admit as a walk-in').click();
   await expect.poll(() => counts(`?occasion=${occasionId}`)).toMatchObject({ total: 2, present: 2, walkIns: 1 });

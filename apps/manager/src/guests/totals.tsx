@@ -9,7 +9,10 @@ import type { Totals } from './shown-people';
 
 export const Counters = memo(function Counters(): ReactElement {
   const language = useLanguage();
-  const counters = useCounters(['total', 'present', 'left', 'notArrived', 'walkIns']);
+  const counters = useCounters({
+    early: ['total', 'confirmed', 'declined', 'awaited'],
+    onTheDay: ['total', 'present', 'left', 'notArrived', 'walkIns'],
+  });
   return (
     <dl className={styles.counters}>
       {counters.map(({ name, label, count }) => (

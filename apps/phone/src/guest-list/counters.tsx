@@ -10,9 +10,10 @@ export function Counters(): ReactElement {
   const counts = useEventState((state) => state.counts);
   // Part of a list gives only a floor.
   const more = useEventState((state) => (state.complete ? '' : '+'));
-  const shown = useCounters(['present', 'walkIns', 'left', 'notArrived']).filter(
-    ({ name, count }) => name !== 'left' || count > 0,
-  );
+  const shown = useCounters({
+    early: ['confirmed', 'awaited', 'notArrived'],
+    onTheDay: ['present', 'walkIns', 'left', 'notArrived'],
+  }).filter(({ name, count }) => name !== 'left' || count > 0);
   return (
     <View style={styles.counters}>
       {shown.map(({ name, label, count }) => {

@@ -6,17 +6,17 @@ import { useEventState, useFromList } from './event-context';
 import { useTexts } from './language';
 import { useHasPassed } from './reports/use-has-passed';
 
-const ANSWERS = ['confirmed', 'declined', 'awaited'] as const;
+type AnswerCounter = 'confirmed' | 'declined' | 'awaited';
 type ArrivalCounter = Exclude<keyof Counts, 'declined' | 'parties'>;
 
 export interface Counter {
-  name: ArrivalCounter | (typeof ANSWERS)[number];
+  name: ArrivalCounter | AnswerCounter;
   label: string;
   count: number;
 }
 
-/** A list's counters. Until the day of the occasion shown, or its first check-in, answers take the place of arrivals. */
-export function useCounters(names: readonly ArrivalCounter[]): Counter[] {
+/** A list's counters: the `early` ones until the day of the occasion shown, or its first check-in. */
+export function useCounters(names: { early: Counter['name'][]; onTheDay: ArrivalCounter[] }): Counter[] {
   const word = useTexts(vocabulary);
   const t = useTexts(occasionWords);
   const setup = useEventState((state) => state.setup);
@@ -24,10 +24,9 @@ export function useCounters(names: readonly ArrivalCounter[]): Counter[] {
   const dayStart = useMemo(() => (setup ? dayStartOf(setup.startsAt, setup.timeZone) : 0), [setup]);
   const isEarly = !useHasPassed(dayStart) && counts.present + counts.left === 0;
   const answers = useFromList(useCallback((list: EventList) => isEarly && answerCountsOf(list), [isEarly]));
-  const arrivals = names.map((name) => ({ name, label: word(`counts.${name}`), count: counts[name] }));
-  if (!answers) return arrivals;
-  return [
-    ...arrivals.filter(({ name }) => name === 'total'),
-    ...ANSWERS.map((name) => ({ name, label: t(`answers.${name}`), count: answers[name] })),
-  ];
+  return (answers ? names.early : names.onTheDay).map((name) =>
+    name === 'confirmed' || name === 'declined' || name === 'awaited'
+      ? { name, label: t(`answers.${name}`), count: answers ? answers[name] : 0 }
+      : { name, label: word(`counts.${name}`), count: counts[name] },
+  );
 }
