@@ -19,7 +19,7 @@ interface Props {
 function SetForm({ rows, columns }: Pick<Props, 'rows' | 'columns'>): ReactElement {
   const t = useTexts(guestTexts);
   const actions = useListActions();
-  const settable = columns.filter(({ key, read }) => read && key !== 'name' && key !== 'phone');
+  const settable = columns.filter(({ key, read }) => read && !['name', 'phone', 'email'].includes(key));
   const [{ key, text, problem }, setForm] = useState<{ key: string; text: string; problem?: string }>({
     key: 'table',
     text: '',

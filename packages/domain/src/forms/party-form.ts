@@ -4,7 +4,7 @@ import { limits } from '../model/limits';
 import { bands, charges, isListed, rsvps, type Origin, type Party, type Person } from '../model/party';
 import type { Field, Setup } from '../model/setup';
 import { tableLabel } from '../model/tables';
-import { nameSchema, textSchema } from '../model/values';
+import { emailSchema, nameSchema, textSchema } from '../model/values';
 import { deleteIntents, editIntents } from '../operations/intents';
 import type { Intent } from '../operations/operation';
 import { isNumberText, type NewParty, type NewPerson } from '../operations/person-input';
@@ -26,6 +26,7 @@ export type PersonForm = v.InferOutput<typeof personFormSchema>;
 
 export interface PartyForm extends PersonForm {
   phone: string;
+  email: string;
   notes: string;
   label: string;
   group: string;
@@ -44,6 +45,11 @@ export function partyFormSchema(fields: readonly Field[]): v.GenericSchema<Party
     ...personFormSchema.entries,
     name: nameSchema,
     phone: v.pipe(v.string(), v.trim()),
+    email: v.pipe(
+      v.string(),
+      v.trim(),
+      v.check((typed) => typed === '' || v.is(emailSchema, typed)),
+    ),
     notes: textSchema(limits.notesLength),
     label: textSchema(limits.nameLength),
     group: textSchema(limits.nameLength),
@@ -64,6 +70,7 @@ export function partyFormOf(party: Partial<Party> & { id: string }, setup: Setup
   return {
     ...personFormOf(party),
     phone: phone === undefined ? '' : formatPhone(phone, setup.country),
+    email: party.email ?? '',
     notes,
     label,
     group,

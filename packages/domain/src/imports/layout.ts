@@ -11,6 +11,7 @@ export const columnMeanings = [
   'lastName',
   'standInName',
   'phone',
+  'email',
   'countryCode',
   'areaCode',
   'table',

@@ -102,6 +102,7 @@ const personEntries = {
 
 const partyEntries = {
   phone: text,
+  email: text,
   notes: text,
   /** As on the invitation: "Família Prado". */
   label: text,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { bands, charges, rsvps, type Party } from './party';
 import { doorStaff, listEditors, producers, roles, type Author, type Role } from './roles';
-import { e164Schema, idSchema, nameSchema, notesSchema, tableSchema } from './values';
+import { e164Schema, emailSchema, idSchema, nameSchema, notesSchema, tableSchema } from './values';
 
 /** Stands for a name in every language. It holds no word, so no search or look-alike matches it. */
 export const ERASED_NAME = '•••';
@@ -36,6 +36,7 @@ export const properties = {
   charge:       { of: 'person', seenBy: doorStaff, setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: v.picklist(charges) },
   authorisedBy: { of: 'person', seenBy: doorStaff, setBy: doorStaff, personal: 'own',    merge: 'fill',         schema: nameSchema },
   phone:        { of: 'party',  seenBy: roles,     setBy: roles,     personal: 'own',    merge: 'fill-or-note', schema: e164Schema },
+  email:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'own',    merge: 'fill-or-note', schema: emailSchema },
   notes:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'shared', merge: 'join',         schema: notesSchema },
   label:        { of: 'party',  seenBy: doorStaff, setBy: doorStaff, personal: 'shared', merge: 'fill',         schema: nameSchema },
   group:        { of: 'party',  seenBy: roles,     setBy: doorStaff, personal: 'no',     merge: 'fill',         schema: nameSchema },

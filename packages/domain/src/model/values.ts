@@ -30,6 +30,19 @@ export const nameSchema = filledTextSchema(limits.nameLength);
 export const tableSchema = filledTextSchema(limits.tableLength);
 export const notesSchema = filledTextSchema(limits.notesLength);
 export const e164Schema = v.pipe(v.string(), v.regex(/^\+[1-9]\d{5,16}$/, 'Expected an E.164 phone'));
+/** One bare address, with nothing in it that a mail header could take for a second. */
+export const emailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.maxLength(254),
+  v.rfcEmail('Expected an e-mail address'),
+  v.regex(/@.+\./, 'Expected an e-mail address'),
+);
+
+/** The first address in some text, as in "Ana <ana@example.com>". */
+export function emailIn(text: string): string | undefined {
+  return text.split(/[\s<>(),;:"]+/).find((word) => word.includes('@') && v.is(emailSchema, word));
+}
 
 /** When a field was last edited, at which list version, and by whom. It settles concurrent edits. */
 const editStampSchema = v.object({ at: v.number(), version: v.number(), by: v.string() });

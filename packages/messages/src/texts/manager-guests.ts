@@ -12,6 +12,7 @@ export const guestTexts = defineTexts(
     pendingSync: 'Pending sync',
     tooLong: '"{{field}}" takes at most {{limit, number}} characters.',
     badCount: '"{{text}}" is too many: a guest can bring up to {{limit, number}} companions.',
+    badEmail: '“{{text}}” is not one e-mail address.',
     badPhone: 'Phone: "{{text}}" is not a valid number. Include the area code.',
     notTypable: '"{{field}}" cannot be typed for {{name}}, so nothing was changed.',
     pastedTooMany:
@@ -92,6 +93,7 @@ export const guestTexts = defineTexts(
     pendingSync: 'Envio pendente',
     tooLong: '"{{field}}" aceita no máximo {{limit, number}} caracteres.',
     badCount: '"{{text}}" é demais: um convidado pode levar até {{limit, number}} acompanhantes.',
+    badEmail: '“{{text}}” não é um endereço de e-mail.',
     badPhone: 'Telefone: "{{text}}" não é um número válido. Inclua o DDD.',
     notTypable: 'Não dá para preencher "{{field}}" de {{name}}, e nada foi alterado.',
     pastedTooMany:

@@ -2,6 +2,7 @@ import { formatPhone, type ReadParty, type ReadPerson } from '@guestlist/domain'
 import { isNamedFamily, isNameLike } from '../words/people-words';
 import type { Entry, EntryPerson, RowReader } from './entry';
 import { addSeats, statedSize } from './party-seats';
+import { noteOtherEmails } from './read-emails';
 import { rowSummary } from './source-rows';
 
 export interface BuiltParty {
@@ -50,6 +51,8 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   }
 
   const phone = entries.find((entry) => entry.phone)?.phone;
+  const email = entries.find((entry) => entry.email)?.email;
+  noteOtherEmails(entries, email);
   const { row, personId, table, rsvp, band, charge, authorisedBy, values } = guest;
   // Spelt out, since spreading the guest is several times slower.
   const party = {
@@ -65,6 +68,7 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
     name: guest.name ?? '',
     partyId: first.partyId,
     phone,
+    email,
     label,
     hostName: entries.find((entry) => entry.hostName)?.hostName,
     group: entries.find((entry) => entry.group)?.group,

@@ -35,6 +35,7 @@ export interface Entry {
   /** How many of its people are confirmed, where that is given as a number. */
   coming?: number;
   phone?: string;
+  email?: string;
   label?: string;
   group?: string;
   hostName?: string;

@@ -4,6 +4,7 @@ import { readBand, readCharge } from '../cells/answers';
 import { unguardText } from '../export/layout';
 import type { Entry, EntryPerson, RowReader } from './entry';
 import { fieldKey } from './fields';
+import { readEmails } from './read-emails';
 import { readFlags, readPhones } from './read-entry';
 import type { SourceRow } from './source-rows';
 
@@ -59,5 +60,6 @@ export function readExportedEntry(row: SourceRow, reader: RowReader): Entry | un
   entry.people.push(person);
   readFlags(entry, reader);
   readPhones(entry, reader);
+  readEmails(entry, reader);
   return entry;
 }

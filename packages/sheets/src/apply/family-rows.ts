@@ -31,6 +31,8 @@ export function foldFamilyRows(entries: Entry[], reader: RowReader): Entry[] {
       lead.values = { ...entry.people[0]?.values, ...lead.values };
     }
     first.phone ??= entry.phone;
+    first.email ??= entry.email;
+    if (entry.email && entry.email !== first.email) first.notes.push(entry.email);
     first.vip ??= entry.vip;
     first.waiting ??= entry.waiting;
     first.notes.push(...entry.notes);

@@ -4,6 +4,7 @@ import { readYesNo } from '../cells/answers';
 import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
 import { keepInNotes, newEntry, type Entry, type RowReader } from './entry';
 import { readPersonCells } from './person-cells';
+import { readEmails } from './read-emails';
 import { readPeople } from './read-people';
 import type { SourceRow } from './source-rows';
 
@@ -18,6 +19,7 @@ export function readEntry(row: SourceRow, reader: RowReader): Entry {
   }
   if (remarks) entry.notes.push(...remarks.notes);
   readPhones(entry, reader, remarks?.phone);
+  readEmails(entry, reader);
   entry.label = reader.only(entry, 'label') ?? entry.label ?? remarks?.family ?? row.section?.family;
   entry.group = reader.only(entry, 'group') ?? remarks?.group ?? row.section?.group;
   entry.hostName = reader.only(entry, 'hostId');
