@@ -29,8 +29,8 @@ function isShapedLikeParties(column: Profile): boolean {
     column.fill > 0.9 &&
     zeros === 0 &&
     twos >= 0.2 &&
-    ones + twos >= 0.6 &&
-    new Set(numbers).size > 3
+    new Set(numbers).size > 2 &&
+    ones + twos >= 0.75
   );
 }
 
@@ -45,7 +45,7 @@ function barePoints(column: Profile): number {
     return NEVER;
   const small = shareOf(numbers, (number) => number <= 4);
   const isSorted = numbers.length > 4 && numbers.every((number, place) => number >= (numbers[place - 1] ?? 0));
-  return (isShapedLikeParties(column) ? 0.3 : -1) - 5 * Math.max(0, 0.8 - small) - (isSorted ? 1.5 : 0);
+  return (isShapedLikeParties(column) ? 0.8 : -1) - 5 * Math.max(0, 0.8 - small) - (isSorted ? 1.5 : 0);
 }
 
 /** That the column counts a row's people, with or without the guest. */
@@ -123,8 +123,10 @@ function companionCount(column: Profile, table: Survey): number {
   const points = countPoints(column);
   if (points < -9) return NEVER;
   // Under other words, ones and zeros are a yes and a no.
-  const isFlag = points < 0 && !H.PERSON.test(words) && numbersIn(column).every((number) => number < 2);
-  return points - Math.max(0, withGuest(column) - leavesGuestOut(column, table)) - (isFlag ? 2 : 0);
+  const isFlag = !H.PERSON.test(words) && numbersIn(column).every((number) => number < 2);
+  return (
+    points - Math.max(0, withGuest(column) - leavesGuestOut(column, table)) - (isFlag ? (points < 0 ? 2 : 1.2) : 0)
+  );
 }
 
 /** Beside a count of children, a count that is not called a total may be of the adults alone. */
