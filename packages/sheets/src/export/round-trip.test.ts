@@ -28,6 +28,7 @@ const hosts = ['=1+1', 'Ana Lima', 'ana lima'].map((name, index) => ({ id: `host
 const guest = {
   ...person,
   name: text(120),
+  email: fc.option(fc.constantFrom('lia@example.com', "+o'neil@mail.example.org"), { nil: undefined }),
   phone: maybe(fc.constantFrom('+5551999990000', '+12015550123', '+51912345678', '+555133334444')),
   notes: maybe(text(5000)),
   label: maybe(text(120)),

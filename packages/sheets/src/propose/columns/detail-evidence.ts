@@ -11,6 +11,7 @@ import {
   countingUp,
   isBandWord,
   isCount,
+  isEmail,
   isTick,
   isWholeNumber,
   isWordAnswer,
@@ -25,6 +26,7 @@ const ABOUT_COMING = /confirm|attend|going|coming|declin|regret|recus|accept|asi
 const DELIVERY =
   containing(`entregue, enviado, impresso, fisico, digital, virtual, online, papel, individual, printed, sent,
   entregado, cerimonia, festa, ceremony, reception, evening, email, whatsapp, correio`);
+const OTHERS_ADDRESS = /\b(?:assist|secretari|emergenc|host|anfitri)/;
 
 function phone(column: Profile, table: Survey): number {
   const { kind, words, rank } = column.clue;
@@ -44,6 +46,12 @@ function phone(column: Profile, table: Survey): number {
     (value) => normalizePhone(value, country) ?? guessOldMobile(value, { country }),
   );
   return column.hint({ none: 0, unknown: 0, rowNumber: 0, name: 0, partySize: 0 }) + (dials >= 0.5 ? 3 : -3);
+}
+
+/** A companion's, a buyer's or an assistant's address is not where the invitation goes. */
+function email(column: Profile): number {
+  const { slot, words } = column.clue;
+  return !slot && !H.BUYER.test(words) && !OTHERS_ADDRESS.test(words) && column.share(isEmail) >= 0.5 ? 4 : NEVER;
 }
 
 function countryCode(column: Profile, table: Survey): number {
@@ -148,6 +156,7 @@ export function describesInvitation(value: string): boolean {
 
 export const detailEvidence: Evidence = {
   phone,
+  email,
   countryCode,
   areaCode: (column) => column.hint({ areaCode: 4 }),
   table: seating,
