@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { eventDetailsSchema, limits } from '@guestlist/domain';
-import { describeFailure, describeWarning } from '@guestlist/messages/sheets';
+import { describeFailure, describeQuestion, describeWarning } from '@guestlist/messages/sheets';
 import * as v from 'valibot';
 import { HttpError } from '../../base/http/http-error';
 import { messageOf, OperatorError } from '../../base/operator-error';
@@ -24,11 +24,17 @@ export async function preview(file: string, options: { country: string }): Promi
   const bytes = await readBytes(file);
   const workers = new WorkerPool<typeof importTasks>(workerScript, sheetCaps);
   try {
-    const reading = await workers.run('read', { bytes, country: country.output });
+    // The command has no account, so there is nothing to recall or to remember.
+    const {
+      recalled: _recalled,
+      remember: _remember,
+      ...reading
+    } = await workers.run('read', { bytes, country: country.output });
     const warnings = reading.warnings.map((warning) => ({ ...warning, message: describeWarning(warning, 'en') }));
+    const questions = reading.questions.map((question) => ({ ...question, message: describeQuestion(question, 'en') }));
     // A reader such as `head` closes the pipe once it has had enough.
     process.stdout.on('error', ({ code }: NodeJS.ErrnoException) => (process.exitCode = code === 'EPIPE' ? 0 : 1));
-    console.log(JSON.stringify({ ...reading, warnings }, undefined, 2));
+    console.log(JSON.stringify({ ...reading, questions, warnings }, undefined, 2));
   } catch (error) {
     throw error instanceof HttpError ? new OperatorError(error.message) : error;
   } finally {
