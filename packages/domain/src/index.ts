@@ -42,6 +42,7 @@ export * from './operations/protocol';
 export { isUndone } from './operations/undone-rulings';
 export * from './phones/format-phone';
 export * from './phones/normalize-phone';
+export * from './privacy';
 export * from './report';
 export * from './rsvp';
 export * from './search';

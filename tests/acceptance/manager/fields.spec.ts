@@ -55,7 +55,9 @@ test('a producer adds, reworks, hides and deletes fields', async ({ server, open
 
   await test.step('a private field leaves the door', async () => {
     await page.getByRole('button', { name: 'Edit Meal' }).click();
-    await dialog.getByLabel('Private').check();
+    await dialog.getByLabel('At the door').selectOption('Not sent to the door');
+    await dialog.getByLabel('The client sees it').uncheck();
+    await dialog.getByLabel('Ask guests for it').uncheck();
     await save();
     await expect(page.getByRole('row', { name: /Meal/ })).toContainText('Producers only');
     await expect.poll(() => diets(receptionist)).toEqual(['Ana -', 'Bia -', 'Caio -', 'Davi -']);

@@ -1,43 +1,30 @@
-import { useEventState, useTexts } from '@guestlist/client/react';
-import { fieldSchema, limits, type Field } from '@guestlist/domain';
+import { useTexts } from '@guestlist/client/react';
+import { useFieldEditor } from '@guestlist/client/react/fields';
+import { limits, type Field } from '@guestlist/domain';
 import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { shellTexts } from '@guestlist/messages/manager-shell';
-import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Checkbox, NativeSelect, NumberInput, Stack, Textarea, TextInput } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../kit/form';
 import { Banner, Problem } from '../kit/states';
-import { useFieldForm } from './use-field-form';
 
 interface Props {
   /** Missing for a new field. */
   field: Field | undefined;
-  fields: readonly Field[];
   onClose: () => void;
 }
 
 /** No choice has a line break, so none can be mistaken for this. */
 const CLEAR = '\n';
 
-export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
+export function FieldDialog({ field, onClose }: Props): ReactElement {
   const t = useTexts(fieldTexts);
   const shell = useTexts(shellTexts);
-  const words = useTexts(vocabulary);
-  const complete = useEventState((state) => state.complete);
-  const { form, draft, options, questions, answer, save } = useFieldForm(field, fields);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: save,
-    onSuccess(isSaved) {
-      if (!isSaved) return;
-      draft.discard();
-      onClose();
-    },
-    networkMode: 'always',
-  });
+  const editor = useFieldEditor(field, onClose);
+  const { draft, values, errors, kinds, doorChoices, questions } = editor;
   const fates = [
     { value: '', label: t('choose') },
-    ...options.map((choice) => ({ value: choice, label: t('changeTo', { choice }) })),
+    ...editor.options.map((choice) => ({ value: choice, label: t('changeTo', { choice }) })),
     { value: CLEAR, label: t('clear') },
   ];
 
@@ -46,9 +33,8 @@ export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
       title={t(field ? 'edit' : 'add')}
       action={shell('save')}
       draft={draft}
-      // Who holds a choice is known only once the whole list is here.
-      isBusy={isPending || (!complete && 'choices' in draft.changes)}
-      onSubmit={() => form.onSubmit(() => mutate())()}
+      isBusy={editor.isBusy}
+      onSubmit={editor.save}
       onClose={onClose}
     >
       <Stack w="100%">
@@ -56,49 +42,71 @@ export function FieldDialog({ field, fields, onClose }: Props): ReactElement {
           data-autofocus
           label={t('name')}
           maxLength={limits.fieldLabelLength}
-          {...form.getInputProps('label')}
+          value={values.label}
+          error={errors.label}
+          onChange={({ target }) => draft.set({ label: target.value })}
         />
         {field ? (
-          <NumberInput label={t('position')} allowDecimal={false} hideControls {...form.getInputProps('position')} />
+          <NumberInput
+            label={t('position')}
+            allowDecimal={false}
+            hideControls
+            value={values.position}
+            error={errors.position}
+            onChange={(position) => draft.set({ position })}
+          />
         ) : (
           <NativeSelect
             label={t('kind')}
             description={t('kindHint')}
-            data={fieldSchema.entries.kind.options.map((value) => ({ value, label: words(`fieldKind.${value}`) }))}
-            {...form.getInputProps('kind')}
+            data={kinds}
+            value={values.kind}
+            onChange={({ target }) => draft.set({ kind: kinds[target.selectedIndex]?.value })}
           />
         )}
-        {form.values.kind === 'choice' && (
+        {values.kind === 'choice' && (
           <Textarea
             label={t('choices')}
             description={t('choicesHint')}
             rows={5}
             resize="vertical"
-            {...form.getInputProps('choices')}
+            value={values.choices}
+            error={errors.choices}
+            onChange={({ target }) => draft.set({ choices: target.value })}
           />
         )}
         {questions.length > 0 && <Banner tone="caution">{t('stranded')}</Banner>}
-        {questions.map(({ choice, count, fate }) => (
+        {questions.map(({ choice, count, fate, isOverdue }) => (
           <NativeSelect
             key={choice}
             label={t('fateOf', { choice, count })}
             data={fates}
             value={fate === null ? CLEAR : (fate ?? '')}
-            error={fate === undefined && form.errors[`fate:${choice}`]}
-            onChange={({ target: { value } }) => answer(choice, value === CLEAR ? null : value || undefined)}
+            error={fate === undefined && isOverdue && t('fateMissing')}
+            onChange={({ target: { value } }) => editor.answer(choice, value === CLEAR ? null : value || undefined)}
           />
         ))}
+        <NativeSelect
+          label={t('atDoor')}
+          description={t(values.door ? 'doorHint' : 'unchosenHint')}
+          inputWrapperOrder={['label', 'input', 'description']}
+          data={doorChoices}
+          value={values.door}
+          onChange={({ target }) => draft.set({ door: doorChoices[target.selectedIndex]?.value })}
+        />
         <Checkbox
-          label={t('private')}
-          description={t('privateHint')}
-          {...form.getInputProps('private', { type: 'checkbox' })}
+          label={t('client')}
+          description={t('clientHint')}
+          checked={values.client}
+          onChange={({ target }) => draft.set({ client: target.checked })}
         />
         <Checkbox
           label={t('asked')}
           description={t('askedHint')}
-          {...form.getInputProps('asked', { type: 'checkbox' })}
+          checked={values.asked}
+          onChange={({ target }) => draft.set({ asked: target.checked })}
         />
-        <Problem message={error?.message} />
+        <Problem message={editor.problem} />
       </Stack>
     </FormDialog>
   );

@@ -1,6 +1,6 @@
 import { useTexts } from '@guestlist/client/react';
 import type { Field } from '@guestlist/domain';
-import { fieldTexts } from '@guestlist/messages/manager-fields';
+import { fieldAudience, fieldTexts } from '@guestlist/messages/manager-fields';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Table } from '@mantine/core';
 import { ArrowDown, ArrowUp, Lock, Pencil, Trash2, type LucideIcon } from 'lucide-react';
@@ -46,9 +46,8 @@ export const FieldRow = memo(function FieldRow({ field, place, isLast, onMove, o
       <Table.Td title={field.options.join('\n')}>
         {words(`fieldKind.${field.kind}`)} <small>{field.options.join(', ')}</small>
       </Table.Td>
-      <Table.Td>
-        {field.private && <Lock size={14} />}{' '}
-        {t(field.private ? 'producersOnly' : field.asked ? 'alsoGuests' : 'everyone')}
+      <Table.Td title={fieldAudience(field, t)}>
+        {field.private && <Lock size={14} />} {fieldAudience(field, t)}
       </Table.Td>
       <Table.Td>
         <div className={styles.actions}>

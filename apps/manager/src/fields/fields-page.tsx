@@ -55,7 +55,7 @@ export function FieldsPage(): ReactElement {
       {fields.length === 0 && <Empty title={t('empty')}>{t('emptyHint')}</Empty>}
       {fields.length > 0 && shown.length === 0 && <Empty title={t('noneFound')} />}
       {shown.length > 0 && (
-        <Table.ScrollContainer minWidth={640} type="native" flex="none">
+        <Table.ScrollContainer minWidth={800} type="native" flex="none">
           <Table layout="fixed" highlightOnHover verticalSpacing={4}>
             <Table.Thead>
               <Table.Tr>
@@ -64,7 +64,7 @@ export function FieldsPage(): ReactElement {
                 </Table.Th>
                 <Table.Th className="caps">{t('name')}</Table.Th>
                 <Table.Th className="caps">{t('kind')}</Table.Th>
-                <Table.Th className="caps" w="10rem">
+                <Table.Th className="caps" w="19rem">
                   {t('seenBy')}
                 </Table.Th>
                 <Table.Th w="10rem" pos="relative">
@@ -91,7 +91,6 @@ export function FieldsPage(): ReactElement {
       {editing && (
         <FieldDialog
           field={editing === 'new' ? undefined : (fields.find(({ id }) => id === editing.id) ?? editing)}
-          fields={fields}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -16,6 +16,7 @@ import {
 } from '@guestlist/domain';
 import { translator, type Translate } from '@guestlist/messages';
 import { historyTexts } from '@guestlist/messages/history';
+import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { fieldLabel } from '@guestlist/messages/refusals';
 import { substituteTexts } from '@guestlist/messages/substitutes';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -247,6 +248,7 @@ export class Wording {
     if (typeof value !== 'string') return t('blank');
     if (field === 'phone') return formatPhone(value, country);
     if (field === 'hostId') return findHost(this.list.setup, value)?.name ?? t('blank');
+    if (field === 'door') return Reflect.get(fieldTexts[language].doorUse, value);
     if (field === 'timeZone') return timeZoneName(value, language);
     const isCoded = field === 'rsvp' || field === 'band' || field === 'charge' || field === 'language';
     return isCoded ? Reflect.get(words[field], value) : value;

@@ -1,9 +1,11 @@
 import {
   answers,
+  doorUseOf,
   hasAttended,
   hasNamesake,
   highlightParts,
   isCounted,
+  isShownAtDoor,
   listedIn,
   presenceOf,
   rsvpOf,
@@ -12,6 +14,7 @@ import {
   type Language,
   type Person,
   type SearchMatch,
+  type Setup,
   type Status,
   type TextPart,
 } from '@guestlist/domain';
@@ -44,6 +47,12 @@ export interface RowWording {
 const plain = (text: string): TextPart => ({ text, matched: false });
 const marked = ({ text, ranges }: SearchMatch): TextPart[] => highlightParts(text, ranges);
 
+/** Of a field that is not for showing, only what was typed. */
+function wordMatch(match: SearchMatch, { fields }: Setup): TextPart[] {
+  const field = fields.find(({ id }) => id === match.fieldId);
+  return marked(match).map((part) => (part.matched || !field || isShownAtDoor(field) ? part : plain('…')));
+}
+
 export function targetOf({ party, sought }: GuestRow): RowTarget {
   return { partyId: party.id, soughtId: sought?.id, personId: (sought ?? party).id };
 }
@@ -74,9 +83,12 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
   const details: TextPart[] = [];
   if (elsewhere && !isCompanionSought) {
     const label = elsewhere.field !== 'name' && fieldLabel(elsewhere.fieldId ?? elsewhere.field, list.setup, language);
-    details.push(plain(label ? ` · ${label}: ` : ' · '), ...marked(elsewhere));
+    details.push(plain(label ? ` · ${label}: ` : ' · '), ...wordMatch(elsewhere, list.setup));
   }
   const others = [
+    ...list.setup.fields.map(
+      (field) => doorUseOf(field) === 'row' && field.id !== elsewhere?.fieldId && sought.values[field.id],
+    ),
     isNamesake && party.phone && `…${party.phone.slice(-4)}`,
     isNamesake && (party.label ?? party.group),
     !uninvited && wordAnswers(spokenOf, language),

@@ -24,47 +24,23 @@ export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInpu
   );
 }
 
-interface Props<Values extends FieldValues> extends TextInputProps {
-  control: Control<Values, unknown, FieldValues>;
-  name: FieldPath<Values>;
+interface LabelledProps extends TextInputProps {
   label: string;
   hint?: string;
-  /** What to say when the text is there but not acceptable. */
-  invalid?: string;
+  problem?: string;
+  ref?: Ref<TextInput>;
 }
 
-/** A labelled input of a form, with its error beneath it. */
-export function Field<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
-  invalid,
-  ...props
-}: Props<Values>): ReactElement {
-  const t = useTexts(phoneCommon);
+/** An input under its label, with its problem beneath it. */
+export function LabelledInput({ label, hint, problem, ...props }: LabelledProps): ReactElement {
   const styles = useStyles();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
-  const known: Record<string, string> = { non_empty: t('required'), max_length: t('tooLong') };
-  const problem = error && (known[error.type] ?? invalid ?? t('invalid'));
+  const isWrong = problem !== undefined;
   return (
     <View style={styles.field}>
       <Text variant="label" tone="faded" aria-hidden>
         {label}
       </Text>
-      <Input
-        ref={ref}
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        value={value ?? ''}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        style={error && styles.wrong}
-        {...props}
-      />
+      <Input aria-label={label} aria-invalid={isWrong} style={isWrong && styles.wrong} {...props} />
       {problem ? (
         <Text role="alert" variant="small" tone="danger">
           {problem}
@@ -77,6 +53,27 @@ export function Field<Values extends FieldValues>({
         )
       )}
     </View>
+  );
+}
+
+interface Props<Values extends FieldValues> extends Omit<LabelledProps, 'problem' | 'ref'> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  /** What to say when the text is there but not acceptable. */
+  invalid?: string;
+}
+
+/** The same, as part of a form. */
+export function Field<Values extends FieldValues>({ control, name, invalid, ...props }: Props<Values>): ReactElement {
+  const t = useTexts(phoneCommon);
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const known: Record<string, string> = { non_empty: t('required'), max_length: t('tooLong') };
+  const problem = error && (known[error.type] ?? invalid ?? t('invalid'));
+  return (
+    <LabelledInput ref={ref} problem={problem} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} {...props} />
   );
 }
 

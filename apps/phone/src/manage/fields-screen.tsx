@@ -1,5 +1,6 @@
 import { useEvent, useTexts } from '@guestlist/client/react';
 import { deleteFieldIntents, type Field as CustomField } from '@guestlist/domain';
+import { fieldAudience, fieldTexts } from '@guestlist/messages/manager-fields';
 import { phoneManage } from '@guestlist/messages/phone-manage';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { FieldDialog } from './field-dialog';
 
 export function FieldsScreen(): ReactElement {
   const t = useTexts(phoneManage);
+  const shared = useTexts(fieldTexts);
   const words = useTexts(vocabulary);
   const path = useEventPath();
   const event = useEvent();
@@ -39,7 +41,7 @@ export function FieldsScreen(): ReactElement {
           <Item
             key={field.id}
             title={field.label}
-            detail={[words(`fieldKind.${field.kind}`), field.options.join(', '), field.private && t('private')]
+            detail={[words(`fieldKind.${field.kind}`), field.options.join(', '), fieldAudience(field, shared)]
               .filter(Boolean)
               .join(' · ')}
           >

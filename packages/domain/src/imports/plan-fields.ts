@@ -1,7 +1,8 @@
 import { limits } from '../model/limits';
-import type { Field } from '../model/setup';
+import type { Field, Setup } from '../model/setup';
 import type { Intent } from '../operations/operation';
 import { isNumberText } from '../operations/person-input';
+import { isFieldSeenBy, isSensitiveField } from '../privacy';
 import { fold } from '../text/fold';
 import type { ImportedField } from './import-record';
 import type { ReadField, Reading } from './reading';
@@ -22,7 +23,7 @@ function valuesByKey({ parties, fields }: Reading): Map<string, Set<string>> {
 }
 
 function canHold(field: Field, column: ReadField, values: string[]): boolean {
-  if (column.private && !field.private) return false;
+  if (column.private && isFieldSeenBy('client', field)) return false;
   if (field.kind === 'number') return values.every(isNumberText);
   return field.kind === 'text' || values.every(({ length }) => length <= limits.nameLength);
 }
@@ -46,7 +47,7 @@ function withOptions(field: Field, values: string[]): { field: Field; spell: (va
 /** Sends each custom column to the event's field of that label, or to a new one if that cannot hold its values. */
 export function planFields(
   reading: Reading,
-  fields: readonly Field[],
+  { fields, startsAt }: Setup,
   earlier: readonly ImportedField[],
   newId: () => string,
 ): FieldPlan {
@@ -66,10 +67,12 @@ export function planFields(
       existing = [byLabel.get(fold(label))].find(fits);
     }
     const { key, ...described } = column;
-    const { field, spell } = withOptions(existing ?? { ...described, id: newId(), label }, values);
+    const { field: fitted, spell } = withOptions(existing ?? { ...described, id: newId(), label }, values);
+    const door = !fitted.door && isSensitiveField(fitted.label, values, startsAt) ? 'none' : undefined;
+    const field: Field = door ? { ...fitted, door } : fitted;
     if (!existing) plan.intents.push({ kind: 'field.add', field });
     else if (field !== existing) {
-      plan.intents.push({ kind: 'field.edit', fieldId: field.id, changes: { options: field.options } });
+      plan.intents.push({ kind: 'field.edit', fieldId: field.id, changes: { options: field.options, door } });
     }
     byLabel.set(fold(field.label), field);
     plan.targets.set(key, { field, spell, isNew: !existing });

@@ -88,7 +88,7 @@ export function planImport(
   const { list, version, history } = target;
   const occasions = planOccasions(reading.occasions ?? [], list.setup, choices, newId);
   const custom = reading.fields.filter(({ key }) => !occasions.targets.has(key));
-  const fields = planFields({ ...reading, fields: custom }, list.setup.fields, history.fields, newId);
+  const fields = planFields({ ...reading, fields: custom }, list.setup, history.fields, newId);
   const hosts = planHosts(reading, list.setup, newId);
   const file = incomingParties(hosts.reading, fields, occasions);
   // Whomever an import or its undo deleted, a file adds like anyone new.

@@ -7,11 +7,13 @@ export interface Viewer {
   role: Role;
   /** Narrows a client to this host's parties. */
   hostId?: string;
+  /** A receptionist who has no account. */
+  byDoorLink?: boolean;
 }
 
 /** Equal for viewers who see the same. Cursors, cached views and stream frames are kept apart by it. */
-export function viewerKey({ role, hostId }: Viewer): string {
-  return hostId ?? role;
+export function viewerKey({ role, hostId, byDoorLink }: Viewer): string {
+  return hostId ?? (byDoorLink ? 'door' : role);
 }
 
 /** Who an operation is written as. An invited guest writes only through an RSVP answer. */

@@ -46,13 +46,21 @@ export const eventDetailsSchema = v.object({
 });
 export type EventDetails = v.InferOutput<typeof eventDetailsSchema>;
 
+/** A field is shown on the guest's row, shown in their party, only searchable, or not sent to receptionists. */
+export const doorUses = ['row', 'party', 'search', 'none'] as const;
+export type DoorUse = (typeof doorUses)[number];
+
 export const fieldSchema = v.object({
   id: idSchema,
   label: filledTextSchema(limits.fieldLabelLength),
   kind: v.picklist(['text', 'number', 'choice']),
   options: v.array(filledTextSchema(limits.nameLength)),
-  /** Its values never leave the server for anyone but a producer. */
+  /** Its values never leave the server for anyone but a producer, whatever the next three say. */
   private: v.optional(v.boolean()),
+  /** Until it is chosen, it is `party` without the values that look sensitive. Read it through `doorUseOf`. */
+  door: v.optional(v.picklist(doorUses)),
+  /** From hosts too. */
+  hiddenFromClient: v.optional(v.boolean()),
   /** Guests are asked for it on their RSVP page. */
   asked: v.optional(v.boolean()),
 });

@@ -1,5 +1,7 @@
 import { presenceOf } from '../attendance/presence';
 import { placeOfPerson, withPlace } from '../occasions/places';
+import { isFieldSeenBy, lastFourOf } from '../privacy';
+import { valuesFilter, withoutContacts } from '../privacy/for-the-door';
 import { compareText } from '../text/fold';
 import { hostOf, hostsOf } from './host';
 import { everyoneIn, isListed, placeSchema, wasAddedAtDoor, type Entry, type Party, type Person } from './party';
@@ -22,12 +24,15 @@ function occasionForClient(occasion: Occasion): Occasion {
   return { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, deleted };
 }
 
-function setupFor({ role, hostId }: Viewer, setup: Setup): Setup {
+function setupFor({ role, hostId, byDoorLink }: Viewer, setup: Setup): Setup {
   if (role === 'producer') return setup;
-  const fields = setup.fields.filter((field) => !field.private);
+  const fields = setup.fields.filter((field) => isFieldSeenBy(role, field));
   if (role === 'receptionist') {
     const occasions = setup.occasions?.map((occasion) => ({ ...occasion, billing: undefined }));
-    return { ...setup, fields, billing: undefined, occasions };
+    const hosts = setup.hosts?.map((host) =>
+      byDoorLink && host.phone ? { ...host, phone: lastFourOf(host.phone) } : host,
+    );
+    return { ...setup, fields, hosts, billing: undefined, occasions };
   }
   // Named one by one, so that whatever the setup gains later stays hidden from the client.
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
@@ -58,18 +63,12 @@ export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   const isLink = viewer.role === 'client';
   const setup = isLink ? { ...setupFor(viewer, whole), ...hostsFor(viewer, whole) } : setupFor(viewer, whole);
   const isLive = isLink && showsArrivals(whole, viewer);
-  const fieldIds = new Set(setup.fields.map((field) => field.id));
+  const withSeenValues = valuesFilter(viewer, setup);
   const seenKeys = ROWS.flatMap(([key, { seenBy }]) => (seenBy.includes(viewer.role) ? [key] : []));
   if (isLive) seenKeys.push('vip');
   // Groups cut across hosts, and are there for the client's totals.
   if (viewer.hostId !== undefined) seenKeys.splice(seenKeys.indexOf('group'), 1);
   const hiddenKeys = ROWS.map(([key]) => key).filter((key) => !seenKeys.includes(key));
-
-  function withSeenValues<P extends Person>(person: P): P {
-    if (Object.keys(person.values).every((id) => fieldIds.has(id))) return person;
-    const values = Object.fromEntries(Object.entries(person.values).filter(([id]) => fieldIds.has(id)));
-    return { ...person, values };
-  }
 
   function withSeenKeys<P extends Person>(person: P): P {
     const seen: Partial<Person> = { createdBy: '', entries: isLive ? arrivalsOf(person) : [] };
@@ -91,7 +90,8 @@ export function visibilityFor(viewer: Viewer, whole: Setup): Visibility {
   }
 
   function forStaff(party: Party): Party {
-    return { ...shown(party), companions: party.companions.map(shown) };
+    const seen = { ...shown(party), companions: party.companions.map(shown) };
+    return viewer.byDoorLink ? withoutContacts({ ...seen, companions: seen.companions.map(withoutContacts) }) : seen;
   }
 
   function forClient(party: Party): Party | undefined {

@@ -4,6 +4,7 @@ import { producers } from '../model/roles';
 import { chargeRuleSchema, eventDetailsSchema, fieldSchema, seatingTableSchema, type Field } from '../model/setup';
 import { tableKey, tableLabel } from '../model/tables';
 import { countSchema, idSchema, tableSchema } from '../model/values';
+import { doorUseOf, isFieldSeenBy, isIdentityLabel, isSensitiveField } from '../privacy';
 import { fold } from '../text/fold';
 import { assignChanges } from './assign-changes';
 import type { Refusal } from './outcome';
@@ -47,6 +48,17 @@ function checkLabelIsFree(fields: Field[], field: Field): Refusal | undefined {
   return taken ? { code: 'field_exists', field: field.label } : undefined;
 }
 
+/** Stored, and not worked out afresh, so that renaming "CPF" does not send it to the door. */
+function doorByLabel({ door, label }: Field): Pick<Field, 'door'> {
+  return !door && isSensitiveField(label) ? { door: 'none' } : {};
+}
+
+/** All that decides which of a field's values devices hold. */
+function reachOf(field: Field): string {
+  const atDoor = doorUseOf(field) !== 'none' && [field.door === undefined, isIdentityLabel(field.label)];
+  return JSON.stringify([atDoor, isFieldSeenBy('client', field)]);
+}
+
 export const addField = defineRule(
   'field.add',
   { field: fieldSchema },
@@ -55,7 +67,7 @@ export const addField = defineRule(
     apply(work, { field }) {
       const { fields } = work.openSetup();
       if (fields.some(({ id }) => id === field.id)) return { code: 'id_taken' };
-      fields.push(field);
+      fields.push({ ...field, ...doorByLabel(field) });
       return checkLabelIsFree(fields, field);
     },
   },
@@ -70,8 +82,10 @@ export const editField = defineRule(
       const setup = work.openSetup();
       const field = setup.fields.find(({ id }) => id === fieldId);
       if (!field) return { code: 'unknown_field' };
-      if (changes.private !== undefined && changes.private !== (field.private ?? false)) setup.reloads += 1;
+      const reachBefore = reachOf(field);
       assignChanges(field, changes);
+      assignChanges(field, doorByLabel(field));
+      if (reachOf(field) !== reachBefore) setup.reloads += 1;
       if (position !== undefined) {
         setup.fields.splice(setup.fields.indexOf(field), 1);
         setup.fields.splice(position, 0, field);

@@ -13,6 +13,7 @@ import {
 } from '../model/properties';
 import { tableLabel } from '../model/tables';
 import { filledTextSchema, idSchema } from '../model/values';
+import { holdsMask, isFieldSeenBy } from '../privacy';
 import { NOT_THEIR_GUEST, type Refusal } from './outcome';
 import type { Workspace } from './workspace';
 
@@ -73,10 +74,12 @@ export function checkPersonInput(work: Workspace, input: NewPerson | PersonChang
   for (const [field, value] of Object.entries(input)) {
     if (value !== undefined && propertyNamed(field)?.setBy.includes(role) === false)
       return { code: 'forbidden', field };
+    // It would replace the phone or e-mail that the mask stands for.
+    if (role === 'receptionist' && !('id' in input) && holdsMask(value)) return { code: 'forbidden', field };
   }
   for (const [fieldId, value] of Object.entries(input.values ?? {})) {
     const field = work.list.setup.fields.find(({ id }) => id === fieldId);
-    if (!field || (field.private && role !== 'producer')) return { code: 'unknown_field' };
+    if (!field || !isFieldSeenBy(role, field)) return { code: 'unknown_field' };
     if (value === null) continue;
     if (field.kind === 'number' && !isNumberText(value)) return { code: 'not_a_number', field: field.label };
     if (field.kind === 'choice' && !field.options.includes(value)) return { code: 'not_a_choice', field: field.label };

@@ -4,7 +4,7 @@ import { fold } from '../text/fold';
 import type { Listing } from './directory';
 import type { SearchMatch, SearchSection, TextRange } from './found-guests';
 import { rangesOf } from './highlight';
-import { phoneDigitsIn, tableNumberIn } from './match-details';
+import { maskedPhoneIn, phoneDigitsIn, tableNumberIn } from './match-details';
 import { BY_PARTYS_SURNAME, chooseWords, isSpreadOver, scoreName } from './match-names';
 import { positionOf, type Reading } from './readings';
 import type { Findings } from './run-query';
@@ -116,6 +116,7 @@ function detailMatches(findings: Findings, details: Detail[]): SearchMatch[] {
     const held = words.filter((typed, at) => own.some((word) => literalFit(word, typed, positionOf(at, words))));
     if (field === 'table' && table && own.includes(table)) held.push(table);
     if (field === 'phone') held.push(...phoneDigitsIn(query));
+    if (field === 'phone') held.push(...own.filter((word) => word === maskedPhoneIn(query)));
     const ranges = rangesIn(findings, text, held);
     if (ranges.length === 0) continue;
     const ownField = OWN_FIELDS.find((each) => each === field);

@@ -68,6 +68,12 @@ export function phoneDigitsIn(query: string): string[] {
   return digits.length > 1 ? [...new Set(forms)] : [];
 }
 
+/** What a door link's list holds of a number that was typed whole. */
+export function maskedPhoneIn(query: string): string | undefined {
+  const [digits = ''] = phoneDigitsIn(query);
+  return digits.length >= SUBSCRIBER_DIGITS ? digits.slice(-4) : undefined;
+}
+
 /** The number of the table that a query such as "mesa 4" or "04" names. */
 export function tableNumberIn(query: string): string | undefined {
   const label = tableLabel(query);
@@ -77,6 +83,8 @@ export function tableNumberIn(query: string): string | undefined {
 export function matchNumbers(index: WordIndex, query: string, scores: Scores): void {
   const seated = index.details.get('table')?.get(tableNumberIn(query) ?? '');
   for (const slot of seated?.holders ?? []) scores.offer(slot, scoreOf('field', 0));
+  const masked = index.details.get('phone')?.get(maskedPhoneIn(query) ?? '');
+  for (const slot of masked?.holders ?? []) scores.offer(slot, scoreOf('field', Fit.inside));
   phoneDigitsIn(query).forEach((digits, doubt) => {
     if (digits === query) return;
     const score = scoreOf('field', Fit.inside + doubt);

@@ -1,4 +1,6 @@
+import { doorUseOf, isFieldSeenBy, type Field } from '@guestlist/domain';
 import { defineTexts } from '../define-texts';
+import type { Translate } from '../translator';
 
 export const fieldTexts = defineTexts(
   {
@@ -12,21 +14,31 @@ export const fieldTexts = defineTexts(
     position: 'Position',
     positionRange: 'Enter a number from 1 to {{last}}.',
     name: 'Name',
+    nameMissing: 'Give the field a name.',
     kind: 'Type',
     kindHint: 'It cannot be changed later.',
     seenBy: 'Seen by',
     actions: 'Actions',
-    everyone: 'Staff and client',
-    alsoGuests: 'Staff, client and guest',
+    seen: { row: 'Door (on the row)', party: 'Door', search: 'Door (search only)', client: 'Client', guest: 'Guest' },
     producersOnly: 'Producers only',
     choices: 'Choices',
     choicesHint: 'One on each line',
     choicesMissing: 'Enter at least one choice.',
     choiceTooLong: 'A choice can have at most {{limit}} characters.',
-    private: 'Private',
-    privateHint: 'Only producers see it. It never reaches the door or the client.',
+    atDoor: 'At the door',
+    doorUse: {
+      unchosen: 'Automatic',
+      row: 'Shown on the row',
+      party: 'Shown in the party',
+      search: 'Only searchable',
+      none: 'Not sent to the door',
+    },
+    unchosenHint: 'Shown in the party, except for identity numbers, e-mails, addresses and birth dates.',
+    doorHint: "What is shown or searchable is stored on every receptionist's phone.",
+    client: 'The client sees it',
+    clientHint: 'Hosts too, for their own guests.',
     asked: 'Ask guests for it',
-    askedHint: 'It appears on their RSVP page, unless it is private.',
+    askedHint: 'It appears on their RSVP page.',
     stranded: 'You removed choices that are in use. What becomes of their values?',
     fateOf_one: '"{{choice}}", held by 1 person',
     fateOf_other: '"{{choice}}", held by {{count, number}} people',
@@ -55,21 +67,37 @@ export const fieldTexts = defineTexts(
     position: 'Posição',
     positionRange: 'Digite um número de 1 a {{last}}.',
     name: 'Nome',
+    nameMissing: 'Dê um nome ao campo.',
     kind: 'Tipo',
     kindHint: 'Não pode ser alterado depois.',
     seenBy: 'Quem vê',
     actions: 'Ações',
-    everyone: 'Equipe e cliente',
-    alsoGuests: 'Equipe, cliente e convidado',
+    seen: {
+      row: 'Recepção (na lista)',
+      party: 'Recepção',
+      search: 'Recepção (só na busca)',
+      client: 'Cliente',
+      guest: 'Convidado',
+    },
     producersOnly: 'Só a produção',
     choices: 'Opções',
     choicesHint: 'Uma por linha',
     choicesMissing: 'Digite pelo menos uma opção.',
     choiceTooLong: 'Cada opção pode ter no máximo {{limit}} caracteres.',
-    private: 'Privado',
-    privateHint: 'Só a produção vê. Nunca chega à recepção nem ao cliente.',
+    atDoor: 'Na recepção',
+    doorUse: {
+      unchosen: 'Automático',
+      row: 'Aparece na lista',
+      party: 'Aparece ao abrir o convite',
+      search: 'Só na busca',
+      none: 'Não vai para a recepção',
+    },
+    unchosenHint: 'Aparece ao abrir o convite, exceto documentos, e-mails, endereços e datas de nascimento.',
+    doorHint: 'O que aparece ou entra na busca fica guardado no celular de cada recepcionista.',
+    client: 'O cliente vê',
+    clientHint: 'Os anfitriões também, nos próprios convidados.',
     asked: 'Perguntar aos convidados',
-    askedHint: 'Aparece na página de RSVP, a menos que seja privado.',
+    askedHint: 'Aparece na página de RSVP.',
     stranded: 'Você removeu opções que estão em uso. O que fazer com esses valores?',
     fateOf_one: '"{{choice}}", usada por 1 pessoa',
     fateOf_other: '"{{choice}}", usada por {{count, number}} pessoas',
@@ -88,3 +116,14 @@ export const fieldTexts = defineTexts(
     deleteLoses_other: 'Os valores de {{count, number}} pessoas também serão excluídos. Não dá para desfazer.',
   },
 );
+
+/** Who sees a field besides the producers. */
+export function fieldAudience(field: Field, t: Translate<typeof fieldTexts>): string {
+  const door = doorUseOf(field);
+  const others = [
+    door !== 'none' && t(`seen.${door}`),
+    isFieldSeenBy('client', field) && t('seen.client'),
+    field.asked && isFieldSeenBy('guest', field) && t('seen.guest'),
+  ];
+  return others.filter(Boolean).join(' · ') || t('producersOnly');
+}

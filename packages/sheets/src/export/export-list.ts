@@ -63,13 +63,13 @@ export function exportTemplate(options: Omit<ExportOptions, 'personIds'>): Promi
 
 function headerRow(
   before: readonly ExportColumn[],
-  fields: readonly Pick<Field, 'label' | 'private'>[],
+  fields: readonly Pick<Field, 'label' | 'private' | 'hiddenFromClient'>[],
   language: Language,
   after: readonly ExportColumn[],
 ): string[] {
   return [
     ...before.map((column) => exportHeader(column, language)),
-    ...fields.map((field) => field.label + (field.private ? privateMark(language) : '')),
+    ...fields.map((field) => field.label + (field.private || field.hiddenFromClient ? privateMark(language) : '')),
     ...after.map((column) => exportHeader(column, language)),
   ];
 }

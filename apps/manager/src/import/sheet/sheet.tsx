@@ -1,7 +1,8 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { rowFilters, type ReadSheet, type SheetView } from '@guestlist/domain';
+import { doorUseOf, rowFilters, type ReadSheet, type SheetView } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeAccountLine } from '@guestlist/messages/sheets';
+import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Checkbox } from '@mantine/core';
 import { SlidersHorizontal } from 'lucide-react';
@@ -75,15 +76,20 @@ function Filters({ review: { page, account }, onView }: Reviewing): ReactElement
 export function Sheet({ view, ...reviewing }: Reviewing & { view: SheetView }): ReactElement | null {
   const t = useTexts(importPageTexts);
   const word = useTexts(vocabulary);
+  const notSent = useTexts(fieldTexts)('doorUse.none');
   const { sheets, page, fields, account, people } = reviewing.review;
   const [isAdjusting, setAdjusting] = useState(people === 0);
   const [side, setSide] = useState<(typeof SIDES)[number]>(people === 0 ? 'file' : 'result');
   const sheet = sheets.find(({ name }) => name === page.sheet);
   if (!sheet) return null;
-  const described = fields.map(
-    ({ label, kind, isNew }) =>
-      `${label} (${word(`fieldKind.${kind}`).toLowerCase()}${isNew ? `, ${t('newField')}` : ''})`,
-  );
+  const described = fields.map((field) => {
+    const about = [
+      word(`fieldKind.${field.kind}`),
+      field.isNew && t('newField'),
+      doorUseOf(field) === 'none' && notSent,
+    ];
+    return `${field.label} (${about.filter(Boolean).join(', ').toLowerCase()})`;
+  });
   const hint = [account.length === 1 && t('sheet.onePerRow'), t('sheet.hint')].filter(Boolean).join(' ');
   return (
     <Section title={t('sheet.title')} hint={hint}>

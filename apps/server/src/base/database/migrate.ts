@@ -30,7 +30,8 @@ export async function runMigrations(transaction: Db, wanted: readonly string[]):
   await sql`create table if not exists migrations (name text primary key)`.execute(transaction);
   const applied = await appliedMigrations(transaction);
   for (const name of wanted.filter((each) => !applied.includes(each))) {
-    for (const statement of migrations[name] ?? []) await sql.raw(statement).execute(transaction);
+    for (const step of migrations[name] ?? [])
+      await (typeof step === 'string' ? sql.raw(step).execute(transaction) : step(transaction));
     await sql`insert into migrations values (${name})`.execute(transaction);
   }
 }

@@ -6,6 +6,7 @@ import type { Db } from './tables';
 /** Each comes after those that it refers to. The catalogue loses this order in a `pg_dump`. */
 const DECLARED = Object.values(migrations)
   .flat()
+  .filter((step) => typeof step === 'string')
   .flatMap((statement) => /^create table (\w+)/.exec(statement)?.[1] ?? []);
 
 /** Every table in the schema, whoever made it. */

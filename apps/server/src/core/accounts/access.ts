@@ -56,9 +56,10 @@ export class Access {
     }
     if (!role) throw failure(404, 'not_found');
     if (!requirement.includes(role)) throw failure(403, 'forbidden');
-    const viewer = { role, hostId: caller.hostId ?? undefined };
+    const hostId = caller.hostId ?? undefined;
+    const viewer = { role, hostId, byDoorLink: caller.kind === 'door' };
     // Whoever holds a host's link writes as that host.
-    return { caller, eventId, role, viewer, author: { id: viewer.hostId ?? id, displayName, ...viewer } };
+    return { caller, eventId, role, viewer, author: { id: hostId ?? id, displayName, role, hostId } };
   }
 
   private async lookUp(questions: readonly Question[]): Promise<(Caller | undefined)[]> {

@@ -1,5 +1,6 @@
 import {
   eventDateTime,
+  isFieldSeenBy,
   reportOf,
   statementOf,
   type Caveat,
@@ -45,8 +46,9 @@ export interface ComposedDocument {
 
 function reportSections(list: EventList, order: DocumentOrder, say: Wording): Section[] {
   const report = reportOf(list, order);
-  // The file is for the client, who may not see private fields.
-  const byField = report.byField.filter((field) => !field.private);
+  // The file is for the client, who may not see every field.
+  const seen = new Set(list.setup.fields.flatMap((field) => (isFieldSeenBy('client', field) ? field.id : [])));
+  const byField = report.byField.filter(({ id }) => seen.has(id));
   return [
     totalsSection(report, say),
     curveSection(report, say),

@@ -1,4 +1,4 @@
-import { peopleNamedBy, rules, type EventList, type Intent } from '@guestlist/domain';
+import { holdsMask, peopleNamedBy, rules, type EventList, type Intent } from '@guestlist/domain';
 import { translator, type Translate } from '@guestlist/messages';
 import { editingTexts } from '@guestlist/messages/editing';
 import { useCallback } from 'react';
@@ -46,8 +46,10 @@ function describe({ state }: EventSync, step: Step): string {
 function canTakeBack(event: EventSync, step: Step): boolean {
   const { role } = event.state.getState();
   const stack = undoStackOf(event);
-  const isAllowed = ({ kind }: Intent): boolean =>
-    rules.some((rule) => rule.kind === kind && rule.roles.some((each) => each === role));
+  const isAllowed = (intent: Intent): boolean =>
+    // A door link never held the phone that an edit replaced, so it cannot put it back.
+    !(role === 'receptionist' && holdsMask(intent)) &&
+    rules.some((rule) => rule.kind === intent.kind && rule.roles.some((each) => each === role));
   return stack.state.getState().undo.includes(step) && stack.reversalOf(step).intents.every(isAllowed);
 }
 

@@ -1,0 +1,3 @@
+export * from './field-access';
+export * from './masks';
+export * from './sensitive';
