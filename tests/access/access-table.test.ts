@@ -23,6 +23,7 @@ const ROUTES = {
     'GET /invitations', 'POST /invitations', 'DELETE /invitations/:invitationId', 'GET /rsvp/inbound-secret',
   ],
   member: [`GET ${E}/guests`, `POST ${E}/operations`],
+  host: [`GET ${E}/rsvp/host-invitations`, `PUT ${E}/rsvp/host-invitations/:partyId`],
   editor: [`POST ${E}/readings`],
   door: ['POST /attendance', `GET ${E}/attendance`, `GET ${E}/counts`, `GET ${E}/search`, `POST ${E}/devices`],
   producer: [
@@ -51,6 +52,7 @@ const ADMITTED: Record<string, string[]> = {
   account: ACCOUNTS,
   administrator: [],
   member: ['producer', 'receptionist', 'door', 'client', 'host', 'otherHost'],
+  host: ['host', 'otherHost'],
   editor: ['producer', 'client', 'host', 'otherHost'],
   door: ['producer', 'receptionist', 'door'],
   producer: ['producer'],

@@ -1,15 +1,21 @@
 import { useEventState, useFromList, useLanguage, useTexts, useHasPassed } from '@guestlist/client/react';
 import {
-  clientClosingTime,
+  hostCountsOf,
+  hostOf,
+  showsArrivals,
   waitingListOf,
   zoneIfKnown,
   type EventList,
+  type HostCounts,
   type Party,
   type Setup,
 } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { hostPageTexts } from '@guestlist/messages/host-page';
 import { waitingTexts } from '@guestlist/messages/waiting-list';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Arrivals, VipAlerts } from './arrivals';
+import { InvitationsSheet } from './invitations-sheet';
 import { Toaster } from './toast';
 import { answers, countAnswers, type Answer } from './answers';
 import buttonStyles from './buttons.module.css';
@@ -21,19 +27,30 @@ import { PasteSheet } from './paste-sheet';
 import { PartySheet } from './party-sheet';
 import { Sheet } from './sheet';
 import { SyncNotes } from './sync-notes';
+import { Totals } from './totals';
 import { WaitingBar } from './waiting-bar';
 
 const setupOf = (list: EventList): Setup => list.setup;
 
-export function ClientList(): ReactElement {
+function ownCounts(list: EventList): HostCounts | undefined {
+  const host = hostOf(list.setup, list.setup);
+  return host && hostCountsOf(list, host);
+}
+
+/** The whole list for the client. A host is sent only their part of it. */
+export function ClientList({ closesAt }: { closesAt: number }): ReactElement {
   const t = useTexts(clientPageTexts);
   const language = useLanguage();
   const setup = useFromList(setupOf);
   const total = useEventState((state) => state.counts.total);
-  const closesAt = clientClosingTime(setup);
   const closed = useHasPassed(closesAt);
   const [answer, setAnswer] = useState<Answer>();
   const [open, setOpen] = useState<Party | 'new' | 'paste'>();
+  const hostText = useTexts(hostPageTexts);
+  const own = useFromList(ownCounts);
+  const isLive = showsArrivals(setup, setup);
+  const hasStarted = useHasPassed(setup.startsAt);
+  const [isInviting, setInviting] = useState(false);
   const waitingText = useTexts(waitingTexts);
   const waiting = useFromList(waitingListOf).people;
   const [chosen, setTicked] = useState<ReadonlySet<string>>();
@@ -54,12 +71,29 @@ export function ClientList(): ReactElement {
   }
 
   return (
-    <Sheet eyebrow={t('eyebrow')} title={name} subtitle={venue ? `${day} · ${venue}` : day}>
-      <HeadCount total={total} cap={setup.clientHeadCap} chosen={answer} onChoose={setAnswer} />
-      <output className={closed ? noteStyles.note : styles.aside}>
+    <Sheet
+      eyebrow={own ? hostText('guestsOf', { name: own.host.name }) : t('eyebrow')}
+      title={name}
+      subtitle={venue ? `${day} · ${venue}` : day}
+    >
+      <HeadCount
+        total={own?.free === undefined ? total : own.taken}
+        cap={own?.host.quota ?? setup.clientHeadCap}
+        chosen={answer}
+        onChoose={setAnswer}
+      />
+      {isLive && <Arrivals />}
+      <output className={closed && !isLive ? noteStyles.note : styles.aside}>
+        {!closed && own?.free !== undefined && `${hostText('free', { count: Math.max(own.free, 0) })} `}
         {closed ? t('closed') : t('openUntil', { when })}
       </output>
-      <SyncNotes />
+      <SyncNotes>{isLive && <VipAlerts />}</SyncNotes>
+      {!own && <Totals />}
+      {own && total > 0 && !hasStarted && (
+        <button type="button" className={buttonStyles.button} onClick={() => setInviting(true)}>
+          {hostText('invitations')}
+        </button>
+      )}
       {waiting > 0 && <p className={styles.aside}>{waitingText('waiting', { count: waiting })}</p>}
       {total + waiting > 0 ? (
         <SearchedRows answer={answer} ticked={ticked} onOpen={closed ? undefined : ticked ? tick : setOpen}>
@@ -98,6 +132,7 @@ export function ClientList(): ReactElement {
         </div>
       )}
       <Toaster />
+      {isInviting && <InvitationsSheet onDone={() => setInviting(false)} />}
       {open === 'paste' && <PasteSheet setup={setup} onDone={finish} />}
       {open && open !== 'paste' && (
         <PartySheet setup={setup} party={open === 'new' ? undefined : open} onDone={finish} />

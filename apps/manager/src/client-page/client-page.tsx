@@ -1,4 +1,14 @@
-import { EventContext, useEvent, useEventState, useTexts, useWatchedEvent } from '@guestlist/client/react';
+import {
+  EventContext,
+  OccasionProvider,
+  useEvent,
+  useEventState,
+  useFromList,
+  useHasPassed,
+  useTexts,
+  useWatchedEvent,
+} from '@guestlist/client/react';
+import { clientClosingTime, occasionUnderWay, showsArrivals, type EventList } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { errors } from '@guestlist/messages/errors';
 import type { ReactElement, ReactNode } from 'react';
@@ -23,9 +33,25 @@ function LinkedEvent({ eventId }: { eventId: string }): ReactElement {
   return (
     <EventContext value={event}>
       <WhenListed onRetry={() => void event.sync()}>
-        <ClientList />
+        <ListOfTheMoment />
       </WhenListed>
     </EventContext>
+  );
+}
+
+function momentOf({ setup }: EventList): { closesAt: number; watchedId?: string } {
+  const watchedId = showsArrivals(setup, setup) ? occasionUnderWay(setup, Date.now()) : undefined;
+  return { closesAt: clientClosingTime(setup), watchedId };
+}
+
+/** Once it is closed to changes, a list that shows arrivals follows the occasion under way. */
+function ListOfTheMoment(): ReactElement {
+  const { closesAt, watchedId } = useFromList(momentOf);
+  const occasionId = useHasPassed(closesAt) ? watchedId : undefined;
+  return (
+    <OccasionProvider key={occasionId} occasionId={occasionId}>
+      <ClientList closesAt={closesAt} />
+    </OccasionProvider>
   );
 }
 

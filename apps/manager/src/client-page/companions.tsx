@@ -3,7 +3,7 @@ import { personFormOf, type Field, type PartyForm, type PersonForm } from '@gues
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { editingTexts } from '@guestlist/messages/editing';
 import { Plus } from 'lucide-react';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import styles from './buttons.module.css';
 import noteStyles from './notes.module.css';
 import { PersonFields } from './person-fields';
@@ -11,6 +11,7 @@ import { PersonFields } from './person-fields';
 interface Props {
   party: PartyForm;
   fields: Field[];
+  underName: (companion: PersonForm) => ReactNode;
   onChange: (companions: PersonForm[]) => void;
 }
 
@@ -18,7 +19,7 @@ function withItemAt<Item>(items: Item[], index: number, item: Item): Item[] {
   return [...items.slice(0, index), item, ...items.slice(index)];
 }
 
-export function Companions({ party: { companions, table }, fields, onChange }: Props): ReactElement {
+export function Companions({ party: { companions, table }, fields, underName, onChange }: Props): ReactElement {
   const t = useTexts(clientPageTexts);
   const editing = useTexts(editingTexts);
   const { platform } = useClient();
@@ -51,7 +52,9 @@ export function Companions({ party: { companions, table }, fields, onChange }: P
         fields={fields}
         name={{ help: companion.name ? undefined : t('companionHelp'), autoFocus: companion.id === addedId }}
         onChange={(changed) => onChange(companions.map((each) => (each === companion ? changed : each)))}
-      />
+      >
+        {underName(companion)}
+      </PersonFields>
     </fieldset>
   ));
   const wayBack = removed && (

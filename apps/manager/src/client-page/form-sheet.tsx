@@ -13,7 +13,7 @@ import { useBackButton } from './use-back-button';
 
 interface FormSheetProps {
   title: string;
-  draft: TypedWork;
+  draft: TypedWork | null;
   problem: string | undefined;
   actions: ReactNode;
   onSubmit: () => Promise<void>;
@@ -64,7 +64,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
           </button>
         </header>
         <div className={styles.body}>
-          {draft.isResumed && <p className={noteStyles.note}>{editing('unsaved')}</p>}
+          {draft?.isResumed && <p className={noteStyles.note}>{editing('unsaved')}</p>}
           {children}
         </div>
         <footer className={buttonStyles.actions}>

@@ -1,18 +1,22 @@
 import { stuckChanges } from '@guestlist/client';
 import { useEventState, useFromList, useTexts } from '@guestlist/client/react';
 import {
+  clockTime,
   findGuests,
+  hostOf,
   isCounted,
   listedIn,
+  presenceOf,
   SHORTEST_QUERY,
   type EventList,
   type Party,
   type Person,
 } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { hostPageTexts } from '@guestlist/messages/host-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useWindowVirtualizer } from '@tanstack/react-virtual';
-import { Check, X } from 'lucide-react';
+import { Check, LogIn, X } from 'lucide-react';
 import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { answerOf, type Answer } from './answers';
 import listStyles from './client-list.module.css';
@@ -141,8 +145,13 @@ function PersonLine({ person, party }: { person: Person; party: Party }): ReactE
   const word = useTexts(vocabulary);
   const isGuest = person.id === party.id;
   const answer = answerOf(person);
+  const hostText = useTexts(hostPageTexts);
+  const setup = useEventState((state) => state.setup);
+  const [arrival] = presenceOf(person).standing;
   const { band, table } = person;
   const asides = [
+    isGuest && party.vip && word('property.vip'),
+    isGuest && setup && !setup.hostId && hostOf(setup, party)?.name,
     isGuest && party.waiting && word('property.waiting'),
     band !== 'adult' && word(`band.${band}`),
     table && (isGuest || table !== party.table) && word('tableNumber', { table }),
@@ -153,7 +162,12 @@ function PersonLine({ person, party }: { person: Person; party: Party }): ReactE
         <bdi className={isGuest ? styles.guest : undefined}>{person.name ?? word('unnamedSeat')}</bdi>{' '}
         {asides.length > 0 && <small>{asides.join(' · ')}</small>}
       </span>{' '}
-      {answer !== 'waiting' && isCounted(party, person) && (
+      {arrival && setup && (
+        <small className={styles.answer} data-answer="confirmed">
+          <LogIn /> {hostText('arrived', { time: arrival.paper ? '' : clockTime(arrival.at, setup.timeZone) })}{' '}
+        </small>
+      )}
+      {!arrival && answer !== 'waiting' && isCounted(party, person) && (
         <small className={styles.answer} data-answer={answer}>
           {answer === 'confirmed' ? <Check /> : <X />} {t(`said.${answer}`)}{' '}
         </small>

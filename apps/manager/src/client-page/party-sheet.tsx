@@ -6,6 +6,7 @@ import {
   partyFormSchema,
   type Intent,
   type Party,
+  type PersonForm,
   type Setup,
 } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
@@ -17,6 +18,7 @@ import { Companions } from './companions';
 import { FormSheet, Question } from './form-sheet';
 import { loadPhoneReader } from './load-phone-reader';
 import { PersonFields, TextField } from './person-fields';
+import { replacedName, SubstituteChoice } from './substitute-choice';
 
 type Problems = Partial<Record<'name' | 'phone' | 'form', string>>;
 
@@ -36,7 +38,7 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
   const [opened] = useState(() => party ?? { id: platform.newId() });
   const current = useEventState(({ list }) => party && list?.party(party.id));
   const live = partyFormOf(current ?? opened, setup);
-  const draft = useDraft(`party/${party?.id ?? 'new'}`, live);
+  const draft = useDraft(`party/${party?.id ?? 'new'}`, { ...live, substituteIds: [] as string[] });
   const { values } = draft;
   const [problems, setProblems] = useState<Problems>({});
   const [isRemoving, setRemoving] = useState(false);
@@ -45,7 +47,7 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
 
   async function send(intents: Intent[], done: string): Promise<void> {
     if (party && !current) return setProblems({ form: t('removedMeanwhile') });
-    if (!(await act(intents, { done, onProblem: (form) => setProblems({ form }) }))) return;
+    if (!(await act(intents, { done, onProblem: (text) => setProblems({ form: `${who} · ${text}` }) }))) return;
     draft.discard();
     onDone();
   }
@@ -69,12 +71,24 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
       saved.phone = phone;
     }
     const { list } = event.state.getState();
+    const substitutions = [saved, ...saved.companions]
+      .filter((person) => values.substituteIds.includes(person.id) && replacedName(live, person))
+      .map(({ id, name }): Intent => ({ kind: 'people.substitute', personId: id, name }));
     const intents: Intent[] =
       party && list
         ? partyEditIntents(list, live, saved, draft.seenVersion, 'client')
         : [{ kind: 'party.add', party: newPartyFrom(saved), origin: 'client' }];
-    await send(intents, t('saved', { who }));
+    await send([...substitutions, ...intents], t('saved', { who }));
   }
+
+  const substituteChoice = (person: PersonForm): ReactElement => (
+    <SubstituteChoice
+      live={live}
+      person={person}
+      chosenIds={values.substituteIds}
+      onChange={(substituteIds) => draft.set({ substituteIds })}
+    />
+  );
 
   const actions =
     party && isRemoving ? (
@@ -108,9 +122,10 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
       <PersonFields
         person={values}
         fields={fields}
-        name={{ error: problems.name, 'data-first': party ? undefined : true }}
+        name={{ help: party && t('substituteHelp'), error: problems.name, 'data-first': party ? undefined : true }}
         onChange={draft.set}
       >
+        {substituteChoice(values)}
         <TextField
           type="tel"
           label={t('phone')}
@@ -120,7 +135,12 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
           onChange={(phone) => draft.set({ phone })}
         />
       </PersonFields>
-      <Companions party={values} fields={fields} onChange={(companions) => draft.set({ companions })} />
+      <Companions
+        party={values}
+        fields={fields}
+        underName={substituteChoice}
+        onChange={(companions) => draft.set({ companions })}
+      />
     </FormSheet>
   );
 }

@@ -1,7 +1,8 @@
 import type { ApiError } from '@guestlist/client';
 import { useAct, useClient, useDraft, useEvent, useTexts } from '@guestlist/client/react';
-import { formatPhone, readPastedText, type Setup, type WordedWarning } from '@guestlist/domain';
+import { formatPhone, type Setup, type WordedWarning } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { hostPageTexts } from '@guestlist/messages/host-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useId, useState, type ReactElement } from 'react';
 import buttonStyles from './buttons.module.css';
@@ -9,9 +10,8 @@ import fieldStyles from './fields.module.css';
 import noteStyles from './notes.module.css';
 import rowStyles from './party-rows.module.css';
 import { FormSheet } from './form-sheet';
-import { pastedParties, type PastedParty } from './pasted-parties';
-
-const READING_TIMEOUT_MS = 30_000;
+import { leftWithoutPlace, pastedParties, type PastedParty } from './pasted-parties';
+import { readPasted } from './read-pasted';
 
 interface Preview {
   rows: (PastedParty & { isChosen: boolean })[];
@@ -21,6 +21,7 @@ interface Preview {
 export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void }): ReactElement {
   const t = useTexts(clientPageTexts);
   const word = useTexts(vocabulary);
+  const hostText = useTexts(hostPageTexts);
   const act = useAct();
   const client = useClient();
   const event = useEvent();
@@ -38,11 +39,12 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void
   }
 
   async function read(): Promise<void> {
-    const call = { params: { eventId: event.eventId }, body: { text }, timeoutMs: READING_TIMEOUT_MS };
-    const reading = await client.call(readPastedText, call).catch((error: ApiError) => setProblem(error.message));
+    const reading = await readPasted(client, event.eventId, text, setup.country).catch((error: ApiError) =>
+      setProblem(error.message),
+    );
     const { list } = event.state.getState();
     if (!reading || !list) return;
-    if (reading.people === 0) return setProblem(t('nobodyRead'));
+    if (reading.parties.length === 0) return setProblem(t('nobodyRead'));
     const rows = pastedParties(
       reading,
       list,
@@ -56,6 +58,13 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void
   }
 
   async function add(): Promise<void> {
+    const { list } = event.state.getState();
+    const names =
+      list &&
+      leftWithoutPlace(list, chosen)
+        .map(({ name }) => name)
+        .join(', ');
+    if (names) return setProblem(hostText('noRoom', { names }));
     const intents = chosen.map((party) => ({ kind: 'party.add', party, origin: 'client' }) as const);
     if (!(await act(intents, { done: t('addedAll', { count }), onProblem: setProblem }))) return;
     draft.discard();

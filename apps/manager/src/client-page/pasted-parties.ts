@@ -1,5 +1,7 @@
 import {
   fold,
+  freePlaces,
+  hostOf,
   limits,
   listedIn,
   type EventList,
@@ -55,4 +57,11 @@ export function pastedParties(
     isListed: names.has(fold(read.name)),
     isDeclined: read.rsvp === 'declined',
   }));
+}
+
+/** The parties, taken in order, that would put a host past their quota. */
+export function leftWithoutPlace(list: EventList, parties: NewParty[]): NewParty[] {
+  const host = hostOf(list.setup, list.setup);
+  let free = host?.quota === undefined ? Infinity : freePlaces(list, host);
+  return parties.filter(({ companions }) => (free -= 1 + companions.length) < 0);
 }

@@ -2,6 +2,7 @@ import {
   chargeOf,
   countsOf,
   formatPhone,
+  hostOf,
   listedIn,
   previewMerge,
   propertyNames,
@@ -30,6 +31,7 @@ function detailsOf({ party, person }: NamedPerson, setup: Setup, language: Langu
   const words = translator(vocabulary, language);
   const worded: Partial<Record<PropertyName, string>> = {
     rsvp: words(`rsvp.${rsvpOf(person, false)}`),
+    hostId: (person.id === party.id && hostOf(setup, party)?.name) || '',
     band: words(`band.${person.band}`),
     charge: words(`charge.${chargeOf(person, setup, party)}`),
     phone: person.id === party.id && party.phone ? formatPhone(party.phone, setup.country) : undefined,

@@ -5,6 +5,7 @@ import {
   clockTime,
   fold,
   formatPhone,
+  hostLabels,
   isInvited,
   isListed,
   isNumberText,
@@ -163,6 +164,20 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
   }
 
   const { property } = words;
+  const hosts = hostLabels(setup);
+  const hostColumn: GuestColumn = {
+    key: 'hostId',
+    label: property.hostId,
+    width: 140,
+    ofParty: true,
+    text: ({ party }) => hosts.get(party.hostId ?? '') ?? '',
+    ...choice(property.hostId, [
+      ['', { hostId: null }],
+      ...[...hosts]
+        .map(([hostId, label]): [string, CellChanges] => [label, { hostId }])
+        .sort(([a], [b]) => a.localeCompare(b, language)),
+    ]),
+  };
   return [
     {
       key: 'name',
@@ -207,6 +222,7 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
       },
       sortKey: ({ person }) => presenceOf(person).standing[0]?.at,
     },
+    ...(hosts.size > 0 ? [hostColumn] : []),
     partyText('group', 130, limits.nameLength),
     {
       key: 'band',

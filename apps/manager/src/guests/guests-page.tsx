@@ -1,12 +1,12 @@
 import { useEvent, useEventState, useTexts } from '@guestlist/client/react';
-import { SHORTEST_QUERY, type Setup } from '@guestlist/domain';
+import { hostLabels, SHORTEST_QUERY, type Setup } from '@guestlist/domain';
 import { erasureTexts } from '@guestlist/messages/erasure';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Button, Checkbox, TextInput } from '@mantine/core';
 import { Search } from 'lucide-react';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Link } from 'wouter';
+import { Link, useSearchParams } from 'wouter';
 import { ExportButtons } from '../import/downloads';
 import { PageHeader } from '../kit/page';
 import { Banner, Empty, Loading } from '../kit/states';
@@ -53,7 +53,11 @@ function Guests({ setup }: { setup: Setup }): ReactElement {
   const t = useTexts(guestTexts);
   const title = useTexts(shellTexts)('page.guests');
   const erased = useTexts(erasureTexts)('done');
-  const [view, setView] = useState(plainView);
+  const [asked] = useSearchParams();
+  const [view, setView] = useState((): View => {
+    const hostId = hostLabels(setup).get(asked.get('host') ?? '');
+    return hostId ? { ...plainView, filters: { hostId } } : plainView;
+  });
   const [selected, setSelected] = useState(NOBODY);
   const [openId, setOpenId] = useState<string>();
   const columns = useColumns(setup);

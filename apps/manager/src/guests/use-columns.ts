@@ -1,12 +1,19 @@
 import { useEventState, useLanguage } from '@guestlist/client/react';
-import { otherOccasions, type Setup } from '@guestlist/domain';
+import { hostLabels, otherOccasions, type Setup } from '@guestlist/domain';
 import { useMemo, useState } from 'react';
 import { guestColumns, type GuestColumn } from './columns';
 import { fitColumns } from './fit-columns';
 
 function bearingOnColumns(setup: Setup): string {
   const occasions = otherOccasions(setup).map(({ id, name, everyone }) => [id, name, everyone]);
-  return JSON.stringify([setup.fields, setup.country, setup.timeZone, setup.chargeRule, occasions]);
+  return JSON.stringify([
+    setup.fields,
+    setup.country,
+    setup.timeZone,
+    setup.chargeRule,
+    occasions,
+    [...hostLabels(setup)],
+  ]);
 }
 
 /** New columns sort the rows again, so they must not follow the rest of the setup: a door's first check-in changes it. */

@@ -23,7 +23,6 @@ export async function copyLink({ url }: Link): Promise<boolean> {
 export function LinkField({ label, link, isMain }: { label: string; link: Link; isMain?: boolean }): ReactElement {
   const t = useTexts(linkTexts);
   const input = useRef<HTMLInputElement>(null);
-  const [before, after] = t('unreachableFix', { command: LAN_COMMAND }).split(LAN_COMMAND);
   async function copy(): Promise<void> {
     input.current?.select();
     toast(t((await copyLink(link)) ? 'copied' : 'copyByHand'));
@@ -36,17 +35,23 @@ export function LinkField({ label, link, isMain }: { label: string; link: Link; 
           {t('copy')}
         </Button>
       </Group>
-      {!link.reachable && (
-        <Banner tone="caution">
-          <span>
-            <b>{t('unreachable')}.</b> {before}
-            <Code bg="var(--wash)" style={{ whiteSpace: 'nowrap' }}>
-              {LAN_COMMAND}
-            </Code>
-            {after}
-          </span>
-        </Banner>
-      )}
+      {!link.reachable && <Unreachable />}
     </>
+  );
+}
+
+export function Unreachable(): ReactElement {
+  const t = useTexts(linkTexts);
+  const [before, after] = t('unreachableFix', { command: LAN_COMMAND }).split(LAN_COMMAND);
+  return (
+    <Banner tone="caution">
+      <span>
+        <b>{t('unreachable')}.</b> {before}
+        <Code bg="var(--wash)" style={{ whiteSpace: 'nowrap' }}>
+          {LAN_COMMAND}
+        </Code>
+        {after}
+      </span>
+    </Banner>
   );
 }

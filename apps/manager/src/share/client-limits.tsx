@@ -1,8 +1,9 @@
 import { useDraft, useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import { instantOfWallTime, wallTime, type EventChanges, type EventList, type Setup } from '@guestlist/domain';
+import { hostTexts } from '@guestlist/messages/hosts';
 import { shareTexts } from '@guestlist/messages/share-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import { Button, Group } from '@mantine/core';
+import { Button, Checkbox, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { dateAndTime } from '../events/event-time';
 import { Field, Form, Unsaved } from '../kit/form';
@@ -12,14 +13,16 @@ const setupOf = (list: EventList): Setup => list.setup;
 
 export function ClientLimits(): ReactElement {
   const t = useTexts(shareTexts);
+  const hostWord = useTexts(hostTexts);
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const submit = useSubmit();
-  const { clientClosesAt, clientHeadCap, startsAt, timeZone } = useFromList(setupOf);
+  const { clientClosesAt, clientHeadCap, clientSeesArrivals = false, startsAt, timeZone } = useFromList(setupOf);
   const total = useEventState((state) => state.counts.total);
   const draft = useDraft('client-limits', {
     closes: clientClosesAt === undefined ? '' : wallTime(clientClosesAt, timeZone),
     cap: String(clientHeadCap ?? ''),
+    clientSeesArrivals,
   });
   const typed = draft.changes;
   const [problems, setProblems] = useState<typeof typed>({});
@@ -31,6 +34,7 @@ export function ClientLimits(): ReactElement {
     if (typed.closes !== undefined)
       changes.clientClosesAt = typed.closes ? instantOfWallTime(typed.closes, timeZone) : null;
     if (typed.cap !== undefined) changes.clientHeadCap = typed.cap.trim() ? Number(typed.cap) : null;
+    if (typed.clientSeesArrivals !== undefined) changes.clientSeesArrivals = typed.clientSeesArrivals;
     // A date typed only in part has the same empty value as none.
     if (!form.checkValidity() || !((changes.clientClosesAt ?? 0) >= 0)) found.closes = t('closesBad');
     else if ((changes.clientClosesAt ?? 0) > startsAt) found.closes = t('closesLate');
@@ -57,6 +61,12 @@ export function ClientLimits(): ReactElement {
         error={problems.cap}
         value={draft.values.cap}
         onChange={(cap) => draft.set({ cap })}
+      />
+      <Checkbox
+        label={hostWord('seesArrivals')}
+        description={hostWord('seesArrivalsHelp')}
+        checked={draft.values.clientSeesArrivals}
+        onChange={({ target }) => draft.set({ clientSeesArrivals: target.checked })}
       />
       <Group>
         <Button variant="default" type="submit">

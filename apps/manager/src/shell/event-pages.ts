@@ -13,6 +13,7 @@ import {
   MailCheck,
   Settings,
   Share2,
+  UsersRound,
   type LucideIcon,
 } from 'lucide-react';
 import { lazyPart, type LazyPart } from '../kit/lazy-part';
@@ -28,7 +29,10 @@ interface SideBarGroup {
 /** Keep it to twelve entries, so that it can be taken in at a glance. */
 export const sideBar: SideBarGroup[] = [
   { entries: [['overview']] },
-  { phase: 'before', entries: [['guests', 'import', 'duplicates', 'fields'], ['share'], ['rsvp'], ['seating']] },
+  {
+    phase: 'before',
+    entries: [['guests', 'import', 'duplicates', 'fields'], ['share'], ['hosts'], ['rsvp'], ['seating']],
+  },
   { phase: 'during', entries: [['staff'], ['live']] },
   { phase: 'after', entries: [['report']] },
   { entries: [['history'], ['settings']] },
@@ -49,6 +53,7 @@ export const eventPages: Record<PageName, EventPage> = {
   seating: { icon: Armchair, opensOn: 'main', Page: lazyPart(async () => (await import('../seating/seating-page')).SeatingPage) },
   staff: { icon: IdCard, Page: lazyPart(async () => (await import('../staff/staff-page')).StaffPage) },
   share: { icon: Share2, Page: lazyPart(async () => (await import('../share/share-page')).SharePage) },
+  hosts: { icon: UsersRound, opensOn: 'main', Page: lazyPart(async () => (await import('../hosts/hosts-page')).HostsPage) },
   history: { icon: History, Page: lazyPart(async () => (await import('../history/history-page')).HistoryPage) },
   guests: { icon: List, opensOn: 'main', Page: lazyPart(async () => (await import('../guests/guests-page')).GuestsPage) },
   duplicates: { icon: Copy, Page: lazyPart(async () => (await import('../duplicates/duplicates-page')).DuplicatesPage) },

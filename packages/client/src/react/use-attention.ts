@@ -4,6 +4,7 @@ import {
   decideHandIn,
   deleteIntents,
   doorQuestions,
+  hostsPastQuota,
   listHandIns,
   onePersonIntents,
   restoreIntents,
@@ -13,6 +14,7 @@ import {
   type Entry,
   type EventList,
   type HeldWork,
+  type HostCounts,
   type Intent,
   type Party,
   type SeatQuestion,
@@ -69,6 +71,7 @@ export function useAttention(): Attention {
   const params = { eventId: event.eventId };
   const enabled = useEventState((state) => state.role === 'producer');
   const { list, seats, revived } = useFromList(questionsOn);
+  const pastQuota = useFromList(hostsPastQuota);
   const held = useEndpoint(listHandIns, { params }, { enabled, refetchInterval: CHECK_HAND_INS_EVERY_MS });
   const deciding = useEndpointAction(decideHandIn);
   const [result, setResult] = useState<Attention['result']>();
@@ -94,6 +97,12 @@ export function useAttention(): Attention {
       { label: t('revived.remove'), warning: t('deleteWarning'), choose: remove },
     ];
     return { key, title: t('revived.title', { name }), lines: [t('revived.text')], choices };
+  }
+
+  function quotaItem({ host: { id, name, quota }, taken }: HostCounts): AttentionItem {
+    const raise = (): void => void submit([{ kind: 'host.edit', hostId: id, changes: { quota: taken } }]);
+    const choices = [{ label: t('quota.raise', { taken }), choose: raise }];
+    return { key: id, title: t('quota.title', { name }), lines: [t('quota.text', { taken, quota })], choices };
   }
 
   function seatChoices(asked: SeatQuestion[]): AttentionChoice[] {
@@ -186,7 +195,12 @@ export function useAttention(): Attention {
 
   const handIns = held.data?.handIns ?? [];
   const items = enabled
-    ? [...handIns.map(handInItem), ...[...seats].flatMap(partyItems), ...revived.map(revivedItem)]
+    ? [
+        ...handIns.map(handInItem),
+        ...[...seats].flatMap(partyItems),
+        ...revived.map(revivedItem),
+        ...pastQuota.map(quotaItem),
+      ]
     : [];
   return { items: items.map(confirming), result, handInsUnknown: held.isError, busy: deciding.isPending };
 }

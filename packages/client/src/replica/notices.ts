@@ -29,8 +29,14 @@ function nameIn(list: EventList | undefined, personId: string | undefined): stri
 }
 
 export function refusalNotice(list: EventList | undefined, operation: Operation, refusal: Refusal): Notice {
-  const [personId] = peopleNamedBy(operation);
-  const personName = operation.kind === 'party.add' ? operation.party.name : nameIn(list, personId);
+  const added =
+    operation.kind === 'party.add'
+      ? operation.party
+      : operation.kind === 'companion.add'
+        ? operation.companion
+        : undefined;
+  const personId = added?.name ? added.id : peopleNamedBy(operation)[0];
+  const personName = added?.name ?? nameIn(list, personId);
   return { id: operation.deviceOpId, personId, personName, refusal, operation };
 }
 

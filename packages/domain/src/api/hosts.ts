@@ -45,3 +45,18 @@ export const exportHostLinks = endpoint({
   access: producers,
   response: 'file',
 });
+
+export const listHostInvitations = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/rsvp/host-invitations',
+  summary: "For a host's link only: a WhatsApp link with each of their guests' personal invitations, by party id",
+  access: ['client'],
+  response: v.object({ chatUrls: v.record(v.string(), v.string()) }),
+});
+
+export const recordHostInvitation = endpoint({
+  method: 'PUT',
+  path: '/events/:eventId/rsvp/host-invitations/:partyId',
+  summary: "For a host's link only: say that this guest's invitation was sent",
+  access: ['client'],
+});

@@ -23,7 +23,15 @@ export const answerDoubts = ['by_person', 'number', 'reversed'] as const;
 export type AnswerDoubt = (typeof answerDoubts)[number];
 
 /** Why a reply waits for the producer. */
-export const inboxReasons = ['unclear', 'shared_phone', 'untraced', 'late', 'stop', ...answerDoubts] as const;
+export const inboxReasons = [
+  'unclear',
+  'shared_phone',
+  'untraced',
+  'late',
+  'stop',
+  'no_place',
+  ...answerDoubts,
+] as const;
 export type InboxReason = (typeof inboxReasons)[number];
 
 export const replyForms = ['text', 'audio', 'reaction', 'other'] as const;

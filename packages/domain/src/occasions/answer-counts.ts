@@ -1,4 +1,6 @@
+import { hasAttended } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
+import type { Party } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { rsvpTalliesOf } from '../rsvp/rsvp-counts';
 import { invitedIn, isAnswer } from '../rsvp/stages';
@@ -16,16 +18,22 @@ export function answerCountsOf(list: EventList): AnswerCounts {
   return { invited, confirmed: confirmed.people, declined: declined.people, awaited };
 }
 
+export type GroupCounts = AnswerCounts & { name: string; arrived: number };
+
 /** By name. Those in no group come last, under an empty name. */
-export function answerCountsByGroup(list: EventList): (AnswerCounts & { name: string })[] {
-  const groups = new Map<string, AnswerCounts & { name: string }>();
+export function answerCountsByGroup(
+  list: EventList,
+  groupOf = (party: Party): string | undefined => party.group,
+): GroupCounts[] {
+  const groups = new Map<string, GroupCounts>();
   for (const party of list.parties()) {
-    const name = party.group ?? '';
+    const name = groupOf(party) ?? '';
     const key = fold(name);
     for (const person of invitedIn(party)) {
-      const counts = groups.get(key) ?? { name, invited: 0, confirmed: 0, declined: 0, awaited: 0 };
+      const counts = groups.get(key) ?? { name, invited: 0, confirmed: 0, declined: 0, awaited: 0, arrived: 0 };
       const rsvp = rsvpOf(person);
       counts.invited += 1;
+      if (hasAttended(person)) counts.arrived += 1;
       counts[isAnswer(rsvp) ? rsvp : 'awaited'] += 1;
       groups.set(key, counts);
     }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isWalkIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
+import { hostOf } from '../model/host';
 import { bands, charges, earlierHolders, isListed, origins, rsvps, type Party, type Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { chargeOf, staffName, type Setup } from '../model/setup';
@@ -20,6 +21,7 @@ export const personLineSchema = v.object({
   inPlaceOf: text,
   table: text,
   group: text,
+  host: text,
   vip: v.boolean(),
   rsvp: v.picklist(rsvps),
   band: v.picklist(bands),
@@ -30,6 +32,7 @@ export const personLineSchema = v.object({
   /** The door time of the first standing check-in. A paper mark has none. */
   arrivedAt: v.optional(v.number()),
   leftAt: v.optional(v.number()),
+  entrance: text,
   servedBy: text,
   registeredBy: v.string(),
   authorisedBy: text,
@@ -48,6 +51,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     inPlaceOf: earlierHolders(person),
     table: person.table,
     group: party.group,
+    host: hostOf(setup, party)?.name,
     vip: party.vip ?? false,
     rsvp: rsvpOf(person),
     band: person.band,
@@ -57,6 +61,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     attended: arrival !== undefined,
     arrivedAt: arrival?.paper ? undefined : arrival?.at,
     leftAt: status === 'left' ? standing[standing.length - 1]?.at : undefined,
+    entrance: arrival?.entrance,
     servedBy: arrival && staffName(setup, arrival.by),
     registeredBy: staffName(setup, person.createdBy),
     authorisedBy: person.authorisedBy ?? (walkedInTogether ? party.authorisedBy : undefined),

@@ -24,7 +24,7 @@ export type SearchSection = 'all' | 'name' | 'similar' | 'field' | 'staff';
 /** From `start` up to, but not including, `end`. */
 export type TextRange = readonly [start: number, end: number];
 
-export type MatchedField = 'name' | (typeof OWN_FIELDS)[number] | 'custom' | 'staff';
+export type MatchedField = 'name' | (typeof OWN_FIELDS)[number] | 'hostId' | 'custom' | 'staff';
 
 export interface SearchMatch {
   personId: string;

@@ -4,3 +4,4 @@ export { highlightParts, type TextPart } from './highlight';
 export * from './similar-names';
 export * from './sought';
 export { warmSearch } from './word-index';
+export { hostsMatching } from './match-hosts';

@@ -1,9 +1,12 @@
+import type { Host } from '../model/host';
 import type { Setup } from '../model/setup';
 import { looseReadings } from './loose-readings';
 import { matchFields, matchNumbers, matchPunctuation, matchStaff, staffMatching } from './match-details';
+import { hostsMatching } from './match-hosts';
 import { matchNames } from './match-names';
 import { QueryReader, type Reading } from './readings';
 import { scoreOf, Scores } from './scores';
+import { Fit } from './terms';
 import type { WordIndex } from './word-index';
 
 /** What a query found, and what is needed to say afterwards why a row is there. */
@@ -14,6 +17,7 @@ export interface Findings {
   words: string[];
   readings: Reading[];
   staffIds: string[];
+  hosts: Host[];
   scores: Scores;
 }
 
@@ -36,7 +40,10 @@ export function runQuery(index: WordIndex, query: string, setup: Setup): Finding
     const [typed] = readings;
     if (typed && scores.best >= scoreOf('sameSound', 0)) tryReadings(looseReadings(index, typed));
   }
+  const hosts = hostsMatching(setup, query);
+  for (const { id } of hosts)
+    for (const slot of index.slotsHostedBy(id)) scores.offer(slot, scoreOf('field', Fit.start));
   const staffIds = staffMatching(setup, query, words);
   matchStaff(index, staffIds, scores);
-  return { index, setup, query, words, readings, staffIds, scores };
+  return { index, setup, query, words, readings, staffIds, hosts, scores };
 }

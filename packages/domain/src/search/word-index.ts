@@ -36,7 +36,15 @@ export class WordIndex implements ListIndex {
   /** The slots of the parties that each member of staff registered or served. */
   readonly served = new Map<string, Set<number>>();
 
-  constructor(readonly directory: Directory) {}
+  constructor(
+    readonly directory: Directory,
+    private readonly list: EventList,
+  ) {}
+
+  slotsHostedBy(hostId: string): number[] {
+    const listings = this.list.hostedBy(hostId).map(({ id }) => this.directory.listingOf(id));
+    return listings.flatMap((listing) => (listing?.listed ? [listing.slot] : []));
+  }
 
   /** Takes in up to `limit` more parties. True when none is left. */
   fill(limit = Infinity): boolean {
@@ -111,7 +119,7 @@ export class WordIndex implements ListIndex {
 
 function wordIndex(_parties: Iterable<Party>, list: EventList): WordIndex {
   // Asked for first, so that the list updates it before this one.
-  return new WordIndex(list.index(directoryIndex));
+  return new WordIndex(list.index(directoryIndex), list);
 }
 
 export function filledIndex(list: EventList): WordIndex {

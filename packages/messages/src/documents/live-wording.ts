@@ -45,13 +45,21 @@ export function deviceWording(device: DoorDevice, say: Wording): DeviceWording {
 /** One notice for VIPs and walk-ins who arrived together. */
 export function arrivalNotice(arrivals: readonly PersonLine[], say: Wording): string {
   const t = translator(liveTexts, say.language);
+  const whereabouts = ({ host, table, entrance }: PersonLine): string =>
+    joined(host && t('notice.guestOf', { host }), table && say.table(table), entrance);
   function part(kind: 'vip' | 'walkIn', lines: PersonLine[]): string | undefined {
     if (lines.length === 0) return undefined;
     // An unnamed seat that follows someone of its party is only counted.
     const told = lines
       .filter(({ name, partyId }, at) => name !== undefined || partyId !== lines[at - 1]?.partyId)
       .slice(0, NAMES_IN_A_NOTICE);
-    const names = told.map((line) => say.name(line)).join(', ');
+    const names = told
+      .map((line, at) => {
+        const where = whereabouts(line);
+        const next = told[at + 1];
+        return where && where !== (next && whereabouts(next)) ? `${say.name(line)} (${where})` : say.name(line);
+      })
+      .join(', ');
     const count = lines.length - told.length;
     return t(`notice.${kind}`, { names: count > 0 ? t('notice.more', { names, count }) : names });
   }

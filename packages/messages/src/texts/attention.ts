@@ -22,6 +22,11 @@ export const attentionTexts = defineTexts(
       singly: 'One by one',
       answered: "{{guest}}'s party: {{answer}}",
     },
+    quota: {
+      title: '{{name}} is past their quota',
+      text: 'They have {{taken, number}} people for {{quota, number}} places, and can add nobody. Raise the quota, or take someone off their list.',
+      raise: 'Raise the quota to {{taken, number}}',
+    },
     revived: {
       title: '{{name}} is back on the list',
       unnamed: "{{guest}}'s companion",
@@ -71,6 +76,11 @@ export const attentionTexts = defineTexts(
       more_other: 'Mais {{count, number}} pessoas',
       singly: 'Uma por uma',
       answered: 'Convite de {{guest}}: {{answer}}',
+    },
+    quota: {
+      title: '{{name}} passou da cota',
+      text: 'São {{taken, number}} pessoas para {{quota, number}} lugares, e não cabe mais ninguém. Aumente a cota ou tire alguém dessa lista.',
+      raise: 'Aumentar a cota para {{taken, number}}',
     },
     revived: {
       title: '{{name}} voltou para a lista',

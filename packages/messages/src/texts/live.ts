@@ -42,6 +42,7 @@ export const liveTexts = defineTexts(
     notice: {
       vip: 'VIP arrived: {{names}}',
       walkIn: 'Walk-in: {{names}}',
+      guestOf: 'guest of {{host}}',
       more: '{{names}} and {{count, number}} more',
       silent: "{{name}}'s device has gone silent.",
     },
@@ -86,6 +87,7 @@ export const liveTexts = defineTexts(
     notice: {
       vip: 'VIP chegou: {{names}}',
       walkIn: 'Extra: {{names}}',
+      guestOf: 'lista de {{host}}',
       more: '{{names}} e mais {{count, number}}',
       silent: 'O aparelho de {{name}} ficou sem sinal.',
     },

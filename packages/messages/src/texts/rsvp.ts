@@ -118,6 +118,8 @@ export const rsvpTexts = defineTexts(
         by_person:
           'Some of them had already answered otherwise, and those answers were kept. Change them if this reply means to.',
         number: 'Recorded for everyone, with 1 as yes and 2 as no. It may instead be how many are coming.',
+        no_place:
+          'Not recorded: they had declined, and their host has no free place. Confirming them goes past the quota.',
         reversed: 'Recorded for everyone. They had all answered the opposite before.',
         late: 'It came after the closing date.',
         stop: 'They asked for no more messages, and will get none.',
@@ -268,6 +270,7 @@ export const rsvpTexts = defineTexts(
         by_person:
           'Parte do grupo já tinha respondido o contrário, e essas respostas foram mantidas. Altere-as se for o caso.',
         number: 'Registrada para todos, com 1 como sim e 2 como não. Mas pode ser o número de pessoas que vão.',
+        no_place: 'Não registrada: tinham recusado, e o anfitrião não tem lugar livre. Confirmar passa da cota.',
         reversed: 'Registrada para todos. Antes, todos tinham respondido o contrário.',
         late: 'Chegou depois da data limite.',
         stop: 'A pessoa pediu para não receber mais mensagens, e não receberá.',

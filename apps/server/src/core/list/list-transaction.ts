@@ -132,12 +132,7 @@ export class ListTransaction {
   }
 
   private async loadHosted(hostId: string): Promise<void> {
-    if (this.hosted.has(hostId)) return;
-    const parties = await loadPartiesHostedBy(this.db, this.eventId, hostId);
-    this.hosted.set(
-      hostId,
-      parties.filter((party) => party.hostId === hostId),
-    );
+    if (!this.hosted.has(hostId)) this.hosted.set(hostId, await loadPartiesHostedBy(this.db, this.eventId, hostId));
   }
 
   private missing(personIds: readonly string[]): string[] {

@@ -26,7 +26,7 @@ export async function loadPartiesOf(db: Db, eventId: string, personIds: readonly
 
 export async function loadPartiesHostedBy(db: Db, eventId: string, hostId: string): Promise<Party[]> {
   const { rows } = await selectingPublished(eventId, hostId).execute(db);
-  return rows.flatMap((row) => partyIn(row) ?? []);
+  return rows.flatMap((row) => partyIn(row) ?? []).filter((party) => party.hostId === hostId);
 }
 
 function hostIdsOf({ hostId, formerHosts }: Partial<Party> = {}): string[] | undefined {

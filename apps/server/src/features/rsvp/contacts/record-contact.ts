@@ -11,7 +11,7 @@ import { HOLD_MS, saveContact } from './contact-store';
 export async function recordContact(
   { keys }: RsvpContext,
   transaction: ListTransaction,
-  { author, params: { partyId }, body }: RouteContext<typeof recordRsvpContact>,
+  { author, params: { partyId }, body }: Pick<RouteContext<typeof recordRsvpContact>, 'author' | 'params' | 'body'>,
 ): Promise<void> {
   const { db, draft, eventId } = transaction;
   const { holderId, kind, outcome } = body;

@@ -4,12 +4,15 @@ import type { RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
 import { audienceOf } from '../sending/audience';
 import { requireOpen } from '../sending/queue';
+import { hostInvitationRoutes } from './host-routes';
 import { recordContact } from './record-contact';
 import { firstInLine, reserveContact } from './reserve-contact';
 import { undoContact } from './undo-contact';
 
 /** Sending from the producer's own WhatsApp: one guest at a time, each reserved for one device. */
 export function contactRoutes(router: Router, context: RsvpContext): void {
+  hostInvitationRoutes(router, context);
+
   router.serve(takeRsvpContact, async ({ eventId, body }) => {
     await requireOpen(context, eventId);
     const round = { ...body, eventId, channel: 'own' as const };

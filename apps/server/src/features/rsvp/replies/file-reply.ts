@@ -11,10 +11,9 @@ import {
   rsvpClosingTime,
   rsvpIntents,
   type Answer,
-  type AnswerDoubt,
   type InboxReason,
 } from '@guestlist/domain';
-import { applyIntents } from '../../../core/list/apply-intents';
+import { applyIntents, tryIntents } from '../../../core/list/apply-intents';
 import type { ListTransaction } from '../../../core/list/list-transaction';
 import type { RsvpContext } from '../context';
 import type { Reply } from '../providers/provider';
@@ -30,7 +29,7 @@ async function answerFor(
   transaction: ListTransaction,
   { partyId, channel }: Invitation,
   { answer, at, isNumber }: { answer: Answer; at: Date; isNumber: boolean },
-): Promise<AnswerDoubt | undefined> {
+): Promise<InboxReason | undefined> {
   const rehearsing = channel === 'rehearsal';
   // Real answers are ordered by the list's own rule, which leaves rehearsed ones unstamped.
   const newer = transaction.db
@@ -46,7 +45,9 @@ async function answerFor(
   if (!party) return undefined;
   const { people, doubt } = answerForParty(party, answer, { at: at.getTime(), rehearsing });
   const intents = intentsAt(party.askedAt?.id, rsvpIntents(people, answer, rehearsing));
-  await applyIntents(transaction, guestAuthor, intents, at.getTime());
+  const outcomes = await tryIntents(transaction, guestAuthor, intents, at.getTime());
+  // Only a host's quota refuses an answer.
+  if (outcomes.some(({ status }) => status === 'refused')) return 'no_place';
   return isNumber && people.length > 1 && doubt !== 'by_person' ? 'number' : doubt;
 }
 
