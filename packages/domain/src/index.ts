@@ -21,6 +21,7 @@ export * from './list/list-counts';
 export * from './list/table-usage';
 export * from './model/limits';
 export * from './model/look';
+export * from './model/message-texts';
 export * from './model/party';
 export * from './model/properties';
 export * from './model/roles';

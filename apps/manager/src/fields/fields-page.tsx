@@ -9,6 +9,7 @@ import { PageHeader } from '../kit/page';
 import { Empty } from '../kit/states';
 import { useSubmit } from '../kit/use-submit';
 import { DeleteField } from './delete-field';
+import { EmailOffers } from './email-offer';
 import { FieldDialog } from './field-dialog';
 import { FieldRow } from './field-row';
 
@@ -52,6 +53,7 @@ export function FieldsPage(): ReactElement {
           {t('add')}
         </Button>
       </PageHeader>
+      <EmailOffers />
       {fields.length === 0 && <Empty title={t('empty')}>{t('emptyHint')}</Empty>}
       {fields.length > 0 && shown.length === 0 && <Empty title={t('noneFound')} />}
       {shown.length > 0 && (

@@ -4,6 +4,7 @@ import {
   charges,
   clockTime,
   fold,
+  emailIn,
   formatPhone,
   hostLabels,
   isInvited,
@@ -245,6 +246,16 @@ export function guestColumns(setup: Setup, language: Language): GuestColumn[] {
         ...charges.map((charge): [string, CellChanges] => [words.charge[charge], { charge }]),
         [t('chargeByAge'), { charge: null }],
       ]),
+    },
+    {
+      key: 'email',
+      label: property.email,
+      width: 110,
+      ofParty: true,
+      text: ({ party }) => party.email ?? '',
+      ...free(property.email, limits.valueLength, (email) =>
+        email === null || emailIn(email) === email ? { email } : t('badEmail', { text: email }),
+      ),
     },
     ...setup.fields.map(custom),
     {

@@ -32,7 +32,7 @@ export const readAnswerCounts = endpoint({
   response: v.object({ invited: v.number(), confirmed: v.number(), declined: v.number(), awaited: v.number() }),
 });
 
-export const copiedParts = ['contract', 'look', 'staff'] as const;
+export const copiedParts = ['contract', 'look', 'texts', 'staff'] as const;
 export type CopiedPart = (typeof copiedParts)[number];
 
 export const createEvent = endpoint({

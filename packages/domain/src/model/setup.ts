@@ -4,6 +4,7 @@ import { billingSchema } from './billing';
 import { findHost, hostOf, hostSchema } from './host';
 import { limits } from './limits';
 import { lookSchema } from './look';
+import { messageTextsSchema } from './message-texts';
 import { charges, type Charge, type Person } from './party';
 import { countSchema, filledTextSchema, idSchema, instantSchema, nameSchema, tableSchema } from './values';
 
@@ -41,6 +42,7 @@ export const eventDetailsSchema = v.object({
   /** Guests can change their answer until this time, or until `startsAt` if that is earlier. */
   rsvpClosesAt: v.optional(instantSchema),
   look: v.optional(lookSchema),
+  messages: v.optional(messageTextsSchema),
   /** Guests are told their tables. */
   seatingPublished: v.optional(v.boolean()),
 });

@@ -22,6 +22,7 @@ const eventChangesSchema = v.object({
   clientClosesAt: v.nullish(details.clientClosesAt.wrapped),
   clientHeadCap: v.nullish(details.clientHeadCap.wrapped),
   rsvpClosesAt: v.nullish(details.rsvpClosesAt.wrapped),
+  messages: v.nullish(details.messages.wrapped),
   look: v.nullish(details.look.wrapped),
   seatingPublished: v.nullish(details.seatingPublished.wrapped),
   chargeRule: v.optional(chargeRuleSchema),

@@ -1,7 +1,8 @@
 import type { EventList } from '../list/event-list';
-import { everyoneIn } from '../model/party';
+import { everyoneIn, listedIn } from '../model/party';
 import type { Field } from '../model/setup';
-import { editIntents } from './intents';
+import { emailIn } from '../model/values';
+import { deleteFieldIntents, editIntents } from './intents';
 import type { Intent } from './operation';
 
 export type FieldChanges = Partial<Omit<Field, 'id' | 'kind'>>;
@@ -41,4 +42,27 @@ export function editFieldIntents(
     editIntents(holders?.get(choice) ?? [], { values: { [fieldId]: fate } }, seenVersion),
   );
   return [{ kind: 'field.edit', fieldId, changes, position }, ...moves];
+}
+
+/**
+ * Gives each party without an e-mail the first address that its people have in a field. The field is deleted only if it
+ * then holds nothing else, such as a companion's own address.
+ */
+export function emailsFromField(
+  list: EventList,
+  fieldId: string,
+  seenVersion: number,
+): { parties: number; keepsField: boolean; intents: Intent[] } {
+  const edits: Intent[] = [];
+  let keepsField = false;
+  for (const party of list.parties()) {
+    const found = [party, ...listedIn(party)].map(({ values }) => values[fieldId] && emailIn(values[fieldId]));
+    const email = party.email ?? found.find(Boolean);
+    if (email !== party.email && !party.erased) edits.push(...editIntents([party.id], { email }, seenVersion));
+    keepsField ||= everyoneIn(party).some(
+      ({ values }) => fieldId in values && (party.erased ?? values[fieldId] !== email),
+    );
+  }
+  const deletion = keepsField ? [] : deleteFieldIntents(list, fieldId, seenVersion);
+  return { parties: edits.length, keepsField, intents: [...edits, ...deletion] };
 }

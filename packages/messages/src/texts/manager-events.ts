@@ -34,6 +34,7 @@ export const eventTexts = defineTexts(
     alsoCopy: 'Also copy',
     copied: {
       contract: "The caterer's contract",
+      texts: 'The wording of the messages',
       look: 'The look of the guest’s page',
       staff: 'Staff who have an account',
     },
@@ -87,6 +88,7 @@ export const eventTexts = defineTexts(
     alsoCopy: 'Copiar também',
     copied: {
       contract: 'O contrato do buffet',
+      texts: 'O texto das mensagens',
       look: 'O visual da página do convidado',
       staff: 'A equipe que tem conta',
     },

@@ -8,6 +8,7 @@ export function copiedSetup(original: Setup, parts: readonly CopiedPart[]): Part
     fields,
     tables,
     chargeRule,
+    ...(parts.includes('texts') && { messages: original.messages }),
     ...(parts.includes('look') && { look: original.look }),
     ...(contract && { billing: { contract, adjustments: [], distinctFrom: {} }, headsContracted: contract.heads }),
   };
