@@ -1,7 +1,8 @@
 import { OccasionProvider, useClient, useEvent, useOccasions, useTexts } from '@guestlist/client/react';
 import { occasionUnderWay } from '@guestlist/domain';
 import { occasionWords } from '@guestlist/messages/occasion-words';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { resetDoor } from '../guest-list/door-state';
 import { remember, usePreferences } from '../shell/connection';
 import { HeaderPicker } from './header-picker';
@@ -23,7 +24,15 @@ export function DoorOccasion({ children }: { children: ReactNode }): ReactElemen
     return () => clearInterval(timer);
   }, [doorClock, hasOccasions]);
   const occasionId = picked && now < picked.until ? picked.id : occasionUnderWay(setup, now);
-  useEffect(() => resetDoor, [occasionId]);
+  const pathname = usePathname();
+  const shownId = useRef(occasionId);
+  useEffect(() => {
+    if (shownId.current === occasionId) return;
+    shownId.current = occasionId;
+    resetDoor();
+    // The screens start afresh at another occasion, and the tabs would go back to the first.
+    router.navigate(pathname);
+  }, [occasionId, pathname]);
   return <OccasionProvider occasionId={occasionId}>{children}</OccasionProvider>;
 }
 

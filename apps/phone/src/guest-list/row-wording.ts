@@ -73,9 +73,9 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
   const { party, people, matches, sought = party } = row;
   const inName = matches.find(({ field, personId }) => field === 'name' && personId === party.id);
   const elsewhere = matches.find((match) => match !== inName);
-  const companions = people.filter(({ id }) => id !== party.id);
-  const isPartOfParty = people.length < listedIn(party).length;
   const counted = people.filter((person) => isCounted(party, person));
+  const companions = (counted.length > 0 ? counted : people).filter(({ id }) => id !== party.id);
+  const isPartOfParty = people.length < listedIn(party).length;
   const isNamesake = hasNamesake(list, party);
   const isCompanionSought = sought !== party && elsewhere?.field === 'name' && elsewhere.personId === sought.id;
   const spokenOf = isCompanionSought || counted.length === 0 ? [sought] : counted;

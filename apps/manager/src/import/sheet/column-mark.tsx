@@ -1,6 +1,7 @@
 import { useTexts } from '@guestlist/client/react';
 import { columnMeanings, type ColumnMeaning, type ReadColumn } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
+import { occasionWords } from '@guestlist/messages/occasion-words';
 import { sheetTexts } from '@guestlist/messages/sheets';
 import type { ReactElement } from 'react';
 import { lastSaid, withCorrection, type Reviewing } from '../draft';
@@ -35,6 +36,8 @@ export function ColumnMark({ sheet, column, owners, ...reviewing }: Props): Reac
   const t = useTexts(importPageTexts);
   const sheetText = useTexts(sheetTexts);
   const { draft, onChange } = reviewing;
+  const occasion = useTexts(occasionWords)('occasion');
+  const isOccasion = reviewing.review.occasions.some((each) => each.used && each.column === column.header);
   const place = { sheet, column: column.index };
   const { meaning, person: owner } = lastSaid(reviewing, 'column', place) ?? column;
   // Such a column is its person. Given another meaning, it must not stay that person's.
@@ -78,7 +81,7 @@ export function ColumnMark({ sheet, column, owners, ...reviewing }: Props): Reac
     <>
       <MarkMenu
         subject={t('meaningOf', { subject: column.header })}
-        mark={sheetText(`meaning.${meaning}`)}
+        mark={isOccasion && meaning === 'field' ? occasion : sheetText(`meaning.${meaning}`)}
         items={items}
       />
       {person !== undefined && <small>{whose(person)}</small>}
