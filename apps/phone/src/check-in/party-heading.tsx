@@ -1,5 +1,6 @@
 import { useTexts } from '@guestlist/client/react';
-import { formatPhone, type Party } from '@guestlist/domain';
+import { formatPhone, hostOf, type Party } from '@guestlist/domain';
+import { phoneHosts } from '@guestlist/messages/phone-hosts';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
 import { useSetup } from '../event/use-open-event';
@@ -7,8 +8,15 @@ import { space, Text, View } from '../kit';
 
 export function PartyHeading({ party }: { party: Party }): ReactElement {
   const words = useTexts(vocabulary);
-  const { country } = useSetup();
-  const about = [party.label, party.group, party.phone && formatPhone(party.phone, country)]
+  const t = useTexts(phoneHosts);
+  const { country, hosts } = useSetup();
+  const host = hostOf({ hosts }, party);
+  const about = [
+    party.label,
+    host && t('guestOf', { name: host.name }),
+    party.group,
+    party.phone && formatPhone(party.phone, country),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

@@ -1,5 +1,5 @@
 import { useEvent, useTexts } from '@guestlist/client/react';
-import { presenceOf, type Party, type Person } from '@guestlist/domain';
+import { presenceOf, wasAddedAtDoor, type Party, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { substituteTexts } from '@guestlist/messages/substitutes';
 import { useState, type ReactElement } from 'react';
@@ -25,7 +25,7 @@ export function PersonButtons({ party, person, letIn, onEditGuest }: Props): Rea
   const { backToNotArrived, giveSeatBack } = useUndo();
   const [opened, setOpened] = useState<'seat' | 'walk-in'>();
   const close = (): void => setOpened(undefined);
-  const correctsWalkIn = !useIsProducer() && person.origin === 'walk_in' && person.createdBy === user.id;
+  const correctsWalkIn = !useIsProducer() && wasAddedAtDoor(person) && person.createdBy === user.id;
   const correctsName = !correctsWalkIn && !person.erased && person.doorNames?.some(({ name }) => name === person.name);
   const holder = !person.erased && person.inPlaceOf?.at(-1);
   return (

@@ -6,6 +6,7 @@ import {
   newPartyFrom,
   partyEditIntents,
   restoreIntents,
+  wasAddedAtDoor,
   withdrawWalkInIntents,
   type Party,
   type Person,
@@ -20,6 +21,7 @@ import { Controller } from 'react-hook-form';
 import { GuestGone } from '../event/guest-gone';
 import { useEventPath, useIsProducer, useList, useRoutedParty } from '../event/use-open-event';
 import { Button, Chip, confirm, Field, goBack, Resumed, Row, Screen, toast } from '../kit';
+import { HostChoice } from './host-choice';
 import { Answer, Companions, CustomValues, Kind, TableAndPhone } from './party-fields';
 import { usePartyForm } from './use-party-form';
 
@@ -37,7 +39,7 @@ export function EditGuestScreen(): ReactElement {
   const isProducer = useIsProducer();
   const shown = current ?? party;
   if (!shown) return <GuestGone />;
-  const mayEdit = isProducer || (shown.origin === 'walk_in' && shown.createdBy === user.id);
+  const mayEdit = isProducer || (wasAddedAtDoor(shown) && shown.createdBy === user.id);
   return mayEdit ? <GuestForm party={shown} /> : <Redirect href={path} />;
 }
 
@@ -53,7 +55,7 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
   const isProducer = useIsProducer();
   const { form, draft, live, onValid, leave } = usePartyForm(party);
   const { control } = form;
-  const isWalkIn = party?.origin === 'walk_in';
+  const isWalkIn = party !== undefined && wasAddedAtDoor(party);
   const namesOf = (people: Person[]): string => people.map(({ name }) => name ?? words('unnamedSeat')).join(', ');
 
   function confirmDeletion(name: string, leavers: Person[]): Promise<boolean> {
@@ -111,6 +113,7 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
           <Field control={control} name="notes" label={words('property.notes')} multiline autoCorrect />
           <Companions form={form} areInvited={!isWalkIn} />
           <Field control={control} name="label" label={words('property.label')} autoCapitalize="words" />
+          <HostChoice form={form} />
           <Field control={control} name="group" label={words('property.group')} />
           <Row>
             <Controller

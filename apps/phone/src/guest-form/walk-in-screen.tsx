@@ -12,6 +12,7 @@ import { admit } from '../guest-list/door-state';
 import { Button, Choice, Field, goBack, Item, Resumed, Screen, Text, View } from '../kit';
 import { buzz } from '../platform/feedback';
 import { fromSearch } from './from-search';
+import { HostChoice } from './host-choice';
 import { Companions, Kind, TableAndPhone, type FormProps } from './party-fields';
 import { usePartyForm } from './use-party-form';
 
@@ -58,6 +59,7 @@ export function WalkInScreen(): ReactElement {
         autoCapitalize="words"
       />
       <SimilarNames form={form} onOpen={(partyId) => leave(() => router.replace(`${path}/party/${partyId}`))} />
+      <HostChoice form={form} searched={typed} />
       <Kind form={form} />
       <TableAndPhone form={form} />
       <FreeTables form={form} />

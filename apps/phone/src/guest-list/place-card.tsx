@@ -7,6 +7,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { wordNames } from '../check-in/status-wording';
 import { isNumeral } from '../check-in/table-numeral';
+import { TellHost } from '../check-in/tell-host';
 import { useUndo } from '../check-in/use-undo';
 import { useSubmit } from '../event/use-submit';
 import { Button, Fill, space, Text, themedStyles, View } from '../kit';
@@ -84,6 +85,7 @@ function Card({ partyId, soughtId = partyId, operations }: Admission): ReactElem
             )}
           </View>
         </View>
+        <TellHost party={party} arrival={first} />
         {awaited.length > 0 && (
           <View style={styles.awaited}>
             <Button

@@ -30,6 +30,7 @@ export interface PartyForm extends PersonForm {
   notes: string;
   label: string;
   group: string;
+  hostId?: string;
   vip: boolean;
   companions: PersonForm[];
 }
@@ -53,6 +54,7 @@ export function partyFormSchema(fields: readonly Field[]): v.GenericSchema<Party
     notes: textSchema(limits.notesLength),
     label: textSchema(limits.nameLength),
     group: textSchema(limits.nameLength),
+    hostId: v.optional(v.string()),
     vip: v.boolean(),
     values: v.object(Object.fromEntries(fields.map((field) => [field.id, valueSchema(field)]))),
     companions: v.array(personFormSchema),
@@ -74,6 +76,7 @@ export function partyFormOf(party: Partial<Party> & { id: string }, setup: Setup
     notes,
     label,
     group,
+    hostId: party.hostId ?? '',
     vip,
     values: Object.fromEntries(setup.fields.map(({ id }) => [id, values[id] ?? ''])),
     // Those who sit with the guest show no table of their own, and move when the guest does.

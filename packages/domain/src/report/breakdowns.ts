@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isInvited, isWalkIn } from '../attendance/invitation';
 import { hasAttended, presenceOf } from '../attendance/presence';
+import { hostLabels } from '../hosts/host-labels';
 import { isListed } from '../model/party';
 import { staffName, type Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
@@ -24,6 +25,7 @@ export type Share = v.InferOutput<typeof shareSchema>;
 export const breakdownsSchema = v.object({
   byTable: v.array(shareSchema),
   byGroup: v.array(shareSchema),
+  byHost: v.array(shareSchema),
   byField: v.array(v.object({ id: v.string(), label: v.string(), private: v.boolean(), shares: v.array(shareSchema) })),
   /** Arrivals that each person served, and walk-ins that they registered. */
   byStaff: v.array(v.object({ name: v.string(), served: v.number(), registered: v.number() })),
@@ -84,12 +86,14 @@ export function breakdownsOf(everyone: readonly NamedPerson[], setup: Setup, tot
   const counted = everyone.filter(
     ({ party, person }) => (isListed(person) && isInvited(party, person)) || hasAttended(person),
   );
+  const hosts = hostLabels(setup);
   const choiceFields = setup.fields.filter(({ kind }) => kind === 'choice');
   const sharesBy = (labelOf: (item: NamedPerson) => string | undefined, keyOf?: (label: string) => string): Share[] =>
     groupedBy(counted, labelOf, keyOf).map((group) => shareOf(group, totals));
   return {
     byTable: sharesBy(({ person }) => person.table, tableKey),
     byGroup: sharesBy(({ party }) => party.group),
+    byHost: hosts.size > 0 ? sharesBy(({ party }) => hosts.get(party.hostId ?? '')) : [],
     byField: choiceFields.map((field) => ({
       id: field.id,
       label: field.label,

@@ -34,6 +34,9 @@ export function explain(
   }
 
   if (section === 'field') {
+    const text = findings.hosts.find(({ id }) => id === party.hostId)?.name;
+    if (text && people[0])
+      return [{ personId: people[0].id, field: 'hostId', text, ranges: rangesOf(text, findings.words) }];
     const details = detailMatches(findings, detailsOf(party, people));
     const rest = findings.words.filter((word) => !details.some(({ text }) => wordsOf(text).join('').includes(word)));
     const named = details.length > 0 && namesHolding(rest);

@@ -191,6 +191,7 @@ export function breakdownSections(report: Report, say: Wording): Section[] {
       rows: () => report.byStaff.map(({ name, served, registered }) => ({ cells: [name, served, registered] })),
     },
     ...entranceSections(report, say),
+    ...shares('byHost', t('section.byHost'), term('property.hostId'), report.byHost, term('noHost')),
     ...shares('byGroup', t('section.byGroup'), term('property.group'), report.byGroup, unstated),
     ...report.byField.flatMap(({ id, label, shares: lines }) =>
       shares(id, t('section.byField', { field: label }), label, lines, unstated),
