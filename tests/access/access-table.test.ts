@@ -14,7 +14,7 @@ const ROUTES = {
     'GET /health', 'GET /server', 'GET /openapi.json', 'POST /accounts', 'POST /session', 'POST /session/refresh',
     'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
     'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
-    'GET /pictures/:pictureId',
+    'GET /pictures/:pictureId', 'GET /rsvp/calendar.ics',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
   account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
@@ -62,7 +62,7 @@ const LAST = [`DELETE ${E}/links/:kind`, `POST ${E}/erasure`, `DELETE ${E}`, 'DE
 const PRIVATE = 'Segredíssimo';
 
 /** These go around the router's checks. Files are public, and the stream has its own test below. */
-const UNDECLARED = ['GET /', 'GET /app/*', `GET ${E}/stream`, 'GET /manager/*'];
+const UNDECLARED = ['GET /', 'GET /app/*', `GET ${E}/stream`, 'GET /i/:handle', 'GET /manager/*'];
 
 const registered = new Set<string>();
 subscribe('fastify.initialization', ({ fastify }) =>

@@ -6,6 +6,13 @@ extend([a11y]);
 
 type Scheme = keyof typeof palettes;
 
+/** A start for a colour picker. */
+// prettier-ignore
+export const suggestedColours = [
+  '#7a1626', '#c9788a', '#b9603c', '#d4af37', '#7d8f69', '#14573f',
+  '#0e7c86', '#14284b', '#2244dd', '#7b5ea7', '#e0257b', '#222222',
+];
+
 /** WCAG's least contrasts. */
 const FOR_TEXT = 4.5;
 const FOR_OUTLINES = 3;

@@ -1,4 +1,5 @@
 .sheet {
+  --gutter: var(--space-lg);
   --target: var(--touch-target);
   display: flex;
   flex-direction: column;
@@ -6,7 +7,7 @@
   max-width: 36rem;
   min-height: 100dvh;
   margin: 0 auto;
-  padding: 0 var(--space-lg);
+  padding: 0 var(--gutter);
   font-size: var(--text-body);
   line-height: 1.4;
   overflow-wrap: anywhere;
@@ -42,42 +43,36 @@
   }
 }
 
-.masthead {
-  display: grid;
-  justify-items: center;
-  gap: var(--space-sm);
-  padding-bottom: var(--space-md);
-  color: var(--faded);
-  text-align: center;
+.sheet > header {
+  position: relative;
+}
 
-  h1 {
-    color: var(--ink);
-    font: 600 var(--text-display) / 1.15 var(--serif);
-    text-wrap: balance;
-  }
+/* People come back here to work, so the cover leaves more room than on an invitation. */
+:root .sheet > header :global(.cover) {
+  max-height: 9rem;
+}
+
+:root[data-style='romantic'] .sheet > header :global(.cover) {
+  max-width: 9rem;
 }
 
 .language {
-  justify-self: end;
+  position: absolute;
+  inset: 0 var(--space-sm) auto auto;
+  z-index: 1;
   min-height: var(--target);
+  color: var(--faded);
   font-size: var(--text-small);
+
+  span {
+    padding: var(--space-xs) var(--space-sm);
+    border-radius: var(--radius);
+    background: var(--paper);
+  }
 }
 
-.ornament {
-  display: grid;
-  place-items: center;
-  width: 8rem;
+.eyebrow {
   margin-bottom: var(--space-sm);
-  background: linear-gradient(var(--edge), var(--edge)) center / 100% 1px no-repeat;
-
-  &::before {
-    content: '';
-    width: var(--space-sm);
-    height: var(--space-sm);
-    outline: var(--space-sm) solid var(--paper);
-    background: var(--accent);
-    rotate: 45deg;
-  }
 }
 
 .eyebrow,

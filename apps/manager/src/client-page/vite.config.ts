@@ -5,5 +5,5 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/manager/client/',
   plugins: [react()],
-  build: { outDir: '../../../../dist/manager/client', emptyOutDir: true, modulePreload: false },
+  build: { outDir: '../../../../dist/manager/client', emptyOutDir: true, modulePreload: false, assetsInlineLimit: 0 },
 });

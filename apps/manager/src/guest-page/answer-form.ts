@@ -1,110 +1,78 @@
-import { answers, limits, type Field, type GuestPage, type PageAnswer } from '@guestlist/domain';
-import type { Translate } from '@guestlist/messages';
-import type { guestPageTexts } from '@guestlist/messages/guest-page';
-import { element } from './element';
+import type { GuestPage, PageAnswer } from '@guestlist/domain';
+import { element, problemLine } from './element';
+import { namePaster } from './paste-names';
+import { asksOfSeveral, placesOf, thoseComing, withAnswers } from './people';
+import { personPart } from './person-part';
 import { keepUnsent, keptUnsent } from './unsent-answers';
+import { t } from './words';
 
-export type Words = Translate<typeof guestPageTexts>;
-type Person = GuestPage['people'][number];
-
-function fieldInput(field: Field, value: string, t: Words): HTMLInputElement | HTMLSelectElement {
-  if (field.kind !== 'choice') {
-    return element('input', {
-      value,
-      maxLength: limits.valueLength,
-      inputMode: field.kind === 'number' ? 'decimal' : 'text',
-    });
-  }
-  const options = [...new Set(['', ...field.options, value])].map((option) =>
-    element('option', { value: option, selected: option === value }, option || t('choose')),
-  );
-  return element('select', {}, ...options);
-}
-
-interface PersonPart {
-  node: HTMLElement;
-  /** Only what the guest changed, so that an answer given elsewhere since the page was opened stays. */
-  changes(): Partial<PageAnswer>;
-  /** Says why not, if not. */
-  isAnswered(): boolean;
-}
-
-function personPart(person: Person, place: number, fields: Field[], t: Words): PersonPart {
-  const kept = keptUnsent()[person.id];
-  const shown = { ...person, ...kept, values: { ...person.values, ...kept?.values } };
-  const problem = element('p', { className: 'problem', role: 'alert' });
-  const choices = answers.map((answer) => ({
-    answer,
-    radio: element('input', { type: 'radio', name: person.id, checked: shown.rsvp === answer, onchange: showChoice }),
-  }));
-  const chosen = (): PageAnswer['rsvp'] | undefined => choices.find(({ radio }) => radio.checked)?.answer;
-  const name = element('input', { value: shown.name ?? '', maxLength: limits.nameLength, autocapitalize: 'words' });
-  const inputs = fields.map((field) => ({ field, input: fieldInput(field, shown.values[field.id] ?? '', t) }));
-  const details = element(
-    'div',
-    { className: 'details', hidden: shown.rsvp !== 'confirmed' },
-    person.mayName && element('label', {}, element('span', { className: 'caps' }, t('name')), name),
-    ...inputs.map(({ field, input }) =>
-      element('label', {}, element('span', { className: 'caps' }, field.label), input),
-    ),
-  );
-  function showChoice(): void {
-    details.hidden = chosen() !== 'confirmed';
-    problem.textContent = '';
-  }
-
-  const labels = choices.map(({ answer, radio }) => element('label', {}, radio, t(answer)));
-  const legend = element('legend', {}, person.name ?? t('seat', { number: place + 1 }));
-  return {
-    node: element('fieldset', {}, legend, element('div', { className: 'choices' }, ...labels), problem, details),
-    changes() {
-      const rsvp = chosen() === person.rsvp ? undefined : chosen();
-      if (chosen() !== 'confirmed') return { ...(rsvp && { rsvp }) };
-      const edited = inputs.filter(({ field, input }) => input.value !== (person.values[field.id] ?? ''));
-      const values = Object.fromEntries(edited.map(({ field, input }) => [field.id, input.value.trim() || null]));
-      const isRenamed = person.mayName && name.value.trim() !== (person.name ?? '');
-      return {
-        ...(rsvp && { rsvp }),
-        ...(edited.length > 0 && { values }),
-        ...(isRenamed && { name: name.value.trim() || null }),
-      };
-    },
-    isAnswered() {
-      problem.textContent = chosen() ? '' : t('unanswered');
-      return chosen() !== undefined;
-    },
-  };
-}
+/** `byOneTap`: the guest has not yet been shown the names and questions to fill in. */
+type Send = (people: PageAnswer[], byOneTap: boolean) => Promise<void>;
 
 /** If `send` fails, the form stays as it was filled in, with the reason. */
-export function answerForm(page: GuestPage, t: Words, send: (people: PageAnswer[]) => Promise<void>): HTMLElement {
-  const parts = page.people.map((person, place) => ({ id: person.id, ...personPart(person, place, page.fields, t) }));
-  const keep = (): void => keepUnsent(Object.fromEntries(parts.map((part) => [part.id, part.changes()])));
-  const problem = element('p', { className: 'problem', role: 'alert' });
-  const button = element('button', { className: 'main' }, t('send'));
+export function answerForm(page: GuestPage, step: 'answer' | 'details', send: Send): HTMLElement {
+  const typed = withAnswers(page, keptUnsent());
+  const asked = page.people.filter((person) => placesOf(page, person).some(({ occasion }) => occasion.open));
+  const parts = asked.map((person) => personPart(page, typed, person));
+  const changes = (): PageAnswer[] => parts.flatMap((part) => part.changes());
+  const paster = namePaster(parts, showChanges);
+  const problem = problemLine();
+
+  const isAllConfirmed = page.occasions.every(
+    ({ open, places }) => !open || places.every(({ rsvp }) => rsvp === 'confirmed'),
+  );
+  const sendButton = element('button', {}, t('send'));
+  const everyone = element(
+    'button',
+    { type: 'button', onclick: confirmEveryone },
+    t('everyone', { count: parts.length }),
+    asksOfSeveral(page) && element('small', {}, t('everywhere')),
+  );
+
+  /** Once the guest has begun to answer by person, sending that is the main action. */
+  function showChanges(): void {
+    const unsent = changes();
+    keepUnsent(unsent);
+    everyone.classList.toggle('main', unsent.length === 0);
+    sendButton.classList.toggle('main', unsent.length > 0 || isAllConfirmed);
+  }
+
+  function sendBy(button: HTMLButtonElement): void {
+    if (!paster.fillSeats()) return;
+    const [unanswered] = parts.filter((part) => !part.isAnswered());
+    if (unanswered) return unanswered.node.querySelector('input')?.focus();
+    const label = [...button.childNodes];
+    button.replaceChildren(t('sending'));
+    sendButton.disabled = everyone.disabled = true;
+    send(changes(), button === everyone).catch((error: Error) => {
+      button.replaceChildren(...label);
+      sendButton.disabled = everyone.disabled = false;
+      button.after(problem);
+      problem.textContent = error.message;
+    });
+  }
+
+  function confirmEveryone(): void {
+    for (const part of parts) part.markComing();
+    sendBy(everyone);
+  }
 
   function submit(event: SubmitEvent): void {
     event.preventDefault();
-    const [unanswered] = parts.filter((part) => !part.isAnswered());
-    if (unanswered) return unanswered.node.querySelector('input')?.focus();
-    Object.assign(button, { disabled: true, textContent: t('sending') });
-    const changed = parts.filter((part) => Object.keys(part.changes()).length > 0);
-    send(changed.map((part) => ({ ...part.changes(), id: part.id }))).then(
-      () => keepUnsent({}),
-      (error: Error) => {
-        problem.textContent = error.message;
-        Object.assign(button, { disabled: false, textContent: t('send') });
-      },
-    );
+    sendBy(sendButton);
   }
 
-  const heading = element('h2', { tabIndex: -1 }, t('question'));
+  showChanges();
+  const recorded = `${t('coming', { count: thoseComing(page).length })} ${t('addDetails')}`;
   return element(
     'form',
-    { onsubmit: submit, oninput: keep },
-    heading,
+    { onsubmit: submit, oninput: showChanges },
+    element('h2', { tabIndex: -1 }, t(step === 'details' ? 'thanks' : 'question')),
+    step === 'details' && element('p', { className: 'lead' }, recorded),
+    ...(isAllConfirmed ? [] : [everyone, element('p', { className: 'lead caps' }, t('orByPerson'))]),
+    paster.node,
     ...parts.map(({ node }) => node),
+    sendButton,
     problem,
-    button,
   );
 }

@@ -2,177 +2,133 @@
   margin: 0;
 }
 body {
-  line-height: 1.4;
+  line-height: 1.45;
   overflow-wrap: anywhere;
 }
 main {
-  max-width: 30rem;
+  --gutter: var(--space-xl);
+  display: flow-root;
+  max-width: 32rem;
+  min-height: 100vh;
   margin: 0 auto;
-  padding: var(--space-xxl) var(--space-xl);
+  padding: 0 var(--gutter) var(--space-xxl);
+  background: var(--paper);
   text-align: center;
 }
-h1,
-h2,
-legend,
+[data-style='festive'] main {
+  text-align: start;
+}
+@media (min-width: 36rem) {
+  html body {
+    background: var(--wash);
+  }
+  main {
+    --gutter: var(--space-xxl);
+    min-height: 0;
+    margin: var(--space-xxl) auto;
+    border: 1px solid var(--rule);
+  }
+}
+
+h2:not(.caps),
+h3,
 .addressee,
-.name {
-  font: 600 var(--text-name) var(--serif);
-}
-h1 {
-  margin-bottom: var(--space-lg);
-  font: 600 var(--text-display) / 1.15 var(--serif);
-  text-wrap: balance;
-}
-h2,
-.addressee {
-  font: 600 var(--text-title) var(--serif);
+.place-card b {
+  font: var(--lettering-style) calc(var(--size, var(--text-title)) * var(--lettering-scale)) / 1.2 var(--lettering);
+  font-variant-numeric: lining-nums;
   outline: none;
 }
-h2 {
-  margin-bottom: var(--space-md);
+h3 {
+  --size: 1.25rem;
+  margin-bottom: var(--space-xs);
 }
-header {
-  margin-bottom: var(--space-xl);
-  padding-bottom: var(--space-xl);
-  border-bottom: 3px double var(--edge);
+ul {
+  padding: 0;
+  list-style: none;
 }
-header .caps {
-  margin: var(--space-xl) 0 var(--space-xs);
+a {
+  display: inline-flex;
+  align-items: center;
+  min-height: var(--touch-target);
+  text-underline-offset: 0.2em;
 }
-.addressee {
-  color: var(--accent);
+a:active {
+  opacity: 0.8;
 }
 .faded,
-.deadline,
-.declined {
+.loading,
+.deadline {
   color: var(--faded);
+}
+.loading {
+  padding-top: var(--space-xxl);
 }
 .deadline {
   margin-top: var(--space-lg);
-  font:
-    var(--text-small) system-ui,
-    sans-serif;
+  font-size: var(--text-small);
   text-wrap: balance;
 }
 
-.ornament {
-  position: relative;
-  width: 9rem;
-  margin: 0 auto var(--space-xl);
-  border-top: 1px solid var(--edge);
+section {
+  padding: var(--space-xl) 0;
 }
-.ornament::after {
-  content: '';
-  position: absolute;
-  inset: -5px auto auto calc(50% - 4px);
-  width: 8px;
-  height: 8px;
-  rotate: 45deg;
-  background: var(--accent);
-  outline: var(--space-sm) solid var(--paper);
+.greeting {
+  padding-top: var(--space-sm);
 }
-
-fieldset {
-  min-width: 0;
-  padding: var(--space-lg) 0;
-  border: 0;
-  border-top: 1px solid var(--rule);
-  text-align: start;
+[data-style='festive'] .greeting {
+  padding-top: var(--space-xl);
 }
-legend {
-  float: left;
-  width: 100%;
-  margin-bottom: var(--space-sm);
-  padding: 0;
+.addressee {
+  margin-top: var(--space-xs);
+  color: var(--accent);
 }
-.choices {
-  clear: both;
-  display: grid;
-  grid-template-columns: 1fr 1fr;
-  gap: var(--space-sm);
-}
-.choices label,
-.details input,
-select,
-button {
-  min-height: var(--touch-target);
-  padding: 0 var(--space-md);
-  border: 1px solid var(--edge);
-  border-radius: var(--radius);
-  background: var(--sheet);
-  color: inherit;
-  font: inherit;
-}
-.choices label {
-  display: flex;
-  align-items: center;
-  gap: var(--space-sm);
-  cursor: pointer;
-}
-.choices input {
-  width: 1.125rem;
-  height: 1.125rem;
-  accent-color: var(--paper);
-}
-.choices label:has(:checked) {
-  border-color: var(--ink);
-  background: var(--ink);
-  color: var(--paper);
-}
-.choices label:has(:focus-visible),
-:is(.details input, select, button):focus-visible {
-  outline: 2px solid var(--accent);
-  outline-offset: 2px;
-}
-.details .caps {
-  display: block;
-  margin: var(--space-md) 0 var(--space-xs);
-}
-.details input,
-select,
-button {
-  width: 100%;
-}
-button {
+.words {
   margin-top: var(--space-lg);
-  font-weight: 600;
-  cursor: pointer;
+  font:
+    var(--text-name) / 1.5 Georgia,
+    serif;
+  white-space: pre-line;
 }
-button.main {
-  border-color: var(--accent);
-  background: var(--accent);
-  color: var(--on-accent);
-}
-button:active,
-button:disabled {
-  opacity: 0.8;
-}
-.problem:not(:empty) {
-  margin-top: var(--space-sm);
-  color: var(--danger);
+[data-style='festive'] .words {
+  font-family: inherit;
 }
 
-ul {
-  margin-top: var(--space-xl);
-  padding: 0;
-  border-bottom: 1px solid var(--rule);
-}
-li {
-  display: flex;
-  justify-content: space-between;
-  align-items: baseline;
-  gap: var(--space-lg);
-  padding: var(--space-md) 0;
+.schedule,
+.schedule li + li,
+footer {
   border-top: 1px solid var(--rule);
-  text-align: start;
 }
-li > :last-child {
-  flex: none;
+.schedule li {
+  padding: var(--space-md) 0;
 }
-.confirmed {
-  color: var(--good);
-  font-weight: 600;
+.schedule li a:last-child {
+  margin-bottom: calc(-1 * var(--space-sm));
 }
-.confirmed::before {
-  content: '✓ ';
+.when::first-letter {
+  text-transform: uppercase;
+}
+.place-card {
+  --size: var(--text-display);
+  margin: var(--space-sm) 0;
+  padding: var(--space-md) var(--space-lg);
+  border-radius: var(--radius);
+  background: var(--wash);
+  color: var(--accent);
+}
+.answers {
+  border-top: 3px double var(--edge);
+}
+
+footer {
+  padding-top: var(--space-xl);
+  font-size: var(--text-small);
+}
+/* Logos are made for white paper, and the page may be dark. */
+footer img {
+  max-width: 12rem;
+  max-height: 4.5rem;
+  margin: var(--space-sm) 0;
+  padding: var(--space-sm);
+  border-radius: min(var(--radius), var(--space-sm));
+  background: white;
 }

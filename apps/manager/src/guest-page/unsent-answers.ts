@@ -1,23 +1,20 @@
 import type { PageAnswer } from '@guestlist/domain';
 
-/** What the guest has changed and not yet sent, by person. */
-export type Unsent = Record<string, Partial<PageAnswer> | undefined>;
+const key = (): string => `unsent ${location.hash}`;
 
-const KEY = 'unsent-answers';
-
-/** They last through a reload or a look at another page, and go with the tab. */
-export function keepUnsent(unsent: Unsent): void {
+/** What the guest has changed and not yet sent lasts through a reload or a look at the map, and goes with the tab. */
+export function keepUnsent(unsent: PageAnswer[]): void {
   try {
-    sessionStorage.setItem(KEY, JSON.stringify(unsent));
+    sessionStorage.setItem(key(), JSON.stringify(unsent));
   } catch {
     // A browser that forbids storage must still let the guest answer.
   }
 }
 
-export function keptUnsent(): Unsent {
+export function keptUnsent(): PageAnswer[] {
   try {
-    return JSON.parse(sessionStorage.getItem(KEY) ?? '{}') as Unsent;
+    return JSON.parse(sessionStorage.getItem(key()) ?? '[]') as PageAnswer[];
   } catch {
-    return {};
+    return [];
   }
 }

@@ -1,12 +1,7 @@
 import '@fontsource/source-serif-4/600.css';
 import { cornerRadius, iconStroke, palettes, serifFamily, space, touchTarget, typeScale } from '@guestlist/theme';
 import './base.css';
-
-function variables(prefix: string, values: Record<string, string | number>): string {
-  const declare = ([name, value]: [string, string | number]): string =>
-    `--${prefix}${name.replace(/[A-Z]/g, '-$&').toLowerCase()}: ${typeof value === 'number' ? `${value / 16}rem` : value};`;
-  return Object.entries(values).map(declare).join('');
-}
+import { variables } from './variables';
 
 const sizes = Object.fromEntries(Object.entries(typeScale).map(([name, { size }]) => [name, size]));
 const shapes = {

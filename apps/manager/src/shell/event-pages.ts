@@ -11,6 +11,7 @@ import {
   History,
   IdCard,
   MailCheck,
+  Palette,
   Settings,
   Share2,
   UsersRound,
@@ -31,7 +32,7 @@ export const sideBar: SideBarGroup[] = [
   { entries: [['overview']] },
   {
     phase: 'before',
-    entries: [['guests', 'import', 'duplicates', 'fields'], ['share'], ['hosts'], ['rsvp'], ['seating']],
+    entries: [['guests', 'import', 'duplicates', 'fields'], ['share'], ['hosts'], ['rsvp', 'look'], ['seating']],
   },
   { phase: 'during', entries: [['staff'], ['live']] },
   { phase: 'after', entries: [['report']] },
@@ -49,6 +50,7 @@ interface EventPage {
 export const eventPages: Record<PageName, EventPage> = {
   overview: { icon: LayoutDashboard, opensOn: 'main', Page: lazyPart(async () => (await import('../overview/overview-page')).OverviewPage) },
   rsvp: { icon: MailCheck, Page: lazyPart(async () => (await import('../rsvp/rsvp-page')).RsvpPage) },
+  look: { icon: Palette, Page: lazyPart(async () => (await import('../look-editor/look-page')).LookPage) },
   import: { icon: FileUp, Page: lazyPart(async () => (await import('../import/import-page')).ImportPage) },
   seating: { icon: Armchair, opensOn: 'main', Page: lazyPart(async () => (await import('../seating/seating-page')).SeatingPage) },
   staff: { icon: IdCard, Page: lazyPart(async () => (await import('../staff/staff-page')).StaffPage) },

@@ -8,6 +8,7 @@ import { Router } from '../core/router';
 import type { Services } from '../core/services';
 import { features } from './features';
 import { serveFrontEnds } from './front-ends';
+import { serveInvitationPage } from './invitation-page';
 import { setSecurityHeaders } from './security-headers';
 
 const LARGEST_CLIENT_FRAME_BYTES = 4096;
@@ -32,6 +33,7 @@ export async function buildApp(
 
   const router = new Router(app, services.access);
   for (const feature of features) await feature(router, services);
+  serveInvitationPage(app, services, frontEnds);
   await serveFrontEnds(app, frontEnds);
   return { app, router };
 }

@@ -1,5 +1,6 @@
 export * from './asked-party';
 export * from './audience';
+export * from './guest-page';
 export * from './party-answer';
 export * from './phone-key';
 export * from './read-reply';

@@ -3,7 +3,7 @@ import type { Settings } from '../../base/settings';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
 import { contactRoutes } from './contacts/routes';
-import { guestPageRoutes } from './guest-page-routes';
+import { guestPageRoutes } from './guest-page/routes';
 import { RsvpKeys } from './keys';
 import { cloudProvider } from './providers/cloud-provider';
 import { localProvider } from './providers/local-provider';

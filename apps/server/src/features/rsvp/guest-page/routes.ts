@@ -1,0 +1,48 @@
+import {
+  answerGuestPage,
+  guestAuthor,
+  guestPageOf,
+  isListed,
+  readGuestPage,
+  readGuestPageLink,
+} from '@guestlist/domain';
+import { failure } from '../../../base/http/http-error';
+import { readSetup } from '../../../core/events/event-store';
+import { originFor } from '../../../core/links/origin';
+import { applyIntents } from '../../../core/list/apply-intents';
+import { loadPartiesOf } from '../../../core/list/party-store';
+import type { Router } from '../../../core/router';
+import { rsvpFailure, type RsvpContext } from '../context';
+import { answerIntents } from './answer-intents';
+import { calendarRoute, withCalendar } from './calendar-route';
+import { findInvitation } from './find-invitation';
+
+export function guestPageRoutes(router: Router, context: RsvpContext): void {
+  const { db, keys, writer, settings, now } = context;
+  calendarRoute(router, context);
+
+  router.serve(readGuestPageLink, async ({ eventId, params, request }) => {
+    const [party] = await loadPartiesOf(db, eventId, [params.partyId]);
+    if (!party || !isListed(party) || party.waiting) throw failure(404, 'not_found');
+    return { url: keys.pageUrl(originFor(request, settings), eventId, party) };
+  });
+
+  router.serve(readGuestPage, async ({ body }) => {
+    const { eventId, party } = await findInvitation(context, body.secret);
+    return withCalendar(context, eventId, guestPageOf(await readSetup(db, eventId), party, now()));
+  });
+
+  router.serve(answerGuestPage, async ({ body }) => {
+    const { eventId, party: found } = await findInvitation(context, body.secret);
+    return writer.transact(eventId, async (transaction) => {
+      const { draft } = transaction;
+      await transaction.load([found.id]);
+      const party = draft.party(found.id);
+      if (!party) throw rsvpFailure(409, 'invitation_changed');
+      const page = guestPageOf(draft.setup, party, transaction.now);
+      if (!page.open) throw rsvpFailure(409, page.people.length > 0 ? 'answers_closed' : 'invitation_changed');
+      await applyIntents(transaction, guestAuthor, answerIntents(page, body.people, party.version));
+      return withCalendar(context, eventId, guestPageOf(draft.setup, draft.party(party.id) ?? party, transaction.now));
+    });
+  });
+}
