@@ -1,4 +1,5 @@
 import type { NewParty } from '../operations/person-input';
+import { seededRandom } from '../seeded-random';
 
 const words = (text: string): string[] => text.trim().split(/\s+/);
 
@@ -21,13 +22,6 @@ const FAMILY = words(`
   Souza Tanaka Teixeira Toledo Torres Vargas Vasconcelos Viana Vieira Xavier Zanetti`);
 const COMPANION_COUNTS = [0, 0, 0, 0, 1, 1, 1, 2, 2, 3];
 const SEATS_PER_TABLE = 10;
-
-/** Numbers in [0, 1) that repeat for a seed: a Lehmer generator. */
-export function seededRandom(seed: number): () => number {
-  const MODULUS = 2 ** 31 - 1;
-  let state = ((Math.abs(Math.trunc(seed)) * 7919 + 104_729) % (MODULUS - 1)) + 1;
-  return () => (state = (state * 48_271) % MODULUS) / MODULUS;
-}
 
 export function seededIds(random: () => number): () => string {
   const hex = (): string => Math.floor(random() * 16).toString(16);
