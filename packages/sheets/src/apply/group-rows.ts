@@ -20,6 +20,8 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
   const shared = OF_THE_PARTY.flatMap((meaning) => reader.columns(meaning));
   const groups: Entry[][] = [];
   const byKey = new Map<unknown, Entry[]>();
+  const byWholeName = new Map<string, Entry[]>();
+  const hasPlusOnes = entries.some(({ people }) => isPlusOne(people));
   let previous: Entry[] | undefined;
 
   for (const [place, entry] of entries.entries()) {
@@ -30,13 +32,16 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
     const isCopy = leads(entry) && byKey.get(entry.partyId)?.some(leads);
     const own = isCopy ? NEW : (entry.partyId ?? readId(reader.text(source, 'partyId')) ?? keys[place]);
     const key = own ?? (source.section?.family ? source.section : undefined);
-    const keyed = key === ABOVE ? previous : byKey.get(key);
+    const name = people[0]?.name ?? '';
+    // "Tess Alder +1" may stand further down than Tess Alder's own row.
+    const hosts = key === undefined && isPlusOne(people) && !source.split ? byWholeName.get(name) : undefined;
+    const keyed = key === ABOVE ? previous : (byKey.get(key) ?? hosts);
     if (source.role !== 'guest') {
       if (takeSeatIn(keyed ?? (key === undefined ? previous : undefined), entry)) entry.dependent = true;
       // The guest is written again beside each person whom they bring.
       else if (keyed && rule.column === reader.nameColumn?.index && people.length > 1) people.shift();
     }
-    const hasNoGuest = key === undefined && entry.dependent && people.length > 0;
+    const hasNoGuest = key === undefined && !hosts && entry.dependent && people.length > 0;
     const isMerged = source.merged !== undefined && shared.some(({ index }) => source.merged?.has(index));
     let group =
       source.role === 'guest' ? undefined : source.role === 'companion' || isMerged || hasNoGuest ? previous : keyed;
@@ -48,17 +53,21 @@ export function groupEntries(entries: Entry[], reader: RowReader): Entry[][] {
       if (key !== undefined && key !== NEW && !keyed) byKey.set(key, group);
     }
     group.push(entry);
+    if (hasPlusOnes && people.length === 1 && name.includes(' ')) byWholeName.set(name, group);
     if (group.length > 1 || people.length > 0 || key !== undefined) previous = group;
   }
   return rule.by === 'link' ? joinLinked(groups, reader) : groups;
+}
+
+function isPlusOne(people: Entry['people']): boolean {
+  return people.length === 2 && people[1]?.rule === 'seatsInCell' && !people[1].vague;
 }
 
 /** "Guest of Tess" or "Tess +1", on a row of its own in Tess's party, is her one seat and not Tess again. */
 function takeSeatIn(group: Entry[] | undefined, { people, partyId, source }: Entry): boolean {
   const [first, second] = people;
   if (!group || partyId || !first?.name || people.length > 2 || source.split) return false;
-  const isPlusOne = second?.rule === 'seatsInCell' && !second.vague;
-  const host = isPlusOne ? first.name : second ? undefined : hostIn(first.name);
+  const host = isPlusOne(people) ? first.name : second ? undefined : hostIn(first.name);
   const isListed =
     host !== undefined &&
     group
@@ -67,6 +76,6 @@ function takeSeatIn(group: Entry[] | undefined, { people, partyId, source }: Ent
         (entry) =>
           entry.people.length === 1 && isSameName(entry.people[0]?.name, host) && !hostIn(entry.people[0]?.name ?? ''),
       );
-  if (isListed && isPlusOne) Object.assign(second, { values: people.shift()?.values, band: second.band ?? first.band });
+  if (isListed && second) Object.assign(second, { values: people.shift()?.values, band: second.band ?? first.band });
   return isListed;
 }

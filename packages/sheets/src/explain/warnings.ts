@@ -2,6 +2,8 @@ import { fold, type ReadingWarning, type ReadingWarningCode, type ReadParty } fr
 import type { Applied } from '../apply/apply-layout';
 import { rowSummary } from '../apply/source-rows';
 import { looksLikePeople } from '../propose/columns/name-column';
+import type { Profile } from '../propose/columns/profile';
+import { hasKnownName } from '../propose/columns/shapes';
 import type { Proposal } from '../propose/propose-layout';
 import type { Draft } from '../propose/sheet-proposer';
 import { shorten, SHOWN_LENGTH } from '../words/shorten';
@@ -10,6 +12,7 @@ import { shorten, SHOWN_LENGTH } from '../words/shorten';
 const UNSETTLING = new Set<ReadingWarningCode>([
   'total_differs',
   'count_differs',
+
   'size_unknown',
   'bad_count',
   'names_doubtful',
@@ -51,11 +54,21 @@ function guesses({ layout: { name: sheet, headerRow }, surveys, decisions }: Dra
       }));
     if (headerRow === 0 && columns.length > 1) warnings.push({ code: 'no_header', sheet });
     const isCalledName = name?.clue.kind === 'name' || name?.clue.kind === 'firstName';
-    if (name?.values.length && (looksLikePeople(name) < (isCalledName ? 0 : 1) || name.clue.kind === 'field')) {
+    if (
+      name?.values.length &&
+      (looksLikePeople(name) < (isCalledName ? 0 : 1) || name.clue.kind === 'field' || areThings(name))
+    ) {
       warnings.push({ code: 'names_doubtful', sheet, column: shorten(name.title, SHOWN_LENGTH) });
     }
     return warnings;
   });
+}
+
+/** A list of gifts has a "name" too, but neither common names nor capitals after the first word. */
+function areThings(name: Profile): boolean {
+  return (
+    name.values.length >= 20 && name.share(hasKnownName) < 0.1 && name.share((value) => / \p{Ll}{4}/u.test(value)) > 0.3
+  );
 }
 
 /** Guests whose whole name and phone come twice. */

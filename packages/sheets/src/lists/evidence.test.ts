@@ -32,6 +32,12 @@ test.each([
     'Quién,Relación\nEva,\nAna,Pareja 1\nIker,Pareja 1\nPilar,Pareja 2\nBlas,Pareja 2',
     ['Eva', 'Ana / Iker', 'Pilar / Blas'],
   ],
+  [
+    'a comment under the header',
+    'household,party_size\n# NOTE: some use nicknames (Mom,Dad,Uncle)\nAna Sol,2',
+    ['Ana Sol / ?'],
+  ],
+  ['a plus one on a row further down', 'Name\nAna Sol\nRui Paz\nAna Sol Plus 1', ['Ana Sol / ?', 'Rui Paz']],
   ['a firm', 'Convidado\nMOINHOS AURORA S/A\nEva Sol', ['MOINHOS AURORA S/A', 'Eva Sol']],
   [
     "the party's size on each member's row",

@@ -105,7 +105,10 @@ function partySize(column: Profile, table: Survey): number {
     const least = Math.min(...numbersIn(column));
     return (
       companionCount(column, table) -
-      (column.fill > 0.95 && column.values.length > 7 && least === 1 && numbersIn(column).some((number) => number > 1)
+      (column.fill > 0.95 &&
+      column.values.length > 7 &&
+      least === 1 &&
+      shareOf(numbersIn(column), (number) => number > 1) > 0.3
         ? 1
         : 3.5)
     );

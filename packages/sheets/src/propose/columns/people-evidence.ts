@@ -76,6 +76,8 @@ function companions(column: Profile, table: Survey): number {
   const { kind, slot, words } = column.clue;
   // Where guests give no answer of their own, "Partner attending" says whether there is a partner.
   if (kind === 'rsvp' && slot) return !table.has('rsvp', 'status') && column.share(isYesNo) === 1 ? 4 : NEVER;
+  // "With family?" may or may not add a seat.
+  if (kind === 'family' && /^(?:with|com|con) /.test(words) && column.share(isTick) === 1) return -1;
   const header = headerPoints(column, table);
   if (header === NEVER || column.share(isWholeNumber) >= 0.8) return NEVER;
   if (kind === 'name' && GUEST.test(words) && column.share(isTick) >= 0.3) return 2.5;

@@ -16,6 +16,11 @@ export const isData = remembering(
     /^[\d.,/: -]+$|\S@\S+\.\w|^https?:|^\d{4}-\d\d-\d\d|^\d\d?\/\d\d?\/\d/.test(cell.slice(0, 200)),
 );
 
+/** A line that a programmer left in the file: "# check these names". */
+export function isComment([first = '']: string[]): boolean {
+  return /^# (?!of |de )\p{L}+\S* \S+ \S+ \S/iu.test(first);
+}
+
 function isSomeone(cell: string): boolean {
   return (
     startsWithGivenName(cell) &&
@@ -94,7 +99,8 @@ export function headerCandidates(
   const filled: { cells: string[]; row: number; width: number }[] = [];
   for (let index = 0; index < rows.length && filled.length < ROWS_SEARCHED; index++) {
     const cells = rows[index] ?? [];
-    if (cells.length > 0) filled.push({ cells, row: index + 1, width: cells.filter(Boolean).length });
+    if (cells.length > 0 && !isComment(cells))
+      filled.push({ cells, row: index + 1, width: cells.filter(Boolean).length });
   }
   const candidates: { row: number; score: number }[] = [];
   let guestsAbove = 0;

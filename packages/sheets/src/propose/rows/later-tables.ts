@@ -5,7 +5,7 @@ import { BARE_NAME, MONEY, PERSON } from '../headers/header-words';
 import { headerWords, readHeader } from '../headers/read-header';
 import { startsWithGivenName, startsWithSurname } from '../../words/known-names';
 import { isListHeading } from '../../words/people-words';
-import { scoreHeader } from '../headers/header-row';
+import { isComment, scoreHeader } from '../headers/header-row';
 
 const ABOUT_GOODS = /^(?:size|tamanho|talla|extras?)$/;
 
@@ -23,6 +23,10 @@ export function findLaterTables(
   const width = first.filter(Boolean).length;
   let skipping = false;
   for (const [place, row] of rows.entries()) {
+    if (isComment(row.cells)) {
+      skipped.push({ row: row.number, role: 'text' });
+      continue;
+    }
     const previous = rows[place - 1];
     const underTitle =
       previous?.number === row.number - 1 && previous.afterBlank && previous.cells.filter(Boolean).length === 1;

@@ -44,6 +44,7 @@ export function findRepeats(table: Survey, { by, column }: PartyRule): Repeats {
       possible.push(repeated);
   }
   if (certain.length > 0) return { rows: certain, score: isForm && keyAt === undefined ? 1 : -0.5 };
-  // Relatives share names, so a few that come twice only get a warning.
-  return { rows: possible, score: possible.length > table.sorted.guests.length * 0.02 ? -1 : -3 };
+  // Relatives share names, and in a long list so do strangers. That many only get a warning.
+  const { length } = table.sorted.guests;
+  return { rows: possible, score: possible.length > Math.max(length * 0.02, length ** 2 / 200_000) ? -1 : -3 };
 }
