@@ -8,13 +8,14 @@ const suites = [
   {
     name: 'server',
     include: ['apps/server/src/**/*.test.ts', 'tests/**/*.test.ts'],
-    exclude: ['**/*.postgres.test.ts', 'tests/{command,simulation}/**', '**/embedded.test.ts'],
+    exclude: ['**/*.postgres.test.ts', 'tests/{builds,command,other-browsers,simulation}/**', '**/embedded.test.ts'],
   },
   {
     name: 'embedded',
-    include: ['tests/{command,simulation}/**/*.test.ts', 'apps/server/src/**/embedded.test.ts'],
+    include: ['tests/{builds,command,simulation}/**/*.test.ts', 'apps/server/src/**/embedded.test.ts'],
     exclude: ['**/*.postgres.test.ts'],
   },
+  { name: 'other-browsers', include: ['tests/other-browsers/*.test.ts'] },
   { name: 'postgres', include: ['{apps/server/src,tests}/**/*.postgres.test.ts'] },
 ];
 

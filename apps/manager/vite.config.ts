@@ -1,9 +1,10 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { browserFloor } from './browser-floor';
 
 export default defineConfig({
   base: '/manager/',
-  plugins: [react()],
+  plugins: [react(), browserFloor()],
   build: {
     outDir: '../../dist/manager',
     emptyOutDir: true,

@@ -17,6 +17,7 @@
     />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <link rel="preload" href="/app/serif-latin.woff2" as="font" type="font/woff2" crossorigin />
+    <script async src="/app/old-browser.js"></script>
     <style id="expo-reset">
       @font-face {
         font-family: 'Source Serif 4';

@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { oldBrowserScript } from '@guestlist/messages/old-browser';
 import { writeServiceWorker } from './service-worker.mjs';
 
 const OUTPUT = '../../dist/app';
@@ -21,4 +22,5 @@ for (const subset of ['latin', 'latin-ext']) {
   const font = import.meta.resolve(`@fontsource/source-serif-4/files/source-serif-4-${subset}-600-normal.woff2`);
   fs.cpSync(fileURLToPath(font), path.join(OUTPUT, `serif-${subset}.woff2`));
 }
+fs.writeFileSync(path.join(OUTPUT, 'old-browser.js'), oldBrowserScript);
 await writeServiceWorker(OUTPUT);

@@ -3,7 +3,10 @@ import { linkPaths, listedIn, presenceOf } from '@guestlist/domain';
 import NetInfo from '@react-native-community/netinfo';
 import { notificationAsync } from 'expo-haptics';
 import { act, cleanupAsync, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { defineTask } from 'expo-task-manager';
 import { ApiUser, PASSWORD } from '../../server/src/testing/api-user';
+import { redirectSystemPath } from '../src/app/+native-intent';
+import { sendInBackground } from '../src/platform/background-sending';
 import { storage } from '../src/platform/device';
 import { useConnection } from '../src/shell/connection';
 
@@ -27,8 +30,8 @@ async function expectList(counterLabel: string) {
   await act(async () => fireEvent(screen.getByTestId('guest-rows'), 'layout', { nativeEvent: { layout } }));
 }
 
-function launch() {
-  renderRouter('./src/app');
+function launch(address = '/') {
+  renderRouter('./src/app', { initialUrl: redirectSystemPath({ path: address }) });
   jest.useRealTimers();
 }
 
@@ -131,4 +134,24 @@ test("keeps a producer's offline check-in through a restart, and sends it when t
     jest.mocked(NetInfo.addEventListener).mock.calls.forEach(([tell]) => tell({ isConnected: true })),
   );
   await waitFor(async () => expect(await presentOnServer()).toEqual(['Beatriz Nunes']));
+});
+
+test('opens a tapped door link, and sends an offline check-in from the pocket', async () => {
+  const { producer, eventId, presentOnServer } = await wedding();
+  const { secret } = await producer.must<{ secret: string }>('PUT', `/events/${eventId}/links/door`);
+  launch(`${SERVER}${linkPaths.door}#${secret}`);
+  await type('Your name', 'Rita');
+  await tap('Join');
+  await expectList('Not arrived: 3');
+  const outage = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await tap('Check in Beatriz Nunes');
+  await screen.findByTestId('place-card');
+  await quit();
+  outage.mockRestore();
+  expect(await presentOnServer()).toEqual([]);
+
+  sendInBackground();
+  const [, wake] = jest.mocked(defineTask).mock.lastCall;
+  await wake();
+  expect(await presentOnServer()).toEqual(['Beatriz Nunes']);
 });

@@ -1,6 +1,11 @@
 // Stand-ins for the native code that Jest cannot load. Storage is not among them: it runs on a real SQLite.
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: async () => {},
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),

@@ -15,7 +15,7 @@ export const ColumnMenu = memo(function ColumnMenu({ layout }: { layout: ColumnL
           {t('columns')}
         </Button>
       </Popover.Target>
-      <Popover.Dropdown mah="65dvh" style={{ overflowY: 'auto' }}>
+      <Popover.Dropdown mah="65vh" style={{ overflowY: 'auto' }}>
         {movable.map((column, place) => (
           <Group key={column.key} gap={0} wrap="nowrap">
             <Checkbox

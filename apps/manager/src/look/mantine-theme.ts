@@ -15,10 +15,12 @@ const variantColorResolver: VariantColorsResolver = ({ color = '', variant }) =>
   const tone = TONES[color] ?? 'var(--accent)';
   const plain = { background: 'transparent', hover: 'var(--wash)', color: tone, border: '1px solid transparent' };
   if (variant === 'filled') {
+    // Where it is unknown the button would turn transparent under the pointer.
+    const canMix = CSS.supports('color', 'color-mix(in srgb, red, red)');
     return {
       ...plain,
       background: tone,
-      hover: `color-mix(in srgb, ${tone} 88%, var(--ink))`,
+      hover: canMix ? `color-mix(in srgb, ${tone} 88%, var(--ink))` : tone,
       color: 'var(--on-accent)',
     };
   }

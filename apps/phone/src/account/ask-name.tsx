@@ -14,6 +14,7 @@ import { startAt } from '../shell/start-at';
 import type { DoorLink } from './addresses';
 import { ContinueButton } from './continue-button';
 import { mayLeave } from './may-leave';
+import { OpenInApp } from './open-in-app';
 import { Welcome } from './welcome';
 
 const nameForm = v.object({ displayName: nameSchema });
@@ -110,6 +111,7 @@ function NameForm({ link, eventId, eventName, isMember }: NameFormProps): ReactE
       )}
       {join.error && <Banner tone="danger" text={join.error.message} />}
       <Button kind={canContinue ? 'outline' : 'main'} label={t('join')} busy={join.isPending} onPress={submit} />
+      <OpenInApp link={link} />
       {!canContinue && join.isError && <ContinueButton />}
     </Welcome>
   );

@@ -25,12 +25,15 @@ const linkForm = v.object({
 
 export function JoinScreen(): ReactElement {
   const { serverUrl } = useClient();
-  const { '#': secret = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const { '#': secret = '', link: handed = '' } = useLocalSearchParams<{ '#'?: string; link?: string }>();
   const [pasted, setPasted] = useState<{ link?: DoorLink }>();
   const { user, expired } = useSession();
   const { doorLink = '' } = usePreferences();
   const lapsed = user?.kind === 'door' && expired ? doorLinkIn(doorLink) : undefined;
-  const link = pasted ? pasted.link : (doorLinkIn(`${serverUrl}${linkPaths.door}#${secret}`) ?? lapsed);
+  const opened = doorLinkIn(canChooseServer && handed ? handed : `${serverUrl}${linkPaths.door}#${secret}`);
+  // A stray tap on another server's link must not take someone away from the door that they are working.
+  const mustConfirm = user !== undefined && opened !== undefined && opened.serverUrl !== serverUrl;
+  const { link } = pasted ?? { link: mustConfirm ? undefined : (opened ?? lapsed) };
 
   function take(text: string): void {
     const found = doorLinkIn(text);
@@ -39,13 +42,17 @@ export function JoinScreen(): ReactElement {
     else setPasted({ link: found });
   }
 
-  return link ? <AskName link={link} onAnother={() => setPasted({})} /> : <AskLink onLink={take} />;
+  return link ? (
+    <AskName link={link} onAnother={() => setPasted({})} />
+  ) : (
+    <AskLink offered={pasted ? undefined : opened?.url} onLink={take} />
+  );
 }
 
-/** The way in for the native app, and for a copy on an iPhone's home screen, which links never open. */
-function AskLink({ onLink }: { onLink: (text: string) => void }): ReactElement {
+/** The way in where a link does not open the app, as with a copy on an iPhone's home screen. */
+function AskLink({ offered = '', onLink }: { offered?: string; onLink: (text: string) => void }): ReactElement {
   const t = useTexts(phoneAccount);
-  const { control, handleSubmit } = useForm({ resolver: valibotResolver(linkForm), defaultValues: { link: '' } });
+  const { control, handleSubmit } = useForm({ resolver: valibotResolver(linkForm), defaultValues: { link: offered } });
   const submit = handleSubmit(({ link }) => onLink(link));
   return (
     <Welcome detail={t('pasteLink')}>

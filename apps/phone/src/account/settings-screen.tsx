@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Button, Choice, goBack, Item, Screen } from '../kit';
 import { remember } from '../shell/connection';
 import { mayLeave } from './may-leave';
+import { PrivacyLink } from './privacy-link';
 
 export function SettingsScreen(): ReactElement {
   const t = useTexts(phoneAccount);
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         onChange={(language) => remember({ language })}
       />
       <Button icon="left" label={t('signOut')} onPress={signOut} />
+      <PrivacyLink />
     </Screen>
   );
 }

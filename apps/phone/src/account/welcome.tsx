@@ -4,6 +4,8 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Ornament, Screen, space, Text, View } from '../kit';
 import { remember } from '../shell/connection';
+import { BrowserAdvice } from './browser-advice';
+import { PrivacyLink } from './privacy-link';
 
 interface Props {
   title?: string;
@@ -26,6 +28,7 @@ export function Welcome({ title, detail, children }: Props): ReactElement {
           {detail}
         </Text>
       </View>
+      <BrowserAdvice />
       {children}
       {languages
         .filter((language) => language !== current)
@@ -37,6 +40,7 @@ export function Welcome({ title, detail, children }: Props): ReactElement {
             onPress={() => remember({ language })}
           />
         ))}
+      <PrivacyLink />
     </Screen>
   );
 }

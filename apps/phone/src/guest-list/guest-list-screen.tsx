@@ -8,7 +8,7 @@ import { OccasionButton } from '../event/door-occasion';
 import { EventBanners } from '../event/event-banners';
 import { useEventPath, useIsProducer, useSetup } from '../event/use-open-event';
 import { Button, Fill, IconButton, Row, Screen, Touchable, View, WhileInFront } from '../kit';
-import { useScreenAwake } from '../platform/feedback';
+import { useOnDuty } from '../platform/on-duty';
 import { Readiness } from '../shift/readiness';
 import { Counters } from './counters';
 import { useSearch, type Found } from './door-state';
@@ -27,7 +27,7 @@ import { useWarmUp } from './use-warm-up';
 const SIDE_BY_SIDE_WIDTH = 720;
 
 export function GuestListScreen(): ReactElement {
-  useScreenAwake();
+  useOnDuty();
   useWarmUp();
   const path = useEventPath();
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;

@@ -7,6 +7,7 @@ import { failure } from '../base/http/http-error';
 import { Router } from '../core/router';
 import type { Services } from '../core/services';
 import { features } from './features';
+import { serveAppLinks } from './app-links';
 import { serveFrontEnds } from './front-ends';
 import { serveInvitationPage } from './invitation-page';
 import { setSecurityHeaders } from './security-headers';
@@ -34,6 +35,7 @@ export async function buildApp(
   const router = new Router(app, services.access);
   for (const feature of features) await feature(router, services);
   serveInvitationPage(app, services, frontEnds);
+  serveAppLinks(app, services.settings);
   await serveFrontEnds(app, frontEnds);
   return { app, router };
 }

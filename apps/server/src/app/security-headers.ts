@@ -10,8 +10,8 @@ function ownSockets({ headers: { host = '' } }: IncomingMessage): string {
 // Made once: Fastify's wrapper makes it again for each request, which took a sixteenth of a check-in's time.
 const setPageHeaders = helmet({
   contentSecurityPolicy: {
-    // A laptop at a venue serves plain HTTP.
-    directives: { upgradeInsecureRequests: null, connectSrc: [ownSockets] },
+    // A laptop at a venue serves plain HTTP, where a tiny inline video keeps the door's screen awake.
+    directives: { upgradeInsecureRequests: null, connectSrc: [ownSockets], mediaSrc: ["'self'", 'data:'] },
   },
 });
 

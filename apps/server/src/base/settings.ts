@@ -20,6 +20,14 @@ const apiAddress = v.pipe(
   v.transform((url) => url.replace(/\/$/, '')),
 );
 const word = v.optional(v.pipe(v.string(), v.trim(), v.regex(/^[!-~]+$/, 'must have no spaces or accents')));
+const iosApp = v.pipe(v.string(), v.regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id'));
+const androidApp = v.pipe(
+  v.string(),
+  v.regex(
+    /^[\w.]+(,[\dA-F]{2}(:[\dA-F]{2}){31})+$/,
+    "must be the package, a comma and its certificate's SHA-256 fingerprint",
+  ),
+);
 
 /** All or none: with only some, a producer would get a rehearsal while expecting real messages. */
 const whatsAppAccount = {
@@ -44,6 +52,8 @@ const settingsSchema = v.object({
   WHATSAPP_API_URL: v.optional(apiAddress, 'https://graph.facebook.com/v26.0'),
   WHATSAPP_DAILY_LIMIT: v.optional(atLeastOne, '250'),
   WHATSAPP_MESSAGES_PER_SECOND: v.optional(atLeastOne, '20'),
+  IOS_APP_ID: v.optional(iosApp),
+  ANDROID_APP_ID: v.optional(androidApp),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'), 'warn'),
 });
 

@@ -77,6 +77,8 @@ export const serverInfo = endpoint({
     openSignup: v.boolean(),
     /** False until the link printed at start has been used. */
     hasAdministrator: v.boolean(),
+    /** The operator has named a native build of the door app. */
+    hasNativeApp: v.optional(v.literal(true)),
   }),
 });
 

@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { zoneOffset } from '../text/time';
 import type { Setup } from './setup';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -8,7 +8,7 @@ const DAY_MS = 24 * 60 * 60_000;
  * hour, unless that would put it behind `now` and so close at once what was still open.
  */
 export function movedWithStart(event: Setup, startsAt: number, now: number): Partial<Setup> {
-  const offsetAt = (at: number): number => tzOffset(event.timeZone, new Date(at)) * 60_000;
+  const offsetAt = (at: number): number => zoneOffset(at, event.timeZone) * 60_000;
   const dayOf = (at: number): number => Math.floor((at + offsetAt(at)) / DAY_MS);
   const shift = (dayOf(startsAt) - dayOf(event.startsAt)) * DAY_MS;
   function moved(deadline: number | undefined): number | undefined {

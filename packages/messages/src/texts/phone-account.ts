@@ -15,6 +15,13 @@ export const phoneAccount = defineTexts(
     doorLink: 'Door link',
     badLink: 'This is not a door link. Copy the whole link and paste it again.',
     anotherLink: 'Use another link',
+    insideApp:
+      'This page is open inside {{app}}, where unsent check-ins can be lost. Choose "Open in browser" in its menu before you start.',
+    anotherApp: 'another app',
+    codeScanner:
+      'Came from the Code Scanner? Tap the compass to go on in Safari: the scanner keeps nothing once closed.',
+    openInApp: 'Open in the app',
+    privacy: 'Privacy policy',
     continue: 'Continue',
     continueAs: 'Continue as {{name}}',
     replacesUser: 'Joining under a new name signs {{name}} out of this device.',
@@ -58,6 +65,13 @@ export const phoneAccount = defineTexts(
     doorLink: 'Link da recepção',
     badLink: 'Este não é um link da recepção. Copie o link inteiro e cole de novo.',
     anotherLink: 'Usar outro link',
+    insideApp:
+      'Esta página abriu dentro de um app ({{app}}), onde check-ins não enviados podem se perder. Escolha "Abrir no navegador" no menu antes de começar.',
+    anotherApp: 'navegador interno',
+    codeScanner:
+      'Veio pelo Leitor de Código? Toque na bússola para seguir no Safari: o leitor não guarda nada ao fechar.',
+    openInApp: 'Abrir no app',
+    privacy: 'Política de privacidade',
     continue: 'Continuar',
     continueAs: 'Continuar como {{name}}',
     replacesUser: 'Entrar com outro nome encerra a sessão de {{name}} neste aparelho.',

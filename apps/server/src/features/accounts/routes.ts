@@ -20,6 +20,7 @@ export function accountRoutes(router: Router, { db, sessions, settings, tokens, 
     protocol: PROTOCOL,
     openSignup: settings.OPEN_SIGNUP,
     hasAdministrator: await hasAdministrator(db),
+    hasNativeApp: Boolean(settings.IOS_APP_ID ?? settings.ANDROID_APP_ID) || undefined,
   }));
 
   router.serve(createAccount, async ({ request, reply, body: { login, password, displayName, invite } }) => {

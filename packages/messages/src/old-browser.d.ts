@@ -1,0 +1,2 @@
+export const oldestBrowsers: { safari: string; chrome: string; firefox: string };
+export const oldBrowserScript: string;
