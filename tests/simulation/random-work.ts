@@ -1,63 +1,57 @@
 import {
-  checkInIntents,
-  checkOutIntents,
-  deleteIntents,
-  disputedEntries,
-  editIntents,
-  everyoneIn,
-  letInAnywayIntents,
+  intentsAt,
+  listAt,
   listedIn,
-  presenceOf,
-  undoIntents,
-  walkInCompanionIntents,
-  walkInIntents,
-  withdrawWalkInIntents,
+  occasionsWithLists,
+  reversalOf,
+  rules,
   type Intent,
+  type Operation,
 } from '@guestlist/domain';
+import { generators, type Scene } from './generators';
 import type { App } from './world/device';
 import type { Dice } from './world/dice';
 
-/** Something that the device's user might do, given what their screen shows. */
-export function randomWork(
-  { state: { list, role, version }, event }: App,
-  dice: Dice,
-  settlesSeats: boolean,
-): Intent[] {
-  if (!list) return [];
-  const parties = [...list.parties()]
-    .filter((each) => listedIn(each).length > 0)
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
-  const party = dice.pick(parties);
-  const person = party && dice.pick(listedIn(party));
-  if (!party || !person) return [];
-  const name = `Pessoa ${dice.below(1000)}`;
-  const newcomer = { id: dice.id(), name };
-  const isInside = presenceOf(person).status === 'present';
-  const [dispute] = parties.flatMap(everyoneIn).flatMap((seat) => disputedEntries(seat).map(({ id }) => [seat.id, id]));
+/** How much likelier than any other kind. */
+const WEIGHTS: Partial<Record<Intent['kind'], number>> = {
+  attendance: 14,
+  'people.edit': 4,
+  'people.delete': 3,
+  'people.merge': 5,
+  'people.unmerge': 4,
+  'seat.settle': 8,
+  'seat.unsettle': 4,
+};
+const TRIES = 12;
 
-  const atTheDoor: (() => Intent[])[] = [
-    () => checkInIntents([person]),
-    () => checkInIntents([person]),
-    () => checkInIntents(listedIn(party)),
-    () => (isInside ? letInAnywayIntents(person) : checkInIntents([person])),
-    () => checkOutIntents([person]),
-    () => undoIntents(person),
-    () => walkInIntents({ ...newcomer, companions: dice.chance(0.5) ? [{ id: dice.id() }] : [] }),
-    () => walkInCompanionIntents(party.id, newcomer),
-    () => (person.name ? [] : [{ kind: 'seat.name', personId: person.id, name }]),
-    () => editIntents([person.id], dice.chance(0.5) ? { name } : { table: String(dice.below(9) + 1) }, version),
-    () => (person.origin === 'walk_in' ? withdrawWalkInIntents(party, person, event.user.id) : []),
-  ];
-  const atTheDesk: (() => Intent[])[] = [
-    () => [{ kind: 'party.add', party: { ...newcomer, companions: [] }, origin: 'list' }],
-    () => deleteIntents(list, [person.id]),
-    () => deleteIntents(list, [person.id]),
-    () => editIntents([person.id], { rsvp: 'declined' }, version),
-    () => [{ kind: 'people.merge', keptId: dice.pick(parties)!.id, mergedId: person.id }],
-  ];
-  if (settlesSeats && dispute && dice.chance(0.5)) {
-    const secondPersonId = dice.chance(0.6) ? newcomer.id : undefined;
-    return [{ kind: 'seat.settle', personId: dispute[0]!, entryId: dispute[1]!, secondPersonId }];
+/**
+ * Something that the device's user might do, given what their screen shows. `done` is what all devices have done so far.
+ * Kinds that nobody has used yet are favoured, so that one short night reaches most of them.
+ */
+export function randomWork({ state, event }: App, dice: Dice, done: Operation[], settlesSeats: boolean): Intent[] {
+  const { list: whole, role, version } = state;
+  if (!whole || !role) return [];
+  const occasionId = dice.chance(0.3) ? dice.pick(occasionsWithLists(whole.setup).filter(({ id }) => id))?.id : undefined;
+  const list = listAt(whole, occasionId);
+  const parties = [...list.parties()].filter((each) => listedIn(each).length > 0);
+  const party = dice.pick(parties.sort((a, b) => (a.id < b.id ? -1 : 1)));
+  if (!party) return [];
+  const undoOf = (kind: Intent['kind']): Intent[] => {
+    const lines = done.filter((each) => each.kind === kind);
+    const undos = lines.map((operation) => reversalOf(whole, { operation, replaced: [] }, version).intents);
+    return dice.pick(undos.filter((intents) => intents.length > 0)) ?? [];
+  };
+  const scene: Scene = { list, party, person: dice.pick(listedIn(party))!, role, userId: event.user.id, version, dice, undoOf };
+
+  const kinds = rules
+    .filter(({ kind, roles }) => roles.includes(role) && (settlesSeats || kind !== 'seat.settle'))
+    .map(({ kind }) => kind);
+  const unused = kinds.filter((kind) => !done.some((each) => each.kind === kind));
+  const weighted = kinds.flatMap((kind) => Array.from({ length: WEIGHTS[kind] ?? 1 }, () => kind));
+  for (let tries = 0; tries < TRIES; tries++) {
+    const kind = dice.pick(unused.length > 0 && dice.chance(0.5) ? unused : weighted)!;
+    const intents = generators[kind](scene);
+    if (intents.length > 0) return kind === 'seat.unsettle' ? intents : intentsAt(occasionId, intents);
   }
-  return dice.pick(role === 'producer' && dice.chance(0.5) ? atTheDesk : atTheDoor)!();
+  return [];
 }

@@ -16,10 +16,13 @@ let operations = 0;
 for (let done = 1; done <= count; done++) {
   const seed = first + done - 1;
   try {
-    operations += (await simulate(database, seed)).log.length;
+    const { log, broken } = await simulate(database, seed);
+    operations += log.length;
+    for (const [promise, seen] of Object.entries(broken)) console.error(`Seed ${seed} broke "${promise}"`, count === 1 ? seen : '');
+    if (Object.keys(broken).length > 0) failed.push(seed);
   } catch (error) {
     failed.push(seed);
-    console.error(count === 1 ? error : (error as Error).message);
+    console.error(`Seed ${seed} threw`, error);
   }
   if (done % 10 === 0 || done === count) {
     console.log(`${done} seeds, ${operations} operations, failed: ${failed.join(' ') || 'none'}`);

@@ -1,10 +1,11 @@
-import assert from 'node:assert/strict';
-import type { Operation } from '@guestlist/domain';
+import type { EventChanges, Operation } from '@guestlist/domain';
 import { generateGuests } from '@guestlist/domain/testing';
 import type { Database } from '../../apps/server/src/base/database/database';
+import { BackOffice } from './back-office';
 import { randomWork } from './random-work';
-import { verdict } from './verdict';
-import type { App, Device } from './world/device';
+import { verdict, type Seat } from './verdict';
+import type { Device } from './world/device';
+import { Dice } from './world/dice';
 import { noFaults } from './world/wire';
 import { HOUR, MINUTE, World } from './world/world';
 
@@ -12,43 +13,71 @@ const DEVICES = 8;
 const PRODUCERS = 2;
 /** Few enough that doors often meet on one person. */
 const PEOPLE = 24;
-const STEPS = 160;
+const STEPS = 200;
+const CLIENT_STEPS = 50;
 const LONGEST_STEP_MS = 1200;
 /** The longest delay on the wire, then the longest wait before a retry. */
 const HEALING_MS = 90_000;
 
-interface Seat {
-  device: Device;
-  app: App;
-}
-
 /** One event night made from a seed: random work under random faults, then healing, then the verdict. */
 class Night {
-  /** The last seat is a second tab on the last device. */
+  /** The producers come first. The last two are a second tab at a door, and the client. */
   private readonly seats: Seat[] = [];
+  private readonly office: BackOffice;
   private madeBeforeRestore = new Set<Operation>();
+  private isClientOpen = true;
 
-  constructor(private readonly world: World) {}
+  constructor(private readonly world: World) {
+    this.office = new BackOffice(world);
+  }
 
   async run() {
-    const { timeline, dice } = this.world;
+    const { world, seats, office } = this;
+    const { timeline, dice } = world;
     await this.openDoors();
+    const clientId = seats.at(-1)!.app.event.user.id;
     for (let step = 0; step < STEPS; step++) {
-      const seat = dice.pick(this.seats)!;
-      if (dice.chance(0.7)) void seat.app.submit(randomWork(seat.app, dice, seat === this.seats[0]));
-      else await (dice.chance(0.8) ? this.troubleDevice(seat) : this.troubleServer());
+      if (step >= CLIENT_STEPS && this.isClientOpen && world.server.hub) await this.closeClientsLink();
+      const seat = dice.pick(dice.chance(0.35) ? seats.slice(0, PRODUCERS) : seats)!;
+      const roll = dice.next();
+      if (roll < 0.75) this.work(this.isClientOpen && roll < 0.15 ? seats.at(-1)! : seat);
+      else await (roll < 0.93 ? this.troubleDevice(seat) : roll < 0.98 ? this.troubleServer() : office.work());
       await timeline.pass(dice.chance(0.4) ? dice.below(8) : dice.below(LONGEST_STEP_MS));
     }
+    if (world.server.hub && dice.chance(0.3)) await this.revokeDoorLink();
     await this.heal();
-    const apps = this.seats.map(({ app }) => app);
-    const outcome = await verdict(this.world, apps, this.devices, this.madeBeforeRestore);
-    // What is on each disk must be as good as what was in memory.
-    for (const { device } of this.seats) device.wire.state = 'offline';
-    for (const [index, seat] of this.seats.entries()) {
-      await this.restart(seat);
-      assert.deepEqual(seat.app.state.counts, outcome.counts, `App ${index} reopens offline with another list`);
-    }
-    return outcome;
+    const { devices, madeBeforeRestore } = this;
+    return verdict({ world, seats, devices, office, clientId, madeBeforeRestore, reopenOffline: () => this.reopenOffline() });
+  }
+
+  private work(seat: Seat): void {
+    const done = this.devices.flatMap(({ saved }) => saved);
+    void seat.app.submit(randomWork(seat.app, this.world.dice, done, seat === this.seats[0]));
+  }
+
+  /** What the client added is never sent again, so the night's first backup is made after it. */
+  private async closeClientsLink(): Promise<void> {
+    await this.editEvent({ clientClosesAt: this.world.timeline.now });
+    await this.world.server.backUp();
+    this.isClientOpen = false;
+  }
+
+  private async editEvent(changes: EventChanges): Promise<void> {
+    const { dice, timeline } = this.world;
+    const operations = [{ kind: 'event.edit', deviceOpId: dice.id(), at: timeline.now, changes }];
+    await this.world.ask('POST', '/operations', { operations });
+    await timeline.settle();
+  }
+
+  private async revokeDoorLink(): Promise<void> {
+    await this.world.ask('DELETE', '/links/door');
+    await this.world.timeline.settle();
+    for (const seat of this.seats.slice(PRODUCERS, -1)) seat.isRevoked = true;
+  }
+
+  private async reopenOffline(): Promise<void> {
+    for (const { wire } of this.devices) wire.state = 'offline';
+    for (const seat of this.seats) await this.restart(seat);
   }
 
   private get devices(): Device[] {
@@ -57,12 +86,14 @@ class Night {
 
   private async openDoors(): Promise<void> {
     const { world } = this;
-    const { timeline, dice, server } = world;
+    const { timeline, dice } = world;
+    await this.editEvent({ startsAt: timeline.now + 3 * HOUR });
     const grants = [];
     for (let index = 0; index < DEVICES; index++) {
-      grants.push(await world.signIn(await world.hire(`Staff ${index}`, index < PRODUCERS ? 'producer' : 'door')));
+      const name = `Staff ${index}`;
+      grants.push(await (index < PRODUCERS ? world.signIn(await world.hire(name, 'producer')) : world.joinByLink('door', name)));
     }
-    await server.backUp();
+    grants.push(await world.joinByLink('client'));
     // The tokens run out in mid-rush.
     timeline.skip(HOUR - MINUTE / 2);
     const severity = dice.next() * 0.2;
@@ -73,8 +104,8 @@ class Night {
       device.clockError = dice.pick([0, 0, HOUR, -HOUR, 3000])!;
       this.seats.push({ device, app: await device.launch(grant) });
     }
-    const { device } = this.seats.at(-1)!;
-    this.seats.push({ device, app: await device.launch() });
+    const { device } = this.seats.at(-2)!;
+    this.seats.splice(-1, 0, { device, app: await device.launch() });
     await timeline.pass(1000);
   }
 
@@ -90,7 +121,7 @@ class Night {
       () => ((device.wire.streamsBlocked = true), forAWhile(() => (device.wire.streamsBlocked = false))),
       () => ((device.disk.full = true), forAWhile(() => (device.disk.full = false))),
       () => (device.clockError = dice.below(2 * HOUR) - HOUR),
-      () => void app.event.endShift().then(() => forAWhile(reopenTabs)),
+      () => seat !== this.seats.at(-1) && void app.event.endShift().then(() => forAWhile(reopenTabs)),
       () => this.restart(seat),
       () => this.restart(seat),
     ];
@@ -100,8 +131,8 @@ class Night {
   private async troubleServer(): Promise<void> {
     const { dice, timeline, server } = this.world;
     const roll = dice.next();
-    if (roll < 0.3) return server.backUp();
-    if (roll < 0.55) {
+    if (roll < 0.2) return server.backUp();
+    if (roll < 0.6 && !this.isClientOpen) {
       await server.restore();
       this.madeBeforeRestore = new Set(this.devices.flatMap(({ saved }) => saved));
     } else await server.stop();
@@ -125,14 +156,14 @@ class Night {
   }
 }
 
-/** Throws, naming the seed, if anything was lost, doubled or left different. */
+/** Plays one night. `broken` in the result names whatever was lost, doubled or left different. */
 export async function simulate(database: Database, seed: number) {
-  const world = await World.create(database, seed, generateGuests(PEOPLE, seed));
+  const names = new Dice(-seed);
+  const renamed = (person) => ({ ...person, name: person.name && names.name() });
+  const guests = generateGuests(PEOPLE, seed).map((party) => ({ ...renamed(party), companions: party.companions.map(renamed) }));
+  const world = await World.create(database, seed, guests);
   try {
     return await new Night(world).run();
-  } catch (cause) {
-    const reason = cause instanceof Error ? cause.message : '';
-    throw new Error(`Seed ${seed} failed (npm run simulate -- --from ${seed} --seeds 1): ${reason}`, { cause });
   } finally {
     await world.server.close();
   }

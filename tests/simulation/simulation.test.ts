@@ -1,24 +1,47 @@
-import { everyoneIn, type Changes, type Party } from '@guestlist/domain';
+import { MemoryStorage } from '@guestlist/client/testing';
+import { everyoneIn, rules, type Changes, type Party } from '@guestlist/domain';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { KeptWork } from '../../packages/client/src/outbox/kept-work';
 import { ReplicaDisk } from '../../packages/client/src/replica/replica-disk';
+import { generators } from './generators';
 import { simulate } from './simulate';
+import type { PromiseName } from './verdict';
 import { openWorldDatabase, VirtualServer } from './world/virtual-server';
 
 const database = await openWorldDatabase();
 afterAll(() => database.close());
 afterEach(() => vi.restoreAllMocks());
 
-test.each([2, 3, 152, 254, 299, 445])('seed %i loses nothing and doubles nothing', async (seed) => {
-  expect((await simulate(database, seed)).log.length).toBeGreaterThan(50);
+const KINDS = rules.map(({ kind }) => kind).sort();
+const FEWEST_SEEDS = 6;
+const MOST_SEEDS = 20;
+
+test('every kind of operation has a generator', () => {
+  expect(Object.keys(generators).sort(), 'Add one to tests/simulation/generators.ts').toEqual(KINDS);
 });
+
+test('nothing is lost or doubled, over nights that see every kind, an import, an erasure and a revoked link', async () => {
+  const unseen = new Set<string>([...KINDS, 'imported', 'erased', 'revoked']);
+  for (let seed = 1; seed <= FEWEST_SEEDS || (unseen.size > 0 && seed <= MOST_SEEDS); seed++) {
+    const { broken, log, ...others } = await simulate(database, seed);
+    expect(broken, `npm run simulate -- --from ${seed} --seeds 1`).toEqual({});
+    for (const { kind, status } of log) if (status === 'applied') unseen.delete(kind);
+    for (const [what, count] of Object.entries(others)) if (count) unseen.delete(what);
+  }
+  expect([...unseen]).toEqual([]);
+}, 400_000);
 
 test('a seed always plays out the same', async () => {
   expect(await simulate(database, 1)).toEqual(await simulate(database, 1));
 });
 
-async function simulateSeveral() {
-  for (const seed of [1, 2, 3, 4]) await simulate(database, seed);
+/** A planted bug must break the very promise that it is against. A crash does not count, and fails the test. */
+async function expectToBreak(promise: PromiseName) {
+  const broken: string[] = [];
+  for (let seed = 1; seed <= FEWEST_SEEDS && !broken.includes(promise); seed++) {
+    broken.push(...Object.keys((await simulate(database, seed)).broken));
+  }
+  expect(broken).toContain(promise);
 }
 
 test('it catches a planted cursor on the time of the last update', async () => {
@@ -42,15 +65,25 @@ test('it catches a planted cursor on the time of the last update', async () => {
     const guests = changes.guests.filter((party) => updatedAt(party) > lastSync);
     return { ...reply, body: JSON.stringify({ ...changes, guests }) };
   });
-  await expect(simulateSeveral()).rejects.toThrow(/^Seed \d failed/);
+  await expectToBreak('devices agree with the server');
 });
 
 test('it catches planted devices that send nothing again after a restore', async () => {
   vi.spyOn(KeptWork.prototype, 'resendAfterReset').mockReturnValue({});
-  await expect(simulateSeveral()).rejects.toThrow(/^Seed \d failed/);
+  await expectToBreak('each check-in is there once');
 });
 
 test('it catches a planted device that says "saved" and stores nothing', async () => {
   vi.spyOn(ReplicaDisk.prototype, 'save').mockResolvedValue(true);
-  await expect(simulateSeveral()).rejects.toThrow(/^Seed \d failed/);
+  await expectToBreak('no change is lost in silence');
+});
+
+test('it catches a planted disk that gives back wrong tables, though every count is right', async () => {
+  // oxlint-disable-next-line typescript/unbound-method -- It is called on the instance below.
+  const { read } = MemoryStorage.prototype;
+  vi.spyOn(MemoryStorage.prototype, 'read').mockImplementation(async function (this: MemoryStorage, prefix) {
+    const records = await read.call(this, prefix);
+    return records.map(([key, text]) => [key, key.includes('/list/') ? text.replaceAll('"table":"', '"table":"0') : text]);
+  });
+  await expectToBreak('devices reopen offline with the same list');
 });

@@ -1,50 +1,163 @@
-import assert from 'node:assert/strict';
-import { everyoneIn, hasAttended, isListed, type Operation, type Party } from '@guestlist/domain';
-import { recount } from './recount';
+import assert, { AssertionError } from 'node:assert/strict';
+import { everyoneIn, type Changes, type Operation, type Party } from '@guestlist/domain';
+import { sql } from 'kysely';
+import { tableNames } from '../../apps/server/src/base/database/own-tables';
+import type { BackOffice } from './back-office';
+import { standing } from './marks';
+import { Recount } from './recount';
 import type { App, Device } from './world/device';
 import type { World } from './world/world';
 
-const comparable = (parties: Iterable<Party>): unknown =>
-  JSON.parse(JSON.stringify([...parties].sort((a, b) => (a.id < b.id ? -1 : 1))));
+export interface Seat {
+  device: Device;
+  app: App;
+  /** The link that its user came by was turned off. */
+  isRevoked?: boolean;
+}
 
-/** A restore takes back edits to the list, but nothing that says who exists or who came. */
-const mustSurviveRestore = ({ kind }: Operation): boolean => kind === 'people.merge' || !kind.startsWith('people.');
+/** A night once its faults have stopped. */
+export interface Aftermath {
+  world: World;
+  seats: Seat[];
+  devices: Device[];
+  office: BackOffice;
+  clientId: string;
+  madeBeforeRestore: Set<Operation>;
+  reopenOffline(): Promise<void>;
+}
 
-/** Throws unless everything holds that must hold once the faults have stopped. Returns what the event came to. */
-export async function verdict(world: World, apps: App[], devices: Device[], madeBeforeRestore: Set<Operation>) {
-  const { guests, setup } = (await world.ask('GET', '/guests')) as { guests: Party[]; setup: unknown };
-  const counts = await world.ask('GET', '/counts');
+const asJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value ?? null));
+const byId = <Item extends { id: string }>(items: Iterable<Item>) => [...items].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+/** A restore takes back edits to the list, but nothing that says who exists, who is invited or who came. */
+const mustSurviveRestore = ({ kind }: Operation): boolean =>
+  /^(attendance|seat\..*|(party|companion|occasion)\.add|occasion\.invite|people\.((un)?merge|substitute|reinstate))$/.test(kind);
+
+function entryIdsOf(person: Party['companions'][number]): string[] {
+  return [person, ...Object.values(person.occasions ?? {})].flatMap(({ entries = [] }) => entries.map(({ id }) => id));
+}
+
+async function gather(night: Aftermath) {
+  const { world, seats, office, clientId } = night;
+  const { guests, setup } = (await world.ask('GET', '/guests')) as Required<Changes>;
   const operations = world.server.services.db.selectFrom('operations').selectAll();
   const log = await operations.orderBy('version').orderBy('position').execute();
+  const applied = log.filter(({ outcome }) => outcome.status === 'applied');
+  const views: (Changes | undefined)[] = [];
+  for (const { app, isRevoked } of seats) views.push(isRevoked ? undefined : await world.listAsSeenBy(app.event.user.id));
+  const { heads } = new Recount(office.imported, applied, clientId);
+  return { ...night, guests, setup, log, applied, views, heads, counts: await world.ask('GET', '/counts') };
+}
+type Facts = Awaited<ReturnType<typeof gather>>;
 
-  for (const [index, { state }] of apps.entries()) {
-    const { pending, complete, connection, storageFailed } = state;
-    const healthy = { pending: 0, complete: true, connection: 'live', storageFailed: false };
-    assert.deepEqual({ pending, complete, connection, storageFailed }, healthy, `App ${index} has not come to rest`);
-    assert.deepEqual(comparable(state.list!.parties()), comparable(guests), `App ${index} differs from the server`);
-    assert.deepEqual(JSON.parse(JSON.stringify(state.setup)), setup, `App ${index} differs from the server's setup`);
-    assert.deepEqual(state.counts, counts, `App ${index} differs from the server's counters`);
+function devicesShowTheServersList({ seats, views, counts }: Facts): void {
+  for (const [index, { app }] of seats.entries()) {
+    const [{ list, setup, role, counts: shown }, view] = [app.state, views[index]];
+    assert.deepEqual(
+      asJson({ index, guests: list && byId(list.parties()), setup: list && setup }),
+      asJson({ index, guests: view && byId(view.guests), setup: view?.setup }),
+    );
+    if (view && role !== 'client') assert.deepEqual(shown, counts);
   }
+}
 
-  const people = guests.flatMap(everyoneIn);
-  const entryIds = people.flatMap(({ entries }) => entries.map(({ id }) => id));
-  for (const { saved, noticesShown } of devices) {
-    for (const operation of saved) {
-      const { deviceOpId: id, kind } = operation;
-      const isApplied = log.some((row) => row.id === id && row.outcome.status === 'applied');
-      const isTakenBack = madeBeforeRestore.has(operation) && !mustSurviveRestore(operation);
-      assert.ok(isApplied || isTakenBack || noticesShown.has(id), `Lost in silence: ${JSON.stringify(operation)}`);
-      if (kind !== 'attendance') continue;
-      assert.equal(entryIds.filter((each) => each === id).length, 1, `Not there once: ${JSON.stringify(operation)}`);
+/** What must hold, by name. They are checked in this order. */
+const promises = {
+  'devices come to rest'({ seats }: Facts) {
+    for (const [index, { app, isRevoked }] of seats.entries()) {
+      const { pending, complete, connection, storageFailed, accessEnded } = app.state;
+      const isWell = isRevoked ? accessEnded : complete && connection === 'live' && !storageFailed;
+      assert.deepEqual({ index, pending, isWell }, { index, pending: 0, isWell: true });
+    }
+  },
+
+  'devices agree with the server': devicesShowTheServersList,
+
+  'no change is lost in silence'({ devices, log, madeBeforeRestore, seats }: Facts) {
+    for (const device of devices) {
+      // What is refused of a hand-in is told to the producer who accepts it.
+      const hasHandedIn = device.hasHandedIn || seats.some((seat) => seat.device === device && seat.isRevoked);
+      for (const operation of device.saved) {
+        const status = log.find(({ id }) => id === operation.deviceOpId)?.outcome.status;
+        const isTold = device.noticesShown.has(operation.deviceOpId) || (hasHandedIn && status === 'refused');
+        const isTakenBack = madeBeforeRestore.has(operation) && !mustSurviveRestore(operation);
+        assert.ok(status === 'applied' || isTold || isTakenBack, JSON.stringify(operation));
+      }
+    }
+  },
+
+  'each check-in is there once'({ devices, guests }: Facts) {
+    const saved = devices.flatMap((device) => device.saved).filter(({ kind }) => kind === 'attendance');
+    assert.deepEqual(guests.flatMap(everyoneIn).flatMap(entryIdsOf).sort(), saved.map(({ deviceOpId }) => deviceOpId).sort());
+  },
+
+  'the rows pass the recount'({ guests, heads }: Facts) {
+    const rows = guests.flatMap((party) =>
+      everyoneIn(party).map((person) => {
+        const { id, deletedAt, origin } = person;
+        return { id, guest: party.id, deleted: !!deletedAt, walkIn: origin === 'walk_in', marks: entryIdsOf(person).sort() };
+      }),
+    );
+    const expected = heads.map(({ id, guest, deletedAt, walkIn, marks }) => {
+      return { id, guest: guest?.id ?? id, deleted: !!deletedAt, walkIn, marks: marks.map((mark) => mark.id).sort() };
+    });
+    assert.deepEqual(byId(rows), byId(expected));
+  },
+
+  /** Who is invited or waiting is read from the rows. */
+  async 'the counters pass the recount'({ world, guests, setup, heads }: Facts) {
+    const others = (setup.occasions ?? []).filter(({ deleted, informationOnly }) => !deleted && !informationOnly);
+    for (const occasion of [undefined, ...others]) {
+      const expected = { total: 0, present: 0, left: 0, notArrived: 0, walkIns: 0 };
+      for (const { id, guest, walkIn, marks } of heads.filter(({ deletedAt }) => !deletedAt)) {
+        const party = guests.find((each) => each.id === (guest?.id ?? id));
+        const person = party && everyoneIn(party).find((each) => each.id === id);
+        const chosen = occasion ? person?.occasions?.[occasion.id]?.invited : person?.invited;
+        const isInvited = !party?.waiting && (chosen ?? (!occasion || (occasion.everyone && !walkIn)));
+        const crossings = standing(marks, occasion?.id ?? '').length;
+        if (!isInvited && crossings === 0) continue;
+        expected.total++;
+        expected[crossings === 0 ? 'notArrived' : crossings % 2 === 1 ? 'present' : 'left']++;
+        if (walkIn || !isInvited) expected.walkIns++;
+      }
+      const { total, present, left, notArrived, walkIns } = await world.ask('GET', occasion ? `/counts?occasion=${occasion.id}` : '/counts');
+      assert.deepEqual({ total, present, left, notArrived, walkIns }, expected);
+    }
+  },
+
+  async 'erased names are gone'({ world, office, devices }: Facts) {
+    const names = office.erasedNames.filter((name) => !office.repeatedNames.has(name));
+    if (names.length === 0) return;
+    const { db } = world.server.services;
+    const stores = devices.flatMap(({ disk }) => [...disk.records]);
+    for (const table of await tableNames(db)) {
+      stores.push([table, JSON.stringify((await sql`select * from ${sql.id(table)}`.execute(db)).rows)]);
+    }
+    for (const name of names) assert.deepEqual(stores.filter(([, text]) => text.includes(name)).map(([where]) => `${name} in ${where}`), []);
+  },
+
+  async 'devices reopen offline with the same list'(facts: Facts) {
+    await facts.reopenOffline();
+    devicesShowTheServersList(facts);
+    assert.deepEqual(facts.seats.filter(({ app }) => app.state.pending > 0).length, 0, 'Landed work is pending again');
+  },
+};
+export type PromiseName = keyof typeof promises;
+
+/** The promises that the night broke, each with what was seen, and what the event came to. Any other error is thrown. */
+export async function verdict(night: Aftermath) {
+  const facts = await gather(night);
+  const broken: Partial<Record<PromiseName, string>> = {};
+  for (const [name, check] of Object.entries(promises)) {
+    try {
+      await check(facts);
+    } catch (error) {
+      if (!(error instanceof AssertionError)) throw error;
+      broken[name] = error.message;
     }
   }
-  const savedEntries = devices.flatMap(({ saved }) => saved).filter(({ kind }) => kind === 'attendance');
-  assert.equal(entryIds.length, savedEntries.length, 'The log holds entries that no device said were saved');
-
-  const { total, present, left, notArrived, walkIns } = counts;
-  const applied = log.filter(({ outcome }) => outcome.status === 'applied');
-  assert.deepEqual({ total, present, left, notArrived, walkIns }, recount(applied), 'The counters fail the recount');
-  const attended = people.filter(isListed).filter(hasAttended).length;
-  assert.equal(attended, present + left, 'The counters differ from the rows');
-  return { counts, log: log.map(({ id, version, outcome, receivedAt }) => [id, version, outcome.status, receivedAt]) };
+  const log = facts.log.map(({ id, operation, version, outcome, receivedAt }) => ({ id, kind: operation.kind, version, status: outcome.status, receivedAt }));
+  const { imported, erasedNames } = night.office;
+  const revoked = night.seats.filter(({ isRevoked }) => isRevoked).length;
+  return { broken, counts: facts.counts, log, imported: imported.length, erased: erasedNames.length, revoked };
 }

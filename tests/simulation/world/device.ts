@@ -40,7 +40,8 @@ export class App {
     this.unwatch?.();
     this.unwatch = this.event.watch();
     void this.event.startShift();
-    this.event.state.subscribe(({ notices }) => {
+    this.event.state.subscribe(({ notices, handedIn }) => {
+      this.device.hasHandedIn ||= handedIn > 0;
       for (const { id } of notices) this.device.noticesShown.add(id);
     });
   }
@@ -92,6 +93,7 @@ export class Device {
   /** Every operation that the device told its user was saved. */
   readonly saved: Operation[] = [];
   readonly noticesShown = new Set<string>();
+  hasHandedIn = false;
   clockError = 0;
 
   constructor(

@@ -20,6 +20,7 @@ import { erasureRoutes } from '../../../apps/server/src/features/erasure/routes'
 import { eventRoutes } from '../../../apps/server/src/features/events/routes';
 import { staffRoutes } from '../../../apps/server/src/features/events/staff-routes';
 import { handInRoutes } from '../../../apps/server/src/features/hand-ins/routes';
+import { linkRoutes } from '../../../apps/server/src/features/links/routes';
 import { listRoutes } from '../../../apps/server/src/features/list/routes';
 import { StreamHub } from '../../../apps/server/src/features/stream/hub';
 import { SWEEP_EVERY_MS } from '../../../apps/server/src/features/stream/route';
@@ -28,7 +29,7 @@ import { scratchFolder } from '../../support/command';
 import type { Timeline } from './timeline';
 
 export interface Request {
-  method: 'GET' | 'POST' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
   headers: Record<string, string>;
   body?: string;
@@ -82,6 +83,7 @@ export class VirtualServer {
       eventRoutes,
       erasureRoutes,
       staffRoutes,
+      linkRoutes,
       listRoutes,
       deviceRoutes,
       handInRoutes,

@@ -57,12 +57,27 @@ export class World {
   }
 
   /** A request about the event, as the producer, that no fault touches. */
-  async ask(method: Request['method'], path: string, body?: object) {
-    const { token } = await this.signIn(this.producer);
-    const headers = { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) };
-    const url = `/events/${this.eventId}${path}`;
+  ask(method: Request['method'], path: string, body?: object) {
+    return this.request(this.producer, method, `/events/${this.eventId}${path}`, body);
+  }
+
+  async listAsSeenBy(userId: string) {
+    const users = this.server.services.db.selectFrom('users').selectAll();
+    return this.request(await users.where('id', '=', userId).executeTakeFirstOrThrow(), 'GET', `/events/${this.eventId}/guests`);
+  }
+
+  async joinByLink(kind: 'door' | 'client', displayName?: string): Promise<SessionGrant> {
+    const { url } = await this.ask('PUT', `/links/${kind}`);
+    return this.request(undefined, 'POST', '/links/join', { secret: new URL(url).hash.slice(1), displayName });
+  }
+
+  private async request(user: UserRow | undefined, method: Request['method'], url: string, body?: object) {
+    const headers = {
+      ...(user && { authorization: `Bearer ${(await this.signIn(user)).token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    };
     const reply = await this.server.answer({ method, url, headers, body: body && JSON.stringify(body) });
-    if (!reply || reply.status >= 300) throw new Error(`${method} ${path}: ${JSON.stringify(reply)}`);
+    if (!reply || reply.status >= 300) throw new Error(`${method} ${url}: ${JSON.stringify(reply)}`);
     return reply.body === '' ? undefined : JSON.parse(reply.body);
   }
 
