@@ -78,7 +78,7 @@ function changesOf({ list, party, role, dice }: Scene): PersonChanges {
   const field = dice.pick(list.setup.fields);
   const anyones = [{ name: dice.name() }, { table: String(dice.below(9) + 1) }, { band: 'child' as const }];
   const values = field ? [{ values: { [field.id]: String(dice.below(9)) } }] : [];
-  const producers = [{ rsvp: 'declined' as const }, { waiting: !party.waiting }, { charge: 'staff' as const }];
+  const producers = [{ rsvp: 'declined' as const }, { waiting: !party.waiting }, { charge: 'staff' as const }, { hostId: dice.pick(list.setup.hosts ?? [])?.id ?? null }];
   return dice.pick<PersonChanges>([...anyones, ...values, ...(role === 'producer' ? producers : [])])!;
 }
 
@@ -158,6 +158,15 @@ export const generators: Record<Intent['kind'], Generator> = {
     withOne(dice, list.setup.billing?.adjustments, ({ id }) => [{ kind: 'adjustment.remove', adjustmentId: id }]),
   'statement.close': ({ list, version }) => closeStatementIntents(list, version),
   'statement.reopen': ({ list }) => (list.setup.billing?.closed ? [{ kind: 'statement.reopen' }] : []),
+
+  'host.add': ({ dice }) => [{ kind: 'host.add', host: { id: dice.id(), name: dice.name() } }],
+  'host.edit': ({ list, dice }) =>
+    withOne(dice, list.setup.hosts, ({ id, seesArrivals }) => [
+      { kind: 'host.edit', hostId: id, changes: { quota: dice.below(9), seesArrivals: !seesArrivals } },
+    ]),
+  'host.delete': ({ list, dice }) => withOne(dice, list.setup.hosts, ({ id }) => [{ kind: 'host.delete', hostId: id }]),
+  'host.restore': ({ list, dice }) =>
+    withOne(dice, list.setup.hosts?.filter(({ deleted }) => deleted), ({ id }) => [{ kind: 'host.restore', hostId: id }]),
 
   'occasion.add': ({ list, dice }) => [
     { kind: 'occasion.add', occasion: { id: dice.id(), name: 'Jantar', startsAt: list.setup.startsAt, everyone: dice.chance(0.5) } },

@@ -148,11 +148,19 @@ class Night {
     for (const { wire } of this.devices) wire.faults = noFaults;
     const { world } = this;
     await world.timeline.pass(HEALING_MS);
-    // Work that was still waiting when its shift ended is held for the producer.
-    const { handIns } = await world.ask('GET', '/hand-ins');
-    for (const { userId, upTo } of handIns)
-      await world.ask('POST', `/hand-ins/${userId}`, { decision: 'accept', upTo });
-    if (handIns.length > 0) await world.timeline.pass(HEALING_MS);
+    // One door's hand-in may wait for a walk-in in another's, so the producer accepts until nothing more applies.
+    let rounds = 0;
+    while (await this.acceptHandIns()) rounds++;
+    if (rounds > 0) await world.timeline.pass(HEALING_MS);
+  }
+
+  private async acceptHandIns(): Promise<boolean> {
+    let decided = 0;
+    for (const { userId, upTo } of (await this.world.ask('GET', '/hand-ins')).handIns) {
+      const { applied, refused } = await this.world.ask('POST', `/hand-ins/${userId}`, { decision: 'accept', upTo });
+      decided += applied + refused;
+    }
+    return decided > 0;
   }
 }
 

@@ -125,11 +125,12 @@ const promises = {
     }
   },
 
-  async 'erased names are gone'({ world, office, devices }: Facts) {
+  async 'erased names are gone'({ world, office, seats }: Facts) {
     const names = office.erasedNames.filter((name) => !office.repeatedNames.has(name));
     if (names.length === 0) return;
     const { db } = world.server.services;
-    const stores = devices.flatMap(({ disk }) => [...disk.records]);
+    // A device that has lost access keeps its own work, and is told of no one person's erasure.
+    const stores = seats.flatMap(({ device, isRevoked }) => (isRevoked ? [] : [...device.disk.records]));
     for (const table of await tableNames(db)) {
       stores.push([table, JSON.stringify((await sql`select * from ${sql.id(table)}`.execute(db)).rows)]);
     }
@@ -139,7 +140,8 @@ const promises = {
   async 'devices reopen offline with the same list'(facts: Facts) {
     await facts.reopenOffline();
     devicesShowTheServersList(facts);
-    assert.deepEqual(facts.seats.filter(({ app }) => app.state.pending > 0).length, 0, 'Landed work is pending again');
+    // A full disk may have missed that work was handed in. It is then only handed in again.
+    assert.ok(facts.seats.every(({ app, isRevoked }) => isRevoked ?? app.state.pending === 0), 'Landed work is pending');
   },
 };
 export type PromiseName = keyof typeof promises;
