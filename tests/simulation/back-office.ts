@@ -56,7 +56,11 @@ export class BackOffice {
     for (const { name } of again) this.repeatedNames.add(name);
     const names = [dice.name(), dice.name(), ...again.map(({ name }) => name)];
     const rows = names.map((name) => `${name},${dice.below(9) + 1},${dice.below(3) + 1}`);
-    const upload = { id: dice.id(), fileName: 'lista.csv', bytes: Buffer.from(['Nome,Mesa,Pessoas', ...rows].join('\n')) };
+    const upload = {
+      id: dice.id(),
+      fileName: 'lista.csv',
+      bytes: Buffer.from(['Nome,Mesa,Pessoas', ...rows].join('\n')),
+    };
     await this.importer.import({ eventId, author: this.author, upload, choices: {} });
     this.importIds.push(upload.id);
     const known = new Set(guests.flatMap(personIdsIn));

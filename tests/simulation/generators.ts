@@ -78,7 +78,12 @@ function changesOf({ list, party, role, dice }: Scene): PersonChanges {
   const field = dice.pick(list.setup.fields);
   const anyones = [{ name: dice.name() }, { table: String(dice.below(9) + 1) }, { band: 'child' as const }];
   const values = field ? [{ values: { [field.id]: String(dice.below(9)) } }] : [];
-  const producers = [{ rsvp: 'declined' as const }, { waiting: !party.waiting }, { charge: 'staff' as const }, { hostId: dice.pick(list.setup.hosts ?? [])?.id ?? null }];
+  const producers = [
+    { rsvp: 'declined' as const },
+    { waiting: !party.waiting },
+    { charge: 'staff' as const },
+    { hostId: dice.pick(list.setup.hosts ?? [])?.id ?? null },
+  ];
   return dice.pick<PersonChanges>([...anyones, ...values, ...(role === 'producer' ? producers : [])])!;
 }
 
@@ -125,34 +130,58 @@ export const generators: Record<Intent['kind'], Generator> = {
   'people.substitute': ({ person, dice }) =>
     dice.chance(0.5)
       ? [{ kind: 'people.substitute', personId: person.id, name: dice.name() }]
-      : [{ kind: 'people.substitute', personId: person.id, name: dice.name(), atDoor: true }, ...checkInIntents([person])],
+      : [
+          { kind: 'people.substitute', personId: person.id, name: dice.name(), atDoor: true },
+          ...checkInIntents([person]),
+        ],
   'people.reinstate': ({ list, dice }) =>
-    withOne(dice, everyone(list).filter(({ inPlaceOf }) => inPlaceOf), reinstateIntents),
-  'seat.name': ({ person, dice }) => (person.name ? [] : [{ kind: 'seat.name', personId: person.id, name: dice.name() }]),
+    withOne(
+      dice,
+      everyone(list).filter(({ inPlaceOf }) => inPlaceOf),
+      reinstateIntents,
+    ),
+  'seat.name': ({ person, dice }) =>
+    person.name ? [] : [{ kind: 'seat.name', personId: person.id, name: dice.name() }],
   'seat.settle': ({ list, dice }) =>
-    withOne(dice, doorQuestions(list).filter((each) => each.kind === 'disputed_seat'), (question) =>
-      dice.chance(0.6) ? twoPeopleIntents([question], dice.id) : onePersonIntents([question]),
+    withOne(
+      dice,
+      doorQuestions(list).filter((each) => each.kind === 'disputed_seat'),
+      (question) => (dice.chance(0.6) ? twoPeopleIntents([question], dice.id) : onePersonIntents([question])),
     ),
   'seat.unsettle': ({ undoOf }) => undoOf('seat.settle'),
-  'look-alike.dismiss': ({ party, person }) => [{ kind: 'look-alike.dismiss', walkInId: person.id, otherIds: [party.id] }],
+  'look-alike.dismiss': ({ party, person }) => [
+    { kind: 'look-alike.dismiss', walkInId: person.id, otherIds: [party.id] },
+  ],
 
   'event.edit': ({ dice }) => [{ kind: 'event.edit', changes: { venue: `Salão ${dice.below(9)}` } }],
   'field.add': ({ dice }) => [
     { kind: 'field.add', field: { id: dice.id(), label: `Campo ${dice.below(9)}`, kind: 'text', options: [] } },
   ],
   'field.edit': ({ list, dice }) =>
-    withOne(dice, list.setup.fields, (field) => [{ kind: 'field.edit', fieldId: field.id, changes: { private: !field.private } }]),
-  'field.delete': ({ list, dice, version }) => withOne(dice, list.setup.fields, ({ id }) => deleteFieldIntents(list, id, version)),
+    withOne(dice, list.setup.fields, (field) => [
+      { kind: 'field.edit', fieldId: field.id, changes: { private: !field.private } },
+    ]),
+  'field.delete': ({ list, dice, version }) =>
+    withOne(dice, list.setup.fields, ({ id }) => deleteFieldIntents(list, id, version)),
   'tables.edit': ({ dice }) => [
-    { kind: 'tables.edit', set: [{ label: String(dice.below(9) + 1), capacity: 8 }], remove: [String(dice.below(9) + 1)] },
+    {
+      kind: 'tables.edit',
+      set: [{ label: String(dice.below(9) + 1), capacity: 8 }],
+      remove: [String(dice.below(9) + 1)],
+    },
   ],
 
   'contract.edit'({ list, dice }) {
     const prices = { currency: 'BRL', headCents: 15_000, extraCents: 18_000, staffCents: 5000 } as const;
-    return [{ kind: 'contract.edit', contract: { ...(!list.setup.billing?.contract && prices), heads: dice.below(40) } }];
+    return [
+      { kind: 'contract.edit', contract: { ...(!list.setup.billing?.contract && prices), heads: dice.below(40) } },
+    ];
   },
   'adjustment.add': ({ dice }) => [
-    { kind: 'adjustment.add', adjustment: { id: dice.id(), kind: 'deposit', cents: dice.below(9000), reason: 'Sinal' } },
+    {
+      kind: 'adjustment.add',
+      adjustment: { id: dice.id(), kind: 'deposit', cents: dice.below(9000), reason: 'Sinal' },
+    },
   ],
   'adjustment.remove': ({ list, dice }) =>
     withOne(dice, list.setup.billing?.adjustments, ({ id }) => [{ kind: 'adjustment.remove', adjustmentId: id }]),
@@ -166,17 +195,35 @@ export const generators: Record<Intent['kind'], Generator> = {
     ]),
   'host.delete': ({ list, dice }) => withOne(dice, list.setup.hosts, ({ id }) => [{ kind: 'host.delete', hostId: id }]),
   'host.restore': ({ list, dice }) =>
-    withOne(dice, list.setup.hosts?.filter(({ deleted }) => deleted), ({ id }) => [{ kind: 'host.restore', hostId: id }]),
+    withOne(
+      dice,
+      list.setup.hosts?.filter(({ deleted }) => deleted),
+      ({ id }) => [{ kind: 'host.restore', hostId: id }],
+    ),
 
   'occasion.add': ({ list, dice }) => [
-    { kind: 'occasion.add', occasion: { id: dice.id(), name: 'Jantar', startsAt: list.setup.startsAt, everyone: dice.chance(0.5) } },
+    {
+      kind: 'occasion.add',
+      occasion: { id: dice.id(), name: 'Jantar', startsAt: list.setup.startsAt, everyone: dice.chance(0.5) },
+    },
   ],
   'occasion.edit': ({ list, dice }) =>
     withOne(dice, list.setup.occasions, ({ id, everyone, informationOnly }) => [
-      { kind: 'occasion.edit', occasionId: id, changes: dice.chance(0.6) ? { everyone: !everyone } : { informationOnly: !informationOnly } },
+      {
+        kind: 'occasion.edit',
+        occasionId: id,
+        changes: dice.chance(0.6) ? { everyone: !everyone } : { informationOnly: !informationOnly },
+      },
     ]),
-  'occasion.delete': ({ list, dice }) => withOne(dice, list.setup.occasions, ({ id }) => [{ kind: 'occasion.delete', occasionId: id }]),
+  'occasion.delete': ({ list, dice }) =>
+    withOne(dice, list.setup.occasions, ({ id }) => [{ kind: 'occasion.delete', occasionId: id }]),
   'occasion.restore': ({ list, dice }) =>
-    withOne(dice, list.setup.occasions?.filter(({ deleted }) => deleted), ({ id }) => [{ kind: 'occasion.restore', occasionId: id }]),
-  'occasion.invite': ({ person }) => [{ kind: 'occasion.invite', personIds: [person.id], invited: person.invited === false }],
+    withOne(
+      dice,
+      list.setup.occasions?.filter(({ deleted }) => deleted),
+      ({ id }) => [{ kind: 'occasion.restore', occasionId: id }],
+    ),
+  'occasion.invite': ({ person }) => [
+    { kind: 'occasion.invite', personIds: [person.id], invited: person.invited === false },
+  ],
 };

@@ -31,7 +31,9 @@ const TRIES = 12;
 export function randomWork({ state, event }: App, dice: Dice, done: Operation[], settlesSeats: boolean): Intent[] {
   const { list: whole, role, version } = state;
   if (!whole || !role) return [];
-  const occasionId = dice.chance(0.3) ? dice.pick(occasionsWithLists(whole.setup).filter(({ id }) => id))?.id : undefined;
+  const occasionId = dice.chance(0.3)
+    ? dice.pick(occasionsWithLists(whole.setup).filter(({ id }) => id))?.id
+    : undefined;
   const list = listAt(whole, occasionId);
   const parties = [...list.parties()].filter((each) => listedIn(each).length > 0);
   const party = dice.pick(parties.sort((a, b) => (a.id < b.id ? -1 : 1)));
@@ -41,7 +43,16 @@ export function randomWork({ state, event }: App, dice: Dice, done: Operation[],
     const undos = lines.map((operation) => reversalOf(whole, { operation, replaced: [] }, version).intents);
     return dice.pick(undos.filter((intents) => intents.length > 0)) ?? [];
   };
-  const scene: Scene = { list, party, person: dice.pick(listedIn(party))!, role, userId: event.user.id, version, dice, undoOf };
+  const scene: Scene = {
+    list,
+    party,
+    person: dice.pick(listedIn(party))!,
+    role,
+    userId: event.user.id,
+    version,
+    dice,
+    undoOf,
+  };
 
   const kinds = rules
     .filter(({ kind, roles }) => roles.includes(role) && (settlesSeats || kind !== 'seat.settle'))

@@ -42,8 +42,10 @@ export class Recount {
     for (const { operation: op, authorId, receivedAt, replaced } of log) {
       const at = Math.min(op.at, receivedAt.getTime());
       if (op.kind === 'party.add') this.addParty(op.party, op.origin);
-      else if (op.kind === 'companion.add') this.revive(this.add(op.companion.id, op.origin, guestOf(this.find(op.guestId))));
-      else if (op.kind === 'people.delete') for (const id of op.personIds) this.delete(this.find(id), at, authorId === clientId);
+      else if (op.kind === 'companion.add')
+        this.revive(this.add(op.companion.id, op.origin, guestOf(this.find(op.guestId))));
+      else if (op.kind === 'people.delete')
+        for (const id of op.personIds) this.delete(this.find(id), at, authorId === clientId);
       else if (op.kind === 'people.restore') this.restore(op.personIds.map((id) => this.find(id)));
       else if (op.kind === 'attendance') this.mark(op, authorId, at);
       else if (op.kind === 'people.merge') this.merge(op, replaced);
@@ -75,7 +77,8 @@ export class Recount {
   }
 
   private revive(head: Head): void {
-    for (const each of [head, guestOf(head)]) if (each.deletedAt) Object.assign(each, { deletedAt: undefined, revived: true });
+    for (const each of [head, guestOf(head)])
+      if (each.deletedAt) Object.assign(each, { deletedAt: undefined, revived: true });
   }
 
   private delete(head: Head, at: number, byClient: boolean): void {
@@ -83,7 +86,8 @@ export class Recount {
     const isSeen = ({ deletedAt, revived, walkIn }: Head) => !deletedAt && !(byClient && (revived || walkIn));
     if (byClient && !isSeen(guestOf(head))) return;
     for (const leaver of [...companions, head].filter(isSeen)) {
-      const isNeeded = checkIns(leaver.marks).length > 0 || (leaver === head && companions.some((each) => !each.deletedAt));
+      const isNeeded =
+        checkIns(leaver.marks).length > 0 || (leaver === head && companions.some((each) => !each.deletedAt));
       Object.assign(leaver, byClient && isNeeded ? { revived: true } : { deletedAt: at, revived: false });
     }
   }
@@ -110,7 +114,9 @@ export class Recount {
   /** The log says which companions were taken for one person. A merged head keeps its marks, as those that it brought. */
   private merge({ deviceOpId: by }: Of<'people.merge'>, replaced: ReplacedValue[]): void {
     const pairs = replaced.filter(({ field }) => field === 'id');
-    for (const [merged, into] of pairs.map(({ from, to }) => [this.find(String(from)), this.find(String(to))] as const)) {
+    for (const [merged, into] of pairs.map(
+      ({ from, to }) => [this.find(String(from)), this.find(String(to))] as const,
+    )) {
       const companions = merged.guest ? undefined : this.heads.filter(({ guest }) => guest === merged);
       merged.merged = { into, by, companions, madeInvited: into.walkIn && !merged.walkIn };
       into.marks = [...into.marks, ...merged.marks];
@@ -122,9 +128,12 @@ export class Recount {
   private unmerge({ mergeId, keptId, guestId }: Of<'people.unmerge'>): void {
     const [kept, host] = [this.find(keptId), guestOf(this.find(guestId ?? keptId))];
     const party = this.partyOf(kept);
-    const returning = [...this.byId.values()].filter((head) => head.merged?.by === mergeId && party.includes(rootOf(head)));
+    const returning = [...this.byId.values()].filter(
+      (head) => head.merged?.by === mergeId && party.includes(rootOf(head)),
+    );
     const guest = returning.find(({ merged }) => merged!.companions);
-    const stayed = guest?.merged!.companions!.filter((head) => party.includes(head) && head.guest && head !== kept) ?? [];
+    const stayed =
+      guest?.merged!.companions!.filter((head) => party.includes(head) && head.guest && head !== kept) ?? [];
     for (const head of returning) this.separate(head);
     for (const head of [...returning, ...stayed]) if (head !== guest) head.guest = guest ?? host;
   }
@@ -138,7 +147,8 @@ export class Recount {
       const follows = (id?: string) => [...brought, ...head.marks].some((each) => each.id === id);
       const cameAlone = !stayers.some(({ occasion }) => occasion === mark.occasion);
       const isTheirs = (mark.addressee && this.find(mark.addressee) === head) || (cameAlone && follows(mark.seen));
-      if (brought.includes(mark) || (mark.action === 'undo' ? follows(mark.undoes) : isTheirs)) move([mark], holder, head);
+      if (brought.includes(mark) || (mark.action === 'undo' ? follows(mark.undoes) : isTheirs))
+        move([mark], holder, head);
       else stayers.push(mark);
     }
   }
@@ -165,7 +175,8 @@ export class Recount {
     if (!second?.guest || second === seat || !this.partyOf(seat).includes(second)) return;
     const moved = second.marks.filter(({ id }) => id === entryId);
     if (moved.length === 0) return;
-    for (const mark of inOrder(second.marks)) if (moved.some(({ id }) => id === (mark.undoes ?? mark.seen))) moved.push(mark);
+    for (const mark of inOrder(second.marks))
+      if (moved.some(({ id }) => id === (mark.undoes ?? mark.seen))) moved.push(mark);
     move(second.addedBy === entryId ? second.marks : moved, second, seat);
     if (second.addedBy === entryId) second.merged = { into: seat };
   }

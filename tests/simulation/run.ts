@@ -18,7 +18,8 @@ for (let done = 1; done <= count; done++) {
   try {
     const { log, broken } = await simulate(database, seed);
     operations += log.length;
-    for (const [promise, seen] of Object.entries(broken)) console.error(`Seed ${seed} broke "${promise}"`, count === 1 ? seen : '');
+    for (const [promise, seen] of Object.entries(broken))
+      console.error(`Seed ${seed} broke "${promise}"`, count === 1 ? seen : '');
     if (Object.keys(broken).length > 0) failed.push(seed);
   } catch (error) {
     failed.push(seed);

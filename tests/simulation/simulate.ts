@@ -47,7 +47,15 @@ class Night {
     if (world.server.hub && dice.chance(0.3)) await this.revokeDoorLink();
     await this.heal();
     const { devices, madeBeforeRestore } = this;
-    return verdict({ world, seats, devices, office, clientId, madeBeforeRestore, reopenOffline: () => this.reopenOffline() });
+    return verdict({
+      world,
+      seats,
+      devices,
+      office,
+      clientId,
+      madeBeforeRestore,
+      reopenOffline: () => this.reopenOffline(),
+    });
   }
 
   private work(seat: Seat): void {
@@ -91,7 +99,9 @@ class Night {
     const grants = [];
     for (let index = 0; index < DEVICES; index++) {
       const name = `Staff ${index}`;
-      grants.push(await (index < PRODUCERS ? world.signIn(await world.hire(name, 'producer')) : world.joinByLink('door', name)));
+      grants.push(
+        await (index < PRODUCERS ? world.signIn(await world.hire(name, 'producer')) : world.joinByLink('door', name)),
+      );
     }
     grants.push(await world.joinByLink('client'));
     // The tokens run out in mid-rush.
@@ -168,7 +178,10 @@ class Night {
 export async function simulate(database: Database, seed: number) {
   const names = new Dice(-seed);
   const renamed = (person) => ({ ...person, name: person.name && names.name() });
-  const guests = generateGuests(PEOPLE, seed).map((party) => ({ ...renamed(party), companions: party.companions.map(renamed) }));
+  const guests = generateGuests(PEOPLE, seed).map((party) => ({
+    ...renamed(party),
+    companions: party.companions.map(renamed),
+  }));
   const world = await World.create(database, seed, guests);
   try {
     return await new Night(world).run();

@@ -83,7 +83,10 @@ test('it catches a planted disk that gives back wrong tables, though every count
   const { read } = MemoryStorage.prototype;
   vi.spyOn(MemoryStorage.prototype, 'read').mockImplementation(async function (this: MemoryStorage, prefix) {
     const records = await read.call(this, prefix);
-    return records.map(([key, text]) => [key, key.includes('/list/') ? text.replaceAll('"table":"', '"table":"0') : text]);
+    return records.map(([key, text]) => [
+      key,
+      key.includes('/list/') ? text.replaceAll('"table":"', '"table":"0') : text,
+    ]);
   });
   await expectToBreak('devices reopen offline with the same list');
 });

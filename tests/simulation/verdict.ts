@@ -31,7 +31,9 @@ const byId = <Item extends { id: string }>(items: Iterable<Item>) => [...items].
 
 /** A restore takes back edits to the list, but nothing that says who exists, who is invited or who came. */
 const mustSurviveRestore = ({ kind }: Operation): boolean =>
-  /^(attendance|seat\..*|(party|companion|occasion)\.add|occasion\.invite|people\.((un)?merge|substitute|reinstate))$/.test(kind);
+  /^(attendance|seat\..*|(party|companion|occasion)\.add|occasion\.invite|people\.((un)?merge|substitute|reinstate))$/.test(
+    kind,
+  );
 
 function entryIdsOf(person: Party['companions'][number]): string[] {
   return [person, ...Object.values(person.occasions ?? {})].flatMap(({ entries = [] }) => entries.map(({ id }) => id));
@@ -44,7 +46,8 @@ async function gather(night: Aftermath) {
   const log = await operations.orderBy('version').orderBy('position').execute();
   const applied = log.filter(({ outcome }) => outcome.status === 'applied');
   const views: (Changes | undefined)[] = [];
-  for (const { app, isRevoked } of seats) views.push(isRevoked ? undefined : await world.listAsSeenBy(app.event.user.id));
+  for (const { app, isRevoked } of seats)
+    views.push(isRevoked ? undefined : await world.listAsSeenBy(app.event.user.id));
   const { heads } = new Recount(office.imported, applied, clientId);
   return { ...night, guests, setup, log, applied, views, heads, counts: await world.ask('GET', '/counts') };
 }
@@ -88,14 +91,23 @@ const promises = {
 
   'each check-in is there once'({ devices, guests }: Facts) {
     const saved = devices.flatMap((device) => device.saved).filter(({ kind }) => kind === 'attendance');
-    assert.deepEqual(guests.flatMap(everyoneIn).flatMap(entryIdsOf).sort(), saved.map(({ deviceOpId }) => deviceOpId).sort());
+    assert.deepEqual(
+      guests.flatMap(everyoneIn).flatMap(entryIdsOf).sort(),
+      saved.map(({ deviceOpId }) => deviceOpId).sort(),
+    );
   },
 
   'the rows pass the recount'({ guests, heads }: Facts) {
     const rows = guests.flatMap((party) =>
       everyoneIn(party).map((person) => {
         const { id, deletedAt, origin } = person;
-        return { id, guest: party.id, deleted: !!deletedAt, walkIn: origin === 'walk_in', marks: entryIdsOf(person).sort() };
+        return {
+          id,
+          guest: party.id,
+          deleted: !!deletedAt,
+          walkIn: origin === 'walk_in',
+          marks: entryIdsOf(person).sort(),
+        };
       }),
     );
     const expected = heads.map(({ id, guest, deletedAt, walkIn, marks }) => {
@@ -120,7 +132,10 @@ const promises = {
         expected[crossings === 0 ? 'notArrived' : crossings % 2 === 1 ? 'present' : 'left']++;
         if (walkIn || !isInvited) expected.walkIns++;
       }
-      const { total, present, left, notArrived, walkIns } = await world.ask('GET', occasion ? `/counts?occasion=${occasion.id}` : '/counts');
+      const { total, present, left, notArrived, walkIns } = await world.ask(
+        'GET',
+        occasion ? `/counts?occasion=${occasion.id}` : '/counts',
+      );
       assert.deepEqual({ total, present, left, notArrived, walkIns }, expected);
     }
   },
@@ -134,14 +149,21 @@ const promises = {
     for (const table of await tableNames(db)) {
       stores.push([table, JSON.stringify((await sql`select * from ${sql.id(table)}`.execute(db)).rows)]);
     }
-    for (const name of names) assert.deepEqual(stores.filter(([, text]) => text.includes(name)).map(([where]) => `${name} in ${where}`), []);
+    for (const name of names)
+      assert.deepEqual(
+        stores.filter(([, text]) => text.includes(name)).map(([where]) => `${name} in ${where}`),
+        [],
+      );
   },
 
   async 'devices reopen offline with the same list'(facts: Facts) {
     await facts.reopenOffline();
     devicesShowTheServersList(facts);
     // A full disk may have missed that work was handed in. It is then only handed in again.
-    assert.ok(facts.seats.every(({ app, isRevoked }) => isRevoked ?? app.state.pending === 0), 'Landed work is pending');
+    assert.ok(
+      facts.seats.every(({ app, isRevoked }) => isRevoked ?? app.state.pending === 0),
+      'Landed work is pending',
+    );
   },
 };
 export type PromiseName = keyof typeof promises;
@@ -158,7 +180,13 @@ export async function verdict(night: Aftermath) {
       broken[name] = error.message;
     }
   }
-  const log = facts.log.map(({ id, operation, version, outcome, receivedAt }) => ({ id, kind: operation.kind, version, status: outcome.status, receivedAt }));
+  const log = facts.log.map(({ id, operation, version, outcome, receivedAt }) => ({
+    id,
+    kind: operation.kind,
+    version,
+    status: outcome.status,
+    receivedAt,
+  }));
   const { imported, erasedNames } = night.office;
   const revoked = night.seats.filter(({ isRevoked }) => isRevoked).length;
   return { broken, counts: facts.counts, log, imported: imported.length, erased: erasedNames.length, revoked };

@@ -33,8 +33,11 @@ export function controlsOn(page: Page, guestNames: string[]): Promise<Control[]>
     return [...document.querySelectorAll<HTMLElement>(selector)].flatMap((element) => {
       const { left, top, width, height } = element.getBoundingClientRect();
       const [x, y] = [left + width / 2, top + height / 2];
-      const leavesApp = element instanceof HTMLAnchorElement && !element.href.startsWith(`${location.origin}/${location.pathname.split('/')[1]}`);
-      if (element.matches(unpressable) || leavesApp || document.elementFromPoint(x, y)?.closest(selector) !== element) return [];
+      const leavesApp =
+        element instanceof HTMLAnchorElement &&
+        !element.href.startsWith(`${location.origin}/${location.pathname.split('/')[1]}`);
+      if (element.matches(unpressable) || leavesApp || document.elementFromPoint(x, y)?.closest(selector) !== element)
+        return [];
       const label = (element.getAttribute('aria-label') ?? element.textContent).replace(/\s+/g, ' ').trim();
       const names = namesIn(label);
       const role = element.getAttribute('role') ?? element.localName;

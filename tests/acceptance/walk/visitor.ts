@@ -4,7 +4,15 @@ import { expect } from '../../support/browser';
 import { controlsOn, type Control } from './controls';
 
 /** What a user presses to get back to the list, likeliest first. */
-const WAYS_BACK = [/^(Discard|Leave)/, /^(Close|Cancel|Done)$/, /^(Clear|Show all)/, /^Guests$/, /^Back/, /^Continue as/, /Casamento/];
+const WAYS_BACK = [
+  /^(Discard|Leave)/,
+  /^(Close|Cancel|Done)$/,
+  /^(Clear|Show all)/,
+  /^Guests$/,
+  /^Back/,
+  /^Continue as/,
+  /Casamento/,
+];
 
 /** One device in the walk. */
 export class Visitor {
@@ -23,20 +31,30 @@ export class Visitor {
   static async at(name: string, page: Page, rows: Locator): Promise<Visitor> {
     const visitor = new Visitor(name, page, rows);
     const { origin } = new URL(page.url());
-    await page.context().route((url) => url.origin !== origin, (route) => route.abort());
+    await page.context().route(
+      (url) => url.origin !== origin,
+      (route) => route.abort(),
+    );
     page.on('dialog', (dialog) => void dialog.accept());
-    page.on('request', (request) => (request.method() !== 'GET' || request.url() === page.url()) && visitor.awaited.add(request));
+    page.on(
+      'request',
+      (request) => (request.method() !== 'GET' || request.url() === page.url()) && visitor.awaited.add(request),
+    );
     page.on('requestfinished', (request) => visitor.awaited.delete(request));
     page.on('requestfailed', (request) => visitor.awaited.delete(request));
     page.on('domcontentloaded', () => visitor.awaited.clear());
-    await page.exposeFunction('noteSaved', (operation: Operation) => visitor.saved.set(operation.deviceOpId, operation).size);
+    await page.exposeFunction(
+      'noteSaved',
+      (operation: Operation) => visitor.saved.set(operation.deviceOpId, operation).size,
+    );
     await page.addInitScript(() => {
       window.open = () => null;
       window.print = () => undefined;
       // oxlint-disable-next-line typescript/unbound-method -- It is called on the store below.
       const { put } = IDBObjectStore.prototype;
       IDBObjectStore.prototype.put = function (value, key) {
-        if (typeof key === 'string' && key.includes('/queue/')) void Reflect.get(window, 'noteSaved')(JSON.parse(value).operation);
+        if (typeof key === 'string' && key.includes('/queue/'))
+          void Reflect.get(window, 'noteSaved')(JSON.parse(value).operation);
         return put.call(this, value, key);
       };
     });
@@ -109,6 +127,8 @@ export class Visitor {
       await (way ? this.press(way) : this.page.keyboard.press('Escape'));
       return false;
     };
-    await expect.poll(tryNext, { message: `${this.name} cannot reach the list`, timeout, intervals: [100, 200] }).toBe(true);
+    await expect
+      .poll(tryNext, { message: `${this.name} cannot reach the list`, timeout, intervals: [100, 200] })
+      .toBe(true);
   }
 }

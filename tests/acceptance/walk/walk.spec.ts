@@ -24,7 +24,12 @@ test.use({ serviceWorkers: 'allow' });
 async function openGround(server, open, plant?: (page: Page) => Promise<unknown>) {
   const { producer, receptionist, eventId, path } = await staffedEvent(server);
   for (const [place, [name, ...companions]] of PARTIES.entries()) {
-    await producer.addGuest(eventId, name!, { table: String(1 + (place % 3)), phone: `+555199999000${place}` }, companions);
+    await producer.addGuest(
+      eventId,
+      name!,
+      { table: String(1 + (place % 3)), phone: `+555199999000${place}` },
+      companions,
+    );
   }
   const phone = await open(path, { as: receptionist });
   await plant?.(phone);
@@ -62,11 +67,13 @@ test('offline, "Try again" on a page whose code has not loaded leaves the desk i
   await desk.reachList(15_000);
 });
 
-test("it catches a planted row that checks in its neighbour", async ({ server, open }) => {
+test('it catches a planted row that checks in its neighbour', async ({ server, open }) => {
   const ground = await openGround(server, open, (page) =>
     page.addInitScript(() => {
       function divert(click: MouseEvent) {
-        const boxes = [...document.querySelectorAll('[data-testid=guest-row]')].map((row) => row.previousElementSibling);
+        const boxes = [...document.querySelectorAll('[data-testid=guest-row]')].map(
+          (row) => row.previousElementSibling,
+        );
         const place = boxes.findIndex((box) => box?.contains(click.target as Node));
         if (place < 0 || !click.isTrusted) return;
         click.stopImmediatePropagation();

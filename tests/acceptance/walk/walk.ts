@@ -5,7 +5,8 @@ import { controlsOn, type Control } from './controls';
 import type { Visitor } from './visitor';
 
 /** These rightly take the list away, leave the language that the walk reads, or only make a file. */
-const NEVER_PRESSED = /sign out|end (my )?shift|erase|archive|portugu|download|export|print|pdf|excel|csv|template|backup/i;
+const NEVER_PRESSED =
+  /sign out|end (my )?shift|erase|archive|portugu|download|export|print|pdf|excel|csv|template|backup/i;
 /** Where no guest is named, these end the event or someone's access, open another event, or work on in the background. */
 const ONLY_FOR_A_GUEST = /delete|remove|revoke|turn off|disable|duplicate |create|sample|send|schedule/i;
 const WAYS_TO_GO = new Set(['a', 'link', 'tab']);
@@ -46,7 +47,8 @@ export class Walk {
     const { dice, ground } = this;
     const before = await ground.guests();
     for (const party of before) {
-      for (const { id, name } of everyoneIn(party)) this.people.set(id, { names: name ? [name] : [], guestId: party.id });
+      for (const { id, name } of everyoneIn(party))
+        this.people.set(id, { names: name ? [name] : [], guestId: party.id });
     }
     for (const { deviceOpId } of await ground.log()) this.seen.add(deviceOpId);
 
@@ -96,14 +98,21 @@ export class Walk {
   private async press(visitor: Visitor): Promise<Aim> {
     const { dice } = this;
     const { page } = visitor;
-    const all = await controlsOn(page, [...this.people.values()].flatMap(({ names }) => names));
-    const allowed = all.filter(({ label, about }) => !NEVER_PRESSED.test(label) && (about.length > 0 || !ONLY_FOR_A_GUEST.test(label)));
+    const all = await controlsOn(
+      page,
+      [...this.people.values()].flatMap(({ names }) => names),
+    );
+    const allowed = all.filter(
+      ({ label, about }) => !NEVER_PRESSED.test(label) && (about.length > 0 || !ONLY_FOR_A_GUEST.test(label)),
+    );
     const aboutGuests = allowed.filter(({ about }) => about.length > 0);
     const control = dice.pick(dice.chance(0.5) && aboutGuests.length > 0 ? aboutGuests : allowed);
     const [twice, types, text] = [dice.chance(0.3), dice.chance(0.6), dice.name()];
     if (!control) return NOBODY;
     const where = new URL(page.url()).pathname.replaceAll(/[\da-f-]{36}/g, '…');
-    this.trail.push(`${visitor.name} ${twice ? 'double-clicks' : 'presses'} "${control.label}" [${control.about.join(', ')}] on ${where}`);
+    this.trail.push(
+      `${visitor.name} ${twice ? 'double-clicks' : 'presses'} "${control.label}" [${control.about.join(', ')}] on ${where}`,
+    );
     const aim = this.aimOf(control, page.url());
     await visitor.press(control, twice);
     if (types && ['input', 'textarea', 'gridcell'].includes(control.role)) {
@@ -127,7 +136,8 @@ export class Walk {
 
   /** A device's outbox tells what it changed even while it is offline. What the server changed for it is in the log. */
   private async checkChanges(visitor: Visitor, aim: Aim): Promise<void> {
-    const isFromAnOutbox = ({ deviceOpId }: Operation) => this.ground.visitors.some(({ saved }) => saved.has(deviceOpId));
+    const isFromAnOutbox = ({ deviceOpId }: Operation) =>
+      this.ground.visitors.some(({ saved }) => saved.has(deviceOpId));
     const byServer = (await this.ground.log()).filter((each) => !isFromAnOutbox(each));
     for (const operation of [...visitor.saved.values(), ...byServer]) {
       if (this.seen.has(operation.deviceOpId)) continue;
@@ -135,7 +145,8 @@ export class Walk {
       const newName = 'changes' in operation ? Reflect.get(operation.changes, 'name') : Reflect.get(operation, 'name');
       for (const id of peopleNamedBy(operation).filter((each) => this.people.has(each))) {
         const { names } = this.people.get(id)!;
-        if (!aim(id, operation)) throw new Error(`Someone else was changed: ${names[0] ?? 'a seat'}, by ${operation.kind}`);
+        if (!aim(id, operation))
+          throw new Error(`Someone else was changed: ${names[0] ?? 'a seat'}, by ${operation.kind}`);
         this.changed.add(id);
         if (newName) names.push(newName);
       }
@@ -146,7 +157,9 @@ export class Walk {
   private async checkServer(before: Party[]): Promise<void> {
     const { ground } = this;
     const saved = ground.visitors.flatMap((visitor) => [...visitor.saved.keys()]);
-    await expect.poll(async () => (await ground.log()).map(({ deviceOpId }) => deviceOpId)).toEqual(expect.arrayContaining(saved));
+    await expect
+      .poll(async () => (await ground.log()).map(({ deviceOpId }) => deviceOpId))
+      .toEqual(expect.arrayContaining(saved));
     const untouched = before.filter((party) => !everyoneIn(party).some(({ id }) => this.changed.has(id)));
     expect(await ground.guests()).toEqual(expect.arrayContaining(untouched));
   }

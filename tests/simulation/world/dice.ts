@@ -19,7 +19,8 @@ export class Dice {
 
   /** No two are alike, and none is part of another, so a name can be searched for in what is stored. */
   name(): string {
-    const syllables = () => Array.from({ length: 4 }, () => 'bdfglmnprtv'[this.below(11)]! + 'aeiou'[this.below(5)]!).join('');
+    const syllables = () =>
+      Array.from({ length: 4 }, () => 'bdfglmnprtv'[this.below(11)]! + 'aeiou'[this.below(5)]!).join('');
     return `A${syllables()} O${syllables()}`;
   }
 

@@ -63,7 +63,11 @@ export class World {
 
   async listAsSeenBy(userId: string) {
     const users = this.server.services.db.selectFrom('users').selectAll();
-    return this.request(await users.where('id', '=', userId).executeTakeFirstOrThrow(), 'GET', `/events/${this.eventId}/guests`);
+    return this.request(
+      await users.where('id', '=', userId).executeTakeFirstOrThrow(),
+      'GET',
+      `/events/${this.eventId}/guests`,
+    );
   }
 
   async joinByLink(kind: 'door' | 'client', displayName?: string): Promise<SessionGrant> {

@@ -1,5 +1,5 @@
 import { useLanguage, useTexts } from '@guestlist/client/react';
-import { earlierHolders, presenceOf, type Person } from '@guestlist/domain';
+import { earlierHolders, fixedChargeOf, isShownAtDoor, presenceOf, type Person } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -33,15 +33,14 @@ export function PersonLine({ person, onToggle, children }: Props): ReactElement 
   const { status } = presenceOf(person);
   const tags = [
     person.band !== 'adult' && words(`band.${person.band}`),
-    person.charge === 'staff' && words('charge.staff'),
+    fixedChargeOf(person, party ?? person) === 'staff' && words('charge.staff'),
     person.origin === 'walk_in' && words('origin.walk_in'),
     person.inPlaceOf && `${words('property.inPlaceOf')} ${earlierHolders(person)}`,
     person.authorisedBy && `${words('property.authorisedBy')} ${person.authorisedBy}`,
   ]
     .filter(Boolean)
     .join(' · ');
-  // The guest can see this screen, so private values stay off it for producers too.
-  const values = setup.fields.filter((field) => !field.private && person.values[field.id]);
+  const values = setup.fields.filter((field) => isShownAtDoor(field) && person.values[field.id]);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? values : values.slice(0, VALUES_AT_FIRST);
 

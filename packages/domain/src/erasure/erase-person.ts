@@ -1,4 +1,4 @@
-import { findPerson, type Party, type Person } from '../model/party';
+import { everyoneIn, findPerson, type Party, type Person } from '../model/party';
 import { bookkeeping, ERASED_NAME, partyProperties, personProperties, propertyNamed } from '../model/properties';
 import type { ListSource } from '../operations/draft';
 
@@ -52,10 +52,21 @@ function withoutShared(setAside: NonNullable<Person['setAside']>): Person['setAs
 
 /** The party without the personal data of those chosen. */
 export function erasedParty(party: Party, isChosen: (person: Person) => boolean, now: number): Party {
+  const names = new Set(
+    everyoneIn(party)
+      .filter(isChosen)
+      .map(({ name }) => name),
+  );
   function leftOf<P extends Person>(person: P): P {
     if (isChosen(person)) return erasedPerson(person);
     // The record of anyone's merge holds the party's earlier notes and label, which may name those chosen.
-    return person.merges ? { ...person, merges: undefined } : person;
+    const left = { ...person, merges: undefined };
+    // A seat that held two people lists the names that doors gave to both.
+    const doorNames = person.doorNames?.map(({ name, by }) => ({
+      name: names.has(name) && name !== person.name ? ERASED_NAME : name,
+      by,
+    }));
+    return { ...left, doorNames };
   }
   const left = { ...leftOf(party), companions: party.companions.map(leftOf), lastErasureAt: now };
   for (const name of partyProperties) if (isLostByParty(name, left.erased === true)) Reflect.deleteProperty(left, name);

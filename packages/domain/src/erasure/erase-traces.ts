@@ -1,6 +1,6 @@
 import type { ReplacedValue } from '../history/replaced-values';
 import type { ImportRecord } from '../imports/import-record';
-import { everyoneIn } from '../model/party';
+import { everyoneIn, findPerson } from '../model/party';
 import { ERASED_NAME, propertyNamed } from '../model/properties';
 import type { Intent } from '../operations/operation';
 import type { NewPerson } from '../operations/person-input';
@@ -36,6 +36,14 @@ export function erasedHost<Details extends object>(host: Details): Details {
   return { ...host, name: ERASED_NAME, phone: undefined };
 }
 
+/** Either the seat's holder, or the second of two people on it, who was moved to another seat and erased there. */
+function namesErasedPerson(list: ErasureSource, { personId, name }: { personId: string; name: string }): boolean {
+  if (isErased(list, personId)) return true;
+  const party = list.partyOf(personId);
+  const given = (party && findPerson(party, personId))?.doorNames?.map((each) => each.name) ?? [];
+  return given.includes(ERASED_NAME) && !given.includes(name);
+}
+
 /** An operation without what it says of erased people. It is the same object if it names none. */
 export function withoutErased<Op extends Intent & { at?: number }>(list: ErasureSource, operation: Op): Op {
   const intent: Intent = operation;
@@ -54,7 +62,7 @@ export function withoutErased<Op extends Intent & { at?: number }>(list: Erasure
     return { ...operation, changes: erasedHost(intent.changes) };
   }
   const givesName = intent.kind === 'seat.name' || intent.kind === 'people.substitute';
-  if (givesName && intent.name !== ERASED_NAME && isErased(list, intent.personId)) {
+  if (givesName && intent.name !== ERASED_NAME && namesErasedPerson(list, intent)) {
     return { ...operation, name: ERASED_NAME };
   }
   if (intent.kind === 'people.edit') {

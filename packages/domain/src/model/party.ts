@@ -83,7 +83,7 @@ const personEntries = {
   doorNames: v.optional(v.array(v.object({ name: v.string(), by: v.string() }))),
   /** When an edit gave a name to this seat, which had none. */
   namedAt: v.optional(v.number()),
-  /** Ids of merges, and of answers about this seat, that were undone. Read them through `isUndone`. */
+  /** Ids of undone merges and seat answers, and of check-ins that an undo took away. See `isUndone`. */
   undoneRulings: v.optional(v.array(v.string())),
   /** Those who held this seat before, first one first. `id` is that of the substitution that replaced them. */
   inPlaceOf: v.optional(v.array(v.object({ id: v.string(), name: v.string() }))),

@@ -94,6 +94,8 @@ const arrangements = {
 const occasionSchema = v.object({
   ...occasionDetailsSchema.entries,
   ...arrangements,
+  /** It was made information-only after it had a list, which an offline door may still be using. */
+  hadList: v.optional(v.literal(true)),
   deleted: v.optional(v.literal(true)),
 });
 export type Occasion = v.InferOutput<typeof occasionSchema>;

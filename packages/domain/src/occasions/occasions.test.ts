@@ -47,6 +47,18 @@ function shapeOf(list) {
   return { people, counts: countsOf(list), tables: tablesOf(list) };
 }
 
+test('a late check-in gives an occasion that was made information-only its list back', () => {
+  const bench = new ListBench();
+  const ana = bench.add('Ana');
+  bench.apply([
+    { kind: 'occasion.add', occasion: { id: DINNER, name: 'Dinner', startsAt: bench.now } },
+    { kind: 'occasion.edit', occasionId: DINNER, changes: { informationOnly: true } },
+    { kind: 'attendance', occasionId: DINNER, personId: ana.id, action: 'in' },
+  ]);
+  expect(bench.list.setup.occasions[0].informationOnly).toBeUndefined();
+  expect(countsOf(listAt(bench.list, DINNER)).present).toBe(1);
+});
+
 test('work at an occasion gives the list that it would give at the main one, and leaves the main one alone', () => {
   const property = fc.property(fc.array(step, { maxLength: 25, size: 'max' }), (steps) => {
     const [plain, { bench }] = [wedding().bench, wedding()];

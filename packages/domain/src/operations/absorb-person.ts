@@ -42,6 +42,10 @@ export function absorbPerson(kept: Person, merged: Person, merge: Omit<Merge, 'w
   }
   kept.values = { ...merged.values, ...kept.values };
   if ((before.name === undefined) !== (merged.name === undefined)) kept.namedAt = at;
+  if (merged.inPlaceOf) {
+    kept.inPlaceOf = [...merged.inPlaceOf, ...(before.inPlaceOf ?? [])];
+    kept.setAside = { ...merged.setAside, ...before.setAside };
+  }
   // A walk-in who turns out to have been invited is not a walk-in.
   if (kept.origin === 'walk_in') kept.origin = merged.origin;
 

@@ -16,11 +16,11 @@ function refused(refusal: Refusal): Effect {
   return { outcome: { status: 'refused', refusal }, parties: [] };
 }
 
-/** A door that was offline may have checked people in at an occasion that was deleted meanwhile. They must count. */
+/** A door that was offline may have checked people in at an occasion that lost its list meanwhile. They must count. */
 function restoreIfAttended(draft: Draft, occasionId: string): void {
   if (!draft.sideCounts.attended[occasionId]) return;
   const occasions = draft.setup.occasions?.map((each) =>
-    each.id === occasionId ? { ...each, deleted: undefined } : each,
+    each.id === occasionId ? { ...each, deleted: undefined, informationOnly: undefined } : each,
   );
   draft.setup = { ...draft.setup, occasions };
 }
@@ -41,14 +41,16 @@ function applyRule(draft: Draft, operation: Operation, circumstances: Circumstan
   const occasionId = occasionIdOf(operation);
   const occasion = findOccasion(draft.setup, occasionId);
   if (occasionId && !occasion) return refused({ code: 'unknown_occasion' });
-  if (occasion?.informationOnly && operation.kind !== 'occasion.invite') return refused({ code: 'information_only' });
+  const mayBeLateDoorWork = occasion?.hadList && rule.roles.includes('receptionist');
+  if (occasion?.informationOnly && operation.kind !== 'occasion.invite' && !mayBeLateDoorWork)
+    return refused({ code: 'information_only' });
 
   const list = occasion ? draftAt(draft, occasion) : draft;
   const work = new Workspace(list, circumstances, timeOf(operation, list, now));
   const refusal = rule.apply(work, allowed);
   if (refusal) return refused(isHost && refusal.code === 'unknown_person' ? NOT_THEIR_GUEST : refusal);
   const parties = work.keep();
-  if (occasion?.deleted) restoreIfAttended(draft, occasion.id);
+  if (occasion?.deleted ?? occasion?.informationOnly) restoreIfAttended(draft, occasion.id);
   const { setup } = draft;
   if (author.role !== 'guest' && !isHost && setup.staffNames[author.id] !== author.displayName) {
     draft.setup = { ...setup, staffNames: { ...setup.staffNames, [author.id]: author.displayName } };

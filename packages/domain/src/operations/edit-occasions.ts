@@ -34,6 +34,7 @@ function change(
   const occasion = findOccasion(work.openSetup(), occasionId);
   if (!occasion) return { code: 'unknown_occasion' };
   if (changes.startsAt !== undefined && occasion.endsAt) occasion.endsAt += changes.startsAt - occasion.startsAt;
+  if (changes.informationOnly && !occasion.informationOnly) occasion.hadList = true;
   assignChanges(occasion, changes);
   return checkOccasion(work, occasion);
 }

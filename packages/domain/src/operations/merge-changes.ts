@@ -12,7 +12,9 @@ function areEqual(a: unknown, b: unknown): boolean {
 }
 
 function changesAt(path: string[], from: unknown, to: unknown): Changes {
-  if (!isValues(to)) return areEqual(from, to) ? [] : [{ path, from, to }];
+  // A new place is taken key by key, since it goes on to gain entries.
+  if (!isValues(to) || (from === undefined && path[0] !== 'occasions'))
+    return areEqual(from, to) ? [] : [{ path, from, to }];
   const earlier = isValues(from) ? from : {};
   return Object.keys({ ...earlier, ...to })
     .filter((key) => key !== 'entries' && key !== 'companions')

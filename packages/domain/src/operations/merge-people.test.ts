@@ -14,6 +14,7 @@ import {
   presenceOf,
   reversalOf,
   twoPeopleIntents,
+  withoutErased,
 } from '..';
 import { EVENT_START, ListBench, receptionist } from '../testing';
 
@@ -55,6 +56,17 @@ describe('a merge', () => {
     merge(bench, kept, bench.add('Marcos Reis', {}, ofMerged));
     expect(bench.list.party(kept.id).companions.map(({ name }) => name)).toEqual(names);
     expect(countsOf(bench.list).total).toBe(names.length + 1);
+  });
+
+  test('keeps whose seat a substitute took, and gives it back when undone', () => {
+    const bench = new ListBench();
+    const [kept, seat] = [bench.add('Bia'), bench.add('Ana')];
+    bench.apply([{ kind: 'people.substitute', personId: seat.id, name: 'Bia' }]);
+    const before = contents(bench);
+    const { undo } = merge(bench, kept, seat);
+    expect(bench.list.party(kept.id).inPlaceOf).toMatchObject([{ name: 'Ana' }]);
+    undo();
+    expect(contents(bench)).toEqual(before);
   });
 
   test('leaves two unnamed companions who both came as two', () => {
@@ -190,6 +202,28 @@ describe('"same person or two?"', () => {
       contents(bench).map(({ companions }) => companions.map((each) => ({ ...each, aliases: undefined }))),
     ).toEqual(before.map(({ companions }) => companions));
     expect([doorQuestions(bench.list).length, undoIntents()]).toEqual([1, []]);
+  });
+
+  test('is refused for good if an undone merge has taken its check-in away', () => {
+    const bench = new ListBench();
+    const [ana, [seat]] = [bench.add('Ana'), bench.add('Carla', {}, [{}]).companions];
+    for (const door of [receptionist, otherDoor]) bench.apply(checkInIntents([seat]), door);
+    const { undo } = merge(bench, ana, seat);
+    const offlineAnswer = onePersonIntents(doorQuestions(bench.list));
+    undo();
+    expect(bench.apply(offlineAnswer)).toMatchObject([{ refusal: { code: 'already_settled' } }]);
+  });
+
+  test('leaves no trace of the second person on the first seat once they are erased', () => {
+    const bench = new ListBench();
+    const { id, companions } = bench.add('Carla', {}, [{}]);
+    const namings = ['João', 'Pedro'].map((name) => ({ kind: 'seat.name', personId: companions[0].id, name }));
+    for (const [place, door] of [receptionist, otherDoor].entries())
+      bench.apply([namings[place], ...checkInIntents(companions)], door);
+    bench.apply(twoPeopleIntents(doorQuestions(bench.list), bench.newId));
+    bench.list.put(new Map([[id, erasedParty(bench.list.party(id), ({ name }) => name === 'Pedro', bench.now)]]));
+    expect(JSON.stringify(bench.list.party(id))).not.toContain('Pedro');
+    expect(namings.map((each) => withoutErased(bench.list, each).name)).toEqual(['João', '•••']);
   });
 
   test.each([

@@ -1,4 +1,5 @@
 import type { Entry, Merge, Person, Place } from '../model/party';
+import { withEachLog } from '../occasions/places';
 import { withoutChanges } from './merge-changes';
 
 function orNone<Item>(items: Item[] | undefined): Item[] | undefined {
@@ -55,5 +56,8 @@ export function separatePerson<P extends Person>(holder: P, merge: Merge): { kep
   const { was } = merge;
   const merges = orNone(holder.merges?.filter((other) => was.aliases?.includes(other.was.id)));
   const merged = { ...withLogs(was, holder, was, 'go'), merges, undoneRulings: holder.undoneRulings };
-  return { kept: without(holder, merge), merged };
+  // Any question about the check-ins that leave is void, should an offline producer yet answer it.
+  const leaving = withEachLog(merged).flatMap(({ entries }) => entries.filter(({ action }) => action === 'in'));
+  const undoneRulings = [...(holder.undoneRulings ?? []), ...leaving.map(({ id }) => id)];
+  return { kept: { ...without(holder, merge), undoneRulings: orNone(undoneRulings) }, merged };
 }

@@ -64,7 +64,10 @@ export const settleSeat = defineRule(
       const seat = current(person);
       // It need not be in dispute yet: after a restore, the other door's check-in may come back later.
       const isDisputed = ({ id, action }: Entry): boolean => id === entryId && action === 'in';
-      if (!everyoneIn(party).some(({ entries }) => entries.some(isDisputed))) return { code: 'unknown_entry' };
+      if (!everyoneIn(party).some(({ entries }) => entries.some(isDisputed))) {
+        // The device must not wait for a check-in that an undone merge has taken away.
+        return { code: isUndone(seat, entryId) ? 'already_settled' : 'unknown_entry' };
+      }
       const disputed = seat.entries.find(isDisputed);
       if (!disputed || seat.settledEntries?.includes(entryId)) return { code: 'already_settled' };
       if (secondPersonId === undefined) {
