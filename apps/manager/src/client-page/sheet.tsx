@@ -16,7 +16,8 @@ interface SheetProps {
 /** Dresses the page as its event, and shows the cover. */
 function EventLook(): ReactNode {
   const look = useEventState((state) => state.setup?.look);
-  useLayoutEffect(() => wearLook(look), [look]);
+  const name = useEventState((state) => state.setup?.name ?? '');
+  useLayoutEffect(() => wearLook(name, look), [name, look]);
   return look?.coverId && <img className="cover" src={picturePath(look.coverId)} alt="" />;
 }
 

@@ -119,6 +119,13 @@ button.main {
   background: var(--accent);
   color: var(--on-accent);
 }
+button.shortcut {
+  position: fixed;
+  inset: auto 0 var(--space-lg);
+  width: min(100% - 2 * var(--gutter), 27rem);
+  margin: 0 auto;
+  box-shadow: 0 0 0 var(--space-lg) var(--paper);
+}
 button:active,
 button:disabled {
   opacity: 0.8;

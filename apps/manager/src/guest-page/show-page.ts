@@ -6,6 +6,7 @@ import { element } from './element';
 import { invitation, masthead, signature } from './invitation';
 import { awaitsAnswers, lacksDetails } from './people';
 import { receipt } from './receipt';
+import { shortcutTo } from './shortcut';
 import { keepUnsent, keptUnsent } from './unsent-answers';
 import { t } from './words';
 
@@ -26,7 +27,7 @@ export function showPage(page: GuestPage, exchange: Exchange, step = firstStep(p
   const { name, language, timeZone } = page.event;
   document.documentElement.lang = language;
   document.title = name;
-  wearLook(page.look);
+  wearLook(name, page.look);
   if (page.people.length === 0) return show(masthead(name, t('nothingAsked'), page.look), signature(page.look));
 
   /** Takes the focus along, so that a screen reader announces the change. */
@@ -54,5 +55,5 @@ export function showPage(page: GuestPage, exchange: Exchange, step = firstStep(p
     step === 'receipt' ? receipt(page, () => void change()) : answerForm(page, step, send),
     element('p', { className: 'deadline' }, deadline),
   );
-  show(...invitation(page), answers, signature(page.look));
+  show(...invitation(page), ...(step === 'answer' ? [shortcutTo(answers)] : []), answers, signature(page.look));
 }

@@ -18,7 +18,7 @@
 
 .saving {
   position: sticky;
-  bottom: 0;
+  bottom: calc(-1 * var(--space-xl));
   z-index: 2;
   width: 100%;
   padding: var(--space-md) 0;

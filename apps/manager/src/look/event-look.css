@@ -3,6 +3,8 @@
   --lettering: var(--serif);
   --lettering-style: normal 600;
   --lettering-scale: 1;
+  /* A title's average letter, in ems. */
+  --letter-width: 0.56;
 }
 
 .masthead {
@@ -12,9 +14,12 @@
   text-align: center;
 }
 .masthead h1 {
+  /* Smaller where a word such as "Confraternização" would otherwise be broken. */
+  --fitting: calc((100vw - 2 * var(--gutter)) / var(--longest-word, 1) / var(--letter-width));
+  --title-size: clamp(var(--text-name), var(--fitting), var(--text-display) * var(--lettering-scale));
   margin-bottom: var(--space-md);
   color: var(--ink);
-  font: var(--lettering-style) calc(var(--text-display) * var(--lettering-scale)) / 1.12 var(--lettering);
+  font: var(--lettering-style) var(--title-size) / 1.12 var(--lettering);
   font-variant-numeric: lining-nums;
   text-wrap: balance;
 }
@@ -52,6 +57,7 @@
   --lettering: 'Cormorant Garamond', Georgia, serif;
   --lettering-style: italic 600;
   --lettering-scale: 1.3;
+  --letter-width: 0.44;
   --radius: 1.5rem;
 }
 [data-style='romantic'] .masthead .cover {
@@ -80,6 +86,7 @@
 :root[data-style='formal'] {
   --lettering: Cinzel, Georgia, serif;
   --lettering-scale: 0.84;
+  --letter-width: 0.86;
   --radius: 0px;
 }
 [data-style='formal'] .masthead .titles {
@@ -102,6 +109,7 @@
   --lettering: 'Archivo Black', system-ui, sans-serif;
   --lettering-style: normal 400;
   --lettering-scale: 0.96;
+  --letter-width: 0.78;
   --radius: 0.625rem;
 }
 [data-style='festive'] .masthead {

@@ -1,11 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../../testing';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { restoreBackup } from '../../app/restore-backup';
+import { setupLink } from '../../core/links/links';
+import { ApiUser, startTestServer } from '../../testing';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-const paula = await server.signUp('Paula');
+const paula = await ApiUser.signUp(server.url, 'Paula', (await setupLink(server.services.db)).secret);
 
 const plain = (width, height) => sharp({ create: { width, height, channels: 4, background: '#33669980' } });
 const upload = (eventId, bytes, use = 'cover') => paula.send('POST', `/events/${eventId}/pictures?use=${use}`, bytes);
@@ -59,4 +64,18 @@ test('a picture stays while a setup names it, follows a duplicate, and goes with
   expect((await download(coverId)).status).toBe(200);
   await paula.must('DELETE', `/events/${duplicate}`);
   expect((await download(coverId)).status).toBe(404);
+});
+
+test('a backup brings a picture back byte for byte', async () => {
+  const eventId = await paula.createEvent();
+  const uploaded = await upload(eventId, await plain(900, 600).png().toBuffer());
+  const before = await bytesOf(uploaded);
+  const folder = fs.mkdtempSync(path.join(tmpdir(), 'guestlist-'));
+  onTestFinished(() => fs.rmSync(folder, { recursive: true }));
+  const file = path.join(folder, 'backup.gz');
+  fs.writeFileSync(file, Buffer.from(await (await paula.fetch('GET', '/backup')).arrayBuffer()));
+
+  await paula.must('DELETE', `/events/${eventId}`);
+  await restoreBackup(server.services.db, file);
+  expect(await bytesOf(uploaded)).toEqual(before);
 });
