@@ -33,8 +33,13 @@ function useWhenAndWhere(): (line: PersonLine) => string {
     [arrivedAt && clockTime(arrivedAt, timeZone), table && word('tableNumber', { table })].filter(Boolean).join(' · ');
 }
 
-/** Each stays until it is dismissed, since the phone may be in a pocket. */
+/** Those who were in before the whole list had loaded are not news. */
 export function VipAlerts(): ReactNode {
+  return useEventState((state) => state.complete) && <NewVips />;
+}
+
+/** Each stays until it is dismissed, since the phone may be in a pocket. */
+function NewVips(): ReactNode {
   const t = useTexts(hostPageTexts);
   const dismiss = useTexts(clientPageTexts)('dismiss');
   const whenAndWhere = useWhenAndWhere();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -25,7 +26,10 @@ const { db, database } = server.services;
 const administrator = await ApiUser.signUp(server.url, 'Paula', (await setupLink(db)).secret);
 const eventId = await administrator.createEvent();
 await administrator.addGuests(eventId, generateGuests(2500, 3));
-const odd = await administrator.addGuest(eventId, 'Zoë "Łuk" \\ 🎉', { notes: 'one\ntwo\tthree\u2028four' });
+const hostId = randomUUID();
+await administrator.apply(eventId, [{ kind: 'host.add', host: { id: hostId, name: 'Ana' } }]);
+const host = await administrator.admitByLink(eventId, { hostId });
+const odd = await administrator.addGuest(eventId, 'Zoë "Łuk" \\ 🎉', { hostId, notes: 'one\ntwo\tthree\u2028four' });
 await administrator.checkIn(eventId, odd.id);
 const backup = Buffer.from(await (await administrator.fetch('GET', '/backup')).arrayBuffer());
 
@@ -43,6 +47,7 @@ test('a restore brings back the list as it was, and a cursor from after the back
   const { cursor } = await administrator.must<{ cursor: string }>('GET', `/events/${eventId}/guests`);
   await restoreBackup(db, fileOf(backup));
   expect(await administrator.guests(eventId)).toEqual(before);
+  expect(await host.guests(eventId)).toMatchObject([{ id: odd.id }]);
 
   for (const name of ['Another', 'And another']) await administrator.addGuest(eventId, name);
   expect((await administrator.must('GET', `/events/${eventId}/guests?since=${cursor}`)).reset).toBe(true);

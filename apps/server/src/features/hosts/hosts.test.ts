@@ -180,3 +180,23 @@ test("History names the host, a link ends alone, and erasure takes the hosts' de
   const left = [await producer.must('GET', `${at}/guests`), await producer.must('GET', `${at}/history`)];
   expect(JSON.stringify(left)).not.toMatch(/Ana Lima|Secret Host|5551999990001/);
 });
+
+test('an import makes hosts from a column, their quota counts its guests, and an export brings them back', async () => {
+  const { at, host, run, pull } = await ball(2);
+  const file = Buffer.from('Nome;Formando\nRui Prado;ana lima\nBia Nunes;Caio Reis\nEva Matos;Caio Reis');
+  const upload = `${at}/uploads/${(await producer.must<{ id: string }>('POST', `${at}/uploads`, file)).id}`;
+  const corrections = [{ kind: 'column', sheet: '', column: 1, meaning: 'hostId' }];
+  const { parties } = await producer.must('POST', `${upload}/preview`, { corrections });
+  expect(parties.map(({ people }) => people[0].cells.hostId)).toEqual(['Ana Lima', 'Caio Reis', 'Caio Reis']);
+  const { cursor } = await pull();
+  await producer.must('POST', `${upload}/import`, { corrections });
+  expect((await pull(cursor)).guests).toMatchObject([{ name: 'Rui Prado' }]);
+  expect(await run(host, adding('Gil'))).toEqual(['head_cap']);
+
+  const exported = new Uint8Array(await (await producer.fetch('GET', `${at}/export.xlsx`)).arrayBuffer());
+  expect(await producer.must('POST', `${at}/imports`, exported)).toMatchObject({ added: 0, updated: 0 });
+  const copy = `/events/${await producer.createEvent()}`;
+  await producer.must('POST', `${copy}/imports`, exported);
+  const { byHost } = await producer.must('GET', `${copy}/report`);
+  expect(byHost.map(({ label, people }) => `${label} ${people}`)).toEqual(['Ana Lima 2', 'Caio Reis 2', 'Secret Host 1']);
+});
