@@ -198,5 +198,9 @@ test('an import makes hosts from a column, their quota counts its guests, and an
   const copy = `/events/${await producer.createEvent()}`;
   await producer.must('POST', `${copy}/imports`, exported);
   const { byHost } = await producer.must('GET', `${copy}/report`);
-  expect(byHost.map(({ label, people }) => `${label} ${people}`)).toEqual(['Ana Lima 2', 'Caio Reis 2', 'Secret Host 1']);
+  expect(byHost.map(({ label, people }) => `${label} ${people}`)).toEqual([
+    'Ana Lima 2',
+    'Caio Reis 2',
+    'Secret Host 1',
+  ]);
 });
