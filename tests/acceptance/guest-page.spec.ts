@@ -49,6 +49,8 @@ test("a producer dresses the event, tries it as a guest without answering, and t
     /query=Solar%20das%20Flores%2C%2012$/,
   );
   await expectAccessible(page);
+  await page.getByRole('button', { name: 'Responder ao convite' }).click();
+  await expect(page.getByRole('button', { name: 'Eu vou' })).toBeInViewport();
 
   // A chat reads the page without its fragment, and runs no script.
   const chat = await open(url.split('#')[0]!, { javaScriptEnabled: false });
@@ -61,6 +63,9 @@ test("a producer dresses the event, tries it as a guest without answering, and t
   await expect(client.locator('header img')).toHaveJSProperty('naturalWidth', 1440);
   await expect(client.getByRole('heading', { name: NAME })).toHaveCSS('font-family', /Cormorant/);
   await expectAccessible(client);
+
+  await desk.getByRole('link', { name: 'History' }).click();
+  await expect(desk.getByText('Romantic · Cover picture · #ffff66')).toBeVisible();
 });
 
 test('a guest confirms everyone for every occasion in one tap, pastes names, and sees it all in the receipt', async ({

@@ -1,3 +1,4 @@
+import { failedWith } from '@guestlist/client';
 import type { GuestPage, PageAnswer } from '@guestlist/domain';
 import { element, problemLine } from './element';
 import { namePaster } from './paste-names';
@@ -48,7 +49,8 @@ export function answerForm(page: GuestPage, step: 'answer' | 'details', send: Se
       button.replaceChildren(...label);
       sendButton.disabled = everyone.disabled = false;
       button.after(problem);
-      problem.textContent = error.message;
+      // The server words a full quota for whoever keeps the list.
+      problem.textContent = failedWith(error, 409) && error.code === 'head_cap' ? t('placeTaken') : error.message;
     });
   }
 
