@@ -101,8 +101,8 @@ test('a host pastes offline, keeps a guest who found no place, substitutes and i
   await button(page, 'Save').click();
   await button(page, 'Send invitations').click();
   const invitation = page.getByRole('link', { name: 'Send by WhatsApp to Rui Prado' });
-  await expect(invitation).toHaveAttribute('href', /^https:\/\/wa\.me\/5551988880000\?text=.*Rui%20Prado/);
-  await page.context().route('https://wa.me/**', (route) => route.fulfill({ body: '' }));
+  await expect(invitation).toHaveAttribute('href', /\/send\?phone=5551988880000&text=.*Rui%20Prado/);
+  await page.context().route('https://api.whatsapp.com/**', (route) => route.fulfill({ body: '' }));
   await invitation.click();
   await expectAccessible(page);
   await button(page, 'I sent it').click();
@@ -126,7 +126,7 @@ test("the door finds a host's guests and free places, and those who may watch se
   await desk.getByRole('button', { name: /^Save/ }).click();
   await desk.getByRole('link', { name: 'Live' }).click();
   const door = await open(`/app/events/${eventId}`, { as: await producer.hire(eventId, 'Bruno') });
-  await door.context().route('https://wa.me/**', (route) => route.fulfill({ body: '' }));
+  await door.context().route('https://api.whatsapp.com/**', (route) => route.fulfill({ body: '' }));
 
   await searchBox(door).fill('ana lima');
   await expect(row(door, 'Paulo Reis')).toContainText('Host: Ana Lima');
@@ -137,7 +137,7 @@ test("the door finds a host's guests and free places, and those who may watch se
     door.context().waitForEvent('page'),
     button(card(door), 'Tell Ana Lima on WhatsApp').click(),
   ]);
-  await expect(chat).toHaveURL(/wa\.me\/5551999990001\?text=Marina%20Costa.*Mesa%204/);
+  await expect(chat).toHaveURL(/\/send\?phone=5551999990001&text=Marina%20Costa.*Mesa%204/);
   await expect(host.getByRole('alert')).toContainText(/VIP arrived: Marina Costa · \d\d:\d\d · Table 4/);
 
   await door.getByRole('button', { name: /walk-in/i }).click();

@@ -7,9 +7,9 @@ const region = (page: Page, name: string) => page.getByRole('region', { name });
 const press = (scope, name: string) => scope.getByRole('button', { name, exact: true }).click();
 const count = (page: Page, state: string) => page.getByRole('group', { name: state, exact: true });
 
-/** Answers for wa.me, so that no test ever reaches it. */
+/** Answers for WhatsApp, so that no test ever reaches it. */
 const stubWhatsApp = (page: Page) =>
-  page.context().route('https://wa.me/**', (route) => route.fulfill({ body: 'chat' }));
+  page.context().route('https://api.whatsapp.com/**', (route) => route.fulfill({ body: 'chat' }));
 
 test('two people send from their own WhatsApp, and only their word counts', async ({ server, open }) => {
   const desk = await RsvpDesk.open(await server.signUp('Paula'));
@@ -35,7 +35,9 @@ test('two people send from their own WhatsApp, and only their word counts', asyn
   const opening = page.context().waitForEvent('page');
   await own.getByRole('button', { name: 'Open WhatsApp' }).click();
   const chat = await opening;
-  await expect(chat).toHaveURL(new RegExp(`^https://wa.me/${ana.phone.slice(1)}\\?text=Ol%C3%A1`));
+  await expect(chat).toHaveURL(
+    new RegExp(`^https://api.whatsapp.com/send\\?phone=${ana.phone.slice(1)}&text=Ol%C3%A1`),
+  );
   await chat.close();
   expect(await desk.answers(ana)).toEqual(['none', 'none']);
   await expectAccessible(page);
@@ -59,6 +61,7 @@ test('a rehearsal says what it is, and its unclear reply is settled person by pe
   const marina = await desk.invite('Marina Costa', ['Lia Costa']);
   await desk.producer.addGuest(desk.eventId, 'No Phone');
   const page = await open(`/manager/events/${desk.eventId}/rsvp`, { as: desk.producer, colorScheme: 'dark' });
+  await press(page, 'Rehearse automatic sending');
   await press(page, 'Rehearse: send RSVP to pending');
   await expect(page.getByText('No message is delivered')).toBeVisible();
   await expect(page.getByText('1 guest has no phone')).toBeVisible();

@@ -14,7 +14,7 @@ const ROUTES = {
     'GET /health', 'GET /server', 'GET /openapi.json', 'POST /accounts', 'POST /session', 'POST /session/refresh',
     'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
     'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
-    'GET /pictures/:pictureId', 'GET /rsvp/calendar.ics',
+    'GET /pictures/:pictureId', 'GET /rsvp/calendar.ics', 'GET /rsvp/unsubscribe/:token', 'POST /rsvp/unsubscribe/:token',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
   account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
@@ -44,6 +44,8 @@ const ROUTES = {
     `POST ${E}/rsvp/rehearsal`, `DELETE ${E}/rsvp/rehearsal`, `POST ${E}/rsvp/inbox/:replyId`, `POST ${E}/rsvp/contacts`,
     `POST ${E}/rsvp/inbox/:replyId/undo`, `POST ${E}/rsvp/contacts/:partyId/undo`,
     `PUT ${E}/rsvp/contacts/:partyId`, `GET ${E}/rsvp/pages/:partyId`, `GET ${E}/rsvp/pending`,
+    `POST ${E}/rsvp/preview`, `POST ${E}/rsvp/sample`, `POST ${E}/rsvp/test`, `GET ${E}/rsvp/stops`,
+    `DELETE ${E}/rsvp/stops/:partyId`, `GET ${E}/rsvp/inbox/:replyId/audio`,
   ],
 };
 const ACCOUNTS = ['stranger', 'receptionist', 'removed', 'producer'];

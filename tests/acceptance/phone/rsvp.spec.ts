@@ -9,6 +9,7 @@ test('11. RSVP reply', async ({ server, open }) => {
   const marina = await desk.invite('Marina Costa', ['Lia Costa']);
   const page = await open(`/app/events/${desk.eventId}/share`, { as: desk.producer });
   const count = (name: string) => page.getByRole('group', { name, exact: true });
+  await press(page, 'Rehearse automatic sending');
   await press(page, 'Rehearse: send RSVP to pending');
   await press(page, 'Rehearse with 1');
   await expect(count('Sent')).toContainText('2 people');
@@ -30,7 +31,7 @@ test("the phone settles a reply, and sends from the producer's own WhatsApp", as
   await desk.send();
   await desk.call('POST', '/rehearsal', { partyId: ana.id, text: 'sim, mas só eu' });
   const page = await open(`/app/events/${desk.eventId}/share`, { as: desk.producer });
-  await page.context().route('https://wa.me/**', (route) => route.fulfill({ body: 'chat' }));
+  await page.context().route('https://api.whatsapp.com/**', (route) => route.fulfill({ body: 'chat' }));
   await page.getByText('sim, mas só eu').click();
   await page.getByRole('radiogroup', { name: 'Ana Prado' }).getByRole('radio', { name: 'Coming', exact: true }).click();
   await page.getByRole('radiogroup', { name: 'Zé Prado' }).getByRole('radio', { name: 'Not coming' }).click();
@@ -41,7 +42,9 @@ test("the phone settles a reply, and sends from the producer's own WhatsApp", as
   await press(page, 'Invite pending guests');
   const opening = page.context().waitForEvent('page');
   await press(page, 'Open WhatsApp');
-  await expect(await opening).toHaveURL(new RegExp(`^https://wa.me/${ana.phone.slice(1)}\\?text=`));
+  await expect(await opening).toHaveURL(
+    new RegExp(`^https://api.whatsapp.com/send\\?phone=${ana.phone.slice(1)}&text=`),
+  );
   await page.bringToFront();
   await expectAccessible(page);
   await press(page, 'I sent it');

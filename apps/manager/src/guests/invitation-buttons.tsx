@@ -1,17 +1,21 @@
-import { useFromList, useMoveWaiting, useNaming, useOccasions, useTexts } from '@guestlist/client/react';
+import { useEvent, useFromList, useMoveWaiting, useNaming, useOccasions, useTexts } from '@guestlist/client/react';
 import { inviteIntents, type EventList, type NamedPerson, type ScheduledOccasion } from '@guestlist/domain';
+import { guestTexts } from '@guestlist/messages/manager-guests';
 import { occasionTexts } from '@guestlist/messages/occasions';
 import { waitingTexts } from '@guestlist/messages/waiting-list';
 import { Button, Menu } from '@mantine/core';
 import { useCallback, type ReactElement } from 'react';
+import { useLocation } from 'wouter';
 import { useSubmit } from '../kit/use-submit';
 
-/** For the ticked rows: occasions take the people ticked, and the waiting list takes their whole parties. */
+/** For the ticked rows: occasions take the people ticked, and messages and the waiting list take their whole parties. */
 export function InvitationButtons({ rows }: { rows: NamedPerson[] }): ReactElement {
   const t = useTexts(occasionTexts);
   const waiting = useTexts(waitingTexts);
   const submit = useSubmit();
   const nameOf = useNaming();
+  const [, navigate] = useLocation();
+  const { eventId } = useEvent();
   const move = useMoveWaiting();
   const { occasions, shownId } = useOccasions();
   // While another occasion is shown, an invitation without an id would go to that one and not to the main one.
@@ -34,6 +38,12 @@ export function InvitationButtons({ rows }: { rows: NamedPerson[] }): ReactEleme
 
   return (
     <>
+      <Button
+        variant="default"
+        onClick={() => navigate(`/events/${eventId}/rsvp`, { state: { partyIds: parties.map(({ id }) => id) } })}
+      >
+        {useTexts(guestTexts)('sendMessage')}
+      </Button>
       {offered.some(({ id }) => id) && (
         <Menu position="top-start">
           <Menu.Target>

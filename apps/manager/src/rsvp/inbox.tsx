@@ -6,6 +6,7 @@ import { Button, Checkbox, Group, Stack } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Section } from '../kit/page';
 import styles from './rsvp.module.css';
+import { VoiceNote } from './voice-note';
 
 const SHOWN = 20;
 
@@ -23,6 +24,7 @@ function Reply({ item }: { item: InboxItem }): ReactElement {
         </p>
       </div>
       <blockquote>{wording.reply(item)}</blockquote>
+      {item.hasAudio && <VoiceNote replyId={item.id} />}
       {people.map(({ person, chosen, choose }) => (
         <div key={person.id} role="group" aria-label={wording.name(person)} className={styles.row}>
           <div>

@@ -1,13 +1,23 @@
 import { useTexts } from '@guestlist/client/react';
 import { useOwnWhatsApp, useRsvpParty, useRsvpWording, type OwnWhatsApp as Round } from '@guestlist/client/react/rsvp';
-import type { Contact, ContactOutcome } from '@guestlist/domain';
+import type { Contact, ContactOutcome, MessageKind } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { Confirm } from '../kit/confirm';
 import { Section } from '../kit/page';
 import { Banner, Problem } from '../kit/states';
+import { PartyGroups } from './party-groups';
 import styles from './rsvp.module.css';
+
+/** On a desktop, WhatsApp's own program takes the focus and leaves the page visible. On a phone, the page is hidden. */
+function watchReturns(onReturn: () => void): () => void {
+  const watching = new AbortController();
+  const { signal } = watching;
+  window.addEventListener('focus', onReturn, { signal });
+  document.addEventListener('visibilitychange', () => !document.hidden && onReturn(), { signal });
+  return () => watching.abort();
+}
 
 function GuestInHand({ round, contact }: { round: Round; contact: Contact }): ReactElement {
   const t = useTexts(rsvpTexts);
@@ -74,13 +84,22 @@ function GuestInHand({ round, contact }: { round: Round; contact: Contact }): Re
   );
 }
 
-export function OwnWhatsApp({ isMain }: { isMain: boolean }): ReactElement {
+export function OwnWhatsApp({
+  isMain,
+  kinds,
+  partyIds,
+}: {
+  isMain: boolean;
+  kinds: MessageKind[];
+  partyIds?: string[];
+}): ReactElement {
   const t = useTexts(rsvpTexts);
-  const round = useOwnWhatsApp();
+  const round = useOwnWhatsApp(watchReturns, partyIds);
   const { turn } = round;
   return (
     <Section title={t('own.title')}>
       <Stack gap="sm">
+        {turn && <PartyGroups groups={round.audience} />}
         <p className={styles.faded}>{round.summary}</p>
         {turn?.contact && <GuestInHand round={round} contact={turn.contact} />}
         <Problem message={round.problem} />
@@ -89,22 +108,19 @@ export function OwnWhatsApp({ isMain }: { isMain: boolean }): ReactElement {
             <Button variant="default" onClick={() => round.record('released')}>
               {t('own.finish')}
             </Button>
-            {turn.skippedNoPhone > 0 && (
-              <span className={styles.faded}>{t('noPhone', { count: turn.skippedNoPhone })}</span>
-            )}
           </Group>
         ) : (
           <Group gap="xs">
-            <Button
-              variant={isMain ? 'filled' : 'default'}
-              disabled={round.isBusy}
-              onClick={() => round.start('invitation')}
-            >
-              {t('own.invitation')}
-            </Button>
-            <Button variant="default" disabled={round.isBusy} onClick={() => round.start('reminder')}>
-              {t('own.reminder')}
-            </Button>
+            {kinds.map((kind) => (
+              <Button
+                key={kind}
+                variant={isMain && kind === kinds[0] ? 'filled' : 'default'}
+                disabled={round.isBusy}
+                onClick={() => round.start(kind)}
+              >
+                {t(`own.${kind}`)}
+              </Button>
+            ))}
           </Group>
         )}
       </Stack>

@@ -1,19 +1,21 @@
-import { useLanguage, useTexts } from '@guestlist/client/react';
+import { useEvent, useLanguage, useTexts } from '@guestlist/client/react';
 import { useRsvpControls, useRsvpCounts, useRsvpStatus } from '@guestlist/client/react/rsvp';
 import { rsvps } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { Link } from 'wouter';
+import { useHistoryState } from 'wouter/use-browser-location';
 import { PageHeader } from '../kit/page';
 import { Banner, Loading, Problem } from '../kit/states';
-import { AutomaticSending } from './automatic-sending';
 import { AwaitedGuests } from './awaited-guests';
 import { GuestPageSettings } from './guest-page-settings';
 import { Inbox } from './inbox';
-import { OwnWhatsApp } from './own-whatsapp';
 import { PendingGuests } from './pending-guests';
 import styles from './rsvp.module.css';
+import { SendingWays } from './sending-ways';
+import { Stops } from './stops';
 
 function Counts(): ReactElement {
   const t = useTexts(rsvpTexts);
@@ -51,24 +53,31 @@ function Counts(): ReactElement {
 export function RsvpPage(): ReactElement {
   const t = useTexts(rsvpTexts);
   const { data: status, error } = useRsvpStatus();
+  const ticked = useHistoryState<{ partyIds?: string[] } | null>()?.partyIds;
   return (
     <div className={styles.page}>
-      <PageHeader title={t('title')} />
+      <PageHeader title={t('title')}>
+        <Button variant="default" component={Link} href={`/events/${useEvent().eventId}/messages`}>
+          {t('to.edit')}
+        </Button>
+      </PageHeader>
       <Counts />
       <Problem message={error?.message} />
       {status && !status.open && <Banner tone="caution">{t('closed')}</Banner>}
       <div className={styles.columns}>
         <div>
           {!status && !error && <Loading />}
-          {status?.provider === 'cloud' && <AutomaticSending status={status} />}
-          {status?.open && <OwnWhatsApp isMain={status.provider !== 'cloud'} />}
-          {status?.provider === 'rehearsal' && <AutomaticSending status={status} />}
-          {status && <GuestPageSettings linksPage={status.linksPage} />}
+          {status && (
+            <SendingWays key={ticked?.length} status={status} ticked={ticked}>
+              <GuestPageSettings linksPage={status.linksPage} />
+            </SendingWays>
+          )}
         </div>
         <div>
           {status && <Inbox items={status.inbox} size={status.inboxSize} />}
           <AwaitedGuests notes={status?.notes} />
           <PendingGuests />
+          <Stops />
         </div>
       </div>
     </div>

@@ -30,6 +30,10 @@
     background: var(--ink);
     color: var(--paper);
   }
+  summary {
+    padding: var(--space-xs) 0;
+    cursor: pointer;
+  }
   progress {
     width: 100%;
     accent-color: var(--accent);

@@ -112,6 +112,14 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
         <>
           <Field control={control} name="notes" label={words('property.notes')} multiline autoCorrect />
           <Companions form={form} areInvited={!isWalkIn} />
+          <Field
+            control={control}
+            name="email"
+            label={words('property.email')}
+            invalid={t('badEmail')}
+            inputMode="email"
+            autoCapitalize="none"
+          />
           <Field control={control} name="label" label={words('property.label')} autoCapitalize="words" />
           <HostChoice form={form} />
           <Field control={control} name="group" label={words('property.group')} />

@@ -15,7 +15,7 @@ function SettleDialog({ item, onClose }: { item: InboxItem; onClose: () => void 
     <Dialog title={party?.name ?? ''} draft={draft} onClose={onClose}>
       <Text variant="name">{wording.reply(item)}</Text>
       <Text variant="small" tone="faded">
-        {t(`inbox.reason.${item.reason}`)}
+        {t(`inbox.reason.${item.reason}`)} {item.hasAudio && t('inbox.listenElsewhere')}
       </Text>
       {people.map(({ person, chosen, choose }) => (
         <Choice

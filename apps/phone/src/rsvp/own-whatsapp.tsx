@@ -1,10 +1,16 @@
 import { useTexts } from '@guestlist/client/react';
 import { useOwnWhatsApp, useRsvpParty, useRsvpWording, type OwnWhatsApp as Round } from '@guestlist/client/react/rsvp';
-import { messageKinds, type Contact, type ContactOutcome } from '@guestlist/domain';
+import type { Contact, ContactOutcome, MessageKind } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { Banner, Button, confirm, Fill, Input, Row, Section, Text } from '../kit';
+import { PartyGroups } from './party-groups';
+
+function watchReturns(onReturn: () => void): () => void {
+  const watching = AppState.addEventListener('change', (state) => state === 'active' && onReturn());
+  return () => watching.remove();
+}
 
 function GuestInHand({ round, contact }: { round: Round; contact: Contact }): ReactElement {
   const t = useTexts(rsvpTexts);
@@ -69,24 +75,20 @@ function GuestInHand({ round, contact }: { round: Round; contact: Contact }): Re
   );
 }
 
-export function OwnWhatsApp(): ReactElement {
+export function OwnWhatsApp({ kinds, partyIds }: { kinds: MessageKind[]; partyIds?: string[] }): ReactElement {
   const t = useTexts(rsvpTexts);
-  const round = useOwnWhatsApp();
+  const round = useOwnWhatsApp(watchReturns, partyIds);
   const { turn } = round;
   return (
     <Section title={t('own.title')}>
+      {turn && <PartyGroups groups={round.audience} />}
       <Text tone="faded">{round.summary}</Text>
       {turn?.contact && <GuestInHand round={round} contact={turn.contact} />}
       {round.problem && <Banner tone="danger" text={round.problem} />}
-      {turn && turn.skippedNoPhone > 0 && (
-        <Text variant="small" tone="faded">
-          {t('noPhone', { count: turn.skippedNoPhone })}
-        </Text>
-      )}
       {turn ? (
         <Button kind="plain" label={t('own.finish')} onPress={() => round.record('released')} />
       ) : (
-        messageKinds.map((kind) => (
+        kinds.map((kind) => (
           <Button key={kind} label={t(`own.${kind}`)} busy={round.isBusy} onPress={() => round.start(kind)} />
         ))
       )}

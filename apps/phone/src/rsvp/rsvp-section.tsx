@@ -1,10 +1,10 @@
 import { useTexts } from '@guestlist/client/react';
-import { useRsvpControls, useRsvpCounts, useRsvpStatus } from '@guestlist/client/react/rsvp';
+import { useRecipientChoice, useRsvpControls, useRsvpCounts, useRsvpStatus } from '@guestlist/client/react/rsvp';
 import { rsvps } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import type { ReactElement } from 'react';
-import { Banner, Button, DoubleRule, Section, space, Text, themedStyles, View } from '../kit';
+import { useState, type ReactElement } from 'react';
+import { Banner, Button, Choice, DoubleRule, Section, space, Text, themedStyles, View } from '../kit';
 import { AutomaticSending } from './automatic-sending';
 import { AwaitedGuests } from './awaited-guests';
 import { Inbox } from './inbox';
@@ -46,17 +46,28 @@ function Counts(): ReactElement {
 export function RsvpSection(): ReactElement {
   const t = useTexts(rsvpTexts);
   const { data: status, error } = useRsvpStatus();
+  const { options, value, choose, partyIds } = useRecipientChoice();
+  const [isRehearsing, setIsRehearsing] = useState(false);
+  const kinds = status?.kinds ?? [];
+  const whatsApp = status && (
+    <AutomaticSending provider={status.provider} progress={status} kinds={kinds} partyIds={partyIds} />
+  );
+  const rehearse = <Button kind="plain" label={t('rehearsal.title')} onPress={() => setIsRehearsing(true)} />;
   return (
     <>
       <Counts />
       {error ? <Banner icon="offline" text={error.message} /> : !status && <Text tone="faded">{t('loading')}</Text>}
       {status && !status.open && <Banner text={t('closed')} />}
-      {status?.provider === 'cloud' && <AutomaticSending status={status} />}
-      {status?.open && <OwnWhatsApp />}
-      {status?.provider === 'rehearsal' && <AutomaticSending status={status} />}
+      {kinds.length > 0 && options.length > 1 && (
+        <Choice label={t('to.label')} options={options} value={value} onChange={(chosen) => chosen && choose(chosen)} />
+      )}
+      {status?.provider === 'cloud' && whatsApp}
+      {kinds.length > 0 && <OwnWhatsApp kinds={kinds} partyIds={partyIds} />}
+      {status?.email && <AutomaticSending provider="email" progress={status.email} kinds={kinds} partyIds={partyIds} />}
       {status && status.inboxSize > 0 && <Inbox items={status.inbox} />}
       <AwaitedGuests notes={status?.notes} />
       <PendingGuests />
+      {status?.provider === 'rehearsal' && (isRehearsing ? whatsApp : rehearse)}
     </>
   );
 }

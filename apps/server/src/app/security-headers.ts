@@ -11,7 +11,11 @@ function ownSockets({ headers: { host = '' } }: IncomingMessage): string {
 const setPageHeaders = helmet({
   contentSecurityPolicy: {
     // A laptop at a venue serves plain HTTP, where a tiny inline video keeps the door's screen awake.
-    directives: { upgradeInsecureRequests: null, connectSrc: [ownSockets], mediaSrc: ["'self'", 'data:'] },
+    directives: {
+      upgradeInsecureRequests: null,
+      connectSrc: [ownSockets],
+      mediaSrc: ["'self'", 'data:', 'blob:'],
+    },
   },
 });
 

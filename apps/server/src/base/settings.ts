@@ -1,3 +1,4 @@
+import { emailIn } from '@guestlist/domain';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { OperatorError } from './operator-error';
@@ -38,6 +39,22 @@ const whatsAppAccount = {
   WHATSAPP_TEMPLATE: word,
 };
 
+const mailAccount = {
+  SMTP_URL: v.optional(
+    v.pipe(
+      v.string(),
+      v.trim(),
+      v.check((url) => /^smtps?:\/\/[^/]/.test(url) && URL.canParse(url), 'must be like smtp://user:password@host:587'),
+    ),
+  ),
+  MAIL_FROM: v.optional(
+    v.pipe(
+      v.string(),
+      v.check((from) => emailIn(from) !== undefined, 'must hold an address, such as invitations@example.com'),
+    ),
+  ),
+};
+
 const settingsSchema = v.object({
   PORT: v.optional(v.pipe(wholeNumber, v.maxValue(65_535, 'must be at most 65535')), '3000'),
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -48,7 +65,12 @@ const settingsSchema = v.object({
   OPEN_SIGNUP: v.optional(yesOrNo, 'false'),
   REQUESTS_PER_MINUTE: v.optional(atLeastOne, '3000'),
   RSVP_INBOUND_SECRET: v.optional(v.string()),
+  ...mailAccount,
+  MAIL_MESSAGES_PER_SECOND: v.optional(atLeastOne, '50'),
+  MAIL_DAILY_LIMIT: v.optional(atLeastOne),
   ...whatsAppAccount,
+  WHATSAPP_TEMPLATE_REMINDER: word,
+  WHATSAPP_TEMPLATE_DAY_BEFORE: word,
   WHATSAPP_API_URL: v.optional(apiAddress, 'https://graph.facebook.com/v26.0'),
   WHATSAPP_DAILY_LIMIT: v.optional(atLeastOne, '250'),
   WHATSAPP_MESSAGES_PER_SECOND: v.optional(atLeastOne, '20'),
@@ -64,10 +86,11 @@ export type Settings = v.InferOutput<typeof settingsSchema> & {
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const needed = Object.keys(whatsAppAccount);
-  const missing = needed.filter((name) => !given[name]);
-  if (missing.length > 0 && missing.length < needed.length) {
-    throw new OperatorError(`${missing.join(', ')} must be set too, or else none of ${needed.join(', ')}.`);
+  for (const needed of [whatsAppAccount, mailAccount].map((account) => Object.keys(account))) {
+    const missing = needed.filter((name) => !given[name]);
+    if (missing.length > 0 && missing.length < needed.length) {
+      throw new OperatorError(`${missing.join(', ')} must be set too, or else none of ${needed.join(', ')}.`);
+    }
   }
   const parsed = v.safeParse(settingsSchema, given, { abortPipeEarly: true });
   if (parsed.success) return parsed.output;

@@ -1,3 +1,4 @@
+export * from './mail-server';
 export * from './mock-whatsapp';
 export * from './rsvp-desk';
 export * from './api-user';

@@ -8,6 +8,9 @@ const NUMBER_ID = '2000002';
 const APP_SECRET = 'app secret';
 const HTTP_STATUSES: Record<number, number> = { 190: 401, 132001: 404, 131000: 500 };
 
+/** Approved templates, and how many buttons each has. */
+const TEMPLATES: Record<string, number> = { event_rsvp: 2, event_reminder: 2, event_day_before: 0 };
+
 interface SendRequest {
   to: string;
   type: string;
@@ -25,6 +28,7 @@ export interface Accepted {
   waId: string;
   userId: string;
   at: number;
+  template?: string;
   parameters: string[];
   payloads: string[];
   callback?: string;
@@ -43,6 +47,11 @@ export interface Fate {
   until?: Promise<unknown>;
 }
 
+function refuse(response: ServerResponse, code: number, parts: object = {}): void {
+  const error = { code, message: `(#${code})`, error_data: { details: 'Some details' }, ...parts };
+  response.writeHead(HTTP_STATUSES[code] ?? 400).end(JSON.stringify({ error }));
+}
+
 function waIdOf(to: string): string {
   const digits = to.replace(/\D/g, '');
   return to.startsWith('+') ? digits.replace(/^(55\d\d)9(?=\d{8}$)/, '$1').replace(/^52/, '521') : `55${digits}`;
@@ -58,6 +67,10 @@ export class MockWhatsApp {
   /** The server that gets the webhooks. With none, they are dropped. */
   serverUrl: string | undefined;
   token = 'token';
+  /** While set, a proxy in front of it answers 502 with a page of HTML. */
+  isDown = false;
+  /** Voice notes, by id. */
+  readonly media = new Map<string, Buffer>();
   private readonly deliveries = new Set<Promise<unknown>>();
   private readonly lastHeardFrom = new Map<string, number>();
   private readonly server = createServer((request, response) => void this.answer(request, response));
@@ -138,40 +151,44 @@ export class MockWhatsApp {
     return String(Math.floor(this.now() / 1000));
   }
 
-  private faultIn(
-    { headers, url }: IncomingMessage,
-    sent: SendRequest,
-    texts: string[],
-    payloads: string[],
-  ): number | undefined {
-    if (headers.authorization !== `Bearer ${this.token}`) return 190;
-    if (url !== `/v26.0/${NUMBER_ID}/messages`) return 100;
+  private faultIn(sent: SendRequest, texts: string[], payloads: string[]): number | undefined {
     if (!sent.template) {
       return (this.lastHeardFrom.get(waIdOf(sent.to)) ?? 0) > this.now() - 86_400_000 ? undefined : 131047;
     }
-    if (sent.template.name !== 'event_rsvp' || sent.template.language.code !== 'pt_BR') return 132001;
-    if (texts.length !== 4 || payloads.length !== 2) return 132000;
+    if (!(sent.template.name in TEMPLATES) || sent.template.language.code !== 'pt_BR') return 132001;
+    if (texts.length !== 4 || payloads.length !== TEMPLATES[sent.template.name]) return 132000;
     if (texts.some((text) => /^$|[\n\t]| {5}/.test(text))) return 132018;
     if (texts.join('').length > 800) return 132005;
     if (payloads.some(({ length }) => length > 128) || (sent.biz_opaque_callback_data?.length ?? 0) > 512) return 100;
     return undefined;
   }
 
-  private async answer(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  private answer(request: IncomingMessage, response: ServerResponse): unknown {
+    if (this.isDown) return response.writeHead(502).end('<html>Bad Gateway</html>');
+    if (request.headers.authorization !== `Bearer ${this.token}`) return refuse(response, 190);
+    const [, root, id = ''] = (request.url ?? '').split(/[/?]/);
+    if (root === 'files') return response.end(this.media.get(id));
+    if (this.media.has(id))
+      return response.end(
+        JSON.stringify({ url: `http://${request.headers.host}/files/${id}`, mime_type: 'audio/ogg' }),
+      );
+    if (id !== NUMBER_ID)
+      return refuse(response, 100, { error_subcode: 33, message: `Object with ID '${id}' does not exist` });
+    return request.method === 'GET' ? response.end(JSON.stringify({ id })) : this.take(request, response);
+  }
+
+  private async take(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const sent = (await json(request)) as SendRequest;
     const given = sent.template?.components.flatMap((component) => component.parameters) ?? [];
     const parameters = given.flatMap(({ text }) => text ?? []);
     const payloads = given.flatMap(({ payload }) => payload ?? []);
     const fate = this.fates.get(sent.to)?.shift() ?? {};
-    const code = this.faultIn(request, sent, parameters, payloads) ?? fate.refuse;
-    if (code !== undefined) {
-      response.writeHead(HTTP_STATUSES[code] ?? 400).end(JSON.stringify({ error: { code, message: `(#${code})` } }));
-      return;
-    }
+    const code = this.faultIn(sent, parameters, payloads) ?? fate.refuse;
+    if (code !== undefined) return refuse(response, code);
 
     const [id, waId, callback] = [`wamid.${randomUUID()}`, waIdOf(sent.to), sent.biz_opaque_callback_data];
     const message = { id, to: sent.to, waId, userId: `BR.${waId}77`, at: this.now(), parameters, payloads, callback };
-    this.accepted.push(message);
+    this.accepted.push({ ...message, template: sent.template?.name });
     const failure = fate.failLater ?? (waId.startsWith('1') ? 131049 : undefined);
     // Out of order, repeated, and with no `delivered`.
     const statuses = [failure ? this.status(message, 'failed', failure) : this.status(message, 'read')];

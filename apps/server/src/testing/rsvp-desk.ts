@@ -25,8 +25,8 @@ export class RsvpDesk {
     return { ...(await this.producer.addGuest(this.eventId, name, { phone }, companions)), phone };
   }
 
-  send(kind?: string): Promise<Record<string, unknown>> {
-    return this.producer.must('POST', '/rsvp/send', { eventId: this.eventId, kind });
+  send(kind?: string, choices: { channel?: string; partyIds?: string[] } = {}): Promise<Record<string, unknown>> {
+    return this.producer.must('POST', '/rsvp/send', { eventId: this.eventId, kind, ...choices });
   }
 
   /** A route under the event's `/rsvp`. */

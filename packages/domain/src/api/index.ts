@@ -11,6 +11,7 @@ export * from './list';
 export * from './pictures';
 export * from './profile';
 export * from './reports';
+export * from './messages';
 export * from './rsvp';
 export * from './search';
 export * from './receipts';

@@ -2,19 +2,22 @@ import * as v from 'valibot';
 import { limits } from '../model/limits';
 import { producers } from '../model/roles';
 import { filledTextSchema, idSchema, isoInstantSchema, textSchema } from '../model/values';
-import { leftOutReasons, obstacles } from '../rsvp/audience';
+import { leftOutReasons, obstacles, sendWays } from '../rsvp/audience';
 import { answers, messageKinds } from '../rsvp/stages';
 import { endpoint } from './endpoint';
 
 const kind = v.optional(v.picklist(messageKinds), 'invitation');
+const channel = v.optional(v.picklist(sendWays), 'whatsapp');
+/** Without it, the whole list. Either way, only those who are due the message get it. */
+const partyIds = v.optional(v.array(idSchema));
 const replyText = textSchema(limits.notesLength);
 const personAnswer = v.object({ id: idSchema, rsvp: v.picklist(answers) });
 
 /** Why a message did not go, or why sending has paused. */
 // prettier-ignore
 export const sendProblems = [
-  'unknown_outcome', 'undeliverable', 'held_back', 'stopped', 'busy', 'refused',
-  'credentials', 'template', 'account', 'restored',
+  'unknown_outcome', 'undeliverable', 'held_back', 'stopped', 'busy', 'refused', 'too_late',
+  'credentials', 'template', 'account', 'restored', 'outage',
 ] as const;
 export type SendProblem = (typeof sendProblems)[number];
 
@@ -38,7 +41,14 @@ export const replyForms = ['text', 'audio', 'reaction', 'other'] as const;
 export type ReplyForm = (typeof replyForms)[number];
 
 /** Given when the daily limit holds messages back: when the next of them goes, and about when the last does. */
-const delaySchema = v.object({ dailyLimit: v.number(), today: v.number(), resumesAt: v.number(), endsAt: v.number() });
+const delaySchema = v.object({
+  dailyLimit: v.number(),
+  today: v.number(),
+  resumesAt: v.number(),
+  endsAt: v.number(),
+  /** How many would have their turn only after sending has closed, and so will not go. */
+  missed: v.number(),
+});
 export type SendDelay = v.InferOutput<typeof delaySchema>;
 
 export const previewRsvp = endpoint({
@@ -60,6 +70,24 @@ export const previewRsvp = endpoint({
   }),
 });
 
+/** A send, as it is looked at before it is made. `own` is the producer's own WhatsApp. */
+export const sendEntries = { kind, channel: v.optional(v.picklist([...sendWays, 'own']), 'whatsapp') };
+
+export const planRsvp = endpoint({
+  method: 'POST',
+  path: '/events/:eventId/rsvp/preview',
+  summary: 'Whom a send to some parties, by some channel, would reach and leave out. It changes nothing',
+  access: producers,
+  body: v.object({ ...sendEntries, partyIds }),
+  response: v.object({
+    /** As the first recipient would get it. */
+    message: v.string(),
+    recipientIds: v.array(v.string()),
+    leftOut: v.array(v.object({ reason: v.picklist(leftOutReasons), partyIds: v.array(v.string()) })),
+    delay: v.optional(delaySchema),
+  }),
+});
+
 export const readPendingRsvp = endpoint({
   method: 'GET',
   path: '/events/:eventId/rsvp/pending',
@@ -74,9 +102,10 @@ export const readPendingRsvp = endpoint({
 export const sendRsvp = endpoint({
   method: 'POST',
   path: '/rsvp/send',
-  summary: 'Queue invitations or reminders. The caller attests that these guests agreed to be written to',
+  summary: 'Queue a message. The caller attests that these guests agreed to be written to',
   access: producers,
-  body: v.object({ eventId: idSchema, kind }),
+  body: v.object({ eventId: idSchema, kind, channel, partyIds }),
+  /** By e-mail, `skippedNoPhone` counts those with no e-mail. */
   response: v.object({ queued: v.number(), skippedNoPhone: v.number(), rehearsal: v.boolean() }),
 });
 
@@ -84,8 +113,9 @@ const problemSchema = v.object({
   id: v.string(),
   partyId: v.string(),
   problem: v.picklist(sendProblems),
-  /** Meta's error code. */
+  /** The error code of Meta or the mail server, and its own words. */
   code: v.optional(v.number()),
+  detail: v.optional(v.string()),
 });
 export type FailedMessage = v.InferOutput<typeof problemSchema>;
 
@@ -94,8 +124,9 @@ const inboxItemSchema = v.object({
   partyId: v.string(),
   reason: v.picklist(inboxReasons),
   form: v.picklist(replyForms),
-  /** Left out when the reply may belong to another event. */
+  /** Left out when the reply may belong to another producer's event. */
   text: v.optional(v.string()),
+  hasAudio: v.optional(v.boolean()),
   rehearsal: v.boolean(),
   at: v.number(),
 });
@@ -110,6 +141,17 @@ const contactNoteSchema = v.object({
 });
 export type ContactNote = v.InferOutput<typeof contactNoteSchema>;
 
+const progressSchema = v.object({
+  messages: v.object({ waiting: v.number(), sent: v.number(), delivered: v.number(), failed: v.number() }),
+  /** How many of the failed may in fact have gone. */
+  unknown: v.number(),
+  pausedFor: v.optional(v.picklist(sendProblems)),
+  pauseDetail: v.optional(v.string()),
+  delay: v.optional(delaySchema),
+  failures: v.array(problemSchema),
+});
+export type SendProgress = v.InferOutput<typeof progressSchema>;
+
 export const readRsvpStatus = endpoint({
   method: 'GET',
   path: '/events/:eventId/rsvp',
@@ -120,10 +162,11 @@ export const readRsvpStatus = endpoint({
     open: v.boolean(),
     /** Whether messages carry the link to the guest's page, which needs PUBLIC_URL. */
     linksPage: v.boolean(),
-    messages: v.object({ waiting: v.number(), sent: v.number(), delivered: v.number(), failed: v.number() }),
-    pausedFor: v.optional(v.picklist(sendProblems)),
-    delay: v.optional(delaySchema),
-    failures: v.array(problemSchema),
+    /** The kinds of message that can still be sent. */
+    kinds: v.array(v.picklist(messageKinds)),
+    ...progressSchema.entries,
+    /** The same of e-mail, where the server can send it. */
+    email: v.optional(progressSchema),
     inbox: v.array(inboxItemSchema),
     inboxSize: v.number(),
     notes: v.array(contactNoteSchema),
@@ -134,16 +177,18 @@ export type RsvpStatus = v.InferOutput<typeof readRsvpStatus.response>;
 export const retryRsvp = endpoint({
   method: 'POST',
   path: '/events/:eventId/rsvp/retry',
-  summary: 'Resume, and queue failed messages again. One whose outcome is unknown goes only if named by `messageId`',
+  summary:
+    'Resume, and queue failed messages again. Those whose outcome is unknown go only with `unknown`, or by `messageId`',
   access: producers,
-  body: v.object({ messageId: v.optional(idSchema) }),
+  body: v.object({ channel, messageId: v.optional(idSchema), unknown: v.optional(v.boolean()) }),
 });
 
 export const cancelRsvp = endpoint({
   method: 'DELETE',
   path: '/events/:eventId/rsvp/queue',
-  summary: 'Drop the messages that have not gone yet',
+  summary: 'Drop the messages that have not gone yet, of one channel or of all',
   access: producers,
+  query: v.object({ channel: v.optional(v.picklist(sendWays)) }),
 });
 
 export const playRsvpReply = endpoint({
@@ -190,7 +235,7 @@ export const takeRsvpContact = endpoint({
   summary: "Reserve the next guest to write to from one's own WhatsApp",
   access: producers,
   /** `holderId` tells devices apart, since two people may share a login. */
-  body: v.object({ holderId: idSchema, kind }),
+  body: v.object({ holderId: idSchema, kind, partyIds }),
   response: v.object({ contact: v.optional(contactSchema), remaining: v.number(), skippedNoPhone: v.number() }),
 });
 

@@ -5,15 +5,34 @@ import { hasSomeoneToAsk, invitedIn, isDue, type MessageKind } from './stages';
 /** Nobody hears from us twice in this time, unless someone in their party is pending again. */
 const REST_MS = 20 * 60 * 60_000;
 
-/** The local provider, the Cloud API, or the producer's own WhatsApp. */
-export type Channel = 'rehearsal' | 'cloud' | 'own';
+/** The local provider, the Cloud API, the producer's own WhatsApp, or a mail server. */
+export type Channel = 'rehearsal' | 'cloud' | 'own' | 'email';
+
+/** What a caller chooses between. `whatsapp` is the Cloud API, or a rehearsal on a server without it. */
+export const sendWays = ['whatsapp', 'email'] as const;
+export type SendWay = (typeof sendWays)[number];
+
+export function wayOf(channel: Channel): SendWay {
+  return channel === 'email' ? 'email' : 'whatsapp';
+}
+
+export function addressOf(party: Party, channel: Channel | SendWay): string | undefined {
+  return channel === 'email' ? party.email : party.phone;
+}
 
 /** `unknown`: it may or may not have gone. `cancelled`: it was dropped unsent, or a retry took its place. */
 export type MessageStatus =
   'queued' | 'sending' | 'unknown' | 'sent' | 'delivered' | 'read' | 'replied' | 'failed' | 'cancelled';
 
 /** This kind of message is not meant for the party. */
-export const notDueReasons = ['not_invited', 'answered', 'already_invited', 'not_yet_invited'] as const;
+export const notDueReasons = [
+  'not_invited',
+  'answered',
+  'already_invited',
+  'not_yet_invited',
+  'not_confirmed',
+  'already_told',
+] as const;
 
 /** Someone in the party has yet to answer, and this is what keeps the message from them. */
 // prettier-ignore
@@ -69,9 +88,14 @@ function whyNotDue(
   messages: readonly PastMessage[],
 ): LeftOutReason | undefined {
   const rehearsing = channel === 'rehearsal';
+  if (kind === 'day_before') {
+    if (!isDue(party, kind, rehearsing)) return invitedIn(party).length > 0 ? 'not_confirmed' : 'not_invited';
+    const isTold = messages.some((sent) => sent.kind === kind && sent.toPresentAddress && hasGone(sent.status));
+    return isTold ? 'already_told' : undefined;
+  }
   if (isDue(party, kind, rehearsing)) {
     if (kind === 'reminder' || hasSomeoneToAsk(party, rehearsing)) return undefined;
-    // They answered before their phone was changed. The new number is invited once, if the old one had been.
+    // Their phone or e-mail was changed since. The new one is invited once, if the old one had been.
     const gone = messages.filter(({ status }) => hasGone(status));
     if (gone.length > 0 && !gone.some(({ toPresentAddress }) => toPresentAddress)) return undefined;
   }
@@ -96,11 +120,12 @@ function obstacleIn(messages: readonly PastMessage[], round: SendRound): Obstacl
   return isTooSoon ? 'contacted_lately' : undefined;
 }
 
-function obstacleOf({ contact }: Correspondence, { channel, now, holderId }: SendRound): Obstacle | undefined {
+function obstacleOf({ contact }: Correspondence, { kind, channel, now, holderId }: SendRound): Obstacle | undefined {
   if (!contact || channel === 'rehearsal') return undefined;
   const { heldUntil = 0, outcome, at = 0 } = contact;
   if (heldUntil > now && contact.holderId !== holderId) return 'in_hand';
-  if (outcome === 'no_answer' && at > now - REST_MS) return 'contacted_lately';
+  if (kind === 'day_before' || at <= now - REST_MS) return undefined;
+  if (outcome === 'no_answer') return 'contacted_lately';
   return outcome === 'opened' && channel !== 'own' ? 'chat_opened' : undefined;
 }
 

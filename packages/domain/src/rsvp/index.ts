@@ -3,6 +3,7 @@ export * from './audience';
 export * from './guest-page';
 export * from './party-answer';
 export * from './phone-key';
+export * from './placeholders';
 export * from './read-reply';
 export * from './recorded-answers';
 export * from './rsvp-counts';

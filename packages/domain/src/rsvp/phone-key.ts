@@ -10,7 +10,7 @@ export function phoneKey(phone: string): string {
     .replace(/^549(?=\d{10}$)/, '54');
 }
 
-/** Opens a chat in the user's own WhatsApp, with `text` as a draft. */
+/** Opens a chat in the user's own WhatsApp, with `text` as a draft. The shorter wa.me is reported to corrupt emoji. */
 export function chatUrl(phone: string, text: string): string {
-  return `https://wa.me/${phone.replace(/\D/g, '')}?text=${encodeURIComponent(text)}`;
+  return `https://api.whatsapp.com/send?phone=${phone.replace(/\D/g, '')}&text=${encodeURIComponent(text)}`;
 }

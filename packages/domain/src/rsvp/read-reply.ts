@@ -32,3 +32,8 @@ export function readReply(text: string): Answer | 'stop' | undefined {
 export function isBareNumber(text: string): boolean {
   return /^\d+$/.test(wordsOf(text));
 }
+
+/** How a guest who asked to stop takes that back. */
+export function asksToResume(text: string): boolean {
+  return /^(start|voltar)$/.test(wordsOf(text));
+}

@@ -7,7 +7,7 @@ import type { Field, Setup } from '../model/setup';
 export const answers = ['confirmed', 'declined'] as const;
 export type Answer = (typeof answers)[number];
 
-export const messageKinds = ['invitation', 'reminder'] as const;
+export const messageKinds = ['invitation', 'reminder', 'day_before'] as const;
 export type MessageKind = (typeof messageKinds)[number];
 
 /** The authors of what a guest answered, and of what the sending job records. Neither has an account. */
@@ -44,10 +44,18 @@ function answeredBeforePhoneChanged(party: Party): boolean {
   );
 }
 
+function sentBeforeEmailChanged(party: Party): boolean {
+  const changedAt = party.edits?.email?.version ?? 0;
+  return invitedIn(party).some((person) => rsvpOf(person) === 'sent' && (person.edits?.rsvp?.version ?? 0) < changedAt);
+}
+
 /** Whether the list calls for a message. `sortAudience` adds what has been sent already. */
 export function isDue(party: Party, kind: MessageKind, rehearsing: boolean): boolean {
-  if (kind === 'invitation')
-    return hasSomeoneToAsk(party, rehearsing) || (!rehearsing && answeredBeforePhoneChanged(party));
+  if (kind === 'day_before') return invitedIn(party).some((person) => rsvpOf(person, rehearsing) === 'confirmed');
+  if (kind === 'invitation') {
+    const hasNewAddress = answeredBeforePhoneChanged(party) || sentBeforeEmailChanged(party);
+    return hasSomeoneToAsk(party, rehearsing) || (!rehearsing && hasNewAddress);
+  }
   return invitedIn(party).some((person) => (rehearsing ? rehearsedRsvpOf(person) : rsvpOf(person)) === 'sent');
 }
 
@@ -61,4 +69,13 @@ export function isRsvpOpen(setup: Setup, now: number): boolean {
 
 export function askedFields(setup: Setup): Field[] {
   return setup.fields.filter((field) => field.asked && !field.private);
+}
+
+/** The day-before message asks nothing, so it can go after the answers have closed. */
+export function sendingClosesAt(setup: Setup, kind: MessageKind): number {
+  return kind === 'day_before' ? setup.startsAt : rsvpClosingTime(setup);
+}
+
+export function maySend(setup: Setup, kind: MessageKind, now: number): boolean {
+  return now < sendingClosesAt(setup, kind) && setup.archivedAt === undefined;
 }

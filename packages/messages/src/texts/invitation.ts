@@ -1,28 +1,91 @@
-import { zoneIfKnown, type AskedParty, type Language, type MessageKind, type Setup } from '@guestlist/domain';
+import { zoneIfKnown, type Language } from '@guestlist/domain';
 import { defineTexts } from '../define-texts';
-import { translator } from '../translator';
 
-/** What guests are sent. `template` must stay word for word what docs/whatsapp.md has operators submit to Meta. */
+/** What guests are sent. Each `template` must stay word for word what docs/whatsapp.md has operators submit to Meta. */
 export const invitationTexts = defineTexts(
   {
-    template:
-      'Hello, {{name}}! We are confirming the guest list for {{event}}, on {{occasion}}. Will you be joining us?\n\n{{page}}\n\nTap a button below to answer. To get no more messages, reply STOP.',
-    invitation:
-      'Hello, {{name}}! We are confirming the guest list for {{event}}, on {{occasion}}. Will you be joining us?\n\n{{page}}',
-    reminder:
-      'Hello, {{name}}! We are still waiting for your answer for {{event}}, on {{occasion}}. Will you be joining us?\n\n{{page}}',
+    template: {
+      invitation:
+        'Hello, {{1}}! We are confirming the guest list for {{2}}, on {{3}}. Will you be joining us?\n\n{{4}}\n\nTap a button below to answer. To get no more messages, reply STOP.',
+      reminder:
+        'Hello, {{1}}! We are still waiting for your answer for {{2}}, on {{3}}. Will you be joining us?\n\n{{4}}\n\nTap a button below to answer. To get no more messages, reply STOP.',
+      day_before:
+        'Hello, {{1}}! Your place is confirmed for {{2}}, on {{3}}. We look forward to seeing you.\n\n{{4}}\n\nTo get no more messages, reply STOP.',
+    },
+    invitation: {
+      subject: 'You are invited: {event}',
+      text: 'Hello, {name}! This is {sender}. It is our pleasure to invite you to {event}.\n\nWhen: {date}\nWhere: {place}\n\nPlease let us know by {deadline} whether you can come.\nAnswer here: {link}',
+      line: 'A message from {sender}.',
+    },
+    reminder: {
+      subject: 'Can we count on you? {event}',
+      text: 'Hello, {name}! This is {sender}. We are still waiting for your answer for {event}.\n\nWhen: {date}\nWhere: {place}\n\nCould you let us know by {deadline}?\nAnswer here: {link}',
+      line: 'A reminder from {sender}: please answer by {deadline}.',
+    },
+    day_before: {
+      subject: 'See you soon: {event}',
+      text: 'Hello, {name}! This is {sender}. {event} is nearly here, and we look forward to seeing you.\n\nWhen: {date}\nWhere: {place}\nYour table: {table}\n\nAll the details: {link}',
+      line: 'A message from {sender}.\nYour table: {table}.',
+    },
     page: 'Answer for each person here: {{url}}',
     noPage: 'Your answer counts for everyone on your invitation.',
+    details: 'All the details: {{url}}',
+    noDetails: 'See you there!',
+    unknown: 'to be announced',
+    mail: {
+      answer: 'Answer the invitation',
+      details: 'See the details',
+      sentBy: 'Sent by {{sender}}.',
+      unsubscribe: 'Stop these e-mails',
+    },
+    unsubscribe: {
+      question: 'Stop getting e-mails about events from us?',
+      done: 'You will get no more e-mails from us.',
+      note: 'Your answer to the invitation stays as it is.',
+      undo: 'Get them again',
+    },
   },
   {
-    template:
-      'Olá, {{name}}! Estamos confirmando a lista de convidados de {{event}}, em {{occasion}}. Podemos contar com a sua presença?\n\n{{page}}\n\nToque em um botão abaixo para responder. Para não receber mais mensagens, responda SAIR.',
-    invitation:
-      'Olá, {{name}}! Estamos confirmando a lista de convidados de {{event}}, em {{occasion}}. Podemos contar com a sua presença?\n\n{{page}}',
-    reminder:
-      'Olá, {{name}}! Ainda aguardamos a sua resposta para {{event}}, em {{occasion}}. Podemos contar com a sua presença?\n\n{{page}}',
+    template: {
+      invitation:
+        'Olá, {{1}}! Estamos confirmando a lista de convidados de {{2}}, em {{3}}. Podemos contar com a sua presença?\n\n{{4}}\n\nToque em um botão abaixo para responder. Para não receber mais mensagens, responda SAIR.',
+      reminder:
+        'Olá, {{1}}! Ainda aguardamos a sua resposta para {{2}}, em {{3}}. Podemos contar com a sua presença?\n\n{{4}}\n\nToque em um botão abaixo para responder. Para não receber mais mensagens, responda SAIR.',
+      day_before:
+        'Olá, {{1}}! A sua presença está confirmada para {{2}}, em {{3}}. Esperamos por você.\n\n{{4}}\n\nPara não receber mais mensagens, responda SAIR.',
+    },
+    invitation: {
+      subject: 'Convite: {evento}',
+      text: 'Olá, {nome}! Aqui é {remetente}. É com alegria que enviamos o seu convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nPodemos contar com a sua presença? Confirme até {prazo}.\nResponda aqui: {link}',
+      line: 'Mensagem de {remetente}.',
+    },
+    reminder: {
+      subject: 'Podemos contar com você? {evento}',
+      text: 'Olá, {nome}! Aqui é {remetente}. Ainda aguardamos a sua resposta ao convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nVocê consegue nos responder até {prazo}?\nResponda aqui: {link}',
+      line: 'Lembrete de {remetente}: responda até {prazo}, por favor.',
+    },
+    day_before: {
+      subject: 'Está chegando: {evento}',
+      text: 'Olá, {nome}! Aqui é {remetente}. Está chegando o dia: {evento}. Esperamos por você!\n\nQuando: {data}\nOnde: {local}\nSua mesa: {mesa}\n\nTodos os detalhes: {link}',
+      line: 'Mensagem de {remetente}.\nSua mesa: {mesa}.',
+    },
     page: 'Responda por cada pessoa aqui: {{url}}',
     noPage: 'A sua resposta vale para todos do seu convite.',
+    details: 'Todos os detalhes: {{url}}',
+    noDetails: 'Até lá!',
+    unknown: 'a definir',
+    mail: {
+      answer: 'Responder ao convite',
+      details: 'Ver os detalhes',
+      sentBy: 'Enviado por {{sender}}.',
+      unsubscribe: 'Não receber mais e-mails',
+    },
+    unsubscribe: {
+      question: 'Parar de receber os nossos e-mails sobre eventos?',
+      done: 'Você não receberá mais os nossos e-mails.',
+      note: 'A sua resposta ao convite continua como está.',
+      undo: 'Voltar a receber',
+    },
   },
 );
 
@@ -33,42 +96,4 @@ export function longTime(at: number, timeZone: string, language: Language): stri
     timeStyle: 'short',
     timeZone: zoneIfKnown(timeZone),
   }).format(at);
-}
-
-/** Meta refuses a template value that holds a line break, a tab or a run of spaces. */
-const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
-
-export interface Wording {
-  /** The template's {{1}} to {{4}}. */
-  parameters: string[];
-  readonly text: string;
-}
-
-/** Words an event's messages. `form` is the approved template, or a draft for the producer's own WhatsApp. */
-export function invitationWriter(
-  setup: Setup,
-  form: 'template' | MessageKind,
-): (party: Pick<AskedParty, 'name' | 'label' | 'askedAt'>, pageUrl: string | undefined) => Wording {
-  const t = translator(invitationTexts, setup.language);
-  function describe(other: AskedParty['askedAt']): { event: string; occasion: string } {
-    const { startsAt, venue } = other ?? setup;
-    const when = longTime(startsAt, setup.timeZone, setup.language);
-    return {
-      event: oneLine(other ? `${setup.name} · ${other.name}` : setup.name),
-      occasion: oneLine(venue ? `${when} (${venue})` : when),
-    };
-  }
-  const main = describe(undefined);
-  return (party, url) => {
-    const { event, occasion } = party.askedAt ? describe(party.askedAt) : main;
-    const name = oneLine(party.label ?? party.name);
-    const page = url ? t('page', { url }) : t('noPage');
-    return {
-      parameters: [name, event, occasion, page],
-      // Worded on demand: a send needs only the parameters.
-      get text() {
-        return t(form, { name, event, occasion, page });
-      },
-    };
-  };
 }

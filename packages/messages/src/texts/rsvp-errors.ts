@@ -9,6 +9,14 @@ export const rsvpErrors = defineTexts(
     contact_taken: 'Someone else is writing to this guest now. Go on to the next.',
     already_settled: 'Someone has settled this reply already.',
     wrong_secret: 'The secret or signature is wrong.',
+    email_off: 'E-mail is not set up on this server. It needs SMTP_URL and MAIL_FROM.',
+    no_template:
+      'WhatsApp Business has no template for this message (WHATSAPP_TEMPLATE_DAY_BEFORE). Send it by e-mail or from your own WhatsApp.',
+    test_failed: 'The test did not go. {{detail}}',
+    too_many_tests: 'That is all the tests for this hour. Try again later.',
+    stopped_by_guest:
+      'Its owner asked not to be written to at this phone or address, and only they can take that back.',
+    audio_gone: 'WhatsApp did not hand over this voice note. It keeps them only for some days.',
     whatsapp_off: 'The WhatsApp Cloud API is not set up on this server.',
   },
   {
@@ -19,6 +27,14 @@ export const rsvpErrors = defineTexts(
     contact_taken: 'Outra pessoa está falando com este convidado. Passe para o próximo.',
     already_settled: 'Alguém já resolveu esta resposta.',
     wrong_secret: 'O segredo ou a assinatura não confere.',
+    email_off: 'O e-mail não está configurado neste servidor. Faltam SMTP_URL e MAIL_FROM.',
+    no_template:
+      'O WhatsApp Business não tem modelo para esta mensagem (WHATSAPP_TEMPLATE_DAY_BEFORE). Envie por e-mail ou pelo seu WhatsApp.',
+    test_failed: 'O teste não foi enviado. {{detail}}',
+    too_many_tests: 'Os testes desta hora acabaram. Tente mais tarde.',
+    stopped_by_guest:
+      'A pessoa pediu para não receber mensagens neste telefone ou endereço, e só ela pode voltar atrás.',
+    audio_gone: 'O WhatsApp não entregou este áudio. Ele só os guarda por alguns dias.',
     whatsapp_off: 'A API do WhatsApp não está configurada neste servidor.',
   },
 );

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { tableNames } from '../../base/database/own-tables';
 import type { Db } from '../../base/database/tables';
 import { slices } from '../../base/long-work';
@@ -11,10 +12,8 @@ export async function sparingGuests(db: Db, restore: () => Promise<void>): Promi
   const stops = hasStops ? await db.selectFrom('rsvpStops').select(['phoneHash', 'scope']).execute() : [];
   await restore();
   for await (const slice of slices(stops, STOPS_PER_INSERT)) await storeStops(db, slice);
-  const queued = db.selectFrom('rsvpMessages').where('channel', '=', 'cloud').where('status', '=', 'queued');
-  await db
-    .updateTable('rsvpCampaigns')
-    .set({ pausedFor: 'restored' })
-    .where('eventId', 'in', queued.select('eventId'))
-    .execute();
+  await sql`
+    insert into rsvp_pauses (event_id, channel, problem)
+    select distinct event_id, channel, 'restored' from rsvp_messages where channel in ('cloud', 'email') and status = 'queued'
+    on conflict (event_id, channel) do update set problem = 'restored', detail = null`.execute(db);
 }

@@ -1,11 +1,11 @@
 import { createHmac } from 'node:crypto';
-import { phoneKey } from '@guestlist/domain';
+import { addressOf, phoneKey, type Channel, type Party, type SendWay } from '@guestlist/domain';
 import { eventHandle } from '../../core/links/event-handle';
 import { PageSecrets, type Addressee } from './guest-page/page-secrets';
 
 const SIGNATURE_BYTES = 16;
 
-/** Keyed hashes: they stand in for phones in the RSVP's tables, and sign the links to guests' pages. */
+/** Keyed hashes: they stand in for phones and e-mails in the RSVP's tables, and sign the links to guests' pages. */
 export class RsvpKeys {
   readonly pages: PageSecrets;
 
@@ -15,6 +15,23 @@ export class RsvpKeys {
 
   phoneHash(phone: string): string {
     return this.sign(`phone ${phoneKey(phone)}`).toString('base64url');
+  }
+
+  addressHash(address: string, channel: Channel | SendWay): string {
+    return channel === 'email'
+      ? this.sign(`email ${address.toLowerCase()}`).toString('base64url')
+      : this.phoneHash(address);
+  }
+
+  /** Of where a channel would write to this party now. */
+  partyHash(party: Party, channel: Channel | SendWay): string | undefined {
+    const address = addressOf(party, channel);
+    return address && this.addressHash(address, channel);
+  }
+
+  /** It names no event, so that it works after the event is gone. */
+  unsubscribeToken(addressHash: string): string {
+    return `${addressHash}~${this.sign(`unsubscribe ${addressHash}`).toString('base64url')}`;
   }
 
   userHash(userId: string): string {

@@ -15,10 +15,11 @@ declare module '../../base/database/tables' {
     /** One for each event that has used a provider, with who last vouched for the guests' consent. */
     rsvpCampaigns: {
       eventId: string;
-      pausedFor: SendProblem | null;
       attestedBy: string | null;
       attestedAt: Date | null;
     };
+    /** While it has a row, none of an event's messages go by that channel. */
+    rsvpPauses: { eventId: string; channel: Channel; problem: SendProblem; detail: string | null };
     /** The log of messages, and the sending job's queue. Rows change only under their event's lock. */
     rsvpMessages: {
       id: string;
@@ -30,13 +31,15 @@ declare module '../../base/database/tables' {
       problem: SendProblem | null;
       errorCode: number | null;
       attempts: Generated<number>;
-      /** Keyed hashes of the phone written to, and of the two ids by which WhatsApp knows its owner. */
+      /** Keyed hashes of the phone or e-mail written to, and of the two ids by which WhatsApp knows its owner. */
       phoneHash: string;
       waHash: string | null;
       userHash: string | null;
       providerMessageId: string | null;
       dueAt: Date;
       sentAt: Date | null;
+      /** The provider's own words for the problem. */
+      detail: string | null;
     };
     /** A reply with no `reason` answered for its party. The others are the inbox until `settled`. */
     rsvpReplies: {
@@ -49,6 +52,8 @@ declare module '../../base/database/tables' {
       reason: InboxReason | null;
       rehearsal: boolean;
       settled: boolean;
+      /** Meta's id of a voice note. */
+      audioId: string | null;
       at: Date;
     };
     /** Who is writing to a guest from their own WhatsApp, and what last came of it. */
@@ -62,7 +67,7 @@ declare module '../../base/database/tables' {
       by: string | null;
       at: Date | null;
     };
-    rsvpStops: { phoneHash: string; scope: string };
+    rsvpStops: { phoneHash: string; scope: string; at?: Date | null };
   }
 }
 

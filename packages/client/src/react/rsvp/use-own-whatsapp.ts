@@ -1,6 +1,7 @@
 import {
   chatUrl,
   contactIntents,
+  planRsvp,
   recordRsvpContact,
   takeRsvpContact,
   undoRsvpContact,
@@ -20,6 +21,7 @@ import { useDraft } from '../editing';
 import { useEvent, useEventState } from '../event-context';
 import { useTexts } from '../language';
 import { LONG_WORK_MS, useEventParams, useRsvpParty } from './use-rsvp-status';
+import { useRsvpWording, type PartyGroup } from './use-rsvp-wording';
 
 const HOLDER_KEY = 'rsvp-holder';
 
@@ -39,6 +41,8 @@ export interface OwnWhatsApp {
   turn?: Turn;
   /** What a round is, or how far this one has got. */
   summary: string;
+  /** Who was in the round when it began, and who was not. */
+  audience: PartyGroup[];
   hasOpened: boolean;
   note: string;
   setNote: (note: string) => void;
@@ -49,8 +53,18 @@ export interface OwnWhatsApp {
   problem?: string;
 }
 
-/** Steps through the guests who are due a message from the producer's own WhatsApp. */
-export function useOwnWhatsApp(): OwnWhatsApp {
+/** Calls back each time that the user comes back to the app, until the function that it returns is called. */
+export type ReturnWatcher = (onReturn: () => void) => () => void;
+
+/**
+ * Steps through the guests who are due a message from the producer's own WhatsApp. Coming back from a guest's chat counts
+ * as having sent it, so each guest takes one tap.
+ */
+export function useOwnWhatsApp(watchReturns: ReturnWatcher, chosenIds?: string[]): OwnWhatsApp {
+  const wording = useRsvpWording();
+  const [round, setRound] = useState<{ audience: PartyGroup[]; partyIds?: string[] }>({ audience: [] });
+  /** Set from the tap that opens a chat until the return from it. False if the server did not let us have the guest. */
+  const visit = useRef<Promise<boolean>>(undefined);
   const t = useTexts(rsvpTexts);
   const client = useClient();
   const params = useEventParams();
@@ -63,13 +77,21 @@ export function useOwnWhatsApp(): OwnWhatsApp {
   const step = useMutation({ mutationFn: (work: () => Promise<void>) => work(), networkMode: 'always' });
   const { act, isBusy } = useServerAct();
 
-  async function nextTurn(kind: MessageKind): Promise<Turn> {
-    const body = { holderId: await holderIdOf(client), kind };
+  async function nextTurn(kind: MessageKind, { partyIds }: { partyIds?: string[] } = round): Promise<Turn> {
+    const body = { holderId: await holderIdOf(client), kind, partyIds };
     return { ...(await client.call(takeRsvpContact, { params, body, timeoutMs: LONG_WORK_MS })), kind };
   }
 
   async function take(kind: MessageKind): Promise<void> {
     setTurn(await nextTurn(kind));
+    setOpenedPhone(undefined);
+  }
+
+  async function start(kind: MessageKind): Promise<void> {
+    const body = { kind, channel: 'own' as const, partyIds: chosenIds };
+    const plan = await client.call(planRsvp, { params, body, timeoutMs: LONG_WORK_MS });
+    setTurn(await nextTurn(kind, body));
+    setRound({ audience: wording.audience(plan, 'own'), partyIds: chosenIds });
     setOpenedPhone(undefined);
   }
 
@@ -104,7 +126,7 @@ export function useOwnWhatsApp(): OwnWhatsApp {
   function moveOn(outcome: Exclude<ContactOutcome, 'opened' | 'released'>): void {
     if (!turn?.contact) return;
     const { kind, contact } = turn;
-    const undoAnswers = undoOfServerEdit(event, party ? contactIntents(party, outcome) : []);
+    const undoAnswers = undoOfServerEdit(event, party ? contactIntents(party, outcome, kind) : []);
     async function run(): Promise<void> {
       await send(outcome);
       draft.discard();
@@ -121,21 +143,42 @@ export function useOwnWhatsApp(): OwnWhatsApp {
   }
 
   function record(outcome: ContactOutcome): void {
+    visit.current = undefined;
     if (outcome === 'released') setTurn(undefined);
     else if (outcome === 'opened') setOpenedPhone(party?.phone);
     else return moveOn(outcome);
-    step.mutate(() => send(outcome));
+    const isRecorded = step
+      .mutateAsync(() => send(outcome))
+      .then(
+        () => true,
+        () => false,
+      );
+    if (outcome === 'opened') visit.current = isRecorded;
   }
+
+  const hasOpened = openedPhone !== undefined && openedPhone === party?.phone;
+  const finishVisit = useEffectEvent((finished: Promise<boolean>) => {
+    if (visit.current === finished && hasOpened) record('sent');
+  });
+  useEffect(
+    () =>
+      watchReturns(() => {
+        const { current } = visit;
+        void current?.then((isOurs) => isOurs && finishVisit(current));
+      }),
+    [watchReturns],
+  );
 
   const held = turn?.contact;
   const contact = held && party?.phone ? { ...held, chatUrl: chatUrl(party.phone, held.message) } : held;
   return {
     turn: turn && { ...turn, contact },
     summary: !turn ? t('own.about') : contact ? t('own.remaining', { count: turn.remaining }) : t('own.done'),
-    hasOpened: openedPhone !== undefined && openedPhone === party?.phone,
+    audience: round.audience,
+    hasOpened,
     note,
     setNote: (typed) => draft.set({ note: typed }),
-    start: (kind) => step.mutate(() => take(kind)),
+    start: (kind) => step.mutate(() => start(kind)),
     record,
     isBusy: step.isPending || isBusy,
     problem: step.error?.message,

@@ -1,14 +1,21 @@
-import { obstacles, previewRsvp, sendRsvp, type MessageKind, type RsvpStatus } from '@guestlist/domain';
+import { planRsvp, sendRsvp, wayOf, type Channel, type MessageKind } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { useState } from 'react';
 import { useTexts } from '../language';
 import { useEndpoint, useEndpointAction } from '../use-endpoint';
 import { LONG_WORK_MS, useEventParams } from './use-rsvp-status';
-import { useRsvpWording } from './use-rsvp-wording';
+import { useRsvpWording, type PartyGroup } from './use-rsvp-wording';
+
+/** A send that the server makes. Without `partyIds`, it is for the whole list. */
+export interface Sending {
+  kind: MessageKind;
+  provider: Exclude<Channel, 'own'>;
+  partyIds?: string[];
+}
 
 export interface RsvpSend {
-  /** Missing while it loads. `facts` say who gets the message, who does not, and when. */
-  preview?: { message: string; facts: string[]; confirmLabel: string };
+  /** Missing while it loads. */
+  preview?: { message: string; groups: PartyGroup[]; delay?: string; confirmLabel: string };
   /** Only a real send asks for it. */
   consent?: { given: boolean; set: (given: boolean) => void };
   canSend: boolean;
@@ -17,35 +24,33 @@ export interface RsvpSend {
   send: () => void;
 }
 
-/** The step between choosing to send and sending. */
-export function useRsvpSend(kind: MessageKind, provider: RsvpStatus['provider'], onSent: () => void): RsvpSend {
+/** The step between choosing to send and sending. The message goes to those who were shown, and nobody added since. */
+export function useRsvpSend({ kind, provider, partyIds }: Sending, onSent: () => void): RsvpSend {
   const t = useTexts(rsvpTexts);
   const wording = useRsvpWording();
   const params = useEventParams();
-  const query = useEndpoint(previewRsvp, { params, query: { kind }, timeoutMs: LONG_WORK_MS });
+  const channel = wayOf(provider);
+  const query = useEndpoint(planRsvp, { params, body: { kind, channel, partyIds }, timeoutMs: LONG_WORK_MS });
   const sending = useEndpointAction(sendRsvp);
   const [given, set] = useState(false);
   const data = query.isFetchedAfterMount ? query.data : undefined;
-  const count = data?.recipients ?? 0;
-  const facts = data && [
-    t(`${provider}.recipients`, { count }),
-    ...obstacles.map((obstacle) => {
-      const parties = data.leftOut.find(({ reason }) => reason === obstacle)?.parties ?? 0;
-      const values = { count: parties, reason: t(`obstacle.${obstacle}`) };
-      return parties > 0 && t(obstacle === 'no_address' ? 'noPhone' : 'leftOut', values);
-    }),
-    data.delay !== undefined && wording.delay(data.delay),
-  ];
+  const shown = data?.recipientIds ?? [];
+  const isReal = provider !== 'rehearsal';
   return {
-    preview: facts && {
+    preview: data && {
       message: data.message,
-      facts: facts.filter((fact) => fact !== false),
-      confirmLabel: t(`${provider}.confirm`, { count }),
+      groups: wording.audience(data, provider),
+      delay: data.delay && wording.delay(data.delay, provider),
+      confirmLabel: t(`${provider}.confirm`, { count: shown.length }),
     },
-    consent: provider === 'cloud' && count > 0 ? { given, set } : undefined,
-    canSend: count > 0 && (given || provider !== 'cloud') && !sending.isPending,
+    consent: isReal && shown.length > 0 ? { given, set } : undefined,
+    canSend: shown.length > 0 && (given || !isReal) && !sending.isPending,
     isSending: sending.isPending,
     problem: (sending.error ?? query.error)?.message,
-    send: () => sending.mutate({ body: { ...params, kind }, timeoutMs: LONG_WORK_MS }, { onSuccess: onSent }),
+    send: () =>
+      sending.mutate(
+        { body: { ...params, kind, channel, partyIds: shown }, timeoutMs: LONG_WORK_MS },
+        { onSuccess: onSent },
+      ),
   };
 }

@@ -10,6 +10,8 @@ import {
   type FailedMessage,
   type RsvpCounts,
   type RsvpStatus,
+  type SendProgress,
+  type SendWay,
 } from '@guestlist/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -49,33 +51,36 @@ export function useRsvpParty(partyId: string | undefined): AskedParty | undefine
 export interface RsvpControls {
   /** With no id, resumes and retries every failure. */
   retry: (messageId?: string) => void;
+  /** Sends again all whose outcome is unknown. */
+  resendUnknown: () => void;
   dropQueue: () => void;
   endRehearsal: () => void;
   isBusy: boolean;
   problem?: string;
 }
 
-export function useRsvpControls(): RsvpControls {
+export function useRsvpControls(channel?: SendWay): RsvpControls {
   const call = { params: useEventParams(), timeoutMs: LONG_WORK_MS };
   const retrying = useEndpointAction(retryRsvp);
   const dropping = useEndpointAction(cancelRsvp);
   const ending = useEndpointAction(endRsvpRehearsal);
   return {
-    retry: (messageId) => retrying.mutate({ ...call, body: { messageId } }),
-    dropQueue: () => dropping.mutate(call),
+    retry: (messageId) => retrying.mutate({ ...call, body: { channel, messageId } }),
+    resendUnknown: () => retrying.mutate({ ...call, body: { channel, unknown: true } }),
+    dropQueue: () => dropping.mutate({ ...call, query: { channel } }),
     endRehearsal: () => ending.mutate(call),
     isBusy: retrying.isPending || dropping.isPending || ending.isPending,
     problem: (retrying.error ?? dropping.error ?? ending.error)?.message,
   };
 }
 
-/** It may have been delivered, so it is sent again only by itself, with `retry(id)`. */
+/** It may have been delivered, so `retry()` with no id leaves it alone. */
 export function mayHaveArrived({ problem }: FailedMessage): boolean {
   return problem === 'unknown_outcome';
 }
 
 /** Whether `retry()` with no id has anything to do. */
-export function canRetry({ open, pausedFor, failures }: RsvpStatus): boolean {
+export function canRetry({ pausedFor, failures }: SendProgress): boolean {
   const hasFailures = failures.some((message) => !mayHaveArrived(message) && message.problem !== 'stopped');
-  return open && (pausedFor !== undefined || hasFailures);
+  return pausedFor !== undefined || hasFailures;
 }

@@ -3,6 +3,10 @@ import {
   invitedIn,
   rehearsedRsvpOf,
   rsvpOf,
+  wayOf,
+  type Channel,
+  type planRsvp,
+  type SendProgress,
   type ContactNote,
   type FailedMessage,
   type InboxItem,
@@ -13,8 +17,14 @@ import {
 import { longTime } from '@guestlist/messages/invitation';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import type { Answer } from '../../api/http';
 import { useEventState } from '../event-context';
 import { useLanguage, useTexts } from '../language';
+
+export interface PartyGroup {
+  heading: string;
+  partyIds: string[];
+}
 
 export interface RsvpWording {
   time(at: number): string;
@@ -22,8 +32,11 @@ export interface RsvpWording {
   state(person: Person): string;
   /** Its size, its state and its phone. */
   party(party: Party): string;
-  delay(delay: SendDelay): string;
-  failure(message: FailedMessage): string;
+  /** Who gets a message, then who does not, by reason. */
+  audience(plan: Answer<typeof planRsvp>, channel: Channel): PartyGroup[];
+  delay(delay: SendDelay, channel: Channel): string;
+  failure(message: Pick<FailedMessage, 'problem' | 'code' | 'detail'>, channel: Channel): string;
+  pause(progress: SendProgress, channel: Channel): string | undefined;
   note(note: ContactNote): string;
   reply(item: InboxItem): string;
 }
@@ -38,6 +51,9 @@ export function useRsvpWording(): RsvpWording {
   const country = useEventState((state) => state.setup?.country);
   const state = (person: Person): string =>
     words(`rsvp.${rsvpOf(person, true)}`) + (rehearsedRsvpOf(person) ? ` (${t('rehearsalMark')})` : '');
+  const mailProblems: Record<string, string> = rsvpTexts[language].mailProblem;
+  const failure: RsvpWording['failure'] = ({ problem, code, detail = code?.toString() }, channel) =>
+    ((channel === 'email' && mailProblems[problem]) || t(`problem.${problem}`)) + (detail ? ` (${detail})` : '');
   return {
     time,
     state,
@@ -49,9 +65,21 @@ export function useRsvpWording(): RsvpWording {
         ' · ',
       );
     },
-    delay: ({ dailyLimit, today, resumesAt, endsAt }) =>
-      t('delay', { limit: dailyLimit, today, resumes: time(resumesAt), ends: time(endsAt) }),
-    failure: ({ problem, code }) => t(`problem.${problem}`) + (code === undefined ? '' : ` (${code})`),
+    audience: ({ recipientIds, leftOut }, channel) => [
+      { heading: t(`${channel}.recipients`, { count: recipientIds.length }), partyIds: recipientIds },
+      ...leftOut.map(({ reason, partyIds }) => {
+        const key = reason !== 'no_address' ? 'leftOut' : channel === 'email' ? 'noEmail' : 'noPhone';
+        return { heading: t(key, { count: partyIds.length, reason: t(`obstacle.${reason}`) }), partyIds };
+      }),
+    ],
+    delay: ({ dailyLimit, today, resumesAt, endsAt, missed }, channel) =>
+      [
+        t('limited', { service: t(`service.${wayOf(channel)}`), limit: dailyLimit, today }),
+        missed > 0 ? t('missed', { count: missed }) : t('delay', { resumes: time(resumesAt), ends: time(endsAt) }),
+      ].join(' '),
+    failure,
+    pause: ({ pausedFor: problem, pauseDetail: detail }, channel) =>
+      problem && t('paused', { reason: failure({ problem, detail }, channel) }),
     note: ({ outcome, by, at, note = '' }) => t(`own.earlier.${outcome}`, { by, time: time(at), note }),
     reply: ({ form, text }) => {
       if (form === 'text') return `“${text}”`;

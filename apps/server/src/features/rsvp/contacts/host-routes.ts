@@ -10,7 +10,7 @@ import {
   type Setup,
   type Viewer,
 } from '@guestlist/domain';
-import { invitationWriter } from '@guestlist/messages/invitation';
+import { messageWriter } from '@guestlist/messages/message-writer';
 import { failure } from '../../../base/http/http-error';
 import { readSetup } from '../../../core/events/event-store';
 import { originFor } from '../../../core/links/origin';
@@ -30,13 +30,13 @@ export function hostInvitationRoutes(router: Router, context: RsvpContext): void
     const setup = await readSetup(db, eventId);
     const host = hostOf(setup, viewer);
     if (!host) throw failure(403, 'forbidden');
-    await requireOpen(context, eventId);
+    await requireOpen(context, eventId, 'invitation');
     return { setup, host };
   }
 
   router.serve(listHostInvitations, async ({ eventId, viewer, request }) => {
     const { setup, host } = await requireHost(eventId, viewer);
-    const write = invitationWriter(setup, 'invitation');
+    const write = messageWriter(setup, 'invitation', host.name);
     const chatUrls: Record<string, string> = {};
     for (const stored of await loadPartiesHostedBy(db, eventId, host.id)) {
       const party = askedParty(setup, stored);

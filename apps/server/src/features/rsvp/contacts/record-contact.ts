@@ -35,7 +35,7 @@ export async function recordContact(
     if (isHeld) await saveContact(transaction, partyId, keepsNote ? free : { ...free, ...result });
   } else await saveContact(transaction, partyId, { ...free, ...result });
 
-  await applyIntents(transaction, author, contactIntents(askedParty(transaction.draft.setup, party), outcome));
+  await applyIntents(transaction, author, contactIntents(askedParty(transaction.draft.setup, party), outcome, kind));
   if (!party.phone) return;
   const phoneHash = keys.phoneHash(party.phone);
   if (outcome === 'stop') await addStops(db, await ownerScope(db, eventId), [phoneHash]);

@@ -1,15 +1,15 @@
-import { chatUrl, compareText, fold, type Contact } from '@guestlist/domain';
-import { invitationWriter } from '@guestlist/messages/invitation';
+import { chatUrl, compareText, fold, type Contact, type Party } from '@guestlist/domain';
 import type { ListTransaction } from '../../../core/list/list-transaction';
 import type { RsvpContext } from '../context';
-import { recipientsUnderLock, type Reachable, type Round } from '../sending/audience';
+import { recipientsUnderLock, type Round } from '../sending/audience';
+import { letterWriter } from '../sending/letters';
 import { HOLD_MS, noteOf, saveContact } from './contact-store';
 
 /** More than the people who could take one between our reading the list and locking it. */
 const CANDIDATES = 20;
 
 /** The guest whom this device already holds, then those untouched from A to Z, then those put off longest ago. */
-export async function firstInLine({ db }: RsvpContext, round: Round, parties: Reachable[]): Promise<string[]> {
+export async function firstInLine({ db }: RsvpContext, round: Round, parties: Party[]): Promise<string[]> {
   const contacts = await db
     .selectFrom('rsvpContacts')
     .select(['partyId', 'holderId', 'at'])
@@ -29,15 +29,14 @@ export async function reserveContact(
   round: Round,
   partyIds: string[],
 ): Promise<Contact | undefined> {
-  const { draft, eventId, now } = transaction;
+  const { db, draft, eventId, now } = transaction;
   const [party] = await recipientsUnderLock(context, transaction, round, partyIds);
   if (!party) return undefined;
   const contact = await saveContact(transaction, party.id, {
     holderId: round.holderId,
     heldUntil: new Date(now + HOLD_MS),
   });
-  const { PUBLIC_URL } = context.settings;
-  const pageUrl = PUBLIC_URL && context.keys.pageUrl(PUBLIC_URL, eventId, party);
-  const message = invitationWriter(draft.setup, round.kind)(party, pageUrl).text;
-  return { partyId: party.id, message, chatUrl: chatUrl(party.phone, message), earlier: noteOf(contact) };
+  const write = await letterWriter(context, { db, eventId, setup: draft.setup }, 'own');
+  const { to, text: message } = write(party, round.kind);
+  return { partyId: party.id, message, chatUrl: chatUrl(to, message), earlier: noteOf(contact) };
 }

@@ -1,6 +1,6 @@
 import { recordRsvpContact, takeRsvpContact, undoRsvpContact } from '@guestlist/domain';
 import type { Router } from '../../../core/router';
-import type { RsvpContext } from '../context';
+import { ROOM_FOR_IDS, type RsvpContext } from '../context';
 import { endRehearsal } from '../rehearsal';
 import { audienceOf } from '../sending/audience';
 import { requireOpen } from '../sending/queue';
@@ -13,16 +13,20 @@ import { undoContact } from './undo-contact';
 export function contactRoutes(router: Router, context: RsvpContext): void {
   hostInvitationRoutes(router, context);
 
-  router.serve(takeRsvpContact, async ({ eventId, body }) => {
-    await requireOpen(context, eventId);
-    const round = { ...body, eventId, channel: 'own' as const };
-    const { recipients, leftOut } = await audienceOf(context, round);
-    const partyIds = await firstInLine(context, round, recipients);
-    const contact = await context.writer.transact(eventId, (transaction) =>
-      reserveContact(context, transaction, round, partyIds),
-    );
-    return { contact, remaining: recipients.length, skippedNoPhone: leftOut.no_address.length };
-  });
+  router.serve(
+    takeRsvpContact,
+    async ({ eventId, body }) => {
+      await requireOpen(context, eventId, body.kind);
+      const round = { ...body, eventId, channel: 'own' as const };
+      const { recipients, leftOut } = await audienceOf(context, round);
+      const partyIds = await firstInLine(context, round, recipients);
+      const contact = await context.writer.transact(eventId, (transaction) =>
+        reserveContact(context, transaction, round, partyIds),
+      );
+      return { contact, remaining: recipients.length, skippedNoPhone: leftOut.no_address.length };
+    },
+    ROOM_FOR_IDS,
+  );
 
   router.serve(undoRsvpContact, ({ eventId, params, body }) =>
     context.writer.transact(eventId, (transaction) => undoContact(transaction, params.partyId, body.holderId)),

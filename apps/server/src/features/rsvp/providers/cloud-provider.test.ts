@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
+import { readSettings } from '../../../base/settings';
 import { MockWhatsApp } from '../../../testing/mock-whatsapp';
 import { cloudProvider } from './cloud-provider';
 
@@ -7,19 +8,25 @@ const HOUR_MS = 60 * 60_000;
 let now = Date.UTC(2030, 0);
 const meta = await MockWhatsApp.start(() => now);
 afterAll(() => meta.stop());
-const {
-  WHATSAPP_API_URL: apiUrl,
-  WHATSAPP_PHONE_NUMBER_ID: phoneNumberId,
-  WHATSAPP_TOKEN: token,
-  WHATSAPP_TEMPLATE: template,
-} = meta.settings;
-const provider = cloudProvider({ apiUrl, phoneNumberId, token, template });
+const { WHATSAPP_API_URL: apiUrl, WHATSAPP_PHONE_NUMBER_ID: phoneNumberId, WHATSAPP_TOKEN: token } = meta.settings;
+const providerWith = (changed = {}) => cloudProvider(readSettings({ ...meta.settings, ...changed }));
 
-const invite = (phone) =>
-  provider.send(
-    { messageId: randomUUID(), phone, parameters: ['Lia', 'Gala', 'today', 'Answer.'] },
-    { language: 'pt-BR' },
-  );
+const letter = {
+  kind: 'invitation',
+  parameters: ['Lia', 'Gala', 'today', 'Answer.'],
+  event: { setup: { language: 'pt-BR' } },
+};
+const invite = (to) => providerWith().send({ ...letter, messageId: randomUUID(), to });
+
+test('verifying says whether the token or the sender is wrong, and sends nothing', async () => {
+  expect(await providerWith().verify()).toBeUndefined();
+  expect(await providerWith({ WHATSAPP_TOKEN: 'old' }).verify()).toMatchObject({ problem: 'credentials' });
+  expect(await providerWith({ WHATSAPP_PHONE_NUMBER_ID: '7' }).verify()).toMatchObject({
+    problem: 'account',
+    detail: expect.stringContaining("ID '7' does not exist"),
+  });
+  expect(meta.accepted).toEqual([]);
+});
 
 /** What the provider never sends. It shows that the mock's window is in force. */
 async function sendPlainText(to) {

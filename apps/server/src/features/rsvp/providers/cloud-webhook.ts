@@ -1,7 +1,7 @@
 import { idSchema, instantSchema, limits, type ReplyForm } from '@guestlist/domain';
 import * as v from 'valibot';
 import { slices } from '../../../base/long-work';
-import { errorCodeSchema, problemOf } from './cloud-errors';
+import { cloudErrorSchema, cloudFault } from './cloud-errors';
 import type { Reply, Report, RsvpListener } from './provider';
 
 /** Meta adds fields and types without notice, so what does not fit is passed over and never fails the batch. */
@@ -22,6 +22,7 @@ const seconds = v.pipe(
   v.transform((value) => Number(value) * 1000),
   instantSchema,
 );
+const written = loosely(v.object({ body: text }));
 const choice = loosely(v.object({ title: text }));
 const captioned = loosely(v.object({ caption: text }));
 
@@ -32,7 +33,9 @@ const messageSchema = v.object({
   from: text,
   from_user_id: text,
   context: loosely(v.object({ id: text })),
-  text: loosely(v.object({ body: text })),
+  text: written,
+  edit: loosely(v.object({ message: v.object({ text: written, image: captioned, video: captioned }) })),
+  audio: loosely(v.object({ id: text })),
   button: loosely(v.object({ payload: text, text })),
   interactive: loosely(v.object({ button_reply: choice, list_reply: choice })),
   reaction: loosely(v.object({ message_id: text, emoji: text })),
@@ -47,14 +50,16 @@ const statusSchema = v.object({
   biz_opaque_callback_data: loosely(idSchema),
   recipient_id: text,
   recipient_user_id: text,
-  errors: each(v.object({ code: errorCodeSchema })),
+  errors: each(cloudErrorSchema),
 });
 
 const valueSchema = v.object({
   metadata: v.object({ phone_number_id: v.string() }),
   messages: each(messageSchema),
   statuses: each(statusSchema),
-  user_preferences: each(v.object({ value: v.literal('stop'), wa_id: text, user_id: text })),
+  user_preferences: each(
+    v.object({ value: v.picklist(['stop', 'resume']), wa_id: text, user_id: text, timestamp: loosely(seconds) }),
+  ),
 });
 
 const webhookSchema = v.fallback(
@@ -71,14 +76,16 @@ function tapOf(payload = ''): Reply['tapped'] {
 function replyOf(message: v.InferOutput<typeof messageSchema>): Reply[] {
   const { type, button, interactive, reaction } = message;
   if (type === 'system' || (reaction && !reaction.emoji)) return [];
-  const words = message.text?.body ?? button?.text ?? (interactive?.button_reply ?? interactive?.list_reply)?.title;
+  const content = message.edit?.message ?? message;
+  const words = content.text?.body ?? button?.text ?? (interactive?.button_reply ?? interactive?.list_reply)?.title;
   const form: ReplyForm = words !== undefined ? 'text' : type === 'audio' || type === 'reaction' ? type : 'other';
   return [
     {
       providerMessageId: message.id,
       at: message.timestamp,
       form,
-      text: words ?? reaction?.emoji ?? (message.image ?? message.video ?? message.document)?.caption,
+      text: words ?? reaction?.emoji ?? (content.image ?? content.video ?? message.document)?.caption,
+      audioId: message.audio?.id,
       from: message.from,
       userId: message.from_user_id,
       tapped: tapOf(button?.payload),
@@ -88,13 +95,12 @@ function replyOf(message: v.InferOutput<typeof messageSchema>): Reply[] {
 }
 
 function reportOf(status: v.InferOutput<typeof statusSchema>): Report {
-  const errorCode = status.errors[0]?.code;
+  const [error] = status.errors;
   return {
     status: status.status,
     messageId: status.biz_opaque_callback_data,
     providerMessageId: status.id,
-    problem: errorCode === undefined ? undefined : problemOf(errorCode),
-    errorCode,
+    ...(error && cloudFault(error)),
     waId: status.recipient_id,
     userId: status.recipient_user_id,
   };
@@ -108,8 +114,8 @@ export async function readWebhook(body: unknown, phoneNumberId: string, listener
     .filter(({ metadata }) => metadata.phone_number_id === phoneNumberId);
   // Statuses go first: they may bring the ids that a reply in the same batch is matched by.
   await listener.onReports(values.flatMap(({ statuses }) => statuses.map(reportOf)));
-  for (const stop of values.flatMap((value) => value.user_preferences)) {
-    await listener.onStop({ from: stop.wa_id, userId: stop.user_id });
+  for (const wish of values.flatMap((value) => value.user_preferences)) {
+    await listener.onPreference({ from: wish.wa_id, userId: wish.user_id, at: wish.timestamp }, wish.value);
   }
   const replies = values.flatMap(({ messages }) => messages.flatMap(replyOf));
   for await (const [reply] of slices(replies, 1)) if (reply) await listener.onReply(reply);

@@ -67,7 +67,10 @@ export function fileReply(
     const isLate = at.getTime() >= rsvpClosingTime(draft.setup);
     const reason: InboxReason | null =
       meaning === 'stop' ? 'stop' : (doubt ?? (!meaning ? 'unclear' : isLate ? 'late' : null));
-    const content = doubt === 'untraced' ? { form: 'other' as const } : { form: reply.form, text: reply.text };
+    const content =
+      doubt === 'untraced'
+        ? { form: 'other' as const }
+        : { form: reply.form, text: reply.text, audioId: reply.audioId };
     const { providerMessageId } = reply;
     const filed = await db
       .insertInto('rsvpReplies')

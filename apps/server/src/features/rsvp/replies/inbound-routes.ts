@@ -12,10 +12,11 @@ import { failure } from '../../../base/http/http-error';
 import { isSameSecret } from '../../../base/same-secret';
 import type { Router } from '../../../core/router';
 import { rsvpFailure, type RsvpContext } from '../context';
+import { keepBytes } from '../keep-bytes';
 import { readWebhook } from '../providers/cloud-webhook';
 import type { RsvpListener } from '../providers/provider';
 import { groupedReports } from '../sending/grouped-reports';
-import { receiveReply, stopWriting } from './receive-reply';
+import { obeyWish, receiveReply } from './receive-reply';
 
 export async function localInboundRoutes(router: Router, context: RsvpContext): Promise<void> {
   const secret = context.settings.RSVP_INBOUND_SECRET ?? (await generatedSecret(context.db, 'rsvp-inbound'));
@@ -35,11 +36,6 @@ export async function localInboundRoutes(router: Router, context: RsvpContext): 
   );
 }
 
-/** The signature is of the bytes as they came: Meta escapes "não", and parsing would lose that. */
-async function keepBytes({ headers }: FastifyRequest): Promise<void> {
-  headers['content-type'] = 'application/octet-stream';
-}
-
 function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(bytes.toString());
@@ -49,14 +45,14 @@ function parseJson(bytes: Buffer): unknown {
 }
 
 export function webhookRoutes(router: Router, context: RsvpContext): void {
-  const { WHATSAPP_APP_SECRET, WHATSAPP_VERIFY_TOKEN, WHATSAPP_PHONE_NUMBER_ID } = context.settings;
   const listener: RsvpListener = {
     onReply: (reply) => receiveReply(context, reply, ['cloud']),
     onReports: groupedReports(context),
-    onStop: (sender) => stopWriting(context, sender),
+    onPreference: (sender, wish) => obeyWish(context, sender, wish),
   };
 
   router.serve(verifyWhatsAppWebhook, ({ query, reply }) => {
+    const { WHATSAPP_VERIFY_TOKEN } = context.settings;
     if (!WHATSAPP_VERIFY_TOKEN) throw rsvpFailure(404, 'whatsapp_off');
     if (!isSameSecret(query['hub.verify_token'], WHATSAPP_VERIFY_TOKEN)) throw rsvpFailure(403, 'wrong_secret');
     reply.type('text/plain');
@@ -66,6 +62,7 @@ export function webhookRoutes(router: Router, context: RsvpContext): void {
   router.serve(
     receiveWhatsAppWebhook,
     async ({ request: { body, headers } }) => {
+      const { WHATSAPP_APP_SECRET, WHATSAPP_PHONE_NUMBER_ID } = context.settings;
       if (!WHATSAPP_APP_SECRET || !WHATSAPP_PHONE_NUMBER_ID) throw rsvpFailure(404, 'whatsapp_off');
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
       const signature = `sha256=${createHmac('sha256', WHATSAPP_APP_SECRET).update(bytes).digest('hex')}`;
@@ -74,6 +71,7 @@ export function webhookRoutes(router: Router, context: RsvpContext): void {
       await readWebhook(parseJson(bytes), WHATSAPP_PHONE_NUMBER_ID, listener);
       return {};
     },
+    // The signature is of the bytes as they came: Meta escapes "não", and parsing would lose that.
     { bodyLimit: limits.webhookBytes, preParsing: keepBytes },
   );
 }

@@ -6,6 +6,7 @@ import {
   intentsAt,
   invitedIn,
   playRsvpReply,
+  readVoiceNote,
   reopenRsvpReply,
   settleRsvpReply,
 } from '@guestlist/domain';
@@ -51,6 +52,19 @@ export function inboxRoutes(router: Router, context: RsvpContext): void {
       .returning('id')
       .executeTakeFirst();
     if (!reopened) throw failure(404, 'not_found');
+  });
+
+  router.serve(readVoiceNote, async ({ eventId, params, reply }) => {
+    const replies = context.db.selectFrom('rsvpReplies').select('audioId');
+    const found = await replies.where((row) => row.and({ eventId, id: params.replyId })).executeTakeFirst();
+    if (!found?.audioId) throw failure(404, 'not_found');
+    const audio = await context
+      .providers()
+      .whatsapp.readAudio?.(found.audioId)
+      .catch(() => undefined);
+    if (!audio) throw rsvpFailure(409, 'audio_gone');
+    reply.type(audio.type);
+    return audio.bytes;
   });
 
   router.serve(playRsvpReply, async ({ eventId, body: { partyId, text } }) => {

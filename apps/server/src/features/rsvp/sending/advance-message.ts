@@ -1,13 +1,21 @@
-import type { MessageStatus } from '@guestlist/domain';
+import { wayOf, type MessageStatus } from '@guestlist/domain';
 import type { RsvpContext } from '../context';
 import type { Report } from '../providers/provider';
 import type { MessageRow } from '../tables';
+import { haltsSending } from './pauses';
 
-const MOST_ATTEMPTS = 6;
+/** The waits between them add up to 6 minutes, and for e-mail to an hour and a half, which outlasts greylisting. */
+const MOST_ATTEMPTS = { whatsapp: 6, email: 8 };
+
+/** When to try a message again after a passing fault, unless it has had all its tries. */
+export function nextTry({ attempts, channel }: MessageRow, now: number): Date | undefined {
+  return attempts < MOST_ATTEMPTS[wayOf(channel)] ? new Date(now + 1000 * 4 ** (attempts - 1)) : undefined;
+}
 
 /** The statuses that each report may replace. Reports repeat and come in any order, and none moves a message back. */
 const REPLACES: Record<Report['status'], MessageStatus[]> = {
   queued: ['sending'],
+  untried: ['sending'],
   unknown: ['sending'],
   sent: ['sending', 'unknown', 'cancelled'],
   failed: ['sending', 'unknown', 'sent'],
@@ -17,7 +25,7 @@ const REPLACES: Record<Report['status'], MessageStatus[]> = {
 
 /** A message as it stands after one report. */
 export function advanced({ keys, now }: RsvpContext, before: MessageRow, report: Report): MessageRow {
-  const { status, problem = null, errorCode = null } = report;
+  const { status, problem = null, errorCode = null, detail = null } = report;
   const row = { ...before };
   if (status !== 'failed') row.providerMessageId ??= report.providerMessageId ?? null;
   if (report.waId) row.waHash ??= keys.phoneHash(report.waId);
@@ -28,11 +36,20 @@ export function advanced({ keys, now }: RsvpContext, before: MessageRow, report:
   const isOutdated = status === 'sent' && row.status === 'cancelled' && row.problem !== 'unknown_outcome';
   if (isOfAnotherTry || isOutdated || !REPLACES[status].includes(row.status)) return row;
 
-  if (status === 'queued' && row.attempts < MOST_ATTEMPTS) {
-    return { ...row, status, sentAt: null, dueAt: new Date(now() + 1000 * 4 ** (row.attempts - 1)) };
+  // A fault of the account is not this guest's failure: the message waits for the queue to resume.
+  if (status === 'untried' || (haltsSending(problem) && !report.providerMessageId)) {
+    return {
+      ...row,
+      status: 'queued',
+      sentAt: null,
+      attempts: row.attempts - 1,
+      dueAt: problem ? new Date(now()) : row.dueAt,
+    };
   }
-  if (status !== 'queued' && status !== 'failed') return { ...row, status, problem, errorCode };
+  const dueAt = status === 'queued' && nextTry(row, now());
+  if (dueAt) return { ...row, status, sentAt: null, dueAt };
+  if (status !== 'queued' && status !== 'failed') return { ...row, status, problem, errorCode, detail };
   // What Meta refused outright reached nobody, and does not count against the daily limit.
   const sentAt = report.providerMessageId || problem === 'held_back' ? row.sentAt : null;
-  return { ...row, status: 'failed', problem: problem ?? 'refused', errorCode, sentAt };
+  return { ...row, status: 'failed', problem: problem ?? 'refused', errorCode, detail, sentAt };
 }

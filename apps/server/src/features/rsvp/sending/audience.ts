@@ -1,7 +1,8 @@
 import {
+  addressOf,
   askedParty,
   isDue,
-  isRsvpOpen,
+  maySend,
   sortAudience,
   type AskedParty,
   type Audience,
@@ -18,23 +19,21 @@ import type { RsvpContext } from '../context';
 import { stoppedPhones } from '../stops';
 import type { MessageRow } from '../tables';
 
-const PARTIES_PER_TURN = 1000;
-const NO_PHONE: Correspondence = { hasAddress: false, askedToStop: false, messages: [] };
+const PARTIES_PER_TURN = 500;
+const NO_ADDRESS: Correspondence = { hasAddress: false, askedToStop: false, messages: [] };
 
-export type Reachable = AskedParty & { phone: string };
-export type PhoneAudience = Omit<Audience, 'recipients'> & { recipients: Reachable[] };
-export type Round = Omit<SendRound, 'now' | 'isOpen'> & { eventId: string };
+/** With `partyIds`, it is among those parties alone. */
+export type Round = Omit<SendRound, 'now' | 'isOpen'> & { eventId: string; partyIds?: readonly string[] };
 
 type LoggedMessage = Pick<MessageRow, 'partyId' | 'kind' | 'channel' | 'status' | 'sentAt' | 'phoneHash'>;
 type LoggedContact = Omit<Tables['rsvpContacts'], 'eventId' | 'note' | 'by'>;
 
-const hasPhone = (party: Party): party is Reachable => party.phone !== undefined;
-
 async function loadCorrespondence(
-  { keys, provider }: RsvpContext,
-  { db, eventId, stopped }: { db: Db; eventId: string; stopped: ReadonlySet<string> },
-  parties: Reachable[],
+  { keys, providers }: RsvpContext,
+  { db, round: { eventId, channel }, stopped }: { db: Db; round: Round; stopped: ReadonlySet<string> },
+  parties: AskedParty[],
 ): Promise<[partyId: string, Correspondence][]> {
+  const { whatsapp, email = whatsapp } = providers();
   const asked = sql`unnest(${parties.map(({ id }) => id)}::uuid[]) as asked`;
   // `offset 0` keeps these as index look-ups, whatever the planner believes about a table that has just grown.
   // What was queued for a provider that the server no longer has will never go.
@@ -42,7 +41,7 @@ async function loadCorrespondence(
     select found.* from ${asked}, lateral (
       select party_id, kind, channel, status, sent_at, phone_hash from rsvp_messages
       where event_id = ${eventId} and party_id = asked and status <> 'cancelled'
-        and (status <> 'queued' or channel = ${provider.channel})
+        and (status <> 'queued' or channel in (${whatsapp.channel}, ${email.channel}))
       offset 0
     ) as found`.execute(db);
   const contacts = await sql<LoggedContact>`
@@ -51,13 +50,16 @@ async function loadCorrespondence(
       where event_id = ${eventId} and party_id = asked offset 0
     ) as found`.execute(db);
 
-  const hashes = new Map(parties.map(({ id, phone }) => [id, keys.phoneHash(phone)]));
+  const byId = new Map(parties.map((party) => [party.id, party]));
   const known = new Map<string, Correspondence>();
-  for (const [id, hash] of hashes) known.set(id, { hasAddress: true, askedToStop: stopped.has(hash), messages: [] });
+  for (const party of parties) {
+    const askedToStop = stopped.size > 0 && stopped.has(keys.partyHash(party, channel) ?? '');
+    known.set(party.id, { hasAddress: true, askedToStop, messages: [] });
+  }
   for (const { partyId, phoneHash, sentAt, ...message } of messages.rows) {
-    known
-      .get(partyId)
-      ?.messages.push({ ...message, sentAt: sentAt?.getTime(), toPresentAddress: phoneHash === hashes.get(partyId) });
+    const party = byId.get(partyId);
+    const toPresentAddress = party !== undefined && phoneHash === keys.partyHash(party, message.channel);
+    known.get(partyId)?.messages.push({ ...message, sentAt: sentAt?.getTime(), toPresentAddress });
   }
   for (const { partyId, heldUntil, at, ...contact } of contacts.rows) {
     const party = known.get(partyId);
@@ -72,30 +74,29 @@ async function audienceAmong(
   { db, setup }: { db: Db; setup: Setup },
   round: Round,
   stored: Party[],
-): Promise<PhoneAudience> {
+): Promise<Audience> {
   const parties = stored.map((party) => askedParty(setup, party));
   const { eventId, kind, channel } = round;
   const rehearsing = channel === 'rehearsal';
   const stopped = await stoppedPhones(db, eventId, rehearsing);
   const known = new Map<string, Correspondence>();
   for await (const slice of slices(parties, PARTIES_PER_TURN)) {
-    const due = slice.filter(hasPhone).filter((party) => isDue(party, kind, rehearsing));
+    const due = slice.filter((party) => addressOf(party, channel) !== undefined && isDue(party, kind, rehearsing));
     if (due.length === 0) continue;
-    for (const [id, found] of await loadCorrespondence(context, { db, eventId, stopped }, due)) known.set(id, found);
+    for (const [id, found] of await loadCorrespondence(context, { db, round, stopped }, due)) known.set(id, found);
   }
   const now = context.now();
-  const audience = sortAudience(
+  return sortAudience(
     parties,
-    { ...round, now, isOpen: isRsvpOpen(setup, now) },
-    ({ id }) => known.get(id) ?? NO_PHONE,
+    { ...round, now, isOpen: maySend(setup, kind, now) },
+    ({ id }) => known.get(id) ?? NO_ADDRESS,
   );
-  return { ...audience, recipients: audience.recipients.filter(hasPhone) };
 }
 
-/** Among `parties`, or the whole list. */
-export async function audienceOf(context: RsvpContext, round: Round, parties?: Party[]): Promise<PhoneAudience> {
+export async function audienceOf(context: RsvpContext, round: Round): Promise<Audience> {
   const { list } = await context.views.read(round.eventId);
-  return audienceAmong(context, { db: context.db, setup: list.setup }, round, parties ?? [...list.parties()]);
+  const chosen = round.partyIds && new Set(round.partyIds.flatMap((id) => list.partyOf(id) ?? []));
+  return audienceAmong(context, { db: context.db, setup: list.setup }, round, [...(chosen ?? list.parties())]);
 }
 
 /** Those of `partyIds` who are still to get the round's message, now that the event is locked. */
@@ -104,7 +105,7 @@ export async function recipientsUnderLock(
   transaction: ListTransaction,
   round: Round,
   partyIds: string[],
-): Promise<Reachable[]> {
+): Promise<AskedParty[]> {
   const { db, draft } = transaction;
   await transaction.load(partyIds);
   const parties = partyIds.flatMap((id) => draft.party(id) ?? []);

@@ -132,7 +132,10 @@ test("with the Cloud API turned off, the guests left in its queue are offered to
 test('with nothing to send, the job opens no transaction', async () => {
   const { services } = servers[0];
   const transact = vi.spyOn(services.writer, 'transact');
-  const sender = new Sender({ ...services, keys: new RsvpKeys('key'), provider: { channel: 'cloud', send: vi.fn() } });
+  const sender = new Sender(
+    { ...services, keys: new RsvpKeys('key'), providers: () => ({ whatsapp: { channel: 'cloud' } }) },
+    'whatsapp',
+  );
   await sender.wake();
   await sender.stop();
   expect(transact).not.toHaveBeenCalled();

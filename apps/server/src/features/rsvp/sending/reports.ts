@@ -14,12 +14,12 @@ import { slices } from '../../../base/long-work';
 import { applyIntents } from '../../../core/list/apply-intents';
 import type { ListTransaction } from '../../../core/list/list-transaction';
 import { PARTIES_PER_TRANSACTION, type RsvpContext } from '../context';
-import { haltsSending } from '../providers/cloud-errors';
 import type { Report } from '../providers/provider';
 import { addStops, EVERYONE } from '../stops';
 import type { MessageRow } from '../tables';
-import { advanced } from './advance-message';
-import { loadMessages, storeMessages } from './message-store';
+import { advanced, nextTry } from './advance-message';
+import { insertQueued, loadMessages, storeMessages } from './message-store';
+import { haltsSending, pause } from './pauses';
 
 /** Stores messages as their reports leave them, and marks their guests as sent, or as pending again. */
 export async function applyReports(
@@ -28,28 +28,36 @@ export async function applyReports(
   stored: MessageRow[],
   reports: Report[],
 ): Promise<void> {
-  const { db, eventId, draft } = transaction;
+  const { db, draft } = transaction;
   const rows = new Map(stored.map((row) => [row.id, row]));
   for (const report of reports) {
     const row = rows.get(report.messageId ?? '');
     if (row) rows.set(row.id, advanced(context, row, report));
   }
-  await storeMessages(db, [...rows.values()]);
 
   const changed = stored.flatMap((before) => {
     const after = rows.get(before.id) ?? before;
     return after.status === before.status ? [] : [{ ...after, hadGone: hasGone(before.status) }];
   });
-  const gone = changed.filter((row) => !row.hadGone && hasGone(row.status));
+  const gone = changed.filter((row) => !row.hadGone && hasGone(row.status) && row.kind !== 'day_before');
   const failed = changed.filter(({ status }) => status === 'failed');
+  // Meta took these and then lost them. Each goes again as a new message, which the old one's late statuses cannot touch.
+  const again = failed.flatMap((row) => {
+    const dueAt = row.problem === 'busy' && nextTry(row, context.now());
+    return dueAt ? { ...row, dueAt } : [];
+  });
+  for (const row of again) rows.set(row.id, { ...row, status: 'cancelled' });
+  await storeMessages(db, [...rows.values()]);
+  await insertQueued(transaction, again);
+
   const bounced = failed.filter((row) => row.hadGone && row.kind === 'invitation');
   await transaction.load([...gone, ...bounced].map(({ partyId }) => partyId));
   const rehearsing = stored[0]?.channel === 'rehearsal';
   function marking(messages: MessageRow[], from: Rsvp, to: Rsvp): Intent[] {
-    const parties = messages.flatMap(({ partyId, phoneHash }) => {
+    const parties = messages.flatMap(({ partyId, phoneHash, channel }) => {
       const party = findAskedParty(draft, partyId);
-      // What becomes of a message to a number that has since been corrected says nothing of the guest.
-      return party?.phone && context.keys.phoneHash(party.phone) === phoneHash ? party : [];
+      // What becomes of a message to an address that has since been corrected says nothing of the guest.
+      return party && context.keys.partyHash(party, channel) === phoneHash ? party : [];
     });
     return [...new Set(parties.map(({ askedAt }) => askedAt?.id))].flatMap((occasionId) => {
       const asked = parties.filter(({ askedAt }) => askedAt?.id === occasionId).flatMap(invitedIn);
@@ -64,8 +72,8 @@ export async function applyReports(
 
   const stops = failed.filter(({ problem }) => problem === 'stopped').map(({ phoneHash }) => phoneHash);
   await addStops(db, EVERYONE, stops);
-  const pausedFor = failed.find(({ problem }) => haltsSending(problem))?.problem;
-  if (pausedFor) await db.updateTable('rsvpCampaigns').set({ pausedFor }).where('eventId', '=', eventId).execute();
+  const halted = failed.find(({ problem }) => haltsSending(problem));
+  if (halted?.problem) await pause(db, halted, { problem: halted.problem, detail: halted.detail ?? undefined });
 }
 
 /** Records what became of messages, whichever events they belong to. */

@@ -1,25 +1,32 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Channel, SendWay } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { letOthersIn } from '../../../base/long-work';
 import type { RsvpContext } from '../context';
-import { SEND_TIMEOUT_MS } from '../providers/cloud-provider';
-import type { Report } from '../providers/provider';
+import { SEND_TIMEOUT_MS, type Report } from '../providers/provider';
 import { rehearseBatch, sendBatch } from './batches';
 import { allowance } from './pace';
+import { OutcomeWatch } from './pauses';
 import { recordReports } from './reports';
 
 /** How soon it notices work that another process queued or left behind. Looking writes nothing. */
 const LOOK_EVERY_MS = 10_000;
 const ABANDONED_AFTER_MS = 3 * SEND_TIMEOUT_MS;
 
-/** The sending job. Its queue is the message table, so any number of processes may run it, and any may die. */
+/** The sending job of WhatsApp or of e-mail. Its queue is the message table, so any number of processes may run it, and any may die. */
 export class Sender {
   private running: Promise<void> | undefined;
   private timer: NodeJS.Timeout | undefined;
   private isWanted = false;
   private isStopped = false;
 
-  constructor(private readonly context: RsvpContext) {}
+  /** By event, while its last sends went wrong. */
+  private readonly watches = new Map<string, OutcomeWatch>();
+
+  constructor(
+    private readonly context: RsvpContext,
+    private readonly way: SendWay,
+  ) {}
 
   /** Resolves once nothing more can go for now. */
   wake(): Promise<void> {
@@ -34,6 +41,7 @@ export class Sender {
     this.isStopped = true;
     clearTimeout(this.timer);
     await this.running;
+    this.context.providers()[this.way]?.close?.();
   }
 
   private async run(): Promise<void> {
@@ -55,26 +63,32 @@ export class Sender {
   /** Sends one batch if it may, and returns how long to wait before the next. */
   private async step(): Promise<number> {
     const { context } = this;
+    const provider = context.providers()[this.way];
+    if (!provider) return LOOK_EVERY_MS;
     await this.settleAbandoned();
-    const next = await this.nextDue();
+    const next = await this.nextDue(provider.channel);
     if (!next) return LOOK_EVERY_MS;
     if (next.dueAt.getTime() > context.now()) return next.dueAt.getTime() - context.now();
-    const { count, waitMs } = await allowance(context, context.db);
+    const { count, waitMs } = await allowance(context.db, provider, context.now());
     if (count === 0) return waitMs;
 
-    await (context.provider.channel === 'rehearsal' ? rehearseBatch : sendBatch)(context, next.eventId);
+    const watch = this.watches.get(next.eventId) ?? new OutcomeWatch();
+    this.watches.delete(next.eventId);
+    await (provider.channel === 'rehearsal' ? rehearseBatch : sendBatch)(context, next.eventId, provider, watch);
+    if (watch.isInDoubt && !watch.reasonToPause) this.watches.set(next.eventId, watch);
     await letOthersIn();
     return 0;
   }
 
-  private async nextDue(): Promise<{ eventId: string; dueAt: Date } | undefined> {
+  private async nextDue(channel: Channel): Promise<{ eventId: string; dueAt: Date } | undefined> {
     const { rows } = await sql<{ eventId: string; dueAt: Date }>`
       select campaign.event_id, first.due_at from rsvp_campaigns as campaign, lateral (
         select due_at from rsvp_messages
-        where event_id = campaign.event_id and channel = ${this.context.provider.channel} and status = 'queued'
+        where event_id = campaign.event_id and channel = ${channel} and status = 'queued'
         order by due_at limit 1
       ) as first
-      where paused_for is null order by due_at limit 1`.execute(this.context.db);
+      where event_id not in (select event_id from rsvp_pauses where channel = ${channel})
+      order by due_at limit 1`.execute(this.context.db);
     return rows[0];
   }
 
