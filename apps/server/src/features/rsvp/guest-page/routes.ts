@@ -7,9 +7,10 @@ import {
   readGuestPageLink,
 } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
+import { refusalFailure } from '../../../base/http/refusal-failure';
 import { readSetup } from '../../../core/events/event-store';
 import { originFor } from '../../../core/links/origin';
-import { applyIntents } from '../../../core/list/apply-intents';
+import { tryIntents } from '../../../core/list/apply-intents';
 import { loadPartiesOf } from '../../../core/list/party-store';
 import type { Router } from '../../../core/router';
 import { rsvpFailure, type RsvpContext } from '../context';
@@ -41,7 +42,15 @@ export function guestPageRoutes(router: Router, context: RsvpContext): void {
       if (!party) throw rsvpFailure(409, 'invitation_changed');
       const page = guestPageOf(draft.setup, party, transaction.now);
       if (!page.open) throw rsvpFailure(409, page.people.length > 0 ? 'answers_closed' : 'invitation_changed');
-      await applyIntents(transaction, guestAuthor, answerIntents(page, body.people, party.version));
+      for (const outcome of await tryIntents(
+        transaction,
+        guestAuthor,
+        answerIntents(page, body.people, party.version),
+      )) {
+        if (outcome.status === 'applied') continue;
+        // A guest is not told the size of their host's quota.
+        throw outcome.refusal.code === 'head_cap' ? rsvpFailure(409, 'head_cap') : refusalFailure(outcome.refusal);
+      }
       return withCalendar(context, eventId, guestPageOf(draft.setup, draft.party(party.id) ?? party, transaction.now));
     });
   });
