@@ -38,7 +38,9 @@ export class Visitor {
     page.on('dialog', (dialog) => void dialog.accept());
     page.on(
       'request',
-      (request) => (request.method() !== 'GET' || request.url() === page.url()) && visitor.awaited.add(request),
+      (request) =>
+        (request.method() !== 'GET' || request.resourceType() === 'script' || request.url() === page.url()) &&
+        visitor.awaited.add(request),
     );
     page.on('requestfinished', (request) => visitor.awaited.delete(request));
     page.on('requestfailed', (request) => visitor.awaited.delete(request));
@@ -84,7 +86,15 @@ export class Visitor {
   async reload(): Promise<void> {
     if (!this.isPhone) await this.setOffline(false);
     await this.page.reload();
-    await expect(this.page.getByRole('button').first(), `${this.name} shows nothing after a reload`).toBeVisible();
+    await this.untilLoaded();
+  }
+
+  private async untilLoaded(): Promise<void> {
+    await expect(
+      this.page.locator('button:visible, a:visible').first(),
+      `${this.name} shows nothing after a reload`,
+    ).toBeVisible();
+    await this.settle();
   }
 
   /** The browser's Back, unless that would leave the app. */
@@ -94,6 +104,7 @@ export class Visitor {
   }
 
   async setOffline(isOffline: boolean): Promise<void> {
+    if (isOffline) await this.untilLoaded();
     this.isOffline = isOffline;
     await this.page.context().setOffline(isOffline);
   }

@@ -5,7 +5,7 @@ import { shellTexts } from '@guestlist/messages/manager-shell';
 import { MantineProvider, MantineThemeProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Redirect, Route, Router, Switch } from 'wouter';
 import { JoinPage } from '../entry/join-page';
 import { SignInPage } from '../entry/sign-in-page';
@@ -15,6 +15,7 @@ import { feedback } from '../kit/toast';
 import { mantineColours, mantineTheme } from '../look/mantine-theme';
 import { EventLayout } from './event-layout';
 import { lazyPart } from '../kit/lazy-part';
+import { eventPages } from './event-pages';
 import { PageBoundary } from './page-boundary';
 
 const client = new Client({ platform: browserPlatform(), serverUrl: location.origin, language: currentLanguage });
@@ -25,6 +26,10 @@ const ResetPage = lazyPart(async () => (await import('../account/reset-page')).R
 
 function SignedInRoutes(): ReactElement {
   const { user } = useSession();
+  useEffect(() => {
+    // Should the network go, the list must still open, and no page on the way to it may fail.
+    if (user) for (const Page of [eventPages.guests.Page, AccountPage, NewEventPage]) Page.preload();
+  }, [user]);
   if (!user) return <SignInPage />;
   return (
     <Switch key={user.id}>
