@@ -23,7 +23,7 @@ export async function keepPicture(db: Db, eventId: string, picture: Picture, now
     .selectFrom('pictures')
     .select('id')
     .where('eventId', '=', eventId)
-    .where(({ not }) => not(isNamedInSetupOf(eventId)))
+    .where((row) => row.not(isNamedInSetupOf(eventId)))
     .orderBy('createdAt', 'desc')
     .offset(SPARE_PICTURES - 1);
   await db.deleteFrom('pictures').where('eventId', '=', eventId).where('id', 'in', oldSpares).execute();
