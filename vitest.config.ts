@@ -8,7 +8,11 @@ const suites = [
   {
     name: 'server',
     include: ['apps/server/src/**/*.test.ts', 'tests/**/*.test.ts'],
-    exclude: ['**/*.postgres.test.ts', 'tests/{builds,command,other-browsers,simulation}/**', '**/embedded.test.ts'],
+    exclude: [
+      '**/*.{postgres,mailpit}.test.ts',
+      'tests/{builds,command,other-browsers,simulation}/**',
+      '**/embedded.test.ts',
+    ],
   },
   {
     name: 'embedded',
@@ -16,6 +20,7 @@ const suites = [
     exclude: ['**/*.postgres.test.ts'],
   },
   { name: 'other-browsers', include: ['tests/other-browsers/*.test.ts'] },
+  { name: 'mailpit', include: ['tests/**/*.mailpit.test.ts'] },
   { name: 'postgres', include: ['{apps/server/src,tests}/**/*.postgres.test.ts'] },
 ];
 

@@ -2,7 +2,8 @@ import { useClient, useEvent, useEventState, useTexts } from '@guestlist/client/
 import { downloadTemplate, exportEndpoints, exportFormats, exportPeople } from '@guestlist/domain';
 import { importPageTexts } from '@guestlist/messages/import-page';
 import { vocabulary } from '@guestlist/messages/vocabulary';
-import type { ReactElement } from 'react';
+import { Checkbox } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
 import { DownloadButton } from '../kit/download-button';
 import styles from './import.module.css';
 import { LONG_WORK_MS } from './long-work';
@@ -27,6 +28,7 @@ export function ExportButtons({ personIds }: { personIds?: string[] }): ReactEle
   const client = useClient();
   const event = useEvent();
   const name = useEventState((state) => state.setup?.name);
+  const [links, setLinks] = useState(false);
   const title = personIds
     ? t('export.filtered', { people: word('people', { count: personIds.length }) })
     : t('export.whole');
@@ -36,8 +38,8 @@ export function ExportButtons({ personIds }: { personIds?: string[] }): ReactEle
     await event.sync();
     const call = { params: { eventId: event.eventId }, timeoutMs: LONG_WORK_MS };
     return personIds
-      ? client.call(exportPeople, { ...call, body: { format, personIds } })
-      : client.call(exportEndpoints[format], call);
+      ? client.call(exportPeople, { ...call, body: { format, personIds, links } })
+      : client.call(exportEndpoints[format], { ...call, query: { links: `${links}` } });
   }
 
   return (
@@ -53,6 +55,13 @@ export function ExportButtons({ personIds }: { personIds?: string[] }): ReactEle
           {t(`export.${format}`)}
         </DownloadButton>
       ))}
+      <Checkbox
+        size="xs"
+        label={t('export.links')}
+        wrapperProps={{ title: t('export.linksWarning') }}
+        checked={links}
+        onChange={({ target }) => setLinks(target.checked)}
+      />
     </div>
   );
 }

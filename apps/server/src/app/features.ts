@@ -17,6 +17,7 @@ import { listRoutes } from '../features/list/routes';
 import { pictureRoutes } from '../features/pictures/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { reportRoutes } from '../features/reports/routes';
+import { personalLinks } from '../features/rsvp/guest-page/personal-links';
 import { rsvpRoutes } from '../features/rsvp/routes';
 import { searchRoutes } from '../features/search/routes';
 import { spreadsheetRoutes } from '../features/spreadsheets/routes';
@@ -44,7 +45,7 @@ export const features: Feature[] = [
   pictureRoutes,
   listRoutes,
   searchRoutes,
-  spreadsheetRoutes,
+  (router, services) => spreadsheetRoutes(router, services, personalLinks(services)),
   historyRoutes,
   erasureRoutes,
   rsvpRoutes,

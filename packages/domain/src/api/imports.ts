@@ -122,7 +122,9 @@ export const readPastedText = endpoint({
   response: v.object({ ...v.pick(readingSchema, ['people', 'parties', 'fields']).entries, warnings: warningsSchema }),
 });
 
-const wholeExport = { method: 'GET', access: producers, response: 'file' } as const;
+/** `links` adds each party's personal link, with which anyone can answer for them. */
+const exportQuery = v.object({ links: v.optional(v.picklist(['true', 'false'])) });
+const wholeExport = { method: 'GET', access: producers, query: exportQuery, response: 'file' } as const;
 export const exportEndpoints = {
   xlsx: endpoint({ ...wholeExport, path: '/events/:eventId/export.xlsx', summary: 'The list as a workbook' }),
   csv: endpoint({ ...wholeExport, path: '/events/:eventId/export.csv', summary: 'The list as CSV' }),
@@ -133,7 +135,7 @@ export const exportPeople = endpoint({
   path: '/events/:eventId/export',
   summary: 'Some of the list as a file, parties in the order given',
   access: producers,
-  body: v.object({ format, personIds: v.array(idSchema) }),
+  body: v.object({ format, personIds: v.array(idSchema), links: v.optional(v.boolean()) }),
   response: 'file',
 });
 

@@ -185,7 +185,15 @@ export const importPageTexts = defineTexts(
       spared_one: 'Undone. 1 person stayed on the list.',
       spared_other: 'Undone. {{count, number}} people stayed on the list.',
     },
-    export: { whole: 'Export', filtered: 'Export {{people}}', xlsx: 'Excel', csv: 'CSV', template: 'template' },
+    export: {
+      whole: 'Export',
+      filtered: 'Export {{people}}',
+      xlsx: 'Excel',
+      csv: 'CSV',
+      template: 'template',
+      links: 'With personal links',
+      linksWarning: 'Whoever has the file can answer for any guest.',
+    },
   },
   {
     title: 'Importar',
@@ -365,6 +373,14 @@ export const importPageTexts = defineTexts(
       spared_one: 'Desfeita. 1 pessoa continuou na lista.',
       spared_other: 'Desfeita. {{count, number}} pessoas continuaram na lista.',
     },
-    export: { whole: 'Exportar', filtered: 'Exportar {{people}}', xlsx: 'Excel', csv: 'CSV', template: 'modelo' },
+    export: {
+      whole: 'Exportar',
+      filtered: 'Exportar {{people}}',
+      xlsx: 'Excel',
+      csv: 'CSV',
+      template: 'modelo',
+      links: 'Com os links pessoais',
+      linksWarning: 'Quem tiver o arquivo pode responder por qualquer convidado.',
+    },
   },
 );

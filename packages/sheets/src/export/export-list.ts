@@ -27,16 +27,19 @@ export interface ExportOptions {
   setup?: Setup;
   /** Only these people. Without it, everyone who is not deleted. */
   personIds?: ReadonlySet<string>;
+  /** Personal links by party id, for a last column. */
+  links?: ReadonlyMap<string, string>;
 }
 
 /** One row per person, in the order given, with the ids that make an import read it literally. */
 export function exportList(parties: Iterable<Party>, options: ExportOptions): Promise<Uint8Array> {
-  const { fields, language, personIds } = options;
+  const { fields, language, personIds, links } = options;
   const all = [...parties];
   const columns = columnsFor(all, fields);
   const occasions = options.setup ? occasionColumns(options.setup, all.flatMap(listedIn), language) : [];
   const labelled = [...occasions.map(({ header }) => ({ label: header })), ...fields];
   const rows = [headerRow(columns, labelled, language, ID_COLUMNS)];
+  if (links) rows[0]?.push(vocabulary[language].personalLink);
   const cellOf = cellWriter(language, hostLabels(options));
   for (const party of all) {
     const people = listedIn(party).filter(({ id }) => personIds?.has(id) ?? true);
@@ -48,6 +51,7 @@ export function exportList(parties: Iterable<Party>, options: ExportOptions): Pr
         ...fields.map(({ id }) => person.values[id] ?? ''),
         party.id,
         person.id,
+        ...(links ? [(row.isFirst && links.get(party.id)) || ''] : []),
       ]);
     }
   }

@@ -1,5 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { addressOf, phoneKey, type Channel, type Party, type SendWay } from '@guestlist/domain';
+import { generatedSecret } from '../../base/database/secrets';
+import type { Db } from '../../base/database/tables';
 import { eventHandle } from '../../core/links/event-handle';
 import { PageSecrets, type Addressee } from './guest-page/page-secrets';
 
@@ -45,4 +47,8 @@ export class RsvpKeys {
   private sign(text: string): Buffer {
     return createHmac('sha256', this.key).update(text).digest().subarray(0, SIGNATURE_BYTES);
   }
+}
+
+export async function loadKeys(db: Db): Promise<RsvpKeys> {
+  return new RsvpKeys(await generatedSecret(db, 'rsvp'));
 }

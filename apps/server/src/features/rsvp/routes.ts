@@ -1,9 +1,8 @@
-import { generatedSecret } from '../../base/database/secrets';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
 import { contactRoutes } from './contacts/routes';
 import { guestPageRoutes } from './guest-page/routes';
-import { RsvpKeys } from './keys';
+import { loadKeys } from './keys';
 import { unsubscribeRoutes } from './mail/unsubscribe-routes';
 import { currentProviders } from './providers/providers';
 import { localInboundRoutes, webhookRoutes } from './replies/inbound-routes';
@@ -15,7 +14,7 @@ import { statusRoute } from './status-route';
 import { stopRoutes } from './stop-routes';
 
 export async function rsvpRoutes(router: Router, services: Services): Promise<void> {
-  const keys = new RsvpKeys(await generatedSecret(services.db, 'rsvp'));
+  const keys = await loadKeys(services.db);
   const context = { ...services, keys, providers: currentProviders(() => services.settings) };
   statusRoute(router, context);
   sendingRoutes(router, context);

@@ -1,5 +1,6 @@
 import { normalizePhone } from '@guestlist/domain';
 import { isYesNo, readBandOrInitial, readCharge, readRsvp, readYesNo } from '../../cells/answers';
+import { isPersonalLink } from '../../cells/personal-links';
 import { guessOldMobile, isPhoneLike, isTaxId } from '../../cells/phones';
 import { isNameLike, isSide } from '../../words/people-words';
 import { containing, shareOf, wordsOf } from '../../words/words';
@@ -181,7 +182,9 @@ export const detailEvidence: Evidence = {
   notes: (column) => column.hint({ notes: 4 }),
   authorisedBy: (column) => column.hint({ authorisedBy: 4 }),
   ignore: (column) =>
-    numbersTheRows(column)
-      ? column.hint({ rowNumber: 2, maybePhone: 2, none: column.values.length > 2 ? 2 : NEVER })
-      : NEVER,
+    column.share(isPersonalLink) > 0.5
+      ? 9
+      : numbersTheRows(column)
+        ? column.hint({ rowNumber: 2, maybePhone: 2, none: column.values.length > 2 ? 2 : NEVER })
+        : NEVER,
 };

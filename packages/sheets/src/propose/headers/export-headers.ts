@@ -1,6 +1,7 @@
 import { languages, type ColumnMeaning } from '@guestlist/domain';
 import { readId } from '../../apply/exported-rows';
 import type { SourceRow } from '../../apply/source-rows';
+import { isPersonalLink } from '../../cells/personal-links';
 import { exportHeader, ID_COLUMNS, LEADING_COLUMNS, unguardText, type ExportColumn } from '../../export/layout';
 
 let knownHeaders: Map<string, ExportColumn> | undefined;
@@ -23,5 +24,6 @@ export function exportedMeanings(headers: string[], rows: SourceRow[]): ColumnMe
   // A custom field may bear the same label as one of our columns, which come before it, but for the ids.
   const placeOf = (own: ExportColumn): number =>
     own === 'partyId' || own === 'personId' ? known.lastIndexOf(own) : known.indexOf(own);
-  return known.map((own, index) => (own && index === placeOf(own) ? own : 'field'));
+  const holdsLinks = (index: number): boolean => rows.some(({ cells }) => isPersonalLink(cells[index]));
+  return known.map((own, index) => (own && index === placeOf(own) ? own : holdsLinks(index) ? 'ignore' : 'field'));
 }

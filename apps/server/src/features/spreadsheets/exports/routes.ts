@@ -1,9 +1,11 @@
 import { downloadTemplate, exportEndpoints, exportFormats, exportPeople, type Language } from '@guestlist/domain';
 import type { ExportFormat } from '@guestlist/sheets';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { WorkerPool } from '../../../base/workers/worker-pool';
 import { answerWith } from '../../../base/workers/written-file';
 import { readSetup } from '../../../core/events/event-store';
+import { originFor } from '../../../core/links/origin';
+import type { PersonalLinks } from '../../../core/links/personal-links';
 import { packList } from '../../../core/list/packed-list';
 import type { Router } from '../../../core/router';
 import type { Services } from '../../../core/services';
@@ -12,13 +14,24 @@ import type { exportTasks } from './tasks';
 /** Room for the ids of everyone in the largest event. */
 const PERSON_IDS_BYTES = 8 * 2 ** 20;
 
-export function exportRoutes(router: Router, { db, views }: Services, workers: WorkerPool<typeof exportTasks>): void {
+export function exportRoutes(
+  router: Router,
+  { db, settings, views }: Services,
+  workers: WorkerPool<typeof exportTasks>,
+  linksOf: PersonalLinks,
+): void {
   async function send(
-    { eventId, language, reply }: { eventId: string; language: Language; reply: FastifyReply },
-    options: { format: ExportFormat; personIds?: string[] },
+    {
+      eventId,
+      language,
+      request,
+      reply,
+    }: { eventId: string; language: Language; request: FastifyRequest; reply: FastifyReply },
+    options: { format: ExportFormat; personIds?: string[]; links?: boolean },
   ): Promise<Buffer> {
     const list = await packList(views, eventId);
-    const file = await workers.run('export', { list, language, ...options });
+    const links = options.links ? await linksOf(originFor(request, settings), eventId) : undefined;
+    const file = await workers.run('export', { list, language, ...options, links });
     await db
       .insertInto('listExports')
       .values({ eventId, version: list.version })
@@ -27,7 +40,10 @@ export function exportRoutes(router: Router, { db, views }: Services, workers: W
     return answerWith(reply, file, `guests.${options.format}`);
   }
 
-  for (const format of exportFormats) router.serve(exportEndpoints[format], (context) => send(context, { format }));
+  for (const format of exportFormats)
+    router.serve(exportEndpoints[format], (context) =>
+      send(context, { format, links: context.query.links === 'true' }),
+    );
   router.serve(exportPeople, (context) => send(context, context.body), { bodyLimit: PERSON_IDS_BYTES });
 
   router.serve(downloadTemplate, async ({ eventId, query: { format }, language, reply }) => {

@@ -14,8 +14,9 @@ export const exportTasks = {
     format: ExportFormat;
     language: Language;
     personIds?: string[];
+    links?: Map<string, string>;
   }): Promise<WrittenFile> {
-    const { format, language, personIds } = input;
+    const { format, language, personIds, links } = input;
     const list = await unpackList(input.list);
     const parties = personIds ? new Set(personIds.flatMap((id) => list.partyOf(id) ?? [])) : byName(list);
     const { setup } = list;
@@ -23,6 +24,7 @@ export const exportTasks = {
       format,
       language,
       setup,
+      links,
       fields: setup.fields,
       hosts: list.setup.hosts,
       personIds: personIds && new Set(personIds),
