@@ -65,7 +65,7 @@ test('a new release reaches an installed app, which keeps its unsent work', asyn
   const app = path.join(frontEnds, 'app');
   // Compressed copies would be served in place of the files that this test rewrites.
   const filter = (file: string) => !/\.(br|gz)$/.test(file);
-  fs.cpSync(new URL('../../../dist/app', import.meta.url), app, { recursive: true, filter });
+  await fs.promises.cp(new URL('../../../dist/app', import.meta.url), app, { recursive: true, filter });
   const server = await startTestServer({}, { frontEnds });
   try {
     const { producer, receptionist, eventId, path: list } = await staffedEvent(server);

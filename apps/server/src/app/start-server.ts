@@ -39,7 +39,7 @@ function listenFailure(error: unknown, { HOST, PORT }: Settings): OperatorError 
 }
 
 /** Tried first, so that a start that cannot listen writes nothing. */
-function checkPort(settings: Settings): Promise<void> {
+export function checkPort(settings: Settings): Promise<void> {
   return new Promise((resolve, reject) => {
     const probe = createServer((socket) => socket.destroy());
     probe.once('error', (error) => reject(listenFailure(error, settings)));

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError } from '../../base/operator-error';
-import { backup, resetPassword, restore } from './operator-commands';
+import { open, quit } from './desktop/desktop-commands';
+import { backup, printStartPage, resetPassword, restore } from './operator-commands';
 import { preview } from './preview';
 import { serve } from './serve';
 
@@ -10,7 +11,21 @@ program
   .command('serve')
   .description('start the server, the web manager and the door app')
   .option('--lan', 'listen on the local network, and print its address with a QR code')
+  .option('--keep-awake', 'keep this computer from sleeping while a door is working')
   .action(serve);
+
+program
+  .command('open')
+  .description('start the server in the background, unless it is running, and open the browser on it')
+  .option('--reset-password', "open a page that sets the administrator's password")
+  .action(open);
+
+program.command('quit').description('stop the server that is running on this data folder').action(quit);
+
+program
+  .command('start-page')
+  .description("print the link that creates the administrator or, once there is one, the manager's address")
+  .action(printStartPage);
 
 program
   .command('backup')

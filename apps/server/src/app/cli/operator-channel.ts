@@ -4,7 +4,7 @@ import { PassThrough, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import Fastify from 'fastify';
 import type { Database } from '../../base/database/database';
-import { FolderInUse } from '../../base/database/embedded';
+import { FolderInUse, isFolderInUse } from '../../base/database/embedded';
 import { openDatabase } from '../../base/database/open-database';
 import { isOurs } from '../../base/database/own-tables';
 import { newSecret } from '../../base/database/secrets';
@@ -50,20 +50,31 @@ export async function openOperatorChannel(
   };
 }
 
-async function askRunningServer(dataDir: string, name: string, argument: string, output: Writable): Promise<void> {
+/** Undefined if no server answers for the folder. */
+export async function callRunningServer(dataDir: string, name: string, argument = ''): Promise<Response | undefined> {
   const ask = async (): Promise<Response> => {
     const { url, secret } = JSON.parse(fs.readFileSync(path.join(dataDir, ADDRESS_FILE), 'utf8')) as Record<
       'url' | 'secret',
       string
     >;
-    const headers = { authorization: secret, 'content-type': 'application/json' };
+    // An idle connection would hold up a server that is asked to quit.
+    const headers = { authorization: secret, 'content-type': 'application/json', connection: 'close' };
     return fetch(`${url}/${name}`, { method: 'POST', headers, body: JSON.stringify({ argument }) });
   };
-  const response = await ask().catch(() => {
-    throw new OperatorError(`The data folder ${dataDir} is in use, but no server answers for it yet. Try again.`);
-  });
-  if (response.ok && response.body) return pipeline(response.body, output);
+  const response = await ask().catch(() => undefined);
+  if (!response || response.ok) return response;
   throw new OperatorError(((await response.json()) as { message: string }).message);
+}
+
+/** A server that was killed leaves its address behind, and another program may have that port by now. */
+export function forgetDeadServer(dataDir: string): void {
+  if (!isFolderInUse(dataDir)) fs.rmSync(path.join(dataDir, ADDRESS_FILE), { force: true });
+}
+
+async function askRunningServer(dataDir: string, name: string, argument: string, output: Writable): Promise<void> {
+  const response = await callRunningServer(dataDir, name, argument);
+  if (response?.body) return pipeline(response.body, output);
+  throw new OperatorError(`The data folder ${dataDir} is in use, but no server answers for it yet. Try again.`);
 }
 
 /** Runs a task on the database, here or in the server that holds it. */

@@ -3,8 +3,11 @@ import { PassThrough, type Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { openDatabase } from '../../base/database/open-database';
 import { isOurs, tableNames } from '../../base/database/own-tables';
+import type { Db } from '../../base/database/tables';
 import { OperatorError } from '../../base/operator-error';
 import { readSettings } from '../../base/settings';
+import { hasAdministrator } from '../../core/accounts/users';
+import { presentLink, setupLink } from '../../core/links/links';
 import { backupFileName, isSealed } from '../../features/backups/backup-format';
 import { BackupShelf } from '../../features/backups/backup-shelf';
 import { saveWhole } from '../../features/backups/save-whole';
@@ -14,7 +17,13 @@ import { restoreBackup } from '../restore-backup';
 import { runOperatorTask, type OperatorTask } from './operator-channel';
 import { originOf } from './origin';
 
+/** Where to begin: the link that creates the administrator or, once there is one, the events. */
+export async function startPage(db: Db, origin: string): Promise<string> {
+  return (await hasAdministrator(db)) ? `${origin}/manager/` : presentLink(await setupLink(db), origin).url;
+}
+
 export const operatorTasks = {
+  'start-page': async ({ database, origin, output }) => void output.end(await startPage(database.db, origin)),
   backup: ({ database, output }) => writeBackup(database, Date.now(), output),
   'reset-password': async ({ database, origin, argument, output }) => {
     const link = await createResetLink(database.db, argument.trim().toLowerCase(), origin, Date.now());
@@ -34,10 +43,19 @@ export async function backup(given: string | undefined): Promise<void> {
   console.log(`Saved ${file}`);
 }
 
-export async function resetPassword(login: string): Promise<void> {
+async function answerOf(name: keyof typeof operatorTasks, argument = ''): Promise<string> {
   const output = new PassThrough();
-  await runTask('reset-password', login, output);
-  console.log(`This link sets a new password. It works once, within an hour:\n  ${await text(output)}`);
+  await runTask(name, argument, output);
+  return text(output);
+}
+
+export async function printStartPage(): Promise<void> {
+  console.log(await answerOf('start-page'));
+}
+
+export async function resetPassword(login: string): Promise<void> {
+  const link = await answerOf('reset-password', login);
+  console.log(`This link sets a new password. It works once, within an hour:\n  ${link}`);
 }
 
 export async function restore(file: string): Promise<void> {

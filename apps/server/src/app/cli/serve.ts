@@ -2,27 +2,25 @@ import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { readSettings } from '../../base/settings';
 import { hasAdministrator } from '../../core/accounts/users';
-import { presentLink, setupLink } from '../../core/links/links';
 import { startServer } from '../start-server';
+import { desktopTasks } from './desktop/desktop-tasks';
+import { keepAwakeForDoors } from './desktop/keep-awake';
 import { lanAddress, lanLines } from './lan';
 import { openOperatorChannel } from './operator-channel';
-import { operatorTasks } from './operator-commands';
-import { originOf } from './origin';
+import { operatorTasks, startPage } from './operator-commands';
+import { localOriginOf, originOf } from './origin';
 
 /** The command is built into `dist/server`, beside the front ends. */
 const FRONT_ENDS = fileURLToPath(new URL('..', import.meta.url));
 
-export async function serve({ lan }: { lan?: boolean }): Promise<void> {
+export async function serve({ lan, keepAwake }: { lan?: boolean; keepAwake?: boolean }): Promise<void> {
   const lanHost = lan ? lanAddress(networkInterfaces()) : undefined;
   const settings = readSettings(lan ? { ...process.env, HOST: '0.0.0.0' } : process.env);
   const server = await startServer({ settings, frontEnds: FRONT_ENDS });
   if (lanHost) settings.lanUrl = `http://${lanHost}:${server.port}`;
   const origin = originOf(settings, server.port);
   const { db, database } = server.services;
-  const closeChannel =
-    database.dataDir === undefined
-      ? undefined
-      : await openOperatorChannel(database.dataDir, operatorTasks, { database, origin });
+  if (keepAwake) keepAwakeForDoors(server.services);
 
   const lines = [
     'Guest List is running.',
@@ -32,19 +30,21 @@ export async function serve({ lan }: { lan?: boolean }): Promise<void> {
   ];
   if (lan) lines.push(...(await lanLines(origin)));
   if (!(await hasAdministrator(db))) {
-    lines.push(
-      '',
-      'Create the administrator with this one-time link:',
-      `  ${presentLink(await setupLink(db), origin).url}`,
-    );
+    lines.push('', 'Create the administrator with this one-time link:', `  ${await startPage(db, origin)}`);
   }
 
+  let stopping: Promise<void> | undefined;
+  const stopOnce = (): void => void (stopping ??= stop());
+  const tasks = { ...operatorTasks, ...desktopTasks(localOriginOf(settings, server.port), stopOnce) };
+  const closeChannel =
+    database.dataDir === undefined
+      ? undefined
+      : await openOperatorChannel(database.dataDir, tasks, { database, origin });
   async function stop(): Promise<void> {
     await closeChannel?.();
     await server.stop();
     process.exit(0);
   }
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stopOnce);
   console.log(lines.join('\n'));
 }

@@ -36,7 +36,7 @@ test('a checkpoint and the recovery from a kill make no flush that Windows refus
   await sql`create table marks as select 1 as mark`.execute(database.db);
   await sql`checkpoint`.execute(database.db);
   await sql`insert into marks values (2)`.execute(database.db);
-  fs.cpSync(running, killed, { recursive: true });
+  await fs.promises.cp(running, killed, { recursive: true });
   await database.close();
 
   const recovered = await openEmbedded(killed);

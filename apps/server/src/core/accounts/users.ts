@@ -25,6 +25,10 @@ export function userWithLogin(db: Db, login: string): Promise<UserRow | undefine
   return db.selectFrom('users').selectAll().where('login', '=', login).executeTakeFirst();
 }
 
+export function findAdministrator(db: Db): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('administrator', '=', true).executeTakeFirst();
+}
+
 export async function hasAdministrator(db: Db): Promise<boolean> {
-  return (await db.selectFrom('users').select('id').where('administrator', '=', true).limit(1).execute()).length > 0;
+  return (await findAdministrator(db)) !== undefined;
 }

@@ -37,8 +37,12 @@ export class DeviceRegister {
     private readonly signals: Signals,
     private readonly now: () => number,
   ) {
-    signals.listen((signal) => {
-      if (signal.startsWith('heard:')) this.heard.set(signal.slice('heard:'.length), now());
+    this.onHeard((device) => this.heard.set(device, now()));
+  }
+
+  onHeard(listener: (device: string) => void): void {
+    this.signals.listen((signal) => {
+      if (signal.startsWith('heard:')) listener(signal.slice('heard:'.length));
     });
   }
 
