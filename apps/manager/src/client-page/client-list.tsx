@@ -12,6 +12,7 @@ import {
 } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { hostPageTexts } from '@guestlist/messages/host-page';
+import { roomTexts } from '@guestlist/messages/room';
 import { waitingTexts } from '@guestlist/messages/waiting-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Arrivals, VipAlerts } from './arrivals';
@@ -38,7 +39,7 @@ function ownCounts(list: EventList): HostCounts | undefined {
 }
 
 /** The whole list for the client. A host is sent only their part of it. */
-export function ClientList({ closesAt }: { closesAt: number }): ReactElement {
+export function ClientList({ closesAt, onRoom }: { closesAt: number; onRoom: () => void }): ReactElement {
   const t = useTexts(clientPageTexts);
   const language = useLanguage();
   const setup = useFromList(setupOf);
@@ -47,6 +48,7 @@ export function ClientList({ closesAt }: { closesAt: number }): ReactElement {
   const [answer, setAnswer] = useState<Answer>();
   const [open, setOpen] = useState<Party | 'new' | 'paste'>();
   const hostText = useTexts(hostPageTexts);
+  const roomText = useTexts(roomTexts);
   const own = useFromList(ownCounts);
   const isLive = showsArrivals(setup, setup);
   const hasStarted = useHasPassed(setup.startsAt);
@@ -89,6 +91,11 @@ export function ClientList({ closesAt }: { closesAt: number }): ReactElement {
       </output>
       <SyncNotes>{isLive && <VipAlerts />}</SyncNotes>
       {!own && <Totals />}
+      {setup.clientSeesPlan && (
+        <button type="button" className={buttonStyles.button} onClick={onRoom}>
+          {roomText('open')}
+        </button>
+      )}
       {own && total > 0 && !hasStarted && (
         <button type="button" className={buttonStyles.button} onClick={() => setInviting(true)}>
           {hostText('invitations')}

@@ -3,6 +3,7 @@ import {
   OccasionProvider,
   useEvent,
   useEventState,
+  useFeedback,
   useFromList,
   useHasPassed,
   useTexts,
@@ -11,12 +12,13 @@ import {
 import { clientClosingTime, occasionUnderWay, showsArrivals, type EventList } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { errors } from '@guestlist/messages/errors';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import styles from './buttons.module.css';
 import { ClientList } from './client-list';
 import type { LinkSession } from './link-session';
 import noteStyles from './notes.module.css';
+import type * as Room from './room-page';
 import { Sheet } from './sheet';
 
 /** The couple's list, at /manager/client#secret. */
@@ -47,10 +49,16 @@ function momentOf({ setup }: EventList): { closesAt: number; watchedId?: string 
 /** Once it is closed to changes, a list that shows arrivals follows the occasion under way. */
 function ListOfTheMoment(): ReactElement {
   const { closesAt, watchedId } = useFromList(momentOf);
-  const occasionId = useHasPassed(closesAt) ? watchedId : undefined;
+  const isClosed = useHasPassed(closesAt);
+  const occasionId = isClosed ? watchedId : undefined;
+  const error = useTexts(errors);
+  const { failed } = useFeedback();
+  const [room, setRoom] = useState<typeof Room>();
+  const openRoom = (): void => void import('./room-page').then(setRoom, () => failed(error('unreachable')));
+  const seesPlan = useEventState((state) => state.setup?.clientSeesPlan);
   return (
     <OccasionProvider key={occasionId} occasionId={occasionId}>
-      <ClientList closesAt={closesAt} />
+      {room && seesPlan ? <room.RoomPage isClosed={isClosed} onBack={() => setRoom(undefined)} /> : <ClientList closesAt={closesAt} onRoom={openRoom} />}
     </OccasionProvider>
   );
 }

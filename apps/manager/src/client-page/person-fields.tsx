@@ -41,7 +41,7 @@ interface ChoiceFieldProps<Value> {
   onChange: (value: Value) => void;
 }
 
-function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>): ReactElement {
+export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>): ReactElement {
   const { label, value, options, describe = String, onChange } = props;
   const id = useId();
   return (

@@ -83,3 +83,23 @@
   letter-spacing: 0.14em;
   text-transform: uppercase;
 }
+
+.wide {
+  gap: var(--space-sm);
+  max-width: 90rem;
+  padding-block: var(--space-sm);
+
+  > header {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+  }
+
+  h1 {
+    flex: 100 1 auto;
+  }
+
+  > header input {
+    flex: 1 1 18rem;
+  }
+}

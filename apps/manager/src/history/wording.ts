@@ -8,16 +8,19 @@ import {
   presenceOf,
   withEachLog,
   type EventList,
+  type Fixture,
   type HistoryEntry,
   type Language,
   type Operation,
   type OperationEntry,
   type ReplacedValue,
+  type Spot,
 } from '@guestlist/domain';
 import { translator, type Translate } from '@guestlist/messages';
 import { historyTexts } from '@guestlist/messages/history';
 import { fieldTexts } from '@guestlist/messages/manager-fields';
 import { fieldLabel } from '@guestlist/messages/refusals';
+import { roomTexts } from '@guestlist/messages/room';
 import { substituteTexts } from '@guestlist/messages/substitutes';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { dateAndTime } from '../events/event-time';
@@ -175,6 +178,13 @@ export class Wording {
         return { headline: t('did.deleteField') };
       case 'tables.edit':
         return { headline: t('did.editTables'), details: this.tables(operation) };
+      case 'plan.edit':
+      case 'plan.lay-out':
+        return { headline: t(`did.${operation.kind}`), details: this.pieces(replaced) };
+      case 'pair.set': {
+        const [one, other] = operation.personIds.map((id) => this.name(id));
+        return { headline: t(`did.pair.${operation.rule ?? 'none'}`, { one, other }) };
+      }
     }
   }
 
@@ -267,12 +277,25 @@ export class Wording {
 
   private tables({ set = [], remove = [] }: Of<'tables.edit'>): Detail[] {
     const { t } = this;
-    const some = (labels: string[]): string[] | undefined => {
-      const count = labels.length - TABLES_NAMED;
-      if (labels.length === 0) return undefined;
-      return count > 0 ? [...labels.slice(0, TABLES_NAMED), t('andMore', { count })] : labels;
-    };
     const labels = set.map(({ label, capacity: count }) => (count ? `${label} (${t('seats', { count })})` : label));
-    return this.settings({ tablesSet: some(labels), tablesRemoved: some(remove) });
+    return this.settings({ tablesSet: this.some(labels), tablesRemoved: this.some(remove) });
+  }
+
+  private pieces(replaced: ReplacedValue[]): Detail[] {
+    const nameIn = ({ from, to }: ReplacedValue): string => {
+      const piece: Spot | Fixture = JSON.parse(String(to ?? from));
+      return 'label' in piece ? piece.label : (piece.name ?? roomTexts[this.language].fixture[piece.kind]);
+    };
+    const pieces = replaced.filter(({ field }) => /^(spot|fixture)\//.test(field));
+    return this.settings({
+      piecesPlaced: this.some(pieces.filter(({ to }) => to !== null).map(nameIn)),
+      piecesRemoved: this.some(pieces.filter(({ to }) => to === null).map(nameIn)),
+    });
+  }
+
+  private some(labels: string[]): string[] | undefined {
+    const count = labels.length - TABLES_NAMED;
+    if (labels.length === 0) return undefined;
+    return count > 0 ? [...labels.slice(0, TABLES_NAMED), this.t('andMore', { count })] : labels;
   }
 }

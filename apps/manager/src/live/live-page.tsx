@@ -1,4 +1,4 @@
-import { useFromList, useLiveNotices, useTexts, useWording, type LiveNotice } from '@guestlist/client/react';
+import { useEventState, useFromList, useLiveNotices, useTexts, useWording, type LiveNotice } from '@guestlist/client/react';
 import { figuresOf } from '@guestlist/domain';
 import { curveSection, entranceSections, headsText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';
@@ -15,6 +15,7 @@ import { SyncStatus } from '../shell/sync-status';
 import { ArrivalsByTable, LatestArrivals, StillMissing } from './arrivals';
 import { DoorDevices } from './door-devices';
 import styles from './live.module.css';
+import { RoomFilling } from './room-filling';
 
 const NOTICES_SHOWN = 3;
 
@@ -38,6 +39,7 @@ export function LivePage(): ReactElement {
   const say = useWording();
   const figures = useFromList(figuresOf);
   const { ref, toggle, fullscreen } = useFullscreenElement<HTMLDivElement>();
+  const hasPlan = useEventState((state) => state.setup?.plan !== undefined);
   const { counts, heads } = figures;
   const counters = (['present', 'left', 'notArrived', 'walkIns'] as const).map((key) => {
     const label = say.term(`counts.${key}`);
@@ -65,6 +67,7 @@ export function LivePage(): ReactElement {
       <Notices />
       <div className={styles.columns}>
         <div>
+          {hasPlan && <RoomFilling />}
           <CurveChart section={curveSection(figures, say)} />
           {entranceSections(figures, say).map((section) => (
             <Section key={section.key} title={section.title}>

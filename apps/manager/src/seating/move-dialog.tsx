@@ -8,6 +8,7 @@ import { Field, FormDialog } from '../kit/form';
 import { Help } from '../kit/lines';
 import type { Moving } from './moving';
 import { freeSeats } from './seating-plan';
+import { useSwaps } from './use-moves';
 
 const SUGGESTIONS = 8;
 
@@ -15,16 +16,18 @@ interface MoveDialogProps {
   moving: Moving;
   tables: TableUsage[];
   onMove: (table: string | undefined) => void;
+  onSwap: (other: Moving) => void;
   onClose: () => void;
 }
 
-export function MoveDialog({ moving, tables, onMove, onClose }: MoveDialogProps): ReactElement {
+export function MoveDialog({ moving, tables, onMove, onSwap, onClose }: MoveDialogProps): ReactElement {
   const t = useTexts(seatingTexts);
   const word = useTexts(vocabulary);
   const [typed, setTyped] = useState('');
   const [isBlank, setBlank] = useState(false);
   const [key, from] = [tableKey(typed), tableKey(moving.table ?? '')];
   const chosen = tables.find((table) => table.key === key);
+  const swaps = useSwaps(moving, chosen);
   const size = moving.personIds.length;
   const roomy = tables.filter((table) => table.key !== from && (freeSeats(table) ?? 0) >= size).slice(0, SUGGESTIONS);
 
@@ -59,6 +62,15 @@ export function MoveDialog({ moving, tables, onMove, onClose }: MoveDialogProps)
         value={typed}
         onChange={setTyped}
       />
+      {swaps.length > 0 && (
+        <Group gap="xs" w="100%">
+          {swaps.map((other) => (
+            <Button variant="default" key={other.personIds[0]} onClick={() => onSwap(other)}>
+              {t('swapWith', { who: other.who })}
+            </Button>
+          ))}
+        </Group>
+      )}
       {roomy.length > 0 && (
         <>
           <Help>{t('withRoom')}</Help>

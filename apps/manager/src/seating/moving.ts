@@ -1,7 +1,7 @@
 import type { TableUsage } from '@guestlist/domain';
 import { createContext, useContext, useState, type DragEvent, type HTMLAttributes } from 'react';
 
-export const DRAG_TYPE = 'application/x-guestlist-people';
+const DRAG_TYPE = 'application/x-guestlist-people';
 
 /** People on their way to another table. */
 export interface Moving {
@@ -17,7 +17,9 @@ export interface Seating {
   /** Asks where to. `handle` is what was pressed. */
   ask: (moving: Moving, handle: HTMLElement) => void;
   move: (moving: Moving, table: string | undefined) => Promise<void>;
-  edit: (table: TableUsage) => void;
+  swap: (one: Moving, other: Moving) => Promise<void>;
+  /** Missing for the client, who cannot change a table. */
+  edit?: (table: TableUsage) => void;
 }
 
 export const SeatingContext = createContext<Seating | undefined>(undefined);
@@ -28,12 +30,26 @@ export function useSeating(): Seating {
   return seating;
 }
 
+export function pickUp({ dataTransfer }: DragEvent, moving: Moving): void {
+  dataTransfer.setData(DRAG_TYPE, JSON.stringify(moving));
+  dataTransfer.effectAllowed = 'move';
+}
+
+export function carriesPeople({ dataTransfer }: DragEvent): boolean {
+  return dataTransfer.types.includes(DRAG_TYPE);
+}
+
+export function droppedPeople(event: DragEvent): Moving {
+  event.preventDefault();
+  return JSON.parse(event.dataTransfer.getData(DRAG_TYPE)) as Moving;
+}
+
 /** Makes an element seat whoever is dropped on it. */
 export function useDropTarget(table: string | undefined): HTMLAttributes<HTMLElement> & { 'data-hovered': boolean } {
   const { move } = useSeating();
   const [isHovered, setHovered] = useState(false);
   function hover(event: DragEvent): void {
-    if (!event.dataTransfer.types.includes(DRAG_TYPE)) return;
+    if (!carriesPeople(event)) return;
     event.preventDefault();
     setHovered(true);
   }
@@ -43,9 +59,8 @@ export function useDropTarget(table: string | undefined): HTMLAttributes<HTMLEle
     onDragOver: hover,
     onDragLeave: () => setHovered(false),
     onDrop(event) {
-      event.preventDefault();
       setHovered(false);
-      void move(JSON.parse(event.dataTransfer.getData(DRAG_TYPE)) as Moving, table);
+      void move(droppedPeople(event), table);
     },
   };
 }

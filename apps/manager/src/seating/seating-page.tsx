@@ -1,30 +1,25 @@
-import { useEvent, useFromList, useTexts } from '@guestlist/client/react';
-import {
-  editIntents,
-  findGuests,
-  fold,
-  listedIn,
-  tableKey,
-  tableLabel,
-  tablesOf,
-  type EventList,
-  type TableUsage,
-} from '@guestlist/domain';
+import { useEventState, useFromList, useTexts } from '@guestlist/client/react';
+import { tablesOf, type TableUsage } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { Button, Group } from '@mantine/core';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useMediaQuery } from '@mantine/hooks';
+import { useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import { Chips } from '../kit/chips';
 import { Field } from '../kit/form';
+import { lazyPart } from '../kit/lazy-part';
 import { PageHeader } from '../kit/page';
-import { useSubmit } from '../kit/use-submit';
+import { PublishSeating } from '../look-editor/publish-seating';
 import { MoveDialog } from './move-dialog';
 import { neighbourOf, SeatingContext, type Moving } from './moving';
+import { SeatTheRestButton } from './rest/seat-the-rest-dialog';
 import { freeSeats } from './seating-plan';
 import styles from './seating.module.css';
 import { TableBoard } from './table-board';
 import { AddTablesDialog, EditTableDialog, SizeTablesDialog } from './table-dialogs';
 import { Unseated } from './unseated';
+import { useMoves } from './use-moves';
+import { useSearch } from './use-search';
 
 const FILTERS = {
   all: (): boolean => true,
@@ -33,46 +28,31 @@ const FILTERS = {
 };
 type Filter = keyof typeof FILTERS;
 
-/** A table's own name finds just that table. Anything else finds guests, and the tables that they sit at. */
-function search(list: EventList, tables: TableUsage[], text: string): { tables: TableUsage[]; found?: Set<string> } {
-  const query = text.trim();
-  const key = tableKey(query);
-  const named = tables.filter((table) => table.key === key);
-  if (named.length > 0) return { tables: named };
-  if (query.length < 2) return { tables };
-  const parties = findGuests(list, { query }).parties();
-  const labels = new Set(parties.flatMap(listedIn).map(({ table = '' }) => table));
-  const keys = new Set([...labels].map(tableKey));
-  const matching = tables.filter((table) => keys.has(table.key) || fold(table.label).includes(fold(query)));
-  return { tables: matching, found: new Set(parties.map(({ id }) => id)) };
-}
+const PlanEditor = lazyPart(async () => (await import('../room/plan-editor')).PlanEditor);
 
 export function SeatingPage(): ReactElement {
   const t = useTexts(seatingTexts);
-  const { state } = useEvent();
-  const submit = useSubmit();
+  const { move, swap } = useMoves();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const [editing, setEditing] = useState<TableUsage | 'new' | 'unsized'>();
   const [asking, setAsking] = useState<{ moving: Moving; next: HTMLElement | undefined }>();
   const all = useFromList(tablesOf);
-  const settled = useDeferredValue(query);
-  const { tables, found } = useFromList(useCallback((list: EventList) => search(list, all, settled), [all, settled]));
+  const sought = useSearch(query);
+  const { tables = all, found } = sought;
+  const hasPlan = useEventState((state) => state.setup?.plan !== undefined);
+  const [view, setView] = useState<'list' | 'plan'>(hasPlan ? 'plan' : 'list');
+  const isWide = useMediaQuery('(min-width: 64rem)', true, { getInitialValueInEffect: false });
+  const showsPlan = isWide && view === 'plan';
   const unsized = all.filter(({ capacity }) => capacity === undefined);
   const overCount = all.filter(FILTERS.over).length;
 
-  async function move({ who, personIds, table: from }: Moving, to: string | undefined): Promise<void> {
-    if (tableKey(to ?? '') === tableKey(from ?? '')) return;
-    const done = to === undefined ? t('unseatedNow', { who }) : t('moved', { who, table: tableLabel(to) });
-    await submit(editIntents(personIds, { table: to ?? null }, state.getState().version), done);
-  }
-
-  function answer(to: string | undefined): void {
+  function answer(act: (moving: Moving) => Promise<void>): void {
     if (!asking) return;
     // The focus can leave the dialog only once that has closed.
     flushSync(() => setAsking(undefined));
     asking.next?.focus();
-    void move(asking.moving, to);
+    void act(asking.moving);
   }
 
   const ask = (moving: Moving, handle: HTMLElement): void => setAsking({ moving, next: neighbourOf(handle) });
@@ -80,34 +60,42 @@ export function SeatingPage(): ReactElement {
     t(`filter.${each}`) + (each === 'over' && overCount > 0 ? ` (${overCount})` : '');
   return (
     <>
-      <PageHeader title={t('title')} hint={t('hint')}>
+      <PageHeader title={t('title')} hint={t(showsPlan ? 'planHint' : 'hint')}>
         {unsized.length > 0 && (
           <Button variant="default" onClick={() => setEditing('unsized')}>
             {t('size')}
           </Button>
         )}
+        {unsized.length < all.length && <SeatTheRestButton />}
         <Button onClick={() => setEditing('new')}>{t('add')}</Button>
       </PageHeader>
       <div className={styles.tools}>
         <Group align="end" gap="xs" w="100%">
           <Field type="search" aria-label={t('find')} placeholder={t('find')} value={query} onChange={setQuery} />
-          <Chips
+          {!showsPlan && <Chips
             label={t('show')}
             value={filter}
             options={['all', 'room', 'over']}
             describe={describe}
             onChange={setFilter}
-          />
+          />}
+          {showsPlan && <Group ml="md"><PublishSeating /></Group>}
+          {isWide && (
+            <Group ml="auto">
+              <Chips label={t('viewAs')} value={view} options={['list', 'plan']} describe={(each) => t(`view.${each}`)} onChange={setView} />
+            </Group>
+          )}
         </Group>
       </div>
-      <SeatingContext value={{ found, ask, move, edit: setEditing }}>
-        <div className={styles.floor}>
+      <SeatingContext value={{ found, ask, move, swap, edit: setEditing }}>
+        {showsPlan ? <PlanEditor sought={sought} /> : <div className={styles.floor}>
           <Unseated />
           <TableBoard tables={tables.filter(FILTERS[filter])} nothing={t(all.length === 0 ? 'noTables' : 'noMatch')} />
-        </div>
+        </div>}
       </SeatingContext>
+      {!showsPlan && all.length > 0 && <div className={styles.foot}><PublishSeating /></div>}
       {asking && (
-        <MoveDialog moving={asking.moving} tables={all} onMove={answer} onClose={() => setAsking(undefined)} />
+        <MoveDialog moving={asking.moving} tables={all} onMove={(to) => answer((moving) => move(moving, to))} onSwap={(other) => answer((moving) => swap(moving, other))} onClose={() => setAsking(undefined)} />
       )}
       {editing === 'new' && <AddTablesDialog onClose={() => setEditing(undefined)} />}
       {editing === 'unsized' && <SizeTablesDialog tables={unsized} onClose={() => setEditing(undefined)} />}

@@ -3,6 +3,7 @@ import {
   countedIn,
   editIntents,
   fold,
+  spotOf,
   tableKey,
   tableLabel,
   tablesOf,
@@ -68,7 +69,7 @@ export function newTables(list: EventList, count: number, name: string, capacity
   return Array.from({ length: count }, (_, place) => ({ label: labelled(highest + place + 1), capacity }));
 }
 
-/** Gives a table another name or capacity, or with no `next` removes it. Its people follow, or lose their table. */
+/** Gives a table another name or capacity, or with no `next` removes it. Its people and its place on the plan follow. */
 export function changeTableIntents(
   list: EventList,
   table: TableUsage,
@@ -77,8 +78,11 @@ export function changeTableIntents(
 ): Intent[] {
   const stays = next !== undefined && tableLabel(next.label) === table.label;
   const personIds = stays ? [] : sittersAt(list, table.key).flatMap(({ people }) => people.map(({ id }) => id));
+  const spot = stays ? undefined : spotOf(list.setup.plan, table.label);
+  const spots = spot && next && [{ ...spot, label: next.label }];
   return [
     { kind: 'tables.edit', remove: stays ? [] : [table.label], set: next ? [next] : [] },
+    ...(spot ? [{ kind: 'plan.edit' as const, removeSpots: [spot.label], spots }] : []),
     ...editIntents(personIds, { table: next?.label ?? null }, seenVersion),
   ];
 }

@@ -2,6 +2,12 @@
   padding-bottom: var(--space-lg);
 }
 
+.foot {
+  margin-top: var(--space-sm);
+  padding-top: var(--space-sm);
+  border-top: 1px solid var(--rule);
+}
+
 .floor {
   display: grid;
   flex: 1 1 0;
@@ -9,12 +15,12 @@
   grid-template: minmax(0, 1fr) / minmax(9rem, 17rem) minmax(0, 3fr);
   min-height: 20rem;
   border-top: 1px solid var(--rule);
+}
 
-  [data-hovered='true'] {
-    outline: 2px dashed var(--accent);
-    outline-offset: -4px;
-    background: var(--wash);
-  }
+:is(.unseated, .table)[data-hovered='true'] {
+  outline: 2px dashed var(--accent);
+  outline-offset: -4px;
+  background: var(--wash);
 }
 
 .unseated {
@@ -143,6 +149,18 @@
 .party small {
   color: var(--faded);
   font-size: var(--text-label);
+}
+
+.pairs {
+  width: 100%;
+  padding-block: var(--space-sm);
+  border-block: 1px solid var(--rule);
+
+  summary {
+    color: var(--accent);
+    font-weight: 600;
+    cursor: pointer;
+  }
 }
 
 .nothing {

@@ -3,7 +3,7 @@ import { hasDeclined, type Party, type Person } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
-import { DRAG_TYPE, useSeating, type Moving } from './moving';
+import { pickUp, useSeating, type Moving } from './moving';
 import type { Sitters } from './seating-plan';
 import styles from './seating.module.css';
 
@@ -25,10 +25,7 @@ function Handle({ label, moving, className, children }: HandleProps): ReactEleme
       aria-label={label}
       title={moving.who}
       className={className}
-      onDragStart={({ dataTransfer }) => {
-        dataTransfer.setData(DRAG_TYPE, JSON.stringify(moving));
-        dataTransfer.effectAllowed = 'move';
-      }}
+      onDragStart={(event) => pickUp(event, moving)}
       onClick={({ currentTarget }) => ask(moving, currentTarget)}
       onKeyDown={(event) => {
         if (event.key !== 'Enter' && event.key !== ' ') return;

@@ -52,7 +52,7 @@ export function TableBoard({ tables, nothing }: { tables: TableUsage[]; nothing:
   );
 }
 
-function Table({ table }: { table: TableUsage }): ReactElement {
+export function Table({ table }: { table: TableUsage }): ReactElement {
   const t = useTexts(seatingTexts);
   const word = useTexts(vocabulary);
   const { edit, found } = useSeating();
@@ -72,9 +72,9 @@ function Table({ table }: { table: TableUsage }): ReactElement {
     >
       <header className={styles.heading}>
         <h2>
-          <button type="button" aria-label={t('edit', { table: label })} onClick={() => edit(table)}>
+{edit ? <button type="button" aria-label={t('edit', { table: label })} onClick={() => edit(table)}>
             {label}
-          </button>
+          </button> : word('tableNumber', { table: label })}
         </h2>
         {over > 0 && (
           <strong>

@@ -11,12 +11,17 @@ import { SittersEntry } from './sitters-entry';
 const USUAL_ENTRY_HEIGHT = 44;
 const unseatedIn = (list: EventList): Sitters[] => sittersAt(list, UNSEATED);
 
-export function Unseated(): ReactElement {
+/** With `hidesNobody`, those whom a search found come first and the others stay. */
+export function Unseated({ hidesNobody }: { hidesNobody?: boolean }): ReactElement {
   const t = useTexts(seatingTexts);
   const language = useLanguage();
   const { found } = useSeating();
   const all = useFromList(unseatedIn);
-  const shown = useMemo(() => (found ? all.filter(({ party }) => found.has(party.id)) : all), [all, found]);
+  const shown = useMemo(() => {
+    if (!found) return all;
+    const others = hidesNobody ? all.filter(({ party }) => !found.has(party.id)) : [];
+    return [...all.filter(({ party }) => found.has(party.id)), ...others];
+  }, [all, found, hidesNobody]);
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const rows = useVirtualizer({
     count: shown.length,

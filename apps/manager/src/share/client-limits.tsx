@@ -17,12 +17,13 @@ export function ClientLimits(): ReactElement {
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const submit = useSubmit();
-  const { clientClosesAt, clientHeadCap, clientSeesArrivals = false, startsAt, timeZone } = useFromList(setupOf);
+  const { clientClosesAt, clientHeadCap, clientSeesArrivals = false, clientSeesPlan = false, startsAt, timeZone } = useFromList(setupOf);
   const total = useEventState((state) => state.counts.total);
   const draft = useDraft('client-limits', {
     closes: clientClosesAt === undefined ? '' : wallTime(clientClosesAt, timeZone),
     cap: String(clientHeadCap ?? ''),
     clientSeesArrivals,
+    clientSeesPlan,
   });
   const typed = draft.changes;
   const [problems, setProblems] = useState<typeof typed>({});
@@ -35,6 +36,7 @@ export function ClientLimits(): ReactElement {
       changes.clientClosesAt = typed.closes ? instantOfWallTime(typed.closes, timeZone) : null;
     if (typed.cap !== undefined) changes.clientHeadCap = typed.cap.trim() ? Number(typed.cap) : null;
     if (typed.clientSeesArrivals !== undefined) changes.clientSeesArrivals = typed.clientSeesArrivals;
+    if (typed.clientSeesPlan !== undefined) changes.clientSeesPlan = typed.clientSeesPlan;
     // A date typed only in part has the same empty value as none.
     if (!form.checkValidity() || !((changes.clientClosesAt ?? 0) >= 0)) found.closes = t('closesBad');
     else if ((changes.clientClosesAt ?? 0) > startsAt) found.closes = t('closesLate');
@@ -67,6 +69,12 @@ export function ClientLimits(): ReactElement {
         description={hostWord('seesArrivalsHelp')}
         checked={draft.values.clientSeesArrivals}
         onChange={({ target }) => draft.set({ clientSeesArrivals: target.checked })}
+      />
+      <Checkbox
+        label={t('seesPlan')}
+        description={t('seesPlanHelp')}
+        checked={draft.values.clientSeesPlan}
+        onChange={({ target }) => draft.set({ clientSeesPlan: target.checked })}
       />
       <Group>
         <Button variant="default" type="submit">

@@ -5,6 +5,7 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
 import { useSetup } from '../event/use-open-event';
 import { space, Text, View } from '../kit';
+import { ShowTable } from '../room/show-table';
 
 export function PartyHeading({ party }: { party: Party }): ReactElement {
   const words = useTexts(vocabulary);
@@ -30,6 +31,9 @@ export function PartyHeading({ party }: { party: Party }): ReactElement {
           {about}
         </Text>
       )}
+      <View style={{ alignSelf: 'flex-start', marginLeft: -space.sm }}>
+        <ShowTable table={party.table} />
+      </View>
       {party.notes && (
         <View style={{ paddingTop: space.sm }}>
           <Text variant="label" tone="faded">

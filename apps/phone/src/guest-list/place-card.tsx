@@ -12,12 +12,16 @@ import { useUndo } from '../check-in/use-undo';
 import { useSubmit } from '../event/use-submit';
 import { Button, Fill, space, Text, themedStyles, View } from '../kit';
 import { buzz } from '../platform/feedback';
+import { ShowTable } from '../room/show-table';
+import { useRoomMap } from '../room/use-room-map';
 import { admittedBy, undoAdmissionIntents } from './admission';
 import { admit, useAdmission, type Admission } from './door-state';
 
 /** What the receptionist says aloud. It lies under the search box, where the keyboard cannot cover it. */
 export function PlaceCard(): ReactNode {
   const { admission } = useAdmission();
+  // Asked for before the first card, by when the connection may have gone.
+  useRoomMap();
   return admission && <Card {...admission} />;
 }
 
@@ -72,6 +76,7 @@ function Card({ partyId, soughtId = partyId, operations }: Admission): ReactElem
             ))}
             <View style={styles.undo}>
               <Button kind="plain" label={common('undo')} onPress={takeBack} />
+              <ShowTable table={table} />
             </View>
           </Fill>
           <View style={styles.table}>
@@ -111,7 +116,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.ink,
   },
   face: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
-  undo: { alignSelf: 'flex-start', marginLeft: -space.sm },
+  undo: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.sm },
   table: { alignItems: 'center', maxWidth: '55%' },
   awaited: { borderTopWidth: 1, borderColor: colours.rule },
 }));

@@ -17,6 +17,7 @@ import { EventBanners } from '../event/event-banners';
 import { Counters } from '../guest-list/counters';
 import { Button, Screen, Section, space, Text, View } from '../kit';
 import { Ledger, LedgerSection } from '../report/ledger';
+import { useRoomMap } from '../room/use-room-map';
 import { Curve } from './curve';
 import { useShowMore } from './use-show-more';
 
@@ -45,6 +46,7 @@ function Dashboard(): ReactElement {
   const t = useTexts(liveTexts);
   const say = useWording();
   const figures = useFromList(figuresOf);
+  const map = useRoomMap();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.lg, gap: space.lg }}>
       <Ledger label={t('heads')} value={headsText(figures.heads, say.language)} large />
@@ -52,6 +54,7 @@ function Dashboard(): ReactElement {
         <LedgerSection key={section.key} section={section} />
       ))}
       <Devices />
+      {map && <map.RoomFilling />}
       {figures.curve.length > 0 && <Curve section={curveSection(figures, say)} />}
       <Section title={t('latest')}>
         {figures.latest.length === 0 && <Text tone="faded">{t('nobodyYet')}</Text>}

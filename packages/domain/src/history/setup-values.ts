@@ -1,8 +1,10 @@
+import { NO_PLAN, pairKey } from '../model/floor-plan';
 import { hostsOf, type Host } from '../model/host';
 import { eventDetailsSchema, type Occasion, type Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
 import { findOccasion, intentsAt, setupAt } from '../occasions';
 import type { HostChanges } from '../operations/edit-hosts';
+import type { PlanChanges } from '../operations/edit-plan';
 import type { Intent } from '../operations/operation';
 import type { ReplacedValue } from './replaced-values';
 
@@ -23,9 +25,13 @@ function hostChangesOf({ name, phone, quota, closesAt, seesArrivals = false }: H
 /** The parts of a setup that can each be put back without touching the others, as JSON, by "kind/which". */
 function partsOf(setup: Setup): Map<string, string> {
   const { contract, adjustments = [] } = setup.billing ?? {};
+  const { plan = NO_PLAN, pairs = [] } = setup;
   const parts: (readonly [string, unknown])[] = [
     ...DETAILS.map((name) => [`detail/${name}`, Reflect.get(setup, name)] as const),
     ...setup.tables.map((table) => [`table/${tableKey(table.label)}`, table] as const),
+    ...plan.spots.map((spot) => [`spot/${tableKey(spot.label)}`, spot] as const),
+    ...plan.fixtures.map((fixture) => [`fixture/${fixture.id}`, fixture] as const),
+    ...pairs.map((pair) => [`pair/${pairKey(pair)}`, pair] as const),
     ...adjustments.map((adjustment) => [`adjustment/${adjustment.id}`, adjustment] as const),
     ...Object.entries(contract ?? {}).map(([term, value]) => [`contract/${term}`, value] as const),
     ...hostsOf(setup).map((host) => [`host/${host.id}`, hostChangesOf(host)] as const),
@@ -55,8 +61,8 @@ export function replacedInSetup(before: Setup, after: Setup): ReplacedValue[] {
   const atOccasions = (after.occasions ?? []).flatMap((occasion) => {
     const earlier = findOccasion(before, occasion.id);
     if (!earlier || earlier === occasion) return [];
-    const { tables, billing } = earlier;
-    const replaced = replacedParts(setupAt(after, { ...occasion, tables, billing }), setupAt(after, occasion));
+    const { tables, plan, billing } = earlier;
+    const replaced = replacedParts(setupAt(after, { ...occasion, tables, plan, billing }), setupAt(after, occasion));
     return replaced.map((value) => ({ ...value, occasionId: occasion.id }));
   });
   return [...replacedParts(before, after), ...atOccasions];
@@ -73,12 +79,18 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
   const changes: Extract<Intent, { kind: 'event.edit' }>['changes'] = {};
   const contract: Extract<Intent, { kind: 'contract.edit' }>['contract'] = {};
   const tables = { set: [] as Setup['tables'], remove: [] as string[] };
+  const plan: PlanChanges = {};
   for (const { field, ...texts } of returning) {
     const [kind, which = ''] = field.split('/');
     const [from, to] = [JSON.parse(String(texts.from)), JSON.parse(String(texts.to))];
     if (kind === 'detail') Reflect.set(changes, which, from);
     else if (kind === 'table' && from) tables.set.push(from);
     else if (kind === 'table') tables.remove.push(to.label);
+    else if (kind === 'spot' && from) (plan.spots ??= []).push(from);
+    else if (kind === 'spot') (plan.removeSpots ??= []).push(to.label);
+    else if (kind === 'fixture' && from) (plan.fixtures ??= []).push(from);
+    else if (kind === 'fixture') (plan.removeFixtures ??= []).push(which);
+    else if (kind === 'pair') intents.push({ kind: 'pair.set', ...(from ?? { ...to, rule: null }) });
     else if (kind === 'adjustment' && from) intents.push({ kind: 'adjustment.add', adjustment: from });
     else if (kind === 'adjustment') intents.push({ kind: 'adjustment.remove', adjustmentId: which });
     else if (kind === 'host' && from && to) intents.push({ kind: 'host.edit', hostId: which, changes: from });
@@ -95,5 +107,6 @@ export function setupReversal(setup: Setup, replaced: readonly ReplacedValue[]):
   const pinned = changes.startsAt !== undefined && { endsAt, rsvpClosesAt, clientClosesAt };
   if (Object.keys(changes).length > 0) intents.unshift({ kind: 'event.edit', changes: { ...pinned, ...changes } });
   if (tables.set.length + tables.remove.length > 0) intents.push({ kind: 'tables.edit', ...tables });
+  if (Object.keys(plan).length > 0) intents.push({ kind: 'plan.edit', ...plan });
   return { intents: intentsAt(own[0]?.occasionId, intents), kept: own.length - returning.length };
 }

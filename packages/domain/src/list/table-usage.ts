@@ -1,6 +1,6 @@
 import { countedIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
-import type { Party } from '../model/party';
+import type { Party, Person } from '../model/party';
 import { hasDeclined } from '../model/rsvp';
 import type { Setup } from '../model/setup';
 import { tableKey } from '../model/tables';
@@ -16,6 +16,11 @@ export interface TableUsage {
   /** Of those, the ones who need their seat: all but those who declined and have not come. */
   expected: number;
   arrived: number;
+}
+
+/** Someone who declined frees their seat, unless they came after all. */
+export function needsSeat(person: Person): boolean {
+  return !hasDeclined(person) || presenceOf(person).status !== 'not_arrived';
 }
 
 type Seats = Pick<TableUsage, 'seated' | 'expected' | 'arrived'>;
@@ -63,8 +68,7 @@ class UsageIndex implements ListIndex {
     for (const person of countedIn(party)) {
       if (person.table === undefined) continue;
       const arrived = presenceOf(person).status !== 'not_arrived';
-      const expected = arrived || !hasDeclined(person);
-      this.add(person.table, { seated: sign, expected: expected ? sign : 0, arrived: arrived ? sign : 0 });
+      this.add(person.table, { seated: sign, expected: needsSeat(person) ? sign : 0, arrived: arrived ? sign : 0 });
     }
   }
 

@@ -4,6 +4,8 @@ export const limits = {
   peoplePerEvent: 200_000,
   occasionsPerEvent: 20,
   hostsPerEvent: 2000,
+  planPieces: 1000,
+  pairs: 500,
   companionsPerGuest: 500,
   operationsPerRequest: 500,
   peoplePerEdit: 500,

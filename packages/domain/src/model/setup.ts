@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { zoneIfKnown } from '../text/time';
 import { billingSchema } from './billing';
+import { floorPlanSchema, pairSchema } from './floor-plan';
 import { findHost, hostOf, hostSchema } from './host';
 import { limits } from './limits';
 import { lookSchema } from './look';
@@ -39,6 +40,8 @@ export const eventDetailsSchema = v.object({
   clientHeadCap: v.optional(countSchema),
   /** The client's link shows who has come. */
   clientSeesArrivals: v.optional(v.boolean()),
+  /** The client's link shows the floor plan, and seats guests on it. */
+  clientSeesPlan: v.optional(v.boolean()),
   /** Guests can change their answer until this time, or until `startsAt` if that is earlier. */
   rsvpClosesAt: v.optional(instantSchema),
   look: v.optional(lookSchema),
@@ -86,6 +89,8 @@ export type OccasionDetails = v.InferOutput<typeof occasionDetailsSchema>;
 const arrangements = {
   /** Tables that the producer declared. People may sit at others: see `tablesOf`. */
   tables: v.array(seatingTableSchema),
+  /** Missing until something is placed. Read it through `roomOf`. */
+  plan: v.optional(floorPlanSchema),
   billing: v.optional(billingSchema),
   /** The one term of the caterer's contract that receptionists are told. */
   headsContracted: v.optional(v.number()),
@@ -118,6 +123,8 @@ export const setupSchema = v.object({
   hosts: v.optional(v.array(hostSchema)),
   /** Never stored: on the setup that a host is sent, that host. */
   hostId: v.optional(v.string()),
+  /** They hold at every occasion, and only producers are sent them. Read them through `pairsOf`. */
+  pairs: v.optional(v.array(pairSchema)),
   /** Display names of all who have written to the list, hosts aside, by id. */
   staffNames: v.record(v.string(), v.string()),
   /** Set once everyone's personal data is being erased. The event takes none after that. */

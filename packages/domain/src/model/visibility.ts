@@ -19,9 +19,10 @@ export interface Visibility {
 
 const ROWS: [string, Pick<Property, 'seenBy'>][] = Object.entries({ ...properties, ...bookkeeping });
 
-function occasionForClient(occasion: Occasion): Occasion {
+function occasionForClient(occasion: Occasion, seesPlan: boolean): Occasion {
   const { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, deleted } = occasion;
-  return { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, deleted };
+  const plan = seesPlan ? occasion.plan : undefined;
+  return { id, name, startsAt, endsAt, venue, everyone, informationOnly, tables, plan, deleted };
 }
 
 function setupFor({ role, hostId, byDoorLink }: Viewer, setup: Setup): Setup {
@@ -32,14 +33,16 @@ function setupFor({ role, hostId, byDoorLink }: Viewer, setup: Setup): Setup {
     const hosts = setup.hosts?.map((host) =>
       byDoorLink && host.phone ? { ...host, phone: lastFourOf(host.phone) } : host,
     );
-    return { ...setup, fields, hosts, billing: undefined, occasions };
+    return { ...setup, fields, hosts, billing: undefined, pairs: undefined, occasions };
   }
   // Named one by one, so that whatever the setup gains later stays hidden from the client.
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;
   const details = { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap };
   const { look, mainOccasionName, tables, reloads, erasure } = setup;
-  const occasions = setup.occasions?.map((each) => occasionForClient(hostId ? { ...each, tables: [] } : each));
-  return { ...newSetup(details), look, mainOccasionName, fields, tables, occasions, reloads, erasure };
+  const seesPlan = setup.clientSeesPlan === true && hostId === undefined;
+  const room = seesPlan && { clientSeesPlan: true, plan: setup.plan };
+  const occasions = setup.occasions?.map((each) => occasionForClient(hostId ? { ...each, tables: [] } : each, seesPlan));
+  return { ...newSetup(details), ...room, look, mainOccasionName, fields, tables, occasions, reloads, erasure };
 }
 
 /** The client knows each host's name and quota. A host knows of no other, nor of tables, which may bear their names. */

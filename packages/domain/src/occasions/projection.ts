@@ -41,15 +41,15 @@ export function storedParty(shown: Party, occasion: Occasion): Party {
 }
 
 export function setupAt(setup: Setup, occasion: Occasion): Setup {
-  const { id: occasionId, startsAt, venue, tables, billing, headsContracted } = occasion;
+  const { id: occasionId, startsAt, venue, tables, plan, billing, headsContracted } = occasion;
   const name = `${setup.name} · ${occasion.name}`;
-  return { ...setup, occasionId, name, startsAt, endsAt: endOf(occasion), venue, tables, billing, headsContracted };
+  return { ...setup, occasionId, name, startsAt, endsAt: endOf(occasion), venue, tables, plan, billing, headsContracted };
 }
 
 /** The way back from `setupAt`, for what can be changed at an occasion. */
-export function storedSetup(setup: Setup, { occasionId, tables, billing, headsContracted }: Setup): Setup {
+export function storedSetup(setup: Setup, { occasionId, tables, plan, billing, headsContracted }: Setup): Setup {
   const occasions = setup.occasions?.map((each) =>
-    each.id === occasionId ? { ...each, tables, billing, headsContracted } : each,
+    each.id === occasionId ? { ...each, tables, plan, billing, headsContracted } : each,
   );
   return { ...setup, occasions };
 }

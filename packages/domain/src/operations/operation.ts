@@ -12,6 +12,7 @@ import {
 import { addHost, deleteHost, editHost, restoreHost } from './edit-hosts';
 import { addOccasion, deleteOccasion, editOccasion, invite, restoreOccasion } from './edit-occasions';
 import { editPeople, recordRsvp } from './edit-people';
+import { editPlan, layOutPlan, setPair } from './edit-plan';
 import { addField, deleteField, editEvent, editField, editTables } from './edit-setup';
 import { mergePeople } from './merge-people';
 import { recordAttendance } from './record-attendance';
@@ -41,6 +42,9 @@ export const rules = [
   editField,
   deleteField,
   atAnyOccasion(editTables),
+  atAnyOccasion(editPlan),
+  atAnyOccasion(layOutPlan),
+  setPair,
   atAnyOccasion(editContract),
   atAnyOccasion(addAdjustment),
   atAnyOccasion(removeAdjustment),

@@ -34,6 +34,9 @@ export const refusalCodes = [
   'too_many_occasions',
   'unknown_host',
   'too_many_hosts',
+  'plan_full',
+  'same_party',
+  'too_many_pairs',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];
 

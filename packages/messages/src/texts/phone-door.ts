@@ -50,6 +50,7 @@ export const phoneDoor = defineTexts(
     checkInAll: 'Check in all',
     // Names follow. Every row says it, and a text with nothing to fill in costs a keystroke less.
     checkInNamed: 'Check in',
+    showTable: 'Show on plan',
     checkInToo: 'Also check in {{names}}',
     done: 'Done',
     checkedIn_one: 'Checked in',
@@ -141,6 +142,7 @@ export const phoneDoor = defineTexts(
     checkIn: 'Check-in',
     checkInAll: 'Check-in de todos',
     checkInNamed: 'Check-in de',
+    showTable: 'Ver na planta',
     checkInToo: 'Check-in também de {{names}}',
     done: 'Concluir',
     checkedIn_one: 'Check-in feito',

@@ -37,6 +37,9 @@ export const refusals = defineTexts(
       too_many_occasions: 'An event has at most {{limit, number}} occasions.',
       unknown_host: 'This event has no such host.',
       too_many_hosts: 'An event has at most {{limit, number}} hosts.',
+      plan_full: 'A floor plan holds at most {{limit, number}} tables and other pieces.',
+      same_party: 'These two are in the same party, which is seated as one.',
+      too_many_pairs: 'An event has at most {{limit, number}} pairs.',
       already_settled: 'This question was already settled.',
     },
     remark: {
@@ -84,6 +87,9 @@ export const refusals = defineTexts(
       too_many_occasions: 'Um evento tem no máximo {{limit, number}} ocasiões.',
       unknown_host: 'Este evento não tem esse anfitrião.',
       too_many_hosts: 'Um evento tem no máximo {{limit, number}} anfitriões.',
+      plan_full: 'Uma planta comporta no máximo {{limit, number}} mesas e outros itens.',
+      same_party: 'Essas duas pessoas estão no mesmo convite, que já senta junto.',
+      too_many_pairs: 'Um evento tem no máximo {{limit, number}} pares.',
       already_settled: 'Esta dúvida já foi resolvida.',
     },
     remark: {

@@ -54,7 +54,7 @@ export async function eraseWholeEvent({ db, writer }: Services, eventId: string)
     await dropUploads(step.db, eventId);
     await dropMessages(step.db, eventId);
     await step.db.updateTable('imports').set({ fileName: ERASED_NAME }).where('eventId', '=', eventId).execute();
-    step.draft.setup = { ...step.draft.setup, erasure: 'done' };
+    step.draft.setup = { ...step.draft.setup, pairs: undefined, erasure: 'done' };
     makeDevicesReload(step);
   });
 }

@@ -32,6 +32,10 @@ export async function eraseOnePerson(transaction: ListTransaction, personId: str
   if (!party || !person) throw failure(404, 'not_found');
   eraseIn(transaction, party, (each) => each === person);
 
+  const ownIds = [person.id, ...(person.aliases ?? [])];
+  const pairs = draft.setup.pairs?.filter(({ personIds }) => !personIds.some((id) => ownIds.includes(id)));
+  draft.setup = { ...draft.setup, pairs };
+
   const ids = personIdsIn(party);
   // An import or a merge writes a companion's name, phone and remarks into the party's notes, and its label may name them.
   const list = { setup: draft.setup, partyOf: (id: string) => draft.partyOf(id), idsInParty: ids };
@@ -42,7 +46,7 @@ export async function eraseOnePerson(transaction: ListTransaction, personId: str
   await eraseFromImports(erasing, sql`records::text like any(${mentions}::text[])`);
   await dropUploads(db, eventId);
   // A guest who was merged into a companion had messages under their own id.
-  await dropMessages(db, eventId, person === party ? ids : [person.id, ...(person.aliases ?? [])]);
+  await dropMessages(db, eventId, person === party ? ids : ownIds);
   await dropMessageTexts(db, eventId, ids);
   makeDevicesReload(transaction);
 }

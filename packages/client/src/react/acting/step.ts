@@ -69,6 +69,8 @@ const EDITS = new Set<Intent['kind']>([
   'rsvp.record',
   'event.edit',
   'tables.edit',
+  'plan.edit',
+  'pair.set',
   'contract.edit',
 ]);
 

@@ -1,0 +1,1 @@
+export { G, Path, Svg, Text } from 'react-native-svg';

@@ -1,0 +1,27 @@
+import { defineTexts } from '../define-texts';
+
+/** The words on a floor plan, wherever it is drawn. */
+export const roomTexts = defineTexts(
+  {
+    title: 'Floor plan',
+    fixture: { stage: 'Stage', dance_floor: 'Dance floor', bar: 'Bar', entrance: 'Entrance', picture: 'Picture' },
+    open: 'Floor plan and seating',
+    room: 'The room',
+    filling: 'A filled chair is someone who has come. A filled table has all of its guests.',
+    whereIs: 'Where table {{table}} is',
+    seatsTaken: 'Tables: {{tables, number}}. People seated: {{people, number}}. A filled chair is taken.',
+    pdfOnly: 'The floor plan comes only as a PDF.',
+    noTables: 'There are no tables to draw yet. Add them in Seating.',
+  },
+  {
+    title: 'Planta',
+    fixture: { stage: 'Palco', dance_floor: 'Pista de dança', bar: 'Bar', entrance: 'Entrada', picture: 'Imagem' },
+    open: 'Planta e mesas',
+    room: 'O salão',
+    filling: 'Cadeira preenchida é alguém que já chegou. Mesa preenchida está com todos os convidados.',
+    whereIs: 'Onde fica a mesa {{table}}',
+    seatsTaken: 'Mesas: {{tables, number}}. Pessoas com mesa: {{people, number}}. Cadeira preenchida está ocupada.',
+    pdfOnly: 'A planta só sai em PDF.',
+    noTables: 'Ainda não há mesas para desenhar. Crie-as em Mesas.',
+  },
+);
