@@ -27,6 +27,7 @@ import {
   type PersonChanges,
   type Role,
 } from '@guestlist/domain';
+import { roomOf } from '@guestlist/domain/room';
 import type { Dice } from './world/dice';
 
 /** What a user has before them when they act. */
@@ -170,6 +171,15 @@ export const generators: Record<Intent['kind'], Generator> = {
       remove: [String(dice.below(9) + 1)],
     },
   ],
+  'plan.lay-out': ({ list }) => [{ kind: 'plan.lay-out', spots: roomOf(list).tables.map(({ spot }) => spot) }],
+  'plan.edit'({ dice, undoOf }) {
+    const spots = [{ label: String(dice.below(9) + 1), x: dice.below(3000), y: 0, turn: dice.below(360) }];
+    return dice.chance(0.2) ? undoOf('plan.edit') : [{ kind: 'plan.edit', spots }];
+  },
+  'pair.set': ({ list, person, dice }) =>
+    withOne(dice, everyone(list), (other) => [
+      { kind: 'pair.set', personIds: [person.id, other.id], rule: dice.chance(0.5) ? 'together' : 'apart' },
+    ]),
 
   'contract.edit'({ list, dice }) {
     const prices = { currency: 'BRL', headCents: 15_000, extraCents: 18_000, staffCents: 5000 } as const;

@@ -33,4 +33,15 @@ const dark: Palette = {
 export const palettes = { light, dark };
 
 /** For telling groups apart on a floor plan. They are mid-tones, which show on both grounds. */
-export const keyColours = ['#C2453D', '#2F7FB8', '#3E8E4F', '#B98100', '#8A5FBF', '#12929A', '#D0619B', '#D9691E', '#5B68D6', '#7F8A1C'];
+export const keyColours = [
+  '#C2453D',
+  '#2F7FB8',
+  '#3E8E4F',
+  '#B98100',
+  '#8A5FBF',
+  '#12929A',
+  '#D0619B',
+  '#D9691E',
+  '#5B68D6',
+  '#7F8A1C',
+];

@@ -16,7 +16,9 @@ async function drag(page, locator, dx, dy) {
 async function wedding(server) {
   const event = await staffedEvent(server);
   const { producer, eventId } = event;
-  await producer.apply(eventId, [{ kind: 'tables.edit', set: ['1', '2', '3'].map((label) => ({ label, capacity: 3 })) }]);
+  await producer.apply(eventId, [
+    { kind: 'tables.edit', set: ['1', '2', '3'].map((label) => ({ label, capacity: 3 })) },
+  ]);
   const ana = await producer.addGuest(eventId, 'Ana Prado', { table: '1', group: 'Bride' });
   await producer.addGuest(eventId, 'Bia Lemos', { table: '2', group: 'Groom' });
   await producer.addGuest(eventId, 'Paulo Reis', { group: 'Bride' }, ['Lia Reis']);
@@ -152,6 +154,9 @@ test('the client seats on the plan, the door points to the table offline, and Li
   await button(door, 'Show on plan').click();
   await expect(door.getByRole('dialog', { name: 'Where table 1 is' }).locator('svg text')).toHaveText(['1', '2', '3']);
   await button(door, 'Close').click();
-  await door.getByRole('button', { name: /walk-in/i }).first().click();
+  await door
+    .getByRole('button', { name: /walk-in/i })
+    .first()
+    .click();
   await expect(door.getByRole('radiogroup', { name: 'Tables with free seats' })).toContainText('3 · 1 free');
 });

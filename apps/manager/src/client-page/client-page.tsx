@@ -58,7 +58,11 @@ function ListOfTheMoment(): ReactElement {
   const seesPlan = useEventState((state) => state.setup?.clientSeesPlan);
   return (
     <OccasionProvider key={occasionId} occasionId={occasionId}>
-      {room && seesPlan ? <room.RoomPage isClosed={isClosed} onBack={() => setRoom(undefined)} /> : <ClientList closesAt={closesAt} onRoom={openRoom} />}
+      {room && seesPlan ? (
+        <room.RoomPage isClosed={isClosed} onBack={() => setRoom(undefined)} />
+      ) : (
+        <ClientList closesAt={closesAt} onRoom={openRoom} />
+      )}
     </OccasionProvider>
   );
 }

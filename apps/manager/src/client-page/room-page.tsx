@@ -1,12 +1,11 @@
-import { OccasionProvider, useEventState, useFeedback, useFromList, useOccasions, useTexts } from '@guestlist/client/react';
+import { OccasionProvider, useFeedback, useFromList, useOccasions, useTexts } from '@guestlist/client/react';
 import { tableKey, tablesOf } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { roomTexts } from '@guestlist/messages/room';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { ArrowLeft } from 'lucide-react';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { wearLook } from '../look/event-look';
+import { useEffect, useState, type ReactElement } from 'react';
 import { RoomView } from '../room/room-view';
 import { SeatingContext, useSeating, type Moving } from '../seating/moving';
 import { freeSeats } from '../seating/seating-plan';
@@ -16,6 +15,7 @@ import buttonStyles from './buttons.module.css';
 import fieldStyles from './fields.module.css';
 import { FormSheet } from './form-sheet';
 import { ChoiceField } from './person-fields';
+import { EventLook } from './sheet';
 import styles from './sheet.module.css';
 import { SyncNotes } from './sync-notes';
 import { Toaster } from './toast';
@@ -29,8 +29,6 @@ interface Props {
 /** The client seats guests on the plan. Only a producer moves the furniture. */
 export function RoomPage(props: Props): ReactElement {
   const [occasionId, setOccasionId] = useState(useOccasions().shownId);
-  const look = useEventState((state) => state.setup?.look);
-  useLayoutEffect(() => wearLook(look), [look]);
   useEffect(() => void scrollTo(0, 0), []);
   return (
     <OccasionProvider occasionId={occasionId}>
@@ -45,7 +43,9 @@ function RoomAtOccasion({ isClosed, onBack, onOccasion }: Props & { onOccasion: 
   const closed = useTexts(clientPageTexts)('closed');
   const { failed } = useFeedback();
   const { occasions, shownId = '' } = useOccasions();
-  const names = new Map(occasions.flatMap(({ id = '', name, informationOnly }) => (informationOnly ? [] : [[id, name]])));
+  const names = new Map(
+    occasions.flatMap(({ id = '', name, informationOnly }) => (informationOnly ? [] : [[id, name]])),
+  );
   const [query, setQuery] = useState('');
   const sought = useSearch(query);
   const moves = useMoves();
@@ -56,6 +56,7 @@ function RoomAtOccasion({ isClosed, onBack, onOccasion }: Props & { onOccasion: 
   return (
     <main className={`${styles.sheet} ${styles.wide}`}>
       <title>{title}</title>
+      <EventLook withoutCover />
       <header>
         <button type="button" className={buttonStyles.plain} aria-label={t('backToList')} onClick={onBack}>
           <ArrowLeft />
@@ -71,10 +72,16 @@ function RoomAtOccasion({ isClosed, onBack, onOccasion }: Props & { onOccasion: 
         />
       </header>
       {names.size > 1 && (
-        <ChoiceField label={t('occasion')} value={shownId} options={[...names.keys()]} describe={(id) => names.get(id) ?? ''} onChange={onOccasion} />
+        <ChoiceField
+          label={t('occasion')}
+          value={shownId}
+          options={[...names.keys()]}
+          describe={(id) => names.get(id) ?? ''}
+          onChange={onOccasion}
+        />
       )}
       <small>{isClosed ? closed : t('clientHint')}</small>
-      <SyncNotes />
+      <SyncNotes>{null}</SyncNotes>
       <SeatingContext value={{ ...moves, found: sought.found, ask }}>
         <RoomView sought={sought} selected={selected} onSelect={setSelected} />
         {moving && <MoveSheet moving={moving} onClose={() => setMoving(undefined)} />}
@@ -108,9 +115,20 @@ function MoveSheet({ moving, onClose }: { moving: Moving; onClose: () => void })
       onSubmit={() => move(moving, tables.get(key)?.label).then(onClose)}
       onClose={onClose}
     >
-      <ChoiceField label={t('toTable')} value={key} options={['', ...tables.keys()]} describe={describe} onChange={setKey} />
+      <ChoiceField
+        label={t('toTable')}
+        value={key}
+        options={['', ...tables.keys()]}
+        describe={describe}
+        onChange={setKey}
+      />
       {swaps.map((other) => (
-        <button key={other.personIds[0]} type="button" className={buttonStyles.button} onClick={() => void swap(moving, other).then(onClose)}>
+        <button
+          key={other.personIds[0]}
+          type="button"
+          className={buttonStyles.button}
+          onClick={() => void swap(moving, other).then(onClose)}
+        >
           {t('swapWith', { who: other.who })}
         </button>
       ))}

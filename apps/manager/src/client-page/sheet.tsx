@@ -14,11 +14,11 @@ interface SheetProps {
 }
 
 /** Dresses the page as its event, and shows the cover. */
-function EventLook(): ReactNode {
+export function EventLook({ withoutCover }: { withoutCover?: boolean }): ReactNode {
   const look = useEventState((state) => state.setup?.look);
   const name = useEventState((state) => state.setup?.name ?? '');
   useLayoutEffect(() => wearLook(name, look), [name, look]);
-  return look?.coverId && <img className="cover" src={picturePath(look.coverId)} alt="" />;
+  return !withoutCover && look?.coverId && <img className="cover" src={picturePath(look.coverId)} alt="" />;
 }
 
 /** The page, centred like an invitation. */

@@ -1,4 +1,11 @@
-import { useEventState, useFromList, useLiveNotices, useTexts, useWording, type LiveNotice } from '@guestlist/client/react';
+import {
+  useEventState,
+  useFromList,
+  useLiveNotices,
+  useTexts,
+  useWording,
+  type LiveNotice,
+} from '@guestlist/client/react';
 import { figuresOf } from '@guestlist/domain';
 import { curveSection, entranceSections, headsText } from '@guestlist/messages/documents';
 import { liveTexts } from '@guestlist/messages/live';

@@ -29,7 +29,8 @@ export function FixtureDialog({ fixture, change, onClose }: Props): ReactElement
 
   async function save(): Promise<void> {
     const width = centimetres(draft.values.width);
-    const height = isPicture && width ? Math.ceil((width * fixture.height) / fixture.width) : centimetres(draft.values.depth);
+    const height =
+      isPicture && width ? Math.ceil((width * fixture.height) / fixture.width) : centimetres(draft.values.depth);
     if (!width || !height) return setTried(true);
     const fixtures = [{ ...fixture, name: draft.values.name.trim() || undefined, width, height }];
     if (!(await change(() => ({ intents: [{ kind: 'plan.edit', fixtures }] })))) return;

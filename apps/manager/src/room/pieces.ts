@@ -69,8 +69,12 @@ export function piecesOf(list: EventList, { language, marking, colours, sought }
     const chairs = table.shape.seats.map((seat, place) => ({ ...turned(seat, figure.turn), sitter: sitters[place] }));
     const over = -(freeSeats(table.usage) ?? 0);
     const warning = over > 0 ? t('over', { count: over }) : undefined;
-    const taken = capacity === undefined ? word('people', { count: expected }) : t('taken', { taken: expected, capacity });
-    const piece = pieceOf({ figure, chairs, table: label, warning }, extentOf(figure, table.spot.long ? figure.turn : 0));
+    const taken =
+      capacity === undefined ? word('people', { count: expected }) : t('taken', { taken: expected, capacity });
+    const piece = pieceOf(
+      { figure, chairs, table: label, warning },
+      extentOf(figure, table.spot.long ? figure.turn : 0),
+    );
     return { ...piece, ariaLabel: `${word('tableNumber', { table: label })}, ${taken}` };
   });
   return [...fixtures, ...tables];

@@ -3,7 +3,15 @@ import { planTexts } from '@guestlist/messages/floor-plan';
 import { Panel, ReactFlow, useReactFlow, useViewportStore, type ReactFlowProps } from '@xyflow/react';
 import '@xyflow/react/base.css';
 import { Maximize, Minus, Plus } from 'lucide-react';
-import { useEffect, useEffectEvent, useMemo, type Dispatch, type ReactElement, type ReactNode, type SetStateAction } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { PieceView } from './piece-view';
 import type { Piece } from './pieces';
 import styles from './room.module.css';
@@ -65,7 +73,9 @@ export function PlanCanvas({ pieces, selected, onSelect, onPlace, children }: Pr
         onNodesChange={(changes) => {
           follow(changes);
           for (const change of changes.getByType('select')) {
-            onSelect((ids) => new Set(change.selected ? [...ids, change.id] : [...ids].filter((id) => id !== change.id)));
+            onSelect(
+              (ids) => new Set(change.selected ? [...ids, change.id] : [...ids].filter((id) => id !== change.id)),
+            );
           }
         }}
         onNodeDragStop={letGo}

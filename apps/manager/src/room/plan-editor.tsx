@@ -71,12 +71,12 @@ function Editor({ sought }: { sought: Sought }): ReactElement {
     </Group>
   );
   return (
-      <RoomView
-        sought={sought}
-        tools={tools}
-        selected={selected}
-        onSelect={setSelected}
-        onPlace={(held) => change((list) => placing(roomOf(list), held))}
-      />
+    <RoomView
+      sought={sought}
+      tools={tools}
+      selected={selected}
+      onSelect={setSelected}
+      onPlace={(held) => change((list) => placing(roomOf(list), held))}
+    />
   );
 }

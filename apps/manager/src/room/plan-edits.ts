@@ -1,11 +1,4 @@
-import {
-  tableKey,
-  type EventList,
-  type Fixture,
-  type FixtureKind,
-  type Intent,
-  type Spot,
-} from '@guestlist/domain';
+import { tableKey, type EventList, type Fixture, type FixtureKind, type Intent, type Spot } from '@guestlist/domain';
 import {
   boundsOf,
   boxesOf,
@@ -38,12 +31,17 @@ export interface PlanEdit {
 }
 
 export function partOf({ tables, fixtures }: Room, ids: { has: (id: string) => boolean }): Room {
-  return { tables: tables.filter(({ usage }) => ids.has(figureIdOf(usage))), fixtures: fixtures.filter(({ id }) => ids.has(id)) };
+  return {
+    tables: tables.filter(({ usage }) => ids.has(figureIdOf(usage))),
+    fixtures: fixtures.filter(({ id }) => ids.has(id)),
+  };
 }
 
 function changing({ tables, fixtures }: Room, change: (piece: Spot | Fixture, id: string) => object): PlanEdit {
   const spots = tables.map(({ spot, usage }) => ({ ...spot, ...change(spot, figureIdOf(usage)) }));
-  return { intents: [{ kind: 'plan.edit', spots, fixtures: fixtures.map((each) => ({ ...each, ...change(each, each.id) })) }] };
+  return {
+    intents: [{ kind: 'plan.edit', spots, fixtures: fixtures.map((each) => ({ ...each, ...change(each, each.id) })) }],
+  };
 }
 
 export function placing(room: Room, held: ReadonlyMap<string, Held>): PlanEdit {
@@ -64,13 +62,20 @@ export function reshaping({ tables }: Room, long: boolean): PlanEdit {
 }
 
 /** Tables take the next numbers. */
-function adding(list: EventList, tables: (Omit<Spot, 'label'> & { capacity?: number })[], fixtures: Fixture[]): PlanEdit {
+function adding(
+  list: EventList,
+  tables: (Omit<Spot, 'label'> & { capacity?: number })[],
+  fixtures: Fixture[],
+): PlanEdit {
   const labels = newTables(list, tables.length, '', undefined).map(({ label }) => label);
   const labelled = tables.map((table, place) => ({ ...table, label: labels[place] ?? '' }));
   const set = labelled.map(({ label, capacity }) => ({ label, capacity }));
   const spots = labelled.map(({ label, x, y, turn, long }) => ({ label, x, y, turn, long }));
   return {
-    intents: [...(set.length > 0 ? [{ kind: 'tables.edit' as const, set }] : []), { kind: 'plan.edit', spots, fixtures }],
+    intents: [
+      ...(set.length > 0 ? [{ kind: 'tables.edit' as const, set }] : []),
+      { kind: 'plan.edit', spots, fixtures },
+    ],
     made: [...labels.map((label) => figureIdOf({ key: tableKey(label) })), ...fixtures.map(({ id }) => id)],
   };
 }
@@ -93,7 +98,11 @@ export function addingPicture(list: EventList, id: string, picture: Size & { id:
   const { x, y, ...floor } = boundsOf(boxesOf(room));
   const fresh = { id, x, y, width: Math.round(Math.max(floor.width, floor.height * proportion, SMALLEST_PICTURE)) };
   const place = room.fixtures.find(({ kind }) => kind === 'picture') ?? fresh;
-  return adding(list, [], [{ ...place, kind: 'picture', pictureId: picture.id, height: Math.ceil(place.width / proportion) }]);
+  return adding(
+    list,
+    [],
+    [{ ...place, kind: 'picture', pictureId: picture.id, height: Math.ceil(place.width / proportion) }],
+  );
 }
 
 export function copying(list: EventList, chosen: Room, newId: () => string): PlanEdit {

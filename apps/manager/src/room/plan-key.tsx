@@ -24,7 +24,11 @@ export function PlanKey({ marking, colours, onChange }: Props): ReactElement {
   ]);
   const toggle = (name: 'children' | 'awaited', mark: Mark): ReactElement => (
     <label>
-      <input type="checkbox" checked={marking[name]} onChange={() => onChange({ ...marking, [name]: !marking[name] })} />
+      <input
+        type="checkbox"
+        checked={marking[name]}
+        onChange={() => onChange({ ...marking, [name]: !marking[name] })}
+      />
       <Sample mark={mark} /> {t(name)}
     </label>
   );

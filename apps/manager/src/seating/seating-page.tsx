@@ -72,30 +72,59 @@ export function SeatingPage(): ReactElement {
       <div className={styles.tools}>
         <Group align="end" gap="xs" w="100%">
           <Field type="search" aria-label={t('find')} placeholder={t('find')} value={query} onChange={setQuery} />
-          {!showsPlan && <Chips
-            label={t('show')}
-            value={filter}
-            options={['all', 'room', 'over']}
-            describe={describe}
-            onChange={setFilter}
-          />}
-          {showsPlan && <Group ml="md"><PublishSeating /></Group>}
+          {!showsPlan && (
+            <Chips
+              label={t('show')}
+              value={filter}
+              options={['all', 'room', 'over']}
+              describe={describe}
+              onChange={setFilter}
+            />
+          )}
+          {showsPlan && (
+            <Group ml="md">
+              <PublishSeating />
+            </Group>
+          )}
           {isWide && (
             <Group ml="auto">
-              <Chips label={t('viewAs')} value={view} options={['list', 'plan']} describe={(each) => t(`view.${each}`)} onChange={setView} />
+              <Chips
+                label={t('viewAs')}
+                value={view}
+                options={['list', 'plan']}
+                describe={(each) => t(`view.${each}`)}
+                onChange={setView}
+              />
             </Group>
           )}
         </Group>
       </div>
       <SeatingContext value={{ found, ask, move, swap, edit: setEditing }}>
-        {showsPlan ? <PlanEditor sought={sought} /> : <div className={styles.floor}>
-          <Unseated />
-          <TableBoard tables={tables.filter(FILTERS[filter])} nothing={t(all.length === 0 ? 'noTables' : 'noMatch')} />
-        </div>}
+        {showsPlan ? (
+          <PlanEditor sought={sought} />
+        ) : (
+          <div className={styles.floor}>
+            <Unseated />
+            <TableBoard
+              tables={tables.filter(FILTERS[filter])}
+              nothing={t(all.length === 0 ? 'noTables' : 'noMatch')}
+            />
+          </div>
+        )}
       </SeatingContext>
-      {!showsPlan && all.length > 0 && <div className={styles.foot}><PublishSeating /></div>}
+      {!showsPlan && all.length > 0 && (
+        <div className={styles.foot}>
+          <PublishSeating />
+        </div>
+      )}
       {asking && (
-        <MoveDialog moving={asking.moving} tables={all} onMove={(to) => answer((moving) => move(moving, to))} onSwap={(other) => answer((moving) => swap(moving, other))} onClose={() => setAsking(undefined)} />
+        <MoveDialog
+          moving={asking.moving}
+          tables={all}
+          onMove={(to) => answer((moving) => move(moving, to))}
+          onSwap={(other) => answer((moving) => swap(moving, other))}
+          onClose={() => setAsking(undefined)}
+        />
       )}
       {editing === 'new' && <AddTablesDialog onClose={() => setEditing(undefined)} />}
       {editing === 'unsized' && <SizeTablesDialog tables={unsized} onClose={() => setEditing(undefined)} />}

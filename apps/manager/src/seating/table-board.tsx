@@ -72,9 +72,13 @@ export function Table({ table }: { table: TableUsage }): ReactElement {
     >
       <header className={styles.heading}>
         <h2>
-{edit ? <button type="button" aria-label={t('edit', { table: label })} onClick={() => edit(table)}>
-            {label}
-          </button> : word('tableNumber', { table: label })}
+          {edit ? (
+            <button type="button" aria-label={t('edit', { table: label })} onClick={() => edit(table)}>
+              {label}
+            </button>
+          ) : (
+            word('tableNumber', { table: label })
+          )}
         </h2>
         {over > 0 && (
           <strong>

@@ -17,7 +17,14 @@ export function ClientLimits(): ReactElement {
   const word = useTexts(vocabulary);
   const language = useLanguage();
   const submit = useSubmit();
-  const { clientClosesAt, clientHeadCap, clientSeesArrivals = false, clientSeesPlan = false, startsAt, timeZone } = useFromList(setupOf);
+  const {
+    clientClosesAt,
+    clientHeadCap,
+    clientSeesArrivals = false,
+    clientSeesPlan = false,
+    startsAt,
+    timeZone,
+  } = useFromList(setupOf);
   const total = useEventState((state) => state.counts.total);
   const draft = useDraft('client-limits', {
     closes: clientClosesAt === undefined ? '' : wallTime(clientClosesAt, timeZone),

@@ -41,7 +41,9 @@ function setupFor({ role, hostId, byDoorLink }: Viewer, setup: Setup): Setup {
   const { look, mainOccasionName, tables, reloads, erasure } = setup;
   const seesPlan = setup.clientSeesPlan === true && hostId === undefined;
   const room = seesPlan && { clientSeesPlan: true, plan: setup.plan };
-  const occasions = setup.occasions?.map((each) => occasionForClient(hostId ? { ...each, tables: [] } : each, seesPlan));
+  const occasions = setup.occasions?.map((each) =>
+    occasionForClient(hostId ? { ...each, tables: [] } : each, seesPlan),
+  );
   return { ...newSetup(details), ...room, look, mainOccasionName, fields, tables, occasions, reloads, erasure };
 }
 

@@ -43,7 +43,18 @@ export function storedParty(shown: Party, occasion: Occasion): Party {
 export function setupAt(setup: Setup, occasion: Occasion): Setup {
   const { id: occasionId, startsAt, venue, tables, plan, billing, headsContracted } = occasion;
   const name = `${setup.name} · ${occasion.name}`;
-  return { ...setup, occasionId, name, startsAt, endsAt: endOf(occasion), venue, tables, plan, billing, headsContracted };
+  return {
+    ...setup,
+    occasionId,
+    name,
+    startsAt,
+    endsAt: endOf(occasion),
+    venue,
+    tables,
+    plan,
+    billing,
+    headsContracted,
+  };
 }
 
 /** The way back from `setupAt`, for what can be changed at an occasion. */

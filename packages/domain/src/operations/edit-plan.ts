@@ -61,7 +61,10 @@ export const layOutPlan = defineRule(
       for (const { label } of plan.spots) fresh.delete(tableKey(label));
       const refusal = changePlan(work, { spots: [...fresh.values()] });
       for (const { label } of tables) fresh.delete(tableKey(label));
-      work.openSetup().tables = [...tables, ...Array.from(fresh.values(), ({ label }) => ({ label: tableLabel(label) }))];
+      work.openSetup().tables = [
+        ...tables,
+        ...Array.from(fresh.values(), ({ label }) => ({ label: tableLabel(label) })),
+      ];
       return refusal;
     },
   },

@@ -1,5 +1,14 @@
 import type { Fixture, FixtureKind } from '../model/floor-plan';
-import { boundsOf, circlePath, rectanglePath, SEAT_RADIUS, type Bounds, type Box, type Point, type Size } from './geometry';
+import {
+  boundsOf,
+  circlePath,
+  rectanglePath,
+  SEAT_RADIUS,
+  type Bounds,
+  type Box,
+  type Point,
+  type Size,
+} from './geometry';
 import { boxesOf, type Room, type RoomTable } from './room';
 
 /** The names of the theme's colours. */
@@ -42,10 +51,17 @@ function waysToBreak(text: string): string[][] {
 
 function fitted(text: string, { width, height }: Size, largest: number): Pick<Caption, 'lines' | 'size'> {
   const sizeOf = (lines: string[]): number =>
-    Math.min(largest, (0.7 * height) / lines.length, ...lines.map((line) => (0.8 * width) / (line.length * LETTER_WIDTH)));
+    Math.min(
+      largest,
+      (0.7 * height) / lines.length,
+      ...lines.map((line) => (0.8 * width) / (line.length * LETTER_WIDTH)),
+    );
   const lines = waysToBreak(text).reduce((best, each) => (sizeOf(each) > sizeOf(best) ? each : best));
   const size = Math.ceil(sizeOf(lines));
-  return { size, lines: lines.map((line, at) => ({ text: line, y: Math.round(size * (at - lines.length / 2 + 0.83)) })) };
+  return {
+    size,
+    lines: lines.map((line, at) => ({ text: line, y: Math.round(size * (at - lines.length / 2 + 0.83)) })),
+  };
 }
 
 /** Words run along their figure, but never upside down. */

@@ -40,7 +40,8 @@ export function seatingProblemOf(list: EventList): SeatingProblem {
   const parts = new Map(inOrder.map((party) => [party.id, partsOf(party)]));
   // The rest of a party that is partly seated joins it, or is reported: seating them elsewhere would split it.
   const pairs: Record<PairRule, PartyPair[]> = { together: [], apart: [] };
-  for (const [rest, seated] of parts.values()) if (rest && !rest.table && seated) pairs.together.push([rest.id, seated.id]);
+  for (const [rest, seated] of parts.values())
+    if (rest && !rest.table && seated) pairs.together.push([rest.id, seated.id]);
   for (const { rule, partyIds } of pairsOf(list)) {
     const [ones = [], others = []] = partyIds.map((id) => parts.get(id)?.slice(0, rule === 'apart' ? Infinity : 1));
     for (const one of ones) for (const other of others) pairs[rule].push([one.id, other.id]);

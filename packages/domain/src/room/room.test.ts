@@ -7,7 +7,10 @@ import { boxesOf, drawRoom, pairsOf, placedRoomOf, proposedSeats, roomOf, seatin
 
 function benchWithTables(count: number) {
   const bench = new ListBench();
-  const set = Array.from({ length: count }, (_, at) => ({ label: String(at + 1), capacity: at === 2 ? 30 : 6 + (at % 5) }));
+  const set = Array.from({ length: count }, (_, at) => ({
+    label: String(at + 1),
+    capacity: at === 2 ? 30 : 6 + (at % 5),
+  }));
   bench.apply([{ kind: 'tables.edit', set }]);
   const layOut = { kind: 'plan.lay-out' as const, spots: roomOf(bench.list).tables.map(({ spot }) => spot) };
   return { bench, list: bench.list, layOut };
@@ -56,7 +59,8 @@ test('the door gets the plan, the client only where allowed, a host never, and p
   const personIds: [string, string] = [bench.add('Ana').id, bench.add('Bia').id];
   bench.apply([layOut, { kind: 'pair.set', personIds, rule: 'apart' }]);
   const viewers = [{ role: 'receptionist' }, { role: 'client' }, { role: 'client', hostId: 'host' }] as const;
-  const seen = (part: 'plan' | 'pairs') => viewers.map((viewer) => Boolean(visibilityFor(viewer, list.setup).setup[part]));
+  const seen = (part: 'plan' | 'pairs') =>
+    viewers.map((viewer) => Boolean(visibilityFor(viewer, list.setup).setup[part]));
   expect(seen('plan')).toEqual([true, false, false]);
   bench.apply([{ kind: 'event.edit', changes: { clientSeesPlan: true } }]);
   expect(seen('plan')).toEqual([true, true, false]);
@@ -95,8 +99,9 @@ test('chairs are drawn as come, awaited or free, and someone who declined frees 
 test('the rest of a party joins it, a pair is obeyed, and decliners and suppliers get none', () => {
   const bench = new ListBench();
   bench.apply([{ kind: 'tables.edit', set: ['1', '2'].map((label) => ({ label, capacity: 3 })) }]);
-  const ana = bench.add('Ana', { table: 'Mesa 02', group: 'Work' }, [{}, { table: '2', rsvp: 'declined' }]);
+  const ana = bench.add('Ana', { group: 'Work' }, [{}, { table: '2', rsvp: 'declined' }]);
   const bia = bench.add('Bia', { group: 'Work' }, [{ rsvp: 'declined' }]);
+  bench.apply([{ kind: 'people.edit', personIds: [ana.id], changes: { table: '2' }, seenVersion: 0 }]);
   bench.add('The band', { charge: 'staff' });
   bench.apply([{ kind: 'pair.set', personIds: [ana.id, bia.id], rule: 'apart' }]);
   const seats = proposedSeats(bench.list, seatTheRest(seatingProblemOf(bench.list)));

@@ -44,7 +44,8 @@ export function boxesOf({ tables, fixtures }: Room): Box[] {
 /** In rows, below whatever is on the plan already. */
 function layOut(usages: TableUsage[], taken: Box[]): RoomTable[] {
   // Overfilling a table must not push the others along.
-  const widthOf = (usage: TableUsage): number => shapeOf({ ...usage, expected: usage.capacity ?? usage.expected }, {}).width;
+  const widthOf = (usage: TableUsage): number =>
+    shapeOf({ ...usage, expected: usage.capacity ?? usage.expected }, {}).width;
   const widths = usages.map(widthOf).sort((a, b) => a - b);
   // Rows are spaced for the usual table, so that one very large table does not spread out all the others.
   const pitch = (widths[Math.floor((widths.length - 1) * 0.9)] ?? 0) + AISLE;
@@ -84,7 +85,12 @@ export function freePlaceFor({ tables, fixtures }: Room, box: Box): Point {
   const taken = boxesOf({ tables, fixtures: fixtures.filter(({ kind }) => kind !== 'picture') }).map((each) => {
     const { width, height } = extentOf(each, each.turn);
     // How far from this one's middle the box's middle must stay.
-    return { x: each.x, y: each.y, across: Math.ceil((width + box.width) / 2), down: Math.ceil((height + box.height) / 2) };
+    return {
+      x: each.x,
+      y: each.y,
+      across: Math.ceil((width + box.width) / 2),
+      down: Math.ceil((height + box.height) / 2),
+    };
   });
   const besideEach = taken.flatMap(({ x, y, across, down }) => [
     { x: x + across + AISLE, y },

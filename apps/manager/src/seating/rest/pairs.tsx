@@ -1,5 +1,14 @@
 import { useAct, useFromList, useNaming, useTexts } from '@guestlist/client/react';
-import { findGuests, listedIn, pairKey, pairRules, tableKey, type EventList, type Pair, type PairRule } from '@guestlist/domain';
+import {
+  findGuests,
+  listedIn,
+  pairKey,
+  pairRules,
+  tableKey,
+  type EventList,
+  type Pair,
+  type PairRule,
+} from '@guestlist/domain';
 import { pairsOf } from '@guestlist/domain/room';
 import { restTexts } from '@guestlist/messages/seat-the-rest';
 import { Button, Group, Select, Stack, Text, type ComboboxItem } from '@mantine/core';
@@ -38,36 +47,36 @@ export function Pairs(): ReactElement {
     <details className={styles.pairs}>
       <summary>{t('pairs', { pairs: pairs.length })}</summary>
       <Stack gap="xs" pt="xs">
-      {pairs.length > 0 && (
-        <Lines>
-          {pairs.map((pair) => {
-            const who = t('both', { one: name([pair.personIds[0]]), other: name([pair.personIds[1]]) });
-            return (
-              <Line key={pairKey(pair)} name={who} details={[t(`rule.${pair.rule}`), pair.isBroken && t('broken')]}>
-                <LineButton label={t('removePair', { who })} onClick={() => void set(pair.personIds, null)}>
-                  {t('remove')}
-                </LineButton>
-              </Line>
-            );
-          })}
-        </Lines>
-      )}
-      <Group grow w="100%" gap="xs">
-        <PartyChoice label={t('one')} chosen={one} onChoose={(party) => setChosen([party, other])} />
-        <PartyChoice label={t('other')} chosen={other} onChoose={(party) => setChosen([one, party])} />
-      </Group>
-      <Group gap="xs">
-        {pairRules.map((rule) => (
-          <Button key={rule} variant="default" onClick={() => void add(rule)}>
-            {t(`rule.${rule}`)}
-          </Button>
-        ))}
-      </Group>
-      {problem && (
-        <Text role="alert" size="sm" c="var(--danger)">
-          {problem}
-        </Text>
-      )}
+        {pairs.length > 0 && (
+          <Lines>
+            {pairs.map((pair) => {
+              const who = t('both', { one: name([pair.personIds[0]]), other: name([pair.personIds[1]]) });
+              return (
+                <Line key={pairKey(pair)} name={who} details={[t(`rule.${pair.rule}`), pair.isBroken && t('broken')]}>
+                  <LineButton label={t('removePair', { who })} onClick={() => void set(pair.personIds, null)}>
+                    {t('remove')}
+                  </LineButton>
+                </Line>
+              );
+            })}
+          </Lines>
+        )}
+        <Group grow w="100%" gap="xs">
+          <PartyChoice label={t('one')} chosen={one} onChoose={(party) => setChosen([party, other])} />
+          <PartyChoice label={t('other')} chosen={other} onChoose={(party) => setChosen([one, party])} />
+        </Group>
+        <Group gap="xs">
+          {pairRules.map((rule) => (
+            <Button key={rule} variant="default" onClick={() => void add(rule)}>
+              {t(`rule.${rule}`)}
+            </Button>
+          ))}
+        </Group>
+        {problem && (
+          <Text role="alert" size="sm" c="var(--danger)">
+            {problem}
+          </Text>
+        )}
       </Stack>
     </details>
   );
@@ -98,7 +107,7 @@ function PartyChoice({ label, chosen, onChoose }: PartyChoiceProps): ReactElemen
       filter={({ options }) => options}
       value={chosen?.value ?? null}
       onSearchChange={setQuery}
-      onChange={(value, party) => onChoose(value ? party : undefined)}
+      onChange={(_, party) => onChoose(party ?? undefined)}
       // Enter here chooses a guest. It must not accept the proposal.
       onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
     />

@@ -49,7 +49,8 @@ function SeatTheRestDialog({ onClose }: { onClose: () => void }): ReactElement {
   const proposal = useProposal();
   const { seats, left } = useFromList(
     useCallback(
-      (list: EventList): Outcome => (typeof proposal === 'object' ? outcomeOf(list, proposal) : { seats: [], left: [] }),
+      (list: EventList): Outcome =>
+        typeof proposal === 'object' ? outcomeOf(list, proposal) : { seats: [], left: [] },
       [proposal],
     ),
   );
@@ -67,7 +68,9 @@ function SeatTheRestDialog({ onClose }: { onClose: () => void }): ReactElement {
   function verdict(): string {
     if (typeof proposal !== 'object') return t(proposal ?? 'working');
     if (count + leftCount === 0) return t('nobody');
-    return [count > 0 && t('placed', { count }), leftCount > 0 && t('left', { count: leftCount })].filter(Boolean).join(' ');
+    return [count > 0 && t('placed', { count }), leftCount > 0 && t('left', { count: leftCount })]
+      .filter(Boolean)
+      .join(' ');
   }
 
   return (
@@ -84,7 +87,13 @@ function SeatTheRestDialog({ onClose }: { onClose: () => void }): ReactElement {
       </Text>
       <Help>{t('help')}</Help>
       {count + leftCount > 0 && (
-        <ScrollArea.Autosize mah="35dvh" w="100%" type="auto" offsetScrollbars="present" viewportProps={{ tabIndex: 0 }}>
+        <ScrollArea.Autosize
+          mah="35dvh"
+          w="100%"
+          type="auto"
+          offsetScrollbars="present"
+          viewportProps={{ tabIndex: 0 }}
+        >
           <Lines>
             {left.slice(0, shown).map(({ personIds, reason }) => (
               <Line key={personIds[0]} name={name(personIds)} details={[]}>

@@ -22,7 +22,9 @@ export function useProposal(): SeatingProposal | 'failed' | undefined {
   const [answer, setAnswer] = useState<{ problem: string; proposal: SeatingProposal | 'failed' }>();
   useEffect(() => {
     const worker = startWorker();
-    worker.addEventListener('message', ({ data }: MessageEvent<SeatingProposal>) => setAnswer({ problem, proposal: data }));
+    worker.addEventListener('message', ({ data }: MessageEvent<SeatingProposal>) =>
+      setAnswer({ problem, proposal: data }),
+    );
     worker.addEventListener('error', () => setAnswer({ problem, proposal: 'failed' }));
     worker.postMessage(problem, []);
     return () => worker.terminate();
