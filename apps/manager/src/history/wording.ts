@@ -23,6 +23,7 @@ import { fieldLabel } from '@guestlist/messages/refusals';
 import { roomTexts } from '@guestlist/messages/room';
 import { substituteTexts } from '@guestlist/messages/substitutes';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { describeLook } from '../look-editor/describe-look';
 import { dateAndTime } from '../events/event-time';
 import { timeZoneName } from '../events/time-zones';
 
@@ -255,6 +256,7 @@ export class Wording {
       if (!field.endsWith('At')) return value.toLocaleString(language);
       return dateAndTime(value, timeZone, language);
     }
+    if (field === 'look' && value) return describeLook(value, language);
     if (typeof value !== 'string') return t('blank');
     if (field === 'phone') return formatPhone(value, country);
     if (field === 'hostId') return findHost(this.list.setup, value)?.name ?? t('blank');
