@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { browserFloor } from './browser-floor';
+import { browserFloor } from './browser-floor.ts';
 
 export default defineConfig({
   base: '/manager/',

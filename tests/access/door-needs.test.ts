@@ -55,7 +55,7 @@ test('no route or stream gives the door link a whole phone, an e-mail or a sensi
   for (const q of ['99876', 'example', '529.982']) expect(await found(door, q)).toEqual([]);
 
   expect(streams.account.heard()).toContain('+5551998765432');
-  expect(await found(account, '99876')).toEqual(['Lia Prado']);
+  for (const q of ['99876', 'lia@example.com']) expect(await found(account, q)).toEqual(['Lia Prado']);
   expect(await pulled(account)).not.toMatch(SENSITIVE);
 });
 

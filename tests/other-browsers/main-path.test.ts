@@ -10,6 +10,8 @@ const PATIENCE = { timeout: 30_000, interval: 200 };
 function handsOn(browser) {
   const find = (xpath) => browser.findElement(By.xpath(xpath));
   return {
+    // Firefox's driver refreshes as Shift+F5 does, which goes around the service worker.
+    reload: async () => browser.get(await browser.getCurrentUrl()),
     sees: (text) => vi.waitFor(async () => expect(await find('//body').getText()).toContain(text), PATIENCE),
     counts: (label) => vi.waitFor(() => find(`//*[starts-with(@aria-label, "${label}")]`), PATIENCE),
     type: (label, text) => vi.waitFor(() => find(`//input[@aria-label="${label}"]`).sendKeys(text), PATIENCE),
@@ -33,7 +35,7 @@ test.each(Object.keys(browsers))(
     const rui = await producer.addGuest(eventId, 'Rui Dias');
     await producer.addGuest(eventId, 'João Conceição', { table: '12' });
     const browser = await openBrowser(name);
-    const { sees, counts, type, press } = handsOn(browser);
+    const { sees, counts, type, press, reload } = handsOn(browser);
 
     await browser.get((await producer.must('GET', `${at}/rsvp/pages/${vera.id}`)).url);
     await press('Vai');
@@ -52,15 +54,15 @@ test.each(Object.keys(browsers))(
 
     await browser.executeScript('return navigator.serviceWorker.ready.then(() => true)');
     await server.stop();
-    await browser.navigate().refresh();
+    await reload();
     await type('Search', 'vera');
     await press('Check in Vera Quintana');
     await sees('Undo');
-    await browser.navigate().refresh();
+    await reload();
     await counts('Present: 3');
 
     server = await Command.serve(settings);
-    await browser.navigate().refresh();
+    await reload();
     await expect.poll(async () => (await producer.must('GET', `${at}/attendance`)).entries, PATIENCE).toHaveLength(3);
   },
 );

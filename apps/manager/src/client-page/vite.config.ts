@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { browserFloor } from '../../browser-floor';
+import { browserFloor } from '../../browser-floor.ts';
 
 // Built apart from the manager, as one script: it opens on a phone from a chat, and needs none of the manager's code.
 export default defineConfig({

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vite';
-import { browserFloor } from '../../browser-floor';
+import { browserFloor } from '../../browser-floor.ts';
 
 // Built apart from the manager, and without React: guests open it once, on a phone, often on a poor network.
 export default defineConfig({

@@ -9,10 +9,6 @@
 }
 
 @media print {
-  body:has(> .poster) > :not(.poster) {
-    display: none;
-  }
-
   .poster {
     display: grid;
     justify-items: center;

@@ -36,6 +36,7 @@ export function DoorPoster({ link }: { link: Link }): ReactElement {
       </Button>
       {createPortal(
         <div className={styles.poster}>
+          <style>{`@media print { body > :not(.${styles.poster}) { display: none } }`}</style>
           <h1>{eventName}</h1>
           {code}
           <p>{t('door.scan')}</p>

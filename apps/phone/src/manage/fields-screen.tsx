@@ -41,9 +41,10 @@ export function FieldsScreen(): ReactElement {
           <Item
             key={field.id}
             title={field.label}
-            detail={[words(`fieldKind.${field.kind}`), field.options.join(', '), fieldAudience(field, shared)]
-              .filter(Boolean)
-              .join(' · ')}
+            detail={[
+              [words(`fieldKind.${field.kind}`), field.options.join(', ')].filter(Boolean).join(' · '),
+              `${shared('seenBy')}: ${fieldAudience(field, shared)}`,
+            ].join('\n')}
           >
             <IconButton icon="edit" label={`${t('editField')}: ${field.label}`} onPress={() => setEditing({ field })} />
             <IconButton icon="delete" label={`${t('deleteField')}: ${field.label}`} onPress={() => remove(field)} />

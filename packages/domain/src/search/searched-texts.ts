@@ -2,7 +2,7 @@ import { presenceOf } from '../attendance/presence';
 import { earlierHolders, listedIn, type Party, type Person } from '../model/party';
 import type { Setup } from '../model/setup';
 
-const PARTY_FIELDS = ['label', 'phone', 'group', 'notes'] as const;
+const PARTY_FIELDS = ['label', 'phone', 'email', 'group', 'notes'] as const;
 const PERSON_FIELDS = ['table', 'authorisedBy'] as const;
 export const OWN_FIELDS = [...PARTY_FIELDS, ...PERSON_FIELDS, 'inPlaceOf'] as const;
 
