@@ -5,7 +5,7 @@ export const shareTexts = defineTexts(
     title: 'Share',
     link: "The client's link",
     intro:
-      'With the link, the client adds, edits and removes guests and sees who has confirmed, with no account. They never see your notes, private fields, staff or check-ins.',
+      'With the link, the client adds, edits and removes guests and sees who has confirmed, with no account. They never see your notes, private fields or staff, and see arrivals only if you turn that on.',
     make: 'Make and copy the link',
     disable: 'Disable sharing',
     disableQuestion:
@@ -35,7 +35,7 @@ export const shareTexts = defineTexts(
     title: 'Compartilhar',
     link: 'Link do cliente',
     intro:
-      'Com o link, o cliente adiciona, edita e remove convidados e vê quem confirmou, sem criar conta. Suas observações, os campos privados, a equipe e os check-ins nunca aparecem.',
+      'Com o link, o cliente adiciona, edita e remove convidados e vê quem confirmou, sem criar conta. Suas observações, os campos privados e a equipe nunca aparecem. As chegadas, só se você ativar.',
     make: 'Criar e copiar o link',
     disable: 'Parar de compartilhar',
     disableQuestion:
