@@ -4,9 +4,11 @@ import { Tabs } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useSearchParams } from 'wouter';
 import { PageHeader } from '../kit/page';
+import { WorkingPapers } from '../print/working-papers';
 import { Downloads } from './downloads';
-import { PaperTab } from './paper-tab';
+import { PaperMarks } from './paper-marks';
 import { LookAlikes, Provisional } from './provisional';
+import { ReportDownloads } from './report-downloads';
 import { ReportTab } from './report-tab';
 import styles from './report.module.css';
 import { StatementTab } from './statement-tab';
@@ -19,10 +21,12 @@ export function ReportPage(): ReactElement {
   const [search, setSearch] = useSearchParams();
   const { caveats, lookAlikes } = useCaveats();
   const tab = TABS.find((name) => name === search.get('tab')) ?? 'report';
-  const isDownloadable = tab === 'report' || (tab === 'statement' && setup.billing?.contract !== undefined);
   return (
     <div className={styles.page}>
-      <PageHeader title={t('title')}>{isDownloadable && <Downloads key={tab} main name={tab} />}</PageHeader>
+      <PageHeader title={t('title')}>
+        {tab === 'report' && <ReportDownloads />}
+        {tab === 'statement' && setup.billing?.contract && <Downloads main name="statement" />}
+      </PageHeader>
       <Tabs
         value={tab}
         onChange={(name) => setSearch({ tab: name ?? 'report' }, { replace: true })}
@@ -44,7 +48,8 @@ export function ReportPage(): ReactElement {
           <StatementTab />
         </Tabs.Panel>
         <Tabs.Panel value="paper">
-          <PaperTab />
+          <WorkingPapers />
+          <PaperMarks />
         </Tabs.Panel>
       </Tabs>
     </div>

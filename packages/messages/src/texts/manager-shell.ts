@@ -4,6 +4,7 @@ export const shellTexts = defineTexts(
   {
     page: {
       overview: 'Overview',
+      print: 'Print',
       guests: 'Guests',
       import: 'Import',
       duplicates: 'Duplicates',
@@ -79,6 +80,7 @@ export const shellTexts = defineTexts(
   {
     page: {
       overview: 'Visão geral',
+      print: 'Impressos',
       guests: 'Convidados',
       import: 'Importar',
       duplicates: 'Duplicados',

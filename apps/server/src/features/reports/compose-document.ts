@@ -1,22 +1,21 @@
 import {
   eventDateTime,
-  isFieldSeenBy,
   reportOf,
   statementOf,
   type Caveat,
-  type DocumentFormat,
+  type DocumentChoices,
   type DocumentName,
   type EventList,
   type Language,
 } from '@guestlist/domain';
 import {
-  breakdownSections,
   catererSections,
   closingText,
   curveSection,
   joined,
   logSection,
   peopleSections,
+  printedBreakdowns,
   statementSections,
   tickSection,
   totalsSection,
@@ -25,16 +24,14 @@ import {
   type Section,
 } from '@guestlist/messages/documents';
 
-export interface DocumentOrder {
-  name: DocumentName;
-  format: DocumentFormat;
-  fields: string[];
+export interface DocumentOrder extends DocumentChoices {
   language: Language;
   now: number;
   started: boolean;
 }
 
 export interface ComposedDocument {
+  name: DocumentName;
   say: Wording;
   title: string;
   /** Lines under the event's name. */
@@ -46,13 +43,10 @@ export interface ComposedDocument {
 
 function reportSections(list: EventList, order: DocumentOrder, say: Wording): Section[] {
   const report = reportOf(list, order);
-  // The file is for the client, who may not see every field.
-  const seen = new Set(list.setup.fields.flatMap((field) => (isFieldSeenBy('client', field) ? field.id : [])));
-  const byField = report.byField.filter(({ id }) => seen.has(id));
   return [
     totalsSection(report, say),
     curveSection(report, say),
-    ...breakdownSections({ ...report, byField }, say),
+    ...printedBreakdowns(report, say).filter(({ key }) => !order.leftOut.includes(key)),
     ...peopleSections(report, say),
     // On paper, the entries that stand would only repeat "Who attended".
     logSection(order.format === 'pdf' ? 'fallen' : 'log', report.log, say),
@@ -60,8 +54,13 @@ function reportSections(list: EventList, order: DocumentOrder, say: Wording): Se
 }
 
 /** `findCaveats` is asked only for the documents that can be provisional. */
-export function composeDocument(list: EventList, order: DocumentOrder, findCaveats: () => Caveat[]): ComposedDocument {
-  const { name, language } = order;
+export function composeDocument(
+  name: DocumentName,
+  list: EventList,
+  order: DocumentOrder,
+  findCaveats: () => Caveat[],
+): ComposedDocument {
+  const { language } = order;
   const { startsAt, venue, timeZone } = list.setup;
   const say = new Wording(list.setup, language);
   const statement = name === 'statement' ? statementOf(list) : undefined;
@@ -82,6 +81,7 @@ export function composeDocument(list: EventList, order: DocumentOrder, findCavea
     (statement && closingText(statement, say)) ?? '',
   ];
   return {
+    name,
     say,
     title: say.t(`document.${name}`),
     facts: facts.filter(Boolean),

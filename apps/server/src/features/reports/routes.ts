@@ -5,6 +5,7 @@ import { WorkerPool, type Caps } from '../../base/workers/worker-pool';
 import { answerWith } from '../../base/workers/written-file';
 import { heldWork } from '../../core/doors/hand-in-store';
 import { packList } from '../../core/list/packed-list';
+import { readPicture } from '../../core/pictures/picture-store';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
 import type { reportTasks, Snapshot } from './tasks';
@@ -37,7 +38,13 @@ export function reportRoutes(router: Router, { db, devices, views, now, workerSc
       throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
     }
     const order = { ...query, language, now: now(), started: input.started };
-    const file = await workers.run('document', { ...input, order });
+    const look = query.name === 'report' ? input.list.setup.look : undefined;
+    const [cover, logo] = [await readPicture(db, look?.coverId), await readPicture(db, look?.logoId)];
+    const file = await workers.run('document', {
+      ...input,
+      order,
+      pictures: { cover: cover?.bytes, logo: logo?.bytes },
+    });
     return answerWith(reply, file, `${query.name}.${query.format}`);
   });
 }

@@ -1,8 +1,9 @@
-import { caveatsOf, doubtsIn, reportOf, type Doors } from '@guestlist/domain';
+import { caveatsOf, doubtsIn, isDocumentName, reportOf, type Doors } from '@guestlist/domain';
 import { contentTypes } from '@guestlist/sheets';
 import type { WrittenFile } from '../../base/workers/written-file';
 import { unpackList, type PackedList } from '../../core/list/packed-list';
 import { composeDocument, type DocumentOrder } from './compose-document';
+import type { CoverPictures } from './pdf/cover';
 import { writeWorkbook } from './workbook';
 
 export interface Snapshot {
@@ -21,12 +22,21 @@ export const reportTasks = {
     return { bytes: new TextEncoder().encode(json), contentType: 'application/json; charset=utf-8' };
   },
 
-  async document({ order, ...input }: Snapshot & { order: DocumentOrder }): Promise<WrittenFile> {
+  async document({
+    order,
+    pictures,
+    ...input
+  }: Snapshot & { order: DocumentOrder; pictures?: CoverPictures }): Promise<WrittenFile> {
     const list = await unpackList(input.list);
-    const document = composeDocument(list, order, () => caveatsOf(input.doors, doubtsIn(list)));
+    const { name } = order;
+    // The writers of PDFs are loaded here, so that a worker started for an import does not wait for them.
+    if (!isDocumentName(name)) {
+      const { writeStationery } = await import('./stationery/write-stationery');
+      return { bytes: await writeStationery(name, list, order), contentType: 'application/pdf' };
+    }
+    const document = composeDocument(name, list, order, () => caveatsOf(input.doors, doubtsIn(list)));
     if (order.format === 'xlsx') return { bytes: await writeWorkbook(document), contentType: contentTypes.xlsx };
-    // Loaded here, so that a worker started for an import does not wait for it.
     const { writePdf } = await import('./pdf/write-pdf');
-    return { bytes: await writePdf(document), contentType: 'application/pdf' };
+    return { bytes: await writePdf(document, pictures), contentType: 'application/pdf' };
   },
 };

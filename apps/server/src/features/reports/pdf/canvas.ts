@@ -19,15 +19,15 @@ export function lineHeight({ size }: TextStyle): number {
   return size * 1.35;
 }
 
-/** A4 pages with a cursor. It sets text itself, because pdfkit cannot fall back from one font to another. */
+/** Pages, A4 by default, with a cursor. It sets text itself, because pdfkit cannot fall back from one font to another. */
 export class Canvas {
   readonly pdf: LongDocument;
   y = page.top;
   private readonly registered = new Set<Face>();
 
-  constructor(title: string, lang: string) {
+  constructor(title: string, lang: string, paper: Pick<PDFKit.PDFDocumentOptions, 'size' | 'layout'> = { size: 'A4' }) {
     this.pdf = new LongDocument({
-      size: 'A4',
+      ...paper,
       margin: 0,
       autoFirstPage: false,
       bufferPages: true,

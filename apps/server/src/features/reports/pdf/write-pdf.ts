@@ -1,7 +1,10 @@
 import { buffer } from 'node:stream/consumers';
+import { translator } from '@guestlist/messages';
 import { joined, type Section } from '@guestlist/messages/documents';
+import { printTexts } from '@guestlist/messages/print';
 import type { ComposedDocument } from '../compose-document';
 import { Canvas, ink, page, type TextStyle } from './canvas';
+import { drawCover, type CoverPictures } from './cover';
 import { drawTable } from './draw-table';
 import { drawBars, drawFigures } from './drawings';
 
@@ -38,11 +41,26 @@ function drawSection(canvas: Canvas, section: Section, { say, title }: ComposedD
   else drawTable(canvas, section.columns, rows, say.language);
 }
 
-function drawFooters(canvas: Canvas, { say, title, caveats }: ComposedDocument): void {
+function drawSignatures(canvas: Canvas, { say }: ComposedDocument): void {
+  const t = translator(printTexts, say.language);
+  const signers = ['producer', 'caterer', 'client'] as const;
+  const step = page.width / signers.length;
+  canvas.makeRoom(100);
+  const y = canvas.y + 70;
+  signers.forEach((signer, at) => {
+    const left = page.left + at * step;
+    canvas.pdf.strokeWith(ink.ink, 0.5).moveTo(left, y);
+    canvas.pdf.lineTo(left + step - 18, y).stroke();
+    canvas.write(t(`signature.${signer}`), { ...KICKER, colour: ink.ink }, left, y + 3);
+    canvas.write(t('signatureHint'), FOOT, left, y + 16);
+  });
+}
+
+function drawFooters(canvas: Canvas, { name, say, title, caveats }: ComposedDocument): void {
   const { count } = canvas.pdf.bufferedPageRange();
   const running = joined(caveats.length > 0 && say.t('provisional').toUpperCase(), title, say.setup.name);
   const lines = canvas.wrap(running, FOOT, page.width - 100);
-  for (let index = 0; index < count; index++) {
+  for (let index = name === 'report' ? 1 : 0; index < count; index++) {
     canvas.pdf.switchToPage(index);
     lines.forEach((line, row) => canvas.write(line, FOOT, page.left, page.bottom + 12 + row * 10));
     const number = say.t('page', { page: index + 1, pages: count });
@@ -50,11 +68,13 @@ function drawFooters(canvas: Canvas, { say, title, caveats }: ComposedDocument):
   }
 }
 
-export function writePdf(document: ComposedDocument): Promise<Uint8Array> {
-  const { say, title, sections } = document;
+export function writePdf(document: ComposedDocument, pictures: CoverPictures = {}): Promise<Uint8Array> {
+  const { name, say, title, sections } = document;
   const canvas = new Canvas(joined(title, say.setup.name), say.language);
+  if (name === 'report') drawCover(canvas, document, pictures);
   drawMasthead(canvas, document);
   for (const section of sections) drawSection(canvas, section, document);
+  if (name === 'statement') drawSignatures(canvas, document);
   drawFooters(canvas, document);
   canvas.pdf.end();
   return buffer(canvas.pdf);

@@ -3,10 +3,10 @@ import { reportScreens } from '@guestlist/messages/report-screens';
 import { Checkbox, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { Section } from '../kit/page';
-import { Downloads } from './downloads';
-import { PaperMarks } from './paper-marks';
+import { Downloads } from '../report/downloads';
 
-export function PaperTab(): ReactElement {
+/** The paper that staff and the caterer work from. */
+export function WorkingPapers(): ReactElement {
   const t = useTexts(reportScreens);
   const say = useWording();
   const [fields, setFields] = useState<string[]>([]);
@@ -30,7 +30,6 @@ export function PaperTab(): ReactElement {
       <Section title={say.t('document.table-list')} hint={t('paper.tableHint')}>
         <Downloads name="table-list" />
       </Section>
-      <PaperMarks />
     </>
   );
 }

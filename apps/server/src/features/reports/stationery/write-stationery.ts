@@ -1,0 +1,28 @@
+import { buffer } from 'node:stream/consumers';
+import type { EventList, StationeryName } from '@guestlist/domain';
+import { translator } from '@guestlist/messages';
+import { joined, Wording } from '@guestlist/messages/documents';
+import { printTexts } from '@guestlist/messages/print';
+import { paletteOf } from '@guestlist/theme/event-palette';
+import type { DocumentOrder } from '../compose-document';
+import type { Canvas } from '../pdf/canvas';
+import { drawBadges } from './badges';
+import { drawPlaceCards, drawTableCards } from './folded-cards';
+import type { PrintJob } from './print-job';
+import { drawSeatingChart } from './seating-chart';
+
+const DRAWERS: Record<StationeryName, (job: PrintJob) => Canvas> = {
+  'place-cards': drawPlaceCards,
+  'table-cards': drawTableCards,
+  'seating-chart': drawSeatingChart,
+  badges: drawBadges,
+};
+
+/** The paper that guests see, in the event's colour. */
+export function writeStationery(name: StationeryName, list: EventList, order: DocumentOrder): Promise<Uint8Array> {
+  const say = new Wording(list.setup, order.language);
+  const title = joined(translator(printTexts, order.language)(`name.${name}`), list.setup.name);
+  const { pdf } = DRAWERS[name]({ list, order, say, title, colours: paletteOf(list.setup.look?.colour) });
+  pdf.end();
+  return buffer(pdf);
+}
