@@ -70,7 +70,7 @@ test("the door's and the client's view of a field are chosen apart, and `private
   expect(await found(door, '52998224725')).toEqual(['Lia Prado']);
 
   const { cursor } = await door.must('GET', `/events/${eventId}/guests`);
-  const mustReload = async () => (await door.must('GET', `/events/${eventId}/guests?since=${cursor}`)).reset;
+  const mustReload = async () => (await door.must('GET', `/events/${eventId}/guests?since=${String(cursor)}`)).reset;
   await editField('CPF', { door: 'row' });
   expect(await mustReload()).toBe(false);
   await editField('CPF', { private: true, hiddenFromClient: false });
