@@ -63,6 +63,9 @@ test("a producer dresses the event, tries it as a guest without answering, and t
   await expect(client.locator('header img')).toHaveJSProperty('naturalWidth', 1440);
   await expect(client.getByRole('heading', { name: NAME })).toHaveCSS('font-family', /Cormorant/);
   await expectAccessible(client);
+
+  await desk.getByRole('link', { name: 'History' }).click();
+  await expect(desk.getByText('Romantic · Cover picture · #ffff66')).toBeVisible();
 });
 
 test('a guest confirms everyone for every occasion in one tap, pastes names, and sees it all in the receipt', async ({
