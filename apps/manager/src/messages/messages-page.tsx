@@ -75,7 +75,7 @@ function Messages({ setup }: { setup: Setup }): ReactElement {
             </Group>
           </Form>
         </Section>
-        <MessagePreview kind={kind} texts={texts} hasTemplates={hasTemplates} />
+        <div><MessagePreview kind={kind} texts={texts} hasTemplates={hasTemplates} /></div>
       </div>
     </div>
   );

@@ -30,7 +30,7 @@
   }
   iframe {
     width: 100%;
-    height: 36rem;
+    height: 44rem;
     border: 0;
   }
 }

@@ -108,6 +108,7 @@ export function OwnWhatsApp({
             <Button variant="default" onClick={() => round.record('released')}>
               {t('own.finish')}
             </Button>
+{round.lastSent && <Button variant="subtle" disabled={round.isBusy} onClick={round.lastSent.undo}>{round.lastSent.label}</Button>}
           </Group>
         ) : (
           <Group gap="xs">

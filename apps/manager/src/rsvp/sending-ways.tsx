@@ -31,7 +31,7 @@ export function SendingWays({
     <>
       {kinds.length > 0 && (
         <NativeSelect
-          mt="md"
+          my="md"
           label={t('to.label')}
           description={t('to.hint')}
           inputWrapperOrder={['label', 'input', 'description']}

@@ -56,17 +56,17 @@ export const invitationTexts = defineTexts(
     },
     invitation: {
       subject: 'Convite: {evento}',
-      text: 'Olá, {nome}! Aqui é {remetente}. É com alegria que enviamos o seu convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nPodemos contar com a sua presença? Confirme até {prazo}.\nResponda aqui: {link}',
+      text: 'Olá, {nome}! É com alegria que enviamos o seu convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nPodemos contar com a sua presença? Confirme até {prazo}.\nResponda aqui: {link}\n\nUm abraço,\n{remetente}',
       line: 'Mensagem de {remetente}.',
     },
     reminder: {
       subject: 'Podemos contar com você? {evento}',
-      text: 'Olá, {nome}! Aqui é {remetente}. Ainda aguardamos a sua resposta ao convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nVocê consegue nos responder até {prazo}?\nResponda aqui: {link}',
+      text: 'Olá, {nome}! Ainda aguardamos a sua resposta ao convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nVocê consegue nos responder até {prazo}?\nResponda aqui: {link}\n\nUm abraço,\n{remetente}',
       line: 'Lembrete de {remetente}: responda até {prazo}, por favor.',
     },
     day_before: {
       subject: 'Está chegando: {evento}',
-      text: 'Olá, {nome}! Aqui é {remetente}. Está chegando o dia: {evento}. Esperamos por você!\n\nQuando: {data}\nOnde: {local}\nSua mesa: {mesa}\n\nTodos os detalhes: {link}',
+      text: 'Olá, {nome}! Está chegando o dia: {evento}. Esperamos por você!\n\nQuando: {data}\nOnde: {local}\nSua mesa: {mesa}\n\nTodos os detalhes: {link}\n\nUm abraço,\n{remetente}',
       line: 'Mensagem de {remetente}.\nSua mesa: {mesa}.',
     },
     page: 'Responda por cada pessoa aqui: {{url}}',

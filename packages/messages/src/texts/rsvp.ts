@@ -71,6 +71,8 @@ export const rsvpTexts = defineTexts(
       open: 'Open WhatsApp',
       ask: 'When you come back, it counts as sent and the next guest shows.',
       note: 'Note, if there was no answer',
+      unsend: 'I did not send it to {{name}}',
+      unsent: '{{name}}: not sent',
       finish: 'Finish for now',
       outcome: {
         sent: 'I sent it',
@@ -286,6 +288,8 @@ export const rsvpTexts = defineTexts(
       open: 'Abrir o WhatsApp',
       ask: 'Quando você voltar, conta como enviada e aparece o próximo.',
       note: 'Observação, se não houve resposta',
+      unsend: 'Não enviei para {{name}}',
+      unsent: '{{name}}: não enviada',
       finish: 'Parar por agora',
       outcome: {
         sent: 'Enviei',

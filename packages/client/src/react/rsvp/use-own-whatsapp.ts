@@ -43,6 +43,8 @@ export interface OwnWhatsApp {
   summary: string;
   /** Who was in the round when it began, and who was not. */
   audience: PartyGroup[];
+  /** Takes back the last "sent". It outlasts the toast, since coming back marks a guest without a tap. */
+  lastSent?: { label: string; undo: () => void };
   hasOpened: boolean;
   note: string;
   setNote: (note: string) => void;
@@ -74,6 +76,7 @@ export function useOwnWhatsApp(watchReturns: ReturnWatcher, chosenIds?: string[]
   const draft = useDraft(`contact/${party?.id}`, { note: '' });
   const { note } = draft.values;
   const [openedPhone, setOpenedPhone] = useState<string>();
+  const [lastSent, setLastSent] = useState<OwnWhatsApp['lastSent']>();
   const step = useMutation({ mutationFn: (work: () => Promise<void>) => work(), networkMode: 'always' });
   const { act, isBusy } = useServerAct();
 
@@ -91,6 +94,7 @@ export function useOwnWhatsApp(watchReturns: ReturnWatcher, chosenIds?: string[]
     const body = { kind, channel: 'own' as const, partyIds: chosenIds };
     const plan = await client.call(planRsvp, { params, body, timeoutMs: LONG_WORK_MS });
     setTurn(await nextTurn(kind, body));
+    setLastSent(undefined);
     setRound({ audience: wording.audience(plan, 'own'), partyIds: chosenIds });
     setOpenedPhone(undefined);
   }
@@ -130,11 +134,14 @@ export function useOwnWhatsApp(watchReturns: ReturnWatcher, chosenIds?: string[]
     async function run(): Promise<void> {
       await send(outcome);
       draft.discard();
+      const unsend = (): void => void act({ run: undo, done: t('own.unsent', { name: party?.name }), undo: null });
+      setLastSent(outcome === 'sent' ? { label: t('own.unsend', { name: party?.name }), undo: unsend } : undefined);
       await take(kind);
     }
     async function undo(): Promise<void> {
       const body = { holderId: await holderIdOf(client) };
       await client.call(undoRsvpContact, { params: { ...params, partyId: contact.partyId }, body });
+      setLastSent(undefined);
       await undoAnswers();
       await take(kind);
     }
@@ -175,6 +182,7 @@ export function useOwnWhatsApp(watchReturns: ReturnWatcher, chosenIds?: string[]
     turn: turn && { ...turn, contact },
     summary: !turn ? t('own.about') : contact ? t('own.remaining', { count: turn.remaining }) : t('own.done'),
     audience: round.audience,
+    lastSent: turn && lastSent,
     hasOpened,
     note,
     setNote: (typed) => draft.set({ note: typed }),

@@ -55,7 +55,7 @@ test("a selection gets one mail each, as previewed, in the event's colour and wi
     subject: 'Convite: Lia e Rui',
   });
   expect(mail.text).toContain(plan.message);
-  expect(plan.message).toMatch(/^Olá, Ana! Aqui é Paula\./);
+  expect(plan.message).toMatch(/^Olá, Ana!.*\nPaula$/s);
   for (const part of [`href="${url}"`, 'background:#204060']) expect(mail.html).toContain(part);
   expect(calendarOf(mail).filter((line) => /^(SUMMARY|LOCATION)/.test(line))).toEqual([
     'SUMMARY:Lia e Rui',
