@@ -37,8 +37,8 @@ export function hasSomeoneToAsk(party: Party, rehearsing: boolean): boolean {
 }
 
 /** Such an answer may be a stranger's, and the link that it came by has ended. */
-function answeredBeforePhoneChanged(party: Party): boolean {
-  const changedAt = party.edits?.phone?.version ?? 0;
+function answeredBeforeAddressChanged(party: Party): boolean {
+  const changedAt = Math.max(party.edits?.phone?.version ?? 0, party.edits?.email?.version ?? 0);
   return invitedIn(party).some(
     ({ rsvp, edits }) => isAnswer(rsvp) && edits?.rsvp?.by === guestAuthor.id && edits.rsvp.version < changedAt,
   );
@@ -53,7 +53,7 @@ function sentBeforeEmailChanged(party: Party): boolean {
 export function isDue(party: Party, kind: MessageKind, rehearsing: boolean): boolean {
   if (kind === 'day_before') return invitedIn(party).some((person) => rsvpOf(person, rehearsing) === 'confirmed');
   if (kind === 'invitation') {
-    const hasNewAddress = answeredBeforePhoneChanged(party) || sentBeforeEmailChanged(party);
+    const hasNewAddress = answeredBeforeAddressChanged(party) || sentBeforeEmailChanged(party);
     return hasSomeoneToAsk(party, rehearsing) || (!rehearsing && hasNewAddress);
   }
   return invitedIn(party).some((person) => (rehearsing ? rehearsedRsvpOf(person) : rsvpOf(person)) === 'sent');

@@ -25,7 +25,7 @@ export async function findInvitation(
     for (const { id } of await claimedGuests.where('eventId', '=', eventId).execute()) {
       const [party] = await loadPartiesOf(db, eventId, [id]);
       if (!party || !isListed(party) || party.waiting) continue;
-      const addressee = { id, phone: party.phone, inPlaceOf: findPerson(party, id)?.inPlaceOf };
+      const addressee = { id, phone: party.phone, email: party.email, inPlaceOf: findPerson(party, id)?.inPlaceOf };
       if (keys.pages.isGenuine(secret, eventId, addressee)) return { eventId, party };
     }
   }

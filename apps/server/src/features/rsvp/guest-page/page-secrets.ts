@@ -4,7 +4,10 @@ import { isSameSecret } from '../../../base/same-secret';
 import { idPrefix } from '../../../core/links/event-handle';
 
 /** Whom a link is made out to. It ends with a change of phone, which may have been a stranger's, or a substitution. */
-export type Addressee = Pick<Party, 'id' | 'phone' | 'inPlaceOf'>;
+export type Addressee = Pick<Party, 'id' | 'phone' | 'email' | 'inPlaceOf'> & {
+  /** A link that is mailed ends with a change of e-mail, in place of phone. */
+  byMail?: boolean;
+};
 
 const BLOCK_BYTES = 16;
 const EVENT_BYTES = 4;
@@ -42,7 +45,7 @@ export class PageSecrets {
 
   /** A link given before the guest had a phone stays good. */
   isGenuine(secret: string, eventId: string, guest: Addressee): boolean {
-    return [guest, { ...guest, phone: undefined }]
+    return [guest, { ...guest, phone: undefined }, { ...guest, byMail: true }]
       .flatMap((each) => [this.secretOf(eventId, each), this.longSecretOf(eventId, each)])
       .some((expected) => isSameSecret(secret, expected));
   }
@@ -57,7 +60,8 @@ export class PageSecrets {
     return Buffer.concat([...ids, this.signature(eventId, guest)]).toString('base64url');
   }
 
-  private signature(eventId: string, { id, phone, inPlaceOf = [] }: Addressee): Buffer {
-    return this.sign(['page', eventId, id, phoneKey(phone ?? ''), ...inPlaceOf.map((earlier) => earlier.id)].join(' '));
+  private signature(eventId: string, { id, phone, email, byMail, inPlaceOf = [] }: Addressee): Buffer {
+    const address = byMail && email ? email.toLowerCase() : phoneKey(phone ?? '');
+    return this.sign(['page', eventId, id, address, ...inPlaceOf.map((earlier) => earlier.id)].join(' '));
   }
 }

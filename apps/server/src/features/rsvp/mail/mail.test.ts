@@ -27,6 +27,7 @@ async function sendAll(desk, partyIds?) {
 }
 const edit = (desk, changes) => paula.apply(desk.eventId, [{ kind: 'event.edit', changes }]);
 const mailTo = ({ email }) => PostalMime.parse(smtp.sentTo(email)[0], { attachmentEncoding: 'utf8' });
+const linkIn = ({ text }) => /https:\S+/.exec(text)[0];
 const header = (mail, name) => mail.headers.find(({ key }) => key === name)?.value;
 const calendarOf = (mail) => mail.attachments[0].content.replace(/\r?\n /g, '').split(/\r?\n/);
 const leftOut = async (desk, kind?) =>
@@ -48,7 +49,7 @@ test("a selection gets one mail each, as previewed, in the event's colour and wi
   expect([ana, bia].map(({ email }) => smtp.sentTo(email).length)).toEqual([1, 0]);
   expect([await desk.answers(ana), await desk.answers(bia)]).toEqual([['sent'], ['none']]);
   const mail = await mailTo(ana);
-  const { url } = await desk.call('GET', `/pages/${ana.id}`);
+  const url = linkIn(mail);
   expect(mail).toMatchObject({
     from: { name: 'Paula', address: 'events@example.com' },
     replyTo: [{ address: 'lia@example.com' }],
@@ -129,10 +130,15 @@ test('a temporary refusal is retried, a permanent one is shown, and a cut connec
     [cut.id]: { problem: 'unknown_outcome' },
   });
 
+  const secret = linkIn(await mailTo(grey)).split('#')[1];
+  const pageStatus = async () => (await server.nobody.send('POST', '/rsvp/page', { secret })).status;
+  expect(await pageStatus()).toBe(200);
+  // A corrected address is invited anew, and the link that went to the old one ends.
   for (const { id } of [grey, gone])
     await paula.apply(desk.eventId, [
       { kind: 'people.edit', personIds: [id], changes: { email: `${id}@example.org` }, seenVersion: 99 },
     ]);
+  expect(await pageStatus()).toBe(404);
   expect(await sendAll(desk)).toMatchObject({ queued: 2 });
   expect(await sendAll(desk)).toMatchObject({ queued: 0 });
 });

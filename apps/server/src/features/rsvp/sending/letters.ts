@@ -34,7 +34,7 @@ export async function letterWriter(
     const token = channel === 'email' ? keys.unsubscribeToken(keys.addressHash(to, channel)) : undefined;
     const unsubscribeUrl = publicUrl && token && `${publicUrl}/rsvp/unsubscribe/${token}`;
     return {
-      ...write(party, publicUrl && keys.pageUrl(publicUrl, eventId, party)),
+      ...write(party, publicUrl && keys.pageUrl(publicUrl, eventId, { ...party, byMail: channel === 'email' })),
       messageId,
       kind,
       to,
