@@ -257,6 +257,12 @@ export class Wording {
       return dateAndTime(value, timeZone, language);
     }
     if (field === 'look' && value) return describeLook(value, language);
+    if (field === 'messages' && value && typeof value === 'object')
+      return (
+        Object.values(value)
+          .map((part) => this.value(field, part))
+          .join(' · ') || t('blank')
+      );
     if (typeof value !== 'string') return t('blank');
     if (field === 'phone') return formatPhone(value, country);
     if (field === 'hostId') return findHost(this.list.setup, value)?.name ?? t('blank');

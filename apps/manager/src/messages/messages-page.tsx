@@ -75,7 +75,9 @@ function Messages({ setup }: { setup: Setup }): ReactElement {
             </Group>
           </Form>
         </Section>
-        <div><MessagePreview kind={kind} texts={texts} hasTemplates={hasTemplates} /></div>
+        <div>
+          <MessagePreview kind={kind} texts={texts} hasTemplates={hasTemplates} />
+        </div>
       </div>
     </div>
   );

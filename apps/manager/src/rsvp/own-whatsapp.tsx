@@ -108,7 +108,11 @@ export function OwnWhatsApp({
             <Button variant="default" onClick={() => round.record('released')}>
               {t('own.finish')}
             </Button>
-{round.lastSent && <Button variant="subtle" disabled={round.isBusy} onClick={round.lastSent.undo}>{round.lastSent.label}</Button>}
+            {round.lastSent && (
+              <Button variant="subtle" disabled={round.isBusy} onClick={round.lastSent.undo}>
+                {round.lastSent.label}
+              </Button>
+            )}
           </Group>
         ) : (
           <Group gap="xs">

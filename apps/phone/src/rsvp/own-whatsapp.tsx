@@ -85,7 +85,9 @@ export function OwnWhatsApp({ kinds, partyIds }: { kinds: MessageKind[]; partyId
       <Text tone="faded">{round.summary}</Text>
       {turn?.contact && <GuestInHand round={round} contact={turn.contact} />}
       {round.problem && <Banner tone="danger" text={round.problem} />}
-      {round.lastSent && <Button kind="plain" label={round.lastSent.label} busy={round.isBusy} onPress={round.lastSent.undo} />}
+      {round.lastSent && (
+        <Button kind="plain" label={round.lastSent.label} busy={round.isBusy} onPress={round.lastSent.undo} />
+      )}
       {turn ? (
         <Button kind="plain" label={t('own.finish')} onPress={() => round.record('released')} />
       ) : (

@@ -33,7 +33,7 @@ function setupFor({ role, hostId, byDoorLink }: Viewer, setup: Setup): Setup {
     const hosts = setup.hosts?.map((host) =>
       byDoorLink && host.phone ? { ...host, phone: lastFourOf(host.phone) } : host,
     );
-    return { ...setup, fields, hosts, billing: undefined, pairs: undefined, occasions };
+    return { ...setup, fields, hosts, billing: undefined, messages: undefined, pairs: undefined, occasions };
   }
   // Named one by one, so that whatever the setup gains later stays hidden from the client.
   const { name, startsAt, endsAt, venue, timeZone, country, language, clientClosesAt, clientHeadCap } = setup;

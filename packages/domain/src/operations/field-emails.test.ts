@@ -4,7 +4,9 @@ import { emailsFromField } from './field-intents';
 const person = (id, contact, more = {}) => ({ id, values: contact ? { contact } : {}, companions: [], ...more });
 function moved(...parties) {
   const { keepsField, intents } = emailsFromField({ parties: () => parties }, 'contact', 1);
-  const emails = intents.flatMap(({ personIds, changes }) => (changes?.email ? `${personIds[0]} ${changes.email}` : []));
+  const emails = intents.flatMap(({ personIds, changes }) =>
+    changes?.email ? `${personIds[0]} ${changes.email}` : [],
+  );
   expect(intents.some(({ kind }) => kind === 'field.delete')).toBe(!keepsField);
   return { keepsField, emails };
 }
