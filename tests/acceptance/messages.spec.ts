@@ -41,7 +41,7 @@ test('a producer words the invitation, tries it, and e-mails it to the guests ti
 
     await go('Guests');
     for (const name of ['Ana Prado', 'Caio Luz']) await page.getByRole('row', { name }).getByRole('checkbox').check();
-    await go('Send a message');
+    await press(page, 'Send a message');
     await press(page, 'E-mail the invitations');
     const mail = page.getByRole('region', { name: 'By e-mail' });
     await mail.getByText('1 guest has no e-mail').click();

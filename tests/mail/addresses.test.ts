@@ -31,7 +31,7 @@ test('an export has personal links only when asked, and no import stores them', 
   const { eventId } = await imported(LIST);
   const exported = async (query) => (await paula.fetch('GET', `/events/${eventId}/export.csv${query}`)).text();
   const [guest] = await paula.guests(eventId);
-  const { url } = await paula.must('GET', `/events/${eventId}/rsvp/pages/${guest.id}`);
+  const { url } = await paula.must<{ url: string }>('GET', `/events/${eventId}/rsvp/pages/${guest.id}`);
   expect(await exported('')).not.toContain('/i/');
   const csv = await exported('?links=true');
   expect(csv.split('\n').find((line) => line.includes(url))).toContain(guest.name);

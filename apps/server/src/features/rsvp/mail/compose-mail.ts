@@ -1,18 +1,20 @@
-import { findOccasion, invitedIn, occasionsOf, partyAt, type ScheduledOccasion } from '@guestlist/domain';
+import { findOccasion, invitedIn, occasionsOf, partyAt } from '@guestlist/domain';
 import { translator } from '@guestlist/messages';
 import { invitationTexts } from '@guestlist/messages/invitation';
 import type { SendMailOptions } from 'nodemailer';
-import { calendarFile } from '../calendar-file';
+import { calendarFile, type CalendarOccasion } from '../calendar-file';
 import type { Letter } from '../providers/provider';
 import { mailHtml } from './mail-html';
 
 /** A guest must not learn from their calendar of an occasion to which they are not invited. */
-function occasionsFor({ party, event: { setup } }: Letter): ScheduledOccasion[] {
-  return occasionsOf(setup).filter(({ id, informationOnly }) => {
+function occasionsFor({ party, event: { setup } }: Letter): CalendarOccasion[] {
+  const theirs = occasionsOf(setup).filter(({ id, informationOnly }) => {
     if (informationOnly || id === party.askedAt?.id) return true;
     const other = findOccasion(setup, id);
     return other !== undefined && invitedIn(partyAt(party, other)).length > 0;
   });
+  // As stored: `occasionsOf` gives one with no end a long one, for the door's sake.
+  return theirs.map((occasion) => findOccasion(setup, occasion.id) ?? occasion);
 }
 
 export function composeMail(letter: Letter, from: string): SendMailOptions {

@@ -182,3 +182,14 @@ test("the day-before template carries the producer's line as previewed, once, to
   for (const parameter of parameters) expect(plan.message).toContain(parameter);
   expect(await desk.send('day_before')).toMatchObject({ queued: 0 });
 });
+
+test('a chat that was opened and left holds a guest back by name, and only for 20 hours', async () => {
+  const { desk, guests } = await deskOf(1);
+  const { id } = guests[0];
+  await desk.call('POST', '/contacts', { holderId: id });
+  for (const outcome of ['opened', 'released']) await desk.call('PUT', `/contacts/${id}`, { holderId: id, outcome });
+  expect((await desk.call('POST', '/preview', {})).leftOut).toEqual([{ reason: 'chat_opened', partyIds: [id] }]);
+  const at = new Date(Date.now() - 21 * HOUR_MS);
+  await server.services.db.updateTable('rsvpContacts').set({ at }).where('partyId', '=', id).execute();
+  expect((await desk.call('POST', '/preview', {})).recipientIds).toEqual([id]);
+});
