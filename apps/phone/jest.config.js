@@ -11,6 +11,7 @@ const project = (platform) => ({
   // op-sqlite's own back end for Node, which runs the same SQL on a real SQLite.
   moduleNameMapper: {
     '^@op-engineering/op-sqlite$': '<rootDir>/../../node_modules/@op-engineering/op-sqlite/node/dist/index.js',
+    '^better-sqlite3$': '<rootDir>/tests/prebuilt-sqlite.js',
     '^lucide-react-native/icons/(.*)': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 });
