@@ -6,7 +6,10 @@ import manifest from '../../package.json';
 const needed = Object.entries(lock.packages).filter(([, { optional }]) => !optional);
 
 test('every package accepts every Node that we say is enough', () => {
-  const versions = Array.from({ length: 10 * 25 * 5 }, (_, n) => `${20 + (n % 10)}.${Math.floor(n / 50)}.${Math.floor(n / 10) % 5}`);
+  const versions = Array.from(
+    { length: 10 * 25 * 5 },
+    (_, n) => `${20 + (n % 10)}.${Math.floor(n / 50)}.${Math.floor(n / 10) % 5}`,
+  );
   const promised = versions.filter((version) => satisfies(version, manifest.engines.node));
   const ranges = new Set(needed.map(([, { engines }]) => engines?.node ?? '*'));
   expect(promised).toContain('20.19.4');
