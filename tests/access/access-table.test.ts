@@ -13,7 +13,7 @@ const ROUTES = {
   anyone: [
     'GET /health', 'GET /server', 'GET /openapi.json', 'POST /accounts', 'POST /session', 'POST /session/refresh',
     'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
-    'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp',
+    'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp', 'GET /server/probe',
     'GET /pictures/:pictureId', 'GET /rsvp/calendar.ics', 'GET /rsvp/unsubscribe/:token', 'POST /rsvp/unsubscribe/:token',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
@@ -21,6 +21,10 @@ const ROUTES = {
   administrator: [
     'GET /backup', 'GET /accounts', 'PATCH /accounts/:userId', 'DELETE /accounts/:userId', 'POST /password-resets',
     'GET /invitations', 'POST /invitations', 'DELETE /invitations/:invitationId', 'GET /rsvp/inbound-secret',
+    'GET /server/settings', 'PUT /server/address', 'POST /server/address/test', 'GET /server/network', 'PUT /server/network',
+    'POST /server/network/test', 'PUT /server/whatsapp', 'POST /server/whatsapp/test', 'PUT /server/email', 'POST /server/email/test',
+    'GET /backups', 'POST /backups', 'PUT /backups/second-folder', 'POST /backups/uploads', 'GET /backups/:reason/:name',
+    'POST /backups/:reason/:name/restore',
   ],
   member: [`GET ${E}/guests`, `POST ${E}/operations`],
   host: [`GET ${E}/rsvp/host-invitations`, `PUT ${E}/rsvp/host-invitations/:partyId`],

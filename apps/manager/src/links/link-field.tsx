@@ -1,13 +1,12 @@
-import { useTexts } from '@guestlist/client/react';
+import { useSession, useTexts } from '@guestlist/client/react';
 import type { Link } from '@guestlist/domain';
 import { linkTexts } from '@guestlist/messages/links';
-import { Button, Code, Group } from '@mantine/core';
+import { Anchor, Button, Group } from '@mantine/core';
 import { useRef, type ReactElement } from 'react';
+import { Link as PageLink } from 'wouter';
 import { Field } from '../kit/form';
 import { Banner } from '../kit/states';
 import { toast } from '../kit/toast';
-
-const LAN_COMMAND = 'npm start -- --lan';
 
 /** False where the browser refuses, or has no clipboard, as on plain HTTP. */
 export async function copyLink({ url }: Link): Promise<boolean> {
@@ -42,15 +41,16 @@ export function LinkField({ label, link, isMain }: { label: string; link: Link; 
 
 export function Unreachable(): ReactElement {
   const t = useTexts(linkTexts);
-  const [before, after] = t('unreachableFix', { command: LAN_COMMAND }).split(LAN_COMMAND);
+  const { user } = useSession();
   return (
     <Banner tone="caution">
       <span>
-        <b>{t('unreachable')}.</b> {before}
-        <Code bg="var(--wash)" style={{ whiteSpace: 'nowrap' }}>
-          {LAN_COMMAND}
-        </Code>
-        {after}
+        <b>{t('unreachable')}.</b> {t('unreachableFix')}{' '}
+        {user?.administrator && (
+          <Anchor component={PageLink} href="/server" inherit underline="always">
+            {t('toServer')}
+          </Anchor>
+        )}
       </span>
     </Banner>
   );

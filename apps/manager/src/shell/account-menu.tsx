@@ -42,6 +42,11 @@ export function AccountMenu(): ReactElement {
           <Menu.Item component={Link} href="/account">
             {t('account')}
           </Menu.Item>
+          {user?.administrator && (
+            <Menu.Item component={Link} href="/server">
+              {t('server')}
+            </Menu.Item>
+          )}
           <Menu.Item component="a" href="/app/">
             {t('openDoorApp')}
           </Menu.Item>

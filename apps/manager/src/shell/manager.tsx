@@ -22,6 +22,7 @@ const client = new Client({ platform: browserPlatform(), serverUrl: location.ori
 const queries = new QueryClient();
 const NewEventPage = lazyPart(async () => (await import('../events/new-event-page')).NewEventPage);
 const AccountPage = lazyPart(async () => (await import('../account/account-page')).AccountPage);
+const ServerPage = lazyPart(async () => (await import('../server/server-page')).ServerPage);
 const ResetPage = lazyPart(async () => (await import('../account/reset-page')).ResetPage);
 
 function SignedInRoutes(): ReactElement {
@@ -36,6 +37,9 @@ function SignedInRoutes(): ReactElement {
       <Route path="/" component={EventsPage} />
       <Route path="/account">
         <AccountPage />
+      </Route>
+      <Route path="/server">
+        <ServerPage />
       </Route>
       <Route path="/events/new">
         <NewEventPage />

@@ -5,6 +5,7 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { handleError } from '../base/http/handle-errors';
 import { failure } from '../base/http/http-error';
 import { Router } from '../core/router';
+import type { LiveSettings } from '../core/server/live-settings';
 import type { Services } from '../core/services';
 import { features } from './features';
 import { serveAppLinks } from './app-links';
@@ -17,6 +18,7 @@ const LARGEST_CLIENT_FRAME_BYTES = 4096;
 /** The whole HTTP application, not yet listening. */
 export async function buildApp(
   services: Services,
+  liveSettings: LiveSettings,
   frontEnds: string,
 ): Promise<{ app: FastifyInstance; router: Router }> {
   const app: FastifyInstance = Fastify({
@@ -33,7 +35,7 @@ export async function buildApp(
   await app.register(websocket, { options: { maxPayload: LARGEST_CLIENT_FRAME_BYTES } });
 
   const router = new Router(app, services.access);
-  for (const feature of features) await feature(router, services);
+  for (const feature of features) await feature(router, services, liveSettings);
   serveInvitationPage(app, services, frontEnds);
   serveAppLinks(app, services.settings);
   await serveFrontEnds(app, frontEnds);

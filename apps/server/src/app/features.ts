@@ -1,4 +1,5 @@
 import type { Router } from '../core/router';
+import type { LiveSettings } from '../core/server/live-settings';
 import type { Services } from '../core/services';
 import { accountRoutes } from '../features/accounts/routes';
 import { administrationRoutes } from '../features/administration/routes';
@@ -18,15 +19,18 @@ import { pictureRoutes } from '../features/pictures/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { reportRoutes } from '../features/reports/routes';
 import { personalLinks } from '../features/rsvp/guest-page/personal-links';
+import { providersFor } from '../features/rsvp/providers/providers';
 import { rsvpRoutes } from '../features/rsvp/routes';
 import { searchRoutes } from '../features/search/routes';
+import { serverSettingsRoutes } from '../features/server-settings/routes';
 import { spreadsheetRoutes } from '../features/spreadsheets/routes';
 import { streamRoute } from '../features/stream/route';
 import { openApiRoute } from './openapi';
 import { requestRates } from './request-rates';
+import { restoreBackup } from './restore-backup';
 
 /** Adds its routes, and starts any background work, which it ends in the app's `onClose` hook. */
-type Feature = (router: Router, services: Services) => void | Promise<void>;
+type Feature = (router: Router, services: Services, liveSettings: LiveSettings) => void | Promise<void>;
 
 // prettier-ignore
 export const features: Feature[] = [
@@ -36,7 +40,8 @@ export const features: Feature[] = [
   accountRoutes,
   profileRoutes,
   administrationRoutes,
-  backupRoutes,
+  (router, services, liveSettings) => serverSettingsRoutes(router, services, liveSettings, providersFor),
+  (router, services) => backupRoutes(router, services, restoreBackup),
   linkRoutes,
   hostRoutes,
   invitationRoutes,

@@ -80,7 +80,11 @@ const settingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema> & {
-  /** Set by `--lan`. Staff at the venue can reach it and guests at home cannot, so no invitation links to it. */
+  /** The names of those that the environment gave, which the administrator cannot change on screen. */
+  fromEnvironment: string[];
+  /** Started with `--lan`. */
+  lan?: boolean;
+  /** While phones are let in. Staff at the venue reach it and guests at home cannot, so no invitation links to it. */
   lanUrl?: string;
 };
 
@@ -93,6 +97,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     }
   }
   const parsed = v.safeParse(settingsSchema, given, { abortPipeEarly: true });
-  if (parsed.success) return parsed.output;
+  const fromEnvironment = Object.keys(settingsSchema.entries).filter((name) => name in given);
+  if (parsed.success) return { ...parsed.output, fromEnvironment };
   throw new OperatorError(parsed.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));
 }

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './administration';
+export * from './backups';
 export * from './erasure';
 export * from './events';
 export * from './guest-page';
@@ -14,5 +15,6 @@ export * from './reports';
 export * from './messages';
 export * from './rsvp';
 export * from './search';
+export * from './server-settings';
 export * from './receipts';
 export * from './sync';

@@ -60,9 +60,6 @@ export const accountTexts = defineTexts(
         'This cannot be undone. Their events stay, and so does their name beside past check-ins and changes.',
       passing_one: '1 event has no other producer, and passes to you.',
       passing_other: '{{count, number}} events have no other producer, and pass to you.',
-      backup: 'Backup',
-      backupHelp: 'Every event and account in one file. Keep it somewhere safe: it holds guests’ details.',
-      download: 'Download backup',
     },
     reset: {
       title: 'Choose a new password',
@@ -130,9 +127,6 @@ export const accountTexts = defineTexts(
         'Não dá para desfazer. Os eventos continuam, e o nome da pessoa também, junto dos check-ins e alterações que fez.',
       passing_one: '1 evento não tem mais ninguém na produção e passa para você.',
       passing_other: '{{count, number}} eventos não têm mais ninguém na produção e passam para você.',
-      backup: 'Backup',
-      backupHelp: 'Todos os eventos e contas em um arquivo. Guarde em lugar seguro: ele traz dados dos convidados.',
-      download: 'Baixar backup',
     },
     reset: {
       title: 'Escolha uma nova senha',

@@ -8,7 +8,8 @@ export const linkTexts = defineTexts(
     copyByHand: 'The link is selected. Press Ctrl+C or ⌘C to copy it.',
     unreachable: 'This link opens only on this computer',
     unreachableFix:
-      'For phones on the same Wi-Fi, start the server with {{command}}. For anyone else, give the server a public address and put it in the PUBLIC_URL setting. Then copy the link from here again.',
+      'On the Server page, the administrator can let phones on this network in, or set a public address for everyone else. Then copy the link from here again.',
+    toServer: 'Open the Server page',
   },
   {
     copy: 'Copiar link',
@@ -16,6 +17,7 @@ export const linkTexts = defineTexts(
     copyByHand: 'O link está selecionado. Aperte Ctrl+C ou ⌘C para copiar.',
     unreachable: 'Este link só abre neste computador',
     unreachableFix:
-      'Para celulares no mesmo Wi-Fi, inicie o servidor com {{command}}. Para as demais pessoas, dê ao servidor um endereço público e informe-o na configuração PUBLIC_URL. Depois copie o link daqui de novo.',
+      'Na página Servidor, a administração pode liberar os celulares desta rede ou informar um endereço público para as demais pessoas. Depois copie o link daqui de novo.',
+    toServer: 'Abrir a página Servidor',
   },
 );

@@ -1,11 +1,10 @@
-import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { readSettings } from '../../base/settings';
 import { hasAdministrator } from '../../core/accounts/users';
 import { startServer } from '../start-server';
 import { desktopTasks } from './desktop/desktop-tasks';
 import { keepAwakeForDoors } from './desktop/keep-awake';
-import { lanAddress, lanLines } from './lan';
+import { lanLines } from './lan';
 import { openOperatorChannel } from './operator-channel';
 import { operatorTasks, startPage } from './operator-commands';
 import { localOriginOf, originOf } from './origin';
@@ -14,10 +13,8 @@ import { localOriginOf, originOf } from './origin';
 const FRONT_ENDS = fileURLToPath(new URL('..', import.meta.url));
 
 export async function serve({ lan, keepAwake }: { lan?: boolean; keepAwake?: boolean }): Promise<void> {
-  const lanHost = lan ? lanAddress(networkInterfaces()) : undefined;
-  const settings = readSettings(lan ? { ...process.env, HOST: '0.0.0.0' } : process.env);
+  const settings = { ...readSettings(lan ? { ...process.env, HOST: '0.0.0.0' } : process.env), lan };
   const server = await startServer({ settings, frontEnds: FRONT_ENDS });
-  if (lanHost) settings.lanUrl = `http://${lanHost}:${server.port}`;
   const origin = originOf(settings, server.port);
   const { db, database } = server.services;
   if (keepAwake) keepAwakeForDoors(server.services);
@@ -28,7 +25,7 @@ export async function serve({ lan, keepAwake }: { lan?: boolean; keepAwake?: boo
     `  Door app ${origin}/app/`,
     `  Data     ${settings.DATABASE_URL ? 'the Postgres in DATABASE_URL' : settings.DATA_DIR}`,
   ];
-  if (lan) lines.push(...(await lanLines(origin)));
+  if (lan || settings.lanUrl) lines.push(...(await lanLines(origin, server.network.status.candidates)));
   if (!(await hasAdministrator(db))) {
     lines.push('', 'Create the administrator with this one-time link:', `  ${await startPage(db, origin)}`);
   }
@@ -39,7 +36,12 @@ export async function serve({ lan, keepAwake }: { lan?: boolean; keepAwake?: boo
   const closeChannel =
     database.dataDir === undefined
       ? undefined
-      : await openOperatorChannel(database.dataDir, tasks, { database, origin });
+      : await openOperatorChannel(database.dataDir, tasks, {
+          database,
+          get origin() {
+            return originOf(settings, server.port);
+          },
+        });
   async function stop(): Promise<void> {
     await closeChannel?.();
     await server.stop();

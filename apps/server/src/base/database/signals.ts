@@ -1,8 +1,10 @@
 /**
  * `list:<event id>` after a commit to a list; `heard:<device>` when a door device reported; `roll-call:<event id>` when
- * a producer wants the devices to report; `access` when someone's access changed; `missed` after a break.
+ * a producer wants the devices to report; `access` when someone's access changed; `settings` when the administrator
+ * saved one; `restored`, within one process, when a backup replaced the data; `missed` after a break.
  */
-export type Signal = `list:${string}` | `heard:${string}` | `roll-call:${string}` | 'access' | 'missed';
+export type Signal =
+  `list:${string}` | `heard:${string}` | `roll-call:${string}` | 'access' | 'settings' | 'restored' | 'missed';
 
 /** Hints to every server process that it should look at the database again. They carry no data, and may be lost. */
 export class Signals {

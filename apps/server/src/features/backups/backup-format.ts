@@ -38,3 +38,9 @@ export class Seal {
 export function backupFileName(now: number): string {
   return `guestlist-${new Date(now).toISOString().slice(0, 19).replaceAll(':', '-')}.backup.gz`;
 }
+
+/** Undefined for a name that `backupFileName` did not make. */
+export function timeInFileName(name: string): number | undefined {
+  const [, day, time] = /^guestlist-([\d-]{10})T([\d-]{8})\.backup\.gz$/.exec(name) ?? [];
+  return Date.parse(`${day}T${time?.replaceAll('-', ':')}Z`) || undefined;
+}

@@ -8,6 +8,7 @@ import type { Database } from '../../base/database/database';
 import { appliedMigrations } from '../../base/database/migrate';
 import { ownTables } from '../../base/database/own-tables';
 import type { Db } from '../../base/database/tables';
+import { SETTINGS_TABLE } from '../../core/server/saved-settings';
 import { BACKUP_FORMAT, Seal, type BackupHeader } from './backup-format';
 
 const PAGES_PER_READ = 20;
@@ -49,7 +50,7 @@ async function* backupLines(db: Db, now: number): AsyncGenerator<string> {
   const copyOf = (table: string): string => `backup_${tag}_${table}`;
   const snapshot = db.transaction().setIsolationLevel('repeatable read');
   const { tables, migrations } = await snapshot.execute(async (transaction) => {
-    const names = await ownTables(transaction);
+    const names = (await ownTables(transaction)).filter((name) => name !== SETTINGS_TABLE);
     for (const name of names) {
       await sql`create temporary table ${sql.id(copyOf(name))} as table ${sql.id(name)}`.execute(transaction);
     }

@@ -1,7 +1,7 @@
 import { changeName, changePassword, makeResetLink, resetPassword, signOutOthers } from '@guestlist/domain';
 import { failure } from '../../base/http/http-error';
-import { Throttle } from '../../base/http/throttle';
-import { hashPassword, passwordMatches } from '../../core/accounts/passwords';
+import { PasswordCheck } from '../../core/accounts/password-check';
+import { hashPassword } from '../../core/accounts/passwords';
 import { publicUser, userWithLogin } from '../../core/accounts/users';
 import { readLink, useUpLink } from '../../core/links/links';
 import { originFor } from '../../core/links/origin';
@@ -12,25 +12,16 @@ import { replacePassword } from './credentials';
 import { renameUser } from './rename';
 import { createResetLink } from './reset-links';
 
-const WRONG_PASSWORDS = 10;
-const WRONG_PASSWORDS_PERIOD_SECONDS = 5 * 60;
-
 export function profileRoutes(router: Router, services: Services): void {
   const { db, sessions, settings, signals, now } = services;
-  const guesses = new Throttle(WRONG_PASSWORDS, WRONG_PASSWORDS_PERIOD_SECONDS);
+  const passwordCheck = new PasswordCheck(db);
 
   router.serve(changeName, async ({ caller, body }) =>
     publicUser(await renameUser(services, caller.id, body.displayName)),
   );
 
   router.serve(changePassword, async ({ caller, reply, body: { currentPassword, password } }) => {
-    // Counted by session, so that whoever stole one cannot stop the owner from shutting them out.
-    await guesses.spend(caller.sessionId, reply);
-    const user = await db.selectFrom('users').select('passwordHash').where('id', '=', caller.id).executeTakeFirst();
-    if (!(await passwordMatches(user?.passwordHash, currentPassword))) {
-      throw failure(400, 'wrong_password', { field: 'currentPassword' });
-    }
-    await guesses.refund(caller.sessionId);
+    await passwordCheck.confirm(caller, currentPassword, reply);
     const passwordHash = await hashPassword(password);
     await db
       .transaction()
