@@ -248,6 +248,11 @@
     display: contents;
   }
 
+  .zoom {
+    grid-auto-flow: column;
+    margin-left: 0;
+  }
+
   .key {
     order: -1;
     padding: var(--space-sm) 0;

@@ -3,8 +3,10 @@ import { boundsOf, boxesOf, roomOf, type Point, type Room } from '@guestlist/dom
 import { getViewportForBounds, useReactFlow, useViewportStore } from '@xyflow/react';
 
 export const ZOOM = { least: 0.02, fitted: 0.6, most: 1.5 };
-/** The left side keeps clear of the zoom buttons. */
+/** It keeps clear of the zoom buttons: beside them, or on a phone above them. */
 const PADDING = { y: '16px', left: '60px', right: '12px' } as const;
+const PHONE_PADDING = { x: '4px', top: '8px', bottom: '60px' } as const;
+const PHONE_WIDTH = 480;
 
 interface Sight {
   showAll: () => void;
@@ -29,7 +31,8 @@ export function useSight(): Sight {
     const { list } = state.getState();
     const all = boundsOf(list ? boxesOf(roomOf(list)) : [], 1);
     const box = { ...all, x: all.left, y: all.top };
-    void flow.setViewport(getViewportForBounds(box, width, height, ZOOM.least, ZOOM.fitted, PADDING));
+    const padding = width < PHONE_WIDTH ? PHONE_PADDING : PADDING;
+    void flow.setViewport(getViewportForBounds(box, width, height, ZOOM.least, ZOOM.fitted, padding));
   }
 
   function reveal(part: Room): void {

@@ -168,6 +168,18 @@
   color: var(--faded);
 }
 
+@media (pointer: coarse) {
+  .party,
+  .person {
+    min-width: var(--touch-target);
+    padding-block: var(--space-md);
+  }
+
+  .sitters {
+    border-bottom: 1px solid var(--rule);
+  }
+}
+
 /* On a phone the page scrolls, and those without a table come above the tables. */
 @media (width < 48rem) {
   .floor {

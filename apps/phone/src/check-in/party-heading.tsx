@@ -31,9 +31,7 @@ export function PartyHeading({ party }: { party: Party }): ReactElement {
           {about}
         </Text>
       )}
-      <View style={{ alignSelf: 'flex-start', marginLeft: -space.sm }}>
-        <ShowTable table={party.table} />
-      </View>
+      <ShowTable table={party.table} />
       {party.notes && (
         <View style={{ paddingTop: space.sm }}>
           <Text variant="label" tone="faded">

@@ -116,7 +116,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.ink,
   },
   face: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
-  undo: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.sm },
+  undo: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, marginLeft: -space.sm },
   table: { alignItems: 'center', maxWidth: '55%' },
   awaited: { borderTopWidth: 1, borderColor: colours.rule },
 }));

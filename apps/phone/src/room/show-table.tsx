@@ -3,7 +3,7 @@ import { spotOf } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../kit';
+import { Button, space, View } from '../kit';
 import { useRoomMap } from './use-room-map';
 
 /** Offers the plan, for a table that the producer has placed on it. */
@@ -19,7 +19,9 @@ export function ShowTable({ table }: { table: string | undefined }): ReactNode {
   }
   return (
     <>
-      <Button kind="plain" label={t('showTable')} onPress={show} />
+      <View style={{ alignSelf: 'flex-start', marginVertical: space.xs }}>
+        <Button label={t('showTable')} onPress={show} />
+      </View>
       {isShown && <map.TableOnPlan table={table} onClose={() => setShown(false)} />}
     </>
   );

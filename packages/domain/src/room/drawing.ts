@@ -131,7 +131,8 @@ function withChairs(table: RoomTable, { showsArrivals, sought }: DrawingOptions)
   const figure = tableFigure(table, key === sought ? 'accent' : arrived > 0 && arrived === expected ? 'good' : 'sheet');
   const chairs = (seats: Point[], fill: Tone, stroke: Tone): Figure['shapes'] =>
     seats.length > 0 ? [{ path: seats.map((seat) => circlePath(seat, SEAT_RADIUS)).join(''), fill, stroke }] : [];
-  const seats = sought === undefined || key === sought ? table.shape.seats : [];
+  const isAside = sought !== undefined && key !== sought;
+  const seats = isAside ? [] : table.shape.seats;
   // Two rings, so that the eye finds it among hundreds on a phone.
   const rings = key === sought ? [30, 70].map((gap) => circlePath({ x: 0, y: 0 }, figure.width / 2 + gap)) : [];
   const shapes = [
@@ -140,7 +141,9 @@ function withChairs(table: RoomTable, { showsArrivals, sought }: DrawingOptions)
     ...chairs(seats.slice(arrived, expected), showsArrivals ? 'wash' : 'edge', showsArrivals ? 'ink' : 'edge'),
     ...chairs(seats.slice(expected), 'sheet', 'edge'),
   ];
-  return { ...figure, shapes: [...shapes, ...figure.shapes] };
+  // The red of an overfull table would pass for the one sought.
+  const top = isAside ? [{ path: table.shape.outline, stroke: 'edge' as const }] : figure.shapes;
+  return { ...figure, shapes: [...shapes, ...top] };
 }
 
 /** The whole room as paths and words, for whatever can draw those: a browser, a phone or a PDF. */
