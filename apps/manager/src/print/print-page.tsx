@@ -1,4 +1,4 @@
-import { useFromList, useTexts } from '@guestlist/client/react';
+import { useEventState, useFromList, useTexts } from '@guestlist/client/react';
 import { printedPeopleOf, stationeryNames, type EventList, type PrintFilter } from '@guestlist/domain';
 import { printTexts } from '@guestlist/messages/print';
 import { Text } from '@mantine/core';
@@ -14,6 +14,7 @@ export function PrintPage(): ReactElement {
   const [filter, setFilter] = useState<PrintFilter>({});
   const [badges, setBadges] = useState<BadgeChoices>({ sheet: 'pimaco-6183', firstLabel: '1' });
   const people = useFromList(useCallback((list: EventList) => printedPeopleOf(list, filter), [filter]));
+  const hasPlan = useEventState((state) => state.setup?.plan !== undefined);
   const unseated = people.filter(({ table }) => table === undefined).length;
   return (
     <>
@@ -24,7 +25,7 @@ export function PrintPage(): ReactElement {
           {t('people', { count: people.length })} {unseated > 0 && t('unseated', { count: unseated })}
         </Text>
       </Section>
-      {stationeryNames.map((name) => {
+      {stationeryNames.filter((name) => hasPlan || name !== 'floor-plan').map((name) => {
         const needsTables = name === 'table-cards' || name === 'seating-chart';
         return (
           <Section key={name} title={t(`name.${name}`)} hint={t(`about.${name}`)}>
@@ -32,7 +33,7 @@ export function PrintPage(): ReactElement {
             <DocumentButton
               title={t(`name.${name}`)}
               query={{ name, ...filter, ...(name === 'badges' && badges) }}
-              disabled={people.length === (needsTables ? unseated : 0)}
+              disabled={name !== 'floor-plan' && people.length === (needsTables ? unseated : 0)}
             />
           </Section>
         );

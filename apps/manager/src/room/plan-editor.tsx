@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { UndoButtons } from '../guests/undo-buttons';
 import { Help } from '../kit/lines';
 import { useSubmit } from '../kit/use-submit';
+import { DocumentButton } from '../report/downloads';
 import type { Sought } from '../seating/use-search';
 import { AddMenu } from './add-menu';
 import { partOf, placing, type PlanEdit } from './plan-edits';
@@ -67,6 +68,7 @@ function Editor({ sought }: { sought: Sought }): ReactElement {
       )}
       <Group gap="xs" wrap="nowrap" ml="auto">
         <UndoButtons />
+        <DocumentButton title={t('plan')} query={{ name: 'floor-plan' }} />
       </Group>
     </Group>
   );

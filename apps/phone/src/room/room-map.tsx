@@ -44,7 +44,7 @@ export function TableOnPlan({ table, onClose }: { table: string; onClose: () => 
   const t = useTexts(roomTexts);
   return (
     <Dialog title={t('whereIs', { table })} onClose={onClose}>
-      <RoomMap room={withoutPicture(useFromList(placedRoomOf))} sought={tableKey(table)} />
+      <RoomMap room={withoutPicture(useFromList(placedRoomOf))} sought={new Set([tableKey(table)])} />
     </Dialog>
   );
 }

@@ -12,7 +12,7 @@ export const documentNames = ['report', 'statement', 'caterer-sheet', 'door-list
 export type DocumentName = (typeof documentNames)[number];
 
 /** What is printed for guests to see. These come only as PDF. */
-export const stationeryNames = ['place-cards', 'table-cards', 'seating-chart', 'badges'] as const;
+export const stationeryNames = ['place-cards', 'table-cards', 'seating-chart', 'floor-plan', 'badges'] as const;
 export type StationeryName = (typeof stationeryNames)[number];
 
 export function isDocumentName(name: string): name is DocumentName {

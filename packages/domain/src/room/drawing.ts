@@ -121,20 +121,20 @@ export interface DrawingOptions {
   nameOf: (kind: FixtureKind) => string;
   /** Fills the chairs of those who have come, and the tables at which everyone has. */
   showsArrivals?: boolean;
-  /** The key of a table to point out. The others then go without their chairs. */
-  sought?: string;
+  /** The keys of tables to point out. The others then go without their chairs. */
+  sought?: ReadonlySet<string>;
 }
 
 function withChairs(table: RoomTable, { showsArrivals, sought }: DrawingOptions): Figure {
   const { key, expected } = table.usage;
   const arrived = showsArrivals ? table.usage.arrived : 0;
-  const figure = tableFigure(table, key === sought ? 'accent' : arrived > 0 && arrived === expected ? 'good' : 'sheet');
+  const figure = tableFigure(table, sought?.has(key) ? 'accent' : arrived > 0 && arrived === expected ? 'good' : 'sheet');
   const chairs = (seats: Point[], fill: Tone, stroke: Tone): Figure['shapes'] =>
     seats.length > 0 ? [{ path: seats.map((seat) => circlePath(seat, SEAT_RADIUS)).join(''), fill, stroke }] : [];
-  const isAside = sought !== undefined && key !== sought;
+  const isAside = sought?.has(key) === false;
   const seats = isAside ? [] : table.shape.seats;
   // Two rings, so that the eye finds it among hundreds on a phone.
-  const rings = key === sought ? [30, 70].map((gap) => circlePath({ x: 0, y: 0 }, figure.width / 2 + gap)) : [];
+  const rings = sought?.has(key) ? [30, 70].map((gap) => circlePath({ x: 0, y: 0 }, figure.width / 2 + gap)) : [];
   const shapes = [
     ...rings.map((path) => ({ path, stroke: 'accent' as const })),
     ...chairs(seats.slice(0, arrived), 'good', 'good'),

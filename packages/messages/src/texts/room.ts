@@ -9,9 +9,6 @@ export const roomTexts = defineTexts(
     room: 'The room',
     filling: 'A filled chair is someone who has come. A filled table has all of its guests.',
     whereIs: 'Where table {{table}} is',
-    seatsTaken: 'Tables: {{tables, number}}. People seated: {{people, number}}. A filled chair is taken.',
-    pdfOnly: 'The floor plan comes only as a PDF.',
-    noTables: 'There are no tables to draw yet. Add them in Seating.',
   },
   {
     title: 'Planta',
@@ -20,8 +17,5 @@ export const roomTexts = defineTexts(
     room: 'O salão',
     filling: 'Cadeira preenchida é alguém que já chegou. Mesa preenchida está com todos os convidados.',
     whereIs: 'Onde fica a mesa {{table}}',
-    seatsTaken: 'Mesas: {{tables, number}}. Pessoas com mesa: {{people, number}}. Cadeira preenchida está ocupada.',
-    pdfOnly: 'A planta só sai em PDF.',
-    noTables: 'Ainda não há mesas para desenhar. Crie-as em Mesas.',
   },
 );

@@ -40,10 +40,12 @@ export function reportRoutes(router: Router, { db, devices, views, now, workerSc
     const order = { ...query, language, now: now(), started: input.started };
     const look = query.name === 'report' ? input.list.setup.look : undefined;
     const [cover, logo] = [await readPicture(db, look?.coverId), await readPicture(db, look?.logoId)];
+    const plan = query.name === 'floor-plan' ? input.list.setup.plan : undefined;
+    const floor = await readPicture(db, plan?.fixtures.find(({ pictureId }) => pictureId)?.pictureId);
     const file = await workers.run('document', {
       ...input,
       order,
-      pictures: { cover: cover?.bytes, logo: logo?.bytes },
+      pictures: { cover: cover?.bytes, logo: logo?.bytes, plan: floor?.bytes },
     });
     return answerWith(reply, file, `${query.name}.${query.format}`);
   });

@@ -26,13 +26,13 @@ export const reportTasks = {
     order,
     pictures,
     ...input
-  }: Snapshot & { order: DocumentOrder; pictures?: CoverPictures }): Promise<WrittenFile> {
+  }: Snapshot & { order: DocumentOrder; pictures?: CoverPictures & { plan?: Uint8Array } }): Promise<WrittenFile> {
     const list = await unpackList(input.list);
     const { name } = order;
     // The writers of PDFs are loaded here, so that a worker started for an import does not wait for them.
     if (!isDocumentName(name)) {
       const { writeStationery } = await import('./stationery/write-stationery');
-      return { bytes: await writeStationery(name, list, order), contentType: 'application/pdf' };
+      return { bytes: await writeStationery(name, list, order, pictures?.plan), contentType: 'application/pdf' };
     }
     const document = composeDocument(name, list, order, () => caveatsOf(input.doors, doubtsIn(list)));
     if (order.format === 'xlsx') return { bytes: await writeWorkbook(document), contentType: contentTypes.xlsx };

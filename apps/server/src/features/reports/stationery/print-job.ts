@@ -14,6 +14,7 @@ export interface PrintJob {
   say: Wording;
   title: string;
   colours: Palette;
+  planPicture?: Uint8Array;
 }
 
 /** Draws each item on its own piece of a sheet, in reading order. An undefined item leaves its piece blank. */

@@ -86,3 +86,9 @@ test('the report has a cover and only the breakdowns chosen, and the statement h
   expect(pages.join().match(/By (group|table)/g)).toEqual(['By group']);
   expect((await pagesOf('name=statement')).join()).toMatch(/Producer Name, signature and date Caterer /);
 });
+
+test('the floor plan is one page, with its fixtures and the tables that nobody placed', async () => {
+  const stage = { id: randomUUID(), kind: 'stage', x: 0, y: 0, width: 700, height: 300 };
+  await paula.apply(eventId, [{ kind: 'plan.edit', fixtures: [stage], spots: [{ label: '2', x: 0, y: 400 }] }]);
+  expect(await pagesOf('name=floor-plan')).toEqual(['Gala FLOOR PLAN Stage 2 10']);
+});

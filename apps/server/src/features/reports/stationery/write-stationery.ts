@@ -7,6 +7,7 @@ import { paletteOf } from '@guestlist/theme/event-palette';
 import type { DocumentOrder } from '../compose-document';
 import type { Canvas } from '../pdf/canvas';
 import { drawBadges } from './badges';
+import { drawFloorPlan } from './floor-plan';
 import { drawPlaceCards, drawTableCards } from './folded-cards';
 import type { PrintJob } from './print-job';
 import { drawSeatingChart } from './seating-chart';
@@ -15,14 +16,15 @@ const DRAWERS: Record<StationeryName, (job: PrintJob) => Canvas> = {
   'place-cards': drawPlaceCards,
   'table-cards': drawTableCards,
   'seating-chart': drawSeatingChart,
+  'floor-plan': drawFloorPlan,
   badges: drawBadges,
 };
 
 /** The paper that guests see, in the event's colour. */
-export function writeStationery(name: StationeryName, list: EventList, order: DocumentOrder): Promise<Uint8Array> {
+export function writeStationery(name: StationeryName, list: EventList, order: DocumentOrder, planPicture?: Uint8Array): Promise<Uint8Array> {
   const say = new Wording(list.setup, order.language);
   const title = joined(translator(printTexts, order.language)(`name.${name}`), list.setup.name);
-  const { pdf } = DRAWERS[name]({ list, order, say, title, colours: paletteOf(list.setup.look?.colour) });
+  const { pdf } = DRAWERS[name]({ list, order, say, title, planPicture, colours: paletteOf(list.setup.look?.colour) });
   pdf.end();
   return buffer(pdf);
 }
