@@ -1,6 +1,7 @@
 import { picturePath } from '@guestlist/domain';
 import { LINE_WIDTH, PICTURE_OPACITY, type Figure, type Tone } from '@guestlist/domain/room';
 import type { ReactElement } from 'react';
+import styles from './figure.module.css';
 
 function paint(tone: Tone | undefined): string {
   return tone ? `var(--${tone === 'onAccent' ? 'on-accent' : tone})` : 'none';
@@ -13,6 +14,7 @@ export function FigureParts({ figure }: { figure: Figure }): ReactElement {
     <g transform={`rotate(${turn})`} strokeWidth={LINE_WIDTH}>
       {pictureId && (
         <image
+          className={styles.picture}
           href={picturePath(pictureId)}
           x={-width / 2}
           y={-height / 2}

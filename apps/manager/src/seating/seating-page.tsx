@@ -82,7 +82,7 @@ export function SeatingPage(): ReactElement {
             />
           )}
           {showsPlan && (
-            <Group ml="md">
+            <Group ml="md" flex={1}>
               <PublishSeating />
             </Group>
           )}

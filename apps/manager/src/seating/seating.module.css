@@ -172,7 +172,11 @@
   .party,
   .person {
     min-width: var(--touch-target);
-    padding-block: var(--space-md);
+    padding-block: var(--space-xs) var(--space-lg);
+  }
+
+  .party {
+    padding-block: var(--space-md) var(--space-sm);
   }
 
   .sitters {

@@ -25,6 +25,12 @@ export class LongDocument extends PDFDocument {
     return this;
   }
 
+  /** It brings back earlier colours, so the next ones must be set again. */
+  override restore(): this {
+    Object.assign(this.currentPen(), { fill: undefined, stroke: undefined, width: undefined });
+    return super.restore();
+  }
+
   override end(): void {
     this.finishPage();
     super.end();

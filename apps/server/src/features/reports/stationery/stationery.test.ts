@@ -17,7 +17,7 @@ let eventId: string;
 beforeAll(async () => {
   server = await startTestServer();
   paula = await server.signUp('Paula');
-  eventId = await paula.createEvent({ name: 'Gala' });
+  eventId = await paula.createEvent({ name: 'Gala', language: 'en' });
   const contract = { heads: 2, currency: 'BRL', headCents: 18_000, extraCents: 25_050, staffCents: 0 };
   await paula.apply(eventId, [
     { kind: 'field.add', field: { id: company, label: 'Company', kind: 'text', options: [] } },

@@ -20,10 +20,10 @@ const DRAWERS: Record<StationeryName, (job: PrintJob) => Canvas> = {
   badges: drawBadges,
 };
 
-/** The paper that guests see, in the event's colour. */
+/** The paper that guests see, in the event's colour and their language. */
 export function writeStationery(name: StationeryName, list: EventList, order: DocumentOrder, planPicture?: Uint8Array): Promise<Uint8Array> {
-  const say = new Wording(list.setup, order.language);
-  const title = joined(translator(printTexts, order.language)(`name.${name}`), list.setup.name);
+  const say = new Wording(list.setup, list.setup.language);
+  const title = joined(translator(printTexts, say.language)(`name.${name}`), list.setup.name);
   const { pdf } = DRAWERS[name]({ list, order, say, title, planPicture, colours: paletteOf(list.setup.look?.colour) });
   pdf.end();
   return buffer(pdf);
