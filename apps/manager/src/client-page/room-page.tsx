@@ -29,7 +29,9 @@ interface Props {
 /** The client seats guests on the plan. Only a producer moves the furniture. */
 export function RoomPage(props: Props): ReactElement {
   const [occasionId, setOccasionId] = useState(useOccasions().shownId);
-  useEffect(() => void scrollTo(0, 0), []);
+  useEffect(() => {
+    scrollTo(0, 0);
+  }, []);
   return (
     <OccasionProvider occasionId={occasionId}>
       <RoomAtOccasion {...props} onOccasion={(id) => setOccasionId(id || undefined)} />

@@ -25,19 +25,21 @@ export function PrintPage(): ReactElement {
           {t('people', { count: people.length })} {unseated > 0 && t('unseated', { count: unseated })}
         </Text>
       </Section>
-      {stationeryNames.filter((name) => hasPlan || name !== 'floor-plan').map((name) => {
-        const needsTables = name === 'table-cards' || name === 'seating-chart';
-        return (
-          <Section key={name} title={t(`name.${name}`)} hint={t(`about.${name}`)}>
-            {name === 'badges' && <BadgeOptions choices={badges} onChange={setBadges} />}
-            <DocumentButton
-              title={t(`name.${name}`)}
-              query={{ name, ...filter, ...(name === 'badges' && badges) }}
-              disabled={name !== 'floor-plan' && people.length === (needsTables ? unseated : 0)}
-            />
-          </Section>
-        );
-      })}
+      {stationeryNames
+        .filter((name) => hasPlan || name !== 'floor-plan')
+        .map((name) => {
+          const needsTables = name === 'table-cards' || name === 'seating-chart';
+          return (
+            <Section key={name} title={t(`name.${name}`)} hint={t(`about.${name}`)}>
+              {name === 'badges' && <BadgeOptions choices={badges} onChange={setBadges} />}
+              <DocumentButton
+                title={t(`name.${name}`)}
+                query={{ name, ...filter, ...(name === 'badges' && badges) }}
+                disabled={name !== 'floor-plan' && people.length === (needsTables ? unseated : 0)}
+              />
+            </Section>
+          );
+        })}
       <WorkingPapers />
     </>
   );

@@ -128,7 +128,10 @@ export interface DrawingOptions {
 function withChairs(table: RoomTable, { showsArrivals, sought }: DrawingOptions): Figure {
   const { key, expected } = table.usage;
   const arrived = showsArrivals ? table.usage.arrived : 0;
-  const figure = tableFigure(table, sought?.has(key) ? 'accent' : arrived > 0 && arrived === expected ? 'good' : 'sheet');
+  const figure = tableFigure(
+    table,
+    sought?.has(key) ? 'accent' : arrived > 0 && arrived === expected ? 'good' : 'sheet',
+  );
   const chairs = (seats: Point[], fill: Tone, stroke: Tone): Figure['shapes'] =>
     seats.length > 0 ? [{ path: seats.map((seat) => circlePath(seat, SEAT_RADIUS)).join(''), fill, stroke }] : [];
   const isAside = sought?.has(key) === false;

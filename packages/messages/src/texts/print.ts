@@ -60,7 +60,8 @@ export const printTexts = defineTexts(
       'place-cards': 'Seis por folha A4, na ordem das mesas. Corte nas linhas cinza e dobre nas marcas.',
       'table-cards': 'Uma folha A4 por mesa, dobrada ao meio, com os nomes de quem se senta ali.',
       'seating-chart': 'Para a entrada: cada nome com a sua mesa.',
-      'floor-plan': 'O salão em uma folha, como está em Mesas. Se for só para alguns convidados, destaca as mesas deles.',
+      'floor-plan':
+        'O salão em uma folha, como está em Mesas. Se for só para alguns convidados, destaca as mesas deles.',
       badges: 'Em folhas de etiquetas adesivas, de A a Z.',
     },
     forWhom: 'Para quem',

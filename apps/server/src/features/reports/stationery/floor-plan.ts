@@ -38,7 +38,10 @@ function soughtTables({ list, order }: PrintJob): Set<string> | undefined {
 export function drawFloorPlan(job: PrintJob): Canvas {
   const { list, say, title, colours } = job;
   const t = translator(roomTexts, say.language);
-  const { bounds, figures } = drawRoom(roomOf(list), { nameOf: (kind) => t(`fixture.${kind}`), sought: soughtTables(job) });
+  const { bounds, figures } = drawRoom(roomOf(list), {
+    nameOf: (kind) => t(`fixture.${kind}`),
+    sought: soughtTables(job),
+  });
   const layout = bounds.width > bounds.height * 1.15 ? 'landscape' : 'portrait';
   const canvas = new Canvas(title, say.language, { size: 'A4', layout });
   const { pdf } = canvas;

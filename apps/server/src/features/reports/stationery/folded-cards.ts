@@ -52,7 +52,7 @@ export function drawPlaceCards(job: PrintJob): Canvas {
 export function drawTableCards(job: PrintJob): Canvas {
   const { list, order, say, colours } = job;
   return fillSheets(job, TABLE_CARDS, printedTablesOf(list, order), (canvas, { label, items }, card) => {
-    const names = joined(...items.map(({ name }) => name));
+    const names = joined(...items.map(({ name = '' }) => onOneLine(name)));
     drawTent(canvas, card, (face) => {
       const inside = inset(face, 18 * MM);
       frame(canvas, inset(face, 10 * MM), colours.accent, 1.2);
@@ -62,4 +62,11 @@ export function drawTableCards(job: PrintJob): Canvas {
       fitText(canvas, names, { face: 'regular', size: 12, colour: colours.ink }, band(inside, 0.7, 1));
     });
   });
+}
+
+const LONGEST_UNBROKEN_NAME = 40;
+
+/** A longer name may not fit on a line, and must then break between its words. */
+function onOneLine(name: string): string {
+  return name.length > LONGEST_UNBROKEN_NAME ? name : name.replaceAll(' ', '\u00a0');
 }

@@ -21,7 +21,12 @@ const DRAWERS: Record<StationeryName, (job: PrintJob) => Canvas> = {
 };
 
 /** The paper that guests see, in the event's colour and their language. */
-export function writeStationery(name: StationeryName, list: EventList, order: DocumentOrder, planPicture?: Uint8Array): Promise<Uint8Array> {
+export function writeStationery(
+  name: StationeryName,
+  list: EventList,
+  order: DocumentOrder,
+  planPicture?: Uint8Array,
+): Promise<Uint8Array> {
   const say = new Wording(list.setup, list.setup.language);
   const title = joined(translator(printTexts, say.language)(`name.${name}`), list.setup.name);
   const { pdf } = DRAWERS[name]({ list, order, say, title, planPicture, colours: paletteOf(list.setup.look?.colour) });
