@@ -59,6 +59,7 @@ export function thirdPartyNotices(roots: [string, string], nodeLicence: string):
   return [
     'Guest List is built with the software below. Its installer is made with NSIS, https://nsis.sourceforge.io.',
     read(nodeLicence),
+    read('install/windows/postgresql-licence.txt'),
     `${LIBVIPS}\n\n${read(path.join(roots[0], 'node_modules/@img/sharp-win32-x64/README.md'))}`,
     ...['LGPL-3', 'GPL-3', 'MPL-1.1'].map((name) => read(`/usr/share/common-licenses/${name}`)),
     ...packageNotices(roots),

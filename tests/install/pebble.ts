@@ -23,6 +23,8 @@ export async function startPebble(folder: string, challengePorts: { httpPort: nu
     spawn('pebble-challtestsrv', [`-dns01=${dns}`, ...onlyDns], { stdio: 'ignore' }),
     spawn('pebble', ['-config', config, '-dnsserver', dns], { env, stdio: 'ignore' }),
   ];
+  const stop = () => processes.forEach((each) => each.kill());
+  process.once('exit', stop);
   const patiently = ['-fs', '--retry', '60', '--retry-delay', '1', '--retry-connrefused', '--cacert', certificate];
   const download = (what) => execFileSync('curl', [...patiently, `https://${managementListenAddress}/${what}/0`]);
   fs.writeFileSync(root, download('roots'));
@@ -33,6 +35,6 @@ export async function startPebble(folder: string, challengePorts: { httpPort: nu
     certificate,
     root,
     issuerPin: createHash('sha256').update(issuer).digest('base64'),
-    stop: () => processes.forEach((each) => each.kill()),
+    stop,
   };
 }
