@@ -103,6 +103,7 @@ test('the list is edited from the keyboard, like a spreadsheet', async ({ server
   });
 
   await test.step('edits made without a connection arrive after it returns', async () => {
+    await expect(page.getByText('Live, all saved')).toBeVisible();
     await page.context().setOffline(true);
     await page.getByRole('textbox', { name: 'Add a party' }).fill('Carla Dias, Bia Dias mesa 4');
     await keyboard.press('Enter');

@@ -86,7 +86,10 @@ test('a door link admits nobody after the event, and those it admitted lose the 
   const temp = await producer.admitByLink(eventId, 'door', 'Tina');
   expect((await temp.send('GET', `/events/${eventId}/guests`)).status).toBe(200);
   expect((await temp.send('POST', '/events', { name: 'Mine', startsAt: new Date() })).status).toBe(403);
+  const { secret } = await producer.must('PUT', `/events/${eventId}/links/door`);
   skipped += HOUR / 2;
   expect((await temp.send('GET', `/events/${eventId}/guests`)).status).toBe(404);
-  await expect(producer.admitByLink(eventId, 'door', 'Late')).rejects.toThrow('link_invalid');
+  await expect(server.nobody.must('POST', '/links/join', { secret, displayName: 'Late' })).rejects.toThrow(
+    'link_invalid',
+  );
 });
