@@ -1,11 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
 import { operationSchema, rules } from '@guestlist/domain';
-import { startTestServer } from '@guestlist/server/testing';
+import { MockWhatsApp, startTestServer } from '@guestlist/server/testing';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 
-const server = await startTestServer({ REQUESTS_PER_MINUTE: '1000000' });
-afterAll(() => server.stop());
+const meta = await MockWhatsApp.start();
+const { WHATSAPP_API_URL = '' } = meta.settings;
+const DATA_DIR = fs.mkdtempSync(`${tmpdir()}/guestlist-`);
+const server = await startTestServer({ REQUESTS_PER_MINUTE: '1000000', WHATSAPP_API_URL, DATA_DIR });
+afterAll(async () => {
+  await Promise.all([server.stop(), meta.stop()]);
+  fs.rmSync(DATA_DIR, { recursive: true });
+});
+
+/** The server connects to what these keys name, so they get only this test's own server, or what is no address at all. */
+const DESTINATIONS = {
+  url: fc.constantFrom<unknown>(server.url, `${server.url}/x`, '', 'not an address', 'https://', '\0', 1, null),
+  host: fc.constantFrom<unknown>('', 'not a host', '\0', 1, null),
+};
 
 const ODD = [
   null,
@@ -33,7 +47,11 @@ function nearlyValid(schema, ids): fc.Arbitrary<unknown> {
   const isId = schema.pipe?.some(({ type }) => type === 'uuid');
   const shapes = {
     object: () =>
-      fc.record(Object.fromEntries(Object.entries(schema.entries).map(([key, part]) => [key, within(part)]))),
+      fc.record(
+        Object.fromEntries(
+          Object.entries(schema.entries).map(([key, part]) => [key, DESTINATIONS[key] ?? within(part)]),
+        ),
+      ),
     array: () => fc.array(within(schema.item), { maxLength: 2 }),
     record: () => fc.dictionary(fc.constantFrom(...ids), within(schema.value), { maxKeys: 1, noNullPrototype: true }),
     variant: () => fc.oneof(...schema.options.map(within)),
