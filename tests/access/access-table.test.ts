@@ -15,10 +15,12 @@ const ROUTES = {
     'POST /links/describe', 'POST /links/join', 'POST /links/reset', 'POST /hand-ins', 'POST /rsvp/page', 'PUT /rsvp/page',
     'POST /receipts/check', 'POST /rsvp/inbound', 'GET /rsvp/whatsapp', 'POST /rsvp/whatsapp', 'GET /server/probe',
     'GET /pictures/:pictureId', 'GET /rsvp/calendar.ics', 'GET /rsvp/unsubscribe/:token', 'POST /rsvp/unsubscribe/:token',
+    'POST /venue/greeting', 'POST /venue/operations', 'POST /venue/changes', 'POST /venue/hand-ins',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
   account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
   administrator: [
+    'POST /venue/events',
     'GET /backup', 'GET /accounts', 'PATCH /accounts/:userId', 'DELETE /accounts/:userId', 'POST /password-resets',
     'GET /invitations', 'POST /invitations', 'DELETE /invitations/:invitationId', 'GET /rsvp/inbound-secret',
     'GET /server/settings', 'PUT /server/address', 'POST /server/address/test', 'GET /server/network', 'PUT /server/network',
@@ -31,6 +33,8 @@ const ROUTES = {
   editor: [`POST ${E}/readings`],
   door: ['POST /attendance', `GET ${E}/attendance`, `GET ${E}/counts`, `GET ${E}/search`, `POST ${E}/devices`],
   producer: [
+    `PUT ${E}/links/venue`, `DELETE ${E}/links/venue`, `GET ${E}/venue`, `DELETE ${E}/venue/setbacks/:deviceOpId`,
+    `POST ${E}/venue/producer-links`, `POST ${E}/venue/finish`,
     `PUT ${E}/hosts/:hostId/link`, `DELETE ${E}/hosts/:hostId/link`,
     `GET ${E}/host-links`, `POST ${E}/host-links`, `GET ${E}/host-links.xlsx`,
     `DELETE ${E}`, `GET ${E}/answers`, `POST ${E}/pictures`,

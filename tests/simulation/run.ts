@@ -3,7 +3,11 @@ import { simulate } from './simulate';
 import { openWorldDatabase } from './world/virtual-server';
 
 const { values } = parseArgs({
-  options: { from: { type: 'string', default: '1' }, seeds: { type: 'string', default: '1000' } },
+  options: {
+    from: { type: 'string', default: '1' },
+    seeds: { type: 'string', default: '1000' },
+    laptop: { type: 'boolean' },
+  },
 });
 const [first, count] = [Number(values.from), Number(values.seeds)];
 if (!Number.isInteger(first) || !Number.isInteger(count) || count < 1) {
@@ -11,12 +15,13 @@ if (!Number.isInteger(first) || !Number.isInteger(count) || count < 1) {
 }
 
 const database = await openWorldDatabase();
+const laptopDatabase = values.laptop ? await openWorldDatabase() : undefined;
 const failed: number[] = [];
 let operations = 0;
 for (let done = 1; done <= count; done++) {
   const seed = first + done - 1;
   try {
-    const { log, broken } = await simulate(database, seed);
+    const { log, broken } = await simulate(database, seed, laptopDatabase);
     operations += log.length;
     for (const [promise, seen] of Object.entries(broken))
       console.error(`Seed ${seed} broke "${promise}"`, count === 1 ? seen : '');
@@ -30,4 +35,5 @@ for (let done = 1; done <= count; done++) {
   }
 }
 await database.close();
+await laptopDatabase?.close();
 process.exitCode = failed.length > 0 ? 1 : 0;

@@ -6,6 +6,8 @@ import { randomWork } from './random-work';
 import { verdict, type Seat } from './verdict';
 import type { Device } from './world/device';
 import { Dice } from './world/dice';
+import { VenueLaptop } from './world/laptop';
+import type { VirtualServer } from './world/virtual-server';
 import { noFaults } from './world/wire';
 import { HOUR, MINUTE, World } from './world/world';
 
@@ -18,21 +20,27 @@ const CLIENT_STEPS = 50;
 const LONGEST_STEP_MS = 1200;
 /** The longest delay on the wire, then the longest wait before a retry. */
 const HEALING_MS = 90_000;
+/** Long enough for a laptop and its home to catch up. */
+const EXCHANGE_MS = 6000;
 
 /** One event night made from a seed: random work under random faults, then healing, then the verdict. */
 class Night {
   /** The producers come first. The last two are a second tab at a door, and the client. */
   private readonly seats: Seat[] = [];
   private readonly office: BackOffice;
-  private madeBeforeRestore = new Set<Operation>();
+  private readonly madeBeforeRestore = new Set<Operation>();
   private isClientOpen = true;
 
-  constructor(private readonly world: World) {
+  constructor(
+    private readonly world: World,
+    /** With one, every other door uses it in place of home. */
+    private readonly laptop?: VenueLaptop,
+  ) {
     this.office = new BackOffice(world);
   }
 
   async run() {
-    const { world, seats, office } = this;
+    const { world, laptop, seats, office } = this;
     const { timeline, dice } = world;
     await this.openDoors();
     const clientId = seats.at(-1)!.app.event.user.id;
@@ -41,7 +49,9 @@ class Night {
       const seat = dice.pick(dice.chance(0.35) ? seats.slice(0, PRODUCERS) : seats)!;
       const roll = dice.next();
       if (roll < 0.75) this.work(this.isClientOpen && roll < 0.15 ? seats.at(-1)! : seat);
-      else await (roll < 0.93 ? this.troubleDevice(seat) : roll < 0.98 ? this.troubleServer() : office.work());
+      else
+        await (roll < 0.93 ? this.troubleDevice(seat) : roll < 0.98 ? this.troubleServer(world.server) : office.work());
+      if (laptop && dice.chance(0.06)) await this.troubleLaptop(laptop);
       await timeline.pass(dice.chance(0.4) ? dice.below(8) : dice.below(LONGEST_STEP_MS));
     }
     if (world.server.hub && dice.chance(0.3)) await this.revokeDoorLink();
@@ -49,6 +59,7 @@ class Night {
     const { devices, madeBeforeRestore } = this;
     return verdict({
       world,
+      laptop,
       seats,
       devices,
       office,
@@ -93,14 +104,19 @@ class Night {
   }
 
   private async openDoors(): Promise<void> {
-    const { world } = this;
+    const { world, laptop } = this;
     const { timeline, dice } = world;
+    const laptopOf = (index: number) => (index % 2 === 1 ? laptop : undefined);
     await this.editEvent({ startsAt: timeline.now + 3 * HOUR });
     const grants = [];
     for (let index = 0; index < DEVICES; index++) {
       const name = `Staff ${index}`;
+      const atVenue = await laptopOf(index)?.join(index < PRODUCERS ? 'producer' : 'door', name);
       grants.push(
-        await (index < PRODUCERS ? world.signIn(await world.hire(name, 'producer')) : world.joinByLink('door', name)),
+        atVenue ??
+          (await (index < PRODUCERS
+            ? world.signIn(await world.hire(name, 'producer'))
+            : world.joinByLink('door', name))),
       );
     }
     grants.push(await world.joinByLink('client'));
@@ -108,8 +124,10 @@ class Night {
     timeline.skip(HOUR - MINUTE / 2);
     const severity = dice.next() * 0.2;
     const faults = { lostRequest: severity, lostReply: severity, duplicate: severity, longDelay: severity / 5 };
-    for (const grant of grants) {
-      const device = world.newDevice();
+    if (laptop) laptop.uplink.faults = { ...faults, brokenSocket: 0 };
+    await laptop?.server.backUp();
+    for (const [index, grant] of grants.entries()) {
+      const device = world.newDevice(laptopOf(index)?.server);
       device.wire.faults = { ...faults, brokenSocket: severity / 10 };
       device.clockError = dice.pick([0, 0, HOUR, -HOUR, 3000])!;
       this.seats.push({ device, app: await device.launch(grant) });
@@ -138,13 +156,21 @@ class Night {
     await dice.pick(troubles)!();
   }
 
-  private async troubleServer(): Promise<void> {
-    const { dice, timeline, server } = this.world;
+  private async troubleLaptop({ server, uplink }: VenueLaptop): Promise<void> {
+    const { dice, timeline } = this.world;
+    if (dice.chance(0.6)) return this.troubleServer(server);
+    uplink.state = dice.pick(['offline', 'silent'] as const)!;
+    timeline.after(dice.below(30_000), () => uplink.reconnect());
+  }
+
+  private async troubleServer(server: VirtualServer): Promise<void> {
+    const { dice, timeline } = this.world;
     const roll = dice.next();
     if (roll < 0.2) return server.backUp();
     if (roll < 0.6 && !this.isClientOpen) {
       await server.restore();
-      this.madeBeforeRestore = new Set(this.devices.flatMap(({ saved }) => saved));
+      const own = this.devices.filter(({ wire }) => wire.server === server);
+      for (const operation of own.flatMap(({ saved }) => saved)) this.madeBeforeRestore.add(operation);
     } else await server.stop();
     timeline.after(dice.below(dice.chance(0.5) ? 100 : 6000), () => server.start());
   }
@@ -156,26 +182,29 @@ class Night {
 
   private async heal(): Promise<void> {
     for (const { wire } of this.devices) wire.faults = noFaults;
-    const { world } = this;
+    const { world, laptop } = this;
+    if (laptop) laptop.uplink.faults = noFaults;
     await world.timeline.pass(HEALING_MS);
     // One door's hand-in may wait for a walk-in in another's, so the producer accepts until nothing more applies.
     let rounds = 0;
-    while (await this.acceptHandIns()) rounds++;
+    for (; await this.acceptHandIns(); rounds++) if (laptop) await world.timeline.pass(EXCHANGE_MS);
     if (rounds > 0) await world.timeline.pass(HEALING_MS);
   }
 
   private async acceptHandIns(): Promise<boolean> {
     let decided = 0;
-    for (const { userId, upTo } of (await this.world.ask('GET', '/hand-ins')).handIns) {
-      const { applied, refused } = await this.world.ask('POST', `/hand-ins/${userId}`, { decision: 'accept', upTo });
-      decided += applied + refused;
+    for (const side of this.laptop ? [this.world, this.laptop] : [this.world]) {
+      for (const { userId, upTo } of (await side.ask('GET', '/hand-ins')).handIns) {
+        const { applied, refused } = await side.ask('POST', `/hand-ins/${userId}`, { decision: 'accept', upTo });
+        decided += applied + refused;
+      }
     }
     return decided > 0;
   }
 }
 
-/** Plays one night. `broken` in the result names whatever was lost, doubled or left different. */
-export async function simulate(database: Database, seed: number) {
+/** Plays one night, on two servers if given two databases. `broken` in the result names whatever was lost, doubled or left different. */
+export async function simulate(database: Database, seed: number, laptopDatabase?: Database) {
   const names = new Dice(-seed);
   const renamed = (person) => ({ ...person, name: person.name && names.name() });
   const guests = generateGuests(PEOPLE, seed).map((party) => ({
@@ -183,9 +212,11 @@ export async function simulate(database: Database, seed: number) {
     companions: party.companions.map(renamed),
   }));
   const world = await World.create(database, seed, guests);
+  const laptop = laptopDatabase && (await VenueLaptop.carry(world, laptopDatabase));
   try {
-    return await new Night(world).run();
+    return await new Night(world, laptop).run();
   } finally {
+    await laptop?.server.close();
     await world.server.close();
   }
 }

@@ -1,6 +1,7 @@
 import { MemoryStorage } from '@guestlist/client/testing';
 import { everyoneIn, rules, type Changes, type Party } from '@guestlist/domain';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { VenueOutbox } from '../../apps/server/src/features/venue/laptop/outbox';
 import { KeptWork } from '../../packages/client/src/outbox/kept-work';
 import { ReplicaDisk } from '../../packages/client/src/replica/replica-disk';
 import { generators } from './generators';
@@ -9,7 +10,8 @@ import type { PromiseName } from './verdict';
 import { openWorldDatabase, VirtualServer } from './world/virtual-server';
 
 const database = await openWorldDatabase();
-afterAll(() => database.close());
+const laptopDatabase = await openWorldDatabase();
+afterAll(() => Promise.all([database.close(), laptopDatabase.close()]));
 afterEach(() => vi.restoreAllMocks());
 
 const KINDS = rules.map(({ kind }) => kind).sort();
@@ -31,15 +33,22 @@ test('nothing is lost or doubled, over nights that see every kind, an import, an
   expect([...unseen]).toEqual([]);
 }, 400_000);
 
+test('nothing is lost or doubled when half of the doors use a laptop at the venue', async () => {
+  for (const seed of [1, 2, 3]) {
+    const { broken } = await simulate(database, seed, laptopDatabase);
+    expect(broken, `npm run simulate -- --laptop --from ${seed} --seeds 1`).toEqual({});
+  }
+});
+
 test('a seed always plays out the same', async () => {
   expect(await simulate(database, 1)).toEqual(await simulate(database, 1));
 });
 
 /** A planted bug must break the very promise that it is against. A crash does not count, and fails the test. */
-async function expectToBreak(promise: PromiseName) {
+async function expectToBreak(promise: PromiseName, secondDatabase?: typeof database) {
   const broken: string[] = [];
   for (let seed = 1; seed <= FEWEST_SEEDS && !broken.includes(promise); seed++) {
-    broken.push(...Object.keys((await simulate(database, seed)).broken));
+    broken.push(...Object.keys((await simulate(database, seed, secondDatabase)).broken));
   }
   expect(broken).toContain(promise);
 }
@@ -71,6 +80,11 @@ test('it catches a planted cursor on the time of the last update', async () => {
 test('it catches planted devices that send nothing again after a restore', async () => {
   vi.spyOn(KeptWork.prototype, 'resendAfterReset').mockReturnValue({});
   await expectToBreak('each check-in is there once');
+});
+
+test('it catches a planted laptop that sends nothing again after home is restored', async () => {
+  vi.spyOn(VenueOutbox.prototype, 'resendAll').mockResolvedValue();
+  await expectToBreak('each check-in is there once', laptopDatabase);
 });
 
 test('it catches a planted device that says "saved" and stores nothing', async () => {

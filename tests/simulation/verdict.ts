@@ -1,11 +1,12 @@
 import assert, { AssertionError } from 'node:assert/strict';
-import { everyoneIn, type Changes, type Operation, type Party } from '@guestlist/domain';
+import { everyoneIn, type Changes, type Operation, type Party, type Setback } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { tableNames } from '../../apps/server/src/base/database/own-tables';
 import type { BackOffice } from './back-office';
 import { standing } from './marks';
 import { Recount } from './recount';
 import type { App, Device } from './world/device';
+import type { VenueLaptop } from './world/laptop';
 import type { World } from './world/world';
 
 export interface Seat {
@@ -18,6 +19,7 @@ export interface Seat {
 /** A night once its faults have stopped. */
 export interface Aftermath {
   world: World;
+  laptop?: VenueLaptop;
   seats: Seat[];
   devices: Device[];
   office: BackOffice;
@@ -46,8 +48,8 @@ async function gather(night: Aftermath) {
   const log = await operations.orderBy('version').orderBy('position').execute();
   const applied = log.filter(({ outcome }) => outcome.status === 'applied');
   const views: (Changes | undefined)[] = [];
-  for (const { app, isRevoked } of seats)
-    views.push(isRevoked ? undefined : await world.listAsSeenBy(app.event.user.id));
+  for (const { app, device, isRevoked } of seats)
+    views.push(isRevoked ? undefined : await world.listAsSeenBy(app.event.user.id, device.wire.server));
   const { heads } = new Recount(office.imported, applied, clientId);
   return { ...night, guests, setup, log, applied, views, heads, counts: await world.ask('GET', '/counts') };
 }
@@ -76,15 +78,30 @@ const promises = {
 
   'devices agree with the server': devicesShowTheServersList,
 
-  'no change is lost in silence'({ devices, log, madeBeforeRestore, seats }: Facts) {
+  async 'the laptop agrees with home'({ laptop, guests, setup, counts }: Facts) {
+    if (!laptop) return;
+    const unversioned = (parties: Party[]) => byId(parties).map((party) => ({ ...party, version: 0 }));
+    const carried = await laptop.ask('GET', '/guests');
+    assert.deepEqual(unversioned(carried.guests), unversioned(guests));
+    assert.deepEqual([carried.setup, await laptop.ask('GET', '/counts')], [setup, counts]);
+    const { waiting, problem } = (await laptop.ask('GET', '/venue')).onLaptop;
+    assert.deepEqual({ waiting, problem }, { waiting: 0, problem: undefined });
+  },
+
+  async 'no change is lost in silence'({ laptop, devices, log, madeBeforeRestore, seats }: Facts) {
+    const setbacks: Setback[] = laptop ? (await laptop.ask('GET', '/venue')).setbacks : [];
+    const venueLog =
+      (await laptop?.server.services.db.selectFrom('operations').select(['id', 'outcome']).execute()) ?? [];
+    const decided = [...log, ...venueLog.filter(({ outcome }) => outcome.status === 'refused')];
     for (const device of devices) {
       // What is refused of a hand-in is told to the producer who accepts it.
       const hasHandedIn = device.hasHandedIn || seats.some((seat) => seat.device === device && seat.isRevoked);
       for (const operation of device.saved) {
-        const status = log.find(({ id }) => id === operation.deviceOpId)?.outcome.status;
+        const status = decided.find(({ id }) => id === operation.deviceOpId)?.outcome.status;
         const isTold = device.noticesShown.has(operation.deviceOpId) || (hasHandedIn && status === 'refused');
         const isTakenBack = madeBeforeRestore.has(operation) && !mustSurviveRestore(operation);
-        assert.ok(status === 'applied' || isTold || isTakenBack, JSON.stringify(operation));
+        const isSetback = setbacks.some((each) => each.operation.deviceOpId === operation.deviceOpId);
+        assert.ok(status === 'applied' || isTold || isSetback || isTakenBack, JSON.stringify(operation));
       }
     }
   },
@@ -140,15 +157,17 @@ const promises = {
     }
   },
 
-  async 'erased names are gone'({ world, office, seats }: Facts) {
+  async 'erased names are gone'({ world, laptop, office, seats }: Facts) {
     const names = office.erasedNames.filter((name) => !office.repeatedNames.has(name));
     if (names.length === 0) return;
-    const { db } = world.server.services;
     // A device that has lost access keeps its own work, and is told of no one person's erasure.
     const stores = seats.flatMap(({ device, isRevoked }) => (isRevoked ? [] : [...device.disk.records]));
-    for (const table of await tableNames(db)) {
-      stores.push([table, JSON.stringify((await sql`select * from ${sql.id(table)}`.execute(db)).rows)]);
-    }
+    for (const {
+      services: { db },
+    } of laptop ? [world.server, laptop.server] : [world.server])
+      for (const table of await tableNames(db)) {
+        stores.push([table, JSON.stringify((await sql`select * from ${sql.id(table)}`.execute(db)).rows)]);
+      }
     for (const name of names)
       assert.deepEqual(
         stores.filter(([, text]) => text.includes(name)).map(([where]) => `${name} in ${where}`),

@@ -5,7 +5,7 @@ export { Http, type Answer, type Call } from './api/http';
 export * from './client';
 export * from './platform';
 export * from './reopening-storage';
-export { noticeText, type Notice } from './replica/notices';
+export { noticeText, refusalNotice, remarkNotice, type Notice } from './replica/notices';
 export type { Submission } from './replica/replica';
 export { stuckChanges, type ReplicaState } from './replica/replica-state';
 export * from './replica/submission-text';

@@ -1,5 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Network } from '@guestlist/client';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { pino } from 'pino';
@@ -11,6 +13,7 @@ import { tableNames } from '../../../apps/server/src/base/database/own-tables';
 import { Signals } from '../../../apps/server/src/base/database/signals';
 import { handleError } from '../../../apps/server/src/base/http/handle-errors';
 import { readSettings } from '../../../apps/server/src/base/settings';
+import type { UserRow } from '../../../apps/server/src/core/accounts/users';
 import { Router } from '../../../apps/server/src/core/router';
 import { createServices, type Services } from '../../../apps/server/src/core/services';
 import { accountRoutes } from '../../../apps/server/src/features/accounts/routes';
@@ -24,6 +27,7 @@ import { linkRoutes } from '../../../apps/server/src/features/links/routes';
 import { listRoutes } from '../../../apps/server/src/features/list/routes';
 import { StreamHub } from '../../../apps/server/src/features/stream/hub';
 import { SWEEP_EVERY_MS } from '../../../apps/server/src/features/stream/route';
+import { venueRoutes } from '../../../apps/server/src/features/venue/routes';
 import { openTestDatabase } from '../../../apps/server/src/testing/test-database';
 import { scratchFolder } from '../../support/command';
 import type { Timeline } from './timeline';
@@ -61,8 +65,16 @@ export class VirtualServer {
   constructor(
     private readonly database: Database,
     private readonly timeline: Timeline,
+    /** For a laptop: how wrong its clock is, and its way home. */
+    private readonly venue?: { clockError?: number; network(isRunning: () => boolean): Network },
   ) {
-    timeline.settle = async () => this.hub?.settled;
+    const { settle } = timeline;
+    timeline.settle = async () => {
+      await settle();
+      // A laptop acts on home's answers in the background.
+      if (venue) await nextTurn();
+      await this.hub?.settled;
+    };
   }
 
   async empty(): Promise<void> {
@@ -73,7 +85,9 @@ export class VirtualServer {
   /** Starts as a new process would: with nothing but the database. */
   async start(): Promise<void> {
     if (this.app) return;
-    const process = { settings: readSettings({}), log: pino({ level: 'error' }), now: () => this.timeline.now };
+    const { timeline, venue } = this;
+    const now = () => timeline.now + (venue?.clockError ?? 0);
+    const process = { settings: readSettings({}), log: pino({ level: 'error' }), now };
     this.services = await createServices({ ...this.database, signals: new Signals() }, { ...process, workerScript });
     const app: FastifyInstance = Fastify({ loggerInstance: process.log });
     app.setErrorHandler(handleError);
@@ -90,6 +104,8 @@ export class VirtualServer {
     ]) {
       feature(router, this.services);
     }
+    const clock = { wall: now, monotonic: () => timeline.now, after: (ms, work) => timeline.after(ms, work) };
+    await venueRoutes(router, this.services, venue && { clock, network: venue.network(() => this.app === app) });
     await app.ready();
     this.app = app;
     this.hub = new StreamHub(this.services, () => Promise.resolve());
@@ -110,6 +126,17 @@ export class VirtualServer {
   async answer({ method, url, headers, body }: Request): Promise<Reply | undefined> {
     const response = await this.app?.inject({ method, url, headers, payload: body });
     return response && { status: response.statusCode, body: response.body };
+  }
+
+  /** A request that no fault touches, and that has to succeed. */
+  async request(user: UserRow | undefined, method: Request['method'], url: string, body?: object) {
+    const headers = {
+      ...(user && { authorization: `Bearer ${(await this.services.sessions.start(user)).token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    };
+    const reply = await this.answer({ method, url, headers, body: body && JSON.stringify(body) });
+    if (!reply || reply.status >= 300) throw new Error(`${method} ${url}: ${JSON.stringify(reply)}`);
+    return reply.body === '' ? undefined : JSON.parse(reply.body);
   }
 
   backUp(): Promise<void> {

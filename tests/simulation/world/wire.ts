@@ -12,7 +12,7 @@ const BEAT_MS = 50;
 /** The chance of each, for one message. */
 export const noFaults = { lostRequest: 0, lostReply: 0, duplicate: 0, longDelay: 0, brokenSocket: 0 };
 
-/** The network between one device and the server. */
+/** The network between one device and its server, or between a laptop and its home. */
 export class Wire {
   /** `offline` fails at once. `silent` swallows everything, like Wi-Fi with nothing behind it. */
   state: 'up' | 'offline' | 'silent' = 'up';
@@ -20,10 +20,13 @@ export class Wire {
   streamsBlocked = false;
   /** Requests for which this is true are lost. */
   loses: (request: Request) => boolean = () => false;
+  private noteRequest!: () => void;
+  /** Work in real time may come before it, which virtual time must wait for. */
+  readonly firstRequest = new Promise<void>((resolve) => (this.noteRequest = resolve));
   private readonly reconnectListeners = new Set<() => void>();
 
   constructor(
-    private readonly server: VirtualServer,
+    readonly server: VirtualServer,
     private readonly timeline: Timeline,
     private readonly dice: Dice,
   ) {}
@@ -54,12 +57,13 @@ export class Wire {
     const request = { ...init, url: url.replace(/^http:\/\/[^/]+/, ''), signal: undefined } as unknown as Request;
     return new Promise((resolve, reject) => {
       if (!isRunning()) return;
+      this.noteRequest();
       const fail = (): void => reject(new Error('No connection'));
       init.signal?.addEventListener('abort', fail);
       if (this.state === 'offline') return void timeline.after(1, fail);
       if (this.state === 'silent' || this.loses(request) || dice.chance(faults.lostRequest)) return;
       // Checking a new token takes another thread, whose timing would decide the order within a group.
-      const isWrite = request.url.endsWith('/operations');
+      const isWrite = request.url.startsWith('/events/') && request.url.endsWith('/operations');
       if (isWrite) timeline.after(0, () => server.services.tokens.verify(request.headers.authorization!.slice(7)));
       for (let copies = dice.chance(faults.duplicate) ? 2 : 1; copies > 0; copies--) {
         const arrival = Math.ceil((timeline.now + this.delay()) / BEAT_MS) * BEAT_MS;

@@ -51,19 +51,19 @@ export class World {
     return this.server.services.sessions.start(user);
   }
 
-  newDevice(): Device {
-    const { eventId, server, timeline, dice } = this;
+  newDevice(server = this.server): Device {
+    const { eventId, timeline, dice } = this;
     return new Device(eventId, timeline, new Wire(server, timeline, dice), dice);
   }
 
   /** A request about the event, as the producer, that no fault touches. */
   ask(method: Request['method'], path: string, body?: object) {
-    return this.request(this.producer, method, `/events/${this.eventId}${path}`, body);
+    return this.server.request(this.producer, method, `/events/${this.eventId}${path}`, body);
   }
 
-  async listAsSeenBy(userId: string) {
-    const users = this.server.services.db.selectFrom('users').selectAll();
-    return this.request(
+  async listAsSeenBy(userId: string, server = this.server) {
+    const users = server.services.db.selectFrom('users').selectAll();
+    return server.request(
       await users.where('id', '=', userId).executeTakeFirstOrThrow(),
       'GET',
       `/events/${this.eventId}/guests`,
@@ -72,17 +72,7 @@ export class World {
 
   async joinByLink(kind: 'door' | 'client', displayName?: string): Promise<SessionGrant> {
     const { url } = await this.ask('PUT', `/links/${kind}`);
-    return this.request(undefined, 'POST', '/links/join', { secret: new URL(url).hash.slice(1), displayName });
-  }
-
-  private async request(user: UserRow | undefined, method: Request['method'], url: string, body?: object) {
-    const headers = {
-      ...(user && { authorization: `Bearer ${(await this.signIn(user)).token}` }),
-      ...(body && { 'content-type': 'application/json' }),
-    };
-    const reply = await this.server.answer({ method, url, headers, body: body && JSON.stringify(body) });
-    if (!reply || reply.status >= 300) throw new Error(`${method} ${url}: ${JSON.stringify(reply)}`);
-    return reply.body === '' ? undefined : JSON.parse(reply.body);
+    return this.server.request(undefined, 'POST', '/links/join', { secret: new URL(url).hash.slice(1), displayName });
   }
 
   private async newUser(displayName: string, kind: UserRow['kind']): Promise<UserRow> {

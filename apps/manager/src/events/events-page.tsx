@@ -11,6 +11,7 @@ import { Link, useLocation } from 'wouter';
 import { PageHeader, Section } from '../kit/page';
 import { Empty, Loading, Problem } from '../kit/states';
 import { HomeFrame } from '../shell/home-frame';
+import { BringEvent } from '../venue/bring-event';
 import { dateAndTime } from './event-time';
 import styles from './events.module.css';
 import { RsvpProgress } from './rsvp-progress';
@@ -111,6 +112,7 @@ export function EventsPage(): ReactElement {
           <EventRows events={archived} />
         </Section>
       )}
+      <BringEvent />
     </HomeFrame>
   );
 }

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Redirect } from 'wouter';
 import { Empty, Loading } from '../kit/states';
 import { ChosenOccasion } from '../occasions/chosen-occasion';
+import { OnlyAtHome, VenueBanners } from '../venue/venue-banners';
 import { ExpiredBanner } from './account-menu';
 import { Attention } from './attention';
 import { eventPages, type PageName } from './event-pages';
@@ -22,7 +23,7 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
   const shiftEnded = useEventState((state) => state.shiftEnded);
   const event = useEvent();
   const isPaused = useEventState((state) => state.connection === 'paused');
-  const { Page } = eventPages[page];
+  const { Page, staysAtHome } = eventPages[page];
   // While the list is on its way.
   useEffect(() => Page.preload(), [Page]);
   if (accessEnded) return <Empty title={t('noAccess')}>{t('noAccessHint')}</Empty>;
@@ -34,7 +35,14 @@ function Content({ eventId, page }: { eventId: string; page: PageName }): ReactE
     );
   }
   if (!role) return isPaused ? <Empty title={t('notHereYet')}>{t('notHereYetHint')}</Empty> : <Loading />;
-  if (role === 'producer') return <Page />;
+  if (role === 'producer')
+    return staysAtHome ? (
+      <OnlyAtHome>
+        <Page />
+      </OnlyAtHome>
+    ) : (
+      <Page />
+    );
   return (
     <Empty title={t('producersOnly')}>
       <Button component="a" href={`/app/events/${eventId}`}>
@@ -62,6 +70,7 @@ export function EventLayout({ eventId, page }: { eventId: string; page: string |
         <main className={styles.main}>
           <ExpiredBanner />
           <Notices />
+          <VenueBanners isHidden={current === 'venue'} />
           <AtItsOccasion key={current} page={current}>
             <Attention />
             <PageBoundary>

@@ -10,6 +10,7 @@ import {
   FileUp,
   History,
   IdCard,
+  Laptop,
   MailCheck,
   MessageSquareText,
   Palette,
@@ -42,7 +43,7 @@ export const sideBar: SideBarGroup[] = [
       ['seating'],
     ],
   },
-  { phase: 'during', entries: [['print'], ['staff'], ['live']] },
+  { phase: 'during', entries: [['print'], ['staff', 'venue'], ['live']] },
   { phase: 'after', entries: [['report']] },
   { entries: [['history'], ['settings']] },
 ];
@@ -51,20 +52,23 @@ interface EventPage {
   icon: LucideIcon;
   /** Set on a page that shows one occasion at a time. */
   opensOn?: 'main' | 'underWay';
+  /** A laptop at the venue says so in place of the page. */
+  staysAtHome?: true;
   Page: LazyPart;
 }
 
 // prettier-ignore
 export const eventPages: Record<PageName, EventPage> = {
   overview: { icon: LayoutDashboard, opensOn: 'main', Page: lazyPart(async () => (await import('../overview/overview-page')).OverviewPage) },
-  rsvp: { icon: MailCheck, Page: lazyPart(async () => (await import('../rsvp/rsvp-page')).RsvpPage) },
+  rsvp: { icon: MailCheck, staysAtHome: true, Page: lazyPart(async () => (await import('../rsvp/rsvp-page')).RsvpPage) },
   look: { icon: Palette, Page: lazyPart(async () => (await import('../look-editor/look-page')).LookPage) },
-  messages: { icon: MessageSquareText, Page: lazyPart(async () => (await import('../messages/messages-page')).MessagesPage) },
-  import: { icon: FileUp, Page: lazyPart(async () => (await import('../import/import-page')).ImportPage) },
+  messages: { icon: MessageSquareText, staysAtHome: true, Page: lazyPart(async () => (await import('../messages/messages-page')).MessagesPage) },
+  import: { icon: FileUp, staysAtHome: true, Page: lazyPart(async () => (await import('../import/import-page')).ImportPage) },
   seating: { icon: Armchair, opensOn: 'main', Page: lazyPart(async () => (await import('../seating/seating-page')).SeatingPage) },
   print: { icon: Printer, opensOn: 'main', Page: lazyPart(async () => (await import('../print/print-page')).PrintPage) },
   staff: { icon: IdCard, Page: lazyPart(async () => (await import('../staff/staff-page')).StaffPage) },
-  share: { icon: Share2, Page: lazyPart(async () => (await import('../share/share-page')).SharePage) },
+  venue: { icon: Laptop, Page: lazyPart(async () => (await import('../venue/venue-page')).VenuePage) },
+  share: { icon: Share2, staysAtHome: true, Page: lazyPart(async () => (await import('../share/share-page')).SharePage) },
   hosts: { icon: UsersRound, opensOn: 'main', Page: lazyPart(async () => (await import('../hosts/hosts-page')).HostsPage) },
   history: { icon: History, Page: lazyPart(async () => (await import('../history/history-page')).HistoryPage) },
   guests: { icon: List, opensOn: 'main', Page: lazyPart(async () => (await import('../guests/guests-page')).GuestsPage) },

@@ -13,6 +13,7 @@ import { EventsPage } from '../events/events-page';
 import { Loading } from '../kit/states';
 import { feedback } from '../kit/toast';
 import { mantineColours, mantineTheme } from '../look/mantine-theme';
+import { OpenedVenueLink } from '../venue/bring-event';
 import { EventLayout } from './event-layout';
 import { lazyPart } from '../kit/lazy-part';
 import { eventPages } from './event-pages';
@@ -57,6 +58,7 @@ function Routes(): ReactElement {
   return (
     <Switch>
       <Route path="/join" component={JoinPage} />
+      <Route path="/venue" component={OpenedVenueLink} />
       <Route path="/reset">
         <ResetPage />
       </Route>

@@ -1,10 +1,12 @@
 import { useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { shellTexts } from '@guestlist/messages/manager-shell';
+import { venueTexts } from '@guestlist/messages/venue';
 import { useDocumentTitle } from '@mantine/hooks';
 import { ChevronLeft } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Link } from 'wouter';
 import { dateAndTime } from '../events/event-time';
+import { useVenue } from '../venue/use-venue';
 import { AccountMenu } from './account-menu';
 import { eventPages, sideBar, type PageName } from './event-pages';
 import styles from './shell.module.css';
@@ -19,6 +21,8 @@ export function SideBar({ eventId, current }: { eventId: string; current: PageNa
   const t = useTexts(shellTexts);
   const language = useLanguage();
   const setup = useEventState((state) => state.setup);
+  const venue = useTexts(venueTexts);
+  const isOnLaptop = useVenue().data?.onLaptop !== undefined;
   useDocumentTitle(`${t(`page.${current}`)} · ${setup?.name ?? ''}`);
 
   function linkTo(name: PageName, place: number): ReactElement {
@@ -32,7 +36,7 @@ export function SideBar({ eventId, current }: { eventId: string; current: PageNa
         data-under={place > 0 || undefined}
         onPointerEnter={Page.preload}
       >
-        <Icon size={place > 0 ? 15 : 17} /> {t(`page.${name}`)}
+        <Icon size={place > 0 ? 15 : 17} /> {name === 'venue' && isOnLaptop ? venue('here.title') : t(`page.${name}`)}
       </Link>
     );
   }

@@ -11,13 +11,10 @@ import styles from './door-poster.module.css';
 /** The margin that the QR standard asks for, in modules. */
 const QUIET_ZONE = 4;
 
-/** The door link's QR code, and the sheet that this page prints as. */
-export function DoorPoster({ link }: { link: Link }): ReactElement {
-  const t = useTexts(staffTexts);
-  const eventName = useEventState((state) => state.setup?.name);
+export function LinkCode({ link, title }: { link: Link; title: string }): ReactElement {
   // Dark on light in either theme: not every camera reads the reverse.
   const { ink, sheet } = palettes.light;
-  const code = (
+  return (
     <QRCodeSVG
       className={styles.code}
       value={link.url}
@@ -25,9 +22,16 @@ export function DoorPoster({ link }: { link: Link }): ReactElement {
       marginSize={QUIET_ZONE}
       fgColor={ink}
       bgColor={sheet}
-      title={t('door.code')}
+      title={title}
     />
   );
+}
+
+/** The door link's QR code, and the sheet that this page prints as. */
+export function DoorPoster({ link }: { link: Link }): ReactElement {
+  const t = useTexts(staffTexts);
+  const eventName = useEventState((state) => state.setup?.name);
+  const code = <LinkCode link={link} title={t('door.code')} />;
   return (
     <Group align="end" gap="xs" w="100%">
       {code}

@@ -45,7 +45,7 @@ export function AskName({ link, onAnother }: { link: DoorLink; onAnother: () => 
     if (storedEventId !== undefined) startAt(`/events/${storedEventId}`);
   }, [storedEventId]);
 
-  if (about.data?.kind === 'door') return <NameForm link={link} {...about.data} />;
+  if (about.data?.kind === 'door' || about.data?.kind === 'producer') return <NameForm link={link} {...about.data} />;
   return about.isPending ? (
     <Welcome detail="">
       <Empty loading title={common('loading')} />

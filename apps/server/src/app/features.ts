@@ -25,6 +25,7 @@ import { searchRoutes } from '../features/search/routes';
 import { serverSettingsRoutes } from '../features/server-settings/routes';
 import { spreadsheetRoutes } from '../features/spreadsheets/routes';
 import { streamRoute } from '../features/stream/route';
+import { venueRoutes } from '../features/venue/routes';
 import { openApiRoute } from './openapi';
 import { requestRates } from './request-rates';
 import { restoreBackup } from './restore-backup';
@@ -58,4 +59,5 @@ export const features: Feature[] = [
   streamRoute,
   deviceRoutes,
   handInRoutes,
+  (router, services) => venueRoutes(router, services),
 ];

@@ -1,4 +1,5 @@
 import { emailIn } from '@guestlist/domain';
+import { venueLinkParts } from '@guestlist/domain';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { OperatorError } from './operator-error';
@@ -19,6 +20,10 @@ const apiAddress = v.pipe(
   v.string(),
   v.regex(/^https?:\/\/[^\s?#]+$/, 'must be an address, such as https://graph.facebook.com/v26.0'),
   v.transform((url) => url.replace(/\/$/, '')),
+);
+const venueLink = v.pipe(
+  v.string(),
+  v.check((url) => venueLinkParts(url) !== undefined, 'must be the whole link that "Take to the venue" gives'),
 );
 const word = v.optional(v.pipe(v.string(), v.trim(), v.regex(/^[!-~]+$/, 'must have no spaces or accents')));
 const iosApp = v.pipe(v.string(), v.regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id'));
@@ -74,6 +79,7 @@ const settingsSchema = v.object({
   WHATSAPP_API_URL: v.optional(apiAddress, 'https://graph.facebook.com/v26.0'),
   WHATSAPP_DAILY_LIMIT: v.optional(atLeastOne, '250'),
   WHATSAPP_MESSAGES_PER_SECOND: v.optional(atLeastOne, '20'),
+  VENUE_LINK: v.optional(venueLink),
   IOS_APP_ID: v.optional(iosApp),
   ANDROID_APP_ID: v.optional(androidApp),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'), 'warn'),

@@ -60,6 +60,8 @@ function parseParams(request: FastifyRequest): Record<string, string> {
 /** Serves declared endpoints. Sign-in, membership and validation are checked here and nowhere else. */
 export class Router {
   readonly endpoints: Endpoint[] = [];
+  /** Each may refuse a request about an event by throwing, once the caller is known to be on that event. */
+  readonly eventGuards: ((endpoint: Endpoint, eventId: string) => Promise<void>)[] = [];
 
   constructor(
     readonly app: FastifyInstance,
@@ -89,6 +91,7 @@ export class Router {
         const params = parseParams(request);
         const eventId = params.eventId ?? (Array.isArray(endpoint.access) ? eventIdIn(request.body) : undefined);
         const authorised = request.bearer && (await this.access.authorise(request.bearer, endpoint.access, eventId));
+        if (authorised?.eventId) for (const guard of this.eventGuards) await guard(endpoint, authorised.eventId);
         const query = endpoint.query && parseInput(endpoint.query, request.query);
         const body = bodyOf(endpoint, request.body);
         const context = { params, query, body, language: languageOfRequest(request), request, reply, ...authorised };

@@ -3,6 +3,7 @@ import type { Database } from '../base/database/database';
 import { generatedSecret } from '../base/database/secrets';
 import type { Signals } from '../base/database/signals';
 import type { Db } from '../base/database/tables';
+import { ServerClock } from '../base/server-clock';
 import type { Settings } from '../base/settings';
 import { Access } from './accounts/access';
 import { Sessions } from './accounts/sessions';
@@ -18,6 +19,7 @@ export interface Services {
   db: Db;
   signals: Signals;
   log: FastifyBaseLogger;
+  clock: ServerClock;
   now: () => number;
   workerScript: URL;
   tokens: Tokens;
@@ -30,9 +32,11 @@ export interface Services {
 
 export async function createServices(
   database: Database,
-  { settings, log, now, workerScript }: Pick<Services, 'settings' | 'log' | 'now' | 'workerScript'>,
+  { settings, log, now: machineTime, workerScript }: Pick<Services, 'settings' | 'log' | 'now' | 'workerScript'>,
 ): Promise<Services> {
   const { db, signals } = database;
+  const clock = new ServerClock(machineTime);
+  const { now } = clock;
   const tokens = new Tokens(await generatedSecret(db, 'signing'), now);
   return {
     settings,
@@ -40,6 +44,7 @@ export async function createServices(
     db,
     signals,
     log,
+    clock,
     now,
     workerScript,
     tokens,

@@ -4,3 +4,4 @@ export * from './rsvp-desk';
 export * from './api-user';
 export * from './test-database';
 export * from './test-server';
+export * from './uplink';

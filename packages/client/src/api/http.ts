@@ -8,7 +8,7 @@ import {
 } from '@guestlist/domain';
 import { errors } from '@guestlist/messages/errors';
 import * as v from 'valibot';
-import type { Platform } from '../platform';
+import type { Clock, Network } from '../platform';
 import { ApiError } from './api-error';
 
 const ANSWER_TIMEOUT_MS = 8000;
@@ -25,6 +25,11 @@ export type Call<E extends Endpoint> = {
     : { body?: never });
 
 export type Answer<E extends Endpoint> = E['response'] extends 'file' ? Blob : OutputOf<E['response']>;
+
+export interface HttpPlatform {
+  network: Pick<Network, 'fetch'>;
+  clock: Clock;
+}
 
 interface LooseCall {
   params?: Record<string, string>;
@@ -44,7 +49,7 @@ function pathOf({ path }: Endpoint, { params = {}, query = {} }: LooseCall): str
 /** Sends one request to a declared endpoint. Every failure is an `ApiError`. */
 export class Http {
   constructor(
-    private readonly platform: Pick<Platform, 'network' | 'clock'>,
+    private readonly platform: HttpPlatform,
     readonly serverUrl: string,
     readonly language: () => Language,
   ) {}

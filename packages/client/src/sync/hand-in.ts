@@ -1,5 +1,6 @@
 import { handIn, type DeviceReport } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
+import { nextBatch } from '../api/next-batch';
 import { KeptWork } from '../outbox/kept-work';
 import { Outbox, type OutboxItem } from '../outbox/outbox';
 import { readReceipts, type Receipt } from '../outbox/receipt';
@@ -8,7 +9,6 @@ import type { StorageWrite } from '../platform';
 import { keys } from '../replica/keys';
 import { readEnding, wiping } from '../retention/endings';
 import type { DeviceStatus } from './device-status';
-import { nextBatch } from './push';
 import type { SyncContext } from './sync-context';
 
 interface HandIn {

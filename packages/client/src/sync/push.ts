@@ -1,24 +1,7 @@
-import { limits, peopleNamedBy, type Operation, type Outcome } from '@guestlist/domain';
+import type { Operation, Outcome } from '@guestlist/domain';
 import { failedWith } from '../api/api-error';
-import type { OutboxItem } from '../outbox/outbox';
+import { nextBatch } from '../api/next-batch';
 import type { Replica } from '../replica/replica';
-
-/** A character takes at most three bytes, so this much always fits in a request. */
-const BATCH_CHARACTERS = limits.requestBytes / 4;
-/** The doors' check-ins wait while the server writes a batch. */
-const BATCH_PEOPLE = 1000;
-
-export function nextBatch(items: readonly OutboxItem[]): OutboxItem[] {
-  const batch: OutboxItem[] = [];
-  let [characters, people] = [0, 0];
-  for (const item of items.slice(0, limits.operationsPerRequest)) {
-    characters += JSON.stringify(item.operation).length;
-    people += peopleNamedBy(item.operation).length;
-    if ((characters > BATCH_CHARACTERS || people > BATCH_PEOPLE) && batch.length > 0) break;
-    batch.push(item);
-  }
-  return batch;
-}
 
 function noteSendFailed({ state }: Replica, sendFailed: boolean): void {
   if (state.getState().sendFailed !== sendFailed) state.setState({ sendFailed });

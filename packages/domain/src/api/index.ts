@@ -18,3 +18,5 @@ export * from './search';
 export * from './server-settings';
 export * from './receipts';
 export * from './sync';
+export * from './venue';
+export * from './venue-exchange';

@@ -4,7 +4,7 @@ import { nameSchema } from '../model/values';
 import { secretSchema, sessionSchema } from './accounts';
 import { endpoint } from './endpoint';
 
-export const linkKinds = ['setup', 'invite', 'reset', 'door', 'client', 'host'] as const;
+export const linkKinds = ['setup', 'invite', 'reset', 'door', 'client', 'host', 'venue', 'producer'] as const;
 export type LinkKind = (typeof linkKinds)[number];
 
 /** Where each kind of link opens. Its secret follows as the URL's fragment. */
@@ -15,6 +15,8 @@ export const linkPaths: Record<LinkKind, string> = {
   door: '/app/join',
   client: '/manager/client',
   host: '/manager/client',
+  venue: '/manager/venue',
+  producer: '/app/join',
 };
 
 export const linkSchema = v.object({
@@ -132,7 +134,8 @@ export const describeLink = endpoint({
 export const joinByLink = endpoint({
   method: 'POST',
   path: '/links/join',
-  summary: "Start a session from a door link (with a name), the client's link or a host's",
+  summary:
+    "Start a session from a door link or a producer's link at the venue (with a name), the client's link or a host's",
   access: 'anyone',
   body: v.object({
     secret: secretSchema,

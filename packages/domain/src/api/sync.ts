@@ -5,6 +5,8 @@ import { secretSchema } from './accounts';
 import { endpoint } from './endpoint';
 
 export const DEVICE_REPORTS_EVERY_MS = 15_000;
+/** A laptop that carries the event to a venue is one of its home's door devices, under this `userId`. */
+export const LAPTOP_USER_ID = '00000000-0000-4000-8000-000000000000';
 
 export const deviceReportSchema = v.object({
   deviceId: idSchema,

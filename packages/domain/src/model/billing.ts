@@ -77,6 +77,7 @@ export const billingSchema = v.object({
       at: v.number(),
       by: v.string(),
       seenVersion: v.number(),
+      alsoSeen: v.optional(v.array(v.number())),
     }),
   ),
   /** By a walk-in's id, the look-alikes that the producer ruled to be other people. */

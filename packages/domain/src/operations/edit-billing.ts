@@ -71,12 +71,18 @@ export const removeAdjustment = defineRule(
 /** It carries the figures that the producer saw, since those are what was agreed with the caterer, offline too. */
 export const closeStatement = defineRule(
   'statement.close',
-  { basis: billBasisSchema, walkIns: v.optional(frozenWalkInsSchema), seenVersion: countSchema },
+  {
+    basis: billBasisSchema,
+    walkIns: v.optional(frozenWalkInsSchema),
+    seenVersion: countSchema,
+    /** Later versions that the closer had seen too: those in which a venue's laptop brought its work home. */
+    alsoSeen: v.optional(v.array(countSchema)),
+  },
   {
     roles: producers,
-    apply(work, { basis, walkIns, seenVersion }) {
+    apply(work, { basis, walkIns, seenVersion, alsoSeen }) {
       if (work.list.setup.billing?.closed) return { code: 'statement_closed' };
-      openBilling(work).closed = { basis, walkIns, seenVersion, at: work.at, by: work.author.id };
+      openBilling(work).closed = { basis, walkIns, seenVersion, alsoSeen, at: work.at, by: work.author.id };
       return undefined;
     },
   },

@@ -42,7 +42,12 @@ function basisOf(list: EventList): BillBasis | undefined {
 
 /** The closer saw all that had synced, and whatever of their own was still waiting on their phone. */
 function wasSeen(checkIn: Entry, closed: Closing): boolean {
-  return (checkIn.version ?? 0) <= closed.seenVersion || (checkIn.by === closed.by && checkIn.at <= closed.at);
+  const { version = 0, by, at } = checkIn;
+  return (
+    version <= closed.seenVersion ||
+    closed.alsoSeen?.includes(version) === true ||
+    (by === closed.by && at <= closed.at)
+  );
 }
 
 function cameAfterClosing(list: EventList, closed: Closing): PersonLine[] {

@@ -1,4 +1,4 @@
-import { eventClock, type Caveat, type Language, type PersonLine, type Setup } from '@guestlist/domain';
+import { eventClock, LAPTOP_USER_ID, type Caveat, type Language, type PersonLine, type Setup } from '@guestlist/domain';
 import { reportTexts } from '../texts/report';
 import { vocabulary } from '../texts/vocabulary';
 import { translator, type Translate } from '../translator';
@@ -53,6 +53,7 @@ export class Wording {
     if ('count' in caveat) return this.t(`caveat.${caveat.kind}`, { count: caveat.count });
     if (caveat.kind === 'hand_in') return this.t('caveat.hand_in', { name: caveat.displayName });
     const values = { name: caveat.displayName, time: this.time(caveat.heardAt) };
+    if (caveat.userId === LAPTOP_USER_ID) return this.t('caveat.laptop', values);
     return caveat.waiting > 0
       ? this.t('caveat.waiting', { ...values, count: caveat.waiting })
       : this.t('caveat.silent', values);

@@ -21,6 +21,7 @@ export const reportTexts = defineTexts(
       waiting_one: "{{name}}'s device had 1 unsent change at {{time}}.",
       waiting_other: "{{name}}'s device had {{count, number}} unsent changes at {{time}}.",
       silent: "{{name}}'s device has been silent since {{time}}, and may hold unsent work.",
+      laptop: "The venue's laptop has not finished, and may hold unsent work. Its last contact was at {{time}}.",
       hand_in: "Work handed in by {{name}} awaits the producer's decision.",
       look_alikes_one: '1 walk-in looks like someone else on the list, and has not been reviewed.',
       look_alikes_other: '{{count, number}} walk-ins look like others on the list, and have not been reviewed.',
@@ -148,6 +149,8 @@ export const reportTexts = defineTexts(
       waiting_one: 'O aparelho de {{name}} tinha 1 alteração por enviar às {{time}}.',
       waiting_other: 'O aparelho de {{name}} tinha {{count, number}} alterações por enviar às {{time}}.',
       silent: 'O aparelho de {{name}} está sem sinal desde {{time}} e pode ter registros por enviar.',
+      laptop:
+        'O notebook do local ainda não encerrou e pode ter registros por enviar. O último contato foi às {{time}}.',
       hand_in: 'Os registros entregues por {{name}} aguardam a decisão da produção.',
       look_alikes_one: '1 extra se parece com outra pessoa da lista e ainda não foi conferido.',
       look_alikes_other:

@@ -1,4 +1,4 @@
-import { DEVICE_REPORTS_EVERY_MS, type DeviceReport, type DoorDevice } from '@guestlist/domain';
+import { DEVICE_REPORTS_EVERY_MS, LAPTOP_USER_ID, type DeviceReport, type DoorDevice } from '@guestlist/domain';
 import type { Signals } from '../../base/database/signals';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
@@ -85,7 +85,9 @@ export class DeviceRegister {
       const { deviceId, userId, displayName, readyOffline, waiting, state } = row;
       const heardAt = Math.max(row.heardAt.getTime(), this.heard.get(nameOf(row)) ?? 0);
       const silent = state === 'on_shift' && this.now() - heardAt > SILENT_AFTER_MS;
-      const mayHoldWork = (silent && userId !== readerId) || (state === 'on_shift' && waiting > 0);
+      // A laptop cannot speak for its phones, so it counts until it has finished.
+      const isAtWork = state === 'on_shift' && (waiting > 0 || userId === LAPTOP_USER_ID);
+      const mayHoldWork = (silent && userId !== readerId) || isAtWork;
       return { deviceId, userId, displayName, readyOffline, waiting, state, heardAt, silent, mayHoldWork };
     });
   }

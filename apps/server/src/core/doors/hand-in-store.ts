@@ -1,15 +1,18 @@
-import type { HeldWork, Operation } from '@guestlist/domain';
+import { peopleNamedBy, withoutErased, type HeldWork, type Operation, type VenueAuthor } from '@guestlist/domain';
 import { sql, type Generated } from 'kysely';
 import type { Db, Json } from '../../base/database/tables';
-import { failure } from '../../base/http/http-error';
-import type { Receipt } from './receipts';
+import type { ListTransaction } from '../list/list-transaction';
 
-const MOST_HELD_PER_AUTHOR = 20_000;
+export const HAND_IN_FOR_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** Only work from a venue's laptop comes with a role. */
+type HeldRole = VenueAuthor['role'];
 
 export interface HeldOperation {
   position: number;
   userId: string;
   displayName: string;
+  role: HeldRole | null;
   operation: Operation;
 }
 
@@ -21,29 +24,35 @@ declare module '../../base/database/tables' {
       position: Generated<number>;
       userId: string;
       displayName: string;
+      role: HeldRole | null;
       operation: Json<Operation>;
     };
   }
 }
 
+export async function countHeld(db: Db, whose: { eventId: string; userId?: string }): Promise<number> {
+  const held = db.selectFrom('handIns').select(sql<number>`count(*)::int`.as('count'));
+  return (await held.where((row) => row.and(whose)).executeTakeFirstOrThrow()).count;
+}
+
 /** Holds the operations that the list has no outcome for. Handing one in again changes nothing. */
-export async function hold(db: Db, receipt: Receipt, operations: readonly Operation[]): Promise<void> {
-  const { eventId, userId, displayName } = receipt;
-  if (operations.length === 0) return;
-  const { held } = await db
-    .selectFrom('handIns')
-    .select(sql<number>`count(*)::int`.as('held'))
-    .where('eventId', '=', eventId)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  if (held >= MOST_HELD_PER_AUTHOR) throw failure(413, 'too_large', { limit: `${MOST_HELD_PER_AUTHOR} operations` });
+export async function holdWork(
+  transaction: ListTransaction,
+  work: readonly { author: { id: string; displayName: string; role?: HeldRole }; operation: Operation }[],
+): Promise<void> {
+  const { db, eventId, draft, now } = transaction;
+  await transaction.load(work.flatMap(({ operation }) => peopleNamedBy(operation)));
+  const rows = work.map(({ author, operation }) => ({
+    id: operation.deviceOpId,
+    author,
+    operation: withoutErased(draft, { ...operation, at: Math.min(operation.at, now) }),
+  }));
   await sql`
-    insert into hand_ins (event_id, id, user_id, display_name, operation)
-    select ${eventId}, id, ${userId}, ${displayName}, operation
-    from unnest(${operations.map(({ deviceOpId }) => deviceOpId)}::uuid[]) with ordinality as ids (id, place)
-    join json_array_elements(${JSON.stringify(operations)}::text::json) with ordinality as given (operation, place)
-      using (place)
-    where not exists (select from operations where event_id = ${eventId} and operations.id = ids.id)
+    insert into hand_ins (event_id, id, user_id, display_name, role, operation)
+    select ${eventId}, id, (author->>'id')::uuid, author->>'displayName', author->>'role', operation
+    from rows from (json_to_recordset(${JSON.stringify(rows)}::text::json) as (id uuid, author json, operation json))
+      with ordinality as given (id, author, operation, place)
+    where not exists (select from operations where event_id = ${eventId} and operations.id = given.id)
     order by place
     on conflict do nothing`.execute(db);
 }
@@ -51,7 +60,7 @@ export async function hold(db: Db, receipt: Receipt, operations: readonly Operat
 /** In the order handed in. An operation that has since reached the list by the usual way is left out. */
 export async function heldOperations(db: Db, eventId: string): Promise<HeldOperation[]> {
   const { rows } = await sql<HeldOperation>`
-    select position, user_id, display_name, operation from hand_ins as held
+    select position, user_id, display_name, role, operation from hand_ins as held
     where event_id = ${eventId} and not exists (select from operations where event_id = held.event_id and id = held.id)
     order by position`.execute(db);
   return rows;

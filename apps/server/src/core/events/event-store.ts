@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ERASED_NAME, noCounts, type Setup } from '@guestlist/domain';
+import { ERASED_NAME, noCounts, spanOf, type Setup } from '@guestlist/domain';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
 import { newMark } from '../list/cursor';
@@ -12,23 +12,32 @@ declare module '../../base/database/tables' {
   }
 }
 
+/** An event with nobody on its list or its staff. */
+export async function insertEventRows(
+  db: Db,
+  { id, ownerId, setup }: { id: string; ownerId: string; setup: Setup },
+  now: number,
+): Promise<void> {
+  await db
+    .insertInto('events')
+    .values({
+      id,
+      ownerId,
+      version: 1,
+      setupVersion: 1,
+      setup: JSON.stringify(setup),
+      counts: JSON.stringify(noCounts),
+      endsAt: new Date(spanOf(setup).endsAt),
+      createdAt: new Date(now),
+    })
+    .execute();
+  await db.insertInto('eventVersions').values({ eventId: id, version: 1, mark: newMark() }).execute();
+}
+
 export function insertEvent(db: Db, ownerId: string, setup: Setup, now: number): Promise<string> {
   return db.transaction().execute(async (transaction) => {
     const id = randomUUID();
-    await transaction
-      .insertInto('events')
-      .values({
-        id,
-        ownerId,
-        version: 1,
-        setupVersion: 1,
-        setup: JSON.stringify(setup),
-        counts: JSON.stringify(noCounts),
-        endsAt: new Date(setup.endsAt),
-        createdAt: new Date(now),
-      })
-      .execute();
-    await transaction.insertInto('eventVersions').values({ eventId: id, version: 1, mark: newMark() }).execute();
+    await insertEventRows(transaction, { id, ownerId, setup }, now);
     await admit(transaction, id, ownerId, 'producer');
     return id;
   });

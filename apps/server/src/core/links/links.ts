@@ -52,3 +52,16 @@ export async function setupLink(db: Db): Promise<LinkRow> {
   const existing = await db.selectFrom('links').selectAll().where('kind', '=', 'setup').executeTakeFirst();
   return existing ?? insertLink(db, { kind: 'setup' });
 }
+
+/** Revokes an event's door or client link, and ends the access of all who came by it. Send `access` after the commit. */
+export async function endLinkAccess(db: Db, eventId: string, kind: 'door' | 'client', now: number): Promise<void> {
+  await db.deleteFrom('links').where('eventId', '=', eventId).where('kind', '=', kind).execute();
+  await db
+    .updateTable('memberships')
+    .set({ endedAt: new Date(now) })
+    .where('eventId', '=', eventId)
+    .where('endedAt', 'is', null)
+    .where('hostId', 'is', null)
+    .where('userId', 'in', db.selectFrom('users').select('id').where('kind', '=', kind))
+    .execute();
+}

@@ -86,10 +86,20 @@ export class ListTransaction {
     await this.prepare(operations);
     const outcomes: Outcome[] = [];
     for (const each of operations) {
-      for (const hostId of quotasReadBy(this.draft, each.author, each.operation)) await this.loadHosted(hostId);
+      await this.loadQuotas(each);
       outcomes.push(this.outcomes.get(each.operation.deviceOpId) ?? this.decide(each));
     }
     return outcomes;
+  }
+
+  /** Does logged operations again, on parties that were put back as they were before. Each keeps its first version. */
+  async replay(operations: readonly (AuthoredOperation & { version: number })[]): Promise<void> {
+    await this.load(operations.flatMap(({ operation }) => peopleNamedBy(operation)));
+    for (const { author, operation, version } of operations) {
+      await this.loadQuotas({ author, operation });
+      const { outcome } = applyOperation(this.draft, operation, { author, now: this.now, version });
+      this.hasChanged ||= outcome.status === 'applied';
+    }
   }
 
   /** Refuses operations for good, unless they have an outcome already. */
@@ -131,8 +141,10 @@ export class ListTransaction {
     return true;
   }
 
-  private async loadHosted(hostId: string): Promise<void> {
-    if (!this.hosted.has(hostId)) this.hosted.set(hostId, await loadPartiesHostedBy(this.db, this.eventId, hostId));
+  private async loadQuotas({ author, operation }: AuthoredOperation): Promise<void> {
+    for (const hostId of quotasReadBy(this.draft, author, operation)) {
+      if (!this.hosted.has(hostId)) this.hosted.set(hostId, await loadPartiesHostedBy(this.db, this.eventId, hostId));
+    }
   }
 
   private missing(personIds: readonly string[]): string[] {

@@ -49,3 +49,8 @@ export async function copyPictures(db: Db, originalId: string, duplicateId: stri
     select ${duplicateId}::uuid, id, type, width, height, bytes, created_at from pictures
     where event_id = ${originalId} and ${isNamedInSetupOf(duplicateId)}`.execute(db);
 }
+
+export function picturesNamedBy(db: Db, eventId: string): Promise<(Omit<Picture, 'bytes'> & { id: string })[]> {
+  const pictures = db.selectFrom('pictures').select(['id', 'type', 'width', 'height']);
+  return pictures.where('eventId', '=', eventId).where(isNamedInSetupOf(eventId)).execute();
+}

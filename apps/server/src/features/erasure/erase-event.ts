@@ -1,17 +1,11 @@
 import { ERASED_NAME, erasedHost } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { slices } from '../../base/long-work';
+import { eraseFromHandIns, eraseFromHistory, type Erasing } from '../../core/list/erase-from-log';
 import type { ListTransaction } from '../../core/list/list-transaction';
 import type { Services } from '../../core/services';
 import { eraseIn, makeDevicesReload } from './erase-person';
-import {
-  dropMessages,
-  dropUploads,
-  eraseFromHandIns,
-  eraseFromHistory,
-  eraseFromImports,
-  type Erasing,
-} from './erase-traces';
+import { dropMessages, dropUploads, eraseFromImports } from './erase-traces';
 
 const ROWS_PER_STEP = 500;
 

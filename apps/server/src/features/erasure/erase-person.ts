@@ -1,15 +1,9 @@
 import { erasedParty, findPerson, personIdsIn, type Party, type Person } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { failure } from '../../base/http/http-error';
+import { eraseFromHandIns, eraseFromHistory } from '../../core/list/erase-from-log';
 import type { ListTransaction } from '../../core/list/list-transaction';
-import {
-  dropMessages,
-  dropMessageTexts,
-  dropUploads,
-  eraseFromHandIns,
-  eraseFromHistory,
-  eraseFromImports,
-} from './erase-traces';
+import { dropMessages, dropMessageTexts, dropUploads, eraseFromImports } from './erase-traces';
 
 export function eraseIn(transaction: ListTransaction, party: Party, isChosen: (person: Person) => boolean): void {
   const { draft, version, now } = transaction;

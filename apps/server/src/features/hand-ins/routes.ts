@@ -5,14 +5,19 @@ import {
   limits,
   listHandIns,
   mayYetApply,
-  peopleNamedBy,
-  withoutErased,
   type Operation,
   type Outcome,
   type Role,
 } from '@guestlist/domain';
 import { failure } from '../../base/http/http-error';
-import { heldOperations, heldWork, hold, releaseDecided } from '../../core/doors/hand-in-store';
+import {
+  countHeld,
+  HAND_IN_FOR_MS,
+  heldOperations,
+  heldWork,
+  holdWork,
+  releaseDecided,
+} from '../../core/doors/hand-in-store';
 import { openReceipt, type Receipt } from '../../core/doors/receipts';
 import { parseEach } from '../../core/list/submit-unchecked';
 import type { Router } from '../../core/router';
@@ -21,7 +26,7 @@ import { Throttle } from '../../base/http/throttle';
 import { receiptStatuses } from './receipt-statuses';
 
 const CHECKS_PER_MINUTE = 600;
-const HAND_IN_FOR_MS = 30 * 24 * 60 * 60 * 1000;
+const MOST_HELD_PER_AUTHOR = 20_000;
 const PRODUCERS_DOOR_WORK = new Set<Operation['kind']>([
   'seat.settle',
   'seat.unsettle',
@@ -46,15 +51,12 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
     const receipt = openReceipt(tokens, body.secret);
     if (!receipt || !(await isInTime(receipt))) throw failure(404, 'not_found');
     const valid = parseEach(body.operations).filter((each) => 'kind' in each);
-    const arrived = valid.map((operation) => ({ ...operation, at: Math.min(operation.at, now()) }));
-    await writer.transact(receipt.eventId, async (transaction) => {
-      await transaction.load(arrived.flatMap(peopleNamedBy));
-      await hold(
-        transaction.db,
-        receipt,
-        arrived.map((each) => withoutErased(transaction.draft, each)),
-      );
-    });
+    const { eventId, userId, displayName } = receipt;
+    if (valid.length > 0 && (await countHeld(db, { eventId, userId })) >= MOST_HELD_PER_AUTHOR) {
+      throw failure(413, 'too_large', { limit: `${MOST_HELD_PER_AUTHOR} operations` });
+    }
+    const work = valid.map((operation) => ({ author: { id: userId, displayName }, operation }));
+    await writer.transact(eventId, (transaction) => holdWork(transaction, work));
     if (body.device) await devices.hearIfKnown(receipt, body.device);
   });
 
@@ -81,8 +83,8 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
       producer && PRODUCERS_DOOR_WORK.has(kind) ? 'producer' : 'receptionist';
     const undecided = (await heldOperations(db, eventId))
       .filter(({ userId, position }) => userId === params.userId && position <= upTo)
-      .map(({ userId: id, displayName, operation }) => ({
-        author: { id, displayName, role: roleFor(operation) },
+      .map(({ userId: id, displayName, role, operation }) => ({
+        author: { id, displayName, role: role ?? roleFor(operation) },
         operation,
       }));
     const outcomes: Outcome[] = [];

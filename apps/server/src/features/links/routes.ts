@@ -9,7 +9,9 @@ import {
   spanOf,
   standingLinkKindSchema,
   type Link,
+  type LinkKind,
   type Setup,
+  type User,
 } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { FastifyRequest } from 'fastify';
@@ -18,11 +20,14 @@ import { newSecret } from '../../base/database/secrets';
 import { failure } from '../../base/http/http-error';
 import { readSetup } from '../../core/events/event-store';
 import { admit } from '../../core/events/memberships';
-import { presentLink, readLink, type LinkRow } from '../../core/links/links';
+import { endLinkAccess, presentLink, readLink, useUpLink, type LinkRow } from '../../core/links/links';
 import { originFor } from '../../core/links/origin';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
 import { linkUser } from './link-user';
+
+/** A producer who joins at the venue gets an account with no login. */
+const JOINS_AS: Partial<Record<LinkKind, User['kind']>> = { host: 'client', producer: 'account' };
 
 function standingKind(kind: string): 'door' | 'client' {
   if (!v.is(standingLinkKindSchema, kind)) throw failure(404, 'not_found');
@@ -59,17 +64,7 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
 
   router.serve(disableEventLink, async ({ eventId, params }) => {
     const kind = standingKind(params.kind);
-    await db.transaction().execute(async (transaction) => {
-      await transaction.deleteFrom('links').where('eventId', '=', eventId).where('kind', '=', kind).execute();
-      await transaction
-        .updateTable('memberships')
-        .set({ endedAt: new Date(now()) })
-        .where('eventId', '=', eventId)
-        .where('endedAt', 'is', null)
-        .where('hostId', 'is', null)
-        .where('userId', 'in', transaction.selectFrom('users').select('id').where('kind', '=', kind))
-        .execute();
-    });
+    await db.transaction().execute((transaction) => endLinkAccess(transaction, eventId, kind, now()));
     signals.send('access');
   });
 
@@ -85,8 +80,9 @@ export function linkRoutes(router: Router, { db, sessions, settings, signals, to
   router.serve(joinByLink, async ({ body }) => {
     const earlier = body.earlierToken === undefined ? undefined : await tokens.formerBearer(body.earlierToken);
     const { user, eventId } = await db.transaction().execute(async (transaction) => {
-      const link = await readLink(transaction, body.secret, ['door', 'client', 'host'], now());
-      const kind = link.kind === 'host' ? 'client' : standingKind(link.kind);
+      const link = await readLink(transaction, body.secret, ['door', 'client', 'host', 'producer'], now());
+      if (link.kind === 'producer') await useUpLink(transaction, body.secret, [link.kind], now());
+      const kind = JOINS_AS[link.kind] ?? standingKind(link.kind);
       if (!link.eventId || !link.role) throw failure(404, 'link_invalid');
       const setup = await readSetup(transaction, link.eventId);
       const { language } = setup;

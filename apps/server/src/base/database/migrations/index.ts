@@ -13,6 +13,7 @@ import { pictures } from './011-pictures';
 import { doorFields } from './012-door-fields';
 import { messages } from './013-messages';
 import { serverSettings } from './014-server-settings';
+import { venue } from './015-venue';
 
 /** A statement, or work on the data that SQL cannot say. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -33,4 +34,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '012-door-fields': doorFields,
   '013-messages': messages,
   '014-server-settings': serverSettings,
+  '015-venue': venue,
 };
