@@ -83,3 +83,47 @@ test('a device that checked someone in second is told who was first', async () =
     'Hugo Reis · Already checked in at 19:05 by Paula',
   ]);
 });
+
+/** A live device that records the frames and the pulls that it gets. `alter` may rewrite a frame on its way. */
+async function openWatched(user, eventId, alter = (frame) => frame) {
+  const probe = await startDevice(user);
+  probe.close();
+  const real = probe.platform.network;
+  const seen = { frames: [], pulls: 0 };
+  const network = {
+    ...real,
+    fetch(url, init) {
+      if (url.includes('/guests')) seen.pulls++;
+      return real.fetch(url, init);
+    },
+    openSocket: (url, listener) =>
+      real.openSocket(url, {
+        ...listener,
+        received(frame) {
+          if (frame.includes('"changes"')) seen.frames.push(frame);
+          listener.received(alter(frame));
+        },
+      }),
+  };
+  return { event: await openLive(user, eventId, { network }), seen };
+}
+
+test('a check-in in a party of 500 comes in a frame like that of a couple, and a patch that does not fit is pulled', async () => {
+  const eventId = await producer.createEvent();
+  const couple = await producer.addGuest(eventId, 'Marina Costa', {}, [undefined]);
+  const large = await producer.addGuest(eventId, 'Turma', {}, Array(499).fill(undefined));
+  const { event, seen } = await openWatched(producer, eventId);
+  const misled = await openWatched(producer, eventId, (frame) =>
+    JSON.stringify(JSON.parse(frame), (key, value) => (key === 'party' ? { ...value, companions: [] } : value)),
+  );
+  const { pulls } = seen;
+
+  for (const [place, { id }] of [couple.companions[0], large.companions[300], large].entries()) {
+    await producer.checkIn(eventId, id);
+    for (const each of [event, misled.event]) await until(each, ({ counts }) => counts.present === place + 1);
+  }
+  expect(seen.pulls).toBe(pulls);
+  expect(seen.frames.map(({ length }) => length < seen.frames[0].length * 1.5)).toEqual([true, true, true]);
+  const stored = (await producer.guests(eventId)).find(({ id }) => id === large.id);
+  for (const each of [event, misled.event]) expect(each.state.getState().list.party(large.id)).toEqual(stored);
+});

@@ -15,6 +15,7 @@ export * from './history/setup-values';
 export * from './hosts';
 export * from './imports';
 export * from './list/changes';
+export * from './list/party-patch';
 export * from './list/draft-over';
 export * from './list/event-list';
 export * from './list/list-counts';

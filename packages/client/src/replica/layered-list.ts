@@ -33,9 +33,13 @@ export class LayeredList {
     return [...untouched, ...[...this.beneath.values()].filter((party) => party !== undefined)];
   }
 
+  confirmedParty(partyId: string): Party | undefined {
+    return this.beneath.has(partyId) ? this.beneath.get(partyId) : this.list.party(partyId);
+  }
+
   isConfirmed(personId: string): boolean {
     const shown = this.list.partyOf(personId);
-    const party = shown && this.beneath.has(shown.id) ? this.beneath.get(shown.id) : shown;
+    const party = shown && this.confirmedParty(shown.id);
     return party !== undefined && findPerson(party, personId) !== undefined;
   }
 

@@ -67,6 +67,11 @@ export class EventSync {
     return this.watchers > 0 && !this.state.getState().ending && !this.context.session.state.getState().expired;
   }
 
+  /** For a search box to call at each key, so that other doors' check-ins do not slow it. */
+  noteTyping(): void {
+    this.live.typing.noteKey();
+  }
+
   /** Keeps the list live until the returned function is called. The outbox is sent whether or not anyone watches. */
   watch(): () => void {
     if (++this.watchers === 1) void this.sync();

@@ -41,7 +41,7 @@ export class LiveChannel {
         if (this.socket !== socket) return;
         try {
           token = this.listener.token();
-          socket.send(JSON.stringify({ token }));
+          socket.send(JSON.stringify({ token, patches: true }));
         } catch {
           this.drop(0);
         }

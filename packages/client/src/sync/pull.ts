@@ -1,12 +1,5 @@
-import type { Changes } from '@guestlist/domain';
+import { joinPages, type Changes } from '@guestlist/domain';
 import type { Replica } from '../replica/replica';
-
-function joinPages(first: Changes, next: Changes): Changes {
-  const replaced = new Set([...next.removed, ...next.guests.map(({ id }) => id)]);
-  const guests = [...first.guests.filter(({ id }) => !replaced.has(id)), ...next.guests];
-  const removed = [...first.removed.filter((id) => !replaced.has(id)), ...next.removed];
-  return { ...next, reset: first.reset, setup: next.setup ?? first.setup, guests, removed };
-}
 
 /** Pulls from the replica's cursor until it has caught up, or `isWanted` turns false. */
 export async function pullList(
@@ -20,10 +13,7 @@ export async function pullList(
     let changes = await fetchPage(position?.cursor);
     // On a reload the door keeps the list that it has until the new one is whole. A long outbox is laid on top only once.
     const isTakenWhole = (changes.reset || replica.outbox.isLong) && position !== undefined && position.version > 0;
-    while (isTakenWhole && changes.more) {
-      const next = await fetchPage(changes.cursor);
-      changes = next.reset ? next : joinPages(changes, next);
-    }
+    while (isTakenWhole && changes.more) changes = joinPages(changes, await fetchPage(changes.cursor));
     if (!isWanted()) return;
     const wasTaken = replica.receive(changes, [position?.cursor]);
     // If not, the stream moved the list on meanwhile, and may have taken it further than this answer.

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import type { ListIndex } from '../list/event-list';
-import type { Party } from '../model/party';
+import { changedPart } from '../model/changed-part';
+import { isListed, type Party } from '../model/party';
 import { hasDeclined } from '../model/rsvp';
-import { countedIn, isWalkIn } from './invitation';
+import { countedIn, isInvited, isWalkIn } from './invitation';
 import { presenceOf } from './presence';
 import { noSideCounts, sideCountsAfter, withSideCountsOf, type SideCounts } from './side-counts';
 
@@ -35,8 +36,11 @@ function tally(counts: Counts, party: Party, sign: 1 | -1): void {
 
 export function countsAfter(counts: Counts, before: Party | undefined, after: Party | undefined): Counts {
   const next = { ...counts };
-  if (before) tally(next, before, -1);
-  if (after) tally(next, after, 1);
+  // While the guest is on the list and invited, the party counts either way, and so do its unchanged companions.
+  const isSteady = before && after && [before, after].every((party) => isListed(party) && isInvited(party, party));
+  const [was, is] = isSteady ? changedPart(before, after) : [before, after];
+  if (was) tally(next, was, -1);
+  if (is) tally(next, is, 1);
   return next;
 }
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { changedPart } from '../model/changed-part';
 import { everyoneIn, type Party, type Person } from '../model/party';
 import { propertyNames } from '../model/properties';
 import type { Effect } from '../operations/effect';
@@ -52,7 +53,12 @@ function replacedByMerge(parties: Effect['parties']): ReplacedValue[] | undefine
 }
 
 /** What an operation replaced in people who existed before it: the history, and the way to undo. */
-export function replacedValues({ parties }: Effect): ReplacedValue[] {
+export function replacedValues(effect: Effect): ReplacedValue[] {
+  const parties = effect.parties.map((whole) => {
+    if (!whole.before || !whole.after) return whole;
+    const [before, after] = changedPart(whole.before, whole.after);
+    return { before, after };
+  });
   const merged = replacedByMerge(parties);
   if (merged) return merged;
   return parties.flatMap(({ before, after }) => {

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { partySchema, type Party } from '../model/party';
 import { roles } from '../model/roles';
 import { setupSchema } from '../model/setup';
+import type { PartyPatch } from './party-patch';
 
 /** One page of what changed in a list since a cursor: the answer to a pull, and the load of a stream message. */
 export const changesSchema = v.object({
@@ -32,9 +33,20 @@ export function changedParties({ guests, removed }: Changes): Map<string, Party 
   return changed;
 }
 
+/** Two pages that follow one another, as one. */
+export function joinPages(first: Changes, next: Changes): Changes {
+  if (next.reset) return next;
+  const replaced = changedParties(next);
+  const guests = [...first.guests.filter(({ id }) => !replaced.has(id)), ...next.guests];
+  const removed = first.reset ? [] : [...first.removed.filter((id) => !replaced.has(id)), ...next.removed];
+  return { ...next, reset: first.reset, setup: next.setup ?? first.setup, guests, removed };
+}
+
 /** Changes that serve a reader who is at any of the cursors in `follows`. */
 export interface LiveChanges extends Changes {
   follows: string[];
+  /** Only for a reader that asked for them. These parties are not in `guests`. */
+  patches?: PartyPatch[];
 }
 
 export interface ChangeMessage {

@@ -3,6 +3,7 @@ import { placeOfPerson, withPlace } from '../occasions/places';
 import { isFieldSeenBy, lastFourOf } from '../privacy';
 import { valuesFilter, withoutContacts } from '../privacy/for-the-door';
 import { compareText } from '../text/fold';
+import { changedPart } from './changed-part';
 import { hostOf, hostsOf } from './host';
 import { everyoneIn, isListed, placeSchema, wasAddedAtDoor, type Entry, type Party, type Person } from './party';
 import { bookkeeping, properties, type Property } from './properties';
@@ -142,11 +143,12 @@ const clientViews = new WeakMap<Setup, Visibility>();
 /** A changed party's `clientVersion`. Sending the client a party at its check-in would tell them who has come. */
 export function clientVersionAfter(setup: Setup, before: Party | undefined, after: Party): number | undefined {
   if (!before) return isKnownToClient(after) ? undefined : 0;
-  if (differOnlyInAttendance(before, after)) return clientVersionOf(before);
+  const [was, is] = changedPart(before, after);
+  if (differOnlyInAttendance(was, is)) return clientVersionOf(before);
   const visible = clientViews.get(setup) ?? visibilityFor({ role: 'client' }, setup);
   clientViews.set(setup, visible);
   const looks = (party: Party): string => JSON.stringify({ ...visible.party(party), version: 0 });
-  return looks(before) === looks(after) ? clientVersionOf(before) : undefined;
+  return looks(was) === looks(is) ? clientVersionOf(before) : undefined;
 }
 
 /** Someone deleted whom a check-in keeps on the list stays hidden until the producer has reviewed it. */

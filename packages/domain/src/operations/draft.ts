@@ -1,5 +1,6 @@
 import { countsAfter, type Counts } from '../attendance/counts';
 import { sideCountsAfter, type SideCounts } from '../attendance/side-counts';
+import { changedPart } from '../model/changed-part';
 import { personIdsIn, type Party } from '../model/party';
 import type { Setup } from '../model/setup';
 
@@ -50,9 +51,10 @@ export class Draft implements WritableList {
 
   put(partyId: string, party: Party | undefined): void {
     const before = this.party(partyId);
+    const changed = before && party ? changedPart(before, party)[1] : party;
     this.counts = countsAfter(this.counts, before, party);
     this.sideCounts = sideCountsAfter(this.sideCounts, before, party);
     this.changed.set(partyId, party);
-    for (const personId of party ? personIdsIn(party) : []) this.partyIds.set(personId, partyId);
+    for (const personId of changed ? personIdsIn(changed) : []) this.partyIds.set(personId, partyId);
   }
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { limits } from '../model/limits';
 import { movedWithStart } from '../model/reschedule';
 import { producers } from '../model/roles';
 import { chargeRuleSchema, eventDetailsSchema, fieldSchema, seatingTableSchema, type Field } from '../model/setup';
@@ -45,7 +46,8 @@ export const editEvent = defineRule(
 );
 
 function checkLabelIsFree(fields: Field[], field: Field): Refusal | undefined {
-  const taken = fields.some(({ id, label }) => id !== field.id && fold(label) === fold(field.label));
+  const wanted = fold(field.label);
+  const taken = fields.some(({ id, label }) => id !== field.id && fold(label) === wanted);
   return taken ? { code: 'field_exists', field: field.label } : undefined;
 }
 
@@ -66,9 +68,10 @@ export const addField = defineRule(
   {
     roles: producers,
     apply(work, { field }) {
-      const { fields } = work.openSetup();
+      const { fields } = work.list.setup;
       if (fields.some(({ id }) => id === field.id)) return { code: 'id_taken' };
-      fields.push({ ...field, ...doorByLabel(field) });
+      if (fields.length >= limits.fieldsPerEvent) return { code: 'too_many_fields', limit: limits.fieldsPerEvent };
+      work.openSetup().fields.push({ ...field, ...doorByLabel(field) });
       return checkLabelIsFree(fields, field);
     },
   },

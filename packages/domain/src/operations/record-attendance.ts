@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { checkInBefore, compareEntries, presenceOf } from '../attendance/presence';
+import { limits } from '../model/limits';
 import { findPerson, type Entry, type Person } from '../model/party';
 import { doorStaff } from '../model/roles';
 import { entranceSchema } from '../model/setup';
@@ -52,6 +53,8 @@ export const recordAttendance = defineRule(
       const version = action === 'in' ? work.version : undefined;
       const given: Entry = { id, action, at: work.at, by: work.author.id, entrance, paper, seen, undoes, version };
       const person = holderAfterSeatSplit(party, given) ?? named;
+      const limit = limits.entriesPerPerson;
+      if (person.entries.length >= limit) return { code: 'too_many_entries', limit };
       const entry = placedIn(person, named.id === personId ? given : { ...given, alias: personId });
       if (action === 'undo' && entry.undoes === undefined) return { code: 'nothing_to_undo' };
 

@@ -48,7 +48,10 @@ export class Workspace {
     if (!stored || !isWithinReach(this.author, stored)) return undefined;
     const party = this.opened.get(stored.id) ?? immer.createDraft(stored);
     this.opened.set(stored.id, party);
-    const person = findPerson(party, personId);
+    // Each companion looked at through an opened party is wrapped for change, so look first where they were.
+    const wasAt = stored.companions.findIndex(({ id }) => id === personId);
+    const expected = wasAt === -1 ? party : party.companions[wasAt];
+    const person = expected?.id === personId ? expected : findPerson(party, personId);
     return person && { party, person };
   }
 

@@ -40,6 +40,8 @@ export const refusals = defineTexts(
       plan_full: 'A floor plan holds at most {{limit, number}} tables and other pieces.',
       same_party: 'These two are in the same party, which is seated as one.',
       too_many_pairs: 'An event has at most {{limit, number}} pairs.',
+      too_many_fields: 'An event has at most {{limit, number}} custom fields. Keep only those you need.',
+      too_many_entries: 'This person already has {{limit, number}} check-ins and check-outs, the most that are kept.',
       already_settled: 'This question was already settled.',
     },
     remark: {
@@ -90,6 +92,8 @@ export const refusals = defineTexts(
       plan_full: 'Uma planta comporta no máximo {{limit, number}} mesas e outros itens.',
       same_party: 'Essas duas pessoas estão no mesmo convite, que já senta junto.',
       too_many_pairs: 'Um evento tem no máximo {{limit, number}} pares.',
+      too_many_fields: 'Um evento tem no máximo {{limit, number}} campos personalizados. Deixe só os necessários.',
+      too_many_entries: 'Esta pessoa já tem {{limit, number}} entradas e saídas, o máximo que fica registrado.',
       already_settled: 'Esta dúvida já foi resolvida.',
     },
     remark: {

@@ -13,7 +13,7 @@ import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
 import { cursorFor, type Place } from './cursor';
 
-const PAGE_PARTIES = 2000;
+export const PAGE_PARTIES = 2000;
 export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 

@@ -1,8 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { limits, type Author, type Operation, type Outcome } from '@guestlist/domain';
+import { limits, peopleNamedBy, type Author, type Operation, type Outcome } from '@guestlist/domain';
+import { BulkTurns } from '../../base/bulk-turns';
 import type { Signals } from '../../base/database/signals';
 import type { Db } from '../../base/database/tables';
 import { ListTransaction, type AuthoredOperation } from './list-transaction';
+import { firstWithin, peopleIn, weightOf } from './weight';
+
+/** Up to this weight, a request from staff goes straight in, as a door's does. */
+const QUICK_WEIGHT = 30;
+/** How much bulk work goes into one commit. */
+const PIECE_WEIGHT = { doorsOpen: 60, doorsClosed: 1000 };
 
 interface Request {
   operations: AuthoredOperation[];
@@ -12,6 +19,7 @@ interface Request {
 
 /** The one write path of a list. */
 export class ListWriter {
+  readonly turns = new BulkTurns();
   private readonly waiting = new Map<string, Request[]>();
 
   constructor(
@@ -20,10 +28,23 @@ export class ListWriter {
     private readonly now: () => number,
   ) {}
 
-  /** Resolves after the commit. Requests that arrive while an event is being written commit together next. */
-  submit(eventId: string, author: Author, operations: readonly Operation[]): Promise<Outcome[]> {
+  /**
+   * Resolves after the last commit. Small requests from staff that arrive while an event is being written commit together
+   * next. Large ones, and all from links, go a piece at a time, and `onStored` hears how many people each rewrote.
+   */
+  submit(
+    eventId: string,
+    author: Author,
+    given: readonly Operation[],
+    onStored?: (people: number) => void,
+  ): Promise<Outcome[]> {
+    const operations = given.map((operation) => ({ author, operation }));
+    const weight = given.reduce((sum, operation) => sum + weightOf(operation), 0);
+    if (author.role === 'client' || weight > QUICK_WEIGHT)
+      return this.commitInPieces(eventId, author, operations, onStored);
+    if (given.some(({ kind }) => kind === 'attendance')) this.turns.noteCheckIn();
     return new Promise((resolve, reject) => {
-      const request = { operations: operations.map((operation) => ({ author, operation })), resolve, reject };
+      const request = { operations, resolve, reject };
       const queue = this.waiting.get(eventId);
       if (queue) queue.push(request);
       else void this.drain(eventId, [request]);
@@ -40,16 +61,35 @@ export class ListWriter {
     return result;
   }
 
+  private async commitInPieces(
+    eventId: string,
+    { role }: Author,
+    operations: AuthoredOperation[],
+    onStored?: (people: number) => void,
+  ): Promise<Outcome[]> {
+    const outcomes: Outcome[] = [];
+    const applyNext = async (transaction: ListTransaction): Promise<Outcome[]> => {
+      const { draft } = transaction;
+      const most = this.turns.doorsAreOpen ? PIECE_WEIGHT.doorsOpen : PIECE_WEIGHT.doorsClosed;
+      const next = firstWithin(operations.slice(outcomes.length), most, ({ operation }) => weightOf(operation));
+      await transaction.load(next.flatMap(({ operation }) => peopleNamedBy(operation)));
+      const applied = await transaction.apply(firstWithin(next, most, ({ operation }) => weightOf(operation, draft)));
+      onStored?.(peopleIn(draft.changed.values()));
+      return applied;
+    };
+    while (outcomes.length < operations.length) {
+      outcomes.push(...(await this.turns.take(`write ${eventId} ${role}`, () => this.transact(eventId, applyNext))));
+    }
+    return outcomes;
+  }
+
   private async drain(eventId: string, queue: Request[]): Promise<void> {
     this.waiting.set(eventId, queue);
     while (queue.length > 0) {
       // The embedded database never yields by itself, so no group would form without this.
       await nextTurn();
-      let size = 0;
-      const firstLeftOut = queue.findIndex(
-        ({ operations }) => (size += operations.length) > limits.operationsPerRequest,
-      );
-      await this.commit(eventId, queue.splice(0, firstLeftOut === -1 ? queue.length : Math.max(firstLeftOut, 1)));
+      const group = firstWithin(queue, limits.operationsPerRequest, ({ operations }) => operations.length);
+      await this.commit(eventId, queue.splice(0, group.length));
     }
     this.waiting.delete(eventId);
   }

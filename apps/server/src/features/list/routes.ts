@@ -19,25 +19,28 @@ import { refusalFailure } from '../../base/http/refusal-failure';
 import { sealReceipt } from '../../core/doors/receipts';
 import { readSetup } from '../../core/events/event-store';
 import { atAskedOccasion } from '../../core/list/asked-occasion';
-import { placeOf } from '../../core/list/cursor';
-import { pagerFor } from '../../core/list/page-for-link';
-import { changesFor, readChanges } from '../../core/list/read-changes';
 import { submitUnchecked } from '../../core/list/submit-unchecked';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
+import { bodyOf, PageReader } from './page-reader';
 
-export function listRoutes(router: Router, { db, writer, views, tokens, now }: Services): void {
-  router.serve(pullChanges, async ({ eventId, role, viewer, query, author: { id: userId, displayName } }) => {
-    const pager = pagerFor(viewer);
-    return {
-      ...changesFor(viewer, await readChanges(db, eventId, placeOf(query.since, viewer), { pager }), now()),
-      receipt: role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName }),
-    };
+export function listRoutes(router: Router, services: Services): void {
+  const { db, writer, views, tokens, now } = services;
+  const pages = new PageReader(services);
+
+  router.serve(pullChanges, async ({ eventId, role, viewer, query, reply, author: { id: userId, displayName } }) => {
+    const page = await pages.read({ eventId, viewer, since: query.since });
+    const receipt = role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName });
+    reply.type('application/json; charset=utf-8');
+    return bodyOf({ ...page, now: now(), receipt });
   });
 
-  router.serve(pushOperations, async ({ eventId, author, body }) => ({
-    outcomes: await submitUnchecked(body.operations, (operations) => writer.submit(eventId, author, operations)),
-  }));
+  router.serve(pushOperations, async ({ eventId, author, body, request }) => {
+    const onStored = (people: number): number => (request.peopleStored = (request.peopleStored ?? 0) + people);
+    return {
+      outcomes: await submitUnchecked(body.operations, (valid) => writer.submit(eventId, author, valid, onStored)),
+    };
+  });
 
   router.serve(postAttendance, async ({ eventId, author, body }) => {
     const { eventId: _, at, ...given } = body;

@@ -1,18 +1,17 @@
-import { viewerKey, type Viewer } from '@guestlist/domain';
+import { viewerKey } from '@guestlist/domain';
 import type { WebSocket } from '@fastify/websocket';
 import type { Bearer } from '../../core/accounts/tokens';
 import type { Place } from '../../core/list/cursor';
 import { readChanges } from '../../core/list/read-changes';
 import type { Services } from '../../core/services';
-import { canWait, frameFor, readNews, type News } from './frames';
+import { canWait, frameFor, readNews, type News, type Reader } from './frames';
 
 /** A reader this far behind is cut off, and catches up by cursor when it returns. */
 const MOST_UNSENT_BYTES = 8 * 1024 * 1024;
 
-export interface Subscriber {
+export interface Subscriber extends Reader {
   socket: WebSocket;
   bearer: Bearer;
-  viewer: Viewer;
   /** News with nothing in it for them, kept for their next frame or heartbeat. */
   withheld?: News;
 }
@@ -47,9 +46,9 @@ export class EventStream {
   }
 
   sendWithheld(subscriber: Subscriber): void {
-    const { socket, viewer, withheld } = subscriber;
+    const { socket, withheld } = subscriber;
     subscriber.withheld = undefined;
-    if (withheld) sendFrame(socket, JSON.stringify(frameFor(viewer, this.eventId, withheld, this.services.now())));
+    if (withheld) sendFrame(socket, JSON.stringify(frameFor(subscriber, this.eventId, withheld, this.services.now())));
   }
 
   /** True if there was a frame to send. */
@@ -68,8 +67,8 @@ export class EventStream {
         if (!canWait(viewer, subscriber.withheld)) this.sendWithheld(subscriber);
         continue;
       }
-      const key = viewerKey(viewer);
-      const frame = frames.get(key) ?? JSON.stringify(frameFor(viewer, eventId, news, now()));
+      const key = `${viewerKey(viewer)} ${subscriber.takesPatches}`;
+      const frame = frames.get(key) ?? JSON.stringify(frameFor(subscriber, eventId, news, now()));
       frames.set(key, frame);
       sendFrame(socket, frame);
     }

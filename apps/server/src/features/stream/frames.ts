@@ -9,6 +9,7 @@ import {
 import type { Db } from '../../base/database/tables';
 import { cursorFor, type Place } from '../../core/list/cursor';
 import { changesFor, isDeletedHost, isNewsTo, readChanges, type StoredChanges } from '../../core/list/read-changes';
+import { withPatches } from './patches';
 
 /** Past this many parties or operations, devices are told to pull. */
 const FRAME_LIMIT = 500;
@@ -18,8 +19,14 @@ export interface News {
   /** Where a reader may be for these changes to bring it up to date. */
   follows: Place[];
   stored: StoredChanges;
+  applied: Operation[];
   /** Undefined when there is too much to send. */
   messages: ChangeMessage[] | undefined;
+}
+
+export interface Reader {
+  viewer: Viewer;
+  takesPatches?: boolean;
 }
 
 function announce(eventId: string, operation: Operation): Omit<ChangeMessage, 'at' | 'by'> {
@@ -50,7 +57,7 @@ async function placesBetween(db: Db, eventId: string, from: Place, to: Place): P
 
 export async function readNews(db: Db, eventId: string, from: Place): Promise<News> {
   const stored = await readChanges(db, eventId, from, { limit: FRAME_LIMIT });
-  if (stored.reset || stored.place.after) return { follows: [], stored, messages: undefined };
+  if (stored.reset || stored.place.after) return { follows: [], stored, applied: [], messages: undefined };
   const follows = [from, ...(await placesBetween(db, eventId, from, stored.place))];
   const logged = await db
     .selectFrom('operations')
@@ -62,15 +69,15 @@ export async function readNews(db: Db, eventId: string, from: Place): Promise<Ne
     .orderBy('position')
     .limit(FRAME_LIMIT + 1)
     .execute();
-  const messages = logged
-    .filter(({ outcome }) => outcome.status === 'applied')
-    .map(({ operation, authorId, receivedAt }) => ({
-      ...announce(eventId, operation),
-      occasionId: occasionIdOf(operation),
-      at: new Date(Math.min(operation.at, receivedAt.getTime())).toISOString(),
-      by: staffName(stored.setup, authorId),
-    }));
-  return { follows, stored, messages: logged.length > FRAME_LIMIT ? undefined : messages };
+  const done = logged.filter(({ outcome }) => outcome.status === 'applied');
+  const messages = done.map(({ operation, authorId, receivedAt }) => ({
+    ...announce(eventId, operation),
+    occasionId: occasionIdOf(operation),
+    at: new Date(Math.min(operation.at, receivedAt.getTime())).toISOString(),
+    by: staffName(stored.setup, authorId),
+  }));
+  const applied = done.map(({ operation }) => operation);
+  return { follows, stored, applied, messages: logged.length > FRAME_LIMIT ? undefined : messages };
 }
 
 export function pullFrame(eventId: string, now: number): ChangeMessage[] {
@@ -84,15 +91,16 @@ export function canWait(viewer: Viewer, { follows, stored, messages }: News): bo
 }
 
 export function frameFor(
-  viewer: Viewer,
+  { viewer, takesPatches }: Reader,
   eventId: string,
-  { follows, stored, messages }: News,
+  { follows, stored, applied, messages }: News,
   now: number,
 ): ChangeMessage[] {
   if (!messages || isDeletedHost(viewer, stored.setup)) return pullFrame(eventId, now);
   // The client learns neither who did something nor that it was a check-in.
   const told = viewer.role === 'client' ? [] : messages;
   const last = told.at(-1) ?? { type: 'guest', id: eventId, at: new Date(now).toISOString(), by: '' };
-  const changes = { ...changesFor(viewer, stored, now), follows: follows.map((place) => cursorFor(viewer, place)) };
+  const whole = { ...changesFor(viewer, stored, now), follows: follows.map((place) => cursorFor(viewer, place)) };
+  const changes = takesPatches ? withPatches(whole, applied, viewer, stored.setup) : whole;
   return [...told.slice(0, -1), { ...last, changes }];
 }

@@ -10,7 +10,11 @@ import { EventStream, type Subscriber } from './event-stream';
 import { pullFrame } from './frames';
 
 const TRY_AGAIN_LATER = 1013;
-const greetingSchema = v.pipe(v.string(), v.parseJson(), v.object({ token: v.string() }));
+const greetingSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ token: v.string(), patches: v.optional(v.boolean()) }),
+);
 
 function send(socket: WebSocket, message: StreamMessage | StreamMessage[]): void {
   socket.send(JSON.stringify(message));
@@ -41,7 +45,7 @@ export class StreamHub {
     const greeting = v.safeParse(greetingSchema, text);
     if (!greeting.success) return socket.close(streamClose.signedOut);
     if (!v.is(idSchema, eventId)) return socket.close(streamClose.noAccess);
-    await this.subscribe(socket, eventId.toLowerCase(), greeting.output.token).catch((error: unknown) =>
+    await this.subscribe(socket, eventId.toLowerCase(), greeting.output).catch((error: unknown) =>
       closeFor(socket, error),
     );
   }
@@ -56,13 +60,17 @@ export class StreamHub {
     this.stopListening();
   }
 
-  private async subscribe(socket: WebSocket, eventId: string, token: string): Promise<void> {
+  private async subscribe(
+    socket: WebSocket,
+    eventId: string,
+    { token, patches }: v.InferOutput<typeof greetingSchema>,
+  ): Promise<void> {
     const { access, now } = this.services;
     const bearer = await access.bearerOf(token);
     const { viewer } = await access.authorise(bearer, roles, eventId);
     if (!viewer || socket.readyState !== socket.OPEN) return;
     const stream = this.streams.get(eventId) ?? new EventStream(eventId, this.services, this.restAfterFrame);
-    const subscriber = { socket, bearer, viewer };
+    const subscriber = { socket, bearer, viewer, takesPatches: patches };
     this.streams.set(eventId, stream);
     stream.subscribers.add(subscriber);
     socket.once('close', () => this.leave(stream, subscriber));

@@ -7,7 +7,7 @@ import { closeWhenFlooded, dropWhenSilent } from './socket-guards';
 
 const GREETING_WITHIN_MS = 10_000;
 /** A device stores and redraws for each frame, so a rush comes in few. A lone change goes at once. */
-const BETWEEN_FRAMES_MS = 125;
+const BETWEEN_FRAMES_MS = 50;
 /** Signals can be lost, and tokens and door links run out, so every stream is looked over this often. */
 export const SWEEP_EVERY_MS = 5000;
 

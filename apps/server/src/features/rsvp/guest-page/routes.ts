@@ -5,13 +5,16 @@ import {
   isListed,
   readGuestPage,
   readGuestPageLink,
+  type GuestPage,
 } from '@guestlist/domain';
 import { failure } from '../../../base/http/http-error';
 import { refusalFailure } from '../../../base/http/refusal-failure';
 import { readSetup } from '../../../core/events/event-store';
 import { originFor } from '../../../core/links/origin';
 import { tryIntents } from '../../../core/list/apply-intents';
+import type { ListTransaction } from '../../../core/list/list-transaction';
 import { loadPartiesOf } from '../../../core/list/party-store';
+import { peopleIn } from '../../../core/list/weight';
 import type { Router } from '../../../core/router';
 import { rsvpFailure, type RsvpContext } from '../context';
 import { answerIntents } from './answer-intents';
@@ -33,9 +36,9 @@ export function guestPageRoutes(router: Router, context: RsvpContext): void {
     return withCalendar(context, eventId, guestPageOf(await readSetup(db, eventId), party, now()));
   });
 
-  router.serve(answerGuestPage, async ({ body }) => {
+  router.serve(answerGuestPage, async ({ body, request }) => {
     const { eventId, party: found } = await findInvitation(context, body.secret);
-    return writer.transact(eventId, async (transaction) => {
+    async function answer(transaction: ListTransaction): Promise<GuestPage> {
       const { draft } = transaction;
       await transaction.load([found.id]);
       const party = draft.party(found.id);
@@ -51,7 +54,9 @@ export function guestPageRoutes(router: Router, context: RsvpContext): void {
         // A guest is not told the size of their host's quota.
         throw outcome.refusal.code === 'head_cap' ? rsvpFailure(409, 'head_cap') : refusalFailure(outcome.refusal);
       }
+      request.peopleStored = peopleIn(draft.changed.values());
       return withCalendar(context, eventId, guestPageOf(draft.setup, draft.party(party.id) ?? party, transaction.now));
-    });
+    }
+    return writer.turns.take(`answer ${found.id}`, () => writer.transact(eventId, answer));
   });
 }
