@@ -2,6 +2,7 @@ import { useEventState, useFromList, useLanguage, useTexts, useHasPassed } from 
 import {
   hostCountsOf,
   hostOf,
+  isListed,
   showsArrivals,
   waitingListOf,
   zoneIfKnown,
@@ -33,6 +34,8 @@ import { WaitingBar } from './waiting-bar';
 
 const setupOf = (list: EventList): Setup => list.setup;
 
+const hasAnyGuest = (list: EventList): boolean => [...list.parties()].some(isListed);
+
 function ownCounts(list: EventList): HostCounts | undefined {
   const host = hostOf(list.setup, list.setup);
   return host && hostCountsOf(list, host);
@@ -55,6 +58,7 @@ export function ClientList({ closesAt, onRoom }: { closesAt: number; onRoom: () 
   const [isInviting, setInviting] = useState(false);
   const waitingText = useTexts(waitingTexts);
   const waiting = useFromList(waitingListOf).people;
+  const hasGuests = useFromList(hasAnyGuest);
   const [chosen, setTicked] = useState<ReadonlySet<string>>();
   const ticked = closed ? undefined : chosen;
   // Behind the first rows, and in time for a connection that drops later.
@@ -90,7 +94,7 @@ export function ClientList({ closesAt, onRoom }: { closesAt: number; onRoom: () 
         {closed ? t('closed') : t('openUntil', { when })}
       </output>
       <SyncNotes>{isLive && <VipAlerts />}</SyncNotes>
-      {!own && <Totals />}
+      <Totals />
       {setup.clientSeesPlan && (
         <button type="button" className={buttonStyles.button} onClick={onRoom}>
           {roomText('open')}
@@ -102,7 +106,7 @@ export function ClientList({ closesAt, onRoom }: { closesAt: number; onRoom: () 
         </button>
       )}
       {waiting > 0 && <p className={styles.aside}>{waitingText('waiting', { count: waiting })}</p>}
-      {total + waiting > 0 ? (
+      {hasGuests ? (
         <SearchedRows answer={answer} ticked={ticked} onOpen={closed ? undefined : ticked ? tick : setOpen}>
           {!closed && (
             <button

@@ -6,6 +6,7 @@ import {
   hostOf,
   isCounted,
   listedIn,
+  occasionsInviting,
   presenceOf,
   SHORTEST_QUERY,
   type EventList,
@@ -14,6 +15,7 @@ import {
 } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { hostPageTexts } from '@guestlist/messages/host-page';
+import { occasionWords } from '@guestlist/messages/occasion-words';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { useWindowVirtualizer } from '@tanstack/react-virtual';
 import { Check, LogIn, X } from 'lucide-react';
@@ -147,12 +149,17 @@ function PersonLine({ person, party }: { person: Person; party: Party }): ReactE
   const answer = answerOf(person);
   const hostText = useTexts(hostPageTexts);
   const setup = useEventState((state) => state.setup);
+  const occasionWord = useTexts(occasionWords);
+  const elsewhere = useEventState(
+    ({ list }) => list && !isCounted(party, person) && occasionsInviting(list, party, person).join(', '),
+  );
   const [arrival] = presenceOf(person).standing;
   const { band, table } = person;
   const asides = [
     isGuest && party.vip && word('property.vip'),
     isGuest && setup && !setup.hostId && hostOf(setup, party)?.name,
     isGuest && party.waiting && word('property.waiting'),
+    elsewhere && occasionWord('onlyInvitedTo', { occasions: elsewhere }),
     band !== 'adult' && word(`band.${band}`),
     table && (isGuest || table !== party.table) && word('tableNumber', { table }),
   ].filter(Boolean);

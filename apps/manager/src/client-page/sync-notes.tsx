@@ -1,6 +1,7 @@
 import { noticeText, stuckChanges, type Notice } from '@guestlist/client';
 import { useAct, useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import { clientPageTexts } from '@guestlist/messages/client-page';
+import { refusals } from '@guestlist/messages/refusals';
 import type { ReactElement, ReactNode } from 'react';
 import buttonStyles from './buttons.module.css';
 import noteStyles from './notes.module.css';
@@ -10,11 +11,12 @@ export function SyncNotes({ children }: { children: ReactNode }): ReactElement {
   const t = useTexts(clientPageTexts);
   const language = useLanguage();
   const event = useEvent();
-  const { connection, notices, setup } = useEventState((state) => state);
+  const { connection, notices, serverOutdated, setup } = useEventState((state) => state);
   const stuck = useEventState(stuckChanges);
-  const isPaused = connection === 'paused';
+  const isPaused = connection === 'paused' && !serverOutdated;
   return (
     <div className={noteStyles.notes} aria-live="polite">
+      {serverOutdated && <p className={noteStyles.notice}>{refusals[language].serverOutdated}</p>}
       {(isPaused || stuck > 0) && (
         <p className={noteStyles.note}>
           {isPaused && t('offline')} {stuck > 0 && <b>{t('unsent', { count: stuck })}</b>}

@@ -1,9 +1,12 @@
 import { useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import {
   answerCountsByGroup,
+  answerCountsByOccasion,
   groupsInUse,
   hostLabels,
   hostsOf,
+  listAt,
+  otherOccasions,
   type EventList,
   type GroupCounts,
 } from '@guestlist/domain';
@@ -12,6 +15,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import styles from './summary.module.css';
 
 const COUNTERS = {
+  occasion: answerCountsByOccasion,
   host(list: EventList): GroupCounts[] {
     const labels = hostLabels(list.setup);
     return answerCountsByGroup(list, ({ hostId = '' }) => labels.get(hostId));
@@ -21,12 +25,13 @@ const COUNTERS = {
 type Kind = keyof typeof COUNTERS;
 
 function kindsOn(list: EventList): Kind[] {
-  return (['host', 'group'] as const).filter(
-    (kind) => (kind === 'host' ? hostsOf(list.setup) : groupsInUse(list)).length > 0,
-  );
+  const { setup } = listAt(list, undefined);
+  const inUse = { occasion: otherOccasions(setup), host: hostsOf(setup), group: groupsInUse(list) };
+  const kinds: Kind[] = setup.hostId ? ['occasion'] : ['occasion', 'host', 'group'];
+  return kinds.filter((kind) => inUse[kind].length > 0);
 }
 
-/** Nothing for a list with neither hosts nor groups. */
+/** Nothing for a list with one occasion, no hosts and no groups. */
 export function Totals(): ReactNode {
   const kinds = useFromList(kindsOn);
   return (

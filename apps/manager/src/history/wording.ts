@@ -273,11 +273,13 @@ export class Wording {
   }
 
   private settings(
-    changes: Partial<Record<DetailName, unknown>> & Pick<Of<'event.edit'>['changes'], 'chargeRule'>,
+    changes: Partial<Record<DetailName, unknown>> & Pick<Of<'occasion.edit'>['changes'], 'chargeRule'>,
   ): Detail[] {
     const { band, charge } = this.words;
     const rule = changes.chargeRule;
-    const chargeRule = rule && bands.map((each) => `${band[each]}: ${charge[rule[each]]}`);
+    const chargeRule = rule
+      ? bands.flatMap((each) => (rule[each] ? `${band[each]}: ${charge[rule[each]]}` : []))
+      : undefined;
     return Object.entries({ ...changes, chargeRule })
       .filter(([, value]) => value !== undefined)
       .map(([name, value]) => ({ label: this.t(`detail.${name as DetailName}`), to: this.value(name, value) }));

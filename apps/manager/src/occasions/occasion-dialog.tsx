@@ -83,12 +83,7 @@ export function OccasionDialog({ setup: { timeZone }, occasion, onClose }: Props
     >
       <Field label={t('name')} data-autofocus maxLength={limits.nameLength} {...form.getInputProps('name')} />
       <Field type="datetime-local" label={events('starts')} {...form.getInputProps('start')} />
-      <Field
-        type="datetime-local"
-        label={events('ends')}
-        description={events('endsHint')}
-        {...form.getInputProps('end')}
-      />
+      <Field type="datetime-local" label={events('ends')} description={t('endsHint')} {...form.getInputProps('end')} />
       <Field label={events('venue')} maxLength={200} {...form.getInputProps('venue')} />
       <Input.Wrapper label={t('who')} labelElement="div">
         <Chips

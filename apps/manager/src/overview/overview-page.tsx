@@ -1,5 +1,5 @@
 import { OccasionProvider, useClient, useEvent, useEventState, useFromList, useTexts } from '@guestlist/client/react';
-import { answerCountsByGroup, answerCountsOf, listAt, occasionsWithLists, type EventList } from '@guestlist/domain';
+import { answerCountsByGroup, answerCountsByOccasion, answerCountsOf, listAt, type EventList } from '@guestlist/domain';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { occasionWords } from '@guestlist/messages/occasion-words';
 import { overviewTexts } from '@guestlist/messages/overview';
@@ -30,10 +30,7 @@ function Overview(): ReactElement {
         next: nextStep(whole, now),
         counts: answerCountsOf(list),
         groups: answerCountsByGroup(list),
-        occasions: occasionsWithLists(whole.setup).map(({ id, name }) => ({
-          name,
-          ...answerCountsOf(listAt(list, id)),
-        })),
+        occasions: answerCountsByOccasion(list),
       };
     },
     [doorClock],

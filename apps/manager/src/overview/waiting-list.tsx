@@ -1,5 +1,5 @@
-import { useFromList, useMoveWaiting, useNaming, useTexts } from '@guestlist/client/react';
-import { listedIn, waitingListOf } from '@guestlist/domain';
+import { useEventState, useFromList, useMoveWaiting, useNaming, useTexts } from '@guestlist/client/react';
+import { hostOf, listedIn, waitingListOf } from '@guestlist/domain';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { waitingTexts } from '@guestlist/messages/waiting-list';
 import { Button, Group } from '@mantine/core';
@@ -14,6 +14,7 @@ export function WaitingList(): ReactNode {
   const t = useTexts(waitingTexts);
   const word = useTexts(vocabulary);
   const nameOf = useNaming();
+  const setup = useEventState((state) => state.setup);
   const move = useMoveWaiting();
   const { parties, people, declined, promoted, freePlaces, next } = useFromList(waitingListOf);
   const { shown, more } = useShowMore(parties.length, PARTIES_SHOWN);
@@ -38,7 +39,11 @@ export function WaitingList(): ReactNode {
           <Line
             key={party.id}
             name={party.name}
-            details={[word('people', { count: listedIn(party).length }), party.group]}
+            details={[
+              word('people', { count: listedIn(party).length }),
+              setup && hostOf(setup, party)?.name,
+              party.group,
+            ]}
           >
             <LineButton label={t('inviteParty', { name: party.name })} onClick={() => void move([party], false)}>
               {t('invite')}

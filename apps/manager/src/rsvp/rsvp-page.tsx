@@ -1,6 +1,6 @@
-import { useEvent, useLanguage, useTexts } from '@guestlist/client/react';
+import { OccasionProvider, useEvent, useFromList, useLanguage, useOccasions, useTexts } from '@guestlist/client/react';
 import { useRsvpControls, useRsvpCounts, useRsvpStatus } from '@guestlist/client/react/rsvp';
-import { rsvps } from '@guestlist/domain';
+import { answerCountsOf, rsvps } from '@guestlist/domain';
 import { rsvpTexts } from '@guestlist/messages/rsvp';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button } from '@mantine/core';
@@ -9,6 +9,8 @@ import { Link } from 'wouter';
 import { useHistoryState } from 'wouter/use-browser-location';
 import { PageHeader } from '../kit/page';
 import { Banner, Loading, Problem } from '../kit/states';
+import { ChosenOccasion } from '../occasions/chosen-occasion';
+import { AnswerFigures } from '../overview/answers-table';
 import { AwaitedGuests } from './awaited-guests';
 import { GuestPageSettings } from './guest-page-settings';
 import { Inbox } from './inbox';
@@ -51,6 +53,20 @@ function Counts(): ReactElement {
 }
 
 export function RsvpPage(): ReactElement {
+  return (
+    <ChosenOccasion opensOn="main">
+      <RsvpOfOccasion />
+    </ChosenOccasion>
+  );
+}
+
+function OccasionCounts(): ReactElement {
+  return <AnswerFigures counts={useFromList(answerCountsOf)} />;
+}
+
+/** The figures and the answers are those of the occasion chosen. One message serves them all, so sending does not follow. */
+function RsvpOfOccasion(): ReactElement {
+  const { shownId } = useOccasions();
   const t = useTexts(rsvpTexts);
   const { data: status, error } = useRsvpStatus();
   const ticked = useHistoryState<{ partyIds?: string[] } | null>()?.partyIds;
@@ -61,23 +77,27 @@ export function RsvpPage(): ReactElement {
           {t('to.edit')}
         </Button>
       </PageHeader>
-      <Counts />
+      {shownId ? <OccasionCounts /> : <Counts />}
       <Problem message={error?.message} />
       {status && !status.open && <Banner tone="caution">{t('closed')}</Banner>}
       <div className={styles.columns}>
         <div>
           {!status && !error && <Loading />}
           {status && (
-            <SendingWays key={ticked?.length} status={status} ticked={ticked}>
-              <GuestPageSettings linksPage={status.linksPage} />
-            </SendingWays>
+            <OccasionProvider>
+              <SendingWays key={ticked?.length} status={status} ticked={ticked}>
+                <GuestPageSettings linksPage={status.linksPage} />
+              </SendingWays>
+            </OccasionProvider>
           )}
         </div>
         <div>
-          {status && <Inbox items={status.inbox} size={status.inboxSize} />}
+          <OccasionProvider>{status && <Inbox items={status.inbox} size={status.inboxSize} />}</OccasionProvider>
           <AwaitedGuests notes={status?.notes} />
-          <PendingGuests />
-          <Stops />
+          <OccasionProvider>
+            <PendingGuests />
+            <Stops />
+          </OccasionProvider>
         </div>
       </div>
     </div>

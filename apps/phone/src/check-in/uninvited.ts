@@ -1,10 +1,7 @@
 import {
   isCounted,
   isInvited,
-  listAt,
-  occasionsWithLists,
-  findOccasion,
-  personAt,
+  occasionsInviting,
   type EventList,
   type Intent,
   type Language,
@@ -24,13 +21,7 @@ export function wordUninvited(
 ): StatusWording | undefined {
   if (isCounted(party, person) || isInvited(party, person)) return undefined;
   const t = translator(occasionWords, language);
-  const whole = listAt(list, undefined);
-  const stored = whole.person(person.id) ?? person;
-  const elsewhere = occasionsWithLists(whole.setup).filter(({ id }) => {
-    const occasion = findOccasion(whole.setup, id);
-    return isInvited(party, occasion ? personAt(stored, occasion) : stored);
-  });
-  const occasions = elsewhere.map(({ name }) => name).join(', ');
+  const occasions = occasionsInviting(list, party, person).join(', ');
   return { tone: 'caution', text: occasions ? t('onlyInvitedTo', { occasions }) : t('notInvited') };
 }
 

@@ -15,7 +15,7 @@ const DETAILS = [...Object.keys(eventDetailsSchema.entries), 'chargeRule'];
 /** Every detail is given, so that as an edit it also clears those that were set since. */
 function detailsOf(occasion: Occasion): Extract<Intent, { kind: 'occasion.edit' }>['changes'] {
   const { name, startsAt, endsAt = null, venue = null, everyone = false, informationOnly = false } = occasion;
-  return { name, startsAt, endsAt, venue, everyone, informationOnly };
+  return { name, startsAt, endsAt, venue, everyone, informationOnly, chargeRule: occasion.chargeRule ?? null };
 }
 
 function hostChangesOf({ name, phone, quota, closesAt, seesArrivals = false }: Host): HostChanges {

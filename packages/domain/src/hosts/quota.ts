@@ -2,20 +2,21 @@ import { isInvited } from '../attendance/invitation';
 import { hostOf, type Host } from '../model/host';
 import { everyoneIn, isListed, type Party, type Person } from '../model/party';
 import type { Author } from '../model/roles';
-import { hasDeclined } from '../model/rsvp';
-import type { Setup } from '../model/setup';
+import { hasDeclined, rsvpOf } from '../model/rsvp';
+import type { Occasion, Setup } from '../model/setup';
 import { findOccasion } from '../occasions/occasions';
+import { withPlace } from '../occasions/places';
 import { partyAt, storedParty } from '../occasions/projection';
 import type { Draft, ListSource } from '../operations/draft';
 import type { Refusal } from '../operations/outcome';
 
 /** A party as it is at each occasion that has a list, whichever one `setup` shows. */
-function atEachOccasion(setup: Setup, party: Party): Party[] {
-  if (!setup.occasions) return [party];
+function atEachOccasion(setup: Setup, party: Party): [Party, Occasion?][] {
+  if (!setup.occasions) return [[party]];
   const shown = findOccasion(setup, setup.occasionId);
   const stored = shown ? storedParty(party, shown) : party;
   const others = setup.occasions.filter(({ deleted, informationOnly }) => !deleted && !informationOnly);
-  return [stored, ...others.map((occasion) => partyAt(stored, occasion))];
+  return [[stored], ...others.map((occasion): [Party, Occasion] => [partyAt(stored, occasion), occasion])];
 }
 
 /** Leaving out those whom a check-in brought back keeps a host from learning of it by trying the quota. */
@@ -24,10 +25,18 @@ function isExpected(party: Party, person: Person): boolean {
   return isOnList && isInvited(party, person) && !hasDeclined(person);
 }
 
-/** A person takes one place in the whole event, until they have declined all that they are invited to. */
+/** A plain "no" answers for the main occasion alone. It must free the place although a ceremony invites everyone. */
+function isOnlyNominallyAwaited(person: Person, occasion: Occasion | undefined): boolean {
+  const main = person.occasions?.main;
+  return occasion?.everyone === true && rsvpOf(person) !== 'confirmed' && hasDeclined(withPlace(person, main));
+}
+
+/** A person takes one place in the whole event, for as long as some occasion expects them. */
 export function placesTakenBy(setup: Setup, party: Party, isChosen: (person: Person) => boolean = () => true): number {
-  const holders = atEachOccasion(setup, party).flatMap((shown) =>
-    everyoneIn(shown).filter((person) => isExpected(shown, person) && isChosen(person)),
+  const holders = atEachOccasion(setup, party).flatMap(([shown, occasion]) =>
+    everyoneIn(shown).filter(
+      (person) => isExpected(shown, person) && !isOnlyNominallyAwaited(person, occasion) && isChosen(person),
+    ),
   );
   return new Set(holders.map(({ id }) => id)).size;
 }

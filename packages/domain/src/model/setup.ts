@@ -96,17 +96,19 @@ const arrangements = {
   headsContracted: v.optional(v.number()),
 };
 
+const charge = v.picklist(charges);
+export const chargeRuleSchema = v.object({ adult: charge, teen: charge, child: charge, infant: charge });
+
 const occasionSchema = v.object({
   ...occasionDetailsSchema.entries,
   ...arrangements,
+  /** Its own caterer's rule. A band that it leaves out is charged as at the main occasion. */
+  chargeRule: v.optional(v.partial(chargeRuleSchema)),
   /** It was made information-only after it had a list, which an offline door may still be using. */
   hadList: v.optional(v.literal(true)),
   deleted: v.optional(v.literal(true)),
 });
 export type Occasion = v.InferOutput<typeof occasionSchema>;
-
-const charge = v.picklist(charges);
-export const chargeRuleSchema = v.object({ adult: charge, teen: charge, child: charge, infant: charge });
 
 /** Everything about an event that is not a party. It is small, and syncs whole. */
 export const setupSchema = v.object({

@@ -1,10 +1,13 @@
 import { hasAttended } from '../attendance/presence';
 import type { EventList } from '../list/event-list';
+import { countsOf } from '../list/list-counts';
 import type { Party } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import { rsvpTalliesOf } from '../rsvp/rsvp-counts';
 import { invitedIn, isAnswer } from '../rsvp/stages';
 import { fold } from '../text/fold';
+import { listAt } from './list-at';
+import { occasionsWithLists } from './occasions';
 
 export const answerCountNames = ['invited', 'confirmed', 'declined', 'awaited'] as const;
 
@@ -19,6 +22,15 @@ export function answerCountsOf(list: EventList): AnswerCounts {
 }
 
 export type GroupCounts = AnswerCounts & { name: string; arrived: number };
+
+/** In order of time. */
+export function answerCountsByOccasion(list: EventList): GroupCounts[] {
+  return occasionsWithLists(listAt(list, undefined).setup).map(({ id, name }) => {
+    const there = listAt(list, id);
+    const { present, left } = countsOf(there);
+    return { name, arrived: present + left, ...answerCountsOf(there) };
+  });
+}
 
 /** By name. Those in no group come last, under an empty name. */
 export function answerCountsByGroup(

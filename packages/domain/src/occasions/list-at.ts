@@ -1,7 +1,9 @@
+import { isInvited } from '../attendance/invitation';
 import { EventList, type ListIndex } from '../list/event-list';
+import type { Party, Person } from '../model/party';
 import type { Occasion, Setup } from '../model/setup';
-import { findOccasion } from './occasions';
-import { partyAt, setupAt } from './projection';
+import { findOccasion, occasionsWithLists } from './occasions';
+import { partyAt, personAt, setupAt } from './projection';
 
 class OccasionList extends EventList {
   wholeSetup: Setup;
@@ -43,4 +45,14 @@ export function listAt(list: EventList, occasionId: string | undefined): EventLi
   lists.set(occasionId, shown);
   if (shown.wholeSetup !== whole.setup) [shown.wholeSetup, shown.setup] = [whole.setup, setupAt(whole.setup, occasion)];
   return shown;
+}
+
+/** The names of the occasions that someone is invited to, whichever one `list` shows. */
+export function occasionsInviting(list: EventList, party: Party, person: Person): string[] {
+  const whole = listAt(list, undefined);
+  const stored = whole.person(person.id) ?? person;
+  return occasionsWithLists(whole.setup).flatMap(({ id, name }) => {
+    const occasion = findOccasion(whole.setup, id);
+    return isInvited(party, occasion ? personAt(stored, occasion) : stored) ? name : [];
+  });
 }

@@ -2,6 +2,7 @@ import { DEFAULT_DURATION_MS, type Occasion, type OccasionDetails, type Setup } 
 import { instantOfWallTime, wallTime } from '../text/time';
 
 const DOORS_OPEN_MS = 2 * 60 * 60 * 1000;
+const OVERRUN_MS = 2 * 60 * 60 * 1000;
 
 /** Any of an event's occasions. The main one has no id. */
 export interface ScheduledOccasion extends Omit<OccasionDetails, 'id'> {
@@ -14,14 +15,16 @@ export function findOccasion(setup: Setup, occasionId: string | undefined): Occa
   return setup.occasions?.find(({ id }) => id === occasionId);
 }
 
-export function endOf({ startsAt, endsAt }: OccasionDetails): number {
-  return endsAt ?? startsAt + DEFAULT_DURATION_MS;
+/** With no end given, a ceremony is over when the party starts. */
+export function endOf(setup: Setup, { startsAt, endsAt }: OccasionDetails): number {
+  const laterStarts = [setup, ...otherOccasions(setup)].map((each) => each.startsAt).filter((at) => at > startsAt);
+  return endsAt ?? Math.min(startsAt + DEFAULT_DURATION_MS, ...laterStarts);
 }
 
 /** In order of time, the main one included. An event with only that one should show nothing about occasions. */
 export function occasionsOf(setup: Setup): ScheduledOccasion[] {
   const { mainOccasionName: name = setup.name, startsAt, endsAt, venue, occasions = [] } = setup;
-  const others = occasions.flatMap((each) => (each.deleted ? [] : [{ ...each, endsAt: endOf(each) }]));
+  const others = occasions.flatMap((each) => (each.deleted ? [] : [{ ...each, endsAt: endOf(setup, each) }]));
   return [{ name, startsAt, endsAt, venue, everyone: true }, ...others].sort((a, b) => a.startsAt - b.startsAt);
 }
 
@@ -37,11 +40,16 @@ export function otherOccasions({ occasions = [], occasionId }: Setup): Occasion[
     .sort((a, b) => a.startsAt - b.startsAt);
 }
 
-/** The id of the occasion that a door should open on: of those under way the one that starts nearest, else the next. */
+/**
+ * The id of the occasion that a door should open on: of those under way, the one that starts nearest. With none under
+ * way it is one that may be running late, or else the next.
+ */
 export function occasionUnderWay(setup: Setup, now: number): string | undefined {
-  const ahead = occasionsWithLists(setup).filter(({ endsAt }) => now < endsAt);
+  const occasions = occasionsWithLists(setup);
+  const ahead = occasions.filter(({ endsAt }) => now < endsAt);
+  const late = occasions.filter(({ endsAt }) => now >= endsAt && now < endsAt + OVERRUN_MS).pop();
   const open = ahead.filter(({ startsAt }) => now >= startsAt - DOORS_OPEN_MS);
-  const [nearest = ahead[0]] = open.sort((a, b) => Math.abs(a.startsAt - now) - Math.abs(b.startsAt - now));
+  const [nearest = late ?? ahead[0]] = open.sort((a, b) => Math.abs(a.startsAt - now) - Math.abs(b.startsAt - now));
   return nearest?.id;
 }
 

@@ -1,4 +1,6 @@
+import { freePlaces as freeInQuota } from '../hosts/quota';
 import type { EventList } from '../list/event-list';
+import { hostsOf } from '../model/host';
 import { isListed, listedIn, type Party } from '../model/party';
 import { hasDeclined } from '../model/rsvp';
 import { editIntents } from '../operations/intents';
@@ -13,7 +15,7 @@ export interface WaitingList {
   /** People who were on the waiting list and have been invited since. */
   promoted: number;
   freePlaces: number;
-  /** The first parties that fit, whole, in the free places. */
+  /** The first parties that fit, whole, in the free places and in their host's quota. */
   next: Party[];
 }
 
@@ -33,9 +35,13 @@ export function waitingListOf(list: EventList): WaitingList {
   parties.sort((a, b) => waitingSince(a) - waitingSince(b) || a.name.localeCompare(b.name));
   const freePlaces = Math.max(0, declined - promoted);
   let left = freePlaces;
+  const withQuotas = parties.length > 0 ? hostsOf(list.setup).filter(({ quota }) => quota !== undefined) : [];
+  const leftByHost = new Map<string | undefined, number>(withQuotas.map((host) => [host.id, freeInQuota(list, host)]));
   const next = parties.filter((party) => {
     const size = listedIn(party).length;
-    if (size > left) return false;
+    const leftInQuota = leftByHost.get(party.hostId) ?? Infinity;
+    if (size > Math.min(left, leftInQuota)) return false;
+    leftByHost.set(party.hostId, leftInQuota - size);
     left -= size;
     return true;
   });

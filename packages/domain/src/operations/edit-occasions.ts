@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { limits } from '../model/limits';
 import { producers } from '../model/roles';
-import { occasionDetailsSchema, type Occasion } from '../model/setup';
+import { chargeRuleSchema, occasionDetailsSchema, type Occasion } from '../model/setup';
 import { idSchema } from '../model/values';
-import { endOf, findOccasion, occasionsOf } from '../occasions/occasions';
+import { findOccasion, occasionsOf } from '../occasions/occasions';
 import { assignChanges } from './assign-changes';
 import { personIdsSchema } from './edit-people';
 import type { Refusal } from './outcome';
@@ -15,13 +15,14 @@ const occasionChangesSchema = v.object({
   ...v.partial(v.omit(occasionDetailsSchema, ['id'])).entries,
   endsAt: v.nullish(occasionDetailsSchema.entries.endsAt.wrapped),
   venue: v.nullish(occasionDetailsSchema.entries.venue.wrapped),
+  chargeRule: v.nullish(v.partial(chargeRuleSchema)),
 });
 type OccasionChanges = v.InferOutput<typeof occasionChangesSchema>;
 
 function checkOccasion(work: Workspace, occasion: Occasion): Refusal | undefined {
   const limit = limits.occasionsPerEvent;
   if (occasionsOf(work.openSetup()).length > limit) return { code: 'too_many_occasions', limit };
-  if (endOf(occasion) <= occasion.startsAt) return { code: 'ends_before_start' };
+  if ((occasion.endsAt ?? Infinity) <= occasion.startsAt) return { code: 'ends_before_start' };
   const hasNoList = occasion.deleted ?? occasion.informationOnly;
   return hasNoList && work.list.sideCounts.attended[occasion.id] ? { code: 'occasion_attended' } : undefined;
 }
@@ -35,7 +36,8 @@ function change(
   if (!occasion) return { code: 'unknown_occasion' };
   if (changes.startsAt !== undefined && occasion.endsAt) occasion.endsAt += changes.startsAt - occasion.startsAt;
   if (changes.informationOnly && !occasion.informationOnly) occasion.hadList = true;
-  assignChanges(occasion, changes);
+  const chargeRule = changes.chargeRule && { ...occasion.chargeRule, ...changes.chargeRule };
+  assignChanges(occasion, { ...changes, chargeRule });
   return checkOccasion(work, occasion);
 }
 

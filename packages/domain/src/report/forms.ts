@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { adjustmentKinds, currencies, type Currency } from '../model/billing';
 import { limits } from '../model/limits';
+import { bands } from '../model/party';
 import { chargeRuleSchema, type Language, type Setup } from '../model/setup';
 import type { Intent } from '../operations/operation';
 import { centsText, parseCents } from './money';
@@ -68,14 +69,25 @@ export function contractFormOf({ billing, chargeRule, country }: Setup, language
   };
 }
 
+/** An occasion's first contract takes the whole rule, so that a later change at the main one leaves its bill alone. */
+function chargeRuleIntents(typed: Setup['chargeRule'], setup: Setup): Intent[] {
+  const { occasionId, billing } = setup;
+  const isWhole = occasionId !== undefined && !billing?.contract;
+  const changed = bands.filter((band) => isWhole || typed[band] !== setup.chargeRule[band]);
+  if (changed.length === 0) return [];
+  const changes = { chargeRule: Object.fromEntries(changed.map((band) => [band, typed[band]])) };
+  return [
+    occasionId
+      ? { kind: 'occasion.edit', occasionId, changes }
+      : { kind: 'event.edit', changes: { chargeRule: typed } },
+  ];
+}
+
 /** Of what the contract's form makes, only what its user changed. A first contract is sent whole. */
-export function changedContractIntents(
-  intents: Intent[],
-  changes: Partial<ContractForm>,
-  { billing }: Setup,
-): Intent[] {
+export function changedContractIntents(intents: Intent[], changes: Partial<ContractForm>, setup: Setup): Intent[] {
+  const { billing } = setup;
   return intents.flatMap((intent): Intent[] => {
-    if (intent.kind !== 'contract.edit') return changes.chargeRule ? [intent] : [];
+    if (intent.kind !== 'contract.edit') return chargeRuleIntents(changes.chargeRule ?? setup.chargeRule, setup);
     if (!billing?.contract) return [intent];
     const terms = Object.entries(intent.contract).filter(([term]) => term.replace('Cents', '') in changes);
     return terms.length > 0 ? [{ ...intent, contract: Object.fromEntries(terms) }] : [];

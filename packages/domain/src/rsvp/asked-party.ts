@@ -9,10 +9,10 @@ export type AskedParty = Party & { askedAt?: OccasionDetails };
 
 /**
  * A party at the occasion that its messages name, and that a plain yes or no answers for. That is the main one, or else
- * the first to which any of them is invited.
+ * the first to which any of them is invited. A list that shows another occasion is asked about that one alone.
  */
 export function askedParty(setup: Setup, party: Party): AskedParty {
-  if (!setup.occasions || invitedIn(party).length > 0) return party;
+  if (!setup.occasions || setup.occasionId || invitedIn(party).length > 0) return party;
   for (const askedAt of otherOccasions(setup)) {
     const there = partyAt(party, askedAt);
     if (invitedIn(there).length > 0) return { ...there, askedAt };

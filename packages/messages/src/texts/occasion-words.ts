@@ -5,6 +5,7 @@ export const occasionWords = defineTexts(
   {
     occasion: 'Occasion',
     which: 'Which occasion is this?',
+    nowAt: 'Check-ins now count for {{name}}',
     notExpected: 'Not expected here',
     notInvited: 'Not invited',
     onlyInvitedTo: 'Invited only to {{occasions}}',
@@ -15,6 +16,7 @@ export const occasionWords = defineTexts(
   {
     occasion: 'Ocasião',
     which: 'Qual é a ocasião?',
+    nowAt: 'Os check-ins agora valem para {{name}}',
     notExpected: 'Entrada não prevista',
     notInvited: 'Sem convite',
     onlyInvitedTo: 'Convite só para {{occasions}}',

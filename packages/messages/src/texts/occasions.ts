@@ -13,6 +13,7 @@ export const occasionTexts = defineTexts(
     name: 'Name of the occasion',
     main: 'Main occasion',
     mainHint: "Its time and place are the event's.",
+    endsHint: 'If left empty, when the next occasion starts, or after 12 hours',
     who: 'Who is invited',
     audience: { chosen: 'People I choose', everyone: 'Everyone', information: 'For information only' },
     audienceHint: {
@@ -48,6 +49,7 @@ export const occasionTexts = defineTexts(
     name: 'Nome da ocasião',
     main: 'Ocasião principal',
     mainHint: 'O horário e o local são os do evento.',
+    endsHint: 'Em branco, quando a próxima ocasião começar, ou em 12 horas',
     who: 'Quem é convidado',
     audience: { chosen: 'Quem eu escolher', everyone: 'Todos', information: 'Só para informar' },
     audienceHint: {

@@ -4,8 +4,10 @@ import {
   findGuests,
   intentsAt,
   invitedIn,
+  isAnswer,
   isDue,
   rsvpIntents,
+  rsvpOf,
   type Answer,
   type AskedParty,
   type ContactNote,
@@ -69,10 +71,11 @@ export function useAwaitedGuests(notes = NO_NOTES): AwaitedGuests {
       (list) => {
         const noted = new Set(notes.map(({ partyId }) => partyId));
         const isSearch = query.trim().length > 1;
-        const fits = (party: Party): boolean =>
-          isSearch
-            ? invitedIn(party).length > 0
-            : isDue(party, 'reminder', false) || (noted.has(party.id) && isDue(party, 'invitation', false));
+        function fits(party: Party): boolean {
+          if (isSearch) return invitedIn(party).length > 0;
+          if (list.setup.occasionId) return invitedIn(party).some((person) => !isAnswer(rsvpOf(person)));
+          return isDue(party, 'reminder', false) || (noted.has(party.id) && isDue(party, 'invitation', false));
+        }
         return firstGuests(list, query, fits, SHOWN + 1);
       },
       [query, notes],
