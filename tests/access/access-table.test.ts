@@ -18,7 +18,11 @@ const ROUTES = {
     'POST /venue/greeting', 'POST /venue/operations', 'POST /venue/changes', 'POST /venue/hand-ins',
   ],
   signedIn: ['GET /events', 'DELETE /session'],
-  account: ['POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions'],
+  account: [
+    'POST /events', 'POST /links/accept', 'PATCH /account', 'PUT /account/password', 'DELETE /account/other-sessions',
+    'GET /account/second-factor', 'POST /account/second-factor', 'PUT /account/second-factor', 'POST /account/second-factor/removal',
+    'GET /account/sessions', 'DELETE /account/sessions/:sessionId', 'GET /account/sign-ins',
+  ],
   administrator: [
     'POST /venue/events',
     'GET /backup', 'GET /accounts', 'PATCH /accounts/:userId', 'DELETE /accounts/:userId', 'POST /password-resets',
@@ -26,7 +30,7 @@ const ROUTES = {
     'GET /server/settings', 'PUT /server/address', 'POST /server/address/test', 'GET /server/network', 'PUT /server/network',
     'POST /server/network/test', 'PUT /server/whatsapp', 'POST /server/whatsapp/test', 'PUT /server/email', 'POST /server/email/test',
     'GET /backups', 'POST /backups', 'PUT /backups/second-folder', 'POST /backups/uploads', 'GET /backups/:reason/:name',
-    'POST /backups/:reason/:name/restore',
+    'POST /backups/:reason/:name/restore', 'GET /sign-ins',
   ],
   member: [`GET ${E}/guests`, `POST ${E}/operations`],
   host: [`GET ${E}/rsvp/host-invitations`, `PUT ${E}/rsvp/host-invitations/:partyId`],

@@ -72,8 +72,8 @@ export class Client {
     return this.session.callAs(this.signedIn?.user.id, endpoint, call);
   }
 
-  async signIn(login: string, password: string): Promise<SessionGrant> {
-    const grant = await this.call(signIn, { body: { login, password } });
+  async signIn(login: string, password: string, code?: string): Promise<SessionGrant> {
+    const grant = await this.call(signIn, { body: { login, password, code } });
     await this.session.begin(grant);
     return grant;
   }

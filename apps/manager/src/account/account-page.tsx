@@ -1,6 +1,7 @@
 import { useClient, useDraft, useEndpointAction, useLanguage, useSession, useTexts } from '@guestlist/client/react';
 import { changeName, changePassword, languages, limits, signOutOthers, type User } from '@guestlist/domain';
 import { accountTexts } from '@guestlist/messages/account-page';
+import { safetyTexts } from '@guestlist/messages/account-safety';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button, Stack } from '@mantine/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -13,10 +14,14 @@ import { HomeFrame } from '../shell/home-frame';
 import { chooseLanguage } from '../shell/language-choice';
 import { Administration } from './administration';
 import { NewPasswordField } from './new-password-field';
+import { SecondFactor } from './second-factor';
+import { SessionList } from './session-list';
+import { SignInLog } from './sign-in-log';
 
 export function AccountPage(): ReactNode {
   const t = useTexts(accountTexts);
   const word = useTexts(vocabulary);
+  const safety = useTexts(safetyTexts);
   const language = useLanguage();
   const { user } = useSession();
   const signOut = useEndpointAction(signOutOthers);
@@ -51,8 +56,12 @@ export function AccountPage(): ReactNode {
               <PasswordForm user={user} />
             </Stack>
           </Section>
+          <Section title={safety('factor.title')} hint={safety('factor.help')}>
+            <SecondFactor />
+          </Section>
           <Section title={t('devices')} hint={t('devicesHelp')}>
             <Stack align="start" maw="44rem">
+              <SessionList />
               <Button
                 variant="default"
                 onClick={() =>
@@ -64,6 +73,7 @@ export function AccountPage(): ReactNode {
               <Problem message={signOut.error?.message} />
             </Stack>
           </Section>
+          <SignInLog whose="own" />
         </>
       )}
       {user.administrator && <Administration selfId={user.id} />}

@@ -7,6 +7,7 @@ import { PageHeader, Section } from '../kit/page';
 import { Problem } from '../kit/states';
 import { InvitationList } from '../links/invitation-list';
 import { Accounts } from './accounts';
+import { SignInLog } from './sign-in-log';
 
 export function Administration({ selfId }: { selfId: string }): ReactElement {
   const t = useTexts(accountTexts);
@@ -36,6 +37,7 @@ export function Administration({ selfId }: { selfId: string }): ReactElement {
           <Accounts selfId={selfId} />
         </Stack>
       </Section>
+      <SignInLog whose="all" />
     </>
   );
 }

@@ -1,21 +1,27 @@
 import { failedWith } from '@guestlist/client';
 import { useClient, useEndpoint, useSession, useTexts } from '@guestlist/client/react';
 import { serverInfo } from '@guestlist/domain';
+import { errors } from '@guestlist/messages/errors';
 import { shellTexts } from '@guestlist/messages/manager-shell';
 import { Anchor, Button, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Link } from 'wouter';
 import { FrontPage } from '../kit/page';
 import { Problem } from '../kit/states';
 
+const asksForCode = (error: unknown): boolean => failedWith(error, 401) && error.code === 'code_required';
+
 export function SignInForm({ login = '' }: { login?: string }): ReactElement {
   const t = useTexts(shellTexts);
   const client = useClient();
-  const form = useForm({ initialValues: { login, password: '' } });
+  const form = useForm({ initialValues: { login, password: '', code: '' } });
+  const why = useTexts(errors);
+  const [needsCode, setNeedsCode] = useState(false);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => client.signIn(form.values.login, form.values.password),
+    mutationFn: () => client.signIn(form.values.login, form.values.password, form.values.code),
+    onError: (refusal) => asksForCode(refusal) && setNeedsCode(true),
     networkMode: 'always',
   });
   return (
@@ -38,7 +44,17 @@ export function SignInForm({ login = '' }: { login?: string }): ReactElement {
           autoComplete="current-password"
           {...form.getInputProps('password')}
         />
-        <Problem message={failedWith(error, 0) ? t('signInUnavailable') : error?.message} />
+        {needsCode && (
+          <TextInput
+            label={t('code')}
+            description={why('code_required')}
+            autoFocus
+            autoComplete="one-time-code"
+            autoCapitalize="none"
+            {...form.getInputProps('code')}
+          />
+        )}
+        {!asksForCode(error) && <Problem message={failedWith(error, 0) ? t('signInUnavailable') : error?.message} />}
         <Button type="submit" loading={isPending}>
           {t('signIn')}
         </Button>

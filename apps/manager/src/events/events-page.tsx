@@ -8,6 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Search } from 'lucide-react';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
+import { ErasureOffer } from '../erasure/erasure-offer';
 import { PageHeader, Section } from '../kit/page';
 import { Empty, Loading, Problem } from '../kit/states';
 import { HomeFrame } from '../shell/home-frame';
@@ -102,6 +103,7 @@ export function EventsPage(): ReactElement {
       )}
       {query && found.length === 0 && <Empty title={t('noMatch')} />}
       <EventRows events={upcoming} areUpcoming />
+      <ErasureOffer events={found} onErased={refresh} />
       {past.length > 0 && (
         <Section title={t('past')}>
           <EventRows events={past} />

@@ -11,6 +11,8 @@ interface Props {
   /** The label of the button that goes ahead. */
   action: string;
   disabled?: boolean;
+  /** Going ahead loses nothing, so its button is not red. */
+  isHarmless?: boolean;
   /** The dialog closes when it resolves, and shows the message if it throws. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -18,7 +20,7 @@ interface Props {
 }
 
 /** Asks before something that cannot be undone. Render it only while it is open. */
-export function Confirm({ title, action, disabled, onConfirm, onClose, children }: Props): ReactElement {
+export function Confirm({ title, action, disabled, isHarmless, onConfirm, onClose, children }: Props): ReactElement {
   const t = useTexts(shellTexts);
   useReturnFocus();
   const { mutate, isPending, error } = useMutation({
@@ -43,7 +45,7 @@ export function Confirm({ title, action, disabled, onConfirm, onClose, children 
           <Button variant="default" onClick={onClose}>
             {t('cancel')}
           </Button>
-          <Button type="submit" color="red" disabled={disabled} loading={isPending}>
+          <Button type="submit" color={isHarmless ? undefined : 'red'} disabled={disabled} loading={isPending}>
             {action}
           </Button>
         </Group>

@@ -28,7 +28,7 @@ export function Lines({ children }: { children: ReactNode }): ReactElement {
 interface LineProps {
   name: string;
   details: (string | false | undefined)[];
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Line({ name, details, children }: LineProps): ReactElement {

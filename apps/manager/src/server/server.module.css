@@ -22,6 +22,7 @@
 
 .finding {
   width: 100%;
+  max-width: 44rem;
   overflow-wrap: anywhere;
 }
 

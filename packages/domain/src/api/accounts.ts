@@ -4,6 +4,9 @@ import { endpoint } from './endpoint';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const loginSchema = v.pipe(filledTextSchema(254), v.toLowerCase());
+export const passwordSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(256));
+/** From an authenticator app, or a recovery code. */
+export const codeSchema = v.pipe(v.string(), v.maxLength(64));
 export const newPasswordSchema = v.pipe(v.string(), v.minLength(MIN_PASSWORD_LENGTH), v.maxLength(256));
 export const secretSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,1024}$/, 'Not a valid secret'));
 
@@ -43,9 +46,9 @@ export const createAccount = endpoint({
 export const signIn = endpoint({
   method: 'POST',
   path: '/session',
-  summary: 'Sign in',
+  summary: 'Sign in. An account with a second factor answers `code_required` until a `code` comes too',
   access: 'anyone',
-  body: v.object({ login: loginSchema, password: v.pipe(v.string(), v.nonEmpty(), v.maxLength(256)) }),
+  body: v.object({ login: loginSchema, password: passwordSchema, code: v.optional(codeSchema) }),
   response: sessionSchema,
 });
 

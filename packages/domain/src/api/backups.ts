@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { textSchema } from '../model/values';
+import { passwordSchema } from './accounts';
 import { endpoint } from './endpoint';
 
 export const BACKUP_UPLOAD_BYTES = 500 * 2 ** 20;
@@ -91,5 +92,5 @@ export const restoreShelvedBackup = endpoint({
   path: '/backups/:reason/:name/restore',
   summary: 'Replace all data with a backup. `GET /health` answers 200 once the server has reopened on it',
   access: 'administrator',
-  body: v.object({ currentPassword: v.pipe(v.string(), v.nonEmpty(), v.maxLength(256)) }),
+  body: v.object({ currentPassword: passwordSchema }),
 });

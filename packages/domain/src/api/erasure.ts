@@ -1,6 +1,9 @@
 import { producers } from '../model/roles';
 import { endpoint } from './endpoint';
 
+/** How long after an event its producers are asked whether to erase its guests. */
+export const ERASURE_OFFER_AFTER_MS = 183 * 24 * 3_600_000;
+
 export const erasePerson = endpoint({
   method: 'POST',
   path: '/events/:eventId/people/:personId/erasure',

@@ -13,6 +13,8 @@ const eventSummarySchema = v.object({
   role: v.picklist(roles),
   ...v.pick(eventDetailsSchema, ['name', 'startsAt', 'endsAt', 'venue', 'timeZone', 'archivedAt']).entries,
   counts: countsSchema,
+  /** The caller produces it, it ended six months ago or more, and it still holds guests' data. */
+  erasureDue: v.optional(v.literal(true)),
 });
 export type EventSummary = v.InferOutput<typeof eventSummarySchema>;
 

@@ -1,3 +1,4 @@
+export * from './account-safety';
 export * from './accounts';
 export * from './administration';
 export * from './backups';

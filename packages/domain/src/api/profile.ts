@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { nameSchema } from '../model/values';
-import { loginSchema, newPasswordSchema, secretSchema, sessionSchema, userSchema } from './accounts';
+import { loginSchema, newPasswordSchema, passwordSchema, secretSchema, sessionSchema, userSchema } from './accounts';
 import { endpoint } from './endpoint';
 import { linkSchema } from './links';
 
@@ -18,7 +18,7 @@ export const changePassword = endpoint({
   path: '/account/password',
   summary: "Change the caller's password, and end their other sessions",
   access: 'account',
-  body: v.object({ currentPassword: v.pipe(v.string(), v.nonEmpty(), v.maxLength(256)), password: newPasswordSchema }),
+  body: v.object({ currentPassword: passwordSchema, password: newPasswordSchema }),
 });
 
 export const signOutOthers = endpoint({

@@ -67,9 +67,11 @@ export const shellTexts = defineTexts(
     login: 'Login',
     loginHint: 'Your e-mail address, or any short name',
     password: 'Password',
+    code: 'Verification code',
     passwordRule: 'At least {{count}} characters',
     yourName: 'Your name',
-    forgotten: 'Forgot your password? Ask the administrator for a reset link.',
+    forgotten:
+      'Forgot your password? Ask the administrator for a reset link. On a laptop, the administrator has a shortcut that resets theirs.',
     noAdministrator:
       'This server has no administrator yet. Open Guest List by its shortcut, or use the link given when it was installed.',
     welcome: 'Welcome',
@@ -147,9 +149,11 @@ export const shellTexts = defineTexts(
     login: 'Login',
     loginHint: 'Seu e-mail ou um nome curto',
     password: 'Senha',
+    code: 'Código de verificação',
     passwordRule: 'Pelo menos {{count}} caracteres',
     yourName: 'Seu nome',
-    forgotten: 'Esqueceu a senha? Peça um link de redefinição a quem administra o servidor.',
+    forgotten:
+      'Esqueceu a senha? Peça um link de redefinição a quem administra o servidor. No notebook, essa pessoa tem um atalho que redefine a própria senha.',
     noAdministrator:
       'Este servidor ainda não tem administrador. Abra o programa pelo atalho ou use o link recebido na instalação.',
     welcome: 'Boas-vindas',

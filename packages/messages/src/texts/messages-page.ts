@@ -29,7 +29,8 @@ export const messagesPageTexts = defineTexts(
     preview: 'Preview',
     guest: 'As this guest gets it',
     noGuests: 'Add a guest to see the message as they would get it.',
-    unlinked: 'Messages have no link until the server has a public address (PUBLIC_URL).',
+    unlinked:
+      'Messages have no link until the server has a public address. The administrator sets it on the Server page.',
     way: 'Sent by',
     channel: { own: 'Your WhatsApp', email: 'E-mail', whatsapp: 'Business' },
     from: 'From: {{sender}}',
@@ -68,7 +69,8 @@ export const messagesPageTexts = defineTexts(
     preview: 'Prévia',
     guest: 'Como este convidado recebe',
     noGuests: 'Adicione um convidado para ver a mensagem como ele a receberia.',
-    unlinked: 'As mensagens ficam sem link até o servidor ter um endereço público (PUBLIC_URL).',
+    unlinked:
+      'As mensagens ficam sem link até o servidor ter um endereço público. A administração o informa na página Servidor.',
     way: 'Enviada por',
     channel: { own: 'Seu WhatsApp', email: 'E-mail', whatsapp: 'Business' },
     from: 'De: {{sender}}',

@@ -16,7 +16,7 @@ export const phoneManage = defineTexts(
     copyByHand: 'Press and hold the link to copy it.',
     qr: 'QR code of the link',
     unreachableLink:
-      "This address works only on the server's own computer. Give the server a public address, or start it with --lan.",
+      "This address works only on the server's own computer. The administrator can let phones in, or set a public address, on the manager's Server page.",
     turnOff: 'Turn off the link',
     turnOffTitle: 'Turn off this link?',
     turnOffDetail: 'It stops working for good, and everyone who came in by it loses access. You can make a new one.',
@@ -62,7 +62,7 @@ export const phoneManage = defineTexts(
     copyByHand: 'Toque e segure o link para copiá-lo.',
     qr: 'QR code do link',
     unreachableLink:
-      'Este endereço só funciona no computador do servidor. Dê ao servidor um endereço público ou inicie-o com --lan.',
+      'Este endereço só funciona no computador do servidor. A administração pode liberar os celulares ou informar um endereço público na página Servidor.',
     turnOff: 'Desativar o link',
     turnOffTitle: 'Desativar este link?',
     turnOffDetail: 'Ele deixa de funcionar para sempre e quem entrou por ele perde o acesso. Você pode criar outro.',

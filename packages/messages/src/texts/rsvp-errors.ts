@@ -10,9 +10,8 @@ export const rsvpErrors = defineTexts(
     contact_taken: 'Someone else is writing to this guest now. Go on to the next.',
     already_settled: 'Someone has settled this reply already.',
     wrong_secret: 'The secret or signature is wrong.',
-    email_off: 'E-mail is not set up on this server. It needs SMTP_URL and MAIL_FROM.',
-    no_template:
-      'WhatsApp Business has no template for this message (WHATSAPP_TEMPLATE_DAY_BEFORE). Send it by e-mail or from your own WhatsApp.',
+    email_off: 'E-mail is not set up on this server. The administrator can set it up on the Server page.',
+    no_template: 'WhatsApp Business has no template for this message. Send it by e-mail or from your own WhatsApp.',
     test_failed: 'The test did not go. {{detail}}',
     too_many_tests: 'That is all the tests for this hour. Try again later.',
     stopped_by_guest:
@@ -29,9 +28,8 @@ export const rsvpErrors = defineTexts(
     contact_taken: 'Outra pessoa está falando com este convidado. Passe para o próximo.',
     already_settled: 'Alguém já resolveu esta resposta.',
     wrong_secret: 'O segredo ou a assinatura não confere.',
-    email_off: 'O e-mail não está configurado neste servidor. Faltam SMTP_URL e MAIL_FROM.',
-    no_template:
-      'O WhatsApp Business não tem modelo para esta mensagem (WHATSAPP_TEMPLATE_DAY_BEFORE). Envie por e-mail ou pelo seu WhatsApp.',
+    email_off: 'O e-mail não está configurado neste servidor. A administração pode configurá-lo na página Servidor.',
+    no_template: 'O WhatsApp Business não tem modelo para esta mensagem. Envie por e-mail ou pelo seu WhatsApp.',
     test_failed: 'O teste não foi enviado. {{detail}}',
     too_many_tests: 'Os testes desta hora acabaram. Tente mais tarde.',
     stopped_by_guest:

@@ -211,7 +211,8 @@ export const rsvpTexts = defineTexts(
     page: {
       title: "The guest's page",
       linked: 'Each message links to a page where the guest answers person by person.',
-      unlinked: 'Messages will link to it once the server has a public address (PUBLIC_URL).',
+      unlinked:
+        'Messages will link to it once the server has a public address. The administrator sets it on the Server page.',
       closesAt: 'Answers close on',
       save: 'Save',
       asked: 'Ask each person for',
@@ -428,7 +429,8 @@ export const rsvpTexts = defineTexts(
     page: {
       title: 'A página do convidado',
       linked: 'Cada mensagem leva a uma página em que o convidado responde por cada pessoa.',
-      unlinked: 'As mensagens terão o link quando o servidor tiver um endereço público (PUBLIC_URL).',
+      unlinked:
+        'As mensagens terão o link quando o servidor tiver um endereço público. A administração o informa na página Servidor.',
       closesAt: 'Respostas até',
       save: 'Salvar',
       asked: 'Perguntar a cada pessoa',

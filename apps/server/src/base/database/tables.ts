@@ -18,7 +18,17 @@ export interface Tables {
     createdAt: Date;
     disabledAt: Date | null;
   };
-  sessions: { id: string; userId: string; generation: number; expiresAt: Date };
+  sessions: {
+    id: string;
+    userId: string;
+    generation: number;
+    expiresAt: Date;
+    renewedAt: Date;
+    /** Null for those who came by a link, whose access ends with the link. */
+    startedAt: Date | null;
+    device: string | null;
+    address: string | null;
+  };
   links: {
     id: Generated<string>;
     secret: string;

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { SessionGrant } from '@guestlist/domain';
+import type { listSessions, OutputOf, SessionGrant } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Signals } from '../../base/database/signals';
 import type { Db } from '../../base/database/tables';
 import { failure } from '../../base/http/http-error';
 import { isRevoked, revokeSessions } from './revocations';
+import { hasReachedItsEnd } from './session-end';
+import { logSignIn, type Attempt } from './sign-in-log';
 import type { Tokens } from './tokens';
 import { publicUser, type UserRow } from './users';
 
@@ -25,17 +27,21 @@ export class Sessions {
     private readonly now: () => number,
   ) {}
 
-  async start(user: UserRow): Promise<SessionGrant> {
+  /** With an `attempt`, it goes into the log of sign-ins. */
+  async start(user: UserRow, attempt?: Attempt): Promise<SessionGrant> {
     if (user.disabledAt) throw failure(403, 'account_disabled');
     const id = randomUUID();
+    const startedAt = user.kind === 'account' ? new Date(this.now()) : null;
+    const { device, address } = attempt ?? {};
     await this.db
       .deleteFrom('sessions')
       .where('expiresAt', '<', new Date(this.now() - KEEP_LAPSED_MS))
       .execute();
     await this.db
       .insertInto('sessions')
-      .values({ id, userId: user.id, generation: 0, expiresAt: this.expiry() })
+      .values({ id, userId: user.id, generation: 0, ...this.renewal(), startedAt, device, address })
       .execute();
+    if (attempt) await logSignIn(this.db, { ...attempt, userId: user.id, accepted: true }, this.now());
     return this.grant(user, id, 0);
   }
 
@@ -43,11 +49,12 @@ export class Sessions {
   async refresh(refreshToken: string): Promise<SessionGrant | undefined> {
     const [id, generation] = this.tokens.unseal('refresh', refreshToken)?.split('.') ?? [];
     if (id === undefined) return undefined;
+    await this.lapseIfDue(id);
     const next = Number(generation) + 1;
     // The stored generation is lower than the token's only after the database was restored.
     const session = await this.db
       .updateTable('sessions')
-      .set({ generation: sql`greatest(generation, ${next})`, expiresAt: this.expiry() })
+      .set({ generation: sql`greatest(generation, ${next})`, ...this.renewal() })
       .where('id', '=', id)
       .where('expiresAt', '>', new Date(this.now()))
       .returning(['userId', 'generation'])
@@ -72,8 +79,44 @@ export class Sessions {
     this.signals.send('access');
   }
 
-  private expiry(): Date {
-    return new Date(this.now() + REFRESH_LIFE_MS);
+  /** The lapsed ones too, since revoking is the only way to wipe their devices' lists. */
+  async listFor(caller: {
+    id: string;
+    sessionId: string;
+  }): Promise<OutputOf<typeof listSessions.response>['sessions']> {
+    const rows = await this.db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('userId', '=', caller.id)
+      .orderBy('renewedAt', 'desc')
+      .execute();
+    return rows
+      .map(({ id, device, address, expiresAt, renewedAt }) => ({
+        id,
+        device,
+        address,
+        current: id === caller.sessionId,
+        lapsed: expiresAt.getTime() <= this.now(),
+        renewedAt: renewedAt.getTime(),
+      }))
+      .sort((one, other) => Number(other.current) - Number(one.current));
+  }
+
+  /** It lapses and is not revoked, so its device keeps its lists and its unsent work. */
+  private async lapseIfDue(id: string): Promise<void> {
+    const now = new Date(this.now());
+    const session = await this.db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('id', '=', id)
+      .where('expiresAt', '>', now)
+      .executeTakeFirst();
+    if (!session || !(await hasReachedItsEnd(this.db, session, now.getTime()))) return;
+    await this.db.updateTable('sessions').set({ expiresAt: now }).where('id', '=', id).execute();
+  }
+
+  private renewal(): { renewedAt: Date; expiresAt: Date } {
+    return { renewedAt: new Date(this.now()), expiresAt: new Date(this.now() + REFRESH_LIFE_MS) };
   }
 
   private async grant(user: UserRow, sessionId: string, generation: number): Promise<SessionGrant> {

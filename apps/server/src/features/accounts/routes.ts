@@ -3,6 +3,8 @@ import { failure } from '../../base/http/http-error';
 import { Throttle } from '../../base/http/throttle';
 import { PasswordGuard } from '../../core/accounts/password-guard';
 import { hashPassword, passwordMatches } from '../../core/accounts/passwords';
+import { passSecondFactor } from '../../core/accounts/second-factor';
+import { attemptBy, logSignIn, type Attempt } from '../../core/accounts/sign-in-log';
 import { hasAdministrator, insertUser, userWithLogin } from '../../core/accounts/users';
 import { admit } from '../../core/events/memberships';
 import { readLink, useUpLink } from '../../core/links/links';
@@ -44,14 +46,24 @@ export function accountRoutes(router: Router, { db, sessions, settings, tokens, 
       return { user: created, eventId: link?.eventId ?? undefined };
     });
     guard.recognise(login, request, reply);
-    return { ...(await sessions.start(user)), eventId };
+    return { ...(await sessions.start(user, attemptBy(request, 'new_account'))), eventId };
   });
 
-  router.serve(signIn, async ({ request, reply, body: { login, password } }) => {
+  router.serve(signIn, async ({ request, reply, body: { login, password, code } }) => {
     const user = await userWithLogin(db, login);
     const matches = await guard.attempt(login, request, reply, () => passwordMatches(user?.passwordHash, password));
-    if (!user || !matches) throw failure(401, 'wrong_credentials');
-    return sessions.start(user);
+    async function refuse(way: Attempt['way'], error: Error): Promise<never> {
+      await logSignIn(db, { ...attemptBy(request, way), userId: user?.id, accepted: false }, now());
+      throw error;
+    }
+    if (!user || !matches) return refuse('password', failure(401, 'wrong_credentials'));
+    if (user.disabledAt) return refuse('disabled', failure(403, 'account_disabled'));
+    const passed = await passSecondFactor(db, user.id, code, now());
+    if (typeof passed === 'string') return sessions.start(user, attemptBy(request, passed));
+    const error = failure(passed.refusal === 'codes_paused' ? 429 : 401, passed.refusal, { field: 'code' });
+    // Being asked for the code is a step of every such sign-in, and no refusal to log.
+    if (passed.refusal === 'code_required') throw error;
+    return refuse('code', error);
   });
 
   router.serve(refreshSession, async ({ body }) => {

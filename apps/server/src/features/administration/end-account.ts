@@ -34,7 +34,9 @@ export async function removeAccount(db: Db, userId: string, heirId: string, now:
   await setDisabled(db, userId, now);
   for (const { eventId } of (await soleEventsOf(userId).execute(db)).rows) await admit(db, eventId, heirId, 'producer');
   await db.updateTable('memberships').set({ endedAt: now }).where('userId', '=', userId).execute();
-  await db.deleteFrom('importLayouts').where('userId', '=', userId).execute();
+  for (const table of ['importLayouts', 'secondFactors', 'signIns'] as const) {
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
+  }
   await db
     .updateTable('users')
     .set({ login: null, passwordHash: null, displayName: '' })

@@ -4,6 +4,7 @@ import {
   createEvent,
   deleteEvent,
   doorStaff,
+  ERASURE_OFFER_AFTER_MS,
   listEvents,
   newSetup,
   producers,
@@ -34,12 +35,15 @@ export function eventRoutes(router: Router, { db, access, signals, views, now }:
       .execute();
     const events = rows.map(({ setup, ...event }) => {
       const { name, startsAt, venue, timeZone, archivedAt } = setup;
+      const { endsAt } = spanOf(setup);
+      const mayErase = event.role === 'producer' && event.counts.total > 0 && setup.erasure !== 'done';
       return {
         ...event,
         counts: v.parse(countsSchema, event.counts),
         name,
         startsAt,
-        endsAt: spanOf(setup).endsAt,
+        endsAt,
+        erasureDue: (mayErase && now() >= endsAt + ERASURE_OFFER_AFTER_MS) || undefined,
         venue,
         timeZone,
         archivedAt,

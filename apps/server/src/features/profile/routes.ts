@@ -2,6 +2,8 @@ import { changeName, changePassword, makeResetLink, resetPassword, signOutOthers
 import { failure } from '../../base/http/http-error';
 import { PasswordCheck } from '../../core/accounts/password-check';
 import { hashPassword } from '../../core/accounts/passwords';
+import { forgetSecondFactor } from '../../core/accounts/second-factor';
+import { attemptBy } from '../../core/accounts/sign-in-log';
 import { publicUser, userWithLogin } from '../../core/accounts/users';
 import { readLink, useUpLink } from '../../core/links/links';
 import { originFor } from '../../core/links/origin';
@@ -11,10 +13,12 @@ import { revokeSessions } from '../../core/accounts/revocations';
 import { replacePassword } from './credentials';
 import { renameUser } from './rename';
 import { createResetLink } from './reset-links';
+import { safetyRoutes } from './safety-routes';
 
 export function profileRoutes(router: Router, services: Services): void {
   const { db, sessions, settings, signals, now } = services;
   const passwordCheck = new PasswordCheck(db);
+  safetyRoutes(router, services, passwordCheck);
 
   router.serve(changeName, async ({ caller, body }) =>
     publicUser(await renameUser(services, caller.id, body.displayName)),
@@ -45,16 +49,18 @@ export function profileRoutes(router: Router, services: Services): void {
     return link;
   });
 
-  router.serve(resetPassword, async ({ body: { secret, password } }) => {
+  router.serve(resetPassword, async ({ request, body: { secret, password } }) => {
     // Checked before the costly hash, so that a stranger cannot keep the server busy.
     await readLink(db, secret, ['reset'], now());
     const passwordHash = await hashPassword(password);
     const user = await db.transaction().execute(async (transaction) => {
       const { userId } = await useUpLink(transaction, secret, ['reset'], now());
       if (userId === null) throw failure(404, 'link_invalid');
+      // Whoever can make such a link is trusted with the account, and it is the way back for someone who lost the phone.
+      await forgetSecondFactor(transaction, userId);
       return replacePassword(transaction, userId, passwordHash);
     });
     signals.send('access');
-    return sessions.start(user);
+    return sessions.start(user, attemptBy(request, 'reset_link'));
   });
 }

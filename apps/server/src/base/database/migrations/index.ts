@@ -14,6 +14,7 @@ import { doorFields } from './012-door-fields';
 import { messages } from './013-messages';
 import { serverSettings } from './014-server-settings';
 import { venue } from './015-venue';
+import { signInSafety } from './016-sign-in-safety';
 
 /** A statement, or work on the data that SQL cannot say. */
 type Step = string | ((db: Db) => Promise<void>);
@@ -35,4 +36,5 @@ export const migrations: Record<string, readonly Step[]> = {
   '013-messages': messages,
   '014-server-settings': serverSettings,
   '015-venue': venue,
+  '016-sign-in-safety': signInSafety,
 };

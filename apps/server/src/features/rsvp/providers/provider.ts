@@ -3,6 +3,8 @@ import type { Wording } from '@guestlist/messages/message-writer';
 
 export const SEND_TIMEOUT_MS = 20_000;
 const DETAIL_LENGTH = 300;
+/** Meta quotes a token that it finds malformed. */
+const META_TOKEN = /\bEAA\w{20,}/g;
 
 /** One message, worded and addressed. */
 export interface Letter extends Wording {
@@ -26,7 +28,7 @@ export interface Fault {
 /** A provider's own words, short enough and clean enough to store. */
 export function detailOf(...parts: (string | undefined)[]): string | undefined {
   const text = [...new Set(parts.filter(Boolean))].join(': ').replace(/[\s\p{Cc}]+/gu, ' ');
-  return Buffer.from(text.slice(0, DETAIL_LENGTH)).toString() || undefined;
+  return Buffer.from(text.replace(META_TOKEN, '•••').slice(0, DETAIL_LENGTH)).toString() || undefined;
 }
 
 /** What became of a message, from the answer to its send or from a later status. */
