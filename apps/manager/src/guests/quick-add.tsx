@@ -1,4 +1,4 @@
-import { useClient, useDraft, useEventState, useTexts } from '@guestlist/client/react';
+import { useClient, useDraft, useEventState, useOccasions, useTexts } from '@guestlist/client/react';
 import { formatPhone, limits } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { vocabulary } from '@guestlist/messages/vocabulary';
@@ -24,12 +24,17 @@ export const QuickAdd = memo(function QuickAdd(): ReactElement {
   const [problem, setProblem] = useState<string>();
   const { badPhone, badCount, ...typed } = readTypedParty(line, country);
   const { name, companions, table, phone, rsvp, notes } = typed;
+  const { occasions, shownId } = useOccasions();
+  const inviting = occasions.filter(
+    ({ id, everyone, informationOnly }) => id === shownId || (everyone && !informationOnly),
+  );
   const reading = [
     [name, ...companions.flatMap((each) => each.name ?? [])].join(', '),
     word('people', { count: companions.length + 1 }),
     table && word('tableNumber', { table }),
     phone && formatPhone(phone, country),
     rsvp && word(`rsvp.${rsvp}`),
+    shownId && inviting.map((occasion) => occasion.name).join(' + '),
     notes && `${word('property.notes')}: ${notes}`,
   ];
 

@@ -6,7 +6,9 @@ import {
   isInvited,
   isListed,
   listedIn,
-  otherOccasions,
+  findOccasion,
+  listAt,
+  occasionsWithLists,
   personAt,
   presenceOf,
   rsvpOf,
@@ -109,7 +111,8 @@ export interface Totals {
   people: number;
   parties: number;
   bands: Record<Band, number>;
-  /** Rows that are in none of the above: the waiting list, and those invited only to other occasions. */
+  waiting: number;
+  /** Rows that are in none of the above: those invited only to other occasions. */
   uncounted: number;
   occasions: { name: string; invited: number; confirmed: number }[];
 }
@@ -117,20 +120,26 @@ export interface Totals {
 export function totalsOf(list: EventList, rows: readonly NamedPerson[]): Totals {
   const bands = { adult: 0, teen: 0, child: 0, infant: 0 };
   const parties = new Set<string>();
-  const occasions = otherOccasions(list.setup).map((occasion) => ({ ...occasion, invited: 0, confirmed: 0 }));
-  let people = 0;
+  const whole = listAt(list, undefined);
+  const occasions = occasionsWithLists(whole.setup)
+    .filter(({ id }) => id !== list.setup.occasionId)
+    .map(({ id, name }) => ({ name, other: findOccasion(whole.setup, id), invited: 0, confirmed: 0 }));
+  let [people, waiting] = [0, 0];
   for (const row of rows) {
     const { party, person } = freshRow(list, row);
     for (const occasion of occasions) {
-      const there = personAt(person, occasion);
+      const there = occasion.other ? personAt(person, occasion.other) : (whole.person(person.id) ?? person);
       if (!isInvited(party, there)) continue;
       occasion.invited += 1;
       if (rsvpOf(there) === 'confirmed') occasion.confirmed += 1;
     }
-    if (isListed(person) && !isCounted(party, person)) continue;
+    if (isListed(person) && !isCounted(party, person)) {
+      if (party.waiting) waiting += 1;
+      continue;
+    }
     people += 1;
     bands[person.band] += 1;
     parties.add(row.party.id);
   }
-  return { people, parties: parties.size, bands, uncounted: rows.length - people, occasions };
+  return { people, parties: parties.size, bands, waiting, uncounted: rows.length - people - waiting, occasions };
 }

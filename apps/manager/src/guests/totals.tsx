@@ -3,6 +3,7 @@ import { bands } from '@guestlist/domain';
 import { guestTexts } from '@guestlist/messages/manager-guests';
 import { occasionTexts } from '@guestlist/messages/occasions';
 import { vocabulary } from '@guestlist/messages/vocabulary';
+import { waitingTexts } from '@guestlist/messages/waiting-list';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import styles from './guests.module.css';
 import type { Totals } from './shown-people';
@@ -30,6 +31,7 @@ export function ShownTotals({ totals, children }: { totals: Totals; children: Re
   const t = useTexts(guestTexts);
   const word = useTexts(vocabulary);
   const occasions = useTexts(occasionTexts);
+  const waitingText = useTexts(waitingTexts);
   const byBand = bands
     .filter((band) => totals.bands[band] > 0)
     .map((band) => t(`bands.${band}`, { count: totals.bands[band] }));
@@ -41,6 +43,7 @@ export function ShownTotals({ totals, children }: { totals: Totals; children: Re
         </b>{' '}
         <span>{byBand.join(', ')}</span>
         {totals.uncounted > 0 && <span> {occasions('uncounted', { count: totals.uncounted })}</span>}
+        {totals.waiting > 0 && <span> {waitingText('waiting', { count: totals.waiting })}</span>}
         {totals.occasions.map(({ name, invited, confirmed }, place) => (
           <span key={place}> {occasions('total', { name, invited, confirmed })}</span>
         ))}

@@ -1,5 +1,5 @@
 import { messageKinds, type MessageKind, type MessageTexts, type MessageWords, type Setup } from '@guestlist/domain';
-import { wordsOf } from '@guestlist/messages/message-writer';
+import { wordsOf, type WordsSource } from '@guestlist/messages/message-writer';
 
 export const wordParts = ['text', 'subject', 'line'] as const satisfies (keyof MessageWords)[];
 export type WordsKey = `${MessageKind} ${keyof MessageWords}`;
@@ -7,7 +7,7 @@ export type WordsKey = `${MessageKind} ${keyof MessageWords}`;
 /** Flat, so that a draft holds only the parts that were typed in and follows others' edits of the rest. */
 export type MessageForm = Record<'sender' | 'replyTo' | WordsKey, string>;
 
-export function formOf(setup: Pick<Setup, 'language' | 'messages'>): MessageForm {
+export function formOf(setup: WordsSource): MessageForm {
   const { sender = '', replyTo = '' } = setup.messages ?? {};
   const words = messageKinds.flatMap((kind) =>
     wordParts.map((part) => [`${kind} ${part}`, wordsOf(setup, kind)[part]]),
@@ -16,8 +16,8 @@ export function formOf(setup: Pick<Setup, 'language' | 'messages'>): MessageForm
 }
 
 /** What is empty or still the default is not stored, and so follows the event's language. */
-export function textsOf(form: MessageForm, { language }: Setup): MessageTexts {
-  const usual = formOf({ language });
+export function textsOf(form: MessageForm, { language, occasions }: Setup): MessageTexts {
+  const usual = formOf({ language, occasions });
   const own = (key: keyof MessageForm): string | undefined =>
     form[key] === usual[key] ? undefined : form[key].trim() || undefined;
   const texts: MessageTexts = { sender: own('sender'), replyTo: own('replyTo') };

@@ -1,4 +1,4 @@
-import { useTexts, type FormDraft } from '@guestlist/client/react';
+import { useEventState, useTexts, type FormDraft } from '@guestlist/client/react';
 import {
   messageLengths,
   placeholderMark,
@@ -24,7 +24,8 @@ export function WordsEditor({ draft, kind, language, hasTemplates }: Props): Rea
   const t = useTexts(messagesPageTexts);
   const text = useRef<HTMLTextAreaElement>(null);
   const lastFocused = useRef<HTMLTextAreaElement>(null);
-  const usual = formOf({ language });
+  const occasions = useEventState((state) => state.setup?.occasions);
+  const usual = formOf({ language, occasions });
   const keys = wordParts.map((part): WordsKey => `${kind} ${part}`);
 
   function insert(mark: string): void {
@@ -63,6 +64,7 @@ export function WordsEditor({ draft, kind, language, hasTemplates }: Props): Rea
       {field('text')}
       <Group gap={6} role="group" aria-label={t('insert')}>
         {placeholders
+          .filter((placeholder) => occasions || placeholder !== 'occasions')
           .map((placeholder) => placeholderMark(placeholder, language))
           .map((mark) => (
             <Button key={mark} variant="default" size="compact-sm" onClick={() => insert(mark)}>

@@ -1,13 +1,14 @@
-import { OccasionProvider, useClient, useEvent, useOccasions, useTexts } from '@guestlist/client/react';
+import { OccasionProvider, useClient, useEvent, useEventState, useOccasions, useTexts } from '@guestlist/client/react';
 import { occasionUnderWay } from '@guestlist/domain';
 import { occasionWords } from '@guestlist/messages/occasion-words';
 import { Box } from '@mantine/core';
-import { useSessionStorage } from '@mantine/hooks';
+import { useInterval, useSessionStorage } from '@mantine/hooks';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSearchParams } from 'wouter';
 import { Chips } from '../kit/chips';
 
 const MAIN = 'main';
+const LOOK_EVERY_MS = 5000;
 
 interface Props {
   /** What the page shows until the producer chooses. */
@@ -19,13 +20,15 @@ interface Props {
 export function ChosenOccasion({ opensOn, children }: Props): ReactElement {
   const t = useTexts(occasionWords);
   const { doorClock } = useClient();
-  const { eventId, state } = useEvent();
+  const { eventId } = useEvent();
   const occasions = useOccasions().occasions.filter(({ informationOnly }) => !informationOnly);
   const [search] = useSearchParams();
-  const [first] = useState(() => {
-    const { setup } = state.getState();
-    return setup && opensOn === 'underWay' ? occasionUnderWay(setup, doorClock.now()) : search.get('occasion');
-  });
+  const [now, setNow] = useState(() => doorClock.now());
+  // Live is left open on a screen all day, and must move on when the doors do.
+  useInterval(() => setNow(doorClock.now()), LOOK_EVERY_MS, { autoInvoke: opensOn === 'underWay' });
+  const first = useEventState(({ setup }) =>
+    setup && opensOn === 'underWay' ? occasionUnderWay(setup, now) : search.get('occasion'),
+  );
   const [chosen, choose] = useSessionStorage<string | undefined>({
     key: `occasion/${eventId}`,
     getInitialValueInEffect: false,

@@ -1,4 +1,5 @@
 import { useTexts, useWording } from '@guestlist/client/react';
+import { askedFields } from '@guestlist/domain';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { Checkbox, Group } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { Downloads } from '../report/downloads';
 export function WorkingPapers(): ReactElement {
   const t = useTexts(reportScreens);
   const say = useWording();
-  const [fields, setFields] = useState<string[]>([]);
+  const [fields, setFields] = useState(() => askedFields(say.setup).map(({ id }) => id));
   return (
     <>
       <Section title={say.t('document.caterer-sheet')} hint={t('paper.catererHint')}>

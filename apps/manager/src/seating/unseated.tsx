@@ -1,5 +1,5 @@
 import { useFromList, useLanguage, useTexts } from '@guestlist/client/react';
-import type { EventList } from '@guestlist/domain';
+import { needsSeat, type EventList } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -9,7 +9,12 @@ import styles from './seating.module.css';
 import { SittersEntry } from './sitters-entry';
 
 const USUAL_ENTRY_HEIGHT = 44;
-const unseatedIn = (list: EventList): Sitters[] => sittersAt(list, UNSEATED);
+const hasDeclined = ({ people }: Sitters): boolean => !people.some(needsSeat);
+
+/** Those who declined need no table. They come last, in case they change their minds. */
+function unseatedIn(list: EventList): Sitters[] {
+  return sittersAt(list, UNSEATED).sort((a, b) => Number(hasDeclined(a)) - Number(hasDeclined(b)));
+}
 
 /** With `hidesNobody`, those whom a search found come first and the others stay. */
 export function Unseated({ hidesNobody }: { hidesNobody?: boolean }): ReactElement {
@@ -29,7 +34,7 @@ export function Unseated({ hidesNobody }: { hidesNobody?: boolean }): ReactEleme
     estimateSize: () => USUAL_ENTRY_HEIGHT,
     overscan: 8,
   });
-  const count = all.reduce((sum, { people }) => sum + people.length, 0);
+  const count = all.reduce((sum, { people }) => sum + people.filter(needsSeat).length, 0);
   return (
     <section className={styles.unseated} aria-label={t('unseated')} {...useDropTarget(undefined)}>
       <header className={styles.heading}>

@@ -67,11 +67,11 @@ export function EventLayout({ eventId, page }: { eventId: string; page: string |
     <EventContext value={event}>
       <div className={styles.event}>
         <SideBar eventId={eventId} current={current} />
-        <main className={styles.main}>
+        <main key={current} className={styles.main}>
           <ExpiredBanner />
           <Notices />
           <VenueBanners isHidden={current === 'venue'} />
-          <AtItsOccasion key={current} page={current}>
+          <AtItsOccasion page={current}>
             <Attention />
             <PageBoundary>
               <Content eventId={eventId} page={current} />

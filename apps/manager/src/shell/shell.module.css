@@ -18,8 +18,14 @@
   padding: var(--space-xl) var(--space-lg) var(--space-lg);
   border-right: 1px solid var(--rule);
   overflow-y: auto;
+  scroll-padding-bottom: 5rem;
 
+  /* It says whether work is saved, so it stays in view on a short screen. */
   & footer {
+    position: sticky;
+    bottom: calc(-1 * var(--space-lg));
+    padding-block: var(--space-sm);
+    background: var(--paper);
     display: grid;
     justify-items: start;
     gap: var(--space-sm);
@@ -133,6 +139,7 @@
     border-right: 0;
 
     & footer {
+      position: static;
       display: flex;
       justify-content: space-between;
     }

@@ -1,4 +1,4 @@
-import { useTexts } from '@guestlist/client/react';
+import { useOccasions, useTexts } from '@guestlist/client/react';
 import { checkInIntents, nameSchema, type Intent, type Person } from '@guestlist/domain';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneDoor } from '@guestlist/messages/phone-door';
@@ -94,6 +94,7 @@ interface SubstituteProps extends DialogProps {
 export function SubstituteDialog({ partyId, holders, soughtId, ...props }: SubstituteProps): ReactElement {
   const t = useTexts(substituteTexts);
   const words = useTexts(vocabulary);
+  const hasOccasions = useOccasions().occasions.filter(({ informationOnly }) => !informationOnly).length > 1;
   const [holderId, setHolderId] = useState(holders.length === 1 ? holders[0]?.id : soughtId);
   return (
     <NameDialog
@@ -107,6 +108,11 @@ export function SubstituteDialog({ partyId, holders, soughtId, ...props }: Subst
       <Text variant="small" tone="faded">
         {t('detail')}
       </Text>
+      {hasOccasions && (
+        <Text variant="small" tone="caution">
+          {t('everywhere')}
+        </Text>
+      )}
       <Choice
         label={words('property.inPlaceOf')}
         options={holders.map(({ id, name = '' }) => ({ value: id, label: name }))}

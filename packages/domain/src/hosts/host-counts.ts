@@ -5,6 +5,7 @@ import { hostsOf, type Host } from '../model/host';
 import type { Party } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
 import type { Setup } from '../model/setup';
+import { invitedIn } from '../rsvp/stages';
 import { placesTakenBy } from './quota';
 
 export interface HostCounts {
@@ -12,6 +13,7 @@ export interface HostCounts {
   /** Places in use, with or without a name. */
   taken: number;
   named: number;
+  /** At the occasion shown. */
   confirmed: number;
   /** Missing without a quota, and negative past it. */
   free?: number;
@@ -33,7 +35,7 @@ export function hostCountsOf(list: EventList, host: Host): HostCounts {
     host,
     taken,
     named: sum((party) => placesTakenBy(setup, party, ({ name }) => name !== undefined)),
-    confirmed: sum((party) => placesTakenBy(setup, party, (person) => rsvpOf(person) === 'confirmed')),
+    confirmed: sum((party) => invitedIn(party).filter((person) => rsvpOf(person) === 'confirmed').length),
     free: host.quota === undefined ? undefined : host.quota - taken,
     arrived: sum((party) => countedIn(party).filter(hasAttended).length),
   };

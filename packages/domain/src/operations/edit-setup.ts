@@ -26,7 +26,7 @@ const eventChangesSchema = v.object({
   messages: v.nullish(details.messages.wrapped),
   look: v.nullish(details.look.wrapped),
   seatingPublished: v.nullish(details.seatingPublished.wrapped),
-  chargeRule: v.optional(chargeRuleSchema),
+  chargeRule: v.optional(v.partial(chargeRuleSchema)),
 });
 export type EventChanges = v.InferOutput<typeof eventChangesSchema>;
 
@@ -35,8 +35,9 @@ export const editEvent = defineRule(
   { changes: eventChangesSchema },
   {
     roles: producers,
-    apply(work, { changes }) {
+    apply(work, { changes: { chargeRule = {}, ...changes } }) {
       const setup = work.openSetup();
+      assignChanges(setup.chargeRule, chargeRule);
       if (changes.startsAt !== undefined) Object.assign(setup, movedWithStart(setup, changes.startsAt, work.at));
       assignChanges(setup, changes);
       if (!setup.clientSeesArrivals !== !work.list.setup.clientSeesArrivals) setup.reloads += 1;

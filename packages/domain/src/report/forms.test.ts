@@ -12,11 +12,12 @@ test('a contract edited offline keeps the price that another producer changed me
   }
   expect(bench.apply([{ kind: 'contract.edit', contract: { heads: 1 } }])[0].status).toBe('refused');
   bench.apply(typed({ heads: '100', head: '150', extra: '180' }));
-  const offline = typed({ heads: '120' });
-  bench.apply(typed({ head: '160' }));
+  const offline = typed({ heads: '120', chargeRule: { ...bench.list.setup.chargeRule, teen: 'half' } });
+  bench.apply(typed({ head: '160', chargeRule: { ...bench.list.setup.chargeRule, child: 'free' } }));
   bench.apply(offline);
   expect(bench.list.setup).toMatchObject({
     headsContracted: 120,
+    chargeRule: { teen: 'half', child: 'free' },
     billing: { contract: { heads: 120, currency: 'BRL', headCents: 16_000, extraCents: 18_000, staffCents: 0 } },
   });
 });

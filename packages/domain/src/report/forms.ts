@@ -76,11 +76,7 @@ function chargeRuleIntents(typed: Setup['chargeRule'], setup: Setup): Intent[] {
   const changed = bands.filter((band) => isWhole || typed[band] !== setup.chargeRule[band]);
   if (changed.length === 0) return [];
   const changes = { chargeRule: Object.fromEntries(changed.map((band) => [band, typed[band]])) };
-  return [
-    occasionId
-      ? { kind: 'occasion.edit', occasionId, changes }
-      : { kind: 'event.edit', changes: { chargeRule: typed } },
-  ];
+  return [occasionId ? { kind: 'occasion.edit', occasionId, changes } : { kind: 'event.edit', changes }];
 }
 
 /** Of what the contract's form makes, only what its user changed. A first contract is sent whole. */

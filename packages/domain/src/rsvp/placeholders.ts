@@ -6,6 +6,7 @@ const IN_PORTUGUESE = {
   event: 'evento',
   date: 'data',
   place: 'local',
+  occasions: 'ocasiões',
   link: 'link',
   deadline: 'prazo',
   table: 'mesa',

@@ -14,7 +14,7 @@ export const invitationTexts = defineTexts(
     },
     invitation: {
       subject: 'You are invited: {event}',
-      text: 'Hello, {name}! This is {sender}. It is our pleasure to invite you to {event}.\n\nWhen: {date}\nWhere: {place}\n\nPlease let us know by {deadline} whether you can come.\nAnswer here: {link}',
+      text: 'Hello, {name}! This is {sender}. It is our pleasure to invite you to {event}.\n\nWhen: {date}\nWhere: {place}\n\nYou are also invited to: {occasions}\n\nPlease let us know by {deadline} whether you can come.\nAnswer here: {link}',
       line: 'A message from {sender}.',
     },
     reminder: {
@@ -24,7 +24,7 @@ export const invitationTexts = defineTexts(
     },
     day_before: {
       subject: 'See you soon: {event}',
-      text: 'Hello, {name}! This is {sender}. {event} is nearly here, and we look forward to seeing you.\n\nWhen: {date}\nWhere: {place}\nYour table: {table}\n\nAll the details: {link}',
+      text: 'Hello, {name}! This is {sender}. {event} is nearly here, and we look forward to seeing you.\n\nWhen: {date}\nWhere: {place}\nYour table: {table}\n\nYou are also invited to: {occasions}\n\nAll the details: {link}',
       line: 'A message from {sender}.\nYour table: {table}.',
     },
     page: 'Answer for each person here: {{url}}',
@@ -56,7 +56,7 @@ export const invitationTexts = defineTexts(
     },
     invitation: {
       subject: 'Convite: {evento}',
-      text: 'Olá, {nome}! É com alegria que enviamos o seu convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nPodemos contar com a sua presença? Confirme até {prazo}.\nResponda aqui: {link}\n\nUm abraço,\n{remetente}',
+      text: 'Olá, {nome}! É com alegria que enviamos o seu convite: {evento}.\n\nQuando: {data}\nOnde: {local}\n\nO convite vale também para: {ocasiões}\n\nPodemos contar com a sua presença? Confirme até {prazo}.\nResponda aqui: {link}\n\nUm abraço,\n{remetente}',
       line: 'Mensagem de {remetente}.',
     },
     reminder: {
@@ -66,7 +66,7 @@ export const invitationTexts = defineTexts(
     },
     day_before: {
       subject: 'Está chegando: {evento}',
-      text: 'Olá, {nome}! Está chegando o dia: {evento}. Esperamos por você!\n\nQuando: {data}\nOnde: {local}\nSua mesa: {mesa}\n\nTodos os detalhes: {link}\n\nUm abraço,\n{remetente}',
+      text: 'Olá, {nome}! Está chegando o dia: {evento}. Esperamos por você!\n\nQuando: {data}\nOnde: {local}\nSua mesa: {mesa}\n\nO convite vale também para: {ocasiões}\n\nTodos os detalhes: {link}\n\nUm abraço,\n{remetente}',
       line: 'Mensagem de {remetente}.\nSua mesa: {mesa}.',
     },
     page: 'Responda por cada pessoa aqui: {{url}}',

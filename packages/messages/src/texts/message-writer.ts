@@ -2,6 +2,7 @@ import {
   hasDeclined,
   hostOf,
   invitedIn,
+  partyAt,
   rsvpClosingTime,
   textFiller,
   zoneIfKnown,
@@ -26,10 +27,14 @@ export interface Wording {
   parameters: string[];
 }
 
+export type WordsSource = Pick<Setup, 'language' | 'messages' | 'occasions'>;
+
 /** What the producer wrote, or else the default. */
-export function wordsOf({ language, messages }: Pick<Setup, 'language' | 'messages'>, kind: MessageKind): MessageWords {
+export function wordsOf({ language, messages, occasions }: WordsSource, kind: MessageKind): MessageWords {
   const usual = invitationTexts[language][kind];
-  const { subject = usual.subject, text = usual.text, line = usual.line } = messages?.[kind] ?? {};
+  // An event with one occasion shows no word of others.
+  const usualText = occasions ? usual.text : usual.text.replace(/.*\{(?:occasions|ocasiões)\}\n\n/, '');
+  const { subject = usual.subject, text = usualText, line = usual.line } = messages?.[kind] ?? {};
   return { subject, text, line };
 }
 
@@ -44,6 +49,10 @@ export function templateText(template: MessageKind, language: Language, { parame
 function tablesOf(party: AskedParty): string | undefined {
   const tables = invitedIn(party).flatMap((person) => (hasDeclined(person) ? [] : (person.table ?? [])));
   return [...new Set(tables)].join(', ') || undefined;
+}
+
+function whenAndWhere({ date, place }: { date: string; place: string | undefined }): string {
+  return place ? `${date} (${place})` : date;
 }
 
 export function messageWriter(
@@ -69,6 +78,18 @@ export function messageWriter(
     return { event, date: oneLine(longTime(startsAt, timeZone, language)), place: venue && oneLine(venue) };
   }
   const main = describe(undefined);
+  const others = (setup.occasions ?? [])
+    .filter(({ deleted }) => !deleted)
+    .sort((a, b) => a.startsAt - b.startsAt)
+    .map((occasion) => ({ occasion, line: `${oneLine(occasion.name)}, ${whenAndWhere(describe(occasion))}` }));
+
+  /** Someone who replies "yes" and never opens the link must still learn of the ceremony. */
+  function otherOccasionsOf(party: AskedParty): string | undefined {
+    const theirs = others.filter(
+      ({ occasion }) => occasion.id !== party.askedAt?.id && !invitedIn(partyAt(party, occasion)).every(hasDeclined),
+    );
+    return theirs.map(({ line }) => line).join('; ') || undefined;
+  }
   const [linked, unlinked] =
     kind === 'day_before' ? (['details', 'noDetails'] as const) : (['page', 'noPage'] as const);
 
@@ -81,6 +102,7 @@ export function messageWriter(
       event,
       date,
       place,
+      occasions: otherOccasionsOf(party),
       link,
       deadline,
       table,
@@ -95,7 +117,7 @@ export function messageWriter(
       subject: oneLine(fill.subject(values)) || event,
       text: lacksLink ? `${text}\n\n${page}` : text,
       link,
-      parameters: [name, event, place ? `${date} (${place})` : date, oneLine(`${fill.line(values)} ${page}`)],
+      parameters: [name, event, whenAndWhere({ date, place }), oneLine(`${fill.line(values)} ${page}`)],
     };
   };
 }

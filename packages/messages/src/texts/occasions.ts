@@ -62,7 +62,7 @@ export const occasionTexts = defineTexts(
     uninvite: 'Tirar de {{name}}',
     invited: 'Com convite para {{name}}: {{who}}',
     uninvited: 'Sem convite para {{name}}: {{who}}',
-    total: '{{name}}: {{invited, number}} com convite, {{confirmed, number}} com presença confirmada',
+    total: '{{name}}: {{invited, number}}, com {{confirmed, number}} sim',
     mark: { main: 'principal', other: 'ocasião' },
     import: {
       question: 'O que é a coluna "{{column}}"?',
