@@ -71,10 +71,11 @@ prepare_release() (
 
 write_settings() {
   install -d -m 700 "$data"
-  [[ -f $settings ]] || install -m 640 "$here/guestlist.env" "$settings"
+  [[ -f $settings ]] || cp "$here/guestlist.env" "$settings"
   sed -i -e "\$a PUBLIC_URL=https://$domain" -e '/^PUBLIC_URL=/d' "$settings"
   chown guestlist:guestlist "$data"
   chown root:guestlist "$settings"
+  chmod 640 "$settings"
   fill guestlist.sh "$command"
   chmod +x "$command"
   fill guestlist.service "$etc/systemd/system/guestlist.service"

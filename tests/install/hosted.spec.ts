@@ -46,6 +46,7 @@ test("one command ends with HTTPS, a service and the administrator's link", asyn
   token = grant.token;
 
   expect(await server.run('curl', '-s', '-w', '%{redirect_url}', `http://${DOMAIN}/app/`)).toMatch(/^https:/);
+  expect(fs.statSync(`${server.root}/etc/guestlist.env`).mode & 0o777).toBe(0o640);
   expect(server.callsOf('systemctl')).toContain('enable --quiet guestlist caddy');
   await server.run(
     'systemd-analyze',

@@ -93,8 +93,11 @@ test('a working door keeps the laptop awake, and its check-ins outlast a checkpo
   await expect.poll(wakeHolds).toHaveLength(1);
 
   const lastCheckpoint = () => fs.statSync(data('database/global/pg_control')).mtimeMs;
-  await expect.poll(lastCheckpoint, { timeout: 150_000 }).toBeGreaterThan(lastCheckpoint());
-  await producer.checkIn(eventId, (await producer.addGuest(eventId, 'Zélia Tardia')).id);
+  const earlier = lastCheckpoint();
+  // A checkpoint comes only after a write.
+  const late = await producer.addGuest(eventId, 'Zélia Tardia');
+  await expect.poll(lastCheckpoint, { timeout: 150_000 }).toBeGreaterThan(earlier);
+  await producer.checkIn(eventId, late.id);
   await expectCounter(page, 'Present', 4);
   await page.close();
   const before = await producer.guests(eventId);
