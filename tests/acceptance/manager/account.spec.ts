@@ -4,6 +4,7 @@ import { expect, expectAccessible, test } from '../../support/browser';
 const NEW_PASSWORD = 'seven paper lanterns';
 const DEAD_SECRET = 'x'.repeat(32);
 const button = (page, name) => page.getByRole('button', { name, exact: true });
+const accounts = (page) => page.getByRole('region', { name: 'Accounts', exact: true }).getByRole('listitem');
 const signIn = async (server, { login }, password) =>
   new ApiUser(server.url, await server.nobody.must('POST', '/session', { login, password }));
 
@@ -71,7 +72,7 @@ test('the administrator finds an account without its accents, then disables, ena
   await leaver.createEvent({ name: 'Baile de Gala' });
   const page = await open('/manager/account', { as: await signIn(server, alda, PASSWORD) });
   await page.getByLabel('Find an account').fill('conceicao ARAUJO');
-  await expect(page.getByRole('listitem').filter({ hasText: alda.login })).toHaveCount(0);
+  await expect(accounts(page).filter({ hasText: alda.login })).toHaveCount(0);
   await button(page, 'Disable the account of Conceição Araújo').click();
   await button(page, 'Disable').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
