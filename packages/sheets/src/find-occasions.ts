@@ -12,6 +12,10 @@ const ERRAND =
   containing(`sent, enviad[ao], entregue, paid, pag[ao], gifts?, thank, transporte?, shuttle, bus, van, hotel,
   vegan[ao]?, vegetarian[ao]?, wedding party`);
 const INVITATION = containing('invited?, convidad[ao]s?, convite, invitad[ao]s?');
+const ANSWER = containing(
+  'rsvp, status, attending, coming, confirma[a-z]*, presenca, resposta, vai, asiste, asistencia',
+);
+const TICK = /^(?:x|s|y|n|sim|s[ií]|yes|no|n[aã]o|[✓✔])$/iu;
 const UNINVITED = exactly('not invited, uninvited, sem convite, nao convidad[ao], no invitad[ao]');
 const BEFORE_NAME =
   /^(?:(?:rsvp|invited?|attending|convidad[ao]s?|convite|confirma\S*|presença|vai|to|for|the|para|a|à|ao|o|na|no)[\s:-]+)+/iu;
@@ -38,7 +42,12 @@ function asOccasion({ key, label }: ReadField, { parties }: Reading): OccasionCo
   if (!ours && (!OCCASION.test(words) || ERRAND.test(words))) return undefined;
   const people = parties.flatMap((party) => [party, ...party.companions]);
   const values = [...new Set(people.flatMap((person) => person.values?.[key] ?? []))];
-  const meanings = new Map(values.map((value) => [value, meaningOf(value, !ours && INVITATION.test(words))]));
+  // Under a bare "Dinner", ticks or yes and no choose who is invited, for as long as nobody in the file has answered.
+  const hasAnswers = people.some(({ rsvp }) => rsvp === 'confirmed' || rsvp === 'declined');
+  const isTicked =
+    !hasAnswers && !ANSWER.test(words) && values.every((value) => isBlank(value) || TICK.test(value.trim()));
+  const saysWhoIsInvited = !ours && (INVITATION.test(words) || isTicked);
+  const meanings = new Map(values.map((value) => [value, meaningOf(value, saysWhoIsInvited)]));
   if (values.some((value) => !meanings.get(value) && !isBlank(value))) return undefined;
   return { key, label, name: label.replace(BEFORE_NAME, '').replace(AFTER_NAME, '') || label, meanings, ...ours };
 }

@@ -35,6 +35,10 @@ test('the door opens on the occasion under way, marks the uninvited, and can swi
   await expect.poll(() => counts(`?occasion=${occasionId}`)).toMatchObject({ total: 2, present: 2, walkIns: 1 });
   expect(await counts()).toMatchObject({ total: 3, present: 0 });
 
+  await page.goto(`/app/events/${eventId}/share`);
+  await expect(page.getByRole('group', { name: 'Confirmed', exact: true })).toContainText('1 person');
+
+  await page.goto(`/app/events/${eventId}`);
   await page.getByRole('tab', { name: 'Live' }).click();
   await expectCounter(page, 'Present', 2);
   await button(page, 'Dinner').click();

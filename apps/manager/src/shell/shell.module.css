@@ -79,6 +79,7 @@
   &[data-under] {
     padding-block: var(--space-xs);
     padding-left: var(--space-xl);
+    white-space: normal;
   }
 
   &:hover,
@@ -159,6 +160,7 @@
   }
 
   .links a[data-under] {
+    white-space: nowrap;
     padding: var(--space-sm);
   }
 }

@@ -1,4 +1,4 @@
-import { useTexts } from '@guestlist/client/react';
+import { OccasionProvider, useTexts } from '@guestlist/client/react';
 import { phoneManage } from '@guestlist/messages/phone-manage';
 import type { ReactElement } from 'react';
 import { useEventPath } from '../event/use-open-event';
@@ -12,7 +12,10 @@ export function ShareScreen(): ReactElement {
   return (
     <Screen title={t('share')} onBack={() => goBack(`${path}/manage`)}>
       <EventLink kind="client" />
-      <RsvpSection />
+      {/* Invitations and plain answers are the main occasion's, whichever one the door is at. */}
+      <OccasionProvider>
+        <RsvpSection />
+      </OccasionProvider>
     </Screen>
   );
 }

@@ -88,7 +88,8 @@ test('the main occasion is the list itself, and another follows it one party at 
 });
 
 test.each([
-  [-100, DINNER],
+  [-100, undefined],
+  [-30, DINNER],
   [-23, DINNER],
   [-10, undefined],
   [1, undefined],

@@ -42,14 +42,15 @@ export function otherOccasions({ occasions = [], occasionId }: Setup): Occasion[
 
 /**
  * The id of the occasion that a door should open on: of those under way, the one that starts nearest. With none under
- * way it is one that may be running late, or else the next.
+ * way it is one that may be running late, or the next one today, or else the main one.
  */
 export function occasionUnderWay(setup: Setup, now: number): string | undefined {
   const occasions = occasionsWithLists(setup);
   const ahead = occasions.filter(({ endsAt }) => now < endsAt);
   const late = occasions.filter(({ endsAt }) => now >= endsAt && now < endsAt + OVERRUN_MS).pop();
   const open = ahead.filter(({ startsAt }) => now >= startsAt - DOORS_OPEN_MS);
-  const [nearest = late ?? ahead[0]] = open.sort((a, b) => Math.abs(a.startsAt - now) - Math.abs(b.startsAt - now));
+  const today = ahead.find(({ id, startsAt }) => id === undefined || now >= dayStartOf(startsAt, setup.timeZone));
+  const [nearest = late ?? today] = open.sort((a, b) => Math.abs(a.startsAt - now) - Math.abs(b.startsAt - now));
   return nearest?.id;
 }
 

@@ -2,6 +2,7 @@ import { idSchema, isMobile, tableLabel, type ColumnLayout } from '@guestlist/do
 import * as v from 'valibot';
 import { readYesNo } from '../cells/answers';
 import { guessOldMobile, isRoundedNumber, readPhone } from '../cells/phones';
+import { exactly, wordsOf } from '../words/words';
 import { keepInNotes, newEntry, type Entry, type RowReader } from './entry';
 import { readPersonCells } from './person-cells';
 import { readEmails } from './read-emails';
@@ -48,11 +49,19 @@ function keepUnusedKeys(entry: Entry, reader: RowReader): void {
   }
 }
 
+const A_LIST = exactly('(?:lista? )?a(?: list)?, (?:lista )?principal, main(?: list)?, titular');
+const B_LIST = exactly('(?:lista? )?[bc](?: list)?, (?:lista de )?espera, reserva, waiting list, wait ?list');
+
+function readTier(text: string): boolean | undefined {
+  const words = wordsOf(text);
+  return B_LIST.test(words) || (A_LIST.test(words) ? false : undefined);
+}
+
 /** What is either so or not of a whole party. Any text but a no sets it. */
 export function readFlags(entry: Entry, reader: RowReader): void {
   for (const flag of ['vip', 'waiting'] as const) {
     for (const { column, text } of reader.cells(entry.source, flag)) {
-      const answer = readYesNo(text);
+      const answer = (flag === 'waiting' ? readTier(text) : undefined) ?? readYesNo(text);
       if (answer !== false) entry[flag] = true;
       if (answer === undefined && text.toLowerCase() !== flag) keepInNotes(entry, column, text);
     }

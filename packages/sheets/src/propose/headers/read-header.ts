@@ -235,7 +235,7 @@ function aboutParty(words: string): Clue {
         : /\b(?:familiar?|family)\b/.test(words) && !/\b(?:lado|side)\b/.test(words)
           ? 'family'
           : 'group',
-      rank: 2,
+      rank: /^(?:grupo|group)$/.test(words) ? 3 : 2,
     };
   if (H.FAMILY.test(words)) return { kind: key ? 'household' : 'family', rank: key ? 3 : 2 };
   if (H.INVITATION.test(words)) return { kind: key ? 'household' : 'invitation', rank: 3 };
