@@ -2,6 +2,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used, so the list does not wait for the code of screens that are not showing.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The router requires itself and React Native Web whole. Nothing here draws these parts, which weigh 20 KB gzipped.
 const UNUSED_ON_THE_WEB = {
   'react-native-web':

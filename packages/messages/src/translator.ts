@@ -15,6 +15,8 @@ export type Translate<T extends Texts<unknown>> = (
   values?: Record<string, string | number | undefined>,
 ) => string;
 
+const i18n = createInstance();
+let namespaces = 0;
 const translators = new Map<unknown, Partial<Record<Language, unknown>>>();
 
 /**
@@ -27,21 +29,24 @@ export function translator<T extends Texts<unknown>>(texts: T, language: Languag
   return (byLanguage[language] ??= build(texts, language)) as Translate<T>;
 }
 
-const isSmallCount = (value: unknown): boolean => Number.isInteger(value) && Math.abs(value as number) < 20;
+const isSmallNumber = (value: unknown): boolean => /^\d{1,3}$/.test(String(value));
 
 function build(texts: Texts<unknown>, language: Language): (key: string, values?: object) => string {
-  const i18n = createInstance();
-  void i18n.init({
-    lng: language,
-    resources: { [language]: { translation: texts[language] as object } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  // Lists ask for the same few words, and the same small counts, in every row.
+  if (!i18n.isInitialized)
+    void i18n.init({
+      lng: language,
+      fallbackLng: false,
+      resources: {},
+      initAsync: false,
+      interpolation: { escapeValue: false },
+    });
+  const namespace = `texts${++namespaces}`;
+  const t = i18n.addResourceBundle(language, namespace, texts[language]).getFixedT(language, namespace);
+  // Lists ask for the same few words, and the same small counts and table numbers, in every row.
   const known = Object.create(null) as Record<string, string>;
   return (key, values) => {
-    if (!values) return (known[key] ??= i18n.t(key));
-    const fill = (): string => i18n.t(key, { count: Reflect.get(values, 'count'), replace: values });
-    return Object.values(values).every(isSmallCount) ? (known[key + JSON.stringify(values)] ??= fill()) : fill();
+    if (!values) return (known[key] ??= t(key));
+    const fill = (): string => t(key, { count: Reflect.get(values, 'count'), replace: values });
+    return Object.values(values).every(isSmallNumber) ? (known[key + JSON.stringify(values)] ??= fill()) : fill();
   };
 }

@@ -1,14 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { GuestGone } from '../event/guest-gone';
-import { useEventPath, useRoutedParty } from '../event/use-open-event';
+import { useEventPath, useListedParty } from '../event/use-open-event';
+import type { Found } from '../guest-list/door-state';
 import { goBack } from '../kit';
 import { PartyCheckIn } from './party-check-in';
 
-export function CheckInScreen(): ReactElement {
-  const party = useRoutedParty();
+export const CheckInScreen = memo(function CheckInScreen({ partyId, soughtId }: Found): ReactElement {
+  const party = useListedParty(partyId);
   const path = useEventPath();
-  const { sought } = useLocalSearchParams<{ sought?: string }>();
   if (!party) return <GuestGone />;
-  return <PartyCheckIn key={party.id} party={party} soughtId={sought} onClose={() => goBack(path)} />;
-}
+  return <PartyCheckIn key={party.id} party={party} soughtId={soughtId} onClose={() => goBack(path)} />;
+});

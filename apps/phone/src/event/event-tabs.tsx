@@ -1,5 +1,6 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
+import { Slot } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement } from 'react';
 import { useIsCrowded } from '../guest-list/use-is-crowded';
@@ -16,8 +17,8 @@ const TABS: { route: string; label: 'guests' | 'live' | 'manage'; icon: IconName
 ];
 
 export function EventTabs(): ReactElement {
-  const isProducer = useIsProducer();
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => isProducer && <TabBar {...props} />} />;
+  if (!useIsProducer()) return <Slot />;
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
 }
 
 function TabBar({ state, navigation, insets }: TabBarProps): ReactElement | null {

@@ -24,9 +24,12 @@ export function useEventPath(): string {
   return `/events/${useEvent().eventId}`;
 }
 
-/** The party that the route names, unless it was deleted. */
-export function useRoutedParty(): Party | undefined {
-  const { partyId } = useLocalSearchParams<{ partyId: string }>();
+/** The party, unless it was deleted. */
+export function useListedParty(partyId = ''): Party | undefined {
   const party = useFromList(useCallback((list: EventList) => list.partyOf(partyId), [partyId]));
   return party && isListed(party) ? party : undefined;
+}
+
+export function useRoutedParty(): Party | undefined {
+  return useListedParty(useLocalSearchParams<{ partyId: string }>().partyId);
 }

@@ -21,6 +21,12 @@ export const useSearch = create<GuestSearch>(() => ({}));
 export const useAdmission = create<{ admission?: Admission }>(() => ({}));
 /** The row that the arrow keys have reached. A new search has none. */
 export const useMarkedRow = create<{ marked?: RowTarget & { place: number } }>(() => ({}));
+/** The party that lies beside the list, on a tablet. */
+export const useChosen = create<{ chosen?: Found }>(() => ({}));
+
+export function choose(chosen: Found | undefined): void {
+  useChosen.setState({ chosen });
+}
 
 function unmark(): void {
   if (useMarkedRow.getState().marked) useMarkedRow.setState({ marked: undefined });
@@ -50,4 +56,5 @@ export function admit(admission: Admission): void {
 export function resetDoor(): void {
   useSearch.setState({}, true);
   useAdmission.setState({}, true);
+  choose(undefined);
 }

@@ -4,7 +4,19 @@ import { phoneDoor } from '@guestlist/messages/phone-door';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { memo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Button, Chip, Choice, Dialog, Icon, Input, space, themedStyles, Touchable, View } from '../kit';
+import {
+  AfterFirstFrame,
+  Button,
+  Chip,
+  Choice,
+  Dialog,
+  Icon,
+  Input,
+  space,
+  themedStyles,
+  Touchable,
+  View,
+} from '../kit';
 import { clearFilters, useSearch } from './door-state';
 
 const STATUSES = ['not_arrived', 'present', 'left'] as const;
@@ -41,7 +53,9 @@ export function FilterBar(): ReactElement {
         <Icon name="filter" tone={isNarrowed ? 'paper' : 'ink'} />
       </Touchable>
       <View style={styles.divider} />
-      <Letters />
+      <AfterFirstFrame>
+        <Letters />
+      </AfterFirstFrame>
       {open === 'table' && <TablePicker onClose={close} />}
       {open === 'filters' && <MoreFilters onClose={close} />}
     </View>

@@ -1,17 +1,16 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { AlreadyIn } from '../check-in/already-in';
 import { OccasionButton } from '../event/door-occasion';
 import { EventBanners } from '../event/event-banners';
 import { useEventPath, useIsProducer, useSetup } from '../event/use-open-event';
-import { Button, Fill, IconButton, Row, Screen, Touchable, View, WhileInFront } from '../kit';
-import { useOnDuty } from '../platform/on-duty';
+import { AfterFirstFrame, afterPaint, Button, Fill, IconButton, Row, Screen, Touchable, View } from '../kit';
 import { Readiness } from '../shift/readiness';
 import { Counters } from './counters';
-import { useSearch, type Found } from './door-state';
+import { choose, useAdmission, useSearch, type Found } from './door-state';
 import { EntranceButton, EntranceQuestion } from './entrance';
 import { FilterBar } from './filter-bar';
 import { GuestRows } from './guest-rows';
@@ -26,28 +25,31 @@ import { useWarmUp } from './use-warm-up';
 /** Two phones' widths, which the smallest tablets have when upright. */
 const SIDE_BY_SIDE_WIDTH = 720;
 
-export function GuestListScreen(): ReactElement {
-  useOnDuty();
-  useWarmUp();
-  const path = useEventPath();
+interface Props {
+  isInFront: boolean;
+  /** Shows a party on a screen of its own. */
+  onOpen: (found: Found) => void;
+}
+
+export function GuestListScreen({ isInFront, onOpen }: Props): ReactElement {
+  useWarmUp(isInFront);
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
-  const [chosen, setChosen] = useState<Found>();
-  const navigate = useCallback(
-    ({ partyId, soughtId }: Found) =>
-      router.navigate(`${path}/party/${partyId}${soughtId ? `?sought=${soughtId}` : ''}`),
-    [path],
-  );
+  const input = useRef<TextInput>(null);
+  const { admission } = useAdmission();
+  // Raising the keyboard is slow, so the table shows first.
+  useEffect(() => (admission && isInFront ? afterPaint(() => input.current?.focus()) : undefined), [admission, isInFront]);
   return (
-    <WhileInFront>
-      <View style={styles.sides}>
-        <GuestList onOpen={isWide ? setChosen : navigate} />
-        {isWide && <PartyPane chosen={chosen} onClose={() => setChosen(undefined)} />}
-      </View>
-    </WhileInFront>
+    <View style={styles.sides}>
+      <GuestList input={input} onOpen={isWide ? choose : onOpen} />
+      {isWide && <PartyPane />}
+    </View>
   );
 }
 
-function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement {
+const GuestList = memo(function GuestList({
+  input,
+  onOpen,
+}: Pick<Props, 'onOpen'> & { input: RefObject<TextInput | null> }): ReactElement {
   const t = useTexts(phoneDoor);
   const path = useEventPath();
   const isProducer = useIsProducer();
@@ -65,7 +67,9 @@ function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement
     <Row>
       <Fill>
         <Touchable onPress={() => router.push(`${path}/shift`)}>
-          <Readiness />
+          <AfterFirstFrame>
+            <Readiness />
+          </AfterFirstFrame>
         </Touchable>
       </Fill>
       <Button icon="walkIn" label={t('walkIn')} onPress={registerWalkIn} />
@@ -89,7 +93,7 @@ function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement
       masthead={!isCrowded && !hidesCounters && <Counters />}
       footer={footer}
     >
-      <SearchBox onCheckIn={checkIn} />
+      <SearchBox input={input} onCheckIn={checkIn} />
       {!isCrowded && !hidesFilters && <FilterBar />}
       <EventBanners />
       {!isProducer && !isCrowded && <EntranceQuestion />}
@@ -99,6 +103,6 @@ function GuestList({ onOpen }: { onOpen: (found: Found) => void }): ReactElement
       {refusedId && <AlreadyIn personId={refusedId} onClose={() => setRefusedId(undefined)} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ sides: { flex: 1, flexDirection: 'row' } });

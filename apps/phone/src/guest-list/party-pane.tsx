@@ -1,19 +1,26 @@
-import { useFromList, useTexts } from '@guestlist/client/react';
-import { isListed, type EventList } from '@guestlist/domain';
+import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PartyCheckIn } from '../check-in/party-check-in';
+import { useListedParty } from '../event/use-open-event';
 import { Empty, themedStyles, View } from '../kit';
-import type { Found } from './door-state';
+import { choose, useChosen } from './door-state';
 
 /** On a tablet, the chosen party lies beside the list. */
-export function PartyPane({ chosen, onClose }: { chosen: Found | undefined; onClose: () => void }): ReactElement {
+export function PartyPane(): ReactElement {
   const t = useTexts(phoneDoor);
-  const party = useFromList(useCallback((list: EventList) => chosen && list.partyOf(chosen.partyId), [chosen]));
+  const { chosen } = useChosen();
+  const party = useListedParty(chosen?.partyId);
   return (
     <View style={useStyles().pane}>
-      {party && isListed(party) ? (
-        <PartyCheckIn key={party.id} party={party} soughtId={chosen?.soughtId} isBesideList onClose={onClose} />
+      {party ? (
+        <PartyCheckIn
+          key={party.id}
+          party={party}
+          soughtId={chosen?.soughtId}
+          isBesideList
+          onClose={() => choose(undefined)}
+        />
       ) : (
         <Empty title={t(chosen ? 'gone' : 'checkIn')} detail={t('pickGuest')} />
       )}

@@ -1,23 +1,20 @@
 import { useTexts } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
-import { useIsFocused } from 'expo-router';
-import { memo, useEffect, useRef, type RefObject, type ReactElement } from 'react';
+import { memo, type RefObject, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Icon, IconButton, Input, space, touchTarget, View } from '../kit';
-import { setQuery, useAdmission, useSearch, type RowTarget } from './door-state';
+import { setQuery, useSearch, type RowTarget } from './door-state';
 import { useRowKeys } from './use-row-keys';
 
-export function SearchBox({ onCheckIn }: { onCheckIn: (target: RowTarget) => unknown }): ReactElement {
+interface Props {
+  input: RefObject<TextInput | null>;
+  onCheckIn: (target: RowTarget) => unknown;
+}
+
+export function SearchBox({ input, onCheckIn }: Props): ReactElement {
   const t = useTexts(phoneDoor);
   const query = useSearch((search) => search.query ?? '');
-  const input = useRef<TextInput>(null);
-  const { admission } = useAdmission();
   const onKeyPress = useRowKeys(onCheckIn);
-  const isInFront = useIsFocused();
-  useEffect(() => {
-    if (admission && isInFront) input.current?.focus();
-  }, [admission, isInFront]);
-
   return (
     <View style={styles.box}>
       <Input

@@ -8,15 +8,15 @@ import { loadPhoneReader } from '../guest-form/load-phone-reader';
 const AFTER_OPENING_MS = 500;
 
 /** Once the list shows, indexes it a slice at a time, then fetches what a form will need while there is a network. */
-export function useWarmUp(): void {
+export function useWarmUp(isShown: boolean): void {
   const list = useList();
   const complete = useEventState((state) => state.complete);
   useEffect(() => {
-    if (!complete) return undefined;
+    if (!complete || !isShown) return undefined;
     let timer = setTimeout(function slice() {
       if (warmSearch(list)) void loadPhoneReader();
       else timer = setTimeout(slice);
     }, AFTER_OPENING_MS);
     return () => clearTimeout(timer);
-  }, [list, complete]);
+  }, [list, complete, isShown]);
 }

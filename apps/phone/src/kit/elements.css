@@ -73,3 +73,15 @@
   background: var(--pressed);
   opacity: 0.8;
 }
+
+.lift-holder {
+  position: relative;
+  flex: 1;
+}
+
+/* Contained, so that a change inside lays out nothing around it. */
+.lifted {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}

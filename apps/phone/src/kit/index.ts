@@ -1,3 +1,4 @@
+export * from './after-paint';
 export * from './button';
 export * from './chip';
 export * from './dialog';
@@ -16,4 +17,3 @@ export * from './touchable';
 export * from './use-browser-back';
 export * from './use-keyboard-height';
 export * from './use-live-form';
-export * from './while-in-front';

@@ -15,12 +15,13 @@ export function useColours(): Palette {
   return palettes[useContext(SchemeContext)];
 }
 
-/** Builds a style sheet once for each colour scheme, and returns the hook that picks one. */
+/** Returns the hook that gives the style sheet for the colour scheme. Each is built when it is first drawn with. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colours: Palette) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(palettes.light)), dark: StyleSheet.create(build(palettes.dark)) };
+  const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
+  const sheetFor = (scheme: keyof typeof palettes): Styles => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {
-    return sheets[useContext(SchemeContext)];
+    return sheetFor(useContext(SchemeContext));
   };
 }

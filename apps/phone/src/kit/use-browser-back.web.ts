@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 const listeners = new Set<(event: Event) => void>();
 
-// Added on loading, so that it comes before the router's own, which changes screen without asking any.
+// `entry.ts` loads this first, so that it comes before the router's own, which changes screen without asking any.
 addEventListener('popstate', (event) => [...listeners].at(-1)?.(event));
 
 const currentEntry = (): [state: unknown, unused: string, url: string] => [history.state, '', location.href];

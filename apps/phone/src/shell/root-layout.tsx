@@ -1,18 +1,14 @@
 import { ClientContext, FeedbackContext, useSession } from '@guestlist/client/react';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { Confirmations, feedback, SchemeContext, Toasts, useColours } from '../kit';
+import { DoorScreens } from '../door/door-screens';
+import { Confirmations, feedback, SchemeContext, Toasts } from '../kit';
 import { useShell } from '../platform/shell';
+import { BareStack } from './bare-stack';
 import { start, useConnection } from './connection';
-
-/** Screens draw their own mastheads. */
-export function BareStack({ layout }: Pick<ComponentProps<typeof Stack>, 'layout'>): ReactElement {
-  const contentStyle = { backgroundColor: useColours().paper };
-  return <Stack layout={layout} screenOptions={{ headerShown: false, contentStyle }} />;
-}
 
 export function RootLayout(): ReactNode {
   const isReady = useShell();
@@ -28,6 +24,7 @@ export function RootLayout(): ReactNode {
           <StatusBar style="auto" />
           <FeedbackContext value={feedback}>
             <BareStack />
+            <DoorScreens />
           </FeedbackContext>
           <Confirmations />
           <Toasts />

@@ -1,1 +1,1 @@
-export { GuestListScreen as default } from '../../../../guest-list/guest-list-screen';
+export { GuestListRoute as default } from '../../../../door/door-screens';

@@ -1,1 +1,1 @@
-export { CheckInScreen as default } from '../../../../check-in/check-in-screen';
+export { CheckInRoute as default } from '../../../../door/door-screens';
