@@ -1,3 +1,4 @@
+import './src/shell/open-storage';
 import './src/kit/use-browser-back';
 import 'expo-router/entry';
 import { sendInBackground } from './src/platform/background-sending';

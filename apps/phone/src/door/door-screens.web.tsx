@@ -2,6 +2,7 @@
 import type { EventSync } from '@guestlist/client';
 import { router } from 'expo-router';
 import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 import { createStore, useStore } from 'zustand';
 import { CheckInScreen } from '../check-in/check-in-screen';
 import type { Found } from '../guest-list/door-state';
@@ -40,6 +41,10 @@ function openParty(found: Found): void {
   afterPaint(() => tapped.getState() && router.navigate(partyPath(`/events/${shown.event.eventId}`, found)));
 }
 
+/**
+ * A covered list is not redrawn, which leaves the processor to the screen in front. Not React's `Activity`, under which
+ * a component misses what its store did meanwhile.
+ */
 function List(): ReactNode {
   const [ahead, setAhead] = useState<Showing>();
   // As a transition, which gives way to a tap.
@@ -51,7 +56,9 @@ function List(): ReactNode {
   if (!shown) return null;
   return (
     <Lifted into={list} {...shown}>
-      <GuestListScreen isInFront={shown.place === 'front'} onOpen={openParty} />
+      <Freeze freeze={shown.place === 'covered'}>
+        <GuestListScreen isInFront={shown.place === 'front'} onOpen={openParty} />
+      </Freeze>
     </Lifted>
   );
 }
@@ -62,7 +69,7 @@ function Party(): ReactNode {
   if (!shown?.partyId) return null;
   return (
     <>
-      {shown.place === 'front' && <div ref={holdParty} className="lifted" />}
+      <div ref={holdParty} className="lifted" hidden={shown.place !== 'front'} />
       <Lifted into={party} {...shown}>
         <CheckInScreen partyId={shown.partyId} soughtId={shown.soughtId} />
       </Lifted>

@@ -8,7 +8,6 @@ import { EventContext, OccasionProvider, useOccasions, useSession, useWholeEvent
 import { useIsFocused } from 'expo-router';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { Freeze } from 'react-freeze';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { FailureBoundary } from '../shell/screen-failed';
 
@@ -50,19 +49,13 @@ interface Props extends Showing {
   children: ReactNode;
 }
 
-/**
- * A covered screen is not redrawn, which leaves the processor to the one in front. Not React's `Activity`, under which
- * a component misses what its store did meanwhile.
- */
-export function Lifted({ into, event, occasionId, place, children }: Props): ReactNode {
+export function Lifted({ into, event, occasionId, children }: Props): ReactNode {
   const hasList = useStore(event.state, ({ list }) => list !== undefined);
   if (useSession().user?.id !== event.user.id || !hasList) return null;
   return createPortal(
     <EventContext key={event.eventId} value={event}>
       <OccasionProvider occasionId={occasionId}>
-        <Freeze freeze={place === 'covered'}>
-          <FailureBoundary>{children}</FailureBoundary>
-        </Freeze>
+        <FailureBoundary>{children}</FailureBoundary>
       </OccasionProvider>
     </EventContext>,
     into.element,

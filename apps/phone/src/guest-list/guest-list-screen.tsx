@@ -37,7 +37,10 @@ export function GuestListScreen({ isInFront, onOpen }: Props): ReactElement {
   const input = useRef<TextInput>(null);
   const { admission } = useAdmission();
   // Raising the keyboard is slow, so the table shows first.
-  useEffect(() => (admission && isInFront ? afterPaint(() => input.current?.focus()) : undefined), [admission, isInFront]);
+  useEffect(
+    () => (admission && isInFront ? afterPaint(() => input.current?.focus()) : undefined),
+    [admission, isInFront],
+  );
   return (
     <View style={styles.sides}>
       <GuestList input={input} onOpen={isWide ? choose : onOpen} />

@@ -20,7 +20,8 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colours: Palette) => Styles,
 ): () => Styles {
   const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
-  const sheetFor = (scheme: keyof typeof palettes): Styles => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+  const sheetFor = (scheme: keyof typeof palettes): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {
     return sheetFor(useContext(SchemeContext));
   };
