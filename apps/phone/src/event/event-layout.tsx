@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { resetDoor } from '../guest-list/door-state';
 import { useIsPainted } from '../kit';
-import { LiveNotices } from '../live/warnings';
 import { BareStack } from '../shell/bare-stack';
 import { remember } from '../shell/connection';
 import { DoorOccasion } from './door-occasion';
@@ -33,7 +32,7 @@ function Gate({ children }: { children: ReactNode }): ReactNode {
   const isOpen = useEventState(({ list }) => list !== undefined);
   const isProducer = useIsProducer();
   const { eventId } = useEvent();
-  useProducerScreens();
+  const LiveNotices = useProducerScreens().data?.LiveNotices;
   useEffect(() => {
     if (isOpen) remember({ lastEventId: eventId });
   }, [isOpen, eventId]);
@@ -42,7 +41,7 @@ function Gate({ children }: { children: ReactNode }): ReactNode {
   return (
     <DoorOccasion>
       {children}
-      {isProducer && <LiveNotices />}
+      {isProducer && LiveNotices && <LiveNotices />}
     </DoorOccasion>
   );
 }

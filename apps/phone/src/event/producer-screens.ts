@@ -1,4 +1,5 @@
 export { NewGuestScreen } from '../guest-form/guest-screen';
+export { LiveNotices } from '../live/live-notices';
 export { LiveScreen } from '../live/live-screen';
 export { FieldsScreen } from '../manage/fields-screen';
 export { ManageScreen } from '../manage/manage-screen';

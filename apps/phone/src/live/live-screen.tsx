@@ -1,4 +1,5 @@
-import { useDoorDevices, useFromList, useTexts, useWording } from '@guestlist/client/react';
+import { useFromList, useTexts } from '@guestlist/client/react';
+import { useDoorDevices, useWording } from '@guestlist/client/react/reports';
 import { figuresOf, linesOf, tablesOf, type DoorDevice, type EventList, type PersonLine } from '@guestlist/domain';
 import {
   curveSection,

@@ -1,4 +1,5 @@
-import { useAct, useBillingForms, useTexts, useWording } from '@guestlist/client/react';
+import { useAct, useTexts } from '@guestlist/client/react';
+import { useBillingForms, useWording } from '@guestlist/client/react/reports';
 import {
   adjustmentKinds,
   bands,

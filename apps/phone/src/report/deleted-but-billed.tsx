@@ -1,4 +1,5 @@
-import { useAct, useFromList, useTexts, useWording } from '@guestlist/client/react';
+import { useAct, useFromList, useTexts } from '@guestlist/client/react';
+import { useWording } from '@guestlist/client/react/reports';
 import { deletedButBilled } from '@guestlist/domain';
 import { whoText } from '@guestlist/messages/documents';
 import { reportScreens } from '@guestlist/messages/report-screens';

@@ -1,4 +1,4 @@
-import { useWording } from '@guestlist/client/react';
+import { useWording } from '@guestlist/client/react/reports';
 import { cellText, joined, type Row as WordedRow, type Section as WordedSection } from '@guestlist/messages/documents';
 import type { ReactElement, ReactNode } from 'react';
 import { DoubleRule, Fill, Row, Section, space, Text, themedStyles, View } from '../kit';

@@ -1,4 +1,5 @@
-import { useAct, useEndpointAction, useEvent, useTexts, useWording } from '@guestlist/client/react';
+import { useAct, useEndpointAction, useEvent, useTexts } from '@guestlist/client/react';
+import { useWording } from '@guestlist/client/react/reports';
 import {
   differentPeopleIntents,
   personLineOf,

@@ -1,13 +1,5 @@
-import {
-  useAct,
-  useCaveats,
-  useClient,
-  useFromList,
-  useHasPassed,
-  useStatementClosing,
-  useTexts,
-  useWording,
-} from '@guestlist/client/react';
+import { useAct, useClient, useFromList, useTexts } from '@guestlist/client/react';
+import { useCaveats, useHasPassed, useStatementClosing, useWording } from '@guestlist/client/react/reports';
 import { statementOf, totalsOf, type Statement } from '@guestlist/domain';
 import {
   balanceOf,
