@@ -1,5 +1,5 @@
 import { expect, test } from '../../support/browser';
-import { button, expectCounter, radio, row } from '../../support/phone';
+import { button, expectCounter, radio, row, rows, searchBox } from '../../support/phone';
 
 const DAY_MS = 86_400_000;
 
@@ -20,9 +20,13 @@ test('the door opens on the occasion under way, marks the uninvited, and can swi
 
   await expect(button(page, 'Dinner')).toBeVisible();
   await expectCounter(page, 'Not arrived', 1);
+  await expect(rows(page)).toHaveText([/Ana Lima/]);
+  await searchBox(page).fill('bia');
   await expect(row(page, 'Bia Luz')).toContainText('Invited only to Party');
+  await searchBox(page).fill('caio');
   await expect(row(page, 'Caio Reis')).toContainText('Not invited');
 
+  await searchBox(page).clear();
   await row(page, 'Ana Lima').click();
   await expect(page.getByRole('checkbox', { name: 'Téo Lima' })).toContainText('Invited only to Party');
   await button(page, 'Check in Ana Lima').click();

@@ -47,9 +47,7 @@ function Overview(): ReactElement {
       {occasions.length > 1 && (
         <AnswersTable title={t('byOccasion')} heading={occasionWord('occasion')} rows={occasions} />
       )}
-      <OccasionProvider>
-        <WaitingList />
-      </OccasionProvider>
+      <OccasionProvider>{now < setup.endsAt && <WaitingList />}</OccasionProvider>
       <Dates setup={setup} now={now} />
       {groups.some(({ name }) => name) && (
         <AnswersTable

@@ -41,10 +41,11 @@ export function PaperMarks(): ReactElement {
     ),
   );
   const tickedIds = new Set(toMark.map(({ id }) => id));
+  // Whoever is ticked is billed, so those who declined are ticked only one by one.
   const shownIds = new Set(
     groups
       .flatMap(({ lines, isSimilar }) => (isSimilar ? [] : lines))
-      .flatMap(({ id, attended }) => (attended ? [] : id)),
+      .flatMap(({ id, attended, rsvp }) => (attended || rsvp === 'declined' ? [] : id)),
   );
   const isAllTicked = shownIds.size > 0 && [...shownIds].every((id) => tickedIds.has(id));
 

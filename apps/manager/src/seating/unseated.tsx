@@ -2,7 +2,7 @@ import { useFromList, useLanguage, useTexts } from '@guestlist/client/react';
 import { needsSeat, type EventList } from '@guestlist/domain';
 import { seatingTexts } from '@guestlist/messages/seating';
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useDropTarget, useSeating } from './moving';
 import { sittersAt, UNSEATED, type Sitters } from './seating-plan';
 import styles from './seating.module.css';
@@ -32,6 +32,8 @@ export function Unseated({ hidesNobody }: { hidesNobody?: boolean }): ReactEleme
     count: shown.length,
     getScrollElement: () => scroller,
     estimateSize: () => USUAL_ENTRY_HEIGHT,
+    // Heights are remembered by key. By place, a party would take the height of the one that had just been seated.
+    getItemKey: useCallback((index: number) => shown[index]?.party.id ?? index, [shown]),
     overscan: 8,
   });
   const count = all.reduce((sum, { people }) => sum + people.filter(needsSeat).length, 0);

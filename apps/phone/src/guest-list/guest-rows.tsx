@@ -1,5 +1,5 @@
 import { useEvent, useEventState, useFromList, useLanguage, useTexts } from '@guestlist/client/react';
-import { findGuests, SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
+import { SHORTEST_QUERY, type EventList, type GuestSearch } from '@guestlist/domain';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -7,6 +7,7 @@ import { useIsProducer, useList } from '../event/use-open-event';
 import { usePullToRefresh } from '../events/use-pull-to-refresh';
 import { Banner, Button, Empty, space, Text, typeScale, View } from '../kit';
 import { clearFilters, useMarkedRow, useSearch, type RowTarget } from './door-state';
+import { findAtDoor } from './find-at-door';
 import { GuestLine } from './guest-line';
 import type { Slot } from './row-layout';
 import { wordRow } from './row-wording';
@@ -25,7 +26,7 @@ export function GuestRows({ onWalkIn, ...actions }: Props): ReactElement {
   const list = useList();
   const search = useSearch();
   const { marked } = useMarkedRow();
-  const found = useFromList(useCallback((current: EventList) => findGuests(current, search), [search]));
+  const found = useFromList(useCallback((current: EventList) => findAtDoor(current, search), [search]));
   const pendingParties = useEventState((state) => state.pendingParties);
   const refresh = usePullToRefresh(() => event.sync());
 

@@ -1,7 +1,8 @@
-import { findGuests, type GuestRow } from '@guestlist/domain';
+import type { GuestRow } from '@guestlist/domain';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { useList } from '../event/use-open-event';
 import { setQuery, useMarkedRow, useSearch, type RowTarget } from './door-state';
+import { findAtDoor } from './find-at-door';
 import { targetOf } from './row-wording';
 
 /** On a touch screen, Enter is the key that puts the keyboard away. */
@@ -10,7 +11,7 @@ const hasMouse = (): boolean => 'matchMedia' in globalThis && matchMedia('(point
 /** For the search box. The arrows mark a row, and Enter does what that row's control does. It never acts unmarked. */
 export function useRowKeys(onCheckIn: (target: RowTarget) => unknown): (event: TextInputKeyPressEvent) => void {
   const list = useList();
-  const rowAt = (place: number): GuestRow | undefined => findGuests(list, useSearch.getState()).rowAt(place);
+  const rowAt = (place: number): GuestRow | undefined => findAtDoor(list, useSearch.getState()).rowAt(place);
   function mark(place: number): void {
     const row = rowAt(place);
     if (row) useMarkedRow.setState({ marked: { ...targetOf(row), place } });

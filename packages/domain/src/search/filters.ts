@@ -22,6 +22,10 @@ function bitsOf(party: Party, person: Person): number {
   return BITS[presenceOf(person).status] | BITS[rsvpOf(person, false)];
 }
 
+function statusesOf(listing: Listing): number {
+  return (listing.statuses ??= listedIn(listing.party).reduce((bits, each) => bits | bitsOf(listing.party, each), 0));
+}
+
 export interface Sieve {
   /** Undefined when no filter is set. */
   passes: ((listing: Listing) => boolean) | undefined;
@@ -31,7 +35,7 @@ export interface Sieve {
 }
 
 /** A party passes when one and the same person fits the table, the status and the RSVP. */
-export function sieveFor({ letter, table, status, rsvp, group }: GuestFilter): Sieve {
+export function sieveFor({ letter, table, status, rsvp, group, onlyCounted }: GuestFilter): Sieve {
   const keys = new Map<string, string>();
   function seatOf({ table: label = '' }: Pick<Person, 'table'>): string {
     let key = keys.get(label);
@@ -54,14 +58,16 @@ export function sieveFor({ letter, table, status, rsvp, group }: GuestFilter): S
   function passes(listing: Listing): boolean {
     if (letter && listing.letter !== wantedLetter) return false;
     if (group && listing.party.group !== group) return false;
+    if (onlyCounted && !statusesOf(listing)) return false;
     if (table) {
       listing.tableKeys ??= listedIn(listing.party).map(seatOf);
       return listing.tableKeys.includes(wantedTable) && peopleOf(listing.party).length > 0;
     }
     if (!wantedBits) return true;
-    listing.statuses ??= listedIn(listing.party).reduce((bits, each) => bits | bitsOf(listing.party, each), 0);
-    return (listing.statuses & wantedBits) === wantedBits && (!status || !rsvp || peopleOf(listing.party).length > 0);
+    return (
+      (statusesOf(listing) & wantedBits) === wantedBits && (!status || !rsvp || peopleOf(listing.party).length > 0)
+    );
   }
 
-  return { passes: letter || group || splitsParties ? passes : undefined, splitsParties, peopleOf };
+  return { passes: letter || group || onlyCounted || splitsParties ? passes : undefined, splitsParties, peopleOf };
 }

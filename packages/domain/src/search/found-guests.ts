@@ -11,6 +11,8 @@ export interface GuestFilter {
   status?: Status;
   rsvp?: Rsvp;
   group?: string;
+  /** Leaves out the parties in which nobody is invited, or has come. */
+  onlyCounted?: boolean;
 }
 
 export interface GuestSearch extends GuestFilter {

@@ -28,3 +28,12 @@ test('a duplicate takes the contract and the staff with accounts only when asked
     staff: ['Paula producer', 'Rita receptionist'],
   });
 });
+
+test('a duplicate takes the words of the messages when asked', async () => {
+  const paula = await server.signUp('Paula');
+  const copyOf = await paula.createEvent();
+  const messages = { invitation: { text: 'Oi, {nome}!' } };
+  await paula.apply(copyOf, [{ kind: 'event.edit', changes: { messages } }]);
+  const id = await paula.createEvent({ copyOf, copy: ['texts'] });
+  expect((await paula.must('GET', `/events/${id}/guests`)).setup.messages).toEqual(messages);
+});

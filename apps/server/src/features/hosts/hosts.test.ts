@@ -115,7 +115,7 @@ test('the waiting list and those who declined take no place, and cannot take one
   expect(await run(host, { kind: 'people.substitute', personId: waiting.party.id, name: 'Bia' })).toEqual(['applied']);
 });
 
-test('a person takes one place until they have declined every occasion', async () => {
+test('a person takes one place for as long as some occasion expects them', async () => {
   const { own, host, run, edit } = await ball(1);
   const occasionId = randomUUID();
   await run(producer, {
@@ -123,6 +123,7 @@ test('a person takes one place until they have declined every occasion', async (
     occasion: { id: occasionId, name: 'Dinner', startsAt: Date.now(), everyone: true },
   });
   await edit(producer, own, { rsvp: 'declined' });
+  await run(producer, { kind: 'rsvp.record', personIds: [own.id], rsvp: 'confirmed', occasionId });
   expect(await run(host, adding('Rui'), { ...adding('Rui'), occasionId })).toEqual(['head_cap', 'head_cap']);
   await run(producer, { kind: 'rsvp.record', personIds: [own.id], rsvp: 'declined', occasionId });
   expect(await run(host, adding('Rui'))).toEqual(['applied']);

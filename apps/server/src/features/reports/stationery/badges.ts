@@ -1,16 +1,10 @@
-import { labelSheets, printedPeopleOf, type PersonLine } from '@guestlist/domain';
+import { labelSheets, printedPeopleOf } from '@guestlist/domain';
 import type { Canvas } from '../pdf/canvas';
 import { band, fitText, inset } from '../pdf/fit-text';
-import { fillSheets, MM, type PrintJob } from './print-job';
+import { detailOf, fillSheets, MM, type PrintJob } from './print-job';
 
 /** Wide enough for a sheet that the printer feeds a little askew. */
 const MARGIN = 5 * MM;
-
-function detailOf({ list, order: { detail }, say }: PrintJob, person: PersonLine): string | undefined {
-  if (detail === 'table') return person.table && say.table(person.table);
-  if (detail === 'group' || detail === 'host') return person[detail];
-  return detail && list.person(person.id)?.values[detail];
-}
 
 export function drawBadges(job: PrintJob): Canvas {
   const { list, order, say, colours } = job;

@@ -2,7 +2,7 @@ import { byTable, printedPeopleOf, printedTablesOf, type PrintedSheet } from '@g
 import { joined } from '@guestlist/messages/documents';
 import type { Canvas } from '../pdf/canvas';
 import { band, fitText, inset, type Box } from '../pdf/fit-text';
-import { fillSheets, MM, type PrintJob } from './print-job';
+import { detailOf, fillSheets, MM, type PrintJob } from './print-job';
 
 // prettier-ignore
 const PLACE_CARDS: PrintedSheet = { paper: 'A4', columns: 2, rows: 3, width: 90, height: 90, left: 15, top: 13.5, across: 90, down: 90 };
@@ -32,19 +32,14 @@ export function drawPlaceCards(job: PrintJob): Canvas {
   const { list, order, say, colours } = job;
   const people = byTable(printedPeopleOf(list, order)).flatMap(({ items }) => items);
   return fillSheets(job, PLACE_CARDS, people, (canvas, person, card) => {
+    const line = joined(person.table && say.table(person.table), detailOf(job, person));
     frame(canvas, card, GUIDE, 0.3);
     drawTent(canvas, card, (face) => {
       const inside = inset(face, 7 * MM);
       frame(canvas, inset(face, 4 * MM), colours.accent, 0.5);
-      const nameBox = person.table ? band(inside, 0, 0.8) : inside;
+      const nameBox = line ? band(inside, 0, 0.8) : inside;
       fitText(canvas, say.name(person), { face: 'serif', size: 20, colour: colours.ink }, nameBox);
-      if (!person.table) return;
-      fitText(
-        canvas,
-        say.table(person.table),
-        { face: 'regular', size: 9, colour: colours.accent },
-        band(inside, 0.8, 1),
-      );
+      if (line) fitText(canvas, line, { face: 'regular', size: 9, colour: colours.accent }, band(inside, 0.8, 1));
     });
   });
 }

@@ -1,4 +1,4 @@
-import type { EventList, PrintedSheet } from '@guestlist/domain';
+import type { EventList, PersonLine, PrintedSheet } from '@guestlist/domain';
 import type { Wording } from '@guestlist/messages/documents';
 import type { Palette } from '@guestlist/theme';
 import type { DocumentOrder } from '../compose-document';
@@ -15,6 +15,13 @@ export interface PrintJob {
   title: string;
   colours: Palette;
   planPicture?: Uint8Array;
+}
+
+/** What the producer chose to print under a name. */
+export function detailOf({ list, order: { detail }, say }: PrintJob, person: PersonLine): string | undefined {
+  if (detail === 'table') return person.table && say.table(person.table);
+  if (detail === 'group' || detail === 'host') return person[detail];
+  return detail && list.person(person.id)?.values[detail];
 }
 
 /** Draws each item on its own piece of a sheet, in reading order. An undefined item leaves its piece blank. */

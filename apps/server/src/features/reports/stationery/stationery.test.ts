@@ -55,7 +55,10 @@ test.each([
   expect(await namesIn(`name=badges&${filter}`)).toEqual(names);
 });
 
-test('a badge shows the chosen field', async () => {
+test('a badge and a place card show the chosen field', async () => {
+  expect(await pagesOf(`name=place-cards&person=${erica.id}&detail=${company}`)).toEqual([
+    expect.stringContaining('Table 2 · Acme'),
+  ]);
   expect(await pagesOf(`name=badges&person=${erica.id}&detail=${company}`)).toEqual(['Gala Érica Reis Acme']);
 });
 
