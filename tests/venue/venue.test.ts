@@ -128,6 +128,18 @@ test('a statement closed at the venue is amended at home only by what its closer
   }
 });
 
+test("megabytes of work go home without meeting a link's rate limit", async () => {
+  const { eventId, guests, cut, mend } = await takeToVenue();
+  await cut();
+  const edit = { kind: 'people.edit', personIds: [guests[0].id], changes: { notes: 'x'.repeat(5000) }, seenVersion: 0 };
+  await admin.apply(eventId, Array(150).fill(edit));
+  await admin.apply(eventId, Array(150).fill(edit));
+  let wasSlowed = false;
+  uplink.rewrite = (text) => ((wasSlowed ||= text.includes('too_fast')), text);
+  await mend();
+  expect(wasSlowed).toBe(false);
+});
+
 test('a revoked link takes the event off the laptop, and its unsent work is handed in with its rights', async () => {
   const { eventId, at, door, cut } = await takeToVenue();
   await cut();

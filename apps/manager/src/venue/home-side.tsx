@@ -42,7 +42,7 @@ export function HomeSide(atHome: AtHome): ReactElement {
   const { link, madeBy } = atHome;
   return (
     <>
-      <Section title={t('home.link')}>
+      <Section title={t('home.before')}>
         <Stack align="start" maw="44rem">
           {link && <LinkField label={t('home.link')} link={link} isMain />}
           {madeBy && <Help>{link ? t('home.steps') : t('home.madeBy', { name: madeBy })}</Help>}

@@ -37,6 +37,8 @@ export function requestRates({ app }: Router, { db, settings }: Services): void 
   app.addHook('preHandler', async (request, reply) => {
     const link = await linkOf(request);
     if (link === undefined) return;
+    // A laptop at the venue counts as its producer's account would, or a whole night could not go home at once.
+    if (request.routeOptions.url?.startsWith('/venue/')) return accounts.spend(link, reply);
     await links.spend(link, reply);
     const { body = '' } = request;
     await links.charge(

@@ -11,6 +11,7 @@ export const venueTexts = defineTexts(
     home: {
       intro:
         'No internet at the venue? A laptop carries this event there, serves the phones over a router or hotspot, and brings the night back.',
+      before: 'Before you leave',
       link: 'Link for the laptop',
       make: 'Take to the venue',
       steps:
@@ -72,6 +73,7 @@ export const venueTexts = defineTexts(
     home: {
       intro:
         'Sem internet no local? Um notebook leva este evento até lá, atende os celulares por um roteador ou hotspot e traz a noite de volta.',
+      before: 'Antes de sair',
       link: 'Link para o notebook',
       make: 'Levar para o local',
       steps:
