@@ -4,7 +4,7 @@ import { accountOf } from './explain/account';
 import { describeSheet, markSheet } from './explain/describe-sheet';
 import { recall, toRemember } from './explain/memory';
 import { askQuestions } from './explain/questions';
-import { explainsTheFile, warningsOf } from './explain/warnings';
+import {  warningsOf } from './explain/warnings';
 import type { OpenedFile } from './files/read-grids';
 import { proposeLayout } from './propose/propose-layout';
 import { SheetProposer } from './propose/sheet-proposer';
@@ -33,11 +33,11 @@ export function readList(file: OpenedFile, options: ReadOptions): { reading: Rea
   );
   const applied = applyLayout(grids, proposal.layout, country);
   const warnings = warningsOf(proposal, applied);
-  const questions = askQuestions(proposal, applied, corrections);
+  const questions = askQuestions(proposal, applied, warnings, corrections);
   const { people, parties, fields, wordings, sheets } = applied;
   const reading: Reading = {
     people,
-    sure: questions.length === 0 && explainsTheFile(applied, warnings),
+    sure: questions.length === 0 && people > 0,
     questions,
     account: sheets.flatMap(accountOf),
     wordings,

@@ -34,8 +34,6 @@ export interface ImportDraft {
   upload: Upload;
   steps: Step[];
   choices: Omit<ImportChoices, 'corrections'>;
-  /** The producer vouched for a head count that the reader was unsure of and had no question about. */
-  vouched?: boolean;
 }
 
 /** What each part of the preview is given. */
@@ -88,14 +86,8 @@ export function withPlaced<Item extends { id: string }>(live: Item[], placed: Pl
   return items;
 }
 
-/** The reader is unsure, and has no question that would settle it. */
-export function needsVouching({ sure, questions, people }: ImportReview, { steps }: ImportDraft): boolean {
-  return !sure && people > 0 && questions.length === 0 && !steps.some(({ question }) => question);
-}
-
 /** How many answers Import is waiting for. */
 export function answersAwaited(review: ImportReview, draft: ImportDraft): number {
-  if (needsVouching(review, draft)) return draft.vouched ? 0 : 1;
   return review.questions.filter(({ id }) => !draft.steps.some(({ subject }) => subject === id)).length;
 }
 

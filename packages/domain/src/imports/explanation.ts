@@ -4,13 +4,14 @@ import { answerMeanings, rowRoles } from './layout';
 
 // What a reading says of itself, so that the producer can check it.
 
-/** `rows` counts every filled row under the header. The next four add people, and the rest take rows away. */
+/** `rows` counts every filled row under the header. The next five add people, and the rest take rows away. */
 export const accountCodes = [
   'rows',
   'namesInCell',
   'seatsInCell',
   'namesInColumn',
   'seatsInColumn',
+'seatsAdded',
   'header',
   'heading',
   'total',

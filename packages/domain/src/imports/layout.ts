@@ -118,6 +118,15 @@ export const rowRoles = [
 ] as const;
 export type RowRole = (typeof rowRoles)[number];
 
+/** How many people a row is, with its guest. Without `people`, the row is right as it reads. */
+export const rowSizeSchema = v.object({
+  row: countSchema,
+  /** Where lists stand side by side, the one that is meant. Missing, it is each of them. */
+  nameColumn: v.optional(countSchema),
+  people: v.optional(v.pipe(countSchema, v.minValue(1), v.maxValue(1000))),
+});
+export type RowSize = v.InferOutput<typeof rowSizeSchema>;
+
 /** A row that does not follow its table's rules. */
 export const rowLayoutSchema = v.object({
   row: countSchema,
@@ -127,7 +136,8 @@ export const rowLayoutSchema = v.object({
   againAt: v.optional(countSchema),
   /** The head count that a row of totals states. */
   total: v.optional(countSchema),
-  /** Whether its name cell holds several people. */
+  size: v.optional(rowSizeSchema),
+/** Whether its name cell holds several people. */
   split: v.optional(v.boolean()),
 });
 export type RowLayout = v.InferOutput<typeof rowLayoutSchema>;

@@ -58,7 +58,7 @@ export const readingQuestionCodes = [
   'struck_rows',
   'hidden_rows',
   'repeated_rows',
-  'one_or_two',
+  'one_or_two', 'people_mentioned','size_unknown','count_differs','bad_count','total_differs','names_doubtful','no_name',
   'answer',
   'ninth_digit',
 ] as const;
@@ -135,7 +135,7 @@ export const readingSchema = v.object({
   sheets: v.array(readSheetSchema),
   fields: v.array(readFieldSchema),
   warnings: v.array(readingWarningSchema),
-  /** False when the producer should look before the list is trusted. There may be no question to ask even so. */
+  /** False when the producer should look before the list is trusted. It then has a question, or found nobody. */
   sure: v.boolean(),
   /** At most three, the weightiest first. Empty when `sure`. */
   questions: v.array(readingQuestionSchema),
@@ -154,6 +154,8 @@ export type Reading = v.InferOutput<typeof readingSchema>;
 /** The producer's corrections to a reading. Whatever is left out stays as the reader proposed. */
 export const readingChoicesSchema = v.object({
   corrections: v.optional(correctionsSchema),
+/** Refused, since to ignore it would import another list than its sender meant. */
+answers: v.optional(v.strictObject({}, 'Send the corrections of one of the options of a question, in place of answers')),
   sheets: v.optional(v.array(v.string())),
   columns: v.optional(
     v.array(v.object({ sheet: v.string(), ...v.pick(columnLayoutSchema, ['index', 'meaning']).entries })),

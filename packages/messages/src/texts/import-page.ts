@@ -30,7 +30,6 @@ export const importPageTexts = defineTexts(
     undoCorrection: 'Undo the last correction',
     recalled: 'Use my corrections from the last file with these headers',
     questions: { title: 'Before you import', hint: 'This file can be read in more than one way.' },
-    unsure: { question: 'Look over the rows below. Is the count right?', answer: 'Yes, {{people}}' },
     figure: {
       confirmed: '{{total, number}} coming',
       declined: '{{total, number}} not coming',
@@ -131,6 +130,9 @@ export const importPageTexts = defineTexts(
       header: 'The header, with the columns’ names',
       last: 'The last row of the list',
       names: 'Its name is of',
+size: 'Its head count',
+more: 'One seat more',
+fewer: 'One seat fewer',
     },
     settings: {
       title: 'More corrections',
@@ -223,7 +225,6 @@ export const importPageTexts = defineTexts(
     undoCorrection: 'Desfazer a última correção',
     recalled: 'Usar minhas correções do último arquivo com este cabeçalho',
     questions: { title: 'Antes de importar', hint: 'Este arquivo pode ser lido de mais de um jeito.' },
-    unsure: { question: 'Confira as linhas abaixo. O total está certo?', answer: 'Sim, {{people}}' },
     figure: {
       confirmed: 'Confirmados: {{total, number}}',
       declined: 'Não vão: {{total, number}}',
@@ -319,6 +320,9 @@ export const importPageTexts = defineTexts(
       header: 'O cabeçalho, com os nomes das colunas',
       last: 'A última linha da lista',
       names: 'O nome é de',
+size: 'Quantas pessoas',
+more: 'Um lugar a mais',
+fewer: 'Um lugar a menos',
     },
     settings: {
       title: 'Mais correções',

@@ -65,7 +65,14 @@ export const sheetTexts = defineTexts(
       hidden_rows: 'Some rows are hidden, such as "{{value}}". Do they stay on the list?',
       repeated_rows: 'Some names come again further down, such as "{{value}}". Do the earlier rows stay?',
       one_or_two: 'Is a name such as "{{value}}" one person?',
-      answer: 'What does the answer "{{value}}" mean?',
+      people_mentioned: 'A remark such as "{{value}}" speaks of people who have no seat. Do they count?',
+size_unknown: 'A row such as "{{value}}" does not say how many come. How many people are on the list?',
+count_differs: 'A row such as "{{value}}" names more people than {{column}} counts. Which is right?',
+bad_count: '"{{value}}" under {{column}} is not a head count. How many people are on the list?',
+total_differs: "The file's own total is {{value}}, and the rows give another. Which is right?",
+names_doubtful: 'The column {{column}} does not look like names of people. Are these the guests?',
+no_name: 'Many rows have no name, such as "{{value}}", and were left out. Is that right?',
+answer: 'What does the answer "{{value}}" mean?',
       ninth_digit: 'Are ten-digit mobiles such as {{value}} old Brazilian numbers that only lack the ninth digit?',
     },
     meaning: {
@@ -117,7 +124,9 @@ export const sheetTexts = defineTexts(
       namesInColumn_other: '{{count, number}} companions from column {{column}}',
       seatsInColumn_one: '{{count, number}} seat from column {{column}}',
       seatsInColumn_other: '{{count, number}} seats from column {{column}}',
-      header_one: '{{count, number}} repeated header',
+      seatsAdded_one: '{{count, number}} seat that you added',
+seatsAdded_other: '{{count, number}} seats that you added',
+header_one: '{{count, number}} repeated header',
       header_other: '{{count, number}} repeated headers',
       heading_one: '{{count, number}} heading',
       heading_other: '{{count, number}} headings',
@@ -167,7 +176,12 @@ export const sheetTexts = defineTexts(
       names: 'Counts add nobody',
     },
     option: {
-      use: 'Import it',
+      asRead: 'As shown below',
+lastRow: 'The list ends at row {{row}}',
+sized_one: 'Row {{row}} is 1 person',
+sized_other: 'Row {{row}} is {{count, number}} people',
+likewise: '{{first}}, and the others like it change too',
+use: 'Import it',
       skip: 'Leave it out',
       keep: 'Keep them',
       drop: 'Leave them out',
@@ -242,7 +256,14 @@ export const sheetTexts = defineTexts(
       hidden_rows: 'Há linhas ocultas, como "{{value}}". Elas ficam na lista?',
       repeated_rows: 'Há nomes que aparecem de novo mais abaixo, como "{{value}}". As primeiras linhas ficam?',
       one_or_two: 'Um nome como "{{value}}" é uma pessoa só?',
-      answer: 'O que quer dizer a resposta "{{value}}"?',
+      people_mentioned: 'Uma anotação como "{{value}}" fala de gente que não tem lugar. Essas pessoas entram na conta?',
+size_unknown: 'Uma linha como "{{value}}" não diz quantos vêm. Quantas pessoas a lista tem?',
+count_differs: 'Uma linha como "{{value}}" traz mais nomes do que o número em {{column}}. O que vale?',
+bad_count: '"{{value}}" em {{column}} não é uma quantidade. Quantas pessoas a lista tem?',
+total_differs: 'O total do próprio arquivo é {{value}}, e as linhas dão outro. O que vale?',
+names_doubtful: 'A coluna {{column}} não parece trazer nomes de pessoas. São esses os convidados?',
+no_name: 'Muitas linhas não têm nome, como "{{value}}", e ficaram de fora. Está certo?',
+answer: 'O que quer dizer a resposta "{{value}}"?',
       ninth_digit: 'Celulares de dez dígitos, como {{value}}, são números antigos, em que só falta o nono dígito?',
     },
     meaning: {
@@ -294,7 +315,9 @@ export const sheetTexts = defineTexts(
       namesInColumn_other: '{{count, number}} acompanhantes da coluna {{column}}',
       seatsInColumn_one: '{{count, number}} lugar da coluna {{column}}',
       seatsInColumn_other: '{{count, number}} lugares da coluna {{column}}',
-      header_one: '{{count, number}} cabeçalho repetido',
+      seatsAdded_one: '{{count, number}} lugar que você incluiu',
+seatsAdded_other: '{{count, number}} lugares que você incluiu',
+header_one: '{{count, number}} cabeçalho repetido',
       header_other: '{{count, number}} cabeçalhos repetidos',
       heading_one: '{{count, number}} título de seção',
       heading_other: '{{count, number}} títulos de seção',
@@ -344,7 +367,12 @@ export const sheetTexts = defineTexts(
       names: 'As quantidades não somam ninguém',
     },
     option: {
-      use: 'Importar',
+      asRead: 'Como aparece abaixo',
+lastRow: 'A lista termina na linha {{row}}',
+sized_one: 'A linha {{row}} fica com 1 pessoa',
+sized_other: 'A linha {{row}} fica com {{count, number}} pessoas',
+likewise: '{{first}}, e as parecidas também mudam',
+use: 'Importar',
       skip: 'Deixar de fora',
       keep: 'Manter',
       drop: 'Deixar de fora',
@@ -405,7 +433,17 @@ function describeCorrection(said: Correction | undefined, language: Language): s
       return t(`role.${said.role}`);
     case 'names':
       return t(said.split ? 'option.split' : 'option.whole');
-    case 'marked':
+    case 'lastRow':
+return t('option.lastRow', { row: said.row });
+case 'accept':
+return t('option.asRead');
+case 'sizes': {
+const [size] = said.sizes;
+if (!size?.people) return t('option.asRead');
+const first = t('option.sized', { row: size.row, count: size.people });
+return said.sizes.length > 1 ? t('option.likewise', { first }) : first;
+}
+case 'marked':
       return t(said.keep ? 'option.keep' : 'option.drop');
     case 'answer':
       return t(`option.${said.meaning}`);

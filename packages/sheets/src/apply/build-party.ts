@@ -4,6 +4,7 @@ import type { Entry, EntryPerson, RowReader } from './entry';
 import { addSeats, statedSize } from './party-seats';
 import { noteOtherEmails } from './read-emails';
 import { rowSummary } from './source-rows';
+import { doubtRemarks, resizeRows } from './row-sizes';
 
 export interface BuiltParty {
   party: ReadParty;
@@ -48,7 +49,9 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   if (!exported) {
     addSeats({ entries, people, guest, size }, reader);
     inherit(people, guest, entries);
-  }
+}
+resizeRows(entries, people);
+if (!exported) doubtRemarks(entries, people, reader);
 
   const phone = entries.find((entry) => entry.phone)?.phone;
   const email = entries.find((entry) => entry.email)?.email;

@@ -45,7 +45,7 @@ export function guestRows(rows: SourceRow[], table: TableLayout, log: SheetLog):
     if (code) log.warn(code, number, rowSummary(cells));
   };
   for (const row of rows) {
-    const { role, split, section: opened } = exceptions.get(row.number) ?? {};
+    const { role, split, size, section: opened } = exceptions.get(row.number) ?? {};
     if (row.afterBlank && section.family) section = { ...section, family: undefined };
     if (row.afterBlank && section.rsvp && !afterBreak) section = { ...section, rsvp: undefined };
     // A family sits within the table, group or answer above it. Any other heading starts afresh.
@@ -57,7 +57,7 @@ export function guestRows(rows: SourceRow[], table: TableLayout, log: SheetLog):
       skip(row, 'nameless');
     } else {
       const { number, cells, merged } = row;
-      guests.push({ number, cells, merged, section, role, split, afterBlank: row.afterBlank || afterBreak });
+      guests.push({ number, cells, merged, section, role, split, size, afterBlank: row.afterBlank || afterBreak });
       afterBreak = false;
     }
   }

@@ -1,4 +1,4 @@
-import type { AccountCode, ColumnLayout, ReadingWarning, ReadingWarningCode, RowRole } from '@guestlist/domain';
+import type { AccountCode, ColumnLayout, ReadingWarning, ReadingWarningCode, RowRole, RowSize } from '@guestlist/domain';
 import { shorten, SHOWN_LENGTH } from '../words/shorten';
 
 /** People who were added, or rows that were taken away, for one reason. */
@@ -7,6 +7,21 @@ export interface Tally {
   column?: ColumnLayout;
   people: number;
   rows: number[];
+}
+
+export const sizeDoubtCodes = ['people_mentioned', 'size_unknown', 'count_differs', 'bad_count'] as const;
+
+/** A row whose head count may be wrong. */
+export interface DoubtfulSize extends Omit<RowSize, 'people'> {
+  code: (typeof sizeDoubtCodes)[number];
+  text: string;
+  column?: ColumnLayout;
+  /** As it was read. */
+  people: number;
+  /** What each other reading would add, or take away. */
+  more: number[];
+  /** Those of the added who are named. Any who are on the list already add nothing. */
+  names?: string[];
 }
 
 export type SkippedRole = Exclude<RowRole, 'guest' | 'companion'>;
@@ -20,7 +35,8 @@ export class SheetLog {
   readonly fates = new Map<number, { role: RowRole; people: number }>();
   /** Name cells that could hold one person or two, with how each was read. */
   readonly doubtfulNames: { row: number; text: string; split: boolean }[] = [];
-  /** For each party that names several people and also counts them: the count less the names. */
+  readonly doubtfulSizes: DoubtfulSize[] = [];
+/** For each party that names several people and also counts them: the count less the names. */
   readonly countGaps: number[] = [];
 
   constructor(sheet: string) {

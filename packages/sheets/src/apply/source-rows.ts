@@ -1,7 +1,7 @@
 import type { ListSection, RowLayout, SheetLayout } from '@guestlist/domain';
 import type { Grid } from '../files/grid';
 
-export interface SourceRow extends Pick<RowLayout, 'role' | 'split'> {
+export interface SourceRow extends Pick<RowLayout, 'role' | 'split' | 'size'> {
   /** As the spreadsheet shows it. */
   number: number;
   cells: string[];

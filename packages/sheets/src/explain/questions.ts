@@ -1,30 +1,32 @@
 import {
-  answerMeanings,
+  
   type Correction,
   type QuestionOption,
   type ReadingQuestion,
-  type ReadParty,
+  type ReadingWarning, type ReadParty,
 } from '@guestlist/domain';
 import type { Applied } from '../apply/apply-layout';
 import { Unreadable } from '../files/grid';
-import type { Decision } from '../propose/decider';
 import { proposeLayout, type Proposal } from '../propose/propose-layout';
 import { shorten, SHOWN_LENGTH } from '../words/shorten';
+import { doubtsOfCells } from './cell-doubts';
+import { MOST_QUESTIONS, type Doubt } from './doubt';
+import { doubtsOfRows, doubtsOfSheets } from './size-doubts';
 
 /** A rival within this many points of the chosen option is asked about, if it would give another list. */
 const CLOSE = 1.5;
 /** The same, where it would leave the head count as it is. */
 const CLOSE_WITH_SAME_COUNT = 1;
-const MOST_QUESTIONS = 3;
+const RESIZING = new Set<ReadingQuestion['code']>(['header_row', 'name_column', 'column_meaning', 'parties', 'seats']);
 const MOST_RIVALS = 2;
 const MOST_WEIGHED = 8;
 /** Each option is counted by reading the whole list again, so a longer one gets its questions one at a time. */
 const LONG_LIST = 5000;
 
-type Doubt = Decision & { sheet: string };
+
 
 /** The close calls that would change the list, the weightiest first. */
-export function askQuestions(proposal: Proposal, applied: Applied, corrections: Correction[]): ReadingQuestion[] {
+export function askQuestions(proposal: Proposal, applied: Applied, warnings: ReadingWarning[], corrections: Correction[]): ReadingQuestion[] {
   const proposers = proposal.sheets.map(({ proposer }) => proposer);
   const partiesWith = (correction: Correction): ReadParty[] | undefined => {
     if (correction.kind === 'ninthDigit') return applied.parties;
@@ -36,11 +38,13 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
       throw error;
     }
   };
-  const doubts = [
+  const doubts: Doubt[] = [
     ...proposal.sheets.flatMap(({ draft }) =>
       draft.decisions.map((decision) => ({ ...decision, sheet: draft.layout.name })),
     ),
-    ...doubtsOfCells(applied, corrections),
+    ...doubtsOfSheets(proposal, applied, warnings, corrections),
+...doubtsOfCells(applied, corrections),
+...doubtsOfRows(applied),
   ]
     .map((doubt) => ({
       ...doubt,
@@ -49,12 +53,14 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
         .sort((a, b) => b.score - a.score)
         .slice(0, MOST_RIVALS),
     }))
-    .filter(({ rivals }) => rivals.length > 0);
+    .filter((doubt: Doubt) => doubt.insists ?? doubt.rivals.length > 0);
 
   const weighed: { question: ReadingQuestion; weight: number }[] = [];
-  for (const { topic, chosen, rivals, sheet } of doubts) {
+  for (const { topic, chosen, rivals, sheet, insists } of doubts) {
     if (weighed.length === (applied.people > LONG_LIST ? 1 : MOST_WEIGHED)) break;
-    const present = optionOf(chosen, applied.parties);
+    // A row's size is asked about last, since another reading of the columns would give it another.
+if (chosen.kind === 'sizes' && weighed.some(({ question }) => question.sheet === sheet && RESIZING.has(question.code))) continue;
+const present = optionOf(chosen, applied.parties);
     const others = rivals.flatMap(({ correction, score }) => {
       const parties = partiesWith(correction);
       if (!parties?.length) return [];
@@ -64,7 +70,9 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
         correction.kind === 'ninthDigit' ? 1 : difference(present, option) + renamed(applied.parties, parties);
       return weight > 0 ? { option, weight } : [];
     });
-    if (others.length === 0) continue;
+    if (others.length === 0 && !(insists && applied.people > 0)) continue;
+// Whichever answer is given, the sign has been seen.
+if (chosen.kind === 'accept') for (const { option } of others) option.corrections.push(chosen);
     const { code, column, value, rows = [] } = topic;
     const question = {
       id: [code, sheet, 'column' in chosen ? chosen.column : (rows[0] ?? weighed.length)].join(':'),
@@ -74,9 +82,7 @@ export function askQuestions(proposal: Proposal, applied: Applied, corrections: 
       value: value && shorten(value, SHOWN_LENGTH),
       rows,
       options: [present, ...others.map(({ option }) => option)].map((option) =>
-        code === 'name_column' || code === 'parties'
-          ? { ...option, column: headerOf(option.corrections[0], applied) }
-          : option,
+        code === 'column_meaning' ? option : { ...option, column: headerOf(option.corrections[0], applied) },
       ),
     };
     weighed.push({ question, weight: Math.max(...others.map(({ weight }) => weight)) });
@@ -128,36 +134,3 @@ function renamed(parties: ReadParty[], others: ReadParty[]): number {
   return guests.length + Math.abs(tables(parties) - tables(others));
 }
 
-/** What only reading the cells brings up: one name or two, an answer that is not understood, and old mobiles. */
-function doubtsOfCells({ sheets, wordings }: Applied, corrections: Correction[]): Doubt[] {
-  const doubts: Doubt[] = [];
-  const add = (sheet: string, topic: Doubt['topic'], chosen: Correction, ...rivals: Correction[]): unknown =>
-    doubts.push({ sheet, topic, chosen, rivals: rivals.map((correction) => ({ correction, score: 0 })) });
-  for (const { log } of sheets) {
-    for (const split of [true, false]) {
-      const cells = log.doubtfulNames.filter((cell) => cell.split === split);
-      const { sheet } = log;
-      const rows = cells.map(({ row }) => row);
-      const said = { kind: 'names', sheet, rows, split } as const;
-      if (cells.length > 0)
-        add(sheet, { code: 'one_or_two', value: cells[0]?.text, rows }, said, { ...said, split: !split });
-    }
-  }
-  const first = sheets.find(({ layout }) => layout.used)?.layout.name ?? '';
-  for (const { wording } of wordings.filter(({ known }) => !known).slice(0, MOST_QUESTIONS)) {
-    const rivals = answerMeanings
-      .filter((meaning) => meaning !== 'none')
-      .map((meaning) => ({ kind: 'answer' as const, wording, meaning }));
-    add(first, { code: 'answer', value: wording }, { kind: 'answer', wording, meaning: 'none' }, ...rivals);
-  }
-  const guessed = sheets.flatMap(({ log }) => log.warnings).find(({ code }) => code === 'ninth_digit_added');
-  if (guessed && !corrections.some(({ kind }) => kind === 'ninthDigit')) {
-    add(
-      guessed.sheet,
-      { code: 'ninth_digit', value: guessed.value },
-      { kind: 'ninthDigit', add: true },
-      { kind: 'ninthDigit', add: false },
-    );
-  }
-  return doubts;
-}

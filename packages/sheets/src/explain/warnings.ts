@@ -1,4 +1,4 @@
-import { fold, type ReadingWarning, type ReadingWarningCode, type ReadParty } from '@guestlist/domain';
+import { fold, type ReadingWarning,  type ReadParty } from '@guestlist/domain';
 import type { Applied } from '../apply/apply-layout';
 import { rowSummary } from '../apply/source-rows';
 import { looksLikePeople } from '../propose/columns/name-column';
@@ -7,18 +7,6 @@ import { hasKnownName } from '../propose/columns/shapes';
 import type { Proposal } from '../propose/propose-layout';
 import type { Draft } from '../propose/sheet-proposer';
 import { shorten, SHOWN_LENGTH } from '../words/shorten';
-
-/** With one of these the head count may be wrong, and no question would settle it. */
-const UNSETTLING = new Set<ReadingWarningCode>([
-  'total_differs',
-  'count_differs',
-
-  'size_unknown',
-  'bad_count',
-  'names_doubtful',
-]);
-/** More rows without a name than this share suggest that the names are somewhere else. */
-const FEW_NAMELESS = 0.1;
 
 export function warningsOf({ sheets }: Proposal, applied: Applied): ReadingWarning[] {
   const ofSheets = applied.sheets.flatMap(({ grid, layout, log }, place): ReadingWarning[] => {
@@ -31,14 +19,6 @@ export function warningsOf({ sheets }: Proposal, applied: Applied): ReadingWarni
       : [];
   });
   return [...ofSheets, ...repeatedNames(applied.parties)];
-}
-
-/** Whether the reading explains the file well enough to be trusted without a look. */
-export function explainsTheFile({ people }: Applied, warnings: ReadingWarning[]): boolean {
-  const nameless = warnings.filter(
-    ({ code, value = '' }) => code === 'no_name' && /\p{Ll}{3}|\p{L} \p{L}/u.test(value),
-  );
-  return people > 0 && nameless.length <= people * FEW_NAMELESS && !warnings.some(({ code }) => UNSETTLING.has(code));
 }
 
 function guesses({ layout: { name: sheet, headerRow }, surveys, decisions }: Draft): ReadingWarning[] {

@@ -8,6 +8,8 @@ import type { Draft, SheetProposer } from './sheet-proposer';
 
 /** A rival this far behind on the evidence is still tried out, since a result that hangs together can make up for it. */
 const WORTH_TRYING = -4;
+/** To take a count as leaving out the guest adds a seat to every party. With a smaller lead, it is only asked about. */
+const CLEAR_WIN = 1.5;
 const MOST_TRIALS = 10;
 const MOST_STEPS = 3;
 /** The points on which the result can tell one option from another. */
@@ -53,7 +55,12 @@ export function searchLayouts(proposer: SheetProposer, corrections: Correction[]
       .filter(({ rival }) => rival.score > WORTH_TRYING && CHECKED.has(rival.correction.kind))
       .sort((a, b) => b.rival.score - a.rival.score)
       .slice(0, MOST_TRIALS);
-    for (const { rival } of trials) rival.score += merit(draftWith(rival.correction)) - merit(draft);
+    for (const { rival } of trials) {
+const { correction } = rival;
+rival.score += merit(draftWith(correction)) - merit(draft);
+const addsToEveryParty = correction.kind === 'column' && correction.meaning === 'companionCount';
+if (addsToEveryParty && rival.score < CLEAR_WIN) rival.score = Math.min(rival.score, 0);
+}
     const top = best(trials.map((trial) => ({ ...trial, score: trial.rival.score })));
     if (!top || top.score <= 0 || steps.length === MOST_STEPS) {
       const open = draft.decisions.filter(

@@ -121,7 +121,7 @@ export function isSameName(name: string | undefined, other: string | undefined):
 
 /** Heads a column or a sheet that is a list of its own: "Família da noiva", "Mesa 3". */
 export function isListHeading(header: string): boolean {
-  return isCircle(header) || /^(?:mesa|table) \d+$/i.test(header);
+  return isCircle(header) || /^(?:mesa|table) \d+(?:$| ?[(:–-])/i.test(header);
 }
 
 /** The last word, folded. A first name alone has none. */

@@ -4,7 +4,7 @@ import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeOption, describeQuestion } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
-import { needsVouching, sheetToName, withPlaced, withStep, type Reviewing } from '../draft';
+import {  sheetToName, withPlaced, withStep, type Reviewing } from '../draft';
 import { Section, SeeRows } from '../section';
 import { Question } from './question';
 import styles from './questions.module.css';
@@ -25,7 +25,7 @@ function Asked(props: Reviewing & { question: ReadingQuestion; at: number }): Re
     taken &&
     step !== draft.steps[draft.steps.length - 1] &&
     (taken.people !== review.people || taken.parties !== review.counts.parties);
-  const differing = FIGURES.filter((figure) => new Set(options.map((option) => option[figure])).size > 1);
+  const differing = FIGURES.filter((figure) => options.length === 1 ? figure === 'people' : new Set(options.map((option) => option[figure])).size > 1);
   const shown =
     differing[0] === 'people' ? differing.filter((figure) => figure === 'people' || figure === 'parties') : differing;
   const consequence = (option: QuestionOption): string[] =>
@@ -60,25 +60,17 @@ function Asked(props: Reviewing & { question: ReadingQuestion; at: number }): Re
 /** What the reader could not settle. No answer is chosen beforehand, and Import waits for each. */
 export function ReadingQuestions(reviewing: Reviewing): ReactElement | null {
   const t = useTexts(importPageTexts);
-  const word = useTexts(vocabulary);
-  const { review, draft, onChange } = reviewing;
+  const { review, draft } = reviewing;
   const questions = withPlaced(
     review.questions,
     draft.steps.flatMap(({ question }) => question ?? []),
   );
-  const isUnsure = needsVouching(review, draft);
-  if (questions.length === 0 && !isUnsure) return null;
-  const vouching = {
-    label: t('unsure.answer', { people: word('people', { count: review.people }) }),
-    chosen: draft.vouched === true,
-    choose: () => onChange({ ...draft, vouched: true }),
-  };
+  if (questions.length === 0) return null;
   return (
     <Section title={t('questions.title')} hint={t('questions.hint')}>
       {questions.map((question, at) => (
         <Asked key={question.id} {...reviewing} question={question} at={at} />
       ))}
-      {isUnsure && <Question question={t('unsure.question')} answers={[vouching]} />}
     </Section>
   );
 }

@@ -16,7 +16,9 @@ function numbersIn({ values }: Profile): number[] {
 /** Parties are mostly small and of a few sizes. Ids, tables and amounts are not. At most 0. */
 function shapePoints(column: Profile): number {
   const numbers = numbersIn(column);
-  const isSerial = numbers.length > 4 && (column.variety > 0.9 || countingUp(column) > 0.85);
+  // A handful of parties may all differ in size by chance.
+const allDiffer = numbers.length > 7 && new Set(numbers).size > numbers.length * 0.9;
+const isSerial = allDiffer || (numbers.length > 4 && countingUp(column) > 0.85);
   return (isSerial ? -6 : 0) - 3 * shareOf(numbers, (number) => number > 15);
 }
 
@@ -120,8 +122,10 @@ function partySize(column: Profile, table: Survey): number {
 function companionCount(column: Profile, table: Survey): number {
   const { kind, words } = column.clue;
   if (kind === 'companionCount' || (kind === 'companions' && column.share(isWholeNumber) >= 0.8)) {
-    return companionPoints(column) + shapePoints(column);
-  }
+    // Under "Extra", numbers by which nobody comes alone or in a pair may be of anything.
+const isOdd = !H.SURELY_COMPANION.test(words) && column.values.length > 2 && Math.min(...numbersIn(column)) > 2;
+return (isOdd ? -0.5 : companionPoints(column)) + shapePoints(column);
+}
   if (column.share((value) => /^\+\d$/.test(value)) >= 0.8 && kind !== 'countryCode') return 3;
   const points = countPoints(column);
   if (points < -9) return NEVER;

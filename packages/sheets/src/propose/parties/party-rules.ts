@@ -1,4 +1,5 @@
 import type { PartyRule } from '@guestlist/domain';
+import { rowFinder, rowsNamedIn } from '../../apply/linked-rows';
 import { isYesNo, readBand, readRole, readYesNo } from '../../cells/answers';
 import { isNamedFamily, isSide } from '../../words/people-words';
 import { shareOf, wordsOf } from '../../words/words';
@@ -203,6 +204,15 @@ function byFollower(column: Profile): number {
   return column.clue.kind === 'companionOf' && column.share(isYesNo) > 0.9 ? 3 : NEVER;
 }
 
+/** A party's lead names nobody, or is named back. Where every row names yet another, these are wishes for the seating. */
+function chainsEveryone({ cells, fill }: Profile, { names }: Survey): boolean {
+if (fill < 0.9 || cells.length < 8) return false;
+const find = rowFinder(names);
+const links = cells.map((text) => rowsNamedIn(text, find));
+const leadsOn = (place: number): boolean | undefined => links[place]?.some((other) => links[other]?.length && !links[other].includes(place) && !links[other].includes(other));
+return shareOf([...links.keys()], leadsOn) > 0.6;
+}
+
 function byLink(column: Profile, table: Survey): ScoredRule {
   const rule: PartyRule = { by: 'link', column: column.index };
   const { kind, words } = column.clue;
@@ -223,7 +233,8 @@ function byLink(column: Profile, table: Survey): ScoredRule {
   if (header === NEVER) return { rule, score: NEVER };
   const { listed, kin, again, namesTheLead } = table.beside(column);
   if (namesTheLead) return { rule: { ...rule, by: 'key' }, score: 4 };
-  // A few companions may just have namesakes among the guests, the more surely where each row is counted.
+  if (chainsEveryone(column, table)) return { rule, score: NEVER };
+// A few companions may just have namesakes among the guests, the more surely where each row is counted.
   if (listed < (table.has('partySize', 'adults') ? 0.5 : 0.05) || again > 0.5 || column.variety < 0.2)
     return { rule, score: NEVER };
   return {

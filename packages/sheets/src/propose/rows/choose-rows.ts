@@ -8,8 +8,13 @@ import { findRepeats, type RepeatedRow } from './repeats';
 /** Close enough to be asked about, and not enough to change the reading. */
 const WORTH_ASKING = -1;
 
+/** A question knows a row by its name, and not by the time or the code before it. */
+function fromFirstWord(cells: string[]): string[] {
+return cells.slice(Math.max(0, cells.findIndex((cell) => /\p{L}{2}/u.test(cell))));
+}
+
 function about(code: ReadingQuestionCode, rows: SourceRow[]): Topic {
-  return { code, value: rowSummary(rows[0]?.cells ?? []), rows: rows.map(({ number }) => number) };
+  return { code, value: rowSummary(fromFirstWord(rows[0]?.cells ?? [])), rows: rows.map(({ number }) => number) };
 }
 
 function leaveOut(mark: RowMark, rows: RepeatedRow[], score: number, decider: Decider): RowLayout[] {

@@ -32,7 +32,11 @@ export function correctRows(table: TableLayout, cells: string[][], decider: Deci
       });
     }
   }
-  let { split } = table;
+  for (const size of decider.pinned('sizes').flatMap(({ sizes }) => sizes)) {
+const isHere = size.nameColumn === undefined || table.columns.some(({ index }) => index === size.nameColumn);
+if (isHere) set(size.row, { size });
+}
+let { split } = table;
   for (const pin of decider.pinned('names')) {
     if (pin.rows) for (const row of pin.rows) set(row, { split: pin.split });
     else split = pin.split;
