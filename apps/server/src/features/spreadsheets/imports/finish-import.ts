@@ -1,9 +1,10 @@
-import { listedIn, undoImportIntents, type Author, type Intent } from '@guestlist/domain';
+import {  undoImportIntents, type Author, type Intent } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { letOthersIn } from '../../../base/long-work';
 import { tryIntents } from '../../../core/list/apply-intents';
 import type { ListTransaction } from '../../../core/list/list-transaction';
 import type { Services } from '../../../core/services';
+import { emptiedSetup } from './emptied-setup';
 import { findImport, type ImportRow } from './past-imports';
 
 function authorOf(row: ImportRow): Author {
@@ -46,16 +47,6 @@ async function undoNextChunk(transaction: ListTransaction, row: ImportRow, undon
   return true;
 }
 
-/** The fields that an undone import made, and that nobody has a value in any more. */
-async function emptiedFields({ views }: Services, row: ImportRow): Promise<Intent[]> {
-  const unused = new Set(row.fields.flatMap(({ fieldId, added }) => (added ? fieldId : [])));
-  if (!row.undoneAt || unused.size === 0) return [];
-  for (const party of (await views.read(row.eventId)).list.parties()) {
-    for (const { values } of listedIn(party)) for (const fieldId in values) unused.delete(fieldId);
-  }
-  return [...unused].map((fieldId) => ({ kind: 'field.delete', fieldId }));
-}
-
 /**
  * Carries a published import, or an undo, through to its end in short transactions. Each takes its chunk under the
  * event's lock, so any process may call this at any time: after a crash, or while another is at it.
@@ -80,7 +71,7 @@ export async function finishImport(
     await onStep?.();
     await letOthersIn();
   }
-  const intents = await emptiedFields(services, started);
+  const intents = await emptiedSetup(services, started);
   await step(async (transaction, row) => {
     await tryIntents(transaction, authorOf(row), intents);
     await updateImport(transaction, row, { unfinished: false });
