@@ -14,7 +14,7 @@ test.each([
   ['people_mentioned', 'Iara Melo (ela + 3)\nPedro Vaz', [2, 5]],
   ['size_unknown', 'Nome\nPedro Vaz\nFamília Melo', [2, 3, 4]],
   ['size_unknown', 'Name,Party size\nAmy Day & Family,0\nTom Hale,2', [4, 5, 6]],
-  ['count_differs', 'Nome;Qtd\nAna e Rui Melo;1\nPedro Vaz;2', [4, 3]],
+  ['count_differs', 'Nome;Qtd\nAna e Rui Melo;1\nPedro e Lia Vaz;2', [4, 3]],
   ['bad_count', 'Nome;Qtd\nIara Melo;a ver\nPedro Vaz;2\nAna Luz;1', [4, 5, 6]],
   ['total_differs', 'Nome;Qtd\nIara Melo;2\nPedro Vaz;3\nTotal;5\n\nAna Luz;2', [7, 5]],
   ['total_differs', 'Nome;Qtd\nIara Melo;2\nPedro Vaz;3\nTotal;9', [5]],
@@ -53,6 +53,7 @@ test('a row takes the head count that it is given, and a name that does not fit 
 test.each([
   ['a few parties that all differ in size', 'Nome;Qtd\nAna Luz;2\nBia Sá;5\nCaio Paz;1\nDavi Reis;4\nEva Melo;3', 15],
   ['chairs for children beside named companions', ['Nome;Acompanhante;Kids chairs', ...['Luz', 'Paz', 'Reis', 'Melo', 'Dias', 'Lima'].map((name, at) => `Ana ${name};Rui ${name};${Number(at === 0)}`)].join('\n'), 12],
+['one slip in a count', 'Nome;Qtd\nAna e Rui Melo;1\nPedro Vaz;2', 4],
 ['a remark beside the number of a table', 'Mesa 1;Mesa 2 (reservada)\nAna Luz;Caio Paz\nBia Sá;Davi Reis', 4],
   ['other names of the same people', 'Guests;Alternate Names\nMary Hale, Kenneth Hale;Ken Hale\nSarah Su, Timothy Su;Tim Su\nJean Lee;', 5],
   [
@@ -62,6 +63,11 @@ test.each([
   ],
 ])('reads %s', async (_, list, people) => {
   expect(await read(list)).toMatchObject({ people });
+});
+
+test('a remark is no part of the number of a table', async () => {
+const reading = await read('Mesa 1;Mesa 2 (reservada)\nAna Luz;Caio Paz\nBia Sá;Davi Reis');
+expect(reading.parties.map(({ table }) => table)).toEqual(['1', '1', '2', '2']);
 });
 
 test('tables that were bought are not tables to sit at', async () => {

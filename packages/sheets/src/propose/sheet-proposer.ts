@@ -48,7 +48,11 @@ export class SheetProposer {
     const drafted = surveys.map((survey) => {
       const table = draftTable(survey, decider);
       const title = survey.name?.header ?? '';
-      if (surveys.length > 1) table.section = sectionNamed(/\((.+)\)$/.exec(title)?.[1] ?? title);
+      if (surveys.length > 1) {
+// "Nome (Noiva)" is known by its remark, and "Mesa 3 (reservada)" by what comes before it.
+const [, bare = title, remark = ''] = /^(.*?) ?\((.+)\)$/.exec(title) ?? [];
+table.section = { ...sectionNamed(bare), ...sectionNamed(remark) };
+}
       table.rows = [
         ...frame.skipped,
         ...table.rows,
