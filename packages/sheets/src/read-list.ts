@@ -4,7 +4,7 @@ import { accountOf } from './explain/account';
 import { describeSheet, markSheet } from './explain/describe-sheet';
 import { recall, toRemember } from './explain/memory';
 import { askQuestions } from './explain/questions';
-import {  warningsOf } from './explain/warnings';
+import { warningsOf } from './explain/warnings';
 import type { OpenedFile } from './files/read-grids';
 import { proposeLayout } from './propose/propose-layout';
 import { SheetProposer } from './propose/sheet-proposer';

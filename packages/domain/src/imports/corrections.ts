@@ -1,6 +1,14 @@
 import * as v from 'valibot';
 import { countSchema } from '../model/values';
-import { answerMeanings, columnMeanings, ownerSchema, partyRuleSchema, rowSizeSchema, seatRules, separators } from './layout';
+import {
+  answerMeanings,
+  columnMeanings,
+  ownerSchema,
+  partyRuleSchema,
+  rowSizeSchema,
+  seatRules,
+  separators,
+} from './layout';
 
 const sheet = v.string();
 const rows = v.array(countSchema);
@@ -32,9 +40,9 @@ export const correctionSchema = v.variant('kind', [
   /** One name or several in the name cell: of these rows, or else of all. */
   v.object({ kind: v.literal('names'), sheet, rows: v.optional(rows), split: v.boolean() }),
   v.object({ kind: v.literal('sizes'), sheet, sizes: v.array(rowSizeSchema) }),
-/** The producer has seen this sign of a misreading, and it needs no more asking about. */
-v.object({ kind: v.literal('accept'), sheet, doubt: v.picklist(['total_differs', 'names_doubtful', 'no_name']) }),
-v.object({ kind: v.literal('marked'), sheet, mark: v.picklist(rowMarks), keep: v.boolean() }),
+  /** The producer has seen this sign of a misreading, and it needs no more asking about. */
+  v.object({ kind: v.literal('accept'), sheet, doubt: v.picklist(['total_differs', 'names_doubtful', 'no_name']) }),
+  v.object({ kind: v.literal('marked'), sheet, mark: v.picklist(rowMarks), keep: v.boolean() }),
   v.object({ kind: v.literal('answer'), wording: v.string(), meaning: v.picklist(answerMeanings) }),
   v.object({ kind: v.literal('ninthDigit'), add: v.boolean() }),
 ]);

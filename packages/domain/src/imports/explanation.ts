@@ -11,7 +11,7 @@ export const accountCodes = [
   'seatsInCell',
   'namesInColumn',
   'seatsInColumn',
-'seatsAdded',
+  'seatsAdded',
   'header',
   'heading',
   'total',

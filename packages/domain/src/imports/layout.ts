@@ -137,7 +137,7 @@ export const rowLayoutSchema = v.object({
   /** The head count that a row of totals states. */
   total: v.optional(countSchema),
   size: v.optional(rowSizeSchema),
-/** Whether its name cell holds several people. */
+  /** Whether its name cell holds several people. */
   split: v.optional(v.boolean()),
 });
 export type RowLayout = v.InferOutput<typeof rowLayoutSchema>;

@@ -58,7 +58,14 @@ export const readingQuestionCodes = [
   'struck_rows',
   'hidden_rows',
   'repeated_rows',
-  'one_or_two', 'people_mentioned','size_unknown','count_differs','bad_count','total_differs','names_doubtful','no_name',
+  'one_or_two',
+  'people_mentioned',
+  'size_unknown',
+  'count_differs',
+  'bad_count',
+  'total_differs',
+  'names_doubtful',
+  'no_name',
   'answer',
   'ninth_digit',
 ] as const;
@@ -154,8 +161,10 @@ export type Reading = v.InferOutput<typeof readingSchema>;
 /** The producer's corrections to a reading. Whatever is left out stays as the reader proposed. */
 export const readingChoicesSchema = v.object({
   corrections: v.optional(correctionsSchema),
-/** Refused, since to ignore it would import another list than its sender meant. */
-answers: v.optional(v.strictObject({}, 'Send the corrections of one of the options of a question, in place of answers')),
+  /** Refused, since to ignore it would import another list than its sender meant. */
+  answers: v.optional(
+    v.strictObject({}, 'Send the corrections of one of the options of a question, in place of answers'),
+  ),
   sheets: v.optional(v.array(v.string())),
   columns: v.optional(
     v.array(v.object({ sheet: v.string(), ...v.pick(columnLayoutSchema, ['index', 'meaning']).entries })),

@@ -66,13 +66,13 @@ export const sheetTexts = defineTexts(
       repeated_rows: 'Some names come again further down, such as "{{value}}". Do the earlier rows stay?',
       one_or_two: 'Is a name such as "{{value}}" one person?',
       people_mentioned: 'A remark such as "{{value}}" speaks of people who have no seat. Do they count?',
-size_unknown: 'A row such as "{{value}}" does not say how many come. How many people are on the list?',
-count_differs: 'A row such as "{{value}}" names more people than {{column}} counts. Which is right?',
-bad_count: '"{{value}}" under {{column}} is not a head count. How many people are on the list?',
-total_differs: "The file's own total is {{value}}, and the rows give another. Which is right?",
-names_doubtful: 'The column {{column}} does not look like names of people. Are these the guests?',
-no_name: 'Many rows have no name, such as "{{value}}", and were left out. Is that right?',
-answer: 'What does the answer "{{value}}" mean?',
+      size_unknown: 'A row such as "{{value}}" does not say how many come. How many people are on the list?',
+      count_differs: 'A row such as "{{value}}" names more people than {{column}} counts. Which is right?',
+      bad_count: '"{{value}}" under {{column}} is not a head count. How many people are on the list?',
+      total_differs: "The file's own total is {{value}}, and the rows give another. Which is right?",
+      names_doubtful: 'The column {{column}} does not look like names of people. Are these the guests?',
+      no_name: 'Many rows have no name, such as "{{value}}", and were left out. Is that right?',
+      answer: 'What does the answer "{{value}}" mean?',
       ninth_digit: 'Are ten-digit mobiles such as {{value}} old Brazilian numbers that only lack the ninth digit?',
     },
     meaning: {
@@ -125,8 +125,8 @@ answer: 'What does the answer "{{value}}" mean?',
       seatsInColumn_one: '{{count, number}} seat from column {{column}}',
       seatsInColumn_other: '{{count, number}} seats from column {{column}}',
       seatsAdded_one: '{{count, number}} seat that you added',
-seatsAdded_other: '{{count, number}} seats that you added',
-header_one: '{{count, number}} repeated header',
+      seatsAdded_other: '{{count, number}} seats that you added',
+      header_one: '{{count, number}} repeated header',
       header_other: '{{count, number}} repeated headers',
       heading_one: '{{count, number}} heading',
       heading_other: '{{count, number}} headings',
@@ -177,11 +177,11 @@ header_one: '{{count, number}} repeated header',
     },
     option: {
       asRead: 'Leave it as it was read',
-lastRow: 'The list ends at row {{row}}',
-sized_one: 'Row {{row}} is 1 person',
-sized_other: 'Row {{row}} is {{count, number}} people',
-likewise: '{{first}}, and the others like it change too',
-use: 'Import it',
+      lastRow: 'The list ends at row {{row}}',
+      sized_one: 'Row {{row}} is 1 person',
+      sized_other: 'Row {{row}} is {{count, number}} people',
+      likewise: '{{first}}, and the others like it change too',
+      use: 'Import it',
       skip: 'Leave it out',
       keep: 'Keep them',
       drop: 'Leave them out',
@@ -257,13 +257,13 @@ use: 'Import it',
       repeated_rows: 'Há nomes que aparecem de novo mais abaixo, como "{{value}}". As primeiras linhas ficam?',
       one_or_two: 'Um nome como "{{value}}" é uma pessoa só?',
       people_mentioned: 'Uma anotação como "{{value}}" fala de gente que não tem lugar. Essas pessoas entram na conta?',
-size_unknown: 'Uma linha como "{{value}}" não diz quantos vêm. Quantas pessoas a lista tem?',
-count_differs: 'Uma linha como "{{value}}" traz mais nomes do que o número em {{column}}. O que vale?',
-bad_count: '"{{value}}" em {{column}} não é uma quantidade. Quantas pessoas a lista tem?',
-total_differs: 'O total do próprio arquivo é {{value}}, e as linhas dão outro. O que vale?',
-names_doubtful: 'A coluna {{column}} não parece trazer nomes de pessoas. São esses os convidados?',
-no_name: 'Muitas linhas não têm nome, como "{{value}}", e ficaram de fora. Está certo?',
-answer: 'O que quer dizer a resposta "{{value}}"?',
+      size_unknown: 'Uma linha como "{{value}}" não diz quantos vêm. Quantas pessoas a lista tem?',
+      count_differs: 'Uma linha como "{{value}}" traz mais nomes do que o número em {{column}}. O que vale?',
+      bad_count: '"{{value}}" em {{column}} não é uma quantidade. Quantas pessoas a lista tem?',
+      total_differs: 'O total do próprio arquivo é {{value}}, e as linhas dão outro. O que vale?',
+      names_doubtful: 'A coluna {{column}} não parece trazer nomes de pessoas. São esses os convidados?',
+      no_name: 'Muitas linhas não têm nome, como "{{value}}", e ficaram de fora. Está certo?',
+      answer: 'O que quer dizer a resposta "{{value}}"?',
       ninth_digit: 'Celulares de dez dígitos, como {{value}}, são números antigos, em que só falta o nono dígito?',
     },
     meaning: {
@@ -316,8 +316,8 @@ answer: 'O que quer dizer a resposta "{{value}}"?',
       seatsInColumn_one: '{{count, number}} lugar da coluna {{column}}',
       seatsInColumn_other: '{{count, number}} lugares da coluna {{column}}',
       seatsAdded_one: '{{count, number}} lugar que você incluiu',
-seatsAdded_other: '{{count, number}} lugares que você incluiu',
-header_one: '{{count, number}} cabeçalho repetido',
+      seatsAdded_other: '{{count, number}} lugares que você incluiu',
+      header_one: '{{count, number}} cabeçalho repetido',
       header_other: '{{count, number}} cabeçalhos repetidos',
       heading_one: '{{count, number}} título de seção',
       heading_other: '{{count, number}} títulos de seção',
@@ -368,11 +368,11 @@ header_one: '{{count, number}} cabeçalho repetido',
     },
     option: {
       asRead: 'Deixar como foi lido',
-lastRow: 'A lista termina na linha {{row}}',
-sized_one: 'A linha {{row}} fica com 1 pessoa',
-sized_other: 'A linha {{row}} fica com {{count, number}} pessoas',
-likewise: '{{first}}, e as parecidas também mudam',
-use: 'Importar',
+      lastRow: 'A lista termina na linha {{row}}',
+      sized_one: 'A linha {{row}} fica com 1 pessoa',
+      sized_other: 'A linha {{row}} fica com {{count, number}} pessoas',
+      likewise: '{{first}}, e as parecidas também mudam',
+      use: 'Importar',
       skip: 'Deixar de fora',
       keep: 'Manter',
       drop: 'Deixar de fora',
@@ -434,16 +434,16 @@ function describeCorrection(said: Correction | undefined, language: Language): s
     case 'names':
       return t(said.split ? 'option.split' : 'option.whole');
     case 'lastRow':
-return t('option.lastRow', { row: said.row });
-case 'accept':
-return t('option.asRead');
-case 'sizes': {
-const [size] = said.sizes;
-if (!size?.people) return t('option.asRead');
-const first = t('option.sized', { row: size.row, count: size.people });
-return said.sizes.length > 1 ? t('option.likewise', { first }) : first;
-}
-case 'marked':
+      return t('option.lastRow', { row: said.row });
+    case 'accept':
+      return t('option.asRead');
+    case 'sizes': {
+      const [size] = said.sizes;
+      if (!size?.people) return t('option.asRead');
+      const first = t('option.sized', { row: size.row, count: size.people });
+      return said.sizes.length > 1 ? t('option.likewise', { first }) : first;
+    }
+    case 'marked':
       return t(said.keep ? 'option.keep' : 'option.drop');
     case 'answer':
       return t(`option.${said.meaning}`);

@@ -49,9 +49,9 @@ export function buildParty(entries: Entry[], reader: RowReader): BuiltParty | un
   if (!exported) {
     addSeats({ entries, people, guest, size }, reader);
     inherit(people, guest, entries);
-}
-resizeRows(entries, people);
-if (!exported) doubtRemarks(entries, people, reader);
+  }
+  resizeRows(entries, people);
+  if (!exported) doubtRemarks(entries, people, reader);
 
   const phone = entries.find((entry) => entry.phone)?.phone;
   const email = entries.find((entry) => entry.email)?.email;

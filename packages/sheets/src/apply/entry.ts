@@ -32,9 +32,9 @@ export interface Entry {
   dependent: boolean;
   size?: StatedSize;
   children: number;
-/** A cell that should count people and could not be read. */
-badCount?: { column?: ColumnLayout; text: string };
-/** How many of its people are confirmed, where that is given as a number. */
+  /** A cell that should count people and could not be read. */
+  badCount?: { column?: ColumnLayout; text: string };
+  /** How many of its people are confirmed, where that is given as a number. */
   coming?: number;
   phone?: string;
   email?: string;
@@ -127,7 +127,7 @@ export class RowReader {
   /** Reports a cell that cannot be used, and keeps it in the notes. */
   refuse(entry: Entry, code: 'bad_count' | 'unknown_value', column: ColumnLayout, text: string): void {
     this.log.warn(code, entry.source.number, text, column);
-if (code === 'bad_count') entry.badCount = { column, text };
+    if (code === 'bad_count') entry.badCount = { column, text };
     keepInNotes(entry, column, text);
   }
 }

@@ -22,7 +22,7 @@ export function statedSize(entries: Entry[], { table }: RowReader): PartySize | 
     const { size, people } = entry;
     sum += Math.max(size?.people ?? 0, people.filter(({ vague }) => !vague).length);
     // A 0 is what a list shows until someone answers, and says nothing of the party's size.
-if (size && size.people > (largest?.people ?? 0))
+    if (size && size.people > (largest?.people ?? 0))
       largest = { people: size.people, column: size.column, partial: size.partial, entry };
   }
   if (!largest || entries.length === 1) return largest;
@@ -40,24 +40,26 @@ export function addSeats({ entries, people, guest, size }: Party, reader: RowRea
     .find((entry) => entry.people.some((person) => person.vague))
     ?.people.find((person) => person.vague);
   const nameIn = ({ source }: Entry): string => source.cells[reader.nameColumn?.index ?? -1] || (guest.name ?? '');
-const isOpen = vague !== undefined || (people.length === 1 && isNamedFamily(guest.name ?? ''));
+  const isOpen = vague !== undefined || (people.length === 1 && isNamedFamily(guest.name ?? ''));
   if (!size) {
     const open = isOpen && entries.find(({ source }) => source.number === (vague ?? guest).row);
-if (open) {
-const text = nameIn(open);
-log.warn('size_unknown', guest.row, text);
-doubtSize(open, people, reader, { code: 'size_unknown', text, more: [1, 2] });
-}
+    if (open) {
+      const text = nameIn(open);
+      log.warn('size_unknown', guest.row, text);
+      doubtSize(open, people, reader, { code: 'size_unknown', text, more: [1, 2] });
+    }
   } else {
     const { column, entry } = size;
     const row = entry.source.number;
     const gap = size.partial ? Math.max(size.people - people.length, 0) : size.people - people.length;
     // A count of children alone fits any names, so its fitting them proves nothing.
-if (column && !size.partial && guest.rsvp !== 'declined') {
+    if (column && !size.partial && guest.rsvp !== 'declined') {
       if (isOpen) log.countGaps.push(Math.min(gap - 1, 0));
       else if (people.length > 1) log.countGaps.push(gap);
-      if (gap < 0) {log.warn('count_differs', row, entry.source.cells[column.index], column);
-doubtSize(entry, people, reader, { code: 'count_differs', text: nameIn(entry), column, more: [gap] });}
+      if (gap < 0) {
+        log.warn('count_differs', row, entry.source.cells[column.index], column);
+        doubtSize(entry, people, reader, { code: 'count_differs', text: nameIn(entry), column, more: [gap] });
+      }
     }
     const children = entries.map((each) => each.children);
     const counted =

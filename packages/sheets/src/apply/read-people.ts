@@ -81,8 +81,10 @@ function readGuestCell(entry: Entry, reader: RowReader, size: number | undefined
     log.warn('name_split', row.number, text);
     log.doubtfulNames.push({ row: row.number, text, split: people.length > 1 });
   }
-  if (remarks?.badCount) {log.warn('bad_count', row.number, remarks.badCount, nameColumn);
-entry.badCount = { column: nameColumn, text: remarks.badCount };}
+  if (remarks?.badCount) {
+    log.warn('bad_count', row.number, remarks.badCount, nameColumn);
+    entry.badCount = { column: nameColumn, text: remarks.badCount };
+  }
   // "Bete Reis (esposa)" is the wife of the guest above.
   const aside = people.length === 1 ? people[0]?.aside : undefined;
   entry.dependent = aside !== undefined && readRole(aside) === 'companion';

@@ -35,8 +35,10 @@ export function doubtRemarks(entries: Entry[], people: EntryPerson[], reader: Ro
   for (const entry of entries) {
     const [person] = entry.people;
     if (person?.rsvp === 'declined') continue;
-if (entry.badCount) {doubtSize(entry, people, reader, { code: 'bad_count', ...entry.badCount, more: [1, 2] });
-continue;}
+    if (entry.badCount) {
+      doubtSize(entry, people, reader, { code: 'bad_count', ...entry.badCount, more: [1, 2] });
+      continue;
+    }
     for (const text of person?.values ? [...entry.notes, ...Object.values(person.values)] : entry.notes) {
       const mentioned = peopleMentioned(text);
       if (!mentioned) continue;

@@ -1,4 +1,11 @@
-import type { AccountCode, ColumnLayout, ReadingWarning, ReadingWarningCode, RowRole, RowSize } from '@guestlist/domain';
+import type {
+  AccountCode,
+  ColumnLayout,
+  ReadingWarning,
+  ReadingWarningCode,
+  RowRole,
+  RowSize,
+} from '@guestlist/domain';
 import { shorten, SHOWN_LENGTH } from '../words/shorten';
 
 /** People who were added, or rows that were taken away, for one reason. */
@@ -36,7 +43,7 @@ export class SheetLog {
   /** Name cells that could hold one person or two, with how each was read. */
   readonly doubtfulNames: { row: number; text: string; split: boolean }[] = [];
   readonly doubtfulSizes: DoubtfulSize[] = [];
-/** For each party that names several people and also counts them: the count less the names. */
+  /** For each party that names several people and also counts them: the count less the names. */
   readonly countGaps: number[] = [];
 
   constructor(sheet: string) {

@@ -37,17 +37,20 @@ export function guessOldMobile(text: string, context: PhoneContext): string | un
   return phone?.startsWith('+55') ? phone : undefined;
 }
 
-const mobilePrefix = remembering((start) => /^(\+55\d\d9\d)1234567$/.exec(normalizePhone(`${start}1234567`, 'BR') ?? '')?.[1]);
+const mobilePrefix = remembering(
+  (start) => /^(\+55\d\d9\d)1234567$/.exec(normalizePhone(`${start}1234567`, 'BR') ?? '')?.[1],
+);
 
 /** Any last seven digits are valid in a Brazilian mobile, so a long list needs only its few beginnings checked. */
 function usualMobile(text: string, country: string): string | undefined {
-const [, start, middle, end] = /^((?:\+55 ?)?\(?[1-9]\d\)? ?9\d)(\d{3})[ -]?(\d{4})$/.exec(text) ?? [];
-const prefix = start && country === 'BR' ? mobilePrefix(start) : undefined;
-return prefix && `${prefix}${middle}${end}`;
+  const [, start, middle, end] = /^((?:\+55 ?)?\(?[1-9]\d\)? ?9\d)(\d{3})[ -]?(\d{4})$/.exec(text) ?? [];
+  const prefix = start && country === 'BR' ? mobilePrefix(start) : undefined;
+  return prefix && `${prefix}${middle}${end}`;
 }
 
 function complete(text: string, { country, countryCode = '', areaCode = '' }: PhoneContext): string | undefined {
-  if (text.startsWith('+') || (!countryCode && !areaCode)) return usualMobile(text, country) ?? normalizePhone(text, country);
+  if (text.startsWith('+') || (!countryCode && !areaCode))
+    return usualMobile(text, country) ?? normalizePhone(text, country);
   const code = /[1-9]\d{0,2}/.exec(countryCode)?.[0];
   const area = /[1-9]\d*/.exec(areaCode)?.[0];
   const read = (number: string): string | undefined => {

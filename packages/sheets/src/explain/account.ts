@@ -30,7 +30,7 @@ function switchOff({ code, column, rows }: Tally, sheet: string): Correction[] {
   if (mark) return [{ kind: 'marked', sheet, mark, keep: true }];
   if (code === 'rows') return sheet ? [{ kind: 'sheet', sheet, used: false }] : [];
   if (code === 'nameless') return [];
-if (code === 'seatsAdded') return [{ kind: 'sizes', sheet, sizes: rows.map((row) => ({ row })) }];
+  if (code === 'seatsAdded') return [{ kind: 'sizes', sheet, sizes: rows.map((row) => ({ row })) }];
   if (code === 'namesInCell' || code === 'seatsInCell') return [{ kind: 'names', sheet, rows, split: false }];
   return [
     column

@@ -11,8 +11,8 @@ export function doubtsOfCells({ sheets, wordings }: Applied, corrections: Correc
   const doubts: Doubt[] = [];
   const add = (...doubt: Parameters<typeof doubtOf>): unknown => doubts.push(doubtOf(...doubt));
   for (const result of sheets) {
-const { sheet, doubtfulNames } = result.log;
-const doubtful = [...doubtfulNames, ...rareCouples(result)];
+    const { sheet, doubtfulNames } = result.log;
+    const doubtful = [...doubtfulNames, ...rareCouples(result)];
     for (const split of [true, false]) {
       const cells = doubtful.filter((cell) => cell.split === split);
       const rows = cells.map(({ row }) => row);
@@ -44,8 +44,11 @@ const doubtful = [...doubtfulNames, ...rareCouples(result)];
 function rareCouples({ log, grid, layout }: ResultSheet): SheetLog['doubtfulNames'] {
   const [added, ...others] = log.tallies.filter(({ code, people }) => code !== 'rows' && people > 0);
   const [table] = layout.tables;
-  if (added?.code !== 'namesInCell' || others.length > 0 || added.rows.length > log.fates.size * RARE || table?.split) return [];
-  const settled = new Set([...(table?.rows.filter(({ split, size }) => split ?? size) ?? []), ...log.doubtfulNames].map(({ row }) => row));
+  if (added?.code !== 'namesInCell' || others.length > 0 || added.rows.length > log.fates.size * RARE || table?.split)
+    return [];
+  const settled = new Set(
+    [...(table?.rows.filter(({ split, size }) => split ?? size) ?? []), ...log.doubtfulNames].map(({ row }) => row),
+  );
   return added.rows
     .filter((row) => !settled.has(row))
     .map((row) => ({ row, text: grid.rows[row - 1]?.[added.column?.index ?? 0] ?? '', split: true }));

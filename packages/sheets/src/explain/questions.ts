@@ -1,9 +1,9 @@
 import {
-  
   type Correction,
   type QuestionOption,
   type ReadingQuestion,
-  type ReadingWarning, type ReadParty,
+  type ReadingWarning,
+  type ReadParty,
 } from '@guestlist/domain';
 import type { Applied } from '../apply/apply-layout';
 import { Unreadable } from '../files/grid';
@@ -23,10 +23,13 @@ const MOST_WEIGHED = 8;
 /** Each option is counted by reading the whole list again, so a longer one gets its questions one at a time. */
 const LONG_LIST = 5000;
 
-
-
 /** The close calls that would change the list, the weightiest first. */
-export function askQuestions(proposal: Proposal, applied: Applied, warnings: ReadingWarning[], corrections: Correction[]): ReadingQuestion[] {
+export function askQuestions(
+  proposal: Proposal,
+  applied: Applied,
+  warnings: ReadingWarning[],
+  corrections: Correction[],
+): ReadingQuestion[] {
   const proposers = proposal.sheets.map(({ proposer }) => proposer);
   const partiesWith = (correction: Correction): ReadParty[] | undefined => {
     if (correction.kind === 'ninthDigit') return applied.parties;
@@ -43,8 +46,8 @@ export function askQuestions(proposal: Proposal, applied: Applied, warnings: Rea
       draft.decisions.map((decision) => ({ ...decision, sheet: draft.layout.name })),
     ),
     ...doubtsOfSheets(proposal, applied, warnings, corrections),
-...doubtsOfCells(applied, corrections),
-...doubtsOfRows(applied),
+    ...doubtsOfCells(applied, corrections),
+    ...doubtsOfRows(applied),
   ]
     .map((doubt) => ({
       ...doubt,
@@ -59,8 +62,12 @@ export function askQuestions(proposal: Proposal, applied: Applied, warnings: Rea
   for (const { topic, chosen, rivals, sheet, insists } of doubts) {
     if (weighed.length === (applied.people > LONG_LIST ? 1 : MOST_WEIGHED)) break;
     // A row's size is asked about last, since another reading of the columns would give it another.
-if (chosen.kind === 'sizes' && weighed.some(({ question }) => question.sheet === sheet && RESIZING.has(question.code))) continue;
-const present = optionOf(chosen, applied.parties);
+    if (
+      chosen.kind === 'sizes' &&
+      weighed.some(({ question }) => question.sheet === sheet && RESIZING.has(question.code))
+    )
+      continue;
+    const present = optionOf(chosen, applied.parties);
     const others = rivals.flatMap(({ correction, score }) => {
       const parties = partiesWith(correction);
       if (!parties?.length) return [];
@@ -71,8 +78,8 @@ const present = optionOf(chosen, applied.parties);
       return weight > 0 ? { option, weight } : [];
     });
     if (others.length === 0 && !(insists && applied.people > 0)) continue;
-// Whichever answer is given, the sign has been seen.
-if (chosen.kind === 'accept') for (const { option } of others) option.corrections.push(chosen);
+    // Whichever answer is given, the sign has been seen.
+    if (chosen.kind === 'accept') for (const { option } of others) option.corrections.push(chosen);
     const { code, column, value, rows = [] } = topic;
     const question = {
       id: [code, sheet, 'column' in chosen ? chosen.column : (rows[0] ?? weighed.length)].join(':'),
@@ -133,4 +140,3 @@ function renamed(parties: ReadParty[], others: ReadParty[]): number {
   const guests = parties.filter(({ name }, place) => name.slice(0, 40) !== others[place]?.name.slice(0, 40));
   return guests.length + Math.abs(tables(parties) - tables(others));
 }
-

@@ -12,7 +12,9 @@ const FEW_NAMELESS = 0.1;
 export function doubtsOfRows({ sheets, parties }: Applied): Doubt[] {
   let firstNames: Set<string> | undefined;
   const isListed = (name: string): boolean => {
-    firstNames ??= new Set(parties.flatMap((party) => [party, ...party.companions].map((each) => firstWord(each.name ?? ''))));
+    firstNames ??= new Set(
+      parties.flatMap((party) => [party, ...party.companions].map((each) => firstWord(each.name ?? ''))),
+    );
     return firstNames.has(firstWord(name));
   };
   const withoutListed = (doubt: DoubtfulSize): DoubtfulSize[] => {

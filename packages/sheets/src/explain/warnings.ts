@@ -1,4 +1,4 @@
-import { fold, type ReadingWarning,  type ReadParty } from '@guestlist/domain';
+import { fold, type ReadingWarning, type ReadParty } from '@guestlist/domain';
 import type { Applied } from '../apply/apply-layout';
 import { rowSummary } from '../apply/source-rows';
 import { looksLikePeople } from '../propose/columns/name-column';

@@ -43,7 +43,10 @@ test.each([
 });
 
 test('a row takes the head count that it is given, and a name that does not fit stays in the notes', async () => {
-  const sizes = [{ row: 2, people: 1 }, { row: 3, people: 3 }];
+  const sizes = [
+    { row: 2, people: 1 },
+    { row: 3, people: 3 },
+  ];
   const reading = await read('Nome;Mesa\nAna e Rui Melo;1\nPedro Vaz;2', 'BR', { kind: 'sizes', sheet: '', sizes });
   expect(outline(reading)).toEqual(['Ana Melo #1', 'Pedro Vaz #2 / ? / ?']);
   expect(reading.parties[0].notes).toBe('Rui Melo');
@@ -52,13 +55,33 @@ test('a row takes the head count that it is given, and a name that does not fit 
 
 test.each([
   ['a few parties that all differ in size', 'Nome;Qtd\nAna Luz;2\nBia Sá;5\nCaio Paz;1\nDavi Reis;4\nEva Melo;3', 15],
-  ['chairs for children beside named companions', ['Nome;Acompanhante;Kids chairs', ...['Luz', 'Paz', 'Reis', 'Melo', 'Dias', 'Lima'].map((name, at) => `Ana ${name};Rui ${name};${Number(at === 0)}`)].join('\n'), 12],
-['one slip in a count', 'Nome;Qtd\nAna e Rui Melo;1\nPedro Vaz;2', 4],
-['a remark beside the number of a table', 'Mesa 1;Mesa 2 (reservada)\nAna Luz;Caio Paz\nBia Sá;Davi Reis', 4],
-  ['other names of the same people', 'Guests;Alternate Names\nMary Hale, Kenneth Hale;Ken Hale\nSarah Su, Timothy Su;Tim Su\nJean Lee;', 5],
+  [
+    'chairs for children beside named companions',
+    [
+      'Nome;Acompanhante;Kids chairs',
+      ...['Luz', 'Paz', 'Reis', 'Melo', 'Dias', 'Lima'].map(
+        (name, at) => `Ana ${name};Rui ${name};${Number(at === 0)}`,
+      ),
+    ].join('\n'),
+    12,
+  ],
+  ['one slip in a count', 'Nome;Qtd\nAna e Rui Melo;1\nPedro Vaz;2', 4],
+  ['a remark beside the number of a table', 'Mesa 1;Mesa 2 (reservada)\nAna Luz;Caio Paz\nBia Sá;Davi Reis', 4],
+  [
+    'other names of the same people',
+    'Guests;Alternate Names\nMary Hale, Kenneth Hale;Ken Hale\nSarah Su, Timothy Su;Tim Su\nJean Lee;',
+    5,
+  ],
   [
     'wishes for the seating',
-    ['Guest,Together1,Together2', ...['Alice', 'Bob', 'Charlie', 'David', 'Emma', 'Frank', 'Grace', 'Henry', 'Jack'].map((name, at, all) => [name, all[(at + 1) % 9], all[(at + 3) % 9]])].join('\n'),
+    [
+      'Guest,Together1,Together2',
+      ...['Alice', 'Bob', 'Charlie', 'David', 'Emma', 'Frank', 'Grace', 'Henry', 'Jack'].map((name, at, all) => [
+        name,
+        all[(at + 1) % 9],
+        all[(at + 3) % 9],
+      ]),
+    ].join('\n'),
     9,
   ],
 ])('reads %s', async (_, list, people) => {
@@ -66,8 +89,8 @@ test.each([
 });
 
 test('a remark is no part of the number of a table', async () => {
-const reading = await read('Mesa 1;Mesa 2 (reservada)\nAna Luz;Caio Paz\nBia Sá;Davi Reis');
-expect(reading.parties.map(({ table }) => table)).toEqual(['1', '1', '2', '2']);
+  const reading = await read('Mesa 1;Mesa 2 (reservada)\nAna Luz;Caio Paz\nBia Sá;Davi Reis');
+  expect(reading.parties.map(({ table }) => table)).toEqual(['1', '1', '2', '2']);
 });
 
 test('tables that were bought are not tables to sit at', async () => {

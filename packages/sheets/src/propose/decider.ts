@@ -21,8 +21,9 @@ export interface Decision {
 /** Equal for two corrections about the same thing. */
 export function subjectOf(correction: Correction): string {
   if (correction.kind === 'answer') return `answer ${wordingKey(correction.wording)}`;
-  if (correction.kind === 'sizes') return `sizes ${correction.sizes.map(({ row, nameColumn }) => `${row}:${nameColumn}`).join()}`;
-if (correction.kind === 'marked') return correction.mark;
+  if (correction.kind === 'sizes')
+    return `sizes ${correction.sizes.map(({ row, nameColumn }) => `${row}:${nameColumn}`).join()}`;
+  if (correction.kind === 'marked') return correction.mark;
   if (correction.kind === 'rows' || correction.kind === 'names') return `${correction.kind} ${correction.rows?.join()}`;
   return 'column' in correction ? `${correction.kind} ${correction.column}` : correction.kind;
 }

@@ -56,11 +56,11 @@ export function searchLayouts(proposer: SheetProposer, corrections: Correction[]
       .sort((a, b) => b.rival.score - a.rival.score)
       .slice(0, MOST_TRIALS);
     for (const { rival } of trials) {
-const { correction } = rival;
-rival.score += merit(draftWith(correction)) - merit(draft);
-const addsToEveryParty = correction.kind === 'column' && correction.meaning === 'companionCount';
-if (addsToEveryParty && rival.score < CLEAR_WIN) rival.score = Math.min(rival.score, 0);
-}
+      const { correction } = rival;
+      rival.score += merit(draftWith(correction)) - merit(draft);
+      const addsToEveryParty = correction.kind === 'column' && correction.meaning === 'companionCount';
+      if (addsToEveryParty && rival.score < CLEAR_WIN) rival.score = Math.min(rival.score, 0);
+    }
     const top = best(trials.map((trial) => ({ ...trial, score: trial.rival.score })));
     if (!top || top.score <= 0 || steps.length === MOST_STEPS) {
       const open = draft.decisions.filter(

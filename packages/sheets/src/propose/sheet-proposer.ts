@@ -49,10 +49,10 @@ export class SheetProposer {
       const table = draftTable(survey, decider);
       const title = survey.name?.header ?? '';
       if (surveys.length > 1) {
-// "Nome (Noiva)" is known by its remark, and "Mesa 3 (reservada)" by what comes before it.
-const [, bare = title, remark = ''] = /^(.*?) ?\((.+)\)$/.exec(title) ?? [];
-table.section = { ...sectionNamed(bare), ...sectionNamed(remark) };
-}
+        // "Nome (Noiva)" is known by its remark, and "Mesa 3 (reservada)" by what comes before it.
+        const [, bare = title, remark = ''] = /^(.*?) ?\((.+)\)$/.exec(title) ?? [];
+        table.section = { ...sectionNamed(bare), ...sectionNamed(remark) };
+      }
       table.rows = [
         ...frame.skipped,
         ...table.rows,

@@ -4,7 +4,7 @@ import { importPageTexts } from '@guestlist/messages/import-page';
 import { describeOption, describeQuestion } from '@guestlist/messages/sheets';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import type { ReactElement } from 'react';
-import {  sheetToName, withPlaced, withStep, type Reviewing } from '../draft';
+import { sheetToName, withPlaced, withStep, type Reviewing } from '../draft';
 import { Section, SeeRows } from '../section';
 import { Question } from './question';
 import styles from './questions.module.css';
@@ -25,7 +25,9 @@ function Asked(props: Reviewing & { question: ReadingQuestion; at: number }): Re
     taken &&
     step !== draft.steps[draft.steps.length - 1] &&
     (taken.people !== review.people || taken.parties !== review.counts.parties);
-  const differing = FIGURES.filter((figure) => options.length === 1 ? figure === 'people' : new Set(options.map((option) => option[figure])).size > 1);
+  const differing = FIGURES.filter((figure) =>
+    options.length === 1 ? figure === 'people' : new Set(options.map((option) => option[figure])).size > 1,
+  );
   const shown =
     differing[0] === 'people' ? differing.filter((figure) => figure === 'people' || figure === 'parties') : differing;
   const consequence = (option: QuestionOption): string[] =>

@@ -11,14 +11,21 @@ const ROLES = ['guest', 'companion', 'heading', 'leftOut'] as const;
 /** What a row became. */
 export function RowMark({
   sheet,
-  marked: { row, role, people: { length: people } },
-  review, draft, onChange, }: Reviewing & { sheet: string; marked: ReviewedRow }): ReactElement {
+  marked: {
+    row,
+    role,
+    people: { length: people },
+  },
+  review,
+  draft,
+  onChange,
+}: Reviewing & { sheet: string; marked: ReviewedRow }): ReactElement {
   const t = useTexts(importPageTexts);
   const sheetText = useTexts(sheetTexts);
   // Where lists stand side by side, a row's people are of several parties.
-const columns = review.sheets.find(({ name }) => name === sheet)?.columns ?? [];
-const isOneList = columns.filter(({ meaning, person = 1 }) => meaning === 'name' && person === 1).length < 2;
-const offer = (label: string, correction: Correction, chosen?: boolean): ReactElement => (
+  const columns = review.sheets.find(({ name }) => name === sheet)?.columns ?? [];
+  const isOneList = columns.filter(({ meaning, person = 1 }) => meaning === 'name' && person === 1).length < 2;
+  const offer = (label: string, correction: Correction, chosen?: boolean): ReactElement => (
     <MenuChoice
       key={label}
       label={label}
@@ -39,11 +46,13 @@ const offer = (label: string, correction: Correction, chosen?: boolean): ReactEl
         {offer(sheetText('option.whole'), { kind: 'names', sheet, rows: [row], split: false })}
         {offer(sheetText('option.split'), { kind: 'names', sheet, rows: [row], split: true })}
       </MenuGroup>
-{people > 0 && isOneList && (<MenuGroup title={t('rowMenu.size')}>
-{offer(t('rowMenu.more'), { kind: 'sizes', sheet, sizes: [{ row, people: people + 1 }] })}
-{people > 1 && offer(t('rowMenu.fewer'), { kind: 'sizes', sheet, sizes: [{ row, people: people - 1 }] })}
-</MenuGroup>)}
-</>
+      {people > 0 && isOneList && (
+        <MenuGroup title={t('rowMenu.size')}>
+          {offer(t('rowMenu.more'), { kind: 'sizes', sheet, sizes: [{ row, people: people + 1 }] })}
+          {people > 1 && offer(t('rowMenu.fewer'), { kind: 'sizes', sheet, sizes: [{ row, people: people - 1 }] })}
+        </MenuGroup>
+      )}
+    </>
   );
   return <MarkMenu subject={`${t('row')} ${row}`} mark={sheetText(`role.${role}`)} items={items} />;
 }

@@ -17,8 +17,8 @@ function numbersIn({ values }: Profile): number[] {
 function shapePoints(column: Profile): number {
   const numbers = numbersIn(column);
   // A handful of parties may all differ in size by chance.
-const allDiffer = numbers.length > 7 && new Set(numbers).size > numbers.length * 0.9;
-const isSerial = allDiffer || (numbers.length > 4 && countingUp(column) > 0.85);
+  const allDiffer = numbers.length > 7 && new Set(numbers).size > numbers.length * 0.9;
+  const isSerial = allDiffer || (numbers.length > 4 && countingUp(column) > 0.85);
   return (isSerial ? -6 : 0) - 3 * shareOf(numbers, (number) => number > 15);
 }
 
@@ -123,9 +123,9 @@ function companionCount(column: Profile, table: Survey): number {
   const { kind, words } = column.clue;
   if (kind === 'companionCount' || (kind === 'companions' && column.share(isWholeNumber) >= 0.8)) {
     // Under "Extra", numbers by which nobody comes alone or in a pair may be of anything.
-const isOdd = !H.SURELY_COMPANION.test(words) && column.values.length > 2 && Math.min(...numbersIn(column)) > 2;
-return (isOdd ? -0.5 : companionPoints(column)) + shapePoints(column);
-}
+    const isOdd = !H.SURELY_COMPANION.test(words) && column.values.length > 2 && Math.min(...numbersIn(column)) > 2;
+    return (isOdd ? -0.5 : companionPoints(column)) + shapePoints(column);
+  }
   if (column.share((value) => /^\+\d$/.test(value)) >= 0.8 && kind !== 'countryCode') return 3;
   const points = countPoints(column);
   if (points < -9) return NEVER;

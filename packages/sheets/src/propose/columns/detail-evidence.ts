@@ -69,13 +69,13 @@ function countryCode(column: Profile, table: Survey): number {
 
 /** Two tables beside 20 seats, and one beside 10: how many were bought, and not where anyone sits. */
 function countsTables({ cells }: Profile, { columns }: Survey): boolean {
-const seats = columns.find(({ clue }) => clue.kind === 'partySize');
-const each = cells.flatMap((cell, place) => (Number(cell) > 0 ? Number(seats?.cells[place]) / Number(cell) : []));
-return each.length > 2 && each.every((size) => size >= 6 && size === each[0]);
+  const seats = columns.find(({ clue }) => clue.kind === 'partySize');
+  const each = cells.flatMap((cell, place) => (Number(cell) > 0 ? Number(seats?.cells[place]) / Number(cell) : []));
+  return each.length > 2 && each.every((size) => size >= 6 && size === each[0]);
 }
 
 function seating(column: Profile, table: Survey): number {
-if (column.clue.kind === 'table' && countsTables(column, table)) return -0.5;
+  if (column.clue.kind === 'table' && countsTables(column, table)) return -0.5;
   // Under headings that name the tables, these numbers are the seats.
   if (table.sorted.skipped.some(({ section }) => section?.table) && countingUp(column) > 0.6) return NEVER;
   if (column.clue.kind === 'table')

@@ -74,9 +74,9 @@ export function listsTheGuest(column: Profile, { names }: Survey): boolean {
 
 /** It names people who are counted already: on rows of their own, or in a name cell that lists the whole party. */
 function repeatsThePeople(column: Profile, table: Survey): boolean {
-if (column.fill > 0.9 && table.beside(column).listed > 0.8) return true;
-const listsParties = shareOf(table.names, (name) => /\S \S+, \S+ \S/.test(name)) > 0.5;
-return listsParties && !listsTheGuest(column, table);
+  if (column.fill > 0.9 && table.beside(column).listed > 0.8) return true;
+  const listsParties = shareOf(table.names, (name) => /\S \S+, \S+ \S/.test(name)) > 0.5;
+  return listsParties && !listsTheGuest(column, table);
 }
 
 function companions(column: Profile, table: Survey): number {
@@ -92,7 +92,7 @@ function companions(column: Profile, table: Survey): number {
     return NEVER;
   if (header < 3 && (column.share(isWordAnswer) > 0.5 || column.share(isSide) > 0.5)) return NEVER;
   if (header < 3 && repeatsThePeople(column, table)) return -2;
-const values = valuePoints(column, table);
+  const values = valuePoints(column, table);
   if (kind === 'companions' && header < 0)
     return Math.min(header + (values > 0 ? values - 1 : values), MOST_FROM_VALUES);
   return header > -1 ? header + values : Math.min(header + values, MOST_FROM_VALUES);

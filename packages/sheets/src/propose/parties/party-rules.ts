@@ -206,11 +206,14 @@ function byFollower(column: Profile): number {
 
 /** A party's lead names nobody, or is named back. Where every row names yet another, these are wishes for the seating. */
 function chainsEveryone({ cells, fill }: Profile, { names }: Survey): boolean {
-if (fill < 0.9 || cells.length < 8) return false;
-const find = rowFinder(names);
-const links = cells.map((text) => rowsNamedIn(text, find));
-const leadsOn = (place: number): boolean | undefined => links[place]?.some((other) => links[other]?.length && !links[other].includes(place) && !links[other].includes(other));
-return shareOf([...links.keys()], leadsOn) > 0.6;
+  if (fill < 0.9 || cells.length < 8) return false;
+  const find = rowFinder(names);
+  const links = cells.map((text) => rowsNamedIn(text, find));
+  const leadsOn = (place: number): boolean | undefined =>
+    links[place]?.some(
+      (other) => links[other]?.length && !links[other].includes(place) && !links[other].includes(other),
+    );
+  return shareOf([...links.keys()], leadsOn) > 0.6;
 }
 
 function byLink(column: Profile, table: Survey): ScoredRule {
@@ -234,7 +237,7 @@ function byLink(column: Profile, table: Survey): ScoredRule {
   const { listed, kin, again, namesTheLead } = table.beside(column);
   if (namesTheLead) return { rule: { ...rule, by: 'key' }, score: 4 };
   if (chainsEveryone(column, table)) return { rule, score: NEVER };
-// A few companions may just have namesakes among the guests, the more surely where each row is counted.
+  // A few companions may just have namesakes among the guests, the more surely where each row is counted.
   if (listed < (table.has('partySize', 'adults') ? 0.5 : 0.05) || again > 0.5 || column.variety < 0.2)
     return { rule, score: NEVER };
   return {

@@ -10,7 +10,12 @@ const WORTH_ASKING = -1;
 
 /** A question knows a row by its name, and not by the time or the code before it. */
 function fromFirstWord(cells: string[]): string[] {
-return cells.slice(Math.max(0, cells.findIndex((cell) => /\p{L}{2}/u.test(cell))));
+  return cells.slice(
+    Math.max(
+      0,
+      cells.findIndex((cell) => /\p{L}{2}/u.test(cell)),
+    ),
+  );
 }
 
 function about(code: ReadingQuestionCode, rows: SourceRow[]): Topic {

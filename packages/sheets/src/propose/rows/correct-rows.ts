@@ -33,10 +33,10 @@ export function correctRows(table: TableLayout, cells: string[][], decider: Deci
     }
   }
   for (const size of decider.pinned('sizes').flatMap(({ sizes }) => sizes)) {
-const isHere = size.nameColumn === undefined || table.columns.some(({ index }) => index === size.nameColumn);
-if (isHere) set(size.row, { size });
-}
-let { split } = table;
+    const isHere = size.nameColumn === undefined || table.columns.some(({ index }) => index === size.nameColumn);
+    if (isHere) set(size.row, { size });
+  }
+  let { split } = table;
   for (const pin of decider.pinned('names')) {
     if (pin.rows) for (const row of pin.rows) set(row, { split: pin.split });
     else split = pin.split;

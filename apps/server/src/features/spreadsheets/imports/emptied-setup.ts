@@ -16,7 +16,8 @@ export async function emptiedSetup({ db, views }: Services, row: ImportRow): Pro
     .where(sql<boolean>`outcome->>'status' = 'applied'`)
     .execute();
   for (const { operation } of published) {
-    if (operation.kind === 'host.add') unused.set(operation.host.id, { kind: 'host.delete', hostId: operation.host.id });
+    if (operation.kind === 'host.add')
+      unused.set(operation.host.id, { kind: 'host.delete', hostId: operation.host.id });
     if (operation.kind !== 'occasion.add') continue;
     unused.set(operation.occasion.id, { kind: 'occasion.delete', occasionId: operation.occasion.id });
   }

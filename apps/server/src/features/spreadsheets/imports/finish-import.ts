@@ -1,4 +1,4 @@
-import {  undoImportIntents, type Author } from '@guestlist/domain';
+import { undoImportIntents, type Author } from '@guestlist/domain';
 import { sql } from 'kysely';
 import { letOthersIn } from '../../../base/long-work';
 import { tryIntents } from '../../../core/list/apply-intents';

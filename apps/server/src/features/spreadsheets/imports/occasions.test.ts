@@ -24,7 +24,9 @@ async function newEvent() {
   const list = async () => (await server.services.views.read(id)).list;
   const idOf = async (name) => occasionsOf((await list()).setup).find((each) => each.name === name)?.id;
   return {
-id, at, send,
+    id,
+    at,
+    send,
     list,
     export: async (format) => Buffer.from(await (await producer.fetch('GET', `${at}/export.${format}`)).arrayBuffer()),
     async invite(first, occasion, invited) {
@@ -58,25 +60,26 @@ test('columns of answers are offered as occasions, and a revised file and its un
 });
 
 test('an undo takes away the hosts and occasions that the import made, unless someone who stays has them', async () => {
-const file = 'Name,Sponsor,Welcome Dinner,Reception\nTess Alder,Acme,Attending,Attending\nOwen Garside,Acme,Declined,Attending\nNora Dalby,Birch,,Attending';
-const choices = { ...DINNER, corrections: [{ kind: 'column', sheet: '', column: 1, meaning: 'hostId' }] };
-const event = await newEvent();
-const names = async () => {
-const { setup } = await event.list();
-return [...hostsOf(setup), ...otherOccasions(setup)].map(({ name }) => name);
-};
-const done = await event.send('import', file, choices);
-expect(await names()).toEqual(['Acme', 'Birch', 'Welcome Dinner']);
-const nora = [...(await event.list()).parties()].find(({ name }) => name === 'Nora Dalby')!;
-await producer.checkIn(event.id, nora.id);
-await producer.must('POST', `${event.at}/imports/${String(done.id)}/undo`);
-expect(await names()).toEqual(['Birch']);
+  const file =
+    'Name,Sponsor,Welcome Dinner,Reception\nTess Alder,Acme,Attending,Attending\nOwen Garside,Acme,Declined,Attending\nNora Dalby,Birch,,Attending';
+  const choices = { ...DINNER, corrections: [{ kind: 'column', sheet: '', column: 1, meaning: 'hostId' }] };
+  const event = await newEvent();
+  const names = async () => {
+    const { setup } = await event.list();
+    return [...hostsOf(setup), ...otherOccasions(setup)].map(({ name }) => name);
+  };
+  const done = await event.send('import', file, choices);
+  expect(await names()).toEqual(['Acme', 'Birch', 'Welcome Dinner']);
+  const nora = [...(await event.list()).parties()].find(({ name }) => name === 'Nora Dalby')!;
+  await producer.checkIn(event.id, nora.id);
+  await producer.must('POST', `${event.at}/imports/${String(done.id)}/undo`);
+  expect(await names()).toEqual(['Birch']);
 });
 
 test('yes-or-no answers are refused, with what to send in their place', async () => {
-const event = await newEvent();
-await expect(event.send('import', FILE, { answers: { first_row_is_header: false } })).rejects.toThrow(/corrections/);
-expect(await event.send('import', FILE, { answers: {} })).toMatchObject({ added: 4 });
+  const event = await newEvent();
+  await expect(event.send('import', FILE, { answers: { first_row_is_header: false } })).rejects.toThrow(/corrections/);
+  expect(await event.send('import', FILE, { answers: {} })).toMatchObject({ added: 4 });
 });
 
 test('a column of invitations invites the whole row and answers for nobody, and errands are not offered', async () => {
