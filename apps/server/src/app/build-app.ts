@@ -31,6 +31,7 @@ export async function buildApp(
   app.setNotFoundHandler(() => Promise.reject(failure(404, 'not_found')));
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
   app.addHook('onRequest', setSecurityHeaders);
+  app.addHook('onClose', () => services.jobLines.close());
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
   await app.register(websocket, { options: { maxPayload: LARGEST_CLIENT_FRAME_BYTES } });
 

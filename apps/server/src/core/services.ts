@@ -5,6 +5,7 @@ import type { Signals } from '../base/database/signals';
 import type { Db } from '../base/database/tables';
 import { ServerClock } from '../base/server-clock';
 import type { Settings } from '../base/settings';
+import { JobLines } from '../base/workers/job-lines';
 import { Access } from './accounts/access';
 import { Sessions } from './accounts/sessions';
 import { Tokens } from './accounts/tokens';
@@ -27,6 +28,7 @@ export interface Services {
   access: Access;
   writer: ListWriter;
   views: ListViews;
+  jobLines: JobLines;
   devices: DeviceRegister;
 }
 
@@ -52,6 +54,7 @@ export async function createServices(
     access: new Access(db, tokens, now),
     writer: new ListWriter(db, signals, now),
     views: new ListViews(db),
+    jobLines: new JobLines(workerScript),
     devices: new DeviceRegister(db, signals, now),
   };
 }

@@ -4,6 +4,7 @@ import { describeFailure, describeQuestion, describeWarning } from '@guestlist/m
 import * as v from 'valibot';
 import { HttpError } from '../../base/http/http-error';
 import { messageOf, OperatorError } from '../../base/operator-error';
+import { WORKER_MEMORY_MB } from '../../base/workers/job-lines';
 import { WorkerPool } from '../../base/workers/worker-pool';
 import { sheetCaps } from '../../features/spreadsheets/imports/caps';
 import type { importTasks } from '../../features/spreadsheets/imports/tasks';
@@ -22,14 +23,14 @@ export async function preview(file: string, options: { country: string }): Promi
   const country = v.safeParse(eventDetailsSchema.entries.country, options.country);
   if (!country.success) throw new OperatorError('--country takes a two-letter code, such as BR or US.');
   const bytes = await readBytes(file);
-  const workers = new WorkerPool<typeof importTasks>(workerScript, sheetCaps);
+  const workers = new WorkerPool(workerScript, WORKER_MEMORY_MB.large);
   try {
     // The command has no account, so there is nothing to recall or to remember.
     const {
       recalled: _recalled,
       remember: _remember,
       ...reading
-    } = await workers.run('read', { bytes, country: country.output });
+    } = await workers.runner<typeof importTasks>(sheetCaps)('read', { bytes, country: country.output });
     const warnings = reading.warnings.map((warning) => ({ ...warning, message: describeWarning(warning, 'en') }));
     const questions = reading.questions.map((question) => ({ ...question, message: describeQuestion(question, 'en') }));
     // A reader such as `head` closes the pipe once it has had enough.

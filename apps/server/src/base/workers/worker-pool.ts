@@ -4,21 +4,25 @@ import { Piscina } from 'piscina';
 import { HttpError } from '../http/http-error';
 import { refusalFailure } from '../http/refusal-failure';
 
-/** Tasks make short-lived objects by the million, and with less room they spend a third of their time collecting. */
-const YOUNG_MEMORY_MB = 96;
+/** Tasks make short-lived objects by the million, and with little room for them they spend their time collecting. */
+const YOUNG_SHARE = 1 / 12;
 
 export interface Caps {
-  memoryMb: number;
   seconds: number;
-  /** What the request is told when its task passes one. */
+  /** What the request is told when its task passes that, or its worker's memory. */
   failure(code: 'too_slow' | 'too_heavy', limit: number): HttpError;
 }
 
 /** What a task returns when it cannot be done. An error would lose its details on the way out of the worker. */
 export type Failed = { failure: ReadingFailure } | { refusal: Refusal };
 
-type Task = (input: never) => Promise<object>;
-type Done<Run extends Task> = Exclude<Awaited<ReturnType<Run>>, Failed>;
+export type TaskSet = Record<string, (input: never) => Promise<object>>;
+
+/** What a task cannot do is thrown as an `HttpError`. */
+export type RunTask<Tasks extends TaskSet> = <Name extends keyof Tasks>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+) => Promise<Exclude<Awaited<ReturnType<Tasks[Name]>>, Failed>>;
 
 function failureOf(failed: Failed): HttpError {
   if ('refusal' in failed) return refusalFailure(failed.refusal);
@@ -27,35 +31,36 @@ function failureOf(failed: Failed): HttpError {
   return new HttpError(status, (language) => ({ ...failure, message: describeFailure(failure, language) }));
 }
 
-/** Worker threads for files. One that passes a cap is ended, and only its own request fails. */
-export class WorkerPool<Tasks extends Record<string, Task>> {
+/** One worker thread, started when it is needed. If it passes a cap it is ended, and only its own request fails. */
+export class WorkerPool {
   private readonly pool: Piscina;
 
   constructor(
     script: URL,
-    private readonly caps: Caps,
+    private readonly memoryMb: number,
   ) {
     this.pool = new Piscina({
       filename: script.href,
       minThreads: 0,
-      maxThreads: 2,
+      maxThreads: 1,
       idleTimeout: 60_000,
       recordTiming: false,
-      resourceLimits: { maxOldGenerationSizeMb: caps.memoryMb, maxYoungGenerationSizeMb: YOUNG_MEMORY_MB },
+      resourceLimits: { maxOldGenerationSizeMb: memoryMb, maxYoungGenerationSizeMb: memoryMb * YOUNG_SHARE },
     });
     // A worker's death also rejects its task, which is where it is reported.
     this.pool.on('error', () => undefined);
   }
 
-  /** What a task cannot do is thrown as an `HttpError`. */
-  async run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]): Promise<Done<Tasks[Name]>> {
-    const signal = AbortSignal.timeout(this.caps.seconds * 1000);
-    const result = (await this.pool.run({ name, input }, { signal }).catch((error: NodeJS.ErrnoException) => {
-      if (signal.aborted) throw this.caps.failure('too_slow', this.caps.seconds);
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? this.caps.failure('too_heavy', this.caps.memoryMb) : error;
-    })) as object;
-    if ('failure' in result || 'refusal' in result) throw failureOf(result as Failed);
-    return result as Done<Tasks[Name]>;
+  runner<Tasks extends TaskSet>(caps: Caps): RunTask<Tasks> {
+    return async (name, input) => {
+      const signal = AbortSignal.timeout(caps.seconds * 1000);
+      const result = (await this.pool.run({ name, input }, { signal }).catch((error: NodeJS.ErrnoException) => {
+        if (signal.aborted) throw caps.failure('too_slow', caps.seconds);
+        throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? caps.failure('too_heavy', this.memoryMb) : error;
+      })) as object;
+      if ('failure' in result || 'refusal' in result) throw failureOf(result as Failed);
+      return result as never;
+    };
   }
 
   close(): Promise<void> {

@@ -1,4 +1,4 @@
-import { changedParties, EventList, viewerKey, type Viewer } from '@guestlist/domain';
+import { changedParties, countsOf, EventList, limits, viewerKey, type Viewer } from '@guestlist/domain';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../base/database/tables';
 import { letOthersIn } from '../../base/long-work';
@@ -21,6 +21,7 @@ type Held = ListView & { place: Place };
 export class ListViews {
   private readonly held = new LRUCache<string, Promise<Held | undefined>>({
     max: 32,
+    maxSize: limits.peoplePerEvent + 1,
     ttl: 15 * 60_000,
     ttlAutopurge: true,
   });
@@ -34,10 +35,16 @@ export class ListViews {
     const key = `${eventId} ${viewerKey(viewer)}`;
     const previous = this.held.get(key) ?? Promise.resolve(undefined);
     const current = previous.then((held) => this.catchUp(eventId, viewer, held));
-    this.held.set(
-      key,
-      current.catch(() => undefined),
+    const kept: Promise<Held | undefined> = current.then(
+      (held) => {
+        // Only now is its size known. Together, the views hold about as many people as the largest event may.
+        const size = Math.min(countsOf(held.list).total, limits.peoplePerEvent) + 1;
+        if (this.held.peek(key) === kept) this.held.set(key, current, { size });
+        return held;
+      },
+      () => undefined,
     );
+    this.held.set(key, kept, { size: 1 });
     return current;
   }
 

@@ -3,7 +3,6 @@ import { importFailure } from './import-failure';
 
 /** What reading or writing one spreadsheet may cost. */
 export const sheetCaps: Caps = {
-  memoryMb: 1536,
-  seconds: 90,
+  seconds: 240,
   failure: (code, limit) => importFailure(413, code, limit),
 };

@@ -13,8 +13,9 @@ import { failure } from '../../../base/http/http-error';
 import { refusalFailure } from '../../../base/http/refusal-failure';
 import { letOthersIn } from '../../../base/long-work';
 import { unpack } from '../../../base/workers/packing';
-import type { WorkerPool } from '../../../base/workers/worker-pool';
+import type { RunTask } from '../../../base/workers/worker-pool';
 import { applyIntents } from '../../../core/list/apply-intents';
+import type { ListJobs } from '../../../core/list/list-jobs';
 import type { ListTransaction } from '../../../core/list/list-transaction';
 import { packList } from '../../../core/list/packed-list';
 import type { Services } from '../../../core/services';
@@ -43,6 +44,13 @@ interface Attempt extends ImportRequest {
   prepared: PreparedImport;
 }
 
+type Run = RunTask<typeof importTasks>;
+
+interface Imported {
+  done: PastImport;
+  prepared?: PreparedImport;
+}
+
 function sum(a: Counts, b: Counts): Counts {
   const total = { ...a };
   for (const key of Object.keys(total) as (keyof Counts)[]) total[key] += b[key];
@@ -52,20 +60,24 @@ function sum(a: Counts, b: Counts): Counts {
 export class Importer {
   constructor(
     private readonly services: Services,
-    private readonly workers: WorkerPool<typeof importTasks>,
+    private readonly jobs: ListJobs<typeof importTasks>,
   ) {}
 
   async preview(request: ImportRequest): Promise<ImportPreview> {
-    const preview = await this.workers.run('preview', await this.planInput(request));
+    const preview = await this.inTurn(request, async (run) => run('preview', await this.planInput(request)));
     return { ...preview, parties: await unpack(preview.parties) };
   }
 
   async review(request: ImportRequest, view: SheetView): Promise<ImportReview> {
-    return this.workers.run('review', { ...(await this.planInput(request)), view });
+    return this.inTurn(request, async (run) => run('review', { ...(await this.planInput(request)), view }));
+  }
+
+  import(request: ImportRequest): Promise<Imported> {
+    return this.inTurn(request, (run) => this.planAndStore(request, run));
   }
 
   /** Of imports that race, one is published and the others are planned again on top of it, so nobody is doubled. */
-  async import(request: ImportRequest): Promise<{ done: PastImport; prepared?: PreparedImport }> {
+  private async planAndStore(request: ImportRequest, run: Run): Promise<Imported> {
     const { db, now } = this.services;
     const { eventId, author, upload, warnIn } = request;
     for (;;) {
@@ -75,7 +87,7 @@ export class Importer {
       if (repeated) return { done: describeImport(repeated) };
       const batch = new StagedBatch(eventId);
       const circumstances = { author, now: now(), version: batch.placeholder };
-      const prepared = await this.workers.run('prepare', { ...input, circumstances, warnIn });
+      const prepared = await run('prepare', { ...input, circumstances, warnIn });
       if (prepared.people === 0) throw importFailure(400, 'no_guests');
       const row = await this.attempt({
         ...request,
@@ -103,6 +115,10 @@ export class Importer {
     );
     await finishImport(this.services, await read());
     return describeImport(await read());
+  }
+
+  private inTurn<Result>({ eventId, upload }: ImportRequest, work: (run: Run) => Promise<Result>): Promise<Result> {
+    return this.jobs.do(eventId, work, upload.bytes.length);
   }
 
   private async planInput(

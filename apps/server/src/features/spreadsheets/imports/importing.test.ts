@@ -118,9 +118,10 @@ test.each([
   ['seconds', { memoryMb: 512, seconds: 0.01 }],
   ['memory', { memoryMb: 48, seconds: 100 }],
 ])('a worker is ended at its cap on %s', async (cause, caps) => {
-  const workers = new WorkerPool(server.services.workerScript, { ...sheetCaps, ...caps });
+  const workers = new WorkerPool(server.services.workerScript, caps.memoryMb);
   onTestFinished(() => workers.close());
-  await expect(workers.run('read', { bytes: longList(90_000), country: 'BR' })).rejects.toThrow(cause);
+  const run = workers.runner({ ...sheetCaps, ...caps });
+  await expect(run('read', { bytes: longList(90_000), country: 'BR' })).rejects.toThrow(cause);
 });
 
 test('an export holds only the people asked for, and the template imports nobody', async () => {

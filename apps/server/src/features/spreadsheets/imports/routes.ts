@@ -13,8 +13,8 @@ import {
   uploadFile,
 } from '@guestlist/domain';
 import { repeatChore } from '../../../base/long-work';
-import type { WorkerPool } from '../../../base/workers/worker-pool';
 import { readSetup } from '../../../core/events/event-store';
+import type { ListJobs } from '../../../core/list/list-jobs';
 import type { Router } from '../../../core/router';
 import type { Services } from '../../../core/services';
 import { unpack } from '../../../base/workers/packing';
@@ -28,9 +28,9 @@ import { wordReading } from './word-warnings';
 
 const SWEEP_EVERY_MS = 60_000;
 
-export function importRoutes(router: Router, services: Services, workers: WorkerPool<typeof importTasks>): void {
+export function importRoutes(router: Router, services: Services, jobs: ListJobs<typeof importTasks>): void {
   const { db, now } = services;
-  const importer = new Importer(services, workers);
+  const importer = new Importer(services, jobs);
 
   router.serve(importFile, async ({ eventId, author, query, body, language }) => {
     const upload = { id: randomUUID(), fileName: query.name ?? '', bytes: body };
@@ -40,7 +40,7 @@ export function importRoutes(router: Router, services: Services, workers: Worker
 
   router.serve(listImports, async ({ eventId }) => {
     // The Import page asks for this as it opens. A worker starts now, while the producer looks for the file.
-    workers.run('warmUp', undefined).catch(() => undefined);
+    jobs.runSmall('warmUp', undefined).catch(() => undefined);
     return { imports: (await importsOf(db, eventId)).map(describeImport).reverse() };
   });
 
@@ -79,7 +79,7 @@ export function importRoutes(router: Router, services: Services, workers: Worker
   router.serve(readPastedText, async ({ eventId, body: { text }, language }) => {
     if (text.length > pasteLimits.characters) throw importFailure(413, 'paste_too_long', pasteLimits.characters);
     const { country } = await readSetup(db, eventId);
-    const reading = await workers.run('readPaste', { text, country });
+    const reading = await jobs.runSmall('readPaste', { text, country });
     const { people, parties, fields } = reading;
     return { people, parties, fields, warnings: wordReading(reading, language) };
   });

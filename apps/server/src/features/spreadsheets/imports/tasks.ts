@@ -54,6 +54,12 @@ type Planned = ImportPlan & Extract<ReadResult, { ok: true }>;
 const lastFile = new LastResult<OpenedList>();
 const lastReview = new LastResult<((view: SheetView) => ImportReview) | Unread>();
 
+/** Lets go of the file being previewed, to make room for other work. */
+export function forgetLastFile(): void {
+  lastFile.forget();
+  lastReview.forget();
+}
+
 async function plan(file: OpenedList, { choices, remembered, list, history }: PlanInput): Promise<Planned | Unread> {
   const { country } = list.setup;
   const read = file.read({ country, choices: { corrections: correctionsIn(choices, file, country) }, remembered });
