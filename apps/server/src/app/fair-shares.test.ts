@@ -82,6 +82,14 @@ test('a guest who lists themselves many times makes one edit, and their link pay
   expect((await producer.guests(eventId))[0].values[fieldId]).toMatch(/^500x/);
 });
 
+test("a large party's answer is stored whole, though in several commits", async () => {
+  const eventId = await producer.createEvent();
+  const { party, answer } = await invite(eventId, 199);
+  const people = party.companions.map(({ id }, seat) => ({ id, rsvp: 'confirmed', name: `Convidado ${seat}` }));
+  expect(await answer(people)).toBe(200);
+  expect((await producer.guests(eventId))[0].companions).toMatchObject(people);
+});
+
 test("all who joined by the client's link share its points, which a large party spends sooner", async () => {
   const eventId = await producer.createEvent();
   const parties = await Promise.all(times(10, async () => (await invite(eventId, 499)).party));

@@ -31,17 +31,17 @@ export class BulkTurns {
     this.checkInAt = performance.now();
   }
 
-  /** An owner has one place in the line, however much they ask for at once. */
-  take<Result>(owner: string, piece: () => Promise<Result>): Promise<Result> {
-    const done = (this.lastOf.get(owner) ?? Promise.resolve()).then(() => this.joinLine(piece));
-    const forget = (): void => {
-      this.pieces--;
-      if (this.lastOf.get(owner) === ended) this.lastOf.delete(owner);
-    };
+  /** An owner has one place in the line, however much they ask for at once. While doors are open, their next piece also waits `restMs`. */
+  take<Result>(owner: string, piece: () => Promise<Result>, restMs = 0): Promise<Result> {
     this.pieces++;
-    const ended = done.then(forget, forget);
-    this.lastOf.set(owner, ended);
-    return ended.then(() => done);
+    const done = (this.lastOf.get(owner) ?? Promise.resolve()).then(() => this.joinLine(piece)).finally(() => this.pieces--);
+    const rest = async (): Promise<void> => {
+      if (restMs > 0 && this.doorsAreOpen) await pause(restMs);
+      if (this.lastOf.get(owner) === rested) this.lastOf.delete(owner);
+    };
+    const rested = done.then(rest, rest);
+    this.lastOf.set(owner, rested);
+    return done;
   }
 
   private joinLine<Result>(piece: () => Promise<Result>): Promise<Result> {

@@ -4,7 +4,7 @@ import { BulkTurns } from '../../base/bulk-turns';
 import type { Signals } from '../../base/database/signals';
 import type { Db } from '../../base/database/tables';
 import { ListTransaction, type AuthoredOperation } from './list-transaction';
-import { firstWithin, peopleIn, weightOf } from './weight';
+import { firstWithin, linkRestMs, peopleIn, weightOf } from './weight';
 
 /** Up to this weight, a request from staff goes straight in, as a door's does. */
 const QUICK_WEIGHT = 30;
@@ -77,8 +77,9 @@ export class ListWriter {
       onStored?.(peopleIn(draft.changed.values()));
       return applied;
     };
-    while (outcomes.length < operations.length) {
-      outcomes.push(...(await this.turns.take(`write ${eventId} ${role}`, () => this.transact(eventId, applyNext))));
+    for (let next = operations[0]; next; next = operations[outcomes.length]) {
+      const restMs = role === 'client' ? linkRestMs(weightOf(next.operation)) : 0;
+      outcomes.push(...(await this.turns.take(`write ${eventId} ${role}`, () => this.transact(eventId, applyNext), restMs)));
     }
     return outcomes;
   }

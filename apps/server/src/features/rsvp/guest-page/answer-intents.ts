@@ -1,6 +1,8 @@
 import { answers, limits, type GuestPage, type Intent, type PageAnswer } from '@guestlist/domain';
 import { rsvpFailure } from '../context';
 
+const DETAILS_WITH_THE_ANSWER = 30;
+
 type Edit = Omit<Extract<Intent, { kind: 'people.edit' }>, 'kind' | 'seenVersion'>;
 
 function renames(person: { name?: string }, name: PageAnswer['name']): boolean {
@@ -57,8 +59,11 @@ function rsvpEdits(page: GuestPage, given: readonly PageAnswer[]): Edit[] {
   return edits;
 }
 
-export function answerIntents(page: GuestPage, given: readonly PageAnswer[], seenVersion: number): Intent[] {
+/** `first` stands or falls as one. In a very large party the other people's details come `later`, so that doors need not wait. */
+export function answerIntents(page: GuestPage, given: readonly PageAnswer[], seenVersion: number): { first: Intent[]; later: Intent[] } {
   for (const answer of given) checkOffered(page, answer);
-  const edits = [...detailEdits(page, given), ...rsvpEdits(page, given)];
-  return edits.map((edit) => ({ ...edit, kind: 'people.edit', seenVersion }));
+  const asIntent = (edit: Edit): Intent => ({ ...edit, kind: 'people.edit', seenVersion });
+  const details = detailEdits(page, given).map(asIntent);
+  const later = details.splice(DETAILS_WITH_THE_ANSWER);
+  return { first: [...details, ...rsvpEdits(page, given).map(asIntent)], later };
 }
