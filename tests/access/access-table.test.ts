@@ -47,7 +47,7 @@ const ROUTES = {
     `GET ${E}/links/:kind`, `PUT ${E}/links/:kind`, `DELETE ${E}/links/:kind`, `GET ${E}/history`, `GET ${E}/client-removals`,
     `POST ${E}/imports`, `GET ${E}/imports`, `POST ${E}/imports/:importId/undo`, `POST ${E}/uploads`,
     `POST ${E}/uploads/:uploadId/preview`, `POST ${E}/uploads/:uploadId/import`, `GET ${E}/uploads/:uploadId`,
-    `POST ${E}/uploads/:uploadId/review`,
+    `POST ${E}/uploads/:uploadId/review`, `GET ${E}/place-in-line`,
     `DELETE ${E}/uploads/:uploadId`, `GET ${E}/export.xlsx`, `GET ${E}/export.csv`, `POST ${E}/export`, `GET ${E}/template`,
     `GET ${E}/report`, `GET ${E}/document`, `GET ${E}/devices`, `POST ${E}/devices/:deviceId/users/:userId/write-off`,
     `POST ${E}/devices/roll-call`,

@@ -2,6 +2,7 @@ import { Button, type ButtonProps } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { PlaceInLine } from './place-in-line';
 import { complain } from './toast';
 
 /** Long enough for the browser to have begun saving. */
@@ -25,6 +26,7 @@ export function DownloadButton({ fileName, fetchFile, ...button }: Props): React
     onError: ({ message }) => complain(message),
   });
   return (
+<>
     <Button
       variant="default"
       leftSection={<Download size={16} />}
@@ -32,5 +34,7 @@ export function DownloadButton({ fileName, fetchFile, ...button }: Props): React
       onClick={() => mutate()}
       {...button}
     />
+{isPending && <PlaceInLine />}
+</>
   );
 }

@@ -1,6 +1,5 @@
 import { useClient, useEvent, useTexts, useWording } from '@guestlist/client/react';
 import {
-  DOCUMENT_SECONDS,
   documentFormats,
   downloadDocument,
   type DocumentName,
@@ -9,9 +8,8 @@ import {
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { LONG_WORK_MS } from '../import/long-work';
 import { DownloadButton } from '../kit/download-button';
-
-const TIMEOUT_MS = (DOCUMENT_SECONDS + 30) * 1000;
 
 interface ButtonProps {
   title: string;
@@ -37,7 +35,7 @@ export function DocumentButton({ title, query, main, disabled }: ButtonProps): R
         // The server writes the file, so it must first have what was just changed here.
         await event.sync();
         const request = { params: { eventId: event.eventId }, query: { ...query, occasion: setup.occasionId } };
-        return client.call(downloadDocument, { ...request, timeoutMs: TIMEOUT_MS });
+        return client.call(downloadDocument, { ...request, timeoutMs: LONG_WORK_MS });
       }}
     >
       {t(`download.${format}`)}

@@ -106,6 +106,14 @@ export const readUploadProgress = endpoint({
   response: v.object({ progress: v.number() }),
 });
 
+export const readPlaceInLine = endpoint({
+  method: 'GET',
+  path: '/events/:eventId/place-in-line',
+  summary: "How many large imports, exports and documents the server will finish before this event's",
+  access: producers,
+  response: v.object({ ahead: v.number() }),
+});
+
 export const discardUpload = endpoint({
   method: 'DELETE',
   path: '/events/:eventId/uploads/:uploadId',

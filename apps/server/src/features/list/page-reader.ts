@@ -1,4 +1,6 @@
 import { joinPages, viewerKey, type Changes, type Viewer } from '@guestlist/domain';
+import type { FastifyReply } from 'fastify';
+import { SharedStart } from '../../base/http/shared-start';
 import { placeOf } from '../../core/list/cursor';
 import { pagerFor } from '../../core/list/page-for-link';
 import { changesFor, PAGE_PARTIES, readChanges } from '../../core/list/read-changes';
@@ -8,6 +10,7 @@ import type { Services } from '../../core/services';
 const PIECE_PARTIES = 200;
 /** A page that other work has held up this long goes as it is, well before a device gives up on it. */
 const LONGEST_PAGE_MS = 2000;
+const LONG_PAGE_BYTES = 20_000;
 
 interface Asked {
   eventId: string;
@@ -15,15 +18,21 @@ interface Asked {
   since: string | undefined;
 }
 
-/** A page with its parties as JSON, made once for all who share it. */
-export type WrittenPage = Omit<Changes, 'guests'> & { guests: Buffer };
+/** A page with its parties as the start of its JSON, made once for all who share it. */
+type WrittenPage = Omit<Changes, 'guests'> & { start: SharedStart };
 
-function written(page: Changes): WrittenPage {
-  return { ...page, guests: Buffer.from(JSON.stringify(page.guests)) };
+function written({ guests, ...rest }: Changes): WrittenPage {
+  return { ...rest, start: new SharedStart(`{"guests":${JSON.stringify(guests)},`) };
 }
 
-export function bodyOf({ guests, ...rest }: WrittenPage): Buffer {
-  return Buffer.concat([Buffer.from(`${JSON.stringify(rest).slice(0, -1)},"guests":`), guests, Buffer.from('}')]);
+export async function answerWithPage(reply: FastifyReply, { start, ...rest }: WrittenPage): Promise<Buffer> {
+  const end = JSON.stringify(rest).slice(1);
+  reply.type('application/json; charset=utf-8');
+  // Other cases are left to the plugin that compresses every answer. A link is charged for its page's full length.
+  const takesGzip = reply.request.headers['accept-encoding']?.split(/, */).includes('gzip');
+  if (!takesGzip || start.length < LONG_PAGE_BYTES || rest.role === 'client') return start.endingWith(end);
+  reply.header('content-encoding', 'gzip');
+  return start.gzipEndingWith(end);
 }
 
 /** Reads what devices pull. A few changes are read at once, and a long page in turns with other bulk work. */

@@ -22,7 +22,7 @@ import { atAskedOccasion } from '../../core/list/asked-occasion';
 import { submitUnchecked } from '../../core/list/submit-unchecked';
 import type { Router } from '../../core/router';
 import type { Services } from '../../core/services';
-import { bodyOf, PageReader } from './page-reader';
+import { answerWithPage, PageReader } from './page-reader';
 
 export function listRoutes(router: Router, services: Services): void {
   const { db, writer, views, tokens, now } = services;
@@ -31,8 +31,7 @@ export function listRoutes(router: Router, services: Services): void {
   router.serve(pullChanges, async ({ eventId, role, viewer, query, reply, author: { id: userId, displayName } }) => {
     const page = await pages.read({ eventId, viewer, since: query.since });
     const receipt = role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName });
-    reply.type('application/json; charset=utf-8');
-    return bodyOf({ ...page, now: now(), receipt });
+    return answerWithPage(reply, { ...page, now: now(), receipt });
   });
 
   router.serve(pushOperations, async ({ eventId, author, body, request }) => {

@@ -1,3 +1,4 @@
+import { readPlaceInLine } from '@guestlist/domain';
 import type { PersonalLinks } from '../../core/links/personal-links';
 import { ListJobs } from '../../core/list/list-jobs';
 import type { Router } from '../../core/router';
@@ -10,4 +11,5 @@ export function spreadsheetRoutes(router: Router, services: Services, linksOf: P
   const { db, jobLines } = services;
   importRoutes(router, services, new ListJobs(db, jobLines, sheetCaps));
   exportRoutes(router, services, new ListJobs(db, jobLines, sheetCaps), linksOf);
+  router.serve(readPlaceInLine, ({ eventId }) => ({ ahead: jobLines.aheadOf(eventId) }));
 }
