@@ -1,2 +1,2 @@
-/** The largest file takes the server a minute or two. */
-export const LONG_WORK_MS = 5 * 60_000;
+/** The largest file takes the server a few minutes, and may wait for three others. */
+export const LONG_WORK_MS = 20 * 60_000;

@@ -5,6 +5,7 @@ import { vocabulary } from '@guestlist/messages/vocabulary';
 import { Button } from '@mantine/core';
 import { Undo2 } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
+import { PlaceInLine } from '../kit/place-in-line';
 import { answersAwaited, withSteps, type Reviewing } from './draft';
 import styles from './import.module.css';
 
@@ -86,6 +87,7 @@ export function Masthead({ review, draft, stage, onChange, onCancel, onImport, c
           </Button>
         </div>
       )}
+      {(stage === 'reading' || stage === 'importing') && <PlaceInLine />}
       <div className={styles.failure}>{children}</div>
     </header>
   );

@@ -41,6 +41,7 @@ test.each([
   ['too much to unpack', 'unpacked_too_large', claimingHugeParts],
   ['too many rows', 'too_many_rows', () => `Nome\n${'Lia\n'.repeat(limits.uploadRows + 1)}`],
   ['millions of empty lines', 'too_many_rows', () => `${'\n'.repeat(2_000_000)}Lia`],
+  ['too many filled columns', 'too_many_columns', () => `Nome,${'a,'.repeat(500)}\nLia,1`],
   ['too many columns', 'too_many_columns', () => `Nome,${'a,'.repeat(3000)}\nLia,1`],
   ['too many seats', 'too_many_people', () => `Nome,Pessoas\n${'Lia,500\n'.repeat(401)}`],
   [

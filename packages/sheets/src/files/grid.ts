@@ -46,6 +46,13 @@ export class Unreadable extends Error {
 
 const MAX_COLUMNS = 2000;
 
+/** Room for an event's custom fields and the export's own columns. Reading more would take long, only to be refused. */
+const MAX_FILLED_COLUMNS = limits.fieldsPerEvent + 100;
+
+export function checkFilledColumns(cellsInRow: number): void {
+  if (cellsInRow > MAX_FILLED_COLUMNS) throw new Unreadable({ code: 'too_many_columns', limit: MAX_FILLED_COLUMNS });
+}
+
 export function checkSize(rows: number, columns: number): void {
   if (rows > limits.uploadRows) throw new Unreadable({ code: 'too_many_rows', limit: limits.uploadRows });
   if (columns > MAX_COLUMNS) throw new Unreadable({ code: 'too_many_columns', limit: MAX_COLUMNS });

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { limits, type Separator } from '@guestlist/domain';
-import { checkSize, Unreadable, type Grid } from './grid';
+import { checkFilledColumns, checkSize, Unreadable, type Grid } from './grid';
 import { splitText } from './read-text';
 import { readOtherWorkbook, readZippedWorkbook } from './read-workbook';
 
@@ -31,6 +31,7 @@ function checked(grids: Grid[]): Grid[] {
     filled.length - 1,
     filled.reduce((widest, row) => Math.max(widest, row.length), 0),
   );
+  for (const row of filled) checkFilledColumns(row.filter(Boolean).length);
   return grids.filter(({ rows }) => rows.some((row) => row.length > 0));
 }
 
