@@ -26,15 +26,15 @@ export function DownloadButton({ fileName, fetchFile, ...button }: Props): React
     onError: ({ message }) => complain(message),
   });
   return (
-<>
-    <Button
-      variant="default"
-      leftSection={<Download size={16} />}
-      loading={isPending}
-      onClick={() => mutate()}
-      {...button}
-    />
-{isPending && <PlaceInLine />}
-</>
+    <>
+      <Button
+        variant="default"
+        leftSection={<Download size={16} />}
+        loading={isPending}
+        onClick={() => mutate()}
+        {...button}
+      />
+      {isPending && <PlaceInLine />}
+    </>
   );
 }

@@ -1,10 +1,5 @@
 import { useClient, useEvent, useTexts, useWording } from '@guestlist/client/react';
-import {
-  documentFormats,
-  downloadDocument,
-  type DocumentName,
-  type DocumentQuery,
-} from '@guestlist/domain';
+import { documentFormats, downloadDocument, type DocumentName, type DocumentQuery } from '@guestlist/domain';
 import { reportScreens } from '@guestlist/messages/report-screens';
 import { Group } from '@mantine/core';
 import type { ReactElement } from 'react';

@@ -3,6 +3,7 @@ import { limits } from '@guestlist/domain';
 import { generateGuests } from '@guestlist/domain/testing';
 import { afterAll, expect, test } from 'vitest';
 import { operationOf } from '../core/list/apply-intents';
+import { packList, unpackList } from '../core/list/packed-list';
 import { startTestServer } from '../testing';
 
 const server = await startTestServer();
@@ -88,6 +89,17 @@ test("a large party's answer is stored whole, though in several commits", async 
   const people = party.companions.map(({ id }, seat) => ({ id, rsvp: 'confirmed', name: `Convidado ${seat}` }));
   expect(await answer(people)).toBe(200);
   expect((await producer.guests(eventId))[0].companions).toMatchObject(people);
+});
+
+test('a list too long to hold reaches a worker as any other does', async () => {
+  const { db, views } = server.services;
+  const eventId = await producer.createEvent();
+  await producer.addGuests(eventId, generateGuests(2500, 4));
+  const read = async () => [...(await unpackList(await packList(views, eventId))).parties()];
+  const held = await read();
+  await db.updateTable('events').set({ counts: '{"total":100000}' }).where('id', '=', eventId).execute();
+  expect((await views.readIfVeryLong(eventId)).parties).toHaveLength(held.length);
+  expect(await read()).toEqual(held);
 });
 
 test("all who joined by the client's link share its points, which a large party spends sooner", async () => {

@@ -34,7 +34,9 @@ export class BulkTurns {
   /** An owner has one place in the line, however much they ask for at once. While doors are open, their next piece also waits `restMs`. */
   take<Result>(owner: string, piece: () => Promise<Result>, restMs = 0): Promise<Result> {
     this.pieces++;
-    const done = (this.lastOf.get(owner) ?? Promise.resolve()).then(() => this.joinLine(piece)).finally(() => this.pieces--);
+    const done = (this.lastOf.get(owner) ?? Promise.resolve())
+      .then(() => this.joinLine(piece))
+      .finally(() => this.pieces--);
     const rest = async (): Promise<void> => {
       if (restMs > 0 && this.doorsAreOpen) await pause(restMs);
       if (this.lastOf.get(owner) === rested) this.lastOf.delete(owner);

@@ -1,7 +1,7 @@
 import { utils } from '@e965/xlsx';
 import { limits } from '@guestlist/domain';
 import { unzipSync } from 'fflate';
-import { checkSize, Unreadable } from './grid';
+import { checkFilledColumns, checkSize, Unreadable } from './grid';
 
 const READ_PARTS = /(?:\.xml|\.rels|\.bin|\.rdf|\.vml|mimetype)$/i;
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/i;
@@ -45,7 +45,7 @@ function textOf(xml: Buffer): string {
 
 /** A worksheet cut between rows, so that a very long one is never all in memory as text. */
 function* stretchesOf(sheet: Buffer): Generator<Buffer> {
-  for (let start = 0; start < sheet.length; ) {
+  for (let start = 0; start < sheet.length;) {
     const nextRow = sheet.indexOf('<row ', start + STRETCH_BYTES);
     const end = nextRow === -1 ? sheet.length : nextRow;
     yield sheet.subarray(start, end);

@@ -25,7 +25,8 @@ test('large jobs wait their turn and know their place, small ones pass, and one 
 
 test('a job that proves too heavy for the small worker gets one more try, in the large one', async () => {
   let tries = 0;
-  const work = () => Promise.reject(new HttpError(413, () => ({ code: 'too_heavy', message: '' }))).finally(() => tries++);
+  const work = () =>
+    Promise.reject(new HttpError(413, () => ({ code: 'too_heavy', message: '' }))).finally(() => tries++);
   await expect(openLines().do({ eventId: 'a', isLarge: false, work })).rejects.toMatchObject({ status: 413 });
   expect(tries).toBe(2);
 });

@@ -38,7 +38,7 @@ export class JobLines {
 
   constructor(script: URL, memoryMb = WORKER_MEMORY_MB) {
     this.small = new Line(new WorkerPool(script, memoryMb.small));
-    this.large = new Line(new WorkerPool(script, memoryMb.large));
+    this.large = new Line(new WorkerPool(script, memoryMb.large, true));
   }
 
   async do<Tasks extends TaskSet, Result>(job: Job<Tasks, Result>): Promise<Result> {
@@ -49,8 +49,8 @@ export class JobLines {
       if (!(error instanceof HttpError) || error.describe('en').code !== 'too_heavy') throw error;
     }
     if (this.large.eventIds.length >= MOST_LARGE_JOBS) {
-throw new HttpError(503, (language) => ({ code: 'busy', message: jobLineTexts[language].busy }));
-}
+      throw new HttpError(503, (language) => ({ code: 'busy', message: jobLineTexts[language].busy }));
+    }
     return this.large.join(job);
   }
 

@@ -14,6 +14,15 @@ export async function pack<Item>(items: readonly Item[]): Promise<Packed<Item>> 
   return packed;
 }
 
+/** For items that are JSON already. */
+export function packTexts<Item>(texts: string[]): Packed<Item> {
+  const packed: string[] = [];
+  for (let start = 0; start < texts.length; start += ITEMS_PER_PACK) {
+    packed.push(`[${texts.slice(start, start + ITEMS_PER_PACK).join()}]`);
+  }
+  return packed;
+}
+
 export async function unpack<Item>(packed: Packed<Item>): Promise<Item[]> {
   const items: Item[] = [];
   for (const text of packed) {

@@ -8,6 +8,8 @@ import { refusalFailure } from '../http/refusal-failure';
 const YOUNG_SHARE = 1 / 12;
 
 export interface Caps {
+  /** A task that leaves something in the worker for its next run. */
+  keepsWorker?: string;
   seconds: number;
   /** What the request is told when its task passes that, or its worker's memory. */
   failure(code: 'too_slow' | 'too_heavy', limit: number): HttpError;
@@ -33,13 +35,18 @@ function failureOf(failed: Failed): HttpError {
 
 /** One worker thread, started when it is needed. If it passes a cap it is ended, and only its own request fails. */
 export class WorkerPool {
-  private readonly pool: Piscina;
+  private pool: Piscina | undefined;
 
   constructor(
-    script: URL,
+    private readonly script: URL,
     private readonly memoryMb: number,
-  ) {
-    this.pool = new Piscina({
+    /** Only ending a worker gives back the memory that a large task took. */
+    private readonly endsAfterTask = false,
+  ) {}
+
+  private start(): Piscina {
+    const { script, memoryMb } = this;
+    const pool = new Piscina({
       filename: script.href,
       minThreads: 0,
       maxThreads: 1,
@@ -48,22 +55,27 @@ export class WorkerPool {
       resourceLimits: { maxOldGenerationSizeMb: memoryMb, maxYoungGenerationSizeMb: memoryMb * YOUNG_SHARE },
     });
     // A worker's death also rejects its task, which is where it is reported.
-    this.pool.on('error', () => undefined);
+    pool.on('error', () => undefined);
+    return pool;
   }
 
   runner<Tasks extends TaskSet>(caps: Caps): RunTask<Tasks> {
     return async (name, input) => {
       const signal = AbortSignal.timeout(caps.seconds * 1000);
+      this.pool ??= this.start();
       const result = (await this.pool.run({ name, input }, { signal }).catch((error: NodeJS.ErrnoException) => {
         if (signal.aborted) throw caps.failure('too_slow', caps.seconds);
         throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? caps.failure('too_heavy', this.memoryMb) : error;
       })) as object;
+      if (this.endsAfterTask && name !== caps.keepsWorker) await this.close();
       if ('failure' in result || 'refusal' in result) throw failureOf(result as Failed);
       return result as never;
     };
   }
 
-  close(): Promise<void> {
-    return this.pool.destroy();
+  async close(): Promise<void> {
+    const { pool } = this;
+    this.pool = undefined;
+    await pool?.destroy();
   }
 }

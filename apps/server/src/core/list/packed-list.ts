@@ -1,5 +1,5 @@
 import { EventList, type Party, type Setup } from '@guestlist/domain';
-import { pack, unpack, type Packed } from '../../base/workers/packing';
+import { pack, packTexts, unpack, type Packed } from '../../base/workers/packing';
 import { atAskedOccasion } from './asked-occasion';
 import type { ListViews } from './views';
 
@@ -11,6 +11,8 @@ export interface PackedList {
 }
 
 export async function packList(views: ListViews, eventId: string, occasionId?: string): Promise<PackedList> {
+  const long = occasionId ? undefined : await views.readIfVeryLong(eventId);
+  if (long) return { ...long, parties: packTexts(long.parties) };
   const { list: whole, version } = await views.read(eventId);
   const list = atAskedOccasion(whole, occasionId);
   return { setup: list.setup, version, parties: await pack([...list.parties()]) };

@@ -1,4 +1,4 @@
-import { changedParties, countsOf, EventList, limits, viewerKey, type Viewer } from '@guestlist/domain';
+import { changedParties, countsOf, EventList, limits, viewerKey, type Setup, type Viewer } from '@guestlist/domain';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../base/database/tables';
 import { letOthersIn } from '../../base/long-work';
@@ -8,6 +8,7 @@ import { changesFor, readChanges } from './read-changes';
 
 /** The door waits for one page at most. */
 const PAGE_PARTIES = 1000;
+const VERY_LONG_PEOPLE = 75_000;
 
 export interface ListView {
   /** Shared with other requests, and changed in place by later reads: use it before awaiting anything. */
@@ -46,6 +47,23 @@ export class ListViews {
     );
     this.held.set(key, kept, { size: 1 });
     return current;
+  }
+
+  /** For a list too long to be worth holding: each party as JSON, which takes a fraction of a view's memory. */
+  async readIfVeryLong(eventId: string): Promise<{ setup: Setup; version: number; parties: string[] } | undefined> {
+    const event = await this.db.selectFrom('events').select('counts').where('id', '=', eventId).executeTakeFirst();
+    if (!event || event.counts.total <= VERY_LONG_PEOPLE) return undefined;
+    const parties = new Map<string, string>();
+    for (let place: Place | undefined; ; await letOthersIn()) {
+      const stored = await readChanges(this.db, eventId, place, { limit: PAGE_PARTIES });
+      if (stored.reset) parties.clear();
+      for (const [id, party] of changedParties(changesFor({ role: 'producer' }, stored, 0))) {
+        if (party) parties.set(id, JSON.stringify(party));
+        else parties.delete(id);
+      }
+      ({ place } = stored);
+      if (!place.after) return { setup: stored.setup, version: place.version, parties: [...parties.values()] };
+    }
   }
 
   private async catchUp(eventId: string, viewer: Viewer, held: Held | undefined): Promise<Held> {

@@ -79,7 +79,9 @@ export class ListWriter {
     };
     for (let next = operations[0]; next; next = operations[outcomes.length]) {
       const restMs = role === 'client' ? linkRestMs(weightOf(next.operation)) : 0;
-      outcomes.push(...(await this.turns.take(`write ${eventId} ${role}`, () => this.transact(eventId, applyNext), restMs)));
+      outcomes.push(
+        ...(await this.turns.take(`write ${eventId} ${role}`, () => this.transact(eventId, applyNext), restMs)),
+      );
     }
     return outcomes;
   }

@@ -28,24 +28,29 @@ export function reportRoutes(router: Router, { db, devices, views, now, jobLines
   }
 
   router.serve(readReport, async ({ eventId, author, query, reply }) =>
-    answerWith(reply, await jobs.do(eventId, async (run) => run('report', await snapshot(eventId, author.id, query.occasion)))),
+    answerWith(
+      reply,
+      await jobs.do(eventId, async (run) => run('report', await snapshot(eventId, author.id, query.occasion))),
+    ),
   );
 
-  router.serve(downloadDocument, ({ eventId, author, query, language, reply }) => jobs.do(eventId, async (run) => {
-    const input = await snapshot(eventId, author.id, query.occasion);
-    if (query.name === 'statement' && !input.list.setup.billing?.contract) {
-      throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
-    }
-    const order = { ...query, language, now: now(), started: input.started };
-    const look = query.name === 'report' ? input.list.setup.look : undefined;
-    const [cover, logo] = [await readPicture(db, look?.coverId), await readPicture(db, look?.logoId)];
-    const plan = query.name === 'floor-plan' ? input.list.setup.plan : undefined;
-    const floor = await readPicture(db, plan?.fixtures.find(({ pictureId }) => pictureId)?.pictureId);
-    const file = await run('document', {
-      ...input,
-      order,
-      pictures: { cover: cover?.bytes, logo: logo?.bytes, plan: floor?.bytes },
-    });
-    return answerWith(reply, file, `${query.name}.${query.format}`);
-  }));
+  router.serve(downloadDocument, ({ eventId, author, query, language, reply }) =>
+    jobs.do(eventId, async (run) => {
+      const input = await snapshot(eventId, author.id, query.occasion);
+      if (query.name === 'statement' && !input.list.setup.billing?.contract) {
+        throw new HttpError(409, (asked) => ({ code: 'no_contract', message: reportTexts[asked].noContract }));
+      }
+      const order = { ...query, language, now: now(), started: input.started };
+      const look = query.name === 'report' ? input.list.setup.look : undefined;
+      const [cover, logo] = [await readPicture(db, look?.coverId), await readPicture(db, look?.logoId)];
+      const plan = query.name === 'floor-plan' ? input.list.setup.plan : undefined;
+      const floor = await readPicture(db, plan?.fixtures.find(({ pictureId }) => pictureId)?.pictureId);
+      const file = await run('document', {
+        ...input,
+        order,
+        pictures: { cover: cover?.bytes, logo: logo?.bytes, plan: floor?.bytes },
+      });
+      return answerWith(reply, file, `${query.name}.${query.format}`);
+    }),
+  );
 }

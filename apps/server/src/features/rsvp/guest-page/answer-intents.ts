@@ -60,7 +60,11 @@ function rsvpEdits(page: GuestPage, given: readonly PageAnswer[]): Edit[] {
 }
 
 /** `first` stands or falls as one. In a very large party the other people's details come `later`, so that doors need not wait. */
-export function answerIntents(page: GuestPage, given: readonly PageAnswer[], seenVersion: number): { first: Intent[]; later: Intent[] } {
+export function answerIntents(
+  page: GuestPage,
+  given: readonly PageAnswer[],
+  seenVersion: number,
+): { first: Intent[]; later: Intent[] } {
   for (const answer of given) checkOffered(page, answer);
   const asIntent = (edit: Edit): Intent => ({ ...edit, kind: 'people.edit', seenVersion });
   const details = detailEdits(page, given).map(asIntent);

@@ -13,7 +13,8 @@ const REST_WHILE_DOORS_ARE_OPEN_MS = 400;
 export function groupedReports(context: RsvpContext): (reports: Report[]) => Promise<void> {
   let gathering: { reports: Report[]; recorded: Promise<void> } | undefined;
   let previous: Promise<unknown> = Promise.resolve();
-  const rest = (): Promise<void> => (context.writer.turns.doorsAreOpen ? pause(REST_WHILE_DOORS_ARE_OPEN_MS) : letOthersIn());
+  const rest = (): Promise<void> =>
+    context.writer.turns.doorsAreOpen ? pause(REST_WHILE_DOORS_ARE_OPEN_MS) : letOthersIn();
 
   function gather(): NonNullable<typeof gathering> {
     const reports: Report[] = [];

@@ -30,10 +30,10 @@ export function exportRoutes(
     options: { format: ExportFormat; personIds?: string[]; links?: boolean },
   ): Promise<Buffer> {
     const { version, file } = await jobs.do(eventId, async (run) => {
-    const list = await packList(views, eventId);
-    const links = options.links ? await linksOf(originFor(request, settings), eventId) : undefined;
-    return { version: list.version, file: await run('export', { list, language, ...options, links }) };
-});
+      const list = await packList(views, eventId);
+      const links = options.links ? await linksOf(originFor(request, settings), eventId) : undefined;
+      return { version: list.version, file: await run('export', { list, language, ...options, links }) };
+    });
     await db
       .insertInto('listExports')
       .values({ eventId, version })
