@@ -17,6 +17,8 @@ import { operationOf } from '../../../core/list/apply-intents';
 /** The door waits for one chunk at most. An edit costs more to store than a new person. */
 const CHUNK_WEIGHT = 400;
 const EDIT_WEIGHT = 3;
+/** A person from a wide sheet weighs one more for each this many cells. */
+const CELLS_PER_WEIGHT = 12;
 
 /** What one short transaction stores, as JSON. */
 export interface Chunk {
@@ -35,7 +37,8 @@ function inChunks(plans: PartyPlan[]): PartyPlan[][] {
       weight = 0;
     }
     chunks.at(-1)?.push(plan);
-    weight += plan.records.length + plan.intents.length * EDIT_WEIGHT;
+    for (const { said } of plan.records) weight += 1 + Math.floor(Object.keys(said).length / CELLS_PER_WEIGHT);
+    weight += plan.intents.length * EDIT_WEIGHT;
   }
   return chunks;
 }
