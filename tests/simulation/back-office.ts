@@ -1,12 +1,14 @@
 import crypto from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
 import { everyoneIn, listedIn, personIdsIn, type Party } from '@guestlist/domain';
-import type { WorkerPool } from '../../apps/server/src/base/workers/worker-pool';
+import type { ListJobs } from '../../apps/server/src/core/list/list-jobs';
 import { Importer } from '../../apps/server/src/features/spreadsheets/imports/importer';
 import { importTasks } from '../../apps/server/src/features/spreadsheets/imports/tasks';
 import type { World } from './world/world';
 
-const inThisThread = { run: (name, input) => importTasks[name](input) } as WorkerPool<typeof importTasks>;
+const inThisThread = { do: (_, work) => work((name, input) => importTasks[name](input)) } as ListJobs<
+  typeof importTasks
+>;
 
 /** What changes a list on the server, and not from a device's outbox: imports, their undoing, and erasure. */
 export class BackOffice {

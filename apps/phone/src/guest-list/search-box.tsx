@@ -1,4 +1,4 @@
-import { useTexts } from '@guestlist/client/react';
+import { useTexts, useWholeEvent } from '@guestlist/client/react';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { memo, type RefObject, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -15,6 +15,11 @@ export function SearchBox({ input, onCheckIn }: Props): ReactElement {
   const t = useTexts(phoneDoor);
   const query = useSearch((search) => search.query ?? '');
   const onKeyPress = useRowKeys(onCheckIn);
+  const event = useWholeEvent();
+  function type(text: string): void {
+    event.noteTyping();
+    setQuery(text);
+  }
   return (
     <View style={styles.box}>
       <Input
@@ -23,7 +28,7 @@ export function SearchBox({ input, onCheckIn }: Props): ReactElement {
         aria-label={t('search')}
         placeholder={t('searchHint')}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={type}
         onKeyPress={onKeyPress}
         autoCapitalize="none"
         spellCheck={false}
