@@ -34,7 +34,7 @@ test('nothing is lost or doubled, over nights that see every kind, an import, an
 }, 400_000);
 
 test('nothing is lost or doubled when half of the doors use a laptop at the venue', async () => {
-  for (const seed of [1, 2, 3]) {
+  for (const seed of [1, 18, 61]) {
     const { broken } = await simulate(database, seed, laptopDatabase);
     expect(broken, `npm run simulate -- --laptop --from ${seed} --seeds 1`).toEqual({});
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { closeStatementIntents, EventList, changedParties } from '@guestlist/domain';
+import { closeStatementIntents, EventList, changedParties, type Link } from '@guestlist/domain';
 import { ApiUser, startTestServer } from '@guestlist/server/testing';
 import { sql } from 'kysely';
 import sharp from 'sharp';
@@ -28,7 +28,7 @@ async function takeToVenue(maker = async () => paula) {
   for (const name of ['Lia', 'Rui', 'Bia'])
     guests.push(await paula.addGuest(eventId, `${name} ${eventId.slice(0, 8)}`));
   const producer = await maker(eventId);
-  const link = await producer.must('PUT', `${at}/links/venue`);
+  const link = await producer.must<Link>('PUT', `${at}/links/venue`);
   await admin.must('POST', '/venue/events', { url: uplink.through(link.url) });
   const standing = async () => (await admin.must('GET', `${at}/venue`)).onLaptop;
   const cut = async () => {
@@ -140,6 +140,17 @@ test("megabytes of work go home without meeting a link's rate limit", async () =
   expect(wasSlowed).toBe(false);
 });
 
+test('a companion added and admitted at the venue counts, though home had deleted their guest', async () => {
+  const { eventId, at, guests, door, cut, mend } = await takeToVenue();
+  const [guestId, id] = [guests[0].id, randomUUID()];
+  await cut();
+  await paula.apply(eventId, [{ kind: 'people.delete', personIds: [guestId] }]);
+  await admin.apply(eventId, [{ kind: 'companion.add', guestId, companion: { id, name: 'Noa' }, origin: 'list' }]);
+  await door.checkIn(eventId, id);
+  await mend();
+  expect(await paula.must('GET', `${at}/counts`)).toMatchObject({ total: 4, present: 1 });
+});
+
 test('a revoked link takes the event off the laptop, and its unsent work is handed in with its rights', async () => {
   const { eventId, at, door, cut } = await takeToVenue();
   await cut();
@@ -174,7 +185,7 @@ test('pictures, an erasure, a revoked door link and a deletion each reach the la
   const png = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
-  const picture = await paula.must('POST', `${at}/pictures?use=cover`, png);
+  const picture = await paula.must<{ id: string }>('POST', `${at}/pictures?use=cover`, png);
   await paula.apply(eventId, [{ kind: 'event.edit', changes: { look: { coverId: picture.id } } }]);
   const bytesAt = async (user) => Buffer.from(await (await user.fetch('GET', `/pictures/${picture.id}`)).arrayBuffer());
   await soon(() => bytesAt(admin)).toEqual(await bytesAt(paula));

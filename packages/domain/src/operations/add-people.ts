@@ -81,11 +81,17 @@ export const addParty = defineRule(
 
 export const addCompanion = defineRule(
   'companion.add',
-  { guestId: idSchema, companion: newPersonSchema, origin: v.picklist(origins) },
+  {
+    guestId: idSchema,
+    companion: newPersonSchema,
+    origin: v.picklist(origins),
+    /** From a venue's laptop, where they have since been checked in. */
+    hasCome: v.optional(v.literal(true)),
+  },
   {
     roles,
     people: ({ guestId, companion }) => [guestId, companion.id],
-    apply(work, { guestId, companion, origin }) {
+    apply(work, { guestId, companion, origin, hasCome }) {
       const party = work.open(guestId)?.party;
       if (!party) return { code: 'unknown_person' };
       const isClient = work.author.role === 'client';
@@ -96,7 +102,7 @@ export const addCompanion = defineRule(
       if (refusal) return refusal;
       if (!isListed(party)) {
         // Someone who walked in is really there, so their party must show again.
-        if (origin !== 'walk_in') return { code: 'guest_deleted' };
+        if (origin !== 'walk_in' && !hasCome) return { code: 'guest_deleted' };
         delete party.deletedAt;
         party.revivedAt = work.at;
       }

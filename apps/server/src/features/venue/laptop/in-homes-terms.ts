@@ -1,8 +1,9 @@
 // A version means something on one server only, so what an author had seen is said again in home's versions.
-import type { Operation } from '@guestlist/domain';
+import { findPerson, withEachLog, type Operation } from '@guestlist/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../base/database/tables';
 import { SCOPES } from '../../../core/list/logged-operations';
+import { loadPartiesOf } from '../../../core/list/party-store';
 import type { OutboxItem } from './outbox';
 
 async function pulledBy(db: Db, eventId: string, version: number): Promise<number> {
@@ -15,8 +16,18 @@ async function pulledBy(db: Db, eventId: string, version: number): Promise<numbe
   return last?.homeVersion ?? 0;
 }
 
+async function hasEntries(db: Db, eventId: string, personId: string): Promise<boolean> {
+  const [party] = await loadPartiesOf(db, eventId, [personId]);
+  const person = party && findPerson(party, personId);
+  return person !== undefined && withEachLog(person).some(({ entries }) => entries.length > 0);
+}
+
 /** It has seen what the laptop had pulled by then, and no more. A closed statement also counted the venue's own work. */
 export async function inHomesTerms(db: Db, eventId: string, operation: Operation): Promise<Operation> {
+  // Home may have deleted the guest meanwhile, and a companion who came must still count.
+  if (operation.kind === 'companion.add' && (await hasEntries(db, eventId, operation.companion.id))) {
+    return { ...operation, hasCome: true };
+  }
   if (!('seenVersion' in operation)) return operation;
   const seenVersion = await pulledBy(db, eventId, operation.seenVersion);
   if (operation.kind !== 'statement.close') return { ...operation, seenVersion };

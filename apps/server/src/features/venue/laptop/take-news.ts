@@ -63,6 +63,8 @@ async function followErasures(transaction: ListTransaction, erased: Party[], isW
 async function settle(transaction: ListTransaction, news: HomeNews): Promise<void> {
   const { db, eventId, draft } = transaction;
   await storeHomeParties(db, eventId, news);
+  // When the laptop's list starts afresh, so must its phones': their old pages may name someone who was erased.
+  if (news.reset) await db.deleteFrom('eventVersions').where('eventId', '=', eventId).execute();
   const copies = await homesCopies(db, eventId, news);
   await transaction.load([...copies.keys()]);
   const parties = [...copies.values()].filter((party) => party !== undefined);
