@@ -28,6 +28,7 @@ export * from './model/party';
 export * from './model/properties';
 export * from './model/roles';
 export * from './model/rsvp';
+export * from './model/entrances';
 export * from './model/setup';
 export * from './model/tables';
 export * from './model/values';

@@ -1,5 +1,5 @@
 import { useAct, useClient, useDraft, useEventState, useFromList, useTexts } from '@guestlist/client/react';
-import { formatPhone, type EventList, type Setup } from '@guestlist/domain';
+import { formatPhone, isSensitiveField, type EventList, type Setup } from '@guestlist/domain';
 import { hostTexts } from '@guestlist/messages/hosts';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { NativeSelect, Table, Textarea } from '@mantine/core';
@@ -37,7 +37,9 @@ export function AddHosts({ setup, onAdded, onClose }: Props): ReactElement {
     ),
   );
   const { shown, more } = useShowMore(hosts.length, PREVIEWED);
-  const columns = [{ id: 'group', label: word('property.group') }, ...setup.fields.filter((field) => !field.private)];
+  // Hosts' names reach every door, so identity numbers and the like cannot become them.
+  const fields = setup.fields.filter((field) => !field.private && !isSensitiveField(field.label));
+  const columns = [{ id: 'group', label: word('property.group') }, ...fields];
 
   async function add(): Promise<void> {
     if (faulty?.problem) return setProblem(t(`lineProblem.${faulty.problem}`, { line: faulty.line }));

@@ -37,7 +37,7 @@ export function AlreadyIn({ personId, onClose }: { personId: string; onClose: ()
   const [counted, ...repeats] = person ? checkInsOfStay(person) : [];
   if (!person || !counted) return null;
   const name = person.name ?? words('unnamedSeat');
-  const refusal = alreadyCheckedIn(personId, counted, staffName(setup, counted.by));
+  const refusal = alreadyCheckedIn(setup, personId, counted, staffName(setup, counted.by));
 
   const record = async (intents: Intent[], text: string): Promise<void> => {
     const [made] = (await submit(intents)) ?? [];

@@ -66,7 +66,7 @@ export function newRepeatsIn(
           !first
         )
           return [];
-        const remark = alreadyCheckedIn(person.id, first, staffName(list.setup, first.by));
+        const remark = alreadyCheckedIn(list.setup, person.id, first, staffName(list.setup, first.by));
         return [{ item, notice: remarkNotice(list, entry.id, remark) }];
       }),
     );

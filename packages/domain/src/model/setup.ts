@@ -127,6 +127,8 @@ export const setupSchema = v.object({
   hostId: v.optional(v.string()),
   /** They hold at every occasion, and only producers are sent them. Read them through `pairsOf`. */
   pairs: v.optional(v.array(pairSchema)),
+  /** Each name that an entrance once had, with its present one. Read them through `presentEntranceName`. */
+  renamedEntrances: v.optional(v.array(v.object({ from: entranceSchema, to: entranceSchema }))),
   /** Display names of all who have written to the list, hosts aside, by id. */
   staffNames: v.record(v.string(), v.string()),
   /** Set once everyone's personal data is being erased. The event takes none after that. */
@@ -163,12 +165,6 @@ export function fixedChargeOf(person: Person, guest: Person): Charge | undefined
 
 export function chargeOf(person: Person, setup: Setup, guest: Person): Charge {
   return fixedChargeOf(person, guest) ?? setup.chargeRule[person.band];
-}
-
-/** None for an event with a single entrance, which then shows nothing about them. */
-export function entrancesOf({ entrances }: Pick<Setup, 'entrances'>): string[] {
-  const names = [...new Set(entrances)];
-  return names.length > 1 ? names : [];
 }
 
 export function staffName(setup: Setup, userId: string): string {

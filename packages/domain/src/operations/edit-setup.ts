@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { renamingsAfter } from '../model/entrances';
 import { limits } from '../model/limits';
 import { movedWithStart } from '../model/reschedule';
 import { producers } from '../model/roles';
@@ -39,6 +40,7 @@ export const editEvent = defineRule(
       const setup = work.openSetup();
       assignChanges(setup.chargeRule, chargeRule);
       if (changes.startsAt !== undefined) Object.assign(setup, movedWithStart(setup, changes.startsAt, work.at));
+      if (changes.entrances) setup.renamedEntrances = renamingsAfter(setup, changes.entrances);
       assignChanges(setup, changes);
       if (!setup.clientSeesArrivals !== !work.list.setup.clientSeesArrivals) setup.reloads += 1;
       return setup.endsAt > setup.startsAt ? undefined : { code: 'ends_before_start' };

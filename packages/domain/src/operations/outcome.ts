@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { presentEntranceName } from '../model/entrances';
 import type { Entry } from '../model/party';
+import type { Setup } from '../model/setup';
 
 export const refusalCodes = [
   'invalid',
@@ -69,8 +71,8 @@ export const remarkSchema = v.object({
 });
 export type Remark = v.InferOutput<typeof remarkSchema>;
 
-export function alreadyCheckedIn(personId: string, { at, entrance, paper }: Entry, by: string): Remark {
-  return { code: 'already_checked_in', personId, at, by, entrance, paper };
+export function alreadyCheckedIn(setup: Setup, personId: string, { at, entrance, paper }: Entry, by: string): Remark {
+  return { code: 'already_checked_in', personId, at, by, entrance: presentEntranceName(setup, entrance), paper };
 }
 
 export const outcomeSchema = v.variant('status', [

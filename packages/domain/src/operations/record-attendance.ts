@@ -21,7 +21,7 @@ function placedIn(person: Person, given: Entry): Entry {
 
 function remarkIfRepeated(work: Workspace, personId: string, entries: Entry[], checkIn: Entry): void {
   const first = presenceOf({ entries }).standing.includes(checkIn) ? undefined : checkInBefore({ entries }, checkIn);
-  if (first) work.remark(alreadyCheckedIn(personId, first, first.by));
+  if (first) work.remark(alreadyCheckedIn(work.list.setup, personId, first, first.by));
 }
 
 export const recordAttendance = defineRule(

@@ -3,7 +3,8 @@ import { countsSchema } from '../attendance/counts';
 import type { EventList } from '../list/event-list';
 import { countsOf } from '../list/list-counts';
 import { peopleByChargeSchema } from '../model/billing';
-import { entrancesOf } from '../model/setup';
+import { entrancesOf, presentEntranceName } from '../model/entrances';
+import type { Setup } from '../model/setup';
 import { compareText } from '../text/fold';
 import { personLineSchema } from './person-line';
 import { linesOf } from './rosters';
@@ -53,10 +54,15 @@ function curveOf(quarters: ReadonlyMap<number, number>): Quarter[] {
   });
 }
 
-/** An entrance that was renamed or removed keeps the arrivals made under its name. */
-function entranceShares(named: string[], arrivals: ReadonlyMap<string | undefined, number>): Figures['byEntrance'] {
+/** An entrance that was removed is still listed, if anyone came in by it. */
+function entranceShares(setup: Setup, byStoredName: ReadonlyMap<string | undefined, number>): Figures['byEntrance'] {
+  const arrivals = new Map<string | undefined, number>();
+  for (const [stored, count] of byStoredName) {
+    const name = presentEntranceName(setup, stored);
+    arrivals.set(name, (arrivals.get(name) ?? 0) + count);
+  }
   const used = [...arrivals.keys()].flatMap((name) => name ?? []).sort(compareText);
-  const names: (string | undefined)[] = [...new Set([...named, ...used])];
+  const names: (string | undefined)[] = [...new Set([...entrancesOf(setup), ...used])];
   if (names.length < 2) return [];
   if (arrivals.has(undefined)) names.push(undefined);
   return names.map((name) => ({ name, arrivals: arrivals.get(name) ?? 0 }));
@@ -70,7 +76,7 @@ export function figuresOf(list: EventList): Figures {
     counts: countsOf(list),
     heads: headsOf(list),
     curve: curveOf(quarters),
-    byEntrance: entranceShares(entrancesOf(list.setup), entrances),
+    byEntrance: entranceShares(list.setup, entrances),
     latest: linesOf(list, 'doorArrivals', -LATEST_ARRIVALS).reverse(),
   };
 }

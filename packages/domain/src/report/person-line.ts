@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isWalkIn } from '../attendance/invitation';
 import { presenceOf } from '../attendance/presence';
+import { presentEntranceName } from '../model/entrances';
 import { hostOf } from '../model/host';
 import { bands, charges, earlierHolders, isListed, origins, rsvps, type Party, type Person } from '../model/party';
 import { rsvpOf } from '../model/rsvp';
@@ -61,7 +62,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     attended: arrival !== undefined,
     arrivedAt: arrival?.paper ? undefined : arrival?.at,
     leftAt: status === 'left' ? standing[standing.length - 1]?.at : undefined,
-    entrance: arrival?.entrance,
+    entrance: presentEntranceName(setup, arrival?.entrance),
     servedBy: arrival && staffName(setup, arrival.by),
     registeredBy: staffName(setup, person.createdBy),
     authorisedBy: person.authorisedBy ?? (walkedInTogether ? party.authorisedBy : undefined),
