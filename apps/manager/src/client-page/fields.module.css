@@ -26,6 +26,10 @@
   align-content: start;
   gap: var(--space-xs);
 
+  details > & + & {
+    margin-top: var(--space-md);
+  }
+
   label {
     font-size: var(--text-small);
     font-weight: 600;

@@ -18,7 +18,8 @@ import { Companions } from './companions';
 import { FormSheet, Question } from './form-sheet';
 import { loadPhoneReader } from './load-phone-reader';
 import { PersonFields, TextField } from './person-fields';
-import { replacedName, SubstituteChoice } from './substitute-choice';
+import { SubstituteChoice } from './substitute-choice';
+import { isSubstitute, type SubstituteChoices } from './substitutes';
 
 type Problems = Partial<Record<'name' | 'phone' | 'form', string>>;
 
@@ -38,7 +39,7 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
   const [opened] = useState(() => party ?? { id: platform.newId() });
   const current = useEventState(({ list }) => party && list?.party(party.id));
   const live = partyFormOf(current ?? opened, setup);
-  const draft = useDraft(`party/${party?.id ?? 'new'}`, { ...live, substituteIds: [] as string[] });
+  const draft = useDraft(`party/${party?.id ?? 'new'}`, { ...live, substitutes: {} as SubstituteChoices });
   const { values } = draft;
   const [problems, setProblems] = useState<Problems>({});
   const [isRemoving, setRemoving] = useState(false);
@@ -72,7 +73,7 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
     }
     const { list } = event.state.getState();
     const substitutions = [saved, ...saved.companions]
-      .filter((person) => values.substituteIds.includes(person.id) && replacedName(live, person))
+      .filter((person) => isSubstitute(live, person, values.substitutes))
       .map(({ id, name }): Intent => ({ kind: 'people.substitute', personId: id, name }));
     const intents: Intent[] =
       party && list
@@ -85,8 +86,8 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
     <SubstituteChoice
       live={live}
       person={person}
-      chosenIds={values.substituteIds}
-      onChange={(substituteIds) => draft.set({ substituteIds })}
+      choices={values.substitutes}
+      onChange={(substitutes) => draft.set({ substitutes })}
     />
   );
 

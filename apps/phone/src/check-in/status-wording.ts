@@ -42,8 +42,9 @@ export function wordStatus(people: readonly Person[], timeZone: string, language
   const left = lasts.length - present;
   const tone = present > 0 ? 'good' : 'faded';
   if (present === total || left === total) {
-    const doorTimes = lasts.filter(({ paper }) => !paper).map(({ at }) => at);
-    const time = doorTimes.length > 0 ? ` ${clockTime(Math.max(...doorTimes), timeZone)}` : '';
+    // The time stands under the first person's name, so it is theirs.
+    const timed = lasts.find(({ paper }) => !paper);
+    const time = timed ? ` ${clockTime(timed.at, timeZone)}` : '';
     return { tone, text: words(present > 0 ? 'status.present' : 'status.left') + time };
   }
   if (present === 0) return { tone, text: t('partlyLeft', { count: left, total }) };

@@ -102,6 +102,16 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
       <Resumed draft={draft} />
       <Field control={control} name="name" label={words('property.name')} autoFocus={!party} autoCapitalize="words" />
       <TableAndPhone form={form} />
+      {isProducer && (
+        <Field
+          control={control}
+          name="email"
+          label={words('property.email')}
+          invalid={t('badEmail')}
+          inputMode="email"
+          autoCapitalize="none"
+        />
+      )}
       <Kind form={form} />
       {isWalkIn ? (
         <Field control={control} name="authorisedBy" label={words('property.authorisedBy')} autoCapitalize="words" />
@@ -112,14 +122,6 @@ function GuestForm({ party }: { party?: Party }): ReactElement {
         <>
           <Field control={control} name="notes" label={words('property.notes')} multiline autoCorrect />
           <Companions form={form} areInvited={!isWalkIn} />
-          <Field
-            control={control}
-            name="email"
-            label={words('property.email')}
-            invalid={t('badEmail')}
-            inputMode="email"
-            autoCapitalize="none"
-          />
           <Field control={control} name="label" label={words('property.label')} autoCapitalize="words" />
           <HostChoice form={form} />
           <Field control={control} name="group" label={words('property.group')} />

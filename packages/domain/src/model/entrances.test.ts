@@ -5,7 +5,8 @@ import { ListBench } from '../testing';
 function twoEntrances() {
   const bench = new ListBench();
   const name = (...entrances) => bench.apply([{ kind: 'event.edit', changes: { entrances } }]);
-  const admit = (entrance) => bench.apply([{ kind: 'attendance', personId: bench.add('Ana').id, action: 'in', entrance }]);
+  const admit = (entrance) =>
+    bench.apply([{ kind: 'attendance', personId: bench.add('Ana').id, action: 'in', entrance }]);
   const totals = () => figuresOf(bench.list).byEntrance.map((each) => `${each.name} ${each.arrivals}`);
   name('Main', 'Garadge');
   admit('Main');
@@ -26,9 +27,18 @@ test('a renamed entrance keeps its arrivals, also those from a phone that has no
 });
 
 test.each([
-  [['Garadge', 'Main'], ['Garadge 1', 'Main 1']],
-  [['Stage', 'Main', 'Garadge'], ['Stage 0', 'Main 1', 'Garadge 1']],
-  [['Garadge', 'Stage'], ['Garadge 1', 'Stage 0', 'Main 1']],
+  [
+    ['Garadge', 'Main'],
+    ['Garadge 1', 'Main 1'],
+  ],
+  [
+    ['Stage', 'Main', 'Garadge'],
+    ['Stage 0', 'Main 1', 'Garadge 1'],
+  ],
+  [
+    ['Garadge', 'Stage'],
+    ['Garadge 1', 'Stage 0', 'Main 1'],
+  ],
 ])('moving, adding or removing entrances gives none the arrivals of another: %j', (names, expected) => {
   const { name, totals } = twoEntrances();
   name(...names);

@@ -348,7 +348,7 @@ export const rsvpTexts = defineTexts(
       closed: 'o RSVP foi encerrado',
       not_invited: 'na lista de espera ou sem convite',
       answered: 'resposta já recebida',
-      already_invited: 'convite já enviado; cabe um lembrete',
+      already_invited: 'convite já enviado',
       not_yet_invited: 'convite ainda não enviado',
       not_confirmed: 'ninguém do convite confirmou',
       already_told: 'mensagem já enviada',
