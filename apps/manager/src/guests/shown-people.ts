@@ -7,6 +7,7 @@ import {
   isListed,
   listedIn,
   findOccasion,
+  isWalkIn,
   listAt,
   occasionsWithLists,
   personAt,
@@ -129,7 +130,7 @@ export function totalsOf(list: EventList, rows: readonly NamedPerson[]): Totals 
     const { party, person } = freshRow(list, row);
     for (const occasion of occasions) {
       const there = occasion.other ? personAt(person, occasion.other) : (whole.person(person.id) ?? person);
-      if (!isInvited(party, there)) continue;
+      if (!isInvited(party, there) || isWalkIn(party, there)) continue;
       occasion.invited += 1;
       if (rsvpOf(there) === 'confirmed') occasion.confirmed += 1;
     }

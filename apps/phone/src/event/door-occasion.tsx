@@ -29,7 +29,8 @@ export function DoorOccasion({ children }: { children: ReactNode }): ReactElemen
       const time = doorClock.now();
       setNow((shown) => (isServing && time - shown < LONGEST_SERVING_MS ? shown : time));
     }
-    if (hasOccasions) look();
+    // Not on the way back to the list, where the place card must first be read.
+    if (hasOccasions && isServing) look();
     const timer = hasOccasions ? setInterval(look, LOOK_EVERY_MS) : undefined;
     return () => clearInterval(timer);
   }, [doorClock, hasOccasions, isServing]);

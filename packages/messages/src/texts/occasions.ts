@@ -62,7 +62,7 @@ export const occasionTexts = defineTexts(
     uninvite: 'Tirar de {{name}}',
     invited: 'Com convite para {{name}}: {{who}}',
     uninvited: 'Sem convite para {{name}}: {{who}}',
-    total: '{{name}}: {{invited, number}}, com {{confirmed, number}} sim',
+    total: '{{name}}: {{confirmed, number}} de {{invited, number}} confirmados',
     mark: { main: 'principal', other: 'ocasião' },
     import: {
       question: 'O que é a coluna "{{column}}"?',
