@@ -1,4 +1,4 @@
-# Needs DOMAIN and POSTGRES_PASSWORD in a .env file beside it. See docs/one-server.md.
+# Needs DOMAIN and POSTGRES_PASSWORD in a .env file beside it. See docs/operator/one-server.md.
 services:
   guestlist:
     build: .

@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Installs or upgrades Guest List on a Debian or Ubuntu server, behind Caddy. See docs/one-server.md.
+# Installs or upgrades Guest List on a Debian or Ubuntu server, behind Caddy. See docs/operator/one-server.md.
 set -euo pipefail
 umask 022
 

@@ -1,4 +1,4 @@
-/** Builds the Windows installer from what is in `dist`. docs/installers.md says what it needs. */
+/** Builds the Windows installer from what is in `dist`. docs/operator/installers.md says what it needs. */
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';

@@ -7,7 +7,7 @@ import { listen } from '../support/listen';
 
 const E = '/events/:eventId';
 
-/** Written from docs/security.md, not from the endpoints' own `access`. */
+/** Written from docs/operator/security.md, not from the endpoints' own `access`. */
 // prettier-ignore
 const ROUTES = {
   anyone: [

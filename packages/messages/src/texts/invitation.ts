@@ -1,7 +1,7 @@
 import { zoneIfKnown, type Language } from '@guestlist/domain';
 import { defineTexts } from '../define-texts';
 
-/** What guests are sent. Each `template` must stay word for word what docs/whatsapp.md has operators submit to Meta. */
+/** What guests are sent. Each `template` must stay word for word what docs/operator/whatsapp.md has operators submit to Meta. */
 export const invitationTexts = defineTexts(
   {
     template: {

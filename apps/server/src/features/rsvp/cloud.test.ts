@@ -33,7 +33,7 @@ test('a partial set of settings names what is missing', () => {
 });
 
 test('the documented template is the one that producers are shown', () => {
-  const manual = readFileSync(new URL('../../../../../docs/whatsapp.md', import.meta.url), 'utf8');
+  const manual = readFileSync(new URL('../../../../../docs/operator/whatsapp.md', import.meta.url), 'utf8');
   for (const { template } of Object.values(invitationTexts)) {
     for (const text of Object.values(template)) expect(manual).toContain(text);
   }
