@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { correctionsSchema } from './corrections';
-import { answerMeanings, rowRoles } from './layout';
+import { answerMeanings, rolesWithoutPeople, rowRoles } from './layout';
 
 // What a reading says of itself, so that the producer can check it.
 
@@ -12,16 +12,7 @@ export const accountCodes = [
   'namesInColumn',
   'seatsInColumn',
   'seatsAdded',
-  'header',
-  'heading',
-  'total',
-  'text',
-  'otherTable',
-  'nameless',
-  'struck',
-  'hidden',
-  'repeated',
-  'leftOut',
+  ...rolesWithoutPeople,
 ] as const;
 export type AccountCode = (typeof accountCodes)[number];
 

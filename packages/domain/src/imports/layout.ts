@@ -101,10 +101,7 @@ export const sectionSchema = v.object({
 });
 export type ListSection = v.InferOutput<typeof sectionSchema>;
 
-/** What a row became. Only `guest` (it starts a party) and `companion` (it joins one) give people. */
-export const rowRoles = [
-  'guest',
-  'companion',
+export const rolesWithoutPeople = [
   'header',
   'heading',
   'total',
@@ -116,6 +113,9 @@ export const rowRoles = [
   'repeated',
   'leftOut',
 ] as const;
+
+/** What a row became. Only `guest` (it starts a party) and `companion` (it joins one) give people. */
+export const rowRoles = ['guest', 'companion', ...rolesWithoutPeople] as const;
 export type RowRole = (typeof rowRoles)[number];
 
 /** How many people a row is, with its guest. Without `people`, the row is right as it reads. */
