@@ -1,6 +1,8 @@
 import { tableLabel, type Band } from '@guestlist/domain';
 import { readPhone } from './cells/phones';
+import { undecorated, withoutChatStamps } from './cells/remarks';
 import { readTypedNames, tidy } from './cells/typed-names';
+import { isListHeading } from './words/people-words';
 
 // This file is an entry of its own, so that a browser can use it without the spreadsheet libraries.
 
@@ -21,6 +23,14 @@ export interface TypedParty {
   badPhone?: string;
   /** More seats than a party can have. */
   badCount?: string;
+}
+
+/** The lines of a pasted list, without a chat's times and senders. A heading such as "Amigos:" is left empty. */
+export function guestLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map(withoutChatStamps)
+    .map((line) => (undecorated(line).endsWith(':') || isListHeading(undecorated(line)) ? '' : line));
 }
 
 /** Reads "Paulo e Lia Reis +2 mesa 4 (51) 99999-0000", as an import would read that line. */

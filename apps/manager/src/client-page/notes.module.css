@@ -2,6 +2,8 @@
   position: sticky;
   top: 0;
   z-index: 1;
+  max-height: 45vh;
+  overflow-y: auto;
 
   &:empty {
     margin-top: calc(-1 * var(--space-md));
@@ -20,9 +22,14 @@
 .notice {
   display: flex;
   align-items: center;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: var(--space-md);
+  gap: 0 var(--space-md);
   border-color: var(--danger);
+
+  & > span {
+    flex: 1 1 14rem;
+  }
 }
 
 .toast {

@@ -53,7 +53,8 @@ export function PasteSheet({ setup, onDone }: { setup: Setup; onDone: () => void
     );
     show({
       rows: rows.map((row) => ({ ...row, isChosen: !row.isListed && !row.isDeclined })),
-      warnings: reading.warnings,
+      // A repeated name is marked on its own row, and starts unticked.
+      warnings: reading.warnings.filter(({ code }) => code !== 'name_repeated'),
     });
   }
 

@@ -15,7 +15,7 @@ import {
 
 export interface PastedParty {
   party: NewParty;
-  /** Someone on the list already has the guest's name. */
+  /** Someone on the list, or on an earlier line, already has the guest's name. */
   isListed: boolean;
   /** The line says that they are not coming. Only the guest or the staff can record that as an answer. */
   isDeclined: boolean;
@@ -46,6 +46,12 @@ export function pastedParties(
   const notesOf = ({ notes, rsvp }: ReadParty): string | undefined =>
     [rsvp ? wordAnswer(rsvp) : [], notes ?? []].flat().join('\n').slice(0, limits.notesLength) || undefined;
 
+  function isRepeat(party: ReadParty): boolean {
+    const isKnown = names.has(fold(party.name));
+    for (const { name = '' } of [party, ...party.companions]) names.add(fold(name));
+    return isKnown;
+  }
+
   return parties.map((read) => ({
     party: {
       ...person(read),
@@ -54,7 +60,7 @@ export function pastedParties(
       notes: notesOf(read),
       companions: read.companions.map(person),
     },
-    isListed: names.has(fold(read.name)),
+    isListed: isRepeat(read),
     isDeclined: read.rsvp === 'declined',
   }));
 }

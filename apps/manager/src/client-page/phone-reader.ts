@@ -1,2 +1,2 @@
 export { normalizePhone } from '@guestlist/domain';
-export { readTypedParty } from '@guestlist/sheets/typed-party';
+export { guestLines, readTypedParty } from '@guestlist/sheets/typed-party';

@@ -12,7 +12,7 @@ export async function readPasted(client: Client, eventId: string, text: string, 
   } catch (error) {
     const reader = failedWith(error, 0) && (await import('./phone-reader').catch(() => undefined));
     if (!reader) throw error;
-    const parties = text.split('\n').map((line, place) => {
+    const parties = reader.guestLines(text).map((line, place) => {
       const { companions, ...guest } = reader.readTypedParty(line, country);
       const row = place + 1;
       return { ...guest, row, sheet: '', companions: companions.map((companion) => ({ ...companion, row })) };

@@ -9,7 +9,8 @@ export interface TypedHost {
   problem?: 'name' | 'phone' | 'numbers';
 }
 
-const HEADER = /^(?:name|nome|hosts?|anfitri(?:ao|oes)|formandos?|empresas?|patrocinador(?:es)?)(?:[\t;,]\D*)?$/;
+const HEADER = /^(?:[^;\d]{1,6};)?(?:name|nome(?: completo| d[oa] [a-z()]+)?|hosts?|anfitri(?:ao|oes)|alunos?|formandos?|empresas?|patrocinador(?:es)?)(?:[\t;,]\D*)?$/;
+const EMAIL = /^[^\s@]+@\S+$/;
 const PHONE = /[+(]*\d[\d ().\u00a0\u2010-\u2015-]{5,}\d/;
 const COUNT = /^(\d{1,6})(?: *(?:people|guests?|places?|seats?|pessoas?|convites?|convidados?|lugar(?:es)?))?$/i;
 
@@ -30,15 +31,33 @@ function partedPhone(run: string, country: string): string {
 /** A number stays in a name such as "Turma 3" only on a line that parts its cells. */
 function cellsOf(line: string, country: string): string[] {
   const separator = [/\t/, /[;|]/, /,| [-–—] /].find((each) => each.test(line));
-  const parted = line.replace(PHONE, (run) => partedPhone(run, country)).replace(/ (\d{1,3}) *(?=\t|$)/, '\t$1');
+  const parted = line.replace(PHONE, (run) => partedPhone(run, country)).replace(/ (\d{1,3}(?: \p{L}+)?) *(?=\t|$)/u, (all, count: string) => (COUNT.test(count) ? `\t${count}` : all));
   return (separator ? line.split(separator) : parted.split('\t')).map((cell) => cell.trim()).filter(Boolean);
+}
+
+/** "3. Ana Lima: 15" and "Ana Lima (15)" as "Ana Lima 15". */
+function undecorated(line: string): string {
+  return line
+    .replace(/^\s*(?:\d{1,4} ?[.)–—-]+|[-•*])(?:\s+|(?=\p{L}))/u, '')
+    .replace(/: +(?=[\d(+])/, ' ')
+    .replace(/\((\d{1,3}(?: \p{L}+)?)\) *$/u, '$1');
+}
+
+/** Numbers before the names that rise from line to line are a class list's row numbers, and not its quotas. */
+function isNumbered(lines: string[][]): boolean {
+  const numbers = lines.map(([first]) => Number(first)).filter(Number.isInteger);
+  const inSequence = numbers.filter((number, place) => number - 1 === numbers[place - 1]);
+  return inSequence.length > 0 && inSequence.length * 2 >= numbers.length;
 }
 
 /** One host a line: a name, with a quota and a phone in either order. */
 export function readTypedHosts(text: string, country: string): TypedHost[] {
-  return text.split(/\r?\n/).flatMap((typed, place): TypedHost[] => {
-    const cells = cellsOf(typed.replace(/^\s*(?:\d+[.)]|[-•*]) +/, ''), country);
-    if (cells.length === 0 || (place === 0 && HEADER.test(fold(cells.join(';'))))) return [];
+  const lines = text.split(/\r?\n/).map((typed) => cellsOf(undecorated(typed), country));
+  const hasRowNumbers = isNumbered(lines);
+  const firstFilled = lines.findIndex((cells) => cells.length > 0);
+  return lines.flatMap((typed, place): TypedHost[] => {
+    const cells = typed.slice(hasRowNumbers && /^\d+$/.test(typed[0] ?? '') ? 1 : 0).filter((cell) => !EMAIL.test(cell));
+    if (cells.length === 0 || (place === firstFilled && HEADER.test(fold(cells.join(';'))))) return [];
     const counts = cells.filter((cell) => readQuota(cell) !== undefined);
     const phones = cells.filter((cell) => !counts.includes(cell) && /^\P{L}*\d\P{L}*$/u.test(cell));
     const name = cells

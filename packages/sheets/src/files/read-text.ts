@@ -30,7 +30,7 @@ export function splitText(source: string, chosen?: Separator): Grid {
 }
 
 function typedLines(text: string): string[][] {
-  const lines = text.split(/\r\n|[\r\n]/).map((line) => unquoted(line.trim()));
+  const lines = text.split(/\r\n|[\r\n]/).map((line) => unquoted(withoutChatStamps(line.trim())));
   const filled = lines.filter(Boolean);
   const names = filled.length === 1 ? (filled[0]?.split(/[,;]/) ?? []) : [];
   return (names.length > 2 && names.every(isTypedName) ? names : lines).map((line) => rowText([line]));
