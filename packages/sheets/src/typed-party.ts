@@ -25,12 +25,17 @@ export interface TypedParty {
   badCount?: string;
 }
 
+function isHeading(line: string): boolean {
+  const text = undecorated(line);
+  return text.endsWith(':') || (line.trim().endsWith('*') && isListHeading(text));
+}
+
 /** The lines of a pasted list, without a chat's times and senders. A heading such as "Amigos:" is left empty. */
 export function guestLines(text: string): string[] {
   return text
     .split('\n')
     .map(withoutChatStamps)
-    .map((line) => (undecorated(line).endsWith(':') || isListHeading(undecorated(line)) ? '' : line));
+    .map((line) => (isHeading(line) ? '' : line));
 }
 
 /** Reads "Paulo e Lia Reis +2 mesa 4 (51) 99999-0000", as an import would read that line. */

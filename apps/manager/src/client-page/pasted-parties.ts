@@ -3,7 +3,6 @@ import {
   freePlaces,
   hostOf,
   limits,
-  listedIn,
   type EventList,
   type NewParty,
   type NewPerson,
@@ -12,6 +11,7 @@ import {
   type ReadPerson,
   type Rsvp,
 } from '@guestlist/domain';
+import { namesOn } from './typed-name';
 
 export interface PastedParty {
   party: NewParty;
@@ -28,7 +28,7 @@ export function pastedParties(
   newId: () => string,
   wordAnswer: (answer: Rsvp) => string,
 ): PastedParty[] {
-  const names = new Set([...list.parties()].flatMap(listedIn).map(({ name = '' }) => fold(name)));
+  const names = namesOn(list);
   const matches = fields.flatMap(({ key, label }) => {
     const field = list.setup.fields.find((each) => fold(each.label) === fold(label));
     return field ? [{ key, field }] : [];

@@ -4,6 +4,7 @@ import {
   hasAttended,
   hasNamesake,
   highlightParts,
+  hostOf,
   isCounted,
   isShownAtDoor,
   listedIn,
@@ -21,6 +22,7 @@ import {
 import { translator } from '@guestlist/messages';
 import { phoneDoor } from '@guestlist/messages/phone-door';
 import { fieldLabel } from '@guestlist/messages/refusals';
+import { phoneHosts } from '@guestlist/messages/phone-hosts';
 import { vocabulary } from '@guestlist/messages/vocabulary';
 import { wordNames, wordStatus, type StatusWording } from '../check-in/status-wording';
 import { wordUninvited } from '../check-in/uninvited';
@@ -77,6 +79,7 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
   const companions = (counted.length > 0 ? counted : people).filter(({ id }) => id !== party.id);
   const isPartOfParty = people.length < listedIn(party).length;
   const isNamesake = hasNamesake(list, party);
+  const host = isNamesake && elsewhere?.field !== 'hostId' && hostOf(list.setup, party);
   const isCompanionSought = sought !== party && elsewhere?.field === 'name' && elsewhere.personId === sought.id;
   const spokenOf = isCompanionSought || counted.length === 0 ? [sought] : counted;
   const uninvited = wordUninvited(list, party, sought, language);
@@ -91,6 +94,7 @@ export function wordRow(row: GuestRow, list: EventList, isPending: boolean, lang
     ),
     isNamesake && party.phone && `…${party.phone.slice(-4)}`,
     isNamesake && (party.label ?? party.group),
+    host && translator(phoneHosts, language)('guestOf', { name: host.name }),
     !uninvited && wordAnswers(spokenOf, language),
     !elsewhere && (isPartOfParty ? people : companions).flatMap(({ name }) => name ?? []).join(', '),
   ].filter(Boolean);
