@@ -1,5 +1,6 @@
 import { useAct, useClient, useDraft, useEvent, useEventState, useLanguage, useTexts } from '@guestlist/client/react';
 import {
+  fold,
   newPartyFrom,
   partyEditIntents,
   partyFormOf,
@@ -20,6 +21,7 @@ import { loadPhoneReader } from './load-phone-reader';
 import { PersonFields, TextField } from './person-fields';
 import { SubstituteChoice } from './substitute-choice';
 import { isSubstitute, type SubstituteChoices } from './substitutes';
+import { namesOn, peopleInName } from './typed-name';
 
 type Problems = Partial<Record<'name' | 'phone' | 'form', string>>;
 
@@ -43,6 +45,7 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
   const { values } = draft;
   const [problems, setProblems] = useState<Problems>({});
   const [isRemoving, setRemoving] = useState(false);
+  const [doubted, setDoubted] = useState<string>();
   const { country, fields } = setup;
   const who = values.name.trim() + (values.companions.length > 0 ? ` +${values.companions.length}` : '');
 
@@ -61,6 +64,19 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
     return { form: refusalText(field ? { code: 'not_a_number', field } : { code: 'invalid' }, language) };
   }
 
+  /** Says once what would put the count wrong. Saved again, the same name is taken as it is. */
+  async function doubtAbout(name: string): Promise<string | undefined> {
+    if (fold(name) === fold(live.name) || name === doubted) return undefined;
+    setDoubted(name);
+    const people = await peopleInName(values, country, () => platform.newId());
+    if (people) {
+      draft.set(people);
+      return t('severalInName', { count: 1 + people.companions.length });
+    }
+    const { list } = event.state.getState();
+    return list && namesOn(list).has(fold(name)) ? t('sameName', { name }) : undefined;
+  }
+
   async function save(): Promise<void> {
     const parsed = v.safeParse(partyFormSchema(fields), values);
     if (!parsed.success) return setProblems(problemsWith(parsed.issues));
@@ -71,6 +87,8 @@ export function PartySheet({ setup, party, onDone }: PartySheetProps): ReactElem
       if (phone === undefined) return setProblems({ phone: t(read ? 'badPhone' : 'phoneUnchecked') });
       saved.phone = phone;
     }
+    const doubt = await doubtAbout(saved.name);
+    if (doubt) return setProblems({ form: doubt });
     const { list } = event.state.getState();
     const substitutions = [saved, ...saved.companions]
       .filter((person) => isSubstitute(live, person, values.substitutes))
