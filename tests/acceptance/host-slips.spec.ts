@@ -35,6 +35,8 @@ test("a host's slips take no places, and a list that came late gets in with one 
   await closeAt(Date.now() - 60_000);
   await page.context().setOffline(false);
   await expect(page.getByText('Camila Duarte, Zilda Prado · The list is closed')).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Discard what you typed?')).toBeVisible();
   await closeAt(Date.now() + 600_000);
   await page.reload();
   await expect(button(page, 'Add a guest')).toBeVisible();

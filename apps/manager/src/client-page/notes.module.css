@@ -27,6 +27,12 @@
   gap: 0 var(--space-md);
   border-color: var(--danger);
 
+  & > p {
+    flex-basis: 100%;
+    padding-block: var(--space-sm);
+    font-weight: 600;
+  }
+
   & > span {
     flex: 1 1 14rem;
   }

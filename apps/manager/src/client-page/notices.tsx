@@ -4,6 +4,7 @@ import type { Refusal } from '@guestlist/domain';
 import { clientPageTexts } from '@guestlist/messages/client-page';
 import { useState, type ReactElement } from 'react';
 import buttonStyles from './buttons.module.css';
+import { Question } from './form-sheet';
 import noteStyles from './notes.module.css';
 
 /** A change that found no place, or came after the deadline, is kept whole in its notice, to be made when it can be. */
@@ -31,7 +32,8 @@ function NoticeGroup({ notices }: { notices: [Notice, ...Notice[]] }): ReactElem
   const act = useAct();
   const setup = useEventState((state) => state.setup);
   const [isBusy, setBusy] = useState(false);
-  const refused = notices.filter(canRetry);
+  const [isAsking, setAsking] = useState(false);
+  const refused = notices.filter(canRetry).sort((one, other) => one.operation.at - other.operation.at);
   const personName = [...new Set(notices.flatMap((notice) => notice.personName ?? []))].join(', ') || undefined;
 
   /** One at a time, so that as many get in as there are places. */
@@ -43,17 +45,31 @@ function NoticeGroup({ notices }: { notices: [Notice, ...Notice[]] }): ReactElem
     setBusy(false);
   }
 
+  const dismiss = (): void => notices.forEach(({ id }) => event.dismiss(id));
+  const action = (label: string, run: () => void): ReactElement => (
+    <button type="button" className={buttonStyles.plain} disabled={isBusy} onClick={run}>
+      {label}
+    </button>
+  );
+  const choices = isAsking ? (
+    <Question
+      text={t('giveUpQuestion')}
+      yes={t('giveUp')}
+      no={t('keep')}
+      onYes={dismiss}
+      onNo={() => setAsking(false)}
+    />
+  ) : (
+    <>
+      {action(t('retry'), () => void retry())}
+      {action(t('giveUp'), () => setAsking(true))}
+    </>
+  );
+
   return (
-    <p className={noteStyles.notice}>
+    <div className={noteStyles.notice}>
       <span>{noticeText({ ...notices[0], personName }, setup, language)}</span>
-      {refused.length > 0 && (
-        <button type="button" className={buttonStyles.plain} disabled={isBusy} onClick={() => void retry()}>
-          {t('retry')}
-        </button>
-      )}
-      <button type="button" className={buttonStyles.plain} onClick={() => notices.forEach(({ id }) => event.dismiss(id))}>
-        {t(refused.length > 0 ? 'giveUp' : 'dismiss')}
-      </button>
-    </p>
+      {refused.length > 0 ? choices : action(t('dismiss'), dismiss)}
+    </div>
   );
 }

@@ -26,4 +26,3 @@ export function SyncNotes({ children }: { children: ReactNode }): ReactElement {
     </div>
   );
 }
-

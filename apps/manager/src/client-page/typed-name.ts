@@ -10,10 +10,15 @@ export async function peopleInName(
   form: PartyForm,
   country: string,
   newId: () => string,
-): Promise<Pick<PartyForm, 'name' | 'companions'> | undefined> {
+): Promise<Pick<PartyForm, 'name' | 'phone' | 'table' | 'companions'> | undefined> {
   const reader = await import('./phone-reader').catch(() => undefined);
   const read = reader?.readTypedParty(form.name, country);
   if (!read?.name || read.companions.length === 0) return undefined;
   const added = read.companions.map((companion) => personFormOf({ ...companion, id: newId() }));
-  return { name: read.name, companions: [...form.companions, ...added] };
+  return {
+    name: read.name,
+    phone: form.phone || (read.phone ?? read.badPhone ?? ''),
+    table: form.table || (read.table ?? ''),
+    companions: [...form.companions, ...added],
+  };
 }

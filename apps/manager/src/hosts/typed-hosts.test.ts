@@ -30,6 +30,10 @@ test.each([
 
 test("a class list's row numbers are not quotas, but quotas may come first", () => {
   const quotas = (text) => readTypedHosts(text, 'BR').map(({ name, quota, problem }) => problem ?? `${name} ${quota}`);
-  expect(quotas('Nº\tNome do formando\n1\tAna\n2\tBia\n3\tCaio\t12\n4\t')).toEqual(['Ana undefined', 'Bia undefined', 'Caio 12']);
+  expect(quotas('Nº\tNome do formando\n1\tAna\n2\tBia\n3\tCaio\t12\n4\t')).toEqual([
+    'Ana undefined',
+    'Bia undefined',
+    'Caio 12',
+  ]);
   expect(quotas('15\tAna\n15\tBia\n10\tCaio')).toEqual(['Ana 15', 'Bia 15', 'Caio 10']);
 });

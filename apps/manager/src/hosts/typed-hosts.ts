@@ -9,7 +9,8 @@ export interface TypedHost {
   problem?: 'name' | 'phone' | 'numbers';
 }
 
-const HEADER = /^(?:[^;\d]{1,6};)?(?:name|nome(?: completo| d[oa] [a-z()]+)?|hosts?|anfitri(?:ao|oes)|alunos?|formandos?|empresas?|patrocinador(?:es)?)(?:[\t;,]\D*)?$/;
+const HEADER =
+  /^(?:[^;\d]{1,6};)?(?:name|nome(?: completo| d[oa] [a-z()]+)?|hosts?|anfitri(?:ao|oes)|alunos?|formandos?|empresas?|patrocinador(?:es)?)(?:[\t;,]\D*)?$/;
 const EMAIL = /^[^\s@]+@\S+$/;
 const PHONE = /[+(]*\d[\d ().\u00a0\u2010-\u2015-]{5,}\d/;
 const COUNT = /^(\d{1,6})(?: *(?:people|guests?|places?|seats?|pessoas?|convites?|convidados?|lugar(?:es)?))?$/i;
@@ -31,7 +32,9 @@ function partedPhone(run: string, country: string): string {
 /** A number stays in a name such as "Turma 3" only on a line that parts its cells. */
 function cellsOf(line: string, country: string): string[] {
   const separator = [/\t/, /[;|]/, /,| [-–—] /].find((each) => each.test(line));
-  const parted = line.replace(PHONE, (run) => partedPhone(run, country)).replace(/ (\d{1,3}(?: \p{L}+)?) *(?=\t|$)/u, (all, count: string) => (COUNT.test(count) ? `\t${count}` : all));
+  const parted = line
+    .replace(PHONE, (run) => partedPhone(run, country))
+    .replace(/ (\d{1,3}(?: \p{L}+)?) *(?=\t|$)/u, (all, count: string) => (COUNT.test(count) ? `\t${count}` : all));
   return (separator ? line.split(separator) : parted.split('\t')).map((cell) => cell.trim()).filter(Boolean);
 }
 
@@ -56,7 +59,9 @@ export function readTypedHosts(text: string, country: string): TypedHost[] {
   const hasRowNumbers = isNumbered(lines);
   const firstFilled = lines.findIndex((cells) => cells.length > 0);
   return lines.flatMap((typed, place): TypedHost[] => {
-    const cells = typed.slice(hasRowNumbers && /^\d+$/.test(typed[0] ?? '') ? 1 : 0).filter((cell) => !EMAIL.test(cell));
+    const cells = typed
+      .slice(hasRowNumbers && /^\d+$/.test(typed[0] ?? '') ? 1 : 0)
+      .filter((cell) => !EMAIL.test(cell));
     if (cells.length === 0 || (place === firstFilled && HEADER.test(fold(cells.join(';'))))) return [];
     const counts = cells.filter((cell) => readQuota(cell) !== undefined);
     const phones = cells.filter((cell) => !counts.includes(cell) && /^\P{L}*\d\P{L}*$/u.test(cell));
