@@ -84,6 +84,7 @@ test('a wedding of 450 with no internet, taken to the venue and brought home', a
       await expect(page.getByText('Nothing waiting')).toBeVisible({ timeout: 15_000 });
     }
     await button(laptop, 'Finish').click();
+    await expect(laptop.getByRole('dialog')).toContainText('Still on shift: Davi');
     await laptop.getByRole('dialog').getByRole('button', { name: 'Finish' }).click();
     await expect(laptop.getByText('No events yet')).toBeVisible();
     await expect(searchBox(door)).toHaveCount(0);

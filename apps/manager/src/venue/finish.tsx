@@ -1,4 +1,4 @@
-import { useCaveats, useClient, useEvent, useTexts, useWording } from '@guestlist/client/react';
+import { useCaveats, useClient, useDoorDevices, useEvent, useTexts, useWording } from '@guestlist/client/react';
 import { finishAtVenue } from '@guestlist/domain';
 import { venueTexts } from '@guestlist/messages/venue';
 import { Button } from '@mantine/core';
@@ -10,6 +10,15 @@ import { Section } from '../kit/page';
 import { Banner } from '../kit/states';
 import { toast } from '../kit/toast';
 import { LONG_EXCHANGE_MS } from './use-venue';
+
+/** A phone that has only just lost the network is no caveat yet, so its open shift is the only sign of it. */
+function StillOnShift(): ReactNode {
+  const t = useTexts(venueTexts);
+  const working = useDoorDevices().devices.filter(({ state }) => state === 'on_shift');
+  if (working.length === 0) return null;
+  const names = working.map(({ displayName }) => displayName).join(', ');
+  return <Banner tone="caution">{t('here.stillOnShift', { names })}</Banner>;
+}
 
 function WorkStillOut(): ReactNode {
   const t = useTexts(venueTexts);
@@ -40,6 +49,7 @@ export function Finish(): ReactElement {
       {isAsking && (
         <Confirm title={t('here.finish')} action={t('here.finish')} onConfirm={finish} onClose={() => setAsking(false)}>
           <Help>{t('here.finishQuestion')}</Help>
+          <StillOnShift />
           <WorkStillOut />
         </Confirm>
       )}

@@ -50,6 +50,7 @@ export const venueTexts = defineTexts(
       finish: 'Finish',
       finishHint: 'After the event, with internet: sends the rest, and takes the event off this laptop.',
       finishQuestion: 'The list leaves this laptop and its phones. The night stays on the main server.',
+      stillOnShift: 'Still on shift: {{names}}. Finishing stops their check-ins, so have them end their shift first.',
       finishAnyway: 'Work that reaches this laptop later is passed on to the main server, for you to accept there.',
       finished: 'Finished. The event is on the main server, and off this laptop.',
       atHome: 'This stays on the main server',
@@ -114,6 +115,8 @@ export const venueTexts = defineTexts(
       finish: 'Encerrar',
       finishHint: 'Depois do evento, com internet: envia o que falta e tira o evento deste notebook.',
       finishQuestion: 'A lista sai deste notebook e dos celulares dele. A noite fica no servidor principal.',
+      stillOnShift:
+        'Ainda em turno: {{names}}. Encerrar interrompe os check-ins; antes, peça à recepção que encerre o turno.',
       finishAnyway: 'O que chegar depois a este notebook segue para o servidor principal, para você aceitar lá.',
       finished: 'Encerrado. O evento está no servidor principal e saiu deste notebook.',
       atHome: 'Isto fica no servidor principal',
