@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, PHONE, test } from '../support/browser';
-import { button, row, searchBox, textbox } from '../support/phone';
+import { button, expectCounter, row, searchBox, textbox } from '../support/phone';
 
 test("a host's slips take no places, and a list that came late gets in with one tap", async ({ server, open }) => {
   const producer = await server.signUp('Paula');
@@ -47,4 +47,8 @@ test("a host's slips take no places, and a list that came late gets in with one 
   const door = await open(`/app/events/${eventId}`, { as: producer });
   await searchBox(door).fill('camila');
   await expect(row(door, 'Guest of Ana Lima')).toHaveCount(1);
+  await door.getByRole('button', { name: /walk-in/i }).click();
+  await textbox(door, 'Name').fill('Davi Melo +2');
+  await button(door, 'Register and check in').click();
+  await expectCounter(door, 'Present', 3);
 });

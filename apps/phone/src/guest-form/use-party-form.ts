@@ -1,5 +1,5 @@
 import { useClient, useTexts, type FormDraft } from '@guestlist/client/react';
-import { partyFormOf, partyFormSchema, type Party, type PartyForm } from '@guestlist/domain';
+import { partyFormOf, partyFormSchema, personFormOf, type Party, type PartyForm } from '@guestlist/domain';
 import { phoneCommon } from '@guestlist/messages/phone-common';
 import { phoneGuest } from '@guestlist/messages/phone-guest';
 import { valibotResolver } from '@hookform/resolvers/valibot';
@@ -54,6 +54,15 @@ export function usePartyForm(party: Party | undefined, searched?: Partial<PartyF
     return phone;
   }
 
+  /** "Beto +2" in the name would look like three people on the list, and count as one. */
+  function withTypedSeats(values: PartyForm): PartyForm {
+    const [, guest, seats] = /^(.*[^\s+]) *\+ ?(\d)$/.exec(values.name) ?? [];
+    if (!guest || values.name === live.name) return values;
+    const length = Number(seats) - values.companions.length;
+    const added = Array.from({ length }, () => personFormOf({ id: platform.newId() }));
+    return { ...values, name: guest, companions: [...values.companions, ...added] };
+  }
+
   return {
     form,
     draft,
@@ -61,7 +70,7 @@ export function usePartyForm(party: Party | undefined, searched?: Partial<PartyF
     onValid: (save) =>
       form.handleSubmit(async (values) => {
         const phone = await readPhone(values.phone);
-        if (phone !== undefined) await save({ ...values, phone });
+        if (phone !== undefined) await save({ ...withTypedSeats(values), phone });
       }),
     leave(navigate) {
       isFinished.current = true;
