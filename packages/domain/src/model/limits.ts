@@ -7,7 +7,6 @@ export const limits = {
   planPieces: 1000,
   pairs: 500,
   companionsPerGuest: 500,
-  fieldsPerEvent: 400,
   /** Check-ins, check-outs and undos, at one occasion. */
   entriesPerPerson: 500,
   operationsPerRequest: 500,

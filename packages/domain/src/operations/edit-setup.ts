@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { renamingsAfter } from '../model/entrances';
-import { limits } from '../model/limits';
 import { movedWithStart } from '../model/reschedule';
 import { producers } from '../model/roles';
 import { chargeRuleSchema, eventDetailsSchema, fieldSchema, seatingTableSchema, type Field } from '../model/setup';
@@ -73,7 +72,6 @@ export const addField = defineRule(
     apply(work, { field }) {
       const { fields } = work.list.setup;
       if (fields.some(({ id }) => id === field.id)) return { code: 'id_taken' };
-      if (fields.length >= limits.fieldsPerEvent) return { code: 'too_many_fields', limit: limits.fieldsPerEvent };
       work.openSetup().fields.push({ ...field, ...doorByLabel(field) });
       return checkLabelIsFree(fields, field);
     },

@@ -39,7 +39,6 @@ export const refusalCodes = [
   'plan_full',
   'same_party',
   'too_many_pairs',
-  'too_many_fields',
   'too_many_entries',
 ] as const;
 export type RefusalCode = (typeof refusalCodes)[number];

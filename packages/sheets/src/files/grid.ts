@@ -46,8 +46,8 @@ export class Unreadable extends Error {
 
 const MAX_COLUMNS = 2000;
 
-/** Room for an event's custom fields and the export's own columns. Reading more would take long, only to be refused. */
-const MAX_FILLED_COLUMNS = limits.fieldsPerEvent + 100;
+/** A row with more filled cells is hardly a guest's, and such a file would take long to read. */
+const MAX_FILLED_COLUMNS = 500;
 
 export function checkFilledColumns(cellsInRow: number): void {
   if (cellsInRow > MAX_FILLED_COLUMNS) throw new Unreadable({ code: 'too_many_columns', limit: MAX_FILLED_COLUMNS });
