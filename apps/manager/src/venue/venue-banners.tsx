@@ -1,4 +1,4 @@
-import { useEvent, useTexts } from '@guestlist/client/react';
+import { useEvent, useEventState, useTexts } from '@guestlist/client/react';
 import { venueTexts } from '@guestlist/messages/venue';
 import { venueErrors } from '@guestlist/messages/venue-errors';
 import { Button } from '@mantine/core';
@@ -27,7 +27,9 @@ export function VenueBanners({ isHidden }: { isHidden: boolean }): ReactNode {
   const time = useContactTime();
   const { onLaptop, atHome, setbacks = [] } = useVenue().data ?? {};
   useVenue((onLaptop ?? atHome?.madeBy) ? REFRESH_MS : false);
-  if (isHidden) return null;
+  // Once access ends nothing more is asked, and the last answer would show work as waiting that was handed in.
+  const accessEnded = useEventState((state) => state.accessEnded);
+  if (isHidden || accessEnded) return null;
   return (
     <>
       {onLaptop?.problem && (
