@@ -67,7 +67,9 @@ test('the administrator lets phones in, sets up e-mail, and backs up and restore
     await expect(page.getByRole('dialog')).toContainText(/Gala.*Will be removed/);
     await page.getByLabel('Current password').fill(PASSWORD);
     await button(page, 'Replace everything').click();
-    await expect(page.getByRole('heading', { name: 'Casamento de Lia e Rui' })).toBeVisible({ timeout: 30_000 });
+    await expect(page.getByRole('dialog', { name: 'Backup restored' })).toBeVisible({ timeout: 30_000 });
+    await button(page, 'See the events').click();
+    await expect(page.getByRole('heading', { name: 'Casamento de Lia e Rui' })).toBeVisible();
     await expect(page.getByRole('heading', { name: 'Gala' })).toHaveCount(0);
   } finally {
     await Promise.all([laptop.stop(), smtp.stop()]);

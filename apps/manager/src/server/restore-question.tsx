@@ -7,9 +7,9 @@ import {
   type ShelvedBackup,
 } from '@guestlist/domain';
 import { backupTexts } from '@guestlist/messages/backups';
-import { Text } from '@mantine/core';
+import { Button, Modal, Text } from '@mantine/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ConfirmByPassword } from '../account/confirm-by-password';
 import { Awaiting, Help } from '../kit/lines';
 import { useMoment } from '../kit/use-moment';
@@ -22,6 +22,9 @@ export function RestoreQuestion({ backup, onClose }: { backup: ShelvedBackup; on
   const t = useTexts(backupTexts);
   const client = useClient();
   const queries = useQueryClient();
+  const [isRestored, setRestored] = useState(false);
+  // The question closes itself when its work is done, and then gives way to the news.
+  const hasReplaced = useRef(false);
   const call = { params: { reason: backup.reason, name: backup.name }, timeoutMs: BACKUP_TIMEOUT_MS };
   // Not `useEndpoint`, which would first show the summary of an earlier opening.
   const summary = useQuery({
@@ -39,19 +42,37 @@ export function RestoreQuestion({ backup, onClose }: { backup: ShelvedBackup; on
       ...UNTIL_REOPENED,
       ...UNCACHED,
     });
-    location.assign('/manager/');
+    hasReplaced.current = true;
   }
 
+  if (isRestored) return <Restored />;
   return (
     <ConfirmByPassword
       title={t('question.title')}
       action={t('question.action')}
       disabled={!summary.data}
       onConfirm={restore}
-      onClose={onClose}
+      onClose={() => (hasReplaced.current ? setRestored(true) : onClose())}
     >
       {summary.data ? <Summary {...summary.data} /> : <Awaiting query={summary} />}
     </ConfirmByPassword>
+  );
+}
+
+function startAfresh(): void {
+  location.assign('/manager/');
+}
+
+/** Said before the page reloads, since a restore may end this session, which alone would read as a failure. */
+function Restored(): ReactElement {
+  const t = useTexts(backupTexts);
+  return (
+    <Modal opened title={t('restored.title')} onClose={startAfresh}>
+      <Text mb="md">{t('restored.next')}</Text>
+      <Button data-autofocus onClick={startAfresh}>
+        {t('restored.action')}
+      </Button>
+    </Modal>
   );
 }
 

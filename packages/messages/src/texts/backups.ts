@@ -44,6 +44,11 @@ export const backupTexts = defineTexts(
       kept: 'Today’s data is backed up first. This page’s settings stay as they are, and phones send their check-ins again.',
       action: 'Replace everything',
     },
+    restored: {
+      title: 'Backup restored',
+      next: 'If you are asked to sign in again, use the password that you had on the day of the backup.',
+      action: 'See the events',
+    },
   },
   {
     title: 'Backups',
@@ -87,6 +92,11 @@ export const backupTexts = defineTexts(
       signIn: 'Pode ser preciso entrar de novo como {{login}}, com a senha daquele dia.',
       kept: 'Antes, é feito um backup dos dados de hoje. As configurações desta página não mudam, e os celulares reenviam seus check-ins.',
       action: 'Substituir tudo',
+    },
+    restored: {
+      title: 'Backup restaurado',
+      next: 'Se for preciso entrar de novo, use a senha que você tinha no dia do backup.',
+      action: 'Ver os eventos',
     },
   },
 );
