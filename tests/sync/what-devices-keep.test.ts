@@ -127,3 +127,26 @@ test('a stored list opens offline once storage can be read again, and is among t
   expect(reopened.state).toMatchObject({ complete: true, pending: 2, counts: { walkIns: 2 } });
   expect(reopened.client.directory.state.getState().events).toMatchObject([{ id: world.eventId }]);
 });
+
+test.each(['on screen', 'not open'])(
+  "deletion takes a link user's own edits from an event that is %s",
+  async (where) => {
+    const { staff, submit, world, pass } = await openVenue(5);
+    const startsAt = world.timeline.now + 3_600_000;
+    await submit((await staff('Paula', 'producer')).app, [{ kind: 'event.edit', changes: { startsAt } }]);
+    const device = world.newDevice();
+    const app = await device.launch(await world.joinByLink('client'));
+    const { wire } = device;
+    await pass();
+    wire.state = 'offline';
+    const party = { id: world.dice.id(), name: 'Unsent Cousin', companions: [] };
+    await submit(app, [{ kind: 'party.add', party, origin: 'client' }]);
+    await situations[where]({ app, device } as Phone);
+    await pass();
+    expect(onDisk(device)).toContain(party.name);
+    await world.ask('DELETE', '');
+    wire.state = 'up';
+    await pass(70_000);
+    expect(onDisk(device)).not.toContain(party.name);
+  },
+);

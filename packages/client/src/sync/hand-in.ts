@@ -25,7 +25,8 @@ interface HandIn {
  * those that it has, so landed ones go too: it may have lost them. False if it takes nothing more for this event.
  */
 export async function handInWork(context: SyncContext, work: HandIn): Promise<boolean> {
-  const { secret } = work.receipt;
+  const { secret, role } = work.receipt;
+  if (role === 'client') return false;
   const send = (body: { operations: unknown[]; device?: DeviceReport }): Promise<void> =>
     context.session.callAs(undefined, handIn, { body: { secret, ...body } });
   try {

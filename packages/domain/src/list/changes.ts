@@ -21,7 +21,7 @@ export const changesSchema = v.object({
   removed: v.array(v.string()),
   /** The server's clock. */
   now: v.number(),
-  /** On a pull by door staff: their proof for `POST /hand-ins`. */
+  /** On a pull: the user's proof for `POST /receipts/check` and, for door staff, `POST /hand-ins`. */
   receipt: v.optional(v.string()),
 });
 export type Changes = v.InferOutput<typeof changesSchema>;

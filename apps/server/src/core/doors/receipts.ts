@@ -2,12 +2,14 @@ import type { Tokens } from '../accounts/tokens';
 
 /**
  * Proof that someone worked on an event. It needs no row in the database, so it outlives their access, their session,
- * and a restore that loses their user. All it allows is handing work in.
+ * and a restore that loses their user. All it allows is handing work in, and asking whether the list may be kept.
  */
 export interface Receipt {
   eventId: string;
   userId: string;
   displayName: string;
+  /** A client's or a host's. They hand nothing in, since accepted work gets a receptionist's rights. */
+  onlyAsks?: true;
 }
 
 export function sealReceipt(tokens: Tokens, receipt: Receipt): string {

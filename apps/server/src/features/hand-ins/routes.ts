@@ -49,7 +49,7 @@ export function handInRoutes(router: Router, { db, tokens, writer, devices, now 
   // It answers with no body whatever the operations name, so that it tells nothing of the list.
   router.serve(handIn, async ({ body }) => {
     const receipt = openReceipt(tokens, body.secret);
-    if (!receipt || !(await isInTime(receipt))) throw failure(404, 'not_found');
+    if (!receipt || receipt.onlyAsks || !(await isInTime(receipt))) throw failure(404, 'not_found');
     const valid = parseEach(body.operations).filter((each) => 'kind' in each);
     const { eventId, userId, displayName } = receipt;
     if (valid.length > 0 && (await countHeld(db, { eventId, userId })) >= MOST_HELD_PER_AUTHOR) {

@@ -173,3 +173,10 @@ test('neither the pages of a long list nor a made-up cursor tell who has come, a
   const rest = (await pagesFrom(before[0].cursor)).flatMap((page) => page.guests);
   expect(rest).toMatchObject([...before[1].guests, { name: 'Renamed between pages' }]);
 });
+
+test("the client's receipt tells whether the list may be kept, and hands nothing in", async () => {
+  const { receipt } = await (await guardedEvent()).pull();
+  const { statuses } = await server.nobody.must('POST', '/receipts/check', { receipts: [receipt] });
+  expect(statuses).toMatchObject([{ access: 'open' }]);
+  expect((await server.nobody.fetch('POST', '/hand-ins', { secret: receipt, operations: [] })).status).toBe(404);
+});

@@ -30,7 +30,7 @@ export function listRoutes(router: Router, services: Services): void {
 
   router.serve(pullChanges, async ({ eventId, role, viewer, query, reply, author: { id: userId, displayName } }) => {
     const page = await pages.read({ eventId, viewer, since: query.since });
-    const receipt = role === 'client' ? undefined : sealReceipt(tokens, { eventId, userId, displayName });
+    const receipt = sealReceipt(tokens, { eventId, userId, displayName, onlyAsks: role === 'client' || undefined });
     return answerWithPage(reply, { ...page, now: now(), receipt });
   });
 
