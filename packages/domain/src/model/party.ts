@@ -85,8 +85,8 @@ const personEntries = {
   namedAt: v.optional(v.number()),
   /** Ids of undone merges and seat answers, and of check-ins that an undo took away. See `isUndone`. */
   undoneRulings: v.optional(v.array(v.string())),
-  /** Those who held this seat before, first one first. `id` is that of the substitution that replaced them. */
-  inPlaceOf: v.optional(v.array(v.object({ id: v.string(), name: v.string() }))),
+  /** Those who held this seat before, first one first. `id` is that of the substitution that replaced them, and `by` its author. */
+  inPlaceOf: v.optional(v.array(v.object({ id: v.string(), name: v.string(), by: text }))),
   /** Their own details, by that id, kept for an undo. `declined` is the occasion that they had declined, or "main". */
   setAside: v.optional(
     v.record(
@@ -95,6 +95,8 @@ const personEntries = {
         details: v.record(v.string(), v.unknown()),
         values: v.record(v.string(), v.string()),
         declined: text,
+        /** The occasions whose invitation they had been sent and had not answered. */
+        sent: v.optional(v.array(v.string())),
       }),
     ),
   ),

@@ -80,7 +80,7 @@ export const bookkeeping: { [Key in Exclude<keyof Party, PropertyName>]: Bookkee
   undoneRulings: { seenBy: doorStaff, erased: 'kept' },
   namedAt: { seenBy: doorStaff, erased: 'kept' },
   doorNames: { seenBy: doorStaff, erased: (given) => given.map(({ by }) => ({ name: ERASED_NAME, by })) },
-  inPlaceOf: { seenBy: doorStaff, erased: (holders) => holders.map(({ id }) => ({ id, name: ERASED_NAME })) },
+  inPlaceOf: { seenBy: doorStaff, erased: (holders) => holders.map((each) => ({ ...each, name: ERASED_NAME })) },
   setAside: { seenBy: producers, erased: () => undefined },
   settledEntries: { seenBy: doorStaff, erased: 'kept' },
   entries: { seenBy: doorStaff, erased: 'kept' },

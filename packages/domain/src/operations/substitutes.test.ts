@@ -4,11 +4,14 @@ import {
   doorQuestions,
   erasedParty,
   findGuests,
+  intentsAt,
   reinstateIntents,
   reportOf,
+  rsvpIntents,
   twoPeopleIntents,
   visibilityFor,
 } from '..';
+import { personLineOf } from '../report/person-line';
 import { ListBench, receptionist } from '../testing';
 
 const otherDoor = { id: 'other', displayName: 'Otto', role: 'receptionist' };
@@ -89,4 +92,30 @@ test('erasure takes both names, and what was set aside', () => {
   expect(JSON.stringify(erasedParty(now(), () => true, 0))).not.toMatch(/Nina|Yolanda|99999|Allergic|secret/);
   const afterCompanion = JSON.stringify(erasedParty(now(), () => false, 0));
   expect([afterCompanion.includes('Allergic'), afterCompanion.includes('secret')]).toEqual([false, true]);
+});
+
+test('a substitute was sent no invitation, at any occasion, and the holder gets theirs back', () => {
+  const { bench, guest, now } = gala();
+  const { startsAt } = bench.list.setup;
+  const occasion = { id: bench.newId(), name: 'Brunch', startsAt, everyone: true };
+  expect(bench.apply([{ kind: 'occasion.add', occasion }])).toMatchObject([{ status: 'applied' }]);
+  bench.apply([{ kind: 'people.edit', personIds: [guest.id], changes: { rsvp: 'none' }, seenVersion: 0 }]);
+  bench.apply([...rsvpIntents([guest], 'sent'), ...intentsAt(occasion.id, rsvpIntents([guest], 'sent'))]);
+  const states = () => [now().rsvp, now().occasions?.[occasion.id]?.rsvp ?? 'none'];
+  for (const at of [undefined, occasion.id]) {
+    bench.apply(intentsAt(at, [inPlaceOf(guest, 'Nina')]));
+    expect(states()).toEqual(['none', 'none']);
+    bench.apply(reinstateIntents(now()));
+    expect(states()).toEqual(['sent', 'sent']);
+  }
+});
+
+test('the report gives a substitute as registered by whoever recorded them', () => {
+  const { bench, guest, now } = gala();
+  bench.apply([inPlaceOf(guest, 'Nina')], otherDoor);
+  bench.apply([inPlaceOf(guest, 'Bia')], receptionist);
+  const registeredBy = () => personLineOf(now(), now(), bench.list.setup).registeredBy;
+  expect(registeredBy()).toBe(receptionist.displayName);
+  bench.apply(reinstateIntents(now()));
+  expect(registeredBy()).toBe('Otto');
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isListed, type Party, type Person } from '../model/party';
+import { isListed, type Party, type Person, type Place } from '../model/party';
 import { properties, propertyNames, type PropertyName } from '../model/properties';
 import { doorStaff, roles } from '../model/roles';
 import { hasDeclined } from '../model/rsvp';
@@ -22,6 +22,26 @@ function ownDetailsOf(party: Party, person: Person): PropertyName[] {
   });
 }
 
+function occasionOf(work: Workspace): string {
+  return work.list.setup.occasionId ?? 'main';
+}
+
+/** The invitations went to the earlier holder. Returns the occasions that were waiting for their answer. */
+function forgetInvitations(work: Workspace, person: Person): string[] | undefined {
+  const places = Object.entries<Place>({ ...person.occasions, [occasionOf(work)]: person });
+  const sent = places.filter(([, { rsvp, rehearsal }]) => rsvp === 'sent' && !rehearsal);
+  for (const [, place] of sent) place.rsvp = 'none';
+  return sent.length > 0 ? sent.map(([id]) => id) : undefined;
+}
+
+/** An answer given meanwhile stands. */
+function recallInvitations(work: Workspace, person: Person, sent: string[] = []): void {
+  for (const id of sent) {
+    const place: Place = id === occasionOf(work) ? person : ((person.occasions ??= {})[id] ??= {});
+    if ((place.rsvp ?? 'none') === 'none') place.rsvp = 'sent';
+  }
+}
+
 function handOver(work: Workspace, party: Party, person: Person): NonNullable<Person['setAside']>[string] {
   const details: Record<string, unknown> = {};
   const values = { ...person.values };
@@ -30,10 +50,11 @@ function handOver(work: Workspace, party: Party, person: Person): NonNullable<Pe
     overwrite(work, person, person, field, null);
   }
   for (const fieldId of Object.keys(values)) overwrite(work, person, person.values, fieldId, null);
-  if (!hasDeclined(person)) return { details, values };
+  const sent = forgetInvitations(work, person);
+  if (!hasDeclined(person)) return { details, values, sent };
   // The refusal was the other person's. Left standing, it would report the substitute as come after declining.
   overwrite(work, person, person, 'rsvp', 'confirmed');
-  return { details, values, declined: work.list.setup.occasionId ?? 'main' };
+  return { details, values, sent, declined: occasionOf(work) };
 }
 
 /**
@@ -69,7 +90,7 @@ export const substitute = defineRule(
         person.doorNames ??= [];
         return nameSeat.apply(work, { ...operation, kind: 'seat.name' });
       }
-      person.inPlaceOf = [...(person.inPlaceOf ?? []), { id, name: person.name }];
+      person.inPlaceOf = [...(person.inPlaceOf ?? []), { id, name: person.name, by: work.author.id }];
       person.setAside = { ...person.setAside, [id]: handOver(work, party, person) };
       person.doorNames = [{ name, by: work.author.id }];
       overwrite(work, person, person, 'name', name);
@@ -100,12 +121,13 @@ export const reinstate = defineRule(
       // A receptionist's device is not sent what was set aside. It gets the details back with the server's answer.
       const { [substitutionId]: aside, ...others } = person.setAside ?? {};
       const cleared = (fields: string[]): object => Object.fromEntries(fields.map((field) => [field, null]));
-      const rsvp = aside?.declined === (work.list.setup.occasionId ?? 'main') ? 'declined' : undefined;
+      const rsvp = aside?.declined === occasionOf(work) ? 'declined' : undefined;
       const substitutesOwn = ownDetailsOf(party, person).filter((field) => properties[field].personal === 'own');
       const details = { ...cleared(substitutesOwn), ...aside?.details, name: holder.name, rsvp };
       const values = { ...cleared(Object.keys(person.values)), ...aside?.values };
       for (const [field, value] of Object.entries(details)) overwrite(work, person, person, field, value);
       for (const [fieldId, value] of Object.entries(values)) overwrite(work, person, person.values, fieldId, value);
+      recallInvitations(work, person, aside?.sent);
       person.setAside = others;
       if (person.inPlaceOf.length === 0) Object.assign(person, { inPlaceOf: undefined, setAside: undefined });
       delete person.doorNames;

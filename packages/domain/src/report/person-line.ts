@@ -64,7 +64,7 @@ export function personLineOf(party: Party, person: Person, setup: Setup): Person
     leftAt: status === 'left' ? standing[standing.length - 1]?.at : undefined,
     entrance: presentEntranceName(setup, arrival?.entrance),
     servedBy: arrival && staffName(setup, arrival.by),
-    registeredBy: staffName(setup, person.createdBy),
+    registeredBy: staffName(setup, person.inPlaceOf?.[person.inPlaceOf.length - 1]?.by ?? person.createdBy),
     authorisedBy: person.authorisedBy ?? (walkedInTogether ? party.authorisedBy : undefined),
   };
 }
