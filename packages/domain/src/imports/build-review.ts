@@ -39,7 +39,7 @@ function reviewRows(
     const rows = sheets.get(sheet);
     if (!first || !rows) continue;
     const guest = { name: String(first.cells.name ?? ''), row: first.row };
-    rows.get(first.row)?.people.push(first);
+    rows.get(first.row)?.people.push(dropped.length > 0 ? { ...first, hasFewer: true } : first);
     rows.get(first.row)?.dropped.push(...dropped);
     for (const companion of companions) rows.get(companion.row)?.people.push({ ...companion, guest });
   }

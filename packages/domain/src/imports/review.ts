@@ -26,6 +26,8 @@ const reviewedPersonSchema = v.object({
   ...plannedPersonSchema.entries,
   /** For a companion: their guest's name and row. */
   guest: v.optional(v.object({ name: v.string(), row: v.number() })),
+  /** For a guest: the file lacks companions that the list has. */
+  hasFewer: v.optional(v.literal(true)),
 });
 export type ReviewedPerson = v.InferOutput<typeof reviewedPersonSchema>;
 

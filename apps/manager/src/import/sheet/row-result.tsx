@@ -37,7 +37,8 @@ function withSeatsCounted(people: ReviewedPerson[]): Alike[] {
 }
 
 function PersonLine({ person, count, review }: Alike & { review: ImportReview }): ReactElement {
-  const { row, guest, fate, cells, erased, changes = [], conflicts = [] } = person;
+  const { row, guest, cells, erased, changes = [], conflicts = [] } = person;
+  const fate = person.hasFewer && person.fate === 'unchanged' ? 'fewer' : person.fate;
   const t = useTexts(importPageTexts);
   const word = useTexts(vocabulary);
   const language = useLanguage();

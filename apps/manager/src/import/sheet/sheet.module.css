@@ -193,7 +193,8 @@
   [data-fate='added'] {
     color: var(--good);
   }
-  [data-fate='updated'] {
+  [data-fate='updated'],
+  [data-fate='fewer'] {
     color: var(--accent);
   }
 }

@@ -100,3 +100,17 @@ test('the total that a review promises leaves out the waiting list', async () =>
     expect(await producer.must('GET', `${at}/counts`)).toMatchObject({ total });
   }
 });
+
+test('a guest who went from +3 to +1 is marked as having fewer in the file', async () => {
+  const producer = await server.signUp('Paula');
+  const at = `/events/${await producer.createEvent()}/uploads`;
+  const send = async (route, ana) => {
+    const { id } = await producer.must<{ id: string }>('POST', at, csv(['Nome;Mesa', `${ana};1`, 'Bia Lemos +1;2']));
+    return producer.must('POST', `${at}/${id}/${route}`, {});
+  };
+  await send('import', 'Ana Prado +3');
+  expect((await send('review', 'Ana Prado +1')).page).toMatchObject({
+    show: 'changes',
+    rows: [{ people: [{ cells: { name: 'Ana Prado' }, hasFewer: true }, {}], dropped: [{}, {}] }],
+  });
+});
