@@ -14,7 +14,7 @@ test.each([
   ['people_mentioned', 'Iara Melo (ela + 3)\nPedro Vaz', [2, 5]],
   ['size_unknown', 'Nome\nPedro Vaz\nFamília Melo', [2, 3, 4]],
   ['size_unknown', 'Name,Party size\nAmy Day & Family,0\nTom Hale,2', [4, 5, 6]],
-  ['count_differs', 'Nome;Qtd\nAna e Rui Melo;1\nPedro e Lia Vaz;2', [4, 3]],
+  ['count_differs', 'Nome;Qtd\nAna e Rui Melo;1\nPedro e Lia Vaz;2\nIvo e Bia Luz;2\nTéo Paz;1\nEva Sá;1', [8, 7]],
   ['bad_count', 'Nome;Qtd\nIara Melo;a ver\nPedro Vaz;2\nAna Luz;1', [4, 5, 6]],
   ['total_differs', 'Nome;Qtd\nIara Melo;2\nPedro Vaz;3\nTotal;5\n\nAna Luz;2', [7, 5]],
   ['total_differs', 'Nome;Qtd\nIara Melo;2\nPedro Vaz;3\nTotal;9', [5]],
