@@ -122,3 +122,24 @@ test("a door-link user whom the restore never heard of hands their night's work 
   await world.ask('POST', `/hand-ins/${user.id}`, { decision: 'accept', upTo });
   expect(await entries()).toMatchObject([...before, { personId: ids[3], by: 'Rita' }]);
 });
+
+test('a walk-in counts again after a restore that lost their field, with a host that the server lacks', async () => {
+  const { staff, submit, pass, world, counts } = await openVenue(5);
+  const [paula, rita] = [await staff('Paula', 'producer'), await staff('Rita')];
+  await world.server.backUp();
+  const field = { id: world.dice.id(), label: 'Company', kind: 'text' as const, options: [], private: false };
+  await submit(paula.app, [{ kind: 'field.add', field }]);
+  await pass();
+  const values = { [field.id]: 'Acme' };
+  const companions = [{ id: world.dice.id(), values }];
+  await submit(
+    rita.app,
+    walkInIntents({ id: world.dice.id(), name: 'Ana', hostId: world.dice.id(), values, companions }),
+  );
+  await pass();
+  await world.server.restore();
+  await world.server.start();
+  await pass(30_000);
+  expect(await counts()).toMatchObject({ walkIns: 2, present: 2 });
+  expect(rita.app.state).toMatchObject({ pending: 0, notices: [] });
+});

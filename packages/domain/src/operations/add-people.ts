@@ -40,6 +40,13 @@ function checkNewPeople(
   return checkRoomFor(work, people.length, waiting ? 0 : people.length);
 }
 
+/** A walk-in counts even if a field of theirs has since been deleted, or lost in a restore. */
+function withoutLostValues<P extends NewPerson>({ list }: Workspace, person: P, origin: Origin): P {
+  if (origin !== 'walk_in' || !person.values) return person;
+  const kept = Object.entries(person.values).filter(([fieldId]) => list.setup.fields.some(({ id }) => id === fieldId));
+  return { ...person, values: Object.fromEntries(kept) };
+}
+
 /** A host's walk-ins take that host's free places. Those past them stay walk-ins, since they are in already. */
 function seatOnFreePlaces(work: Workspace, party: Party): void {
   for (const person of everyoneIn(party).slice(0, freePlaces(work.list, hostOf(work.list.setup, party)))) {
@@ -54,7 +61,9 @@ export const addParty = defineRule(
   {
     roles,
     people: ({ party }) => [party.id, ...party.companions.map(({ id }) => id)],
-    apply(work, { party, origin }) {
+    apply(work, { party: sent, origin }) {
+      const companions = sent.companions.map((each) => withoutLostValues(work, each, origin));
+      const party = { ...withoutLostValues(work, sent, origin), companions };
       // A client may leave a remark with a new party. They can neither read nor change the notes afterwards.
       const guest = work.author.role === 'client' ? { ...party, notes: undefined } : party;
       const refusal =
@@ -91,7 +100,8 @@ export const addCompanion = defineRule(
   {
     roles,
     people: ({ guestId, companion }) => [guestId, companion.id],
-    apply(work, { guestId, companion, origin, hasCome }) {
+    apply(work, { guestId, companion: sent, origin, hasCome }) {
+      const companion = withoutLostValues(work, sent, origin);
       const party = work.open(guestId)?.party;
       if (!party) return { code: 'unknown_person' };
       const isClient = work.author.role === 'client';
