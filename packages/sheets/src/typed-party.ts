@@ -1,4 +1,5 @@
 import { tableLabel, type Band } from '@guestlist/domain';
+import { noteAbout } from './cells/mention';
 import { readPhone } from './cells/phones';
 import { undecorated, withoutChatStamps } from './cells/remarks';
 import { readTypedNames, tidy } from './cells/typed-names';
@@ -50,7 +51,7 @@ export function readTypedParty(line: string, country: string): TypedParty {
   const phone = remarks?.phone && readPhone(remarks.phone, { country }).phone;
   const badPhone = phone ? undefined : remarks?.phone;
   const asides = people.flatMap(({ name, aside }, place) =>
-    aside ? (place > 0 && name ? `${name}: ${aside}` : aside) : [],
+    aside ? (place > 0 ? noteAbout(name, aside) : aside) : [],
   );
   const isName = /^[^+\d]*\p{L}/u.test(guest?.name ?? '') && !/^(?:mesa|table) \d/i.test(guest?.name ?? '');
   return {

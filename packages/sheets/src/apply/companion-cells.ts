@@ -4,7 +4,7 @@ import { MAX_LIST_LENGTH, tidy, withSurname } from '../cells/typed-names';
 import { isNamedFamily, isSameName } from '../words/people-words';
 import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
 import { MAX_HEAD_COUNT, type ExtraSeats } from './head-count';
-import type { Mention } from '../cells/mention';
+import { noteAbout, type Mention } from '../cells/mention';
 
 const MEANINGS = ['companions', 'childNames', 'companionCount'] as const;
 
@@ -21,7 +21,7 @@ export function addMentions(
     const name = (isTheirs ? typed : bare)?.trim() || undefined;
     const rule = name ? (`namesIn${place}` as const) : (`seatsIn${place}` as const);
     entry.people.push({ row: entry.source.number, name, band, vague, column, rule });
-    if (aside) entry.notes.push(entry.people.length > 1 && name ? `${name}: ${aside}` : aside);
+    if (aside) entry.notes.push(entry.people.length > 1 ? noteAbout(name, aside) : aside);
   }
 }
 

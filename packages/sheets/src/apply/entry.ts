@@ -136,8 +136,12 @@ export function newEntry(source: SourceRow): Entry {
   return { source, people: [], dependent: false, children: 0, notes: [] };
 }
 
+export function withHeader(column: ColumnLayout | undefined, text: string): string {
+  const hasHeader = column && column.header !== columnLetter(column.index);
+  return hasHeader ? `${column.header.replace(/[ :*]+$/, '')}: ${text}` : text;
+}
+
 /** Keeps a cell in view that has no better place. */
 export function keepInNotes(entry: Entry, column: ColumnLayout | undefined, text: string): void {
-  const hasHeader = column && column.header !== columnLetter(column.index);
-  entry.notes.push(hasHeader ? `${column.header.replace(/[ :*]+$/, '')}: ${text}` : text);
+  entry.notes.push(withHeader(column, text));
 }

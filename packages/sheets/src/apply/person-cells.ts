@@ -1,8 +1,9 @@
 import { tableLabel, type ColumnLayout, type ColumnMeaning, type ReadPerson } from '@guestlist/domain';
 import { readBandOrInitial, readCharge, readYesNo } from '../cells/answers';
 import { readCount } from '../cells/counts';
+import { noteAbout } from '../cells/mention';
 import { exactly, remembering, wordsOf } from '../words/words';
-import { keepInNotes, type Entry, type EntryPerson, type RowReader } from './entry';
+import { keepInNotes, withHeader, type Entry, type EntryPerson, type RowReader } from './entry';
 import { fieldKey } from './fields';
 import type { Wordings } from './wordings';
 
@@ -81,7 +82,7 @@ export function readPersonCells(entry: Entry, people: EntryPerson[], reader: Row
       )
         keepInNotes(entry, column, text);
       else if (cell.meaning === 'band' && /\d/.test(text))
-        entry.notes.push([about[0]?.name ?? [], text].flat().join(': '));
+        entry.notes.push(noteAbout(about[0]?.name, /\p{L}/u.test(text) ? text : withHeader(column, text)));
       for (const person of about) Object.assign(person, value);
     }
   }

@@ -10,3 +10,9 @@ export interface Mention {
   /** A guess at "e família" or "and kids", which a stated head count replaces. */
   vague?: true;
 }
+
+/** A line of a party's notes about one of its people. A bare number, or a second colon, reads better in brackets. */
+export function noteAbout(name: string | undefined, text: string): string {
+  if (!name) return text;
+  return /^\d+$|: /.test(text) ? `${name} (${text})` : `${name}: ${text}`;
+}

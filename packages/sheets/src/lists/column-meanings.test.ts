@@ -457,3 +457,11 @@ test.each([
 ])('reads %s', async (_, country, list, parties) => {
   expect(outline(await read(list, country))).toEqual(parties);
 });
+
+test('an age that is kept in the notes reads as an age', async () => {
+  const { parties } = await read(`Nome;Idade;Acompanhantes
+    Miguel Reis;8;
+    Lia Prado;5 anos;
+    Ana Lemos;;Téo Lemos (7)`);
+  expect(parties.map(({ notes }) => notes)).toEqual(['Miguel Reis (Idade: 8)', 'Lia Prado: 5 anos', 'Téo Lemos (7)']);
+});
