@@ -38,7 +38,8 @@ test.each(Object.keys(browsers))(
     const { sees, counts, type, press, reload } = handsOn(browser);
 
     await browser.get((await producer.must('GET', `${at}/rsvp/pages/${vera.id}`)).url);
-    await press('Vai');
+    // WebKitGTK's driver can lose a click on a page that has only just been drawn.
+    await vi.waitFor(() => press('Vai').then(() => browser.findElement(By.css('input:checked'))), PATIENCE);
     await press('Enviar resposta');
     await sees('1 pessoa confirmada');
 

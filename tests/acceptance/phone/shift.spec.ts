@@ -80,7 +80,15 @@ test('a new release reaches an installed app, which keeps its unsent work', asyn
     const index = path.join(app, 'index.html');
     fs.writeFileSync(index, fs.readFileSync(index, 'utf8').replace('<body', '<body data-release="next"'));
     await writeServiceWorker(app);
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('ServiceWorker.enable');
+    await expect(async () => {
+      // The new worker can be left waiting for minutes while the page's requests keep the old one awake.
+      const isWaiting = await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+      if (isWaiting) await devTools.send('ServiceWorker.stopAllWorkers');
+      else await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await expect(button(page, 'Update')).toBeVisible({ timeout: 3000 });
+    }).toPass({ timeout: 45_000 });
     await button(page, 'Update').click();
     await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
     await expect(row(page, 'Paulo Reis')).toContainText('pending sync');
